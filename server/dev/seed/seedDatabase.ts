@@ -1,0 +1,12 @@
+import type { Dependencies } from '../../src/dependencies.js';
+
+/** Run in this order, before the background services start. */
+const seedSteps: ((dependencies: Dependencies) => Promise<void>)[] = [];
+
+/** Seeds a database once. An empty schema marks it as seeded, so the migrations need no dev table. */
+export async function seedDatabase(dependencies: Dependencies): Promise<void> {
+  const { rowCount } = await dependencies.pool.query("SELECT FROM pg_namespace WHERE nspname = 'dev_seeded'");
+  if (rowCount) return;
+  for (const seedStep of seedSteps) await seedStep(dependencies);
+  await dependencies.pool.query('CREATE SCHEMA dev_seeded');
+}

@@ -1,0 +1,38 @@
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from './clock.js';
+import type { Config } from './config.js';
+import { createDatabase, type Database } from './db/database.js';
+import { connectEventBus, type EventBus } from './db/eventBus.js';
+import { createAccessTokens, type AccessTokens } from './features/accounts/accessTokens.js';
+import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
+import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
+
+/** What an entry point supplies: the real gateways in production, stand-ins in dev and tests. */
+export interface InjectedDependencies {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  pool: pg.Pool;
+  rateLimits?: Partial<RateLimits>;
+}
+
+export interface Dependencies extends InjectedDependencies {
+  database: Database;
+  eventBus: EventBus;
+  rateLimiter: RateLimiter;
+  accessTokens: AccessTokens;
+}
+
+export async function createDependencies(injected: InjectedDependencies): Promise<Dependencies> {
+  const { config, clock, logger, pool } = injected;
+  const database = createDatabase(pool);
+  const eventBus = await connectEventBus(config.DATABASE_URL, logger);
+  return {
+    ...injected,
+    database,
+    eventBus,
+    rateLimiter: createRateLimiter({ ...DEFAULT_RATE_LIMITS, ...injected.rateLimits }, pool),
+    accessTokens: await createAccessTokens(config.JWT_SECRET, clock),
+  };
+}

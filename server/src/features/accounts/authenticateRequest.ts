@@ -1,0 +1,34 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Request } from 'express';
+import { prepareOnce } from '../../db/prepareOnce.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/ApiError.js';
+import type { Language } from '../../i18n/languages.js';
+import { sessions, users } from './tables.js';
+
+export interface AuthenticatedUser {
+  id: string;
+  sessionId: string;
+  language: Language;
+  timeZone: string;
+}
+
+const getSessionUserQuery = prepareOnce((database) =>
+  database
+    .select({ id: users.id, sessionId: sessions.id, language: users.language, timeZone: users.timeZone })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('select_session_user'),
+);
+
+export async function authenticateRequest(
+  request: Request,
+  { accessTokens, database }: Pick<Dependencies, 'accessTokens' | 'database'>,
+): Promise<AuthenticatedUser> {
+  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const sessionId = token && (await accessTokens.verify(token));
+  const [user] = sessionId ? await getSessionUserQuery(database).execute({ sessionId }) : [];
+  if (!user) throw new ApiError(401, 'unauthorized');
+  return user;
+}

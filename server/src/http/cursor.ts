@@ -1,0 +1,16 @@
+import type { z } from 'zod';
+import { ApiError } from './ApiError.js';
+import { parseInput } from './parseInput.js';
+
+/** An opaque keyset cursor: the sort key of a page's last row. */
+export function encodeCursor(sortKey: unknown): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
+export function decodeCursor<Schema extends z.ZodType>(schema: Schema, cursor: string): z.output<Schema> {
+  try {
+    return parseInput(schema, JSON.parse(Buffer.from(cursor, 'base64url').toString()), 'cursor');
+  } catch {
+    throw new ApiError(400, 'invalid_request', { fields: 'cursor' });
+  }
+}

@@ -1,0 +1,9 @@
+import type { Dependencies } from '../dependencies.js';
+import { startJobRunner } from './startJobRunner.js';
+
+export type StopService = () => Promise<void> | void;
+
+/** Started in this order before the server listens, and stopped in reverse. */
+export const backgroundServices: ((dependencies: Dependencies) => Promise<StopService> | StopService)[] = [
+  startJobRunner,
+];

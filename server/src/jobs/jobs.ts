@@ -1,0 +1,3 @@
+import type { Job } from './defineJob.js';
+
+export const jobs: Job[] = [];

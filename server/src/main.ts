@@ -1,0 +1,25 @@
+import { systemClock } from './clock.js';
+import { ConfigError, parseConfig, productionConfigSchema } from './config.js';
+import { applyMigrations } from './db/applyMigrations.js';
+import { createPool } from './db/database.js';
+import { createDependencies } from './dependencies.js';
+import { createLogger } from './logger.js';
+import { startServer } from './startServer.js';
+
+try {
+  const config = parseConfig(productionConfigSchema, process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const pool = createPool(config.DATABASE_URL, logger);
+  await applyMigrations(pool);
+  const dependencies = await createDependencies({
+    config,
+    clock: systemClock,
+    logger,
+    pool,
+  });
+  await startServer(dependencies);
+} catch (error) {
+  if (!(error instanceof ConfigError)) throw error;
+  process.stderr.write(`${error.message}\n`);
+  process.exit(1);
+}

@@ -1,0 +1,7 @@
+import { healthRoutes } from './features/health/routes.js';
+import type { Route } from './http/defineRoute.js';
+
+export const routes: Route[] = [
+  // Matched in this order.
+  ...healthRoutes,
+];

@@ -1,0 +1,55 @@
+import { randomBytes } from 'node:crypto';
+import supertest from 'supertest';
+import { getSingleRow } from '../../src/db/rows.js';
+import type { Dependencies } from '../../src/dependencies.js';
+import { sessions, users } from '../../src/features/accounts/tables.js';
+
+export type TestUserFields = Partial<typeof users.$inferInsert>;
+
+/** A signed-in user. Its requests carry a token signed at send time, so a test can move the clock freely. */
+export async function createTestUser(
+  { database, clock, accessTokens }: Dependencies,
+  url: string,
+  fields: TestUserFields = {},
+) {
+  const name = `user_${randomBytes(5).toString('hex')}`;
+  const defaults = {
+    email: `${name}@example.com`,
+    displayName: name,
+    language: 'en',
+    timeZone: 'UTC',
+    createdAt: clock.now(),
+  } as const;
+  const user = getSingleRow(
+    await database
+      .insert(users)
+      .values({ ...defaults, ...fields })
+      .returning(),
+  );
+  const session = getSingleRow(
+    await database.insert(sessions).values({ userId: user.id, createdAt: clock.now() }).returning(),
+  );
+  const getAccessToken = () => accessTokens.sign(session.id);
+
+  const createSender =
+    (method: 'get' | 'post' | 'put' | 'patch' | 'delete') =>
+    async (path: string, body?: object, headers: Record<string, string> = {}) =>
+      supertest(url)
+        [method](path)
+        .auth(await getAccessToken(), { type: 'bearer' })
+        .set(headers)
+        .send(body);
+
+  return {
+    ...user,
+    sessionId: session.id,
+    getAccessToken,
+    get: createSender('get'),
+    post: createSender('post'),
+    put: createSender('put'),
+    patch: createSender('patch'),
+    delete: createSender('delete'),
+  };
+}
+
+export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
