@@ -1,0 +1,25 @@
+import type { Language } from './languages';
+
+export type NumberSeparators = { decimalSeparator: string; groupingSeparator: string };
+
+type Conventions = NumberSeparators & {
+  localeTag: string;
+  /** `#` stands for the unsigned number. */
+  usdPattern: string;
+  percentPattern: string;
+};
+
+const POINT_DECIMAL = { decimalSeparator: '.', groupingSeparator: ',' };
+const COMMA_DECIMAL = { decimalSeparator: ',', groupingSeparator: '.' };
+const SPACE_GROUPED = { decimalSeparator: ',', groupingSeparator: '\u202f' };
+
+export const CONVENTIONS: Record<Language, Conventions> = {
+  en: { localeTag: 'en-GB', ...POINT_DECIMAL, usdPattern: '$#', percentPattern: '#%' },
+  tr: { localeTag: 'tr-TR', ...COMMA_DECIMAL, usdPattern: '$#', percentPattern: '%#' },
+  es: { localeTag: 'es-ES', ...COMMA_DECIMAL, usdPattern: '#\u00a0$', percentPattern: '#\u00a0%' },
+  fr: { localeTag: 'fr-FR', ...SPACE_GROUPED, usdPattern: '#\u00a0$', percentPattern: '#\u202f%' },
+  de: { localeTag: 'de-DE', ...COMMA_DECIMAL, usdPattern: '#\u00a0$', percentPattern: '#\u00a0%' },
+  it: { localeTag: 'it-IT', ...COMMA_DECIMAL, usdPattern: '#\u00a0$', percentPattern: '#%' },
+  pt: { localeTag: 'pt-BR', ...COMMA_DECIMAL, usdPattern: 'US$\u00a0#', percentPattern: '#%' },
+  nl: { localeTag: 'nl-NL', ...COMMA_DECIMAL, usdPattern: '$\u00a0#', percentPattern: '#%' },
+};

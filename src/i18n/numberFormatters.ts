@@ -1,0 +1,118 @@
+import Big from 'big.js';
+import type { TFunction } from 'i18next';
+import { CONVENTIONS } from './conventions';
+import { toDecimal, toDigits, toPriceDigits, type OptionalNumeric } from './digits';
+import type { Language } from './languages';
+
+export const MISSING_VALUE = '—';
+
+const MINUS_SIGN = '−';
+const MAX_QUANTITY_DECIMALS = 18;
+const COMPACT_SIGNIFICANT_DIGITS = 3;
+const COMPACT_UNITS = [
+  { exponent: 12, key: 'format.compact.trillion' },
+  { exponent: 9, key: 'format.compact.billion' },
+  { exponent: 6, key: 'format.compact.million' },
+  { exponent: 3, key: 'format.compact.thousand' },
+] as const;
+
+type NumberStyle = { pattern?: string; isSigned?: boolean };
+
+/**
+ * Digits come from big.js rather than Intl.NumberFormat, which takes only doubles on Hermes and lacks compact
+ * notation and sign display on iOS. Every formatter returns a dash for a missing value.
+ */
+export function createNumberFormatters(language: Language, t: TFunction) {
+  const { decimalSeparator, groupingSeparator, usdPattern, percentPattern } = CONVENTIONS[language];
+
+  function localizeDigits(digits: string): string {
+    const [integer = '', fraction] = digits.split('.');
+    const grouped = integer.replace(/\B(?=(\d{3})+$)/g, groupingSeparator);
+    return fraction === undefined ? grouped : grouped + decimalSeparator + fraction;
+  }
+
+  function format(
+    value: OptionalNumeric,
+    render: (magnitude: Big) => string,
+    style: NumberStyle = {},
+  ): string {
+    const decimal = toDecimal(value);
+    if (decimal === null) return MISSING_VALUE;
+    const text = render(decimal.abs());
+    const unsigned = style.pattern?.replace('#', text) ?? text;
+    // A value that rounds to zero has no direction.
+    if (!/[1-9]/.test(text)) return unsigned;
+    if (decimal.s < 0) return MINUS_SIGN + unsigned;
+    return style.isSigned ? `+${unsigned}` : unsigned;
+  }
+
+  const renderFixed = (decimals: number) => (magnitude: Big) =>
+    localizeDigits(toDigits(magnitude, decimals, decimals));
+  const renderMoney = renderFixed(2);
+  const renderPrice = (magnitude: Big) => localizeDigits(toPriceDigits(magnitude, 2));
+
+  function renderCompact(magnitude: Big): string {
+    const rounded = magnitude.prec(COMPACT_SIGNIFICANT_DIGITS, Big.roundHalfUp);
+    const unit = COMPACT_UNITS.find(({ exponent }) => rounded.e >= exponent);
+    if (!unit) return localizeDigits(toDigits(rounded, 0, 2));
+    const scaled = rounded.times(`1e-${unit.exponent}`);
+    const decimals = Math.max(0, COMPACT_SIGNIFICANT_DIGITS - 1 - scaled.e);
+    return t(unit.key, { value: renderFixed(decimals)(scaled) });
+  }
+
+  const ordinalRules = new Intl.PluralRules(language, { type: 'ordinal' });
+  const usd = { pattern: usdPattern };
+  const usdt = { pattern: '#\u00a0USDT' };
+
+  return {
+    /** `$96,412.50`, `$0.3342`, `$0.0₆64` */
+    formatUsdPrice: (value: OptionalNumeric) => format(value, renderPrice, usd),
+    /** `+$3,215.90`, `−$0.0₆12`: a difference between two prices. */
+    formatSignedUsdPrice: (value: OptionalNumeric) => format(value, renderPrice, { ...usd, isSigned: true }),
+    /** `191.36 USDT` */
+    formatUsdtPrice: (value: OptionalNumeric) => format(value, renderPrice, usdt),
+    /** `92,000.00`: a price without its currency. */
+    formatPlainPrice: (value: OptionalNumeric) => format(value, renderPrice),
+    /** `104,000`, `0.0₆64`: a price without currency or trailing zeros. */
+    formatAxisPrice: (value: OptionalNumeric) =>
+      format(value, (magnitude) => localizeDigits(toPriceDigits(magnitude, 0))),
+    /** `$17,836.31` */
+    formatUsdAmount: (value: OptionalNumeric) => format(value, renderMoney, usd),
+    /** `+$4,701.31` */
+    formatSignedUsdAmount: (value: OptionalNumeric) => format(value, renderMoney, { ...usd, isSigned: true }),
+    /** `50,000.00 USDT` */
+    formatUsdtAmount: (value: OptionalNumeric) => format(value, renderMoney, usdt),
+    /** `+3,000.00 USDT` */
+    formatSignedUsdtAmount: (value: OptionalNumeric) =>
+      format(value, renderMoney, { ...usdt, isSigned: true }),
+    /** `1,240`; with `decimals` 2, `32,400.00` */
+    formatNumber: (value: OptionalNumeric, decimals = 0) => format(value, renderFixed(decimals)),
+    /** `+784.20` */
+    formatSignedNumber: (value: OptionalNumeric, decimals = 2) =>
+      format(value, renderFixed(decimals), { isSigned: true }),
+    /** `0.185`; with `symbol`, `0.185 BTC`. Exact to 18 decimals. */
+    formatQuantity: (value: OptionalNumeric, symbol?: string) => {
+      const quantity = format(value, (magnitude) =>
+        localizeDigits(toDigits(magnitude, 0, MAX_QUANTITY_DECIMALS)),
+      );
+      return symbol && quantity !== MISSING_VALUE ? `${quantity}\u00a0${symbol}` : quantity;
+    },
+    /** `54.70%` for 54.7 */
+    formatPercent: (percent: OptionalNumeric, decimals = 2) =>
+      format(percent, renderFixed(decimals), { pattern: percentPattern }),
+    /** `+2.34%` for 2.34 */
+    formatSignedPercent: (percent: OptionalNumeric, decimals = 2) =>
+      format(percent, renderFixed(decimals), { pattern: percentPattern, isSigned: true }),
+    /** `$1.20B` */
+    formatCompactUsd: (value: OptionalNumeric) => format(value, renderCompact, usd),
+    /** `19.8M` */
+    formatCompactNumber: (value: OptionalNumeric) => format(value, renderCompact),
+    /** `3rd` */
+    formatOrdinal: (position: number) => {
+      const category = ordinalRules.select(position);
+      return t(`format.position.${category === 'zero' || category === 'many' ? 'other' : category}`, {
+        position,
+      });
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import type { Language } from './languages';
+
+/** Upper-cases interface text. Not for coin symbols, which have no language. */
+export function toUpperCaseIn(text: string, language: Language): string {
+  return (language === 'tr' ? text.replace(/i/g, 'İ') : text).toUpperCase();
+}
+
+/** Removes case, accents, zero-width characters and outer spaces, and maps İ, I and ı to i. */
+export function foldForSearch(text: string): string {
+  const folded = /^[ -~]*$/.test(text)
+    ? text
+    : text
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]|[\u200b-\u200d]|\ufeff/g, '')
+        .replace(/ı/g, 'i');
+  return folded.toLowerCase().trim();
+}

@@ -1,0 +1,82 @@
+import type { TFunction } from 'i18next';
+import { CONVENTIONS } from './conventions';
+import type { Language } from './languages';
+
+/** Epoch milliseconds, a Date, an ISO timestamp, or a calendar date (`2027-01-10`). */
+export type TimeValue = number | string | Date;
+
+const SECOND_MS = 1000;
+const MINUTE_MS = 60 * SECOND_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+const MAX_RELATIVE_AGE_MS = 7 * DAY_MS;
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+const DURATION_UNITS = [
+  { unitMs: DAY_MS, key: 'format.duration.days' },
+  { unitMs: HOUR_MS, key: 'format.duration.hours' },
+  { unitMs: MINUTE_MS, key: 'format.duration.minutes' },
+  { unitMs: SECOND_MS, key: 'format.duration.seconds' },
+] as const;
+
+const TIME_OF_DAY = { hour: '2-digit', minute: '2-digit' } as const;
+const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
+
+export function createTimeFormatters(language: Language, t: TFunction) {
+  function createDateFormatter(options: Intl.DateTimeFormatOptions) {
+    // Constructing an Intl formatter is slow on Hermes, so each is built on first use and kept.
+    const formatsByTimeZone = new Map<string | undefined, Intl.DateTimeFormat>();
+    return (time: TimeValue): string => {
+      // A calendar date parses as UTC midnight; formatting it in UTC gives the same day in every time zone.
+      const timeZone = typeof time === 'string' && CALENDAR_DATE_PATTERN.test(time) ? 'UTC' : undefined;
+      const format =
+        formatsByTimeZone.get(timeZone) ??
+        new Intl.DateTimeFormat(CONVENTIONS[language].localeTag, { ...options, timeZone });
+      formatsByTimeZone.set(timeZone, format);
+      return format.format(new Date(time));
+    };
+  }
+
+  const formatDate = createDateFormatter({ ...DAY_AND_MONTH, year: 'numeric' });
+
+  /** `3 h 10 min`; with `unitCount` 1, `3 h`. Rounds down. */
+  function formatDuration(durationMs: number, unitCount: 1 | 2 = 2): string {
+    const largestIndex = DURATION_UNITS.findIndex(({ unitMs }) => durationMs >= unitMs);
+    if (largestIndex === -1) return t('format.duration.seconds', { value: 0 });
+    let remainingMs = durationMs;
+    return DURATION_UNITS.slice(largestIndex, largestIndex + unitCount)
+      .flatMap(({ unitMs, key }) => {
+        const value = Math.floor(remainingMs / unitMs);
+        remainingMs -= value * unitMs;
+        return value > 0 ? [t(key, { value })] : [];
+      })
+      .join(' ');
+  }
+
+  return {
+    /** `10 Jan 2027` */
+    formatDate,
+    /** `10 Jan` */
+    formatDayMonth: createDateFormatter(DAY_AND_MONTH),
+    /** `Jan 2027` */
+    formatMonthYear: createDateFormatter({ month: 'short', year: 'numeric' }),
+    /** `14:02` */
+    formatTime: createDateFormatter(TIME_OF_DAY),
+    /** `10 Jan, 14:02` */
+    formatDateTime: createDateFormatter({ ...DAY_AND_MONTH, ...TIME_OF_DAY }),
+    /** `Sun 10 Jan, 14:02` */
+    formatWeekdayDateTime: createDateFormatter({ weekday: 'short', ...DAY_AND_MONTH, ...TIME_OF_DAY }),
+    /** `Sunday` */
+    formatWeekday: createDateFormatter({ weekday: 'long' }),
+    /** `S` */
+    formatWeekdayInitial: createDateFormatter({ weekday: 'narrow' }),
+    formatDuration,
+    /** `just now`, `12 min ago`, `2 d ago`; the date from 7 days on. */
+    formatRelativeTime: (time: TimeValue, nowMs: number): string => {
+      const ageMs = nowMs - new Date(time).getTime();
+      if (ageMs < SECOND_MS) return t('format.justNow');
+      if (ageMs >= MAX_RELATIVE_AGE_MS) return formatDate(time);
+      return t('format.ago', { duration: formatDuration(ageMs, 1) });
+    },
+  };
+}
