@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing, withOpacity } from '../../theme';
+import { AppText } from './AppText';
+
+type FieldFrameProps = {
+  label?: string;
+  error?: string;
+  /** Shown under the field while there is no `error`. */
+  hint?: string;
+  isFocused?: boolean;
+  children: ReactNode;
+};
+
+/** The label, box and message that all form fields share. */
+export function FieldFrame({ label, error, hint, isFocused = false, children }: FieldFrameProps) {
+  return (
+    <View style={styles.field}>
+      {label !== undefined && (
+        <AppText variant="bodySmall" weight="medium" color="textSecondary">
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.box, isFocused && styles.focused, error ? styles.invalid : null]}>{children}</View>
+      {error ? (
+        <AppText variant="bodySmall" color="negative" role="alert" aria-live="polite">
+          {error}
+        </AppText>
+      ) : (
+        hint !== undefined && (
+          <AppText variant="bodySmall" color="textTertiary">
+            {hint}
+          </AppText>
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: withOpacity(colors.accent, 0.7) },
+  invalid: { borderColor: colors.negative },
+});

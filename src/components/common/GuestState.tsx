@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { Card } from './Card';
+import { EmptyState } from './EmptyState';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+import { ScreenScroll } from './ScreenScroll';
+
+type GuestStateProps = {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  /** What the feature gives, a row each. */
+  benefits?: readonly { icon: LucideIcon; title: string; subtitle?: string }[];
+  onSignIn: () => void;
+};
+
+/** The whole scrolling body of a screen that needs an account. */
+export function GuestState({ icon, title, message, benefits, onSignIn }: GuestStateProps) {
+  const { t } = useTranslation();
+  return (
+    <ScreenScroll>
+      <EmptyState icon={icon} title={title} message={message} />
+      <Button label={t('common.signIn')} onPress={onSignIn} />
+      {benefits && (
+        <Card variant="list">
+          {benefits.map((benefit, index) => (
+            <ListRow
+              key={benefit.title}
+              leading={<IconTile icon={benefit.icon} />}
+              title={benefit.title}
+              subtitle={benefit.subtitle}
+              hasDivider={index < benefits.length - 1}
+            />
+          ))}
+        </Card>
+      )}
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,64 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, sizes, type ColorName } from '../../theme';
+import { Touchable } from './Touchable';
+
+type HeaderActionProps = {
+  icon: LucideIcon;
+  accessibilityLabel: string;
+  onPress: () => void;
+  color?: ColorName;
+  isFilled?: boolean;
+  hasDot?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** An icon-only button, for headers, rows and fields. */
+export function HeaderAction({
+  icon: Icon,
+  accessibilityLabel,
+  onPress,
+  color = 'textSecondary',
+  isFilled = false,
+  hasDot = false,
+  disabled,
+  style,
+}: HeaderActionProps) {
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.action, style]}
+    >
+      <Icon
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+        size={sizes.iconLarge}
+        strokeWidth={1.8}
+      />
+      {hasDot && <View style={styles.dot} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: {
+    position: 'absolute',
+    top: 8,
+    right: 9,
+    width: 11,
+    height: 11,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.accent,
+  },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, type ColorName } from '../../theme';
+
+type ProgressBarProps = {
+  /** Clamped to 0–1. */
+  fraction: number;
+  accessibilityLabel: string;
+  color?: ColorName;
+};
+
+export function ProgressBar({ fraction, accessibilityLabel, color = 'accent' }: ProgressBarProps) {
+  const percent = Math.round(100 * Math.min(1, Math.max(0, fraction || 0)));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      accessibilityLabel={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.border, overflow: 'hidden' },
+  fill: { height: '100%', borderRadius: radii.pill },
+});

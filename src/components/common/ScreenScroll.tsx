@@ -1,0 +1,38 @@
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { sizes, spacing } from '../../theme';
+import { PullToRefresh } from './PullToRefresh';
+import { useBottomPadding } from './useBottomPadding';
+
+// Room under the focused field for its message and a submit button or sticky footer.
+const DEFAULT_KEYBOARD_OFFSET = sizes.button + 2 * spacing.xxxl;
+
+type ScreenScrollProps = ScrollViewProps & {
+  onRefresh?: () => unknown;
+  /** The space kept between the focused field and the keyboard. */
+  keyboardOffset?: number;
+};
+
+/** A screen's or form's scrolling body, with the screen margin and a gap between children. */
+export function ScreenScroll({
+  onRefresh,
+  keyboardOffset = DEFAULT_KEYBOARD_OFFSET,
+  contentContainerStyle,
+  ...scrollProps
+}: ScreenScrollProps) {
+  const paddingBottom = useBottomPadding();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={keyboardOffset}
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+      {...scrollProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
+});

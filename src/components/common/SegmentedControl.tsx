@@ -1,0 +1,65 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+type SegmentedControlProps<Value extends string> = {
+  options: readonly {
+    value: Value;
+    label: string;
+    accessibilityLabel?: string;
+    /** The fill while selected, as for Buy and Sell. */
+    color?: 'positive' | 'negative';
+  }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Darkens the track, for use inside a card or sheet. */
+  isOnCard?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  isOnCard = false,
+  style,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View role="tablist" style={[styles.track, isOnCard && styles.trackOnCard, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const selectedTextColor = option.color ? 'textOnFill' : 'textPrimary';
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            accessibilityLabel={option.accessibilityLabel ?? option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View
+              style={[styles.segment, isSelected && { backgroundColor: colors[option.color ?? 'border'] }]}
+            >
+              <AppText
+                weight="semibold"
+                align="center"
+                color={isSelected ? selectedTextColor : 'textSecondary'}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.surface },
+  trackOnCard: { backgroundColor: colors.background },
+  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.badge + 1 },
+});

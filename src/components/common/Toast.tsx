@@ -1,0 +1,85 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { TextButton } from './TextButton';
+
+const VISIBLE_MS = 4000;
+const VISIBLE_WITH_ACTION_MS = 7000;
+
+const TONES = {
+  info: { Icon: Info, color: colors.accent },
+  success: { Icon: CircleCheck, color: colors.positive },
+  error: { Icon: CircleAlert, color: colors.negative },
+};
+
+type ToastContent = {
+  message: string;
+  tone?: keyof typeof TONES;
+  action?: { label: string; onPress: () => void };
+};
+
+export function showToast(content: ToastContent): void {
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: content.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+function ToastCard({
+  props: { message, tone = 'info', action },
+  isVisible,
+  hide,
+}: ToastConfigParams<ToastContent>) {
+  const { Icon, color } = TONES[tone];
+  // The library keeps a hidden toast mounted off screen, where screen readers would still find it.
+  if (!isVisible) return null;
+  return (
+    <View style={styles.toast} testID="toast">
+      <Icon color={color} size={sizes.icon} />
+      <AppText weight="medium" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { message: ToastCard };
+
+/** Renders the toasts of `showToast`. Mount it once, after everything it must cover. */
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={top + sizes.header} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.screen,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.controlTrack,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 8px 24px ${colors.backdrop}`,
+  },
+  message: { flex: 1, paddingVertical: spacing.lg },
+});

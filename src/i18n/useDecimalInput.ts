@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../app/useServices';
+import { CONVENTIONS } from './conventions';
+import { formatDecimalInput, parseDecimalInput, type DecimalInput } from './decimalInput';
+import type { Numeric } from './digits';
+import { useLanguage } from './useLanguage';
+
+/** Reads and writes the text of an `AmountField` for the app's language and the phone's region. */
+export function useDecimalInput() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { locale } = useServices();
+
+  return useMemo(() => {
+    const separators = { language: CONVENTIONS[language], region: locale.getNumberSeparators() };
+    const formatReading = (value: string) => value.replace('.', separators.language.decimalSeparator);
+
+    function getInputError(input: DecimalInput): string | undefined {
+      switch (input.status) {
+        case 'valid':
+          return undefined;
+        case 'empty':
+          return t('common.amount.required');
+        case 'invalid':
+          return t('common.amount.invalid', { example: formatReading('1234.56') });
+        case 'ambiguous':
+          return t('common.amount.ambiguous', {
+            first: formatReading(input.readings[0]),
+            second: formatReading(input.readings[1]),
+          });
+      }
+    }
+
+    return {
+      parseInput: (text: string) => parseDecimalInput(text, separators),
+      /** Returns text to prefill a field with. */
+      formatInput: (value: Numeric) => formatDecimalInput(value, separators),
+      /** Formats a decimal string without grouping, which is what made its text ambiguous. */
+      formatReading,
+      getInputError,
+    };
+  }, [language, locale, t]);
+}
