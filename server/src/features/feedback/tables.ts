@@ -1,0 +1,26 @@
+import { date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns.js';
+import { users } from '../accounts/tables.js';
+import type { TradeAnalysis } from './tradeAnalyzer.js';
+
+export const FEEDBACK_STATUSES = ['pending', 'ready', 'failed'] as const;
+
+export const tradeFeedback = pgTable(
+  'trade_feedback',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    tradeIds: uuid().array().notNull(),
+    status: text({ enum: FEEDBACK_STATUSES }).notNull(),
+    /** Set when the status becomes `ready`. */
+    analysis: jsonb().$type<TradeAnalysis>(),
+    createdAt: instant().notNull(),
+    /** The user's local date at `createdAt`: the day whose limit the request counts toward. */
+    localDate: date().notNull(),
+  },
+  (table) => [index('trade_feedback_history_index').on(table.userId, table.createdAt, table.id)],
+);
+
+export type TradeFeedbackRow = typeof tradeFeedback.$inferSelect;
