@@ -3,10 +3,14 @@ import { systemClock } from '../src/clock.js';
 import { applyMigrations } from '../src/db/applyMigrations.js';
 import { createPool } from '../src/db/database.js';
 import { createDependencies } from '../src/dependencies.js';
+import { createSmtpMailer } from '../src/gateways/mailer.js';
 import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/startServer.js';
 import { createDatabaseIfMissing, getDatabaseName } from './databases.js';
 import { readDevConfig } from './devConfig.js';
+import { DEV_RATE_LIMITS } from './devRateLimits.js';
+import { createOutboxRouter } from './mail/createOutboxRouter.js';
+import { startSmtpOutbox } from './mail/smtpOutbox.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 
 const config = readDevConfig();
@@ -15,16 +19,20 @@ await createDatabaseIfMissing(getDatabaseName(config.DATABASE_URL));
 const pool = createPool(config.DATABASE_URL, logger);
 await applyMigrations(pool);
 
+const outbox = await startSmtpOutbox();
+
 const dependencies = await createDependencies({
   config,
   clock: systemClock,
   logger,
   pool,
+  mailer: createSmtpMailer(config.SMTP_URL ?? outbox.url, config.MAIL_FROM ?? 'no-reply@paperwick.test'),
+  rateLimits: DEV_RATE_LIMITS,
 });
 await seedDatabase(dependencies);
 
 /** Routes under /dev, for the preview's control panel and the end-to-end tests. */
-const devRouters: Router[] = [];
+const devRouters: Router[] = [createOutboxRouter(outbox.emails)];
 
 await startServer(dependencies, devRouters);
 console.log(`API ready at http://127.0.0.1:${config.PORT}`);

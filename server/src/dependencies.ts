@@ -5,6 +5,7 @@ import type { Config } from './config.js';
 import { createDatabase, type Database } from './db/database.js';
 import { connectEventBus, type EventBus } from './db/eventBus.js';
 import { createAccessTokens, type AccessTokens } from './features/accounts/accessTokens.js';
+import type { Mailer } from './gateways/mailer.js';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
 
@@ -14,6 +15,7 @@ export interface InjectedDependencies {
   clock: Clock;
   logger: Logger;
   pool: pg.Pool;
+  mailer: Mailer;
   rateLimits?: Partial<RateLimits>;
 }
 

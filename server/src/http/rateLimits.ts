@@ -8,6 +8,12 @@ export interface RateLimit {
 export const DEFAULT_RATE_LIMITS = {
   /** Every authenticated request other than GET, per user. */
   write: { requestCount: 600, windowSeconds: 60, isShared: false },
+  signUpPerAddress: { requestCount: 20, windowSeconds: 3600, isShared: true },
+  signInPerAddress: { requestCount: 60, windowSeconds: 900, isShared: true },
+  /** Sign-ins per email, and password changes per user. */
+  passwordPerAccount: { requestCount: 10, windowSeconds: 900, isShared: true },
+  linkPerAddress: { requestCount: 30, windowSeconds: 3600, isShared: true },
+  linkPerEmail: { requestCount: 5, windowSeconds: 900, isShared: true },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

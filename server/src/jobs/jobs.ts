@@ -1,3 +1,4 @@
+import { accountJobs } from '../features/accounts/jobs.js';
 import type { Job } from './defineJob.js';
 
-export const jobs: Job[] = [];
+export const jobs: Job[] = [...accountJobs];

@@ -10,12 +10,14 @@ import { createDependencies, type InjectedDependencies } from '../../src/depende
 import { createRunnerOptions } from '../../src/jobs/startJobRunner.js';
 import { createLogger } from '../../src/logger.js';
 import { createFakeClock } from './fakeClock.js';
+import { createFakeMailer } from './fakeMailer.js';
 import { createTestUser, type TestUserFields } from './testUser.js';
 
 function createFakes() {
   const clock = createFakeClock();
   return {
     clock,
+    mailer: createFakeMailer(),
   };
 }
 

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.js';
 import { LANGUAGES } from '../../i18n/languages.js';
 
@@ -14,6 +14,11 @@ export const LEAGUES = [
   'grandmaster',
   'challenger',
 ] as const;
+
+export const LINK_PURPOSES = ['sign_in', 'confirm_email', 'reset_password'] as const;
+
+export const EMAIL_UNIQUE_INDEX = 'users_email_unique';
+export const DISPLAY_NAME_UNIQUE_INDEX = 'users_display_name_unique';
 
 export const users = pgTable(
   'users',
@@ -31,11 +36,11 @@ export const users = pgTable(
     leagueGroupId: uuid(),
     streakDays: integer().notNull().default(0),
     lastTaskDate: date(),
-    newsAlertsEnabled: boolean().notNull().default(false),
   },
   (table) => [
-    uniqueIndex('users_email_unique').on(sql`lower(${table.email})`),
-    uniqueIndex('users_display_name_unique').on(sql`lower(${table.displayName})`),
+    uniqueIndex(EMAIL_UNIQUE_INDEX).on(sql`lower(${table.email})`),
+    // lower() alone would keep the Turkish "IŞIK" and "ışık" distinct.
+    uniqueIndex(DISPLAY_NAME_UNIQUE_INDEX).on(sql`lower(translate(${table.displayName}, 'İı', 'ii'))`),
   ],
 );
 
@@ -47,6 +52,39 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: instant().notNull(),
+    /** When this session last proved access to the mailbox, which stands in for the current password. */
+    linkRedeemedAt: instant(),
   },
   (table) => [index('sessions_user_id_index').on(table.userId)],
 );
+
+/** A rotated token keeps its row, so that its reuse can be detected. */
+export const refreshTokens = pgTable(
+  'refresh_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+    rotatedAt: instant(),
+  },
+  (table) => [index('refresh_tokens_session_id_index').on(table.sessionId)],
+);
+
+/** Keyed by email, since a link can precede its account. `codeHash` and `sentAt` are set by the mail job. */
+export const signInLinks = pgTable(
+  'sign_in_links',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull(),
+    language: text({ enum: LANGUAGES }).notNull(),
+    purpose: text({ enum: LINK_PURPOSES }).notNull(),
+    codeHash: text().unique(),
+    expiresAt: instant().notNull(),
+    sentAt: instant(),
+  },
+  (table) => [index('sign_in_links_email_index').on(table.email)],
+);
+
+export type UserRow = typeof users.$inferSelect;

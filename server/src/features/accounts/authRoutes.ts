@@ -1,0 +1,89 @@
+import type { Request } from 'express';
+import { defineRoute } from '../../http/defineRoute.js';
+import { signIn, signUp } from './credentialService.js';
+import { redeemLink, requestLink } from './linkService.js';
+import {
+  linkRedemptionSchema,
+  linkRequestSchema,
+  redeemLinkRequestSchema,
+  refreshTokenRequestSchema,
+  sessionSchema,
+  signInRequestSchema,
+  signUpRequestSchema,
+  tokenPairSchema,
+} from './schemas.js';
+import { endSession, refreshSession } from './sessionService.js';
+
+// `request.ip` is undefined once the client has disconnected.
+const getClientAddress = (request: Request) => request.ip ?? 'disconnected';
+
+export const authRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/v1/auth/sign-up',
+    operationId: 'signUp',
+    summary: 'Creates an account, starts a session and emails a confirmation link',
+    access: 'public',
+    body: signUpRequestSchema,
+    response: sessionSchema,
+    async handle({ body, request }, dependencies) {
+      await dependencies.rateLimiter.consume('signUpPerAddress', getClientAddress(request));
+      return signUp(dependencies, body);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/auth/sign-in',
+    operationId: 'signIn',
+    summary: 'Starts a session with an email and a password',
+    access: 'public',
+    body: signInRequestSchema,
+    response: sessionSchema,
+    async handle({ body, request }, dependencies) {
+      await dependencies.rateLimiter.consume('signInPerAddress', getClientAddress(request));
+      await dependencies.rateLimiter.consume('passwordPerAccount', body.email);
+      return signIn(dependencies, body);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/auth/refresh',
+    operationId: 'refreshSession',
+    summary: 'Exchanges a refresh token for a new token pair',
+    access: 'public',
+    body: refreshTokenRequestSchema,
+    response: tokenPairSchema,
+    handle: ({ body }, dependencies) => refreshSession(dependencies, body.refreshToken),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/auth/sign-out',
+    operationId: 'signOut',
+    summary: "Ends the refresh token's session, which also unregisters its device",
+    access: 'public',
+    body: refreshTokenRequestSchema,
+    handle: ({ body }, { database }) => endSession(database, body.refreshToken),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/auth/links',
+    operationId: 'requestLink',
+    summary: 'Emails a one-time sign-in link, whether or not the email has an account',
+    access: 'public',
+    body: linkRequestSchema,
+    async handle({ body: { email, purpose = 'sign_in' }, language, request }, dependencies) {
+      await dependencies.rateLimiter.consume('linkPerAddress', getClientAddress(request));
+      await requestLink(dependencies, { email, language, purpose });
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/auth/links/redeem',
+    operationId: 'redeemLink',
+    summary: "Spends a link's code: confirms the email, and signs in or creates the account",
+    access: 'optional',
+    body: redeemLinkRequestSchema,
+    response: linkRedemptionSchema,
+    handle: ({ body, user }, dependencies) => redeemLink(dependencies, user, body),
+  }),
+];

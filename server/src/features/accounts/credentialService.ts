@@ -1,0 +1,85 @@
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/ApiError.js';
+import type { AuthenticatedUser } from './authenticateRequest.js';
+import { LINK_LIFETIME_MS } from './linkEmail.js';
+import { queueLink } from './linkService.js';
+import { hashPassword, verifyPassword } from './passwords.js';
+import type { PasswordUpdate, Session, SignInRequest, SignUpRequest, User } from './schemas.js';
+import { serializeUser } from './serializeUser.js';
+import { endUserSessions, startSession } from './sessionService.js';
+import { sessions } from './tables.js';
+import { findUserByEmail, getUser, insertUser, lockUserByEmail, updateUser } from './userRepository.js';
+
+export async function signUp(
+  dependencies: Dependencies,
+  { password, ...fields }: SignUpRequest,
+): Promise<Session> {
+  const { clock, database } = dependencies;
+  const passwordHash = await hashPassword(password);
+  return database.transaction(async (transaction) => {
+    const user = await insertUser(transaction, { ...fields, passwordHash, createdAt: clock.now() });
+    await queueLink(
+      transaction,
+      { email: user.email, language: user.language, purpose: 'confirm_email' },
+      clock.now(),
+    );
+    return {
+      ...(await startSession(dependencies, transaction, { userId: user.id })),
+      user: serializeUser(user),
+    };
+  });
+}
+
+export async function signIn(
+  dependencies: Dependencies,
+  { email, password }: SignInRequest,
+): Promise<Session> {
+  const { database } = dependencies;
+  const passwordHash = (await findUserByEmail(database, email))?.passwordHash ?? null;
+  if (!(await verifyPassword(passwordHash, password))) throw new ApiError(401, 'invalid_credentials');
+  return database.transaction(async (transaction) => {
+    // The password may have been changed or revoked while it was being verified.
+    const user = await lockUserByEmail(transaction, email);
+    if (user?.passwordHash !== passwordHash) throw new ApiError(401, 'invalid_credentials');
+    return {
+      ...(await startSession(dependencies, transaction, { userId: user.id })),
+      user: serializeUser(user),
+    };
+  });
+}
+
+async function getSession(database: Database, { id, sessionId }: AuthenticatedUser) {
+  const [session] = await database
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.id, sessionId), eq(sessions.userId, id)));
+  if (!session) throw new ApiError(401, 'unauthorized');
+  return session;
+}
+
+/** Requires the current password, unless there is none or the session has just redeemed an email link. */
+export async function setPassword(
+  { clock, database }: Dependencies,
+  caller: AuthenticatedUser,
+  { currentPassword, newPassword }: PasswordUpdate,
+): Promise<User> {
+  const { passwordHash: currentHash } = await getUser(database, caller.id);
+  const { linkRedeemedAt } = await getSession(database, caller);
+  const hasRecentLink = linkRedeemedAt && clock.now().getTime() - linkRedeemedAt.getTime() < LINK_LIFETIME_MS;
+  if (currentHash && !hasRecentLink) {
+    if (currentPassword === undefined) throw new ApiError(403, 'current_password_required');
+    if (!(await verifyPassword(currentHash, currentPassword)))
+      throw new ApiError(403, 'current_password_incorrect');
+  }
+
+  const passwordHash = await hashPassword(newPassword);
+  return database.transaction(async (transaction) => {
+    const user = await updateUser(transaction, caller.id, { passwordHash });
+    // Read again under the user's row lock: a session revoked during hashing rolls the update back.
+    await getSession(transaction, caller);
+    await endUserSessions(transaction, caller.id, caller.sessionId);
+    return serializeUser(user);
+  });
+}

@@ -1,0 +1,61 @@
+import { defineRoute } from '../../http/defineRoute.js';
+import { setPassword } from './credentialService.js';
+import { deleteAccount } from './deleteAccount.js';
+import { requestLink } from './linkService.js';
+import { passwordUpdateSchema, profileUpdateSchema, userSchema } from './schemas.js';
+import { serializeUser } from './serializeUser.js';
+import { getUser, updateUser } from './userRepository.js';
+
+export const profileRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/v1/me',
+    operationId: 'getCurrentUser',
+    summary: 'The signed-in user',
+    access: 'user',
+    response: userSchema,
+    handle: async ({ user }, { database }) => serializeUser(await getUser(database, user.id)),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/v1/me',
+    operationId: 'updateProfile',
+    summary: 'Changes the display name, language or time zone',
+    access: 'user',
+    body: profileUpdateSchema,
+    response: userSchema,
+    handle: async ({ body, user }, { database }) => serializeUser(await updateUser(database, user.id, body)),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/v1/me',
+    operationId: 'deleteAccount',
+    summary: 'Deletes the account with all its records and sessions',
+    access: 'user',
+    handle: ({ user }, { database }) => deleteAccount(database, user.id),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/v1/me/password',
+    operationId: 'setPassword',
+    summary: 'Sets or changes the password, and ends all other sessions',
+    access: 'user',
+    body: passwordUpdateSchema,
+    response: userSchema,
+    async handle({ body, user }, dependencies) {
+      await dependencies.rateLimiter.consume('passwordPerAccount', user.id);
+      return setPassword(dependencies, user, body);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/me/confirmation-link',
+    operationId: 'resendConfirmationLink',
+    summary: 'Emails a new confirmation link, unless the email is already confirmed',
+    access: 'user',
+    async handle({ user, language }, dependencies) {
+      const { email, emailConfirmedAt } = await getUser(dependencies.database, user.id);
+      if (!emailConfirmedAt) await requestLink(dependencies, { email, language, purpose: 'confirm_email' });
+    },
+  }),
+];

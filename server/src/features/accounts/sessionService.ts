@@ -1,0 +1,115 @@
+import { and, desc, eq, inArray, max, ne, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { getSingleRow } from '../../db/rows.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/ApiError.js';
+import type { TokenPair } from './schemas.js';
+import { deriveNextRefreshToken, generateSecretToken, hashSecretToken } from './secretTokens.js';
+import { refreshTokens, sessions } from './tables.js';
+
+export const MAX_SESSION_COUNT = 50;
+export const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60_000;
+export const REFRESH_RETRY_GRACE_PERIOD_MS = 5 * 60_000;
+
+const isSessionOfToken = (database: Database, refreshToken: string) =>
+  inArray(
+    sessions.id,
+    database
+      .select({ sessionId: refreshTokens.sessionId })
+      .from(refreshTokens)
+      .where(eq(refreshTokens.tokenHash, hashSecretToken(refreshToken))),
+  );
+
+async function findRefreshToken(database: Database, refreshToken: string) {
+  const tokenHash = hashSecretToken(refreshToken);
+  return (await database.select().from(refreshTokens).where(eq(refreshTokens.tokenHash, tokenHash)))[0];
+}
+
+/** Leaves room for one more session by ending the least recently refreshed ones. */
+async function evictExcessSessions(transaction: Database, userId: string): Promise<void> {
+  const excessSessionIds = transaction
+    .select({ id: sessions.id })
+    .from(sessions)
+    .leftJoin(refreshTokens, eq(refreshTokens.sessionId, sessions.id))
+    .where(eq(sessions.userId, userId))
+    .groupBy(sessions.id)
+    .orderBy(desc(sql`coalesce(${max(refreshTokens.createdAt)}, ${sessions.createdAt})`))
+    .offset(MAX_SESSION_COUNT - 1);
+  await transaction.delete(sessions).where(inArray(sessions.id, excessSessionIds));
+}
+
+export async function startSession(
+  { accessTokens, clock }: Dependencies,
+  transaction: Database,
+  fields: { userId: string; linkRedeemedAt?: Date },
+): Promise<TokenPair> {
+  const createdAt = clock.now();
+  await evictExcessSessions(transaction, fields.userId);
+  const { id: sessionId } = getSingleRow(
+    await transaction
+      .insert(sessions)
+      .values({ ...fields, createdAt })
+      .returning(),
+  );
+  const refreshToken = generateSecretToken();
+  await transaction
+    .insert(refreshTokens)
+    .values({ tokenHash: hashSecretToken(refreshToken), sessionId, createdAt });
+  return { accessToken: await accessTokens.sign(sessionId), refreshToken };
+}
+
+/** Resolves to the session id, or to undefined when `refreshToken` is unknown, expired or reused. */
+async function rotateRefreshToken(transaction: Database, refreshToken: string, nextToken: string, now: Date) {
+  // The session's lock serializes concurrent refreshes; the token is read after it is held.
+  await transaction.select().from(sessions).where(isSessionOfToken(transaction, refreshToken)).for('update');
+  const token = await findRefreshToken(transaction, refreshToken);
+  if (!token || now.getTime() - token.createdAt.getTime() >= REFRESH_TOKEN_LIFETIME_MS) return undefined;
+  const { sessionId, tokenHash, rotatedAt } = token;
+
+  if (!rotatedAt) {
+    await transaction
+      .update(refreshTokens)
+      .set({ rotatedAt: now })
+      .where(eq(refreshTokens.tokenHash, tokenHash));
+    await transaction
+      .insert(refreshTokens)
+      .values({ tokenHash: hashSecretToken(nextToken), sessionId, createdAt: now });
+    return sessionId;
+  }
+
+  // A rotated successor proves that the first response arrived, so this request is not a retry.
+  const successor = await findRefreshToken(transaction, nextToken);
+  const isWithinGracePeriod = now.getTime() - rotatedAt.getTime() <= REFRESH_RETRY_GRACE_PERIOD_MS;
+  if (isWithinGracePeriod && successor?.rotatedAt === null) return sessionId;
+  await endSession(transaction, refreshToken);
+  return undefined;
+}
+
+export async function refreshSession(
+  { accessTokens, clock, config, database }: Dependencies,
+  refreshToken: string,
+): Promise<TokenPair> {
+  const nextToken = deriveNextRefreshToken(refreshToken, config.JWT_SECRET);
+  const sessionId = await database.transaction((transaction) =>
+    rotateRefreshToken(transaction, refreshToken, nextToken, clock.now()),
+  );
+  // Thrown after the commit, so that a session ended for reuse stays ended.
+  if (!sessionId) throw new ApiError(401, 'session_expired');
+  return { accessToken: await accessTokens.sign(sessionId), refreshToken: nextToken };
+}
+
+export async function endSession(database: Database, refreshToken: string): Promise<void> {
+  await database.delete(sessions).where(isSessionOfToken(database, refreshToken));
+}
+
+export async function endUserSessions(
+  database: Database,
+  userId: string,
+  retainedSessionId?: string,
+): Promise<void> {
+  await database
+    .delete(sessions)
+    .where(
+      and(eq(sessions.userId, userId), retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined),
+    );
+}
