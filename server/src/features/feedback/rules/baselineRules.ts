@@ -1,0 +1,81 @@
+import { max, median, sum } from 'simple-statistics';
+import type { Finding, ReviewedTrade } from '../tradeAnalyzer.js';
+import {
+  calculateProfitCapture,
+  getHoldMs,
+  getMaxEquitySharePct,
+  getMedianHoldMs,
+  sumCostUsdt,
+  summarizeFlaggedTrades,
+  sumPnlUsdt,
+  toPercent,
+} from '../tradeMetrics.js';
+
+/** A measure that needs only one trade. Its finding always links to at least one. */
+export type BaselineRule = (trades: ReviewedTrade[]) => Omit<Finding, 'code'> | null;
+
+/** Differences that round to 0.0% are reported as level. */
+const LEVEL_MARGIN_PCT = 0.05;
+
+/** The P/L of putting each buy's amount into Bitcoin instead, until the trade's exit. */
+function calculateBitcoinPnlUsdt({ buys, exitBitcoinPriceUsd }: ReviewedTrade): number | null {
+  if (exitBitcoinPriceUsd === null) return null;
+  let pnlUsdt = 0;
+  for (const { amountUsdt, bitcoinPriceUsd } of buys) {
+    if (bitcoinPriceUsd === null) return null;
+    pnlUsdt += amountUsdt * (exitBitcoinPriceUsd / bitcoinPriceUsd - 1);
+  }
+  return pnlUsdt;
+}
+
+/** Null when the feed had no Bitcoin price for any of the trades. */
+export const evaluateBenchmarkReturn: BaselineRule = (trades) => {
+  const comparisons = trades.flatMap((trade) => {
+    const bitcoinPnlUsdt = calculateBitcoinPnlUsdt(trade);
+    return bitcoinPnlUsdt === null ? [] : [{ trade, bitcoinPnlUsdt }];
+  });
+  if (comparisons.length === 0) return null;
+
+  const comparedTrades = comparisons.map(({ trade }) => trade);
+  const costUsdt = sumCostUsdt(comparedTrades);
+  const returnPct = toPercent(sumPnlUsdt(comparedTrades), costUsdt);
+  const bitcoinReturnPct = toPercent(sum(comparisons.map(({ bitcoinPnlUsdt }) => bitcoinPnlUsdt)), costUsdt);
+  const parameters = { returnPct, bitcoinReturnPct };
+
+  if (returnPct - bitcoinReturnPct <= -LEVEL_MARGIN_PCT) {
+    const trailing = comparisons.filter(({ trade, bitcoinPnlUsdt }) => trade.pnlUsdt < bitcoinPnlUsdt);
+    return { variant: 'behind', parameters, ...summarizeFlaggedTrades(trailing.map(({ trade }) => trade)) };
+  }
+  const variant = returnPct - bitcoinReturnPct < LEVEL_MARGIN_PCT ? 'level' : 'ahead';
+  return { variant, parameters, ...summarizeFlaggedTrades(comparedTrades), impactUsdt: 0 };
+};
+
+export const evaluatePositionSize: BaselineRule = (trades) => {
+  const sharesPct = trades.map(getMaxEquitySharePct);
+  const maxSharePct = max(sharesPct);
+  return {
+    parameters: { count: trades.length, medianSharePct: median(sharesPct), maxSharePct },
+    ...summarizeFlaggedTrades(trades.filter((trade) => getMaxEquitySharePct(trade) === maxSharePct)),
+  };
+};
+
+export const evaluateHoldingTime: BaselineRule = (trades) => {
+  const maxHoldMs = max(trades.map(getHoldMs));
+  return {
+    parameters: { count: trades.length, medianHoldMs: getMedianHoldMs(trades), maxHoldMs },
+    ...summarizeFlaggedTrades(trades.filter((trade) => getHoldMs(trade) === maxHoldMs)),
+  };
+};
+
+export const evaluateExitEfficiency: BaselineRule = (trades) => {
+  const gainingTrades = trades.filter((trade) => trade.maxFavorableExcursionUsdt > 0);
+  if (gainingTrades.length === 0) {
+    return {
+      variant: 'noGain',
+      parameters: { netPnlUsdt: sumPnlUsdt(trades) },
+      ...summarizeFlaggedTrades(trades),
+    };
+  }
+  const { bestGainUsdt, keptPct } = calculateProfitCapture(gainingTrades);
+  return { variant: 'gain', parameters: { bestGainUsdt, keptPct }, ...summarizeFlaggedTrades(gainingTrades) };
+};

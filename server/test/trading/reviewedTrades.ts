@@ -1,0 +1,55 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import type { ReviewedBuy, ReviewedTrade } from '../../src/features/feedback/tradeAnalyzer.js';
+
+const START_TIME_MS = Date.parse('2027-01-01T00:00:00Z');
+const EQUITY_USDT = 50_000;
+
+export interface TradeFields {
+  pnlUsdt?: number;
+  costUsdt?: number;
+  holdMinutes?: number;
+  /** From the previous trade's exit to this trade's entry. */
+  gapMinutes?: number;
+  bestPnlUsdt?: number;
+  coinId?: string;
+  exitBitcoinPriceUsd?: number | null;
+  buy?: Partial<ReviewedBuy>;
+}
+
+/** Consecutive trades with ids `trade-0`, `trade-1` and so on. The defaults trigger no rule. */
+export function createHistory(tradeFields: TradeFields[]): ReviewedTrade[] {
+  let timeMs = START_TIME_MS;
+  return tradeFields.map((fields, index) => {
+    const { pnlUsdt = 10, costUsdt = 1000, holdMinutes = 120, exitBitcoinPriceUsd = 60_000 } = fields;
+    timeMs +=
+      fields.gapMinutes === undefined ? 48 * millisecondsInHour : fields.gapMinutes * millisecondsInMinute;
+    const entryAt = new Date(timeMs);
+    timeMs += holdMinutes * millisecondsInMinute;
+    return {
+      id: `trade-${index}`,
+      coinId: fields.coinId ?? 'ethereum',
+      costUsdt,
+      pnlUsdt,
+      entryAt,
+      exitAt: new Date(timeMs),
+      exitBitcoinPriceUsd,
+      maxFavorableExcursionUsdt: fields.bestPnlUsdt ?? Math.max(pnlUsdt, 0),
+      buys: [
+        {
+          filledAt: entryAt,
+          amountUsdt: costUsdt,
+          equityUsdt: EQUITY_USDT,
+          positionValueUsdt: costUsdt,
+          change24hPct: 0,
+          coinRank: 2,
+          bitcoinPriceUsd: 60_000,
+          fearGreedValue: 50,
+          ...fields.buy,
+        },
+      ],
+    };
+  });
+}
+
+export const repeatTrade = (count: number, fields: TradeFields = {}): TradeFields[] =>
+  Array.from({ length: count }, () => fields);
