@@ -1,4 +1,5 @@
 import { accountJobs } from '../features/accounts/jobs.js';
+import { pruneNewsJob } from '../features/news/jobs.js';
 import type { Job } from './defineJob.js';
 
-export const jobs: Job[] = [...accountJobs];
+export const jobs: Job[] = [...accountJobs, pruneNewsJob];

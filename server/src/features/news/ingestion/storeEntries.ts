@@ -1,0 +1,72 @@
+import { addMilliseconds, compareAsc, max, min, subMilliseconds } from 'date-fns';
+import type { Database } from '../../../db/database.js';
+import type { FeedEntry } from '../../../gateways/news/newsSource.js';
+import type { Language } from '../../../i18n/languages.js';
+import { CLUSTER_WINDOW_MS, findClusterId } from '../clustering/findCluster.js';
+import { extractHeadlineFeatures } from '../clustering/headlineFeatures.js';
+import { lockNews } from '../repository.js';
+import type { NewsItemRow } from '../tables.js';
+import { createItem, mergeVersions, type ImportContext } from './itemVersions.js';
+import { listItemsByUrl, listItemsInPeriod, upsertItems } from './repository.js';
+
+const addFeatures = (item: NewsItemRow) => ({
+  ...item,
+  ...extractHeadlineFeatures(item.title, item.language),
+});
+
+async function assignClusters(
+  database: Database,
+  items: NewsItemRow[],
+  language: Language,
+): Promise<NewsItemRow[]> {
+  if (items.length === 0) return [];
+  const times = items.map((item) => item.publishedAt);
+  const start = subMilliseconds(min(times), CLUSTER_WINDOW_MS);
+  const end = addMilliseconds(max(times), CLUSTER_WINDOW_MS);
+  const members = (await listItemsInPeriod(database, language, start, end)).map(addFeatures);
+
+  return items
+    .toSorted((first, second) => compareAsc(first.publishedAt, second.publishedAt))
+    .map((item) => {
+      const member = addFeatures(item);
+      const clusterId = findClusterId(member, members) ?? item.id;
+      members.push({ ...member, clusterId });
+      return { ...item, clusterId };
+    });
+}
+
+/** A feed can list one URL twice. */
+function removeDuplicateUrls(items: NewsItemRow[]): NewsItemRow[] {
+  const itemsByUrl = new Map<string, NewsItemRow>();
+  for (const item of items) {
+    const earlierItem = itemsByUrl.get(item.url);
+    itemsByUrl.set(item.url, earlierItem ? (mergeVersions(earlierItem, item) ?? earlierItem) : item);
+  }
+  return [...itemsByUrl.values()];
+}
+
+/** Adds one feed's new articles and updates its edited ones. Call it inside a SQL transaction. */
+export async function storeEntries(
+  transaction: Database,
+  entries: FeedEntry[],
+  context: ImportContext,
+): Promise<void> {
+  if (entries.length === 0) return;
+  const items = removeDuplicateUrls(entries.map((entry) => createItem(entry, context)));
+
+  await lockNews(transaction);
+  const storedItems = await listItemsByUrl(
+    transaction,
+    items.map((item) => item.url),
+  );
+  const storedItemsByUrl = new Map(storedItems.map((item) => [item.url, item]));
+  const editedItems = items.flatMap((item) => {
+    const storedItem = storedItemsByUrl.get(item.url);
+    return (storedItem && mergeVersions(storedItem, item)) ?? [];
+  });
+  const newItems = items.filter((item) => !storedItemsByUrl.has(item.url));
+  await upsertItems(transaction, [
+    ...editedItems,
+    ...(await assignClusters(transaction, newItems, context.feed.language)),
+  ]);
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/ApiError.js';
+import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { timestampSchema } from '../../http/schemas.js';
+import { findNewsItem, listClusterKeys, listClusterMembers } from './repository.js';
+import type { NewsItem, NewsQuery } from './schemas.js';
+import { groupByCluster, selectDisplayedItem, toNewsItem } from './stories.js';
+import type { NewsItemRow } from './tables.js';
+
+// PostgreSQL has no year 0.
+const cursorSchema = z.object({ publishedAt: timestampSchema.regex(/^[1-9]/), id: z.uuid() });
+
+export async function listNews({ database, clock }: Dependencies, { cursor, ...query }: NewsQuery) {
+  const after = cursor ? decodeCursor(cursorSchema, cursor) : undefined;
+  const keys = await listClusterKeys(database, { ...query, limit: query.limit + 1 }, after);
+  const pageKeys = keys.slice(0, query.limit);
+  const clusters = groupByCluster(
+    await listClusterMembers(
+      database,
+      pageKeys.map((key) => key.id),
+    ),
+  );
+  const now = clock.now();
+  return {
+    items: pageKeys.flatMap(({ id }) => {
+      // A cluster can be pruned between the two queries.
+      const members = clusters.get(id);
+      return members ? toNewsItem(selectDisplayedItem(members, now), members, now) : [];
+    }),
+    nextCursor: keys.length > query.limit ? encodeCursor(pageKeys.at(-1)) : null,
+  };
+}
+
+export async function requireNewsItem(database: Database, id: string): Promise<NewsItemRow> {
+  const item = await findNewsItem(database, id);
+  if (!item) throw new ApiError(404, 'news_item_not_found');
+  return item;
+}
+
+export async function getNewsItem({ database, clock }: Dependencies, id: string): Promise<NewsItem> {
+  const item = await requireNewsItem(database, id);
+  return toNewsItem(item, await listClusterMembers(database, [item.clusterId]), clock.now());
+}

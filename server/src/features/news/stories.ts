@@ -1,0 +1,49 @@
+import { isBreaking } from './breaking/breakingRule.js';
+import type { NewsItem } from './schemas.js';
+import type { NewsItemRow } from './tables.js';
+
+/** Keeps the order of `items` within each cluster. */
+export function groupByCluster(items: Iterable<NewsItemRow>): Map<string, NewsItemRow[]> {
+  const clusters = new Map<string, NewsItemRow[]>();
+  for (const item of items) clusters.set(item.clusterId, [...(clusters.get(item.clusterId) ?? []), item]);
+  return clusters;
+}
+
+export const mergeCoinTags = (items: NewsItemRow[]): string[] => [
+  ...new Set(items.flatMap((item) => item.coinTags)),
+];
+
+export function getFirstItem(members: NewsItemRow[]): NewsItemRow {
+  const firstItem = members.find((member) => member.id === member.clusterId);
+  if (!firstItem)
+    throw new Error(`Expected members to include the first item of cluster ${members[0]?.clusterId}`);
+  return firstItem;
+}
+
+/** A story is shown by its first item, or while only a later item is breaking, by that one. */
+export function selectDisplayedItem(members: NewsItemRow[], now: Date): NewsItemRow {
+  const firstItem = getFirstItem(members);
+  return [firstItem, ...members].find((member) => isBreaking(member, now)) ?? firstItem;
+}
+
+const toRelatedItem = ({ id, title, source, url, publishedAt }: NewsItemRow) => ({
+  id,
+  title,
+  source,
+  url,
+  publishedAt: publishedAt.toISOString(),
+});
+
+export function toNewsItem(item: NewsItemRow, members: NewsItemRow[], now: Date): NewsItem {
+  return {
+    ...toRelatedItem(item),
+    clusterId: item.clusterId,
+    summary: item.summary,
+    imageUrl: item.imageUrl,
+    language: item.language,
+    coinTags: mergeCoinTags([item, ...members]),
+    breaking: isBreaking(item, now),
+    analysis: item.isAnalysis,
+    relatedItems: members.filter((member) => member.id !== item.id).map(toRelatedItem),
+  };
+}

@@ -1,0 +1,116 @@
+import { sql } from 'drizzle-orm';
+import { boolean, customType, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns.js';
+import { LANGUAGES } from '../../i18n/languages.js';
+import { users } from '../accounts/tables.js';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+const userIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+/** The polling state of each configured feed. */
+export const newsFeedStates = pgTable('news_feed_states', {
+  url: text().primaryKey(),
+  etag: text(),
+  lastModified: text(),
+  failureCount: integer().notNull().default(0),
+  nextPollAt: instant().notNull(),
+  isImported: boolean().notNull().default(false),
+});
+
+/** One row per story, with what the list filters on. Its id is that of its first item. */
+export const newsClusters = pgTable(
+  'news_clusters',
+  {
+    id: uuid().primaryKey(),
+    language: text({ enum: LANGUAGES }).notNull(),
+    /** The first item's time. Later items do not move the story, which keeps cursors stable. */
+    publishedAt: instant().notNull(),
+    coinTags: text().array().notNull(),
+    isAnalysis: boolean().notNull(),
+    searchVector: tsvector().notNull(),
+    isPushed: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('news_clusters_time_index').on(table.publishedAt, table.id),
+    index('news_clusters_language_index').on(table.language, table.publishedAt, table.id),
+    index('news_clusters_analysis_index')
+      .on(table.publishedAt, table.id)
+      .where(sql`${table.isAnalysis}`),
+    // Reads far outnumber writes, so the GIN indexes keep no pending list for readers to scan.
+    index('news_clusters_coin_tags_index').using('gin', table.coinTags).with({ fastupdate: false }),
+    index('news_clusters_search_index').using('gin', table.searchVector).with({ fastupdate: false }),
+  ],
+);
+
+export const newsItems = pgTable(
+  'news_items',
+  {
+    id: uuid().primaryKey(),
+    clusterId: uuid()
+      .notNull()
+      .references(() => newsClusters.id, { onDelete: 'cascade' }),
+    url: text().notNull().unique(),
+    title: text().notNull(),
+    summary: text().notNull(),
+    imageUrl: text(),
+    source: text().notNull(),
+    language: text({ enum: LANGUAGES }).notNull(),
+    /** The feed's date, or the time first seen when `hasValidDate` is false. */
+    publishedAt: instant().notNull(),
+    /** The date as the feed gave it, which identifies the version of the article. */
+    feedDate: instant(),
+    hasValidDate: boolean().notNull(),
+    storedAt: instant().notNull(),
+    coinTags: text().array().notNull(),
+    isAnalysis: boolean().notNull(),
+    isMarkedBreaking: boolean().notNull(),
+    /** Set once the breaking rule holds. The item counts as breaking only while it is recent. */
+    meetsBreakingRule: boolean().notNull(),
+    isFromFirstImport: boolean().notNull(),
+  },
+  (table) => [
+    index('news_items_cluster_id_index').on(table.clusterId),
+    index('news_items_published_at_index').on(table.publishedAt),
+  ],
+);
+
+export type NewsItemRow = typeof newsItems.$inferSelect;
+
+export const savedNewsItems = pgTable(
+  'saved_news_items',
+  {
+    userId: userIdColumn(),
+    newsItemId: uuid()
+      .notNull()
+      .references(() => newsItems.id),
+    savedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.newsItemId] }),
+    index('saved_news_items_news_item_id_index').on(table.newsItemId),
+  ],
+);
+
+export const newsPreferences = pgTable('news_preferences', {
+  userId: userIdColumn().primaryKey(),
+  alertsEnabled: boolean().notNull().default(false),
+  /** Null stands for the user's language and English. */
+  languages: text({ enum: LANGUAGES }).array(),
+});
+
+/** Recent breaking-news pushes, for the daily limit. */
+export const breakingNewsPushes = pgTable(
+  'breaking_news_pushes',
+  {
+    userId: userIdColumn(),
+    clusterId: uuid().notNull(),
+    language: text({ enum: LANGUAGES }).notNull(),
+    /** Identifies the same event in another language. Null when the story names no coin. */
+    topicKey: text(),
+    pushedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.clusterId] })],
+);

@@ -1,0 +1,122 @@
+import type { Language } from '../../../i18n/languages.js';
+import { foldText, type Word } from '../words.js';
+import type { CoinName, TaggableCoin } from './coinIndex.js';
+import {
+  COIN_CONTEXT_WORDS,
+  CONJUNCTIONS,
+  DETERMINERS,
+  isFrequentWord,
+  isLocalWord,
+  isOrdinaryWord,
+  NON_COIN_TERMS,
+} from './vocabulary.js';
+
+/** The words that spell a name or symbol, with their surroundings. */
+export interface Mention {
+  words: [Word, ...Word[]];
+  previous: Word | undefined;
+  next: Word | undefined;
+  language: Language;
+  /** False in Title Case and in German, where ordinary nouns are capitalized too. */
+  isCapitalizationSignificant: boolean;
+}
+
+/** Headlines name coins up to this rank without introducing them. */
+const MAX_WELL_KNOWN_RANK = 200;
+/** Up to this rank, a capitalized rare word ("Stellar") more often means the coin than not. */
+const MAX_MAJOR_RANK = 60;
+const MAX_SHORT_SYMBOL_RANK = 350;
+const MIN_UNAMBIGUOUS_LENGTH = 3;
+const CLAUSE_BOUNDARY_PATTERN = /[.:;!?|–—‘“"«¿¡]| [-']/;
+const LIST_SEPARATOR_PATTERN = /^(, | & |\/)$/;
+
+export const isCapitalized = ({ text }: Word): boolean => !/^\p{Ll}/u.test(text);
+const isUpperCase = (text: string) => /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
+const isLowerCase = (text: string) => text === text.toLowerCase();
+const startsClause = ({ previous, words }: Mention) =>
+  !previous || CLAUSE_BOUNDARY_PATTERN.test(words[0].separator);
+
+/** "Sonic price", "Render-Kurs" */
+function hasCoinContext({ next }: Mention): boolean {
+  return next !== undefined && /^[ -]$/.test(next.separator) && COIN_CONTEXT_WORDS.has(next.folded);
+}
+
+/** A capitalized word that neither starts a clause nor belongs to a longer name. */
+function isProperNoun(mention: Mention): boolean {
+  const { previous, words, next } = mention;
+  const continuesName = previous !== undefined && words[0].separator === ' ' && isCapitalized(previous);
+  const startsLongerName = next?.separator === ' ' && /^\p{Lu}/u.test(next.text);
+  return mention.isCapitalizationSignificant && !startsClause(mention) && !continuesName && !startsLongerName;
+}
+
+/** "Zcash, Dash and Monero" */
+function isListItem({ previous, words, next }: Mention): boolean {
+  const followsItem =
+    LIST_SEPARATOR_PATTERN.test(words[0].separator) || CONJUNCTIONS.has(previous?.folded ?? '');
+  const precedesItem = !next || LIST_SEPARATOR_PATTERN.test(next.separator) || CONJUNCTIONS.has(next.folded);
+  return followsItem && precedesItem;
+}
+
+function isRareWordUsedAsName({ previous, words: [word], next, language }: Mention): boolean {
+  const isInNounPhrase = DETERMINERS.has(previous?.folded ?? '') || next?.folded === 'of';
+  return !isFrequentWord(word.folded) && !isLocalWord(word.folded, language) && !isInNounPhrase;
+}
+
+/** Whether `mention`, which spells `name`, means that coin. */
+export function isNameMention({ coin, text, isAlias }: CoinName, mention: Mention): boolean {
+  const { words, next, language } = mention;
+  const writtenText = words.map((word) => word.text).join('');
+  const hasCapital = words.some(isCapitalized);
+  const isOrdinary = words.every((word) => isOrdinaryWord(word.folded, language));
+
+  if (!coin) return true;
+  if (isAlias) return hasCapital || !isOrdinary || isLowerCase(text);
+  // "Stellar (XLM)"
+  if (next?.separator.includes('(') && next.folded === foldText(coin.symbol)) return true;
+  if (words.every((word) => NON_COIN_TERMS.has(word.folded))) return false;
+
+  const isWellKnown = coin.rank <= MAX_WELL_KNOWN_RANK;
+  if (!isOrdinary && writtenText.length >= MIN_UNAMBIGUOUS_LENGTH) {
+    if (isWellKnown || isLowerCase(text)) return true;
+    return isUpperCase(text) ? isUpperCase(writtenText) : hasCapital;
+  }
+
+  if (!hasCapital || !isWellKnown) return false;
+  if (words.length > 1 || hasCoinContext(mention) || isListItem(mention) || isProperNoun(mention))
+    return true;
+  return (
+    coin.rank <= MAX_MAJOR_RANK &&
+    writtenText.length >= MIN_UNAMBIGUOUS_LENGTH &&
+    isRareWordUsedAsName(mention)
+  );
+}
+
+/** True inside a run of capitals such as "JUST IN", but not in a list such as "LINK, DOT". */
+function isEmphasized({ previous, words, next, language }: Mention): boolean {
+  const isEmphasizedWord = (word: Word | undefined, separator: string | undefined) =>
+    word !== undefined &&
+    separator === ' ' &&
+    word.text.length > 1 &&
+    isUpperCase(word.text) &&
+    !NON_COIN_TERMS.has(word.folded) &&
+    isOrdinaryWord(word.folded, language);
+  return isEmphasizedWord(previous, words[0].separator) || isEmphasizedWord(next, next?.separator);
+}
+
+/** Whether `mention`, which spells the symbol of `coin`, means that coin. */
+export function isSymbolMention(coin: TaggableCoin, mention: Mention): boolean {
+  const [{ text, folded, separator }] = mention.words;
+  // "$SOL", but not "$100" or "$1B".
+  if (separator.endsWith('$')) return /^\p{L}/u.test(text);
+  if (NON_COIN_TERMS.has(folded) || text.length === 1) return false;
+
+  const isOrdinary = isOrdinaryWord(folded, mention.language);
+  const isWellKnown = coin.rank <= MAX_WELL_KNOWN_RANK;
+  // Mixed-case symbols such as "USDe".
+  if (!isUpperCase(text)) return !isOrdinary && isWellKnown && /^\p{Lu}{2}/u.test(text);
+  if (hasCoinContext(mention)) return true;
+  if (text.length < MIN_UNAMBIGUOUS_LENGTH) return isWellKnown && isListItem(mention);
+  if (isOrdinary) return isWellKnown && !isEmphasized(mention);
+  // Most three-letter abbreviations are also the symbol of some minor coin.
+  return text.length > MIN_UNAMBIGUOUS_LENGTH || coin.rank <= MAX_SHORT_SYMBOL_RANK;
+}

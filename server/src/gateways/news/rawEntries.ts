@@ -1,0 +1,75 @@
+import { parseFeed, type AtomFeed, type MediaNs, type RssFeed } from 'feedsmith';
+
+/** The fields of an RSS item or Atom entry under common names, not yet cleaned or validated. */
+export interface RawEntry {
+  link: string | undefined;
+  titleHtml: string | undefined;
+  summaryHtml: string | undefined;
+  date: string | undefined;
+  categories: (string | undefined)[];
+  /** In order of preference. */
+  imageUrls: (string | undefined)[];
+}
+
+const IMAGE_SOURCE_PATTERN = /<img\b[^<>]*?\ssrc=["']([^"'<>]+)["']/i;
+
+const isImage = ({ type, medium }: { type?: string; medium?: string }) =>
+  (medium ?? type ?? 'image').startsWith('image');
+
+function listMediaImageUrls(media: MediaNs.ItemOrFeed | undefined) {
+  return [media, ...(media?.groups ?? [])].flatMap((group) =>
+    [...(group?.contents?.filter(isImage) ?? []), ...(group?.thumbnails ?? [])].map(({ url }) => url),
+  );
+}
+
+const findInlineImageUrl = (html: string | undefined) =>
+  html?.match(IMAGE_SOURCE_PATTERN)?.[1]?.replace(/&(amp|#0?38);/g, '&');
+
+function readRssItem(item: RssFeed.Item<string>): RawEntry {
+  const { guid } = item;
+  const isGuidLink = guid?.isPermaLink !== false && guid?.value?.startsWith('http');
+  return {
+    link: item.feedburner?.origLink ?? item.link ?? (isGuidLink ? guid?.value : undefined),
+    titleHtml: item.title,
+    summaryHtml: item.description ?? item.content?.encoded,
+    date: item.pubDate ?? item.dc?.dates?.[0] ?? item.atom?.updated,
+    categories: item.categories?.map(({ name }) => name) ?? item.dc?.subjects ?? [],
+    imageUrls: [
+      ...listMediaImageUrls(item.media),
+      item.enclosures?.find(isImage)?.url,
+      findInlineImageUrl(item.description),
+      findInlineImageUrl(item.content?.encoded),
+    ],
+  };
+}
+
+function readAtomEntry(entry: AtomFeed.Entry<string>): RawEntry {
+  const links = entry.links ?? [];
+  return {
+    link: links.find(({ rel = 'alternate' }) => rel === 'alternate')?.href,
+    titleHtml: entry.title?.value,
+    summaryHtml: entry.summary?.value ?? entry.content?.value,
+    date: entry.published ?? entry.updated,
+    categories: entry.categories?.map(({ label, term }) => label ?? term) ?? [],
+    imageUrls: [
+      ...listMediaImageUrls(entry.media),
+      links.find((link) => link.rel === 'enclosure' && isImage(link))?.href,
+      findInlineImageUrl(entry.summary?.value),
+      findInlineImageUrl(entry.content?.value),
+    ],
+  };
+}
+
+/** Throws when `xml` is not an RSS or Atom document. */
+export function readRawEntries(xml: string): RawEntry[] {
+  const { format, feed } = parseFeed(xml);
+  switch (format) {
+    case 'rss':
+    case 'rdf':
+      return feed.items?.map(readRssItem) ?? [];
+    case 'atom':
+      return feed.entries?.map(readAtomEntry) ?? [];
+    case 'json':
+      throw new Error('Expected an RSS or Atom document, received a JSON Feed');
+  }
+}
