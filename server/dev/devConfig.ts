@@ -14,6 +14,8 @@ export function readDevConfig(): DevConfig {
     PUBLIC_URL: `http://127.0.0.1:${process.env.PORT || 4000}`,
     JWT_SECRET: 'paperwick-dev-secret-never-for-production',
     LOG_LEVEL: 'warn',
+    // The simulator has no request limit.
+    PRICE_FEED_REQUESTS_PER_MINUTE: process.env.PRICE_FEED_URL ? undefined : '1000000',
     ...process.env,
     // Real prices must not mix with simulated history.
     DATABASE_URL: getDatabaseUrl(process.env.PRICE_FEED_URL ? `${databaseName}_feed` : databaseName),

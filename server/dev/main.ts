@@ -3,6 +3,8 @@ import { systemClock } from '../src/clock.js';
 import { applyMigrations } from '../src/db/applyMigrations.js';
 import { createPool } from '../src/db/database.js';
 import { createDependencies } from '../src/dependencies.js';
+import { pollPrices } from '../src/features/markets/pollPrices.js';
+import { createHttpPriceSource } from '../src/gateways/httpPriceSource.js';
 import { createSmtpMailer } from '../src/gateways/mailer.js';
 import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/startServer.js';
@@ -11,7 +13,10 @@ import { readDevConfig } from './devConfig.js';
 import { DEV_RATE_LIMITS } from './devRateLimits.js';
 import { createOutboxRouter } from './mail/createOutboxRouter.js';
 import { startSmtpOutbox } from './mail/smtpOutbox.js';
+import { createPriceRouter } from './prices/createPriceRouter.js';
+import { createSimulatedPriceSource } from './prices/simulatedPriceSource.js';
 import { seedDatabase } from './seed/seedDatabase.js';
+import { seedMarkets } from './seed/seedMarkets.js';
 
 const config = readDevConfig();
 const logger = createLogger(config.LOG_LEVEL);
@@ -20,19 +25,26 @@ const pool = createPool(config.DATABASE_URL, logger);
 await applyMigrations(pool);
 
 const outbox = await startSmtpOutbox();
+const { PRICE_FEED_URL } = config;
+const simulatedPriceSource = createSimulatedPriceSource(systemClock, config.PUBLIC_URL);
 
 const dependencies = await createDependencies({
   config,
   clock: systemClock,
   logger,
   pool,
+  priceSource: PRICE_FEED_URL
+    ? createHttpPriceSource({ ...config, PRICE_FEED_URL }, systemClock, logger)
+    : simulatedPriceSource,
   mailer: createSmtpMailer(config.SMTP_URL ?? outbox.url, config.MAIL_FROM ?? 'no-reply@paperwick.test'),
   rateLimits: DEV_RATE_LIMITS,
 });
+await (PRICE_FEED_URL ? pollPrices(dependencies) : seedMarkets(dependencies));
 await seedDatabase(dependencies);
 
 /** Routes under /dev, for the preview's control panel and the end-to-end tests. */
 const devRouters: Router[] = [createOutboxRouter(outbox.emails)];
+if (!PRICE_FEED_URL) devRouters.push(createPriceRouter(dependencies, simulatedPriceSource));
 
 await startServer(dependencies, devRouters);
 console.log(`API ready at http://127.0.0.1:${config.PORT}`);

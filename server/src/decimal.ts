@@ -4,3 +4,6 @@ import Big from 'big.js';
 Big.strict = true;
 
 export { Big };
+
+/** A number from a feed as a decimal string without exponent. */
+export const toDecimal = (value: number): string => new Big(String(value)).toFixed();

@@ -5,7 +5,15 @@ import type { Config } from './config.js';
 import { createDatabase, type Database } from './db/database.js';
 import { connectEventBus, type EventBus } from './db/eventBus.js';
 import { createAccessTokens, type AccessTokens } from './features/accounts/accessTokens.js';
+import {
+  calculateHistoryRateLimit,
+  createHistoryBackfill,
+  type HistoryBackfill,
+} from './features/markets/historyBackfill.js';
+import { createMarketCache, type MarketCache } from './features/markets/marketCache.js';
+import { createSentimentCache, type SentimentCache } from './features/sentiment/sentimentCache.js';
 import type { Mailer } from './gateways/mailer.js';
+import type { PriceSource } from './gateways/priceSource.js';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
 
@@ -16,6 +24,7 @@ export interface InjectedDependencies {
   logger: Logger;
   pool: pg.Pool;
   mailer: Mailer;
+  priceSource: PriceSource;
   rateLimits?: Partial<RateLimits>;
 }
 
@@ -24,17 +33,26 @@ export interface Dependencies extends InjectedDependencies {
   eventBus: EventBus;
   rateLimiter: RateLimiter;
   accessTokens: AccessTokens;
+  marketCache: MarketCache;
+  sentimentCache: SentimentCache;
+  historyBackfill: HistoryBackfill;
 }
 
 export async function createDependencies(injected: InjectedDependencies): Promise<Dependencies> {
   const { config, clock, logger, pool } = injected;
   const database = createDatabase(pool);
   const eventBus = await connectEventBus(config.DATABASE_URL, logger);
+  const rateLimits = {
+    ...DEFAULT_RATE_LIMITS,
+    priceHistory: calculateHistoryRateLimit(config),
+    ...injected.rateLimits,
+  };
+  const core = { ...injected, database, eventBus, rateLimiter: createRateLimiter(rateLimits, pool) };
   return {
-    ...injected,
-    database,
-    eventBus,
-    rateLimiter: createRateLimiter({ ...DEFAULT_RATE_LIMITS, ...injected.rateLimits }, pool),
+    ...core,
+    marketCache: createMarketCache(core),
+    sentimentCache: createSentimentCache(core),
+    historyBackfill: createHistoryBackfill(core),
     accessTokens: await createAccessTokens(config.JWT_SECRET, clock),
   };
 }

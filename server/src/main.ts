@@ -3,6 +3,7 @@ import { ConfigError, parseConfig, productionConfigSchema } from './config.js';
 import { applyMigrations } from './db/applyMigrations.js';
 import { createPool } from './db/database.js';
 import { createDependencies } from './dependencies.js';
+import { createHttpPriceSource } from './gateways/httpPriceSource.js';
 import { createSmtpMailer } from './gateways/mailer.js';
 import { createLogger } from './logger.js';
 import { startServer } from './startServer.js';
@@ -17,6 +18,7 @@ try {
     clock: systemClock,
     logger,
     pool,
+    priceSource: createHttpPriceSource(config, systemClock, logger),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   });
   await startServer(dependencies);

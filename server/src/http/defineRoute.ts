@@ -7,6 +7,8 @@ import { getRequestLanguage } from './getRequestLanguage.js';
 import { parseInput } from './parseInput.js';
 
 const DEFAULT_MAX_BODY_BYTES = 32 * 1024;
+// A phone always revalidates, so that a refresh never comes from its own HTTP cache.
+const SHARED_CACHE_CONTROL = 'public, max-age=0, s-maxage=5';
 
 /** `optional` serves guests too, but refuses a token that is present and invalid. */
 type Access = 'public' | 'optional' | 'user';
@@ -27,6 +29,8 @@ export interface RouteDescription {
   operationId: string;
   summary: string;
   access: Access;
+  /** The response is the same for everyone, so a reverse proxy may serve it for a few seconds. */
+  isCacheable?: boolean;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -121,6 +125,7 @@ export function defineRoute<
         dependencies,
       );
 
+      if (definition.isCacheable) response.setHeader('Cache-Control', SHARED_CACHE_CONTROL);
       if (isResponseWriter(result)) result(response);
       // Parsing strips every field that the schema does not list.
       else if (definition.response) response.json(definition.response.parse(result));

@@ -14,6 +14,8 @@ export const DEFAULT_RATE_LIMITS = {
   passwordPerAccount: { requestCount: 10, windowSeconds: 900, isShared: true },
   linkPerAddress: { requestCount: 30, windowSeconds: 3600, isShared: true },
   linkPerEmail: { requestCount: 5, windowSeconds: 900, isShared: true },
+  /** The server's own history requests to the price feed; PRICE_FEED_REQUESTS_PER_MINUTE can raise it. */
+  priceHistory: { requestCount: 10, windowSeconds: 60, isShared: true },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

@@ -1,9 +1,13 @@
 import type { Dependencies } from '../dependencies.js';
+import { startPricePoller } from '../features/markets/startPricePoller.js';
+import { startSentimentRecorder } from '../features/sentiment/recordSentiment.js';
 import { startJobRunner } from './startJobRunner.js';
 
 export type StopService = () => Promise<void> | void;
 
 /** Started in this order before the server listens, and stopped in reverse. */
 export const backgroundServices: ((dependencies: Dependencies) => Promise<StopService> | StopService)[] = [
+  startSentimentRecorder,
+  startPricePoller,
   startJobRunner,
 ];

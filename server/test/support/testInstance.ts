@@ -11,12 +11,14 @@ import { createRunnerOptions } from '../../src/jobs/startJobRunner.js';
 import { createLogger } from '../../src/logger.js';
 import { createFakeClock } from './fakeClock.js';
 import { createFakeMailer } from './fakeMailer.js';
+import { createFixturePriceSource } from './fixturePriceSource.js';
 import { createTestUser, type TestUserFields } from './testUser.js';
 
 function createFakes() {
   const clock = createFakeClock();
   return {
     clock,
+    priceSource: createFixturePriceSource(clock),
     mailer: createFakeMailer(),
   };
 }
@@ -26,6 +28,7 @@ export async function startTestInstance(databaseUrl: string, overrides: Partial<
   const config = parseConfig(coreConfigSchema, {
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: 'https://paperwick.example',
+    PRICE_FEED_REQUESTS_PER_MINUTE: '1000',
     JWT_SECRET: 'test-secret-with-at-least-32-characters',
   });
   const logger = createLogger(process.env.LOG_LEVEL ?? 'silent');

@@ -1,0 +1,36 @@
+import type { Dependencies } from '../dependencies.js';
+
+export interface EventCache<Value> {
+  /** The last loaded value, so it outlives a database outage. The first call loads it. */
+  get(): Promise<Value>;
+  /** Resolves once a load that started after this call has finished. */
+  refresh(): Promise<Value>;
+}
+
+/** A value held in memory on each instance and reloaded whenever `topic` is published. */
+export function createEventCache<Value>(
+  { eventBus, logger }: Pick<Dependencies, 'eventBus' | 'logger'>,
+  topic: string,
+  load: () => Promise<Value>,
+): EventCache<Value> {
+  let current: { value: Value } | undefined;
+  let lastLoad: Promise<unknown> = Promise.resolve();
+  let queuedLoad: Promise<Value> | undefined;
+
+  // Loads run one at a time, so an older result never replaces a newer one, and at most one waits.
+  function refresh(): Promise<Value> {
+    queuedLoad ??= lastLoad.then(async () => {
+      queuedLoad = undefined;
+      current = { value: await load() };
+      return current.value;
+    });
+    lastLoad = queuedLoad.catch(() => undefined);
+    return queuedLoad;
+  }
+
+  eventBus.subscribe(topic, () => {
+    refresh().catch((error: unknown) => logger.warn({ error, topic }, 'Cache refresh failed'));
+  });
+
+  return { get: () => (current ? Promise.resolve(current.value) : refresh()), refresh };
+}

@@ -1,0 +1,35 @@
+import type pg from 'pg';
+
+/** A session advisory lock. PostgreSQL frees it when the holder's connection ends, so another instance takes over. */
+export function createLeaderLock(pool: pg.Pool, name: string) {
+  let heldClient: pg.PoolClient | undefined;
+
+  function release(): void {
+    // Destroying the connection releases the lock.
+    heldClient?.release(true);
+    heldClient = undefined;
+  }
+
+  async function isStillHeld(): Promise<boolean> {
+    try {
+      return Boolean(await heldClient?.query('SELECT'));
+    } catch {
+      release();
+      return false;
+    }
+  }
+
+  async function tryAcquire(): Promise<boolean> {
+    if (await isStillHeld()) return true;
+    const client = await pool.connect();
+    try {
+      const { rowCount } = await client.query('SELECT WHERE pg_try_advisory_lock(hashtext($1))', [name]);
+      if (rowCount) heldClient = client;
+      return heldClient !== undefined;
+    } finally {
+      if (!heldClient) client.release();
+    }
+  }
+
+  return { tryAcquire, release };
+}

@@ -1,0 +1,115 @@
+import type { Dependencies } from '../../dependencies.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
+import { aggregateCandles, getCandleTimeMs, selectWarmupCandles, type Candle } from './candles.js';
+import { getCoin } from './coinRepository.js';
+import { findClosingPrice, findPricePoints, type PricePoint } from './historyRepository.js';
+import { downsample, floorTimeMs, SAMPLE_INTERVAL_MS } from './historyRules.js';
+import { getQuoteTime } from './quoteRules.js';
+import type { ChartRange, CoinChart } from './schemas.js';
+import type { HistoryResolution } from './tables.js';
+
+// MA 25 needs 24; RSI 14 is smoothed, and settles with more.
+const WARMUP_CANDLE_COUNT = 40;
+
+interface RangeSettings {
+  durationMs: number;
+  pointIntervalMs: number;
+  maxPointGapMs: number;
+  candleIntervalMs: number;
+  resolutions: HistoryResolution[];
+}
+
+const RANGE_SETTINGS: Record<ChartRange, RangeSettings> = {
+  '1D': {
+    durationMs: DAY_MS,
+    pointIntervalMs: SAMPLE_INTERVAL_MS,
+    maxPointGapMs: 90 * MINUTE_MS,
+    candleIntervalMs: 30 * MINUTE_MS,
+    resolutions: ['fiveMinute'],
+  },
+  '7D': {
+    durationMs: 7 * DAY_MS,
+    pointIntervalMs: HOUR_MS,
+    maxPointGapMs: 6 * HOUR_MS,
+    candleIntervalMs: 4 * HOUR_MS,
+    resolutions: ['hourly'],
+  },
+  '1M': {
+    durationMs: 30 * DAY_MS,
+    pointIntervalMs: 4 * HOUR_MS,
+    maxPointGapMs: 36 * HOUR_MS,
+    candleIntervalMs: DAY_MS,
+    resolutions: ['hourly', 'daily'],
+  },
+  '1Y': {
+    durationMs: 365 * DAY_MS,
+    pointIntervalMs: DAY_MS,
+    maxPointGapMs: 4 * DAY_MS,
+    candleIntervalMs: 7 * DAY_MS,
+    resolutions: ['daily'],
+  },
+};
+
+const formatPoint = ({ timeMs, priceUsd }: PricePoint) => ({
+  time: new Date(timeMs).toISOString(),
+  priceUsd,
+});
+
+const formatCandle = ({ timeMs, ...prices }: Candle) => ({ time: new Date(timeMs).toISOString(), ...prices });
+
+export async function getChart(
+  { database, clock, historyBackfill }: Dependencies,
+  coinId: string,
+  range: ChartRange,
+): Promise<CoinChart> {
+  const { durationMs, pointIntervalMs, maxPointGapMs, candleIntervalMs, resolutions } = RANGE_SETTINGS[range];
+  const coin = await getCoin(database, coinId);
+  const isHistoryStored = await historyBackfill.ensure(coinId, resolutions);
+
+  const now = clock.now();
+  const startMs = floorTimeMs(now.getTime() - durationMs, pointIntervalMs);
+  const firstCandleMs = getCandleTimeMs(startMs, candleIntervalMs);
+  const from = new Date(firstCandleMs - WARMUP_CANDLE_COUNT * candleIntervalMs);
+  const samples = await findPricePoints(database, coinId, {
+    from,
+    to: now,
+    intervalMs: Math.min(pointIntervalMs, HOUR_MS),
+  });
+
+  // The chart ends at the quote that the list shows.
+  const quote = { timeMs: getQuoteTime(coin).getTime(), priceUsd: coin.priceUsd };
+  const endsAtQuote = quote.timeMs >= (samples.at(-1)?.timeMs ?? startMs);
+  const appendQuote = (points: PricePoint[]) =>
+    endsAtQuote ? [...points.filter(({ timeMs }) => timeMs < quote.timeMs), quote] : points;
+
+  const points = appendQuote(downsample(samples, () => pointIntervalMs)).filter(
+    ({ timeMs }) => timeMs >= startMs,
+  );
+  const candles = aggregateCandles(appendQuote(samples), candleIntervalMs);
+  const visibleCandles = candles.filter(({ timeMs }) => timeMs >= firstCandleMs);
+  return {
+    points: points.map(formatPoint),
+    candles: visibleCandles.map(formatCandle),
+    warmupCandles: selectWarmupCandles(
+      candles,
+      visibleCandles[0]?.timeMs ?? firstCandleMs,
+      candleIntervalMs,
+    ).map(formatCandle),
+    candleIntervalMs,
+    maxPointGapMs,
+    isHistoryPending: !isHistoryStored,
+  };
+}
+
+/** The closing price of a past UTC date, or the current quote for today, which in some time zones is already tomorrow. */
+export async function getPriceOnDate(
+  { database, clock, historyBackfill }: Dependencies,
+  coinId: string,
+  date: string,
+): Promise<string | null> {
+  const coin = await getCoin(database, coinId);
+  const daysAgo = (floorTimeMs(clock.now().getTime(), DAY_MS) - Date.parse(date)) / DAY_MS;
+  if (daysAgo <= 0) return daysAgo >= -1 ? coin.priceUsd : null;
+  await historyBackfill.ensure(coinId, ['daily']);
+  return findClosingPrice(database, coinId, date);
+}

@@ -1,0 +1,81 @@
+import { eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { ApiError } from '../../http/ApiError.js';
+import { getQuoteTime, isQuoteExpired, isQuoteStale } from './quoteRules.js';
+import { coins, sparklines } from './tables.js';
+
+const listColumns = {
+  id: coins.id,
+  symbol: coins.symbol,
+  name: coins.name,
+  logoUrl: coins.logoUrl,
+  rank: coins.rank,
+  priceUsd: coins.priceUsd,
+  marketCapUsd: coins.marketCapUsd,
+  volume24hUsd: coins.volume24hUsd,
+  change24hPct: coins.change24hPct,
+  quotedAt: coins.quotedAt,
+  feedUpdatedAt: coins.feedUpdatedAt,
+  sparkline: sparklines.levels,
+};
+
+/** A column expression for a query on `coins`. */
+export const selectChangePct = (field: 'change1hPct' | 'change7dPct' | 'change30dPct') =>
+  sql<number | null>`(${coins.statistics} ->> ${field})::float8`;
+
+function selectCoins(database: Database, condition: SQL) {
+  return database
+    .select({ ...listColumns, change30dPct: selectChangePct('change30dPct') })
+    .from(coins)
+    .leftJoin(sparklines, eq(sparklines.coinId, coins.id))
+    .where(condition)
+    .orderBy(coins.rank, coins.id);
+}
+
+export type ListedCoin = Awaited<ReturnType<typeof selectCoins>>[number];
+
+export const findListedCoins = (database: Database): Promise<ListedCoin[]> =>
+  selectCoins(database, isNotNull(coins.rank));
+
+export const findCoins = (database: Database, coinIds: string[]): Promise<ListedCoin[]> =>
+  selectCoins(database, inArray(coins.id, coinIds));
+
+/** Throws a 404 for an unknown `coinId`. */
+export async function getCoin(database: Database, coinId: string) {
+  const [coin] = await database
+    .select({ ...listColumns, quotedSince: coins.quotedSince, statistics: coins.statistics })
+    .from(coins)
+    .leftJoin(sparklines, eq(sparklines.coinId, coins.id))
+    .where(eq(coins.id, coinId));
+  if (!coin) throw new ApiError(404, 'coin_not_found');
+  return coin;
+}
+
+export type StoredCoin = Awaited<ReturnType<typeof getCoin>>;
+
+/** The stored quote of one coin, with the market context of an order. Throws a 404 for an unknown `coinId`. */
+export async function getQuote(database: Database, coinId: string, now: Date) {
+  const [coin] = await database
+    .select({
+      coinId: coins.id,
+      symbol: coins.symbol,
+      rank: coins.rank,
+      priceUsd: coins.priceUsd,
+      quotedAt: coins.quotedAt,
+      feedUpdatedAt: coins.feedUpdatedAt,
+      change1hPct: selectChangePct('change1hPct'),
+      change24hPct: coins.change24hPct,
+      change7dPct: selectChangePct('change7dPct'),
+    })
+    .from(coins)
+    .where(eq(coins.id, coinId));
+  if (!coin) throw new ApiError(404, 'coin_not_found');
+  return {
+    ...coin,
+    quotedAt: getQuoteTime(coin),
+    isStale: isQuoteStale(coin, now),
+    isExpired: isQuoteExpired(coin, now),
+  };
+}
+
+export type CoinQuote = Awaited<ReturnType<typeof getQuote>>;

@@ -1,0 +1,43 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
+import type { PriceSample } from '../../gateways/priceSource.js';
+
+export const SAMPLE_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** Samples older than `minAgeMs` are thinned to the first of each `intervalMs`. Coarsest first. */
+export const RETENTION_TIERS = [
+  { minAgeMs: 35 * DAY_MS, intervalMs: DAY_MS },
+  { minAgeMs: 2 * DAY_MS, intervalMs: HOUR_MS },
+];
+
+export const floorTimeMs = (timeMs: number, intervalMs: number) =>
+  Math.floor(timeMs / intervalMs) * intervalMs;
+
+/** The first quote of each five minutes is stored as the sample of their start. */
+export const getSampleTimeMs = (timeMs: number) => floorTimeMs(timeMs, SAMPLE_INTERVAL_MS);
+
+/** Keeps the first sample of each interval. `samples` is sorted by time. */
+export function downsample<Sample extends { timeMs: number }>(
+  samples: Sample[],
+  getIntervalMs: (timeMs: number) => number,
+): Sample[] {
+  return samples.filter(({ timeMs }, index) => {
+    const previous = samples[index - 1];
+    return !previous || previous.timeMs < floorTimeMs(timeMs, getIntervalMs(timeMs));
+  });
+}
+
+/**
+ * Moves a feed's samples onto the 5-minute grid and thins them as stored ones are. The current five minutes are left
+ * to the poll, since a feed's last sample is an unconfirmed live price.
+ */
+export function normalizeFeedSamples(samples: PriceSample[], now: Date): PriceSample[] {
+  const nowMs = now.getTime();
+  const gridSamples = samples
+    .map(({ timeMs, priceUsd }) => ({ timeMs: getSampleTimeMs(timeMs + SAMPLE_INTERVAL_MS / 2), priceUsd }))
+    .filter(({ timeMs }) => timeMs < getSampleTimeMs(nowMs));
+  return downsample(
+    gridSamples,
+    (timeMs) =>
+      RETENTION_TIERS.find(({ minAgeMs }) => nowMs - timeMs > minAgeMs)?.intervalMs ?? SAMPLE_INTERVAL_MS,
+  );
+}

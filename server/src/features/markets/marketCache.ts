@@ -1,0 +1,48 @@
+import { createEventCache, type EventCache } from '../../db/eventCache.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/ApiError.js';
+import { createCachedPayload, type CachedPayload } from '../../http/cachedPayload.js';
+import { toCoin, toQuoteList } from './coinList.js';
+import { findListedCoins } from './coinRepository.js';
+import { calculateMarketOverview, type MarketOverview } from './marketOverview.js';
+
+export const SNAPSHOT_TOPIC = 'price_snapshot';
+
+/** The latest snapshot, as each instance serves it without a query. */
+export interface MarketState {
+  quotedAt: Date;
+  overview: MarketOverview;
+  coinListPayload: CachedPayload;
+  quoteListPayload: CachedPayload;
+}
+
+/** Null before the first snapshot. */
+export type MarketCache = EventCache<MarketState | null>;
+
+export function createMarketCache(
+  dependencies: Pick<Dependencies, 'database' | 'priceSource' | 'eventBus' | 'logger'>,
+): MarketCache {
+  return createEventCache(dependencies, SNAPSHOT_TOPIC, async () => {
+    const coins = await findListedCoins(dependencies.database);
+    if (coins.length === 0) return null;
+    const quotedAt = new Date(Math.max(...coins.map((coin) => coin.quotedAt.getTime())));
+    const coinList = {
+      quotedAt: quotedAt.toISOString(),
+      priceSourceName: dependencies.priceSource.name,
+      coins: coins.map(toCoin),
+    };
+    return {
+      quotedAt,
+      overview: calculateMarketOverview(coins),
+      coinListPayload: await createCachedPayload(coinList),
+      quoteListPayload: await createCachedPayload(toQuoteList(coinList)),
+    };
+  });
+}
+
+/** Throws a 503 before the first snapshot. */
+export async function getMarketState(marketCache: MarketCache): Promise<MarketState> {
+  const state = await marketCache.get();
+  if (!state) throw new ApiError(503, 'prices_unavailable', {}, { 'Retry-After': '5' });
+  return state;
+}

@@ -1,0 +1,18 @@
+import type { Database } from '../../db/database.js';
+
+export interface PriceChange {
+  coinId: string;
+  previousPriceUsd: string;
+  priceUsd: string;
+}
+
+export interface Snapshot {
+  quotedAt: Date;
+  /** The accepted quotes that are not stale and differ from the coin's previous price. */
+  priceChanges: PriceChange[];
+}
+
+export type SnapshotStep = (transaction: Database, snapshot: Snapshot) => Promise<void>;
+
+/** Run in this order inside each snapshot's SQL transaction, after its quotes are written. */
+export const snapshotSteps: SnapshotStep[] = [];

@@ -1,0 +1,40 @@
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { DAY_MS } from '../../durations.js';
+import { getSampleTimeMs } from './historyRules.js';
+import { sparklines } from './tables.js';
+
+const MAX_LEVEL = 63;
+const MIN_SAMPLE_COUNT = 20;
+
+/** Scales prices to integers from 0 to 63; a constant price is a centred line. Null with too few samples. */
+export function calculateSparkline(prices: number[]): number[] | null {
+  if (prices.length < MIN_SAMPLE_COUNT) return null;
+  const low = Math.min(...prices);
+  const range = Math.max(...prices) - low;
+  return prices.map((price) => Math.round((range === 0 ? 0.5 : (price - low) / range) * MAX_LEVEL));
+}
+
+/** Recomputes the sparkline of one coin or of all, from the last sample in each of the past 24 hours. */
+export async function updateSparklines(database: Database, now: Date, coinId?: string): Promise<void> {
+  const end = new Date(getSampleTimeMs(now.getTime()));
+  const start = new Date(end.getTime() - DAY_MS);
+  const { rows } = await database.execute<{ id: string; prices: number[] }>(sql`
+    SELECT id, ARRAY(
+      SELECT sample.price_usd::float8
+      FROM generate_series(${start}::timestamptz + interval '1 hour', ${end}, interval '1 hour') AS hour_end, LATERAL (
+        SELECT price_usd FROM price_points
+        WHERE coin_id = coins.id AND time > hour_end - interval '1 hour' AND time <= hour_end
+        ORDER BY time DESC LIMIT 1
+      ) AS sample
+      ORDER BY hour_end
+    ) AS prices
+    FROM coins WHERE ${coinId === undefined ? sql`true` : sql`id = ${coinId}`} ORDER BY id`);
+  const values = rows.map(({ id, prices }) => ({ id, levels: calculateSparkline(prices) }));
+  await database
+    .insert(sparklines)
+    .select(
+      sql`SELECT * FROM json_to_recordset(${JSON.stringify(values)}::json) AS sparkline (id text, levels smallint[])`,
+    )
+    .onConflictDoUpdate({ target: sparklines.coinId, set: { levels: sql`excluded.levels` } });
+}

@@ -1,0 +1,32 @@
+import { createLeaderLock } from '../../db/leaderLock.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { StopService } from '../../jobs/backgroundServices.js';
+import { startRepeatingTask } from '../../jobs/startRepeatingTask.js';
+import { raceTimeout } from '../../raceTimeout.js';
+import { pollPrices } from './pollPrices.js';
+
+const FIRST_POLL_WAIT_MS = 5000;
+
+/** Every instance runs the timer, and the one that holds the lock polls. */
+export async function startPricePoller(dependencies: Dependencies): Promise<StopService> {
+  const { config, logger, pool, marketCache } = dependencies;
+  const leaderLock = createLeaderLock(pool, 'price_poll');
+
+  async function pollIfLeader() {
+    try {
+      if (await leaderLock.tryAcquire()) await pollPrices(dependencies);
+    } catch (error) {
+      logger.error({ error }, 'Price poll failed');
+    }
+  }
+
+  const task = startRepeatingTask(pollIfLeader, config.PRICE_POLL_INTERVAL_SECONDS * 1000);
+  // The first request then finds prices, unless the feed is slow.
+  await raceTimeout(task.firstRun, FIRST_POLL_WAIT_MS);
+  await marketCache.refresh();
+
+  return async () => {
+    await task.stop();
+    leaderLock.release();
+  };
+}

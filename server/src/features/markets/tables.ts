@@ -1,0 +1,70 @@
+import {
+  boolean,
+  doublePrecision,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns.js';
+import type { FeedStatistics } from '../../gateways/priceSource.js';
+
+/** Rows are never deleted. No column that a poll changes has an index, so that PostgreSQL updates rows in place. */
+export const coins = pgTable('coins', {
+  id: text().primaryKey(),
+  symbol: text().notNull(),
+  name: text().notNull(),
+  logoUrl: text(),
+  /** Null outside the list. */
+  rank: integer(),
+  priceUsd: numeric().notNull(),
+  /** The last price before `priceUsd` that was not stale on arrival. */
+  previousPriceUsd: numeric(),
+  marketCapUsd: numeric(),
+  volume24hUsd: numeric(),
+  change24hPct: doublePrecision(),
+  statistics: jsonb().$type<FeedStatistics>().notNull(),
+  /** When the server received `priceUsd`. */
+  quotedAt: instant().notNull(),
+  /** The start of the current unbroken run of quotes; history before it comes from a backfill. */
+  quotedSince: instant().notNull(),
+  feedUpdatedAt: instant().notNull(),
+  /** A move of more than 50% that waits for confirmation. */
+  pendingPriceUsd: numeric(),
+  pendingFeedUpdatedAt: instant(),
+});
+
+/** `coinId` has no foreign key: coins are never deleted, and the check would double the cost of a backfill. */
+export const pricePoints = pgTable(
+  'price_points',
+  {
+    coinId: text().notNull(),
+    time: instant().notNull(),
+    priceUsd: numeric().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.coinId, table.time] })],
+);
+
+export const sparklines = pgTable('sparklines', {
+  coinId: text().primaryKey(),
+  levels: smallint().array(),
+});
+
+/** The latest history request for each coin and resolution. */
+export const historyBackfills = pgTable(
+  'history_backfills',
+  {
+    coinId: text().notNull(),
+    resolution: text({ enum: ['fiveMinute', 'hourly', 'daily'] }).notNull(),
+    attemptedAt: instant().notNull(),
+    isSuccessful: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.coinId, table.resolution] })],
+);
+
+export type CoinRow = typeof coins.$inferSelect;
+
+export type HistoryResolution = (typeof historyBackfills.$inferSelect)['resolution'];

@@ -1,0 +1,17 @@
+import { and, isNull, or, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { coins } from './tables.js';
+
+/** Each condition is true while a user depends on `coins.id`. It runs once per unlisted coin, so it needs an index. */
+function createTrackingConditions(): SQL[] {
+  return [sql`false`];
+}
+
+/** The coins outside the list that someone holds, watches or has an alert on. */
+export async function findTrackedCoinIds(database: Database): Promise<string[]> {
+  const rows = await database
+    .select({ id: coins.id })
+    .from(coins)
+    .where(and(isNull(coins.rank), or(...createTrackingConditions())));
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { toDecimal } from '../decimal.js';
+import type { FeedCoin, PriceSample } from './priceSource.js';
+
+const MAX_LABEL_LENGTH = 100;
+const MAX_MAGNITUDE = 1e30;
+// Control, zero-width and direction characters, and unpaired surrogates. U+200D stays, since it joins emoji.
+const INVISIBLE_CHARACTER_PATTERN = /(?!\u200d)[\p{Cc}\p{Cf}\p{Cs}]/gu;
+
+const priceSchema = z
+  .number()
+  .min(1 / MAX_MAGNITUDE)
+  .max(MAX_MAGNITUDE);
+const optionalPositiveSchema = priceSchema.nullable().catch(null);
+const optionalVolumeSchema = z.number().min(0).max(MAX_MAGNITUDE).nullable().catch(null);
+const optionalPercentSchema = z.number().min(-100).max(MAX_MAGNITUDE).nullish().catch(null);
+const optionalTimeSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .refine((time) => time.getTime() > 0 && time.getUTCFullYear() <= 9999)
+  .nullable()
+  .catch(null);
+const labelSchema = z
+  .string()
+  .transform((text) =>
+    [...text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim()].slice(0, MAX_LABEL_LENGTH).join(''),
+  )
+  .catch('');
+
+/** Only `id` and `current_price` can invalidate a row; any other invalid field becomes a missing value. */
+const marketRowSchema = z.object({
+  id: z.string().regex(/^[^\s,\p{C}]{1,200}$/u),
+  current_price: priceSchema,
+  symbol: labelSchema,
+  name: labelSchema,
+  image: z
+    .string()
+    .regex(/^https?:\/\/[\x21-\x7e]{1,500}$/)
+    .nullable()
+    .catch(null),
+  market_cap: optionalPositiveSchema,
+  total_volume: optionalVolumeSchema,
+  fully_diluted_valuation: optionalPositiveSchema,
+  high_24h: optionalPositiveSchema,
+  low_24h: optionalPositiveSchema,
+  circulating_supply: optionalPositiveSchema,
+  total_supply: optionalPositiveSchema,
+  max_supply: optionalPositiveSchema,
+  ath: optionalPositiveSchema,
+  ath_date: optionalTimeSchema,
+  atl: optionalPositiveSchema,
+  atl_date: optionalTimeSchema,
+  last_updated: optionalTimeSchema,
+  price_change_percentage_24h: optionalPercentSchema,
+  price_change_percentage_1h_in_currency: optionalPercentSchema,
+  price_change_percentage_24h_in_currency: optionalPercentSchema,
+  price_change_percentage_7d_in_currency: optionalPercentSchema,
+  price_change_percentage_30d_in_currency: optionalPercentSchema,
+  price_change_percentage_1y_in_currency: optionalPercentSchema,
+});
+
+const marketPageSchema = z.array(z.unknown());
+const marketChartSchema = z.object({ prices: z.array(z.unknown()) });
+const sampleSchema = z.tuple([z.number().positive(), priceSchema]);
+
+function toFeedCoin(row: z.output<typeof marketRowSchema>): FeedCoin {
+  return {
+    id: row.id,
+    symbol: (row.symbol || row.id).toUpperCase(),
+    name: row.name || row.id,
+    logoUrl: row.image,
+    priceUsd: toDecimal(row.current_price),
+    marketCapUsd: row.market_cap,
+    volume24hUsd: row.total_volume,
+    change24hPct: row.price_change_percentage_24h ?? row.price_change_percentage_24h_in_currency ?? null,
+    feedUpdatedAt: row.last_updated,
+    statistics: {
+      change1hPct: row.price_change_percentage_1h_in_currency ?? null,
+      change7dPct: row.price_change_percentage_7d_in_currency ?? null,
+      change30dPct: row.price_change_percentage_30d_in_currency ?? null,
+      change1yPct: row.price_change_percentage_1y_in_currency ?? null,
+      high24hUsd: row.high_24h,
+      low24hUsd: row.low_24h,
+      fullyDilutedValueUsd: row.fully_diluted_valuation,
+      circulatingSupply: row.circulating_supply,
+      totalSupply: row.total_supply,
+      maxSupply: row.max_supply,
+      allTimeHighUsd: row.ath,
+      allTimeHighAt: row.ath_date?.toISOString() ?? null,
+      allTimeLowUsd: row.atl,
+      allTimeLowAt: row.atl_date?.toISOString() ?? null,
+    },
+  };
+}
+
+/** Drops each invalid row. Throws when `body` is not an array. */
+export function parseMarketPage(body: unknown): FeedCoin[] {
+  return marketPageSchema.parse(body).flatMap((row) => {
+    const { data } = marketRowSchema.safeParse(row);
+    return data ? [toFeedCoin(data)] : [];
+  });
+}
+
+/** Drops each invalid sample and sorts the rest by time. Throws when `body` has no `prices` array. */
+export function parseMarketChart(body: unknown): PriceSample[] {
+  return marketChartSchema
+    .parse(body)
+    .prices.flatMap((sample) => {
+      const { data } = sampleSchema.safeParse(sample);
+      return data ? [{ timeMs: data[0], priceUsd: data[1] }] : [];
+    })
+    .sort((first, second) => first.timeMs - second.timeMs);
+}

@@ -1,0 +1,13 @@
+/** Runs `task` now and every `intervalMs`, skipping a turn while the last run is unfinished. `task` must not reject. */
+export function startRepeatingTask(task: () => Promise<void>, intervalMs: number) {
+  let currentRun: Promise<void> | undefined;
+  const runUnlessBusy = () => (currentRun ??= task().finally(() => (currentRun = undefined)));
+  const timer = setInterval(() => void runUnlessBusy(), intervalMs);
+  return {
+    firstRun: runUnlessBusy(),
+    async stop() {
+      clearInterval(timer);
+      await currentRun;
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type { Clock } from '../../src/clock.js';
+import { parseMarketPage } from '../../src/gateways/priceFeedParser.js';
+import {
+  LISTED_COIN_COUNT,
+  type FeedCoin,
+  type PriceSample,
+  type PriceSource,
+} from '../../src/gateways/priceSource.js';
+import marketPage from '../fixtures/marketPage.json' with { type: 'json' };
+
+/** The fixture's rows, with their update times moved to `now`. */
+export const loadFixtureCoins = (now: Date): FeedCoin[] =>
+  parseMarketPage(marketPage).map((coin) => ({ ...coin, feedUpdatedAt: now }));
+
+/** Replays a page in the feed's wire format. A test edits `state` to change what the next request receives. */
+export function createFixturePriceSource(clock: Clock) {
+  const state = {
+    /** Replaces the fixture page. */
+    coins: undefined as FeedCoin[] | undefined,
+    isComplete: true,
+    /** Samples by coin id, for any number of days; an Error is thrown. */
+    histories: {} as Record<string, PriceSample[] | Error>,
+    historyRequests: [] as { coinId: string; dayCount: number }[],
+  };
+  const getCoins = () => state.coins ?? loadFixtureCoins(clock.now());
+
+  const priceSource: PriceSource = {
+    name: 'Fixture feed',
+    fetchTopCoins: () =>
+      Promise.resolve({ coins: getCoins().slice(0, LISTED_COIN_COUNT), isComplete: state.isComplete }),
+    fetchCoins: (coinIds) =>
+      Promise.resolve({ coins: getCoins().filter(({ id }) => coinIds.includes(id)), isComplete: true }),
+    fetchHistory(coinId, dayCount) {
+      state.historyRequests.push({ coinId, dayCount });
+      const history = state.histories[coinId] ?? [];
+      return history instanceof Error ? Promise.reject(history) : Promise.resolve(history);
+    },
+  };
+  return { ...priceSource, state };
+}
