@@ -38,6 +38,7 @@ export const userSchema = z
     language: languageSchema,
     timeZone: z.string(),
     createdAt: timestampSchema,
+    newsAlertsEnabled: z.boolean(),
     xp: z.int(),
     league: z.enum(LEAGUES),
   })
@@ -93,7 +94,12 @@ export const redeemLinkRequestSchema = linkCodeSchema
   .meta({ id: 'RedeemLinkRequest' });
 
 export const profileUpdateSchema = z
-  .object({ displayName: displayNameSchema, language: languageSchema, timeZone: timeZoneSchema })
+  .object({
+    displayName: displayNameSchema,
+    language: languageSchema,
+    timeZone: timeZoneSchema,
+    newsAlertsEnabled: z.boolean(),
+  })
   .partial()
   .refine((fields) => Object.keys(fields).length > 0)
   .meta({ id: 'ProfileUpdate' });

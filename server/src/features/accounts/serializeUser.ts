@@ -11,6 +11,7 @@ export function serializeUser(user: UserRow): User {
     language: user.language,
     timeZone: user.timeZone,
     createdAt: user.createdAt.toISOString(),
+    newsAlertsEnabled: user.newsAlertsEnabled,
     xp: user.xp,
     league: user.league,
   };

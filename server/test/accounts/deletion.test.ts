@@ -1,0 +1,77 @@
+import { describe, expect, it } from 'vitest';
+import { sessionSchema } from '../../src/features/accounts/schemas.js';
+import { useTestServer } from '../support/useTestServer.js';
+import { createAccountClient } from './accountHelpers.js';
+
+/** Tables without a row that belongs to one user. Every other table must be emptied by deleting `users`. */
+const SHARED_TABLES = ['rate_limit_counters'];
+/** Keyed by email, so `deleteAccount` deletes from it explicitly. */
+const EMAIL_KEYED_TABLES = ['sign_in_links'];
+
+const server = useTestServer();
+const client = createAccountClient(server);
+
+async function selectNames(query: string): Promise<string[]> {
+  const { rows } = await server.dependencies.pool.query<{ name: string }>(query);
+  return rows.map(({ name }) => name);
+}
+
+const listTables = () => selectNames("SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'");
+
+describe('the schema', () => {
+  it('cascades the deletion of a user to every table that is not declared shared', async () => {
+    const cascadedTables = await selectNames(`
+      WITH RECURSIVE cascaded(table_id) AS (
+        SELECT 'users'::regclass::oid
+        UNION
+        SELECT conrelid FROM pg_constraint
+        JOIN cascaded ON confrelid = table_id
+        JOIN pg_attribute ON attrelid = conrelid AND attnum = conkey[1]
+        WHERE confdeltype = 'c' AND attnotnull
+      )
+      SELECT table_id::regclass::text AS name FROM cascaded`);
+    const accountedTables = [...cascadedTables, ...SHARED_TABLES, ...EMAIL_KEYED_TABLES];
+    expect((await listTables()).filter((name) => !accountedTables.includes(name))).toEqual([]);
+  });
+
+  it('has no user id or email column in a shared table', async () => {
+    const personalTables = await selectNames(
+      "SELECT table_name AS name FROM information_schema.columns WHERE column_name ~ 'user_id|email'",
+    );
+    expect(SHARED_TABLES.filter((name) => personalTables.includes(name))).toEqual([]);
+  });
+});
+
+describe('DELETE /v1/me', () => {
+  const deleteAccount = (accessToken: string) =>
+    server.guest.delete('/v1/me').auth(accessToken, { type: 'bearer' });
+
+  it("leaves the user's id, email and name in no row of any table", async () => {
+    const { accessToken, user } = await client.createSession({ displayName: 'Ada Lovelace' });
+    await client.obtainLinkCode();
+    expect((await deleteAccount(accessToken)).status).toBe(204);
+    const selects = (await listTables()).map((name) => `SELECT record::text AS name FROM "${name}" record`);
+    const remainingRows = (await selectNames(selects.join(' UNION ALL '))).join('\n');
+    for (const value of [user.id, user.email, user.displayName]) expect(remainingRows).not.toContain(value);
+  });
+
+  it('revokes the live tokens of every session at once', async () => {
+    const { accessToken, refreshToken } = await client.createSession();
+    const otherSession = sessionSchema.parse((await client.signIn()).body);
+    await deleteAccount(accessToken);
+    expect((await client.getProfile(otherSession.accessToken)).status).toBe(401);
+    expect((await client.refresh(refreshToken)).status).toBe(401);
+  });
+
+  it('cancels an email that is still queued', async () => {
+    await deleteAccount((await client.createSession()).accessToken);
+    await server.runJobs();
+    expect(server.mailer.emails).toEqual([]);
+  });
+
+  it('leaves other accounts untouched', async () => {
+    const otherUser = await server.createUser();
+    await (await server.createUser()).delete('/v1/me');
+    expect((await otherUser.get('/v1/me')).status).toBe(200);
+  });
+});

@@ -1,0 +1,130 @@
+import { describe, expect, it } from 'vitest';
+import { LINK_LIFETIME_MS } from '../../src/features/accounts/linkEmail.js';
+import { useTestServer } from '../support/useTestServer.js';
+import { createAccountClient, SIGN_UP_FIELDS } from './accountHelpers.js';
+
+const server = useTestServer();
+const client = createAccountClient(server);
+
+const createConfirmedUser = () =>
+  server.createUser({
+    email: SIGN_UP_FIELDS.email,
+    emailConfirmedAt: server.clock.now(),
+    passwordHash: 'hash',
+  });
+
+describe('a sign-in link', () => {
+  it('is requested with the same answer for known and unknown emails', async () => {
+    await createConfirmedUser();
+    for (const email of [SIGN_UP_FIELDS.email, 'nobody@example.com']) {
+      expect(await client.requestLink({ email })).toMatchObject({ status: 204, text: '' });
+    }
+  });
+
+  it('signs in to a confirmed account and keeps its password and sessions', async () => {
+    const user = await createConfirmedUser();
+    expect((await client.redeem({ code: await client.obtainLinkCode() })).body).toMatchObject({
+      user: { id: user.id, hasPassword: true },
+      tokens: {},
+      passwordPrompt: null,
+    });
+    expect((await user.get('/v1/me')).status).toBe(200);
+  });
+
+  it('is redeemed once among concurrent requests', async () => {
+    await createConfirmedUser();
+    const code = await client.obtainLinkCode();
+    const responses = await Promise.all([client.redeem({ code }), client.redeem({ code })]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 410]);
+  });
+
+  it.each([
+    [LINK_LIFETIME_MS - 1, 200],
+    [LINK_LIFETIME_MS, 410],
+  ])('redeemed after %i ms answers %i', async (elapsedMs, expectedStatus) => {
+    await createConfirmedUser();
+    const code = await client.obtainLinkCode();
+    server.clock.advance(elapsedMs);
+    expect((await client.redeem({ code })).status).toBe(expectedStatus);
+  });
+
+  it('asks a new user for a display name, and stays valid until one is accepted', async () => {
+    await server.createUser({ displayName: 'Taken' });
+    const code = await client.obtainLinkCode();
+    expect((await client.redeem({ code })).body).toMatchObject({ code: 'display_name_required' });
+    expect((await client.redeem({ code, displayName: 'taken' })).body).toMatchObject({
+      code: 'display_name_taken',
+    });
+    expect((await client.redeem({ code, displayName: 'Ada' })).body).toMatchObject({
+      user: { displayName: 'Ada', isEmailConfirmed: true, hasPassword: false },
+    });
+  });
+
+  it('is refused, and stays valid, while another account is signed in', async () => {
+    await createConfirmedUser();
+    const otherUser = await server.createUser();
+    const code = await client.obtainLinkCode();
+    expect((await client.redeem({ code }, await otherUser.getAccessToken())).status).toBe(409);
+    expect((await client.redeem({ code })).status).toBe(200);
+  });
+
+  it('prompts for a new password when it was requested for a forgotten one', async () => {
+    await createConfirmedUser();
+    const code = await client.obtainLinkCode({ purpose: 'reset_password' });
+    expect((await client.redeem({ code })).body).toMatchObject({ passwordPrompt: 'forgotten' });
+  });
+});
+
+describe("sign-up's confirmation link", () => {
+  it('confirms the email and keeps the password when its own session redeems it', async () => {
+    const { accessToken } = await client.createSession();
+    expect((await client.redeem({ code: await client.receiveLinkCode() }, accessToken)).body).toMatchObject({
+      user: { isEmailConfirmed: true, hasPassword: true },
+      tokens: null,
+      passwordPrompt: null,
+    });
+  });
+
+  it('revokes the password and earlier sessions when anyone else redeems it', async () => {
+    const earlierSession = await client.createSession();
+    expect((await client.redeem({ code: await client.receiveLinkCode() })).body).toMatchObject({
+      user: { isEmailConfirmed: true, hasPassword: false },
+      passwordPrompt: 'revoked',
+    });
+    expect((await client.getProfile(earlierSession.accessToken)).status).toBe(401);
+    expect((await client.refresh(earlierSession.refreshToken)).status).toBe(401);
+    expect((await client.signIn()).status).toBe(401);
+  });
+
+  it('is resent only while the email is unconfirmed', async () => {
+    const unconfirmedUser = await server.createUser();
+    await unconfirmedUser.post('/v1/me/confirmation-link');
+    await (await createConfirmedUser()).post('/v1/me/confirmation-link');
+    await server.runJobs();
+    expect(server.mailer.emails.map(({ to }) => to)).toEqual([unconfirmedUser.email]);
+  });
+});
+
+describe("the link's page", () => {
+  it('does not spend the code', async () => {
+    await createConfirmedUser();
+    const code = await client.obtainLinkCode();
+    expect((await server.guest.get('/sign-in').query({ code })).status).toBe(200);
+    expect((await client.redeem({ code })).status).toBe(200);
+  });
+
+  it('forwards a phone to the app', async () => {
+    const response = await server.guest.get('/sign-in?code=abc').set('User-Agent', 'Mozilla/5.0 (iPhone)');
+    expect(response.get('Refresh')).toBe('0; url=paperwick://sign-in?code=abc');
+  });
+
+  it("tells a computer, in the browser's language, to use the phone", async () => {
+    const response = await server.guest.get('/sign-in?code=abc').set('Accept-Language', 'de-DE');
+    expect(response.text).toContain('Öffne diesen Link auf deinem Handy');
+    expect(response.get('Refresh')).toBeUndefined();
+  });
+
+  it('keeps markup in the code from becoming part of the page', async () => {
+    expect((await server.guest.get('/sign-in').query({ code: '"><b>' })).text).not.toContain('<b>');
+  });
+});

@@ -1,0 +1,40 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { DEFAULT_RATE_LIMITS, type RateLimitName } from '../../src/http/rateLimits.js';
+import { startTestInstance } from '../support/testInstance.js';
+import { useTestServer } from '../support/useTestServer.js';
+import { createAccountClient } from './accountHelpers.js';
+
+const server = useTestServer();
+
+async function startLimitedClient(name: RateLimitName) {
+  const rateLimits = { [name]: { ...DEFAULT_RATE_LIMITS[name], requestCount: 1 } };
+  const instance = await startTestInstance(server.dependencies.config.DATABASE_URL, { rateLimits });
+  onTestFinished(() => instance.stop());
+  return createAccountClient(instance);
+}
+
+it.each([
+  ['signUpPerAddress', 'signUp', 'other@example.com'],
+  ['signInPerAddress', 'signIn', 'other@example.com'],
+  ['passwordPerAccount', 'signIn', 'ADA@example.com'],
+  ['linkPerAddress', 'requestLink', 'other@example.com'],
+  ['linkPerEmail', 'requestLink', 'ADA@example.com'],
+] as const)('counts %s across instances', async (name, action, secondEmail) => {
+  const [firstClient, secondClient] = [await startLimitedClient(name), await startLimitedClient(name)];
+  expect((await firstClient[action]()).status).not.toBe(429);
+  expect((await secondClient[action]({ email: secondEmail })).status).toBe(429);
+});
+
+it("says when to try again, in the request's language", async () => {
+  const client = await startLimitedClient('linkPerEmail');
+  await client.requestLink();
+  const response = await client.requestLink().set('Accept-Language', 'de');
+  expect(response.text).toMatch(/in \d+ Minuten/);
+  expect(Number(response.get('Retry-After'))).toBeGreaterThan(0);
+});
+
+it("does not count one email's links against another", async () => {
+  const client = await startLimitedClient('linkPerEmail');
+  await client.requestLink();
+  expect((await client.requestLink({ email: 'other@example.com' })).status).toBe(204);
+});
