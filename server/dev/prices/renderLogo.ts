@@ -9,9 +9,8 @@ const svgModuleSchema = z.object({ default: z.string() });
 export async function renderLogo({ icon }: SimulatedCoin): Promise<Buffer> {
   const [type, fileName] = icon.filePath.split(':');
   const variant = icon.variants.includes('background') ? 'background' : icon.variants[0];
-  const { default: iconSvg } = svgModuleSchema.parse(
-    await import(`@web3icons/core/svgs/${type}s/${variant}/${fileName}.svg.js`),
-  );
+  const modulePath = `@web3icons/core/svgs/${type}s/${variant}/${fileName}.svg.js`;
+  const { default: iconSvg } = svgModuleSchema.parse(await import(modulePath));
   const background =
     variant === 'background'
       ? ''

@@ -1,7 +1,8 @@
 import { MISSING_STATISTICS } from '../../dev/prices/missingStatistics.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { floorTimeMs } from '../../src/features/markets/historyRules.js';
 import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
-import type { FeedCoin, FeedStatistics } from '../../src/gateways/priceSource.js';
+import type { FeedCoin, FeedStatistics, PriceSample } from '../../src/gateways/priceSource.js';
 import { loadFixtureCoins } from './fixturePriceSource.js';
 
 export type FeedCoinFields = Partial<Omit<FeedCoin, 'statistics'>> & { statistics?: Partial<FeedStatistics> };
@@ -48,4 +49,18 @@ export async function publishPrices(
     .map((row) => ({ ...row, feedUpdatedAt: new Date(Number(row.feedUpdatedAt) + 1) }));
   if (confirmingRows.length > 0) await publishSnapshot(database, confirmingRows, now);
   await marketCache.refresh();
+}
+
+/** `sampleCount` feed samples `intervalMs` apart, the last at or just before `now`. */
+export function createHistory(
+  now: Date,
+  sampleCount: number,
+  intervalMs: number,
+  getPrice: (index: number) => number,
+): PriceSample[] {
+  const lastTimeMs = floorTimeMs(now.getTime(), intervalMs);
+  return Array.from({ length: sampleCount }, (_, index) => ({
+    timeMs: lastTimeMs - (sampleCount - 1 - index) * intervalMs,
+    priceUsd: getPrice(index),
+  }));
 }

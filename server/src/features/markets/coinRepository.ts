@@ -43,7 +43,7 @@ export const findCoins = (database: Database, coinIds: string[]): Promise<Listed
 /** Throws a 404 for an unknown `coinId`. */
 export async function getCoin(database: Database, coinId: string) {
   const [coin] = await database
-    .select({ ...listColumns, quotedSince: coins.quotedSince, statistics: coins.statistics })
+    .select({ ...listColumns, statistics: coins.statistics })
     .from(coins)
     .leftJoin(sparklines, eq(sparklines.coinId, coins.id))
     .where(eq(coins.id, coinId));

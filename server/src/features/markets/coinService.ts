@@ -49,10 +49,10 @@ async function calculateRiskStatistics({ database, clock }: Dependencies, coinId
 
 export async function getCoinDetail(dependencies: Dependencies, coinId: string): Promise<CoinDetail> {
   const { database, marketCache, historyBackfill, priceSource } = dependencies;
+  const coin = await getCoin(database, coinId);
   const storedHistories = await Promise.all(
     [coinId, BITCOIN_ID].map((id) => historyBackfill.ensure(id, ['daily'])),
   );
-  const coin = await getCoin(database, coinId);
   const { overview } = await getMarketState(marketCache);
   return {
     ...toCoin(coin),

@@ -1,0 +1,243 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/durations.js';
+import { calculateHistoryRateLimit } from '../../src/features/markets/historyBackfill.js';
+import { findPricePoints, insertPricePoints } from '../../src/features/markets/historyRepository.js';
+import { backfillListedCoins, thinPriceHistory } from '../../src/features/markets/jobs.js';
+import { chartSchema } from '../../src/features/markets/schemas.js';
+import { calculateSparkline, updateSparklines } from '../../src/features/markets/sparklines.js';
+import { createHistory, publishPrices } from '../support/prices.js';
+import { useTestServer } from '../support/useTestServer.js';
+
+const HISTORY_BUDGET = 4;
+const server = useTestServer(() => ({
+  rateLimits: { priceHistory: { requestCount: HISTORY_BUDGET, windowSeconds: 3600, isShared: true } },
+}));
+
+const getChart = async (range: string, coinId = 'bitcoin') =>
+  chartSchema.parse((await server.guest.get(`/v1/coins/${coinId}/chart?range=${range}`)).body);
+const getRequests = () =>
+  server.priceSource.state.historyRequests.map(({ coinId, dayCount }) => `${coinId} ${dayCount}`);
+const findAllPoints = () =>
+  findPricePoints(server.database, 'bitcoin', { from: new Date(0), to: new Date('2030'), intervalMs: 1 });
+
+function setFeedHistory(sampleCount: number, intervalMs: number) {
+  server.priceSource.state.histories.bitcoin = createHistory(
+    server.clock.now(),
+    sampleCount,
+    intervalMs,
+    (index) => 50_000 + index,
+  );
+}
+
+beforeEach(() => publishPrices(server, { bitcoin: '60000' }));
+
+describe('GET /v1/coins/{coinId}/chart', () => {
+  it.each([
+    {
+      range: '1D',
+      sampleCount: 600,
+      intervalMs: 5 * MINUTE_MS,
+      pointCount: 289,
+      candleCount: 49,
+      candleIntervalMs: 30 * MINUTE_MS,
+    },
+    {
+      range: '7D',
+      sampleCount: 400,
+      intervalMs: HOUR_MS,
+      pointCount: 169,
+      candleCount: 43,
+      candleIntervalMs: 4 * HOUR_MS,
+    },
+    {
+      range: '1M',
+      sampleCount: 1800,
+      intervalMs: HOUR_MS,
+      pointCount: 181,
+      candleCount: 31,
+      candleIntervalMs: DAY_MS,
+    },
+    {
+      range: '1Y',
+      sampleCount: 700,
+      intervalMs: DAY_MS,
+      pointCount: 367,
+      candleCount: 53,
+      candleIntervalMs: 7 * DAY_MS,
+    },
+  ])(
+    'gives $range its points, candles and adjoining warm-up candles',
+    async ({ range, sampleCount, intervalMs, ...expected }) => {
+      setFeedHistory(sampleCount, intervalMs);
+      const { points, candles, warmupCandles, candleIntervalMs } = await getChart(range);
+      expect({ pointCount: points.length, candleCount: candles.length, candleIntervalMs }).toEqual(expected);
+      expect([warmupCandles.length, warmupCandles.at(-1)?.close]).toEqual([40, candles[0]?.open]);
+    },
+  );
+
+  it('ends at the current quote', async () => {
+    setFeedHistory(289, 5 * MINUTE_MS);
+    server.clock.advance(45_000);
+    await publishPrices(server, { bitcoin: '61000' });
+    const { points, candles } = await getChart('1D');
+    expect([points.at(-1), candles.at(-1)?.close]).toEqual([
+      { time: '2027-01-06T12:00:45.000Z', priceUsd: '61000' },
+      '61000',
+    ]);
+  });
+
+  it('has one point for a coin without history', async () => {
+    expect(await getChart('1Y')).toMatchObject({
+      points: [{ priceUsd: '60000' }],
+      warmupCandles: [],
+      isHistoryPending: false,
+    });
+  });
+
+  it('has no points for a coin that has been stale since before the range', async () => {
+    await publishPrices(server, { dead: { feedUpdatedAt: new Date('2026-12-01') } });
+    expect(await getChart('1D', 'dead')).toMatchObject({ points: [], candles: [] });
+  });
+
+  it.each([
+    ['unknown/chart?range=1D', 404],
+    ['bitcoin/chart?range=5Y', 400],
+    ['bitcoin/chart', 400],
+  ])('answers %s with %i', async (path, status) => {
+    expect((await server.guest.get(`/v1/coins/${path}`)).status).toBe(status);
+  });
+});
+
+describe('backfill', () => {
+  it('asks the feed once for concurrent and repeated requests', async () => {
+    await Promise.all([getChart('7D'), getChart('7D'), getChart('7D')]);
+    await getChart('7D');
+    expect(getRequests()).toEqual(['bitcoin 90']);
+  });
+
+  it('asks again after a gap in polling', async () => {
+    await getChart('1D');
+    server.clock.advance(HOUR_MS);
+    await publishPrices(server, { bitcoin: '60000' });
+    await getChart('1D');
+    expect(getRequests()).toEqual(['bitcoin 1', 'bitcoin 1']);
+  });
+
+  it('serves what is stored when the feed fails, and retries after 30 s', async () => {
+    server.priceSource.state.histories.bitcoin = new Error('401');
+    await getChart('1Y');
+    expect(await getChart('1Y')).toMatchObject({ points: [{ priceUsd: '60000' }], isHistoryPending: true });
+    setFeedHistory(365, DAY_MS);
+    server.clock.advance(30_000);
+    expect([(await getChart('1Y')).isHistoryPending, getRequests().length]).toEqual([false, 2]);
+  });
+
+  it('sends no more requests than the budget allows', async () => {
+    await publishPrices(server, { ethereum: '3000' });
+    for (const range of ['1D', '7D', '1Y']) await getChart(range);
+    await getChart('1D', 'ethereum');
+    expect([(await getChart('7D', 'ethereum')).isHistoryPending, getRequests().length]).toEqual([
+      true,
+      HISTORY_BUDGET,
+    ]);
+  });
+
+  it("budgets what the polls leave of the feed's allowance", () => {
+    const getBudget = (allowance: number) =>
+      calculateHistoryRateLimit({ ...server.dependencies.config, PRICE_FEED_REQUESTS_PER_MINUTE: allowance })
+        .requestCount;
+    expect([getBudget(30), getBudget(500)]).toEqual([10, 480]);
+  });
+
+  it("stores neither the feed's live last sample nor one from the future", async () => {
+    const nowMs = server.clock.now().getTime();
+    server.priceSource.state.histories.bitcoin = [-HOUR_MS + 40_000, -20_000, HOUR_MS].map((offsetMs) => ({
+      timeMs: nowMs + offsetMs,
+      priceUsd: 7,
+    }));
+    await getChart('7D');
+    expect(await findAllPoints()).toEqual([
+      { timeMs: nowMs - HOUR_MS, priceUsd: '7' },
+      { timeMs: nowMs, priceUsd: '60000' },
+    ]);
+  });
+
+  it('fetches hourly history by rank in the background, then daily history', async () => {
+    await publishPrices(server, { ethereum: '3000' });
+    await backfillListedCoins(server.dependencies);
+    expect(getRequests()).toEqual(['bitcoin 90', 'ethereum 90', 'bitcoin 365', 'ethereum 365']);
+  });
+
+  it('moves past a coin whose history keeps failing', async () => {
+    await publishPrices(server, { ethereum: '3000' });
+    server.priceSource.state.histories.bitcoin = new Error('500');
+    await backfillListedCoins(server.dependencies);
+    await backfillListedCoins(server.dependencies);
+    expect(getRequests().slice(0, 2)).toEqual(['bitcoin 90', 'ethereum 90']);
+  });
+});
+
+describe('stored samples', () => {
+  it('keeps the first quote of each five minutes', async () => {
+    for (const priceUsd of ['60001', '60002', '60003']) {
+      server.clock.advance(2 * MINUTE_MS);
+      await publishPrices(server, { bitcoin: priceUsd });
+    }
+    expect((await findAllPoints()).map(({ priceUsd }) => priceUsd)).toEqual(['60000', '60003']);
+  });
+
+  it('thins to 5 minutes for 2 days, hourly for 35 days and daily before that, also when run twice', async () => {
+    const history = createHistory(server.clock.now(), 37 * 288 + 145, 5 * MINUTE_MS, (index) => index + 1);
+    await insertPricePoints(
+      server.database,
+      history.map((sample) => ({ coinId: 'bitcoin', ...sample })),
+    );
+    await thinPriceHistory(server.dependencies);
+    await thinPriceHistory(server.dependencies);
+    const points = await findAllPoints();
+    const countPoints = (minAgeDays: number, maxAgeDays: number) =>
+      points
+        .map(({ timeMs }) => (server.clock.now().getTime() - timeMs) / DAY_MS)
+        .filter((age) => age > minAgeDays && age <= maxAgeDays).length;
+    expect([countPoints(0, 2), countPoints(2, 35), countPoints(35, 99)]).toEqual([2 * 288, 33 * 24, 3]);
+    expect(points.slice(0, 3).map(({ priceUsd }) => priceUsd)).toEqual(['1', '289', '577']);
+  });
+});
+
+describe('sparklines', () => {
+  const getSparkline = async () => (await server.guest.get('/v1/coins?ids=bitcoin')).body.coins[0].sparkline;
+
+  it('scales from 0 to 63, and centres a constant price', () => {
+    expect(calculateSparkline([...Array<number>(18).fill(2), 1, 4])?.slice(-3)).toEqual([21, 0, 63]);
+    expect(new Set(calculateSparkline(Array<number>(24).fill(1)))).toEqual(new Set([32]));
+  });
+
+  it('appears once a day of history is stored', async () => {
+    await updateSparklines(server.database, server.clock.now());
+    expect(await getSparkline()).toBeNull();
+    setFeedHistory(48, HOUR_MS);
+    await getChart('7D');
+    expect(await getSparkline()).toEqual([...Array<number>(23).fill(0), 63]);
+  });
+
+  it('disappears when the samples are older than a day', async () => {
+    setFeedHistory(48, HOUR_MS);
+    await getChart('7D');
+    await updateSparklines(server.database, new Date(server.clock.now().getTime() + DAY_MS));
+    expect(await getSparkline()).toBeNull();
+  });
+});
+
+describe('GET /v1/coins/{coinId}/price', () => {
+  it.each([
+    ['2027-01-04', '50008', 'the price at the midnight that ends a past date'],
+    ['2027-01-06', '60000', 'the current price for today'],
+    ['2027-01-07', '60000', 'the current price for a date that has begun east of UTC'],
+    ['2027-01-08', null, 'null for a future date'],
+    ['2020-01-01', null, 'null for a date before the history'],
+    ['0000-01-01', null, 'null for year 0'],
+  ])('answers %s with %s: %s', async (date, priceUsd) => {
+    setFeedHistory(10, DAY_MS);
+    expect((await server.guest.get(`/v1/coins/bitcoin/price?date=${date}`)).body).toEqual({ date, priceUsd });
+  });
+});
