@@ -20,7 +20,7 @@ export const profileRoutes = [
     method: 'patch',
     path: '/v1/me',
     operationId: 'updateProfile',
-    summary: 'Changes the display name, language, time zone or breaking-news switch',
+    summary: 'Changes the display name, language or time zone',
     access: 'user',
     body: profileUpdateSchema,
     response: userSchema,

@@ -38,7 +38,6 @@ export const userSchema = z
     language: languageSchema,
     timeZone: z.string(),
     createdAt: timestampSchema,
-    newsAlertsEnabled: z.boolean(),
     xp: z.int(),
     league: z.enum(LEAGUES),
   })
@@ -98,7 +97,6 @@ export const profileUpdateSchema = z
     displayName: displayNameSchema,
     language: languageSchema,
     timeZone: timeZoneSchema,
-    newsAlertsEnabled: z.boolean(),
   })
   .partial()
   .refine((fields) => Object.keys(fields).length > 0)

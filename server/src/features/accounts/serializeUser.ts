@@ -11,7 +11,6 @@ export function serializeUser(user: UserRow): User {
     language: user.language,
     timeZone: user.timeZone,
     createdAt: user.createdAt.toISOString(),
-    newsAlertsEnabled: user.newsAlertsEnabled,
     xp: user.xp,
     league: user.league,
   };

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.js';
 import { LANGUAGES } from '../../i18n/languages.js';
 
@@ -36,7 +36,6 @@ export const users = pgTable(
     leagueGroupId: uuid(),
     streakDays: integer().notNull().default(0),
     lastTaskDate: date(),
-    newsAlertsEnabled: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex(EMAIL_UNIQUE_INDEX).on(sql`lower(${table.email})`),
