@@ -1,0 +1,47 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns.js';
+import { LEAGUES } from '../accounts/tables.js';
+import { userReference } from '../accounts/userReference.js';
+import { MOVEMENTS } from './leagueRules.js';
+
+export const leagueGroups = pgTable(
+  'league_groups',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    league: text({ enum: LEAGUES }).notNull(),
+    weekStart: date().notNull(),
+    /** Users who joined. A deleted account's slot is not refilled. */
+    memberCount: integer().notNull(),
+    isSettled: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('league_groups_open_index')
+      .on(table.weekStart, table.league, table.memberCount)
+      .where(sql`NOT ${table.isSettled}`),
+  ],
+);
+
+/** A user's membership of one week's group. `rank`, `movement` and `nextLeague` are set when the group is settled. */
+export const leagueWeeks = pgTable(
+  'league_weeks',
+  {
+    userId: userReference(),
+    weekStart: date().notNull(),
+    groupId: uuid()
+      .notNull()
+      .references(() => leagueGroups.id),
+    league: text({ enum: LEAGUES }).notNull(),
+    weekXp: integer().notNull(),
+    reachedAt: instant().notNull(),
+    rank: integer(),
+    movement: text({ enum: MOVEMENTS }),
+    nextLeague: text({ enum: LEAGUES }),
+    isResultAcknowledged: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.weekStart] }),
+    index('league_weeks_group_id_index').on(table.groupId),
+    check('league_weeks_week_xp_positive', sql`${table.weekXp} > 0`),
+  ],
+);
