@@ -4,8 +4,11 @@ import { applyMigrations } from '../src/db/applyMigrations.js';
 import { createPool } from '../src/db/database.js';
 import { createDependencies } from '../src/dependencies.js';
 import { pollPrices } from '../src/features/markets/pollPrices.js';
+import { pollNews } from '../src/features/news/ingestion/pollNews.js';
 import { createHttpPriceSource } from '../src/gateways/httpPriceSource.js';
 import { createSmtpMailer } from '../src/gateways/mailer.js';
+import { readNewsFeedsFile } from '../src/gateways/news/readNewsFeedsFile.js';
+import { createRssNewsSource } from '../src/gateways/news/rssNewsSource.js';
 import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/startServer.js';
 import { createDatabaseIfMissing, getDatabaseName } from './databases.js';
@@ -13,6 +16,8 @@ import { readDevConfig } from './devConfig.js';
 import { DEV_RATE_LIMITS } from './devRateLimits.js';
 import { createOutboxRouter } from './mail/createOutboxRouter.js';
 import { startSmtpOutbox } from './mail/smtpOutbox.js';
+import { createNewsRouter } from './news/createNewsRouter.js';
+import { createSimulatedNewsSource } from './news/simulatedNewsSource.js';
 import { createPriceRouter } from './prices/createPriceRouter.js';
 import { createSimulatedPriceSource } from './prices/simulatedPriceSource.js';
 import { seedDatabase } from './seed/seedDatabase.js';
@@ -25,8 +30,9 @@ const pool = createPool(config.DATABASE_URL, logger);
 await applyMigrations(pool);
 
 const outbox = await startSmtpOutbox();
-const { PRICE_FEED_URL } = config;
+const { PRICE_FEED_URL, NEWS_FEEDS_FILE } = config;
 const simulatedPriceSource = createSimulatedPriceSource(systemClock, config.PUBLIC_URL);
+const simulatedNewsSource = createSimulatedNewsSource(systemClock, config.PUBLIC_URL);
 
 const dependencies = await createDependencies({
   config,
@@ -36,15 +42,18 @@ const dependencies = await createDependencies({
   priceSource: PRICE_FEED_URL
     ? createHttpPriceSource({ ...config, PRICE_FEED_URL }, systemClock, logger)
     : simulatedPriceSource,
+  newsSource: NEWS_FEEDS_FILE ? createRssNewsSource(readNewsFeedsFile(NEWS_FEEDS_FILE)) : simulatedNewsSource,
   mailer: createSmtpMailer(config.SMTP_URL ?? outbox.url, config.MAIL_FROM ?? 'no-reply@paperwick.test'),
   rateLimits: DEV_RATE_LIMITS,
 });
 await (PRICE_FEED_URL ? pollPrices(dependencies) : seedMarkets(dependencies));
+if (!NEWS_FEEDS_FILE) await pollNews(dependencies);
 await seedDatabase(dependencies);
 
 /** Routes under /dev, for the preview's control panel and the end-to-end tests. */
 const devRouters: Router[] = [createOutboxRouter(outbox.emails)];
 if (!PRICE_FEED_URL) devRouters.push(createPriceRouter(dependencies, simulatedPriceSource));
+if (!NEWS_FEEDS_FILE) devRouters.push(createNewsRouter(dependencies, simulatedNewsSource));
 
 await startServer(dependencies, devRouters);
 console.log(`API ready at http://127.0.0.1:${config.PORT}`);

@@ -13,6 +13,7 @@ import {
 import { createMarketCache, type MarketCache } from './features/markets/marketCache.js';
 import { createSentimentCache, type SentimentCache } from './features/sentiment/sentimentCache.js';
 import type { Mailer } from './gateways/mailer.js';
+import type { NewsSource } from './gateways/news/newsSource.js';
 import type { PriceSource } from './gateways/priceSource.js';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
@@ -25,6 +26,7 @@ export interface InjectedDependencies {
   pool: pg.Pool;
   mailer: Mailer;
   priceSource: PriceSource;
+  newsSource: NewsSource;
   rateLimits?: Partial<RateLimits>;
 }
 

@@ -5,11 +5,14 @@ import { createPool } from './db/database.js';
 import { createDependencies } from './dependencies.js';
 import { createHttpPriceSource } from './gateways/httpPriceSource.js';
 import { createSmtpMailer } from './gateways/mailer.js';
+import { readNewsFeedsFile } from './gateways/news/readNewsFeedsFile.js';
+import { createRssNewsSource } from './gateways/news/rssNewsSource.js';
 import { createLogger } from './logger.js';
 import { startServer } from './startServer.js';
 
 try {
   const config = parseConfig(productionConfigSchema, process.env);
+  const newsFeeds = readNewsFeedsFile(config.NEWS_FEEDS_FILE);
   const logger = createLogger(config.LOG_LEVEL);
   const pool = createPool(config.DATABASE_URL, logger);
   await applyMigrations(pool);
@@ -19,6 +22,7 @@ try {
     logger,
     pool,
     priceSource: createHttpPriceSource(config, systemClock, logger),
+    newsSource: createRssNewsSource(newsFeeds),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   });
   await startServer(dependencies);

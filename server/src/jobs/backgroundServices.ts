@@ -1,5 +1,6 @@
 import type { Dependencies } from '../dependencies.js';
 import { startPricePoller } from '../features/markets/startPricePoller.js';
+import { startNewsPoller } from '../features/news/ingestion/startNewsPoller.js';
 import { startSentimentRecorder } from '../features/sentiment/recordSentiment.js';
 import { startJobRunner } from './startJobRunner.js';
 
@@ -9,5 +10,6 @@ export type StopService = () => Promise<void> | void;
 export const backgroundServices: ((dependencies: Dependencies) => Promise<StopService> | StopService)[] = [
   startSentimentRecorder,
   startPricePoller,
+  startNewsPoller,
   startJobRunner,
 ];

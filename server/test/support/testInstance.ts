@@ -11,6 +11,7 @@ import { createRunnerOptions } from '../../src/jobs/startJobRunner.js';
 import { createLogger } from '../../src/logger.js';
 import { createFakeClock } from './fakeClock.js';
 import { createFakeMailer } from './fakeMailer.js';
+import { createFakeNewsSource } from './fakeNewsSource.js';
 import { createFixturePriceSource } from './fixturePriceSource.js';
 import { createTestUser, type TestUserFields } from './testUser.js';
 
@@ -19,6 +20,7 @@ function createFakes() {
   return {
     clock,
     priceSource: createFixturePriceSource(clock),
+    newsSource: createFakeNewsSource(),
     mailer: createFakeMailer(),
   };
 }

@@ -9,7 +9,7 @@ export async function getNewsPreferences(database: Database, userId: string): Pr
     .select()
     .from(newsPreferences)
     .where(eq(newsPreferences.userId, userId));
-  return preferences ?? { alertsEnabled: false, languages: null };
+  return preferences ?? { languages: null };
 }
 
 export async function updateNewsPreferences(

@@ -26,7 +26,7 @@ export const newsRoutes = [
     method: 'get',
     path: '/v1/news/preferences',
     operationId: 'getNewsPreferences',
-    summary: "The user's news languages and breaking-news switch",
+    summary: 'The languages in which the user reads news and gets breaking-news pushes',
     access: 'user',
     response: newsPreferencesSchema,
     handle: ({ user }, { database }) => getNewsPreferences(database, user.id),

@@ -96,7 +96,6 @@ export const savedNewsItems = pgTable(
 
 export const newsPreferences = pgTable('news_preferences', {
   userId: userIdColumn().primaryKey(),
-  alertsEnabled: boolean().notNull().default(false),
   /** Null stands for the user's language and English. */
   languages: text({ enum: LANGUAGES }).array(),
 });

@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { HOUR_MS } from '../../../durations.js';
 import type { HeadlineFeatures } from './headlineFeatures.js';
 
 export interface ClusterableItem extends HeadlineFeatures {
@@ -12,8 +12,8 @@ export interface ClusterMember extends ClusterableItem {
   clusterId: string;
 }
 
-export const CLUSTER_WINDOW_MS = 36 * millisecondsInHour;
-const PRICE_MOVE_WINDOW_MS = millisecondsInHour;
+export const CLUSTER_WINDOW_MS = 36 * HOUR_MS;
+const PRICE_MOVE_WINDOW_MS = HOUR_MS;
 const MIN_SHARED_FEATURE_COUNT = 3;
 const MIN_SIMILARITY = 0.45;
 /** Publishers round and revise figures: $86M and $87M are the same theft. */

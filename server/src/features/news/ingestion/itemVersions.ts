@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { max, min } from 'date-fns';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { MINUTE_MS } from '../../../durations.js';
 import type { FeedEntry, NewsFeed } from '../../../gateways/news/newsSource.js';
 import { isAnalysis, isMarkedBreaking } from '../classification.js';
 import type { NewsItemRow } from '../tables.js';
@@ -8,7 +8,7 @@ import type { CoinIndex } from '../tagging/coinIndex.js';
 import { tagCoins } from '../tagging/tagCoins.js';
 
 /** A date further ahead than a publisher's clock can plausibly be is treated as unreadable. */
-const MAX_CLOCK_SKEW_MS = 5 * millisecondsInMinute;
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 export interface ImportContext {
   feed: NewsFeed;
