@@ -26,6 +26,8 @@ const INVISIBLE_PATTERN = /(?!\s)[\p{Cc}\p{Cs}\u00ad\u200b\u202a-\u202e\u2066-\u
 
 const convertHtml = compile({
   wordwrap: false,
+  // The default also turns a zero-width space into a space, which would split a word.
+  whitespaceCharacters: ' \t\r\n\f',
   limits: { maxDepth: MAX_ELEMENT_DEPTH },
   selectors: [
     { selector: 'a', format: 'inline' },

@@ -1,0 +1,80 @@
+import { describe, expect, it } from 'vitest';
+import type { Language } from '../../../i18n/languages.js';
+import { buildCoinIndex } from './coinIndex.js';
+import { tagCoins } from './tagCoins.js';
+
+const index = buildCoinIndex(
+  (
+    [
+      [1, 'bitcoin', 'Bitcoin', 'BTC'],
+      [2, 'ethereum', 'Ethereum', 'ETH'],
+      [4, 'ripple', 'XRP', 'XRP'],
+      [6, 'solana', 'Solana', 'SOL'],
+      [10, 'cardano', 'Cardano', 'ADA'],
+      [15, 'stellar', 'Stellar', 'XLM'],
+      [16, 'chainlink', 'Chainlink', 'LINK'],
+      [20, 'bitcoin-cash', 'Bitcoin Cash', 'BCH'],
+      [22, 'the-open-network', 'Toncoin', 'TON'],
+      [25, 'dai', 'Dai', 'DAI'],
+      [30, 'sui', 'Sui', 'SUI'],
+      [31, 'near', 'NEAR Protocol', 'NEAR'],
+      [80, 'just', 'JUST', 'JST'],
+      [100, 'dash', 'Dash', 'DASH'],
+      [280, 'aethir', 'Aethir', 'ATH'],
+      [300, 'gas', 'Gas', 'GAS'],
+      [400, 'nvidia-tokenized', 'NVIDIA (Tokenized Stock)', 'NVDAON'],
+      [650, 'harmony', 'Harmony', 'ONE'],
+      [660, 'tokamak', 'Tokamak Network', 'TON'],
+      [700, 'minor', 'Minorium', 'UOB'],
+      [950, 'meme', 'Memeinu', 'BITCOIN'],
+    ] as const
+  ).map(([rank, id, name, symbol]) => ({ rank, id, name, symbol })),
+);
+
+const tagTitle = (title: string, language: Language = 'en', categories: string[] = []) =>
+  tagCoins(index, { title, categories, language });
+
+describe('tagCoins', () => {
+  it.each<[string, Language, string[]]>([
+    ['Funds buy bitcoin and ether', 'en', ['bitcoin', 'ethereum']],
+    ['Ripple wins a licence as XRP and SOL climb', 'en', ['ripple', 'solana']],
+    ['Traders eye $link and $ONE', 'en', ['chainlink', 'harmony']],
+    ['Harmony (ONE) Doubles', 'en', ['harmony']],
+    ['Bitcoin Cash forks again', 'en', ['bitcoin-cash']],
+    ['Bitcoin, cash and gold compared', 'en', ['bitcoin']],
+    ['BITCOIN SETS A RECORD', 'en', ['bitcoin']],
+    ['NEAR, LINK lead the day', 'en', ['near', 'chainlink']],
+    ['Dash Price Doubles', 'en', ['dash']],
+    ['Banks choose Dash for private payments', 'en', ['dash']],
+    ['Stellar Adds Smart Contracts', 'en', ['stellar']],
+    ['TON hits a record', 'en', ['the-open-network']],
+    ["Bitcoin'in fiyatı ve Ethereum’da son durum", 'tr', ['bitcoin', 'ethereum']],
+    ['BİTCOİN rekor kırdı', 'tr', ['bitcoin']],
+    ['Bitcoin-Kurs steigt, Bitcoin-Cash-Kurs fällt', 'de', ['bitcoin', 'bitcoin-cash']],
+    ["L'Ethereum dépasse ses records", 'fr', ['ethereum']],
+    ['SUI vola sui mercati', 'it', ['sui']],
+  ])('tags "%s"', (title, language, expected) => {
+    expect(tagTitle(title, language)).toEqual(expected);
+  });
+
+  it.each<[string, Language]>([
+    ['Bitcoin near one-year high', 'en'],
+    ['Bitcoin Near One-Year High As Gas Fees Link To Demand', 'en'],
+    ['JUST IN: BITCOIN IS NEAR ONE MORE RECORD', 'en'],
+    ["Bitcoin's Stellar Run Ends In A Dash For Cash", 'en'],
+    ['Bitcoin sets an ATH of $100K, says UOB, as Nvidia climbs', 'en'],
+    ['Sui mercati Bitcoin riparte dai minimi', 'it'],
+    ['Sol y playa: pagar con Bitcoin bajo el sol', 'es'],
+    ['Ada ülkesi bir ton Bitcoin aldı', 'tr'],
+    ['Bitcoin-Miner sparen beim Gas', 'de'],
+  ])('tags only Bitcoin in "%s"', (title, language) => {
+    expect(tagTitle(title, language)).toEqual(['bitcoin']);
+  });
+
+  it('tags a category that is a coin, but not a section that mentions one', () => {
+    expect(tagTitle('Fees fall', 'en', ['Bitcoin News', 'Solana', 'Gas', 'Cardano (ADA)'])).toEqual([
+      'solana',
+      'cardano',
+    ]);
+  });
+});

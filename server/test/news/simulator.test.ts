@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import { createSimulatedNewsSource } from '../../dev/news/simulatedNewsSource.js';
+import { pollNews } from '../../src/features/news/ingestion/pollNews.js';
+import { LANGUAGES } from '../../src/i18n/languages.js';
+import { createFakeClock } from '../support/fakeClock.js';
+import { useTestServer } from '../support/useTestServer.js';
+import { listStories } from './publishArticles.js';
+
+const server = useTestServer(() => ({
+  newsSource: createSimulatedNewsSource(createFakeClock(), 'http://127.0.0.1'),
+}));
+
+it('gives every language one breaking story, grouped stories and analysis pieces', async () => {
+  await pollNews(server.dependencies);
+  for (const language of LANGUAGES) {
+    const stories = await listStories(server, { language, limit: 100 });
+    expect(
+      stories.filter((story) => story.breaking),
+      language,
+    ).toHaveLength(1);
+    expect(stories.filter((story) => story.relatedItems.length > 0).length, language).toBeGreaterThan(5);
+    expect(stories.filter((story) => story.analysis).length, language).toBeGreaterThan(5);
+  }
+});
