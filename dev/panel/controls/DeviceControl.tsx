@@ -1,0 +1,54 @@
+import { useSyncExternalStore } from 'react';
+import {
+  readSimulatedDevice,
+  subscribeToSimulatedDevice,
+  updateSimulatedDevice,
+} from '../../services/simulatedDevice';
+import { storage } from '../../services/storage';
+
+function restartApp() {
+  document.querySelector('iframe')?.contentWindow?.location.reload();
+}
+
+/** As on iOS, the keychain survives. */
+async function reinstallApp() {
+  await Promise.all((await storage.getAllKeys()).map((key) => storage.removeItem(key)));
+  updateSimulatedDevice({ notificationPermission: 'undetermined' });
+  restartApp();
+}
+
+export default function DeviceControl() {
+  const isOnline = useSyncExternalStore(subscribeToSimulatedDevice, () => readSimulatedDevice().isOnline);
+  const permission = useSyncExternalStore(
+    subscribeToSimulatedDevice,
+    () => readSimulatedDevice().notificationPermission,
+  );
+
+  return (
+    <section>
+      <h2>Device</h2>
+      <label>
+        Offline
+        <input
+          type="checkbox"
+          checked={!isOnline}
+          onChange={() => updateSimulatedDevice({ isOnline: !isOnline })}
+        />
+      </label>
+      <label>
+        Deny notifications
+        <input
+          type="checkbox"
+          checked={permission === 'denied'}
+          onChange={({ target }) =>
+            updateSimulatedDevice({ notificationPermission: target.checked ? 'denied' : 'granted' })
+          }
+        />
+      </label>
+      <div className="row">
+        <button onClick={restartApp}>Restart the app</button>
+        <button onClick={() => void reinstallApp()}>Reinstall the app</button>
+      </div>
+    </section>
+  );
+}

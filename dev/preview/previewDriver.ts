@@ -1,0 +1,48 @@
+import { CommonActions } from '@react-navigation/native';
+import { api } from '../../src/api/api';
+import type { Session } from '../../src/api/generated';
+import type { Language } from '../../src/i18n/languages';
+import { navigationRef } from '../../src/navigation/routes';
+import type { AppStore } from '../../src/store/createStore';
+import { languageChanged, onboardingCompleted } from '../../src/store/preferencesSlice';
+import { startSession } from '../../src/store/session/sessionThunks';
+import { openLink } from '../services/links';
+import { updateSimulatedDevice } from '../services/simulatedDevice';
+import { findTextDefects } from './textAudit/findTextDefects';
+
+/** An onLayout handler needs one frame to run and another to render its result. */
+async function waitForLayout() {
+  await document.fonts.ready;
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+}
+
+/** Lets the end-to-end tests reach a state without tapping through the screens that lead to it. */
+export function createPreviewDriver(store: AppStore) {
+  return {
+    completeOnboarding: () => store.dispatch(onboardingCompleted()),
+    setLanguage: (language: Language) => store.dispatch(languageChanged(language)),
+    startSession: (session: Session) => store.dispatch(startSession(session)),
+    getRouteNames: () => (navigationRef.isReady() ? navigationRef.getRootState()?.routeNames : undefined),
+    navigate: (name: string, params?: object) =>
+      navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true })),
+    refetchQueries: () => store.dispatch(api.internalActions.onFocus()),
+    openLink,
+    updateSimulatedDevice,
+    async auditText(language: Language) {
+      store.dispatch(languageChanged(language));
+      await waitForLayout();
+      return findTextDefects(language);
+    },
+    async waitForImages() {
+      await Promise.allSettled([...document.images].map((image) => image.decode()));
+      await waitForLayout();
+    },
+  };
+}
+
+declare global {
+  interface Window {
+    preview: ReturnType<typeof createPreviewDriver>;
+  }
+}

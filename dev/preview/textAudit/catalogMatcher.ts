@@ -1,0 +1,40 @@
+import { createI18n } from '../../../src/i18n/createI18n';
+import type { Language } from '../../../src/i18n/languages';
+
+const PLACEHOLDER = /\{\{.*?\}\}/;
+
+type Catalog = { [key: string]: string | Catalog };
+
+function listTemplates(catalog: Catalog): string[] {
+  return Object.values(catalog).flatMap((value) =>
+    typeof value === 'string' ? value : listTemplates(value),
+  );
+}
+
+function toPattern(template: string): RegExp {
+  const literals = template
+    .split(PLACEHOLDER)
+    .map((literal) => literal.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
+  return new RegExp(`^${literals.join('.{1,24}')}$`, 's');
+}
+
+/** Tells the app's own text from data, such as a coin's name or a headline, which may be truncated by design. */
+export function createCatalogMatcher(language: Language) {
+  const catalog = createI18n(language).getResourceBundle(language, 'translation') as Catalog;
+  const templates = listTemplates(catalog);
+  const fixedTexts = new Set(templates.filter((template) => !PLACEHOLDER.test(template)));
+  // A template with hardly any letters of its own, such as "{{value}}K", would match data too.
+  const patterns = templates
+    .filter(
+      (template) => PLACEHOLDER.test(template) && /\p{L}{3}/u.test(template.split(PLACEHOLDER).join(' ')),
+    )
+    .map(toPattern);
+  const rawKeyPattern = new RegExp(
+    `(^|\\s)(${Object.keys(catalog).join('|')})\\.[a-z]\\w*(?![\\w.]*\\.(com|test)\\b)|\\{\\{`,
+  );
+
+  return {
+    isInterfaceText: (text: string) => fixedTexts.has(text) || patterns.some((pattern) => pattern.test(text)),
+    hasRawKey: (text: string) => rawKeyPattern.test(text),
+  };
+}

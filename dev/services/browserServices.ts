@@ -1,0 +1,44 @@
+import { version } from '../../package.json';
+import type { DeviceLocale, PlatformServices } from '../../src/app/PlatformServices';
+import { DatePicker } from './DatePicker';
+import { documentPicker, sharing } from './files';
+import { links } from './links';
+import { connectivity, httpAdapter } from './network';
+import { notifications } from './notifications';
+import { SafeAreaProvider } from './SafeAreaProvider';
+import { keychain, storage } from './storage';
+import { WebView } from './WebView';
+
+const locale: DeviceLocale = {
+  getLanguageTags: () => [...navigator.languages],
+  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  getNumberSeparators() {
+    const parts = new Intl.NumberFormat(navigator.language).formatToParts(10_000.5);
+    const findPart = (type: string) => parts.find((part) => part.type === type)?.value ?? '';
+    return { decimalSeparator: findPart('decimal'), groupingSeparator: findPart('group') };
+  },
+};
+
+const doNothing = () => undefined;
+
+export const browserServices: PlatformServices = {
+  // Vite proxies the API.
+  apiUrl: location.origin,
+  appVersion: version,
+  httpAdapter,
+  keychain,
+  storage,
+  connectivity,
+  links,
+  notifications,
+  backgroundFetch: { register: doNothing },
+  haptics: { trigger: doNothing },
+  crashReporter: { reportError: (error) => window.reportError(error) },
+  locale,
+  documentPicker,
+  sharing,
+  splashScreen: { hide: doNothing },
+  DatePicker,
+  SafeAreaProvider,
+  WebView,
+};

@@ -1,0 +1,26 @@
+import axios, { AxiosError, type AxiosAdapter } from 'axios';
+import type { Connectivity } from '../../src/app/PlatformServices';
+import { readSimulatedDevice, subscribeToSimulatedDevice } from './simulatedDevice';
+
+const xhrAdapter = axios.getAdapter('xhr');
+
+function assertIsOnline() {
+  if (!readSimulatedDevice().isOnline)
+    throw new AxiosError('The simulated device is offline', AxiosError.ERR_NETWORK);
+}
+
+/** Going offline also loses the responses of requests in flight. */
+export const httpAdapter: AxiosAdapter = async (config) => {
+  assertIsOnline();
+  const response = await xhrAdapter(config);
+  assertIsOnline();
+  return response;
+};
+
+export const connectivity: Connectivity = {
+  subscribe(listener) {
+    const notify = () => listener(readSimulatedDevice().isOnline);
+    notify();
+    return subscribeToSimulatedDevice(notify);
+  },
+};

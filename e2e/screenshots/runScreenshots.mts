@@ -1,0 +1,27 @@
+import { spawnSync } from 'node:child_process';
+import { parseArgs } from 'node:util';
+import { LANGUAGES } from '../../src/i18n/languages';
+
+const { values, positionals: namePatterns } = parseArgs({
+  allowPositionals: true,
+  options: {
+    language: { type: 'string', default: 'en' },
+    width: { type: 'string', default: '390' },
+    height: { type: 'string', default: '844' },
+    scale: { type: 'string', default: '1' },
+  },
+});
+
+const options = {
+  languages: values.language === 'all' ? LANGUAGES : values.language.split(','),
+  widths: values.width.split(',').map(Number),
+  height: Number(values.height),
+  scale: Number(values.scale),
+};
+
+const { status } = spawnSync(
+  'playwright',
+  ['test', '--config', 'e2e/screenshots/playwright.config.ts', '--grep', namePatterns.join('|') || '.'],
+  { stdio: 'inherit', env: { ...process.env, SCREENSHOT_OPTIONS: JSON.stringify(options) } },
+);
+process.exit(status ?? 1);

@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { PlaywrightTestConfig } from '@playwright/test';
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .flatMap((directory) =>
+        ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
+      )
+      .find((candidate) => existsSync(candidate));
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable.');
+  return executablePath;
+}
+
+export const sharedConfig: PlaywrightTestConfig = {
+  globalSetup: path.join(__dirname, 'globalSetup.ts'),
+  outputDir: path.join(__dirname, '../../test-results'),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    // globalSetup sets the variable before the workers load this file.
+    baseURL: process.env.E2E_PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      // Every host other than loopback fails to resolve, IP literals included, which aborts its requests.
+      args: [
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        '--no-proxy-server',
+        '--disable-quic',
+      ],
+    },
+  },
+};

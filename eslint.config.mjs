@@ -1,0 +1,108 @@
+import js from '@eslint/js';
+import i18next from 'eslint-plugin-i18next';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+// Node and Chromium have these APIs and Hermes lacks them, so no test would show the failure.
+const HERMES_MESSAGE = 'Hermes lacks this API on at least one platform.';
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['structuredClone', 'TextDecoder', 'crypto', 'Iterator'].map((name) => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+    { name: '__DEV__', message: 'The source has no dev-mode branch; pass a stand-in from dev/ instead.' },
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'toSorted' },
+      { property: 'formatToParts' },
+      { object: 'Object', property: 'groupBy' },
+      { object: 'Map', property: 'groupBy' },
+      { object: 'Array', property: 'fromAsync' },
+      { object: 'Intl', property: 'RelativeTimeFormat' },
+      { object: 'Intl', property: 'ListFormat' },
+    ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...[
+      "Property[key.name='notation'][value.value='compact']",
+      "Property[key.name='signDisplay']",
+      // Iterator helpers, such as map.values().filter(…).
+      'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+    ].map((selector) => ({ selector, message: HERMES_MESSAGE })),
+  ],
+};
+
+const restrictImports = (...patterns) => ({
+  '@typescript-eslint/no-restricted-imports': [
+    'error',
+    {
+      paths: ['lucide-react-native', 'date-fns', 'date-fns/locale'].map((name) => ({
+        name,
+        allowTypeImports: true,
+        message: 'Metro bundles the whole barrel; import from the subpath.',
+      })),
+      patterns: [
+        { regex: '^(\\.{1,2}/)+(dev|test|e2e)/', message: 'The app must not import dev/, test/ or e2e/.' },
+        ...patterns,
+      ],
+    },
+  ],
+});
+
+export default defineConfig(
+  { ignores: ['server', 'android', 'ios', 'vendor', 'src/api/generated', '**/dist', 'test-results'] },
+  js.configs.recommended,
+  typescript.configs.strict,
+  { files: ['{src,dev,test}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      // RTK Query declares an endpoint without an argument or result as `void`.
+      '@typescript-eslint/no-invalid-void-type': 'off',
+    },
+  },
+  {
+    files: ['*.config.js', 'test/**', ...TEST_FILES],
+    languageOptions: { globals: { module: 'writable', require: 'readonly', __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['index.js'], rules: restrictImports() },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      ...hermesRules,
+      ...restrictImports({
+        regex: '^(\\.\\./)+platform/',
+        message: 'Only index.js imports src/platform/; call useServices().',
+      }),
+      'no-console': 'error',
+      'i18next/no-literal-string': 'error',
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': [
+        'error',
+        // RTK Query's action results resolve with the error and never reject.
+        {
+          allowForKnownSafePromises: [
+            'QueryActionCreatorResult',
+            'InfiniteQueryActionCreatorResult',
+            'MutationActionCreatorResult',
+          ],
+        },
+      ],
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+    },
+  },
+);

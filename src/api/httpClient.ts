@@ -1,0 +1,58 @@
+import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
+import type { PlatformServices } from '../app/PlatformServices';
+import type { AppStore } from '../store/createStore';
+import { serverTimeReceived } from '../store/deviceSlice';
+import { createClientError, type ApiError } from './apiError';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+const errorBodySchema = z.object({ code: z.string(), message: z.string() });
+
+export type ApiRequest = Pick<
+  AxiosRequestConfig,
+  'method' | 'params' | 'data' | 'headers' | 'responseType' | 'timeout' | 'signal'
+> & { url: string };
+
+export type ApiResult = { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };
+
+export type HttpClient = (request: ApiRequest, accessToken?: string) => Promise<ApiResult>;
+
+function toTransportError(error: unknown): ApiError {
+  if (isCancel(error)) return createClientError('canceled');
+  const isTimeout = isAxiosError(error) && error.code === 'ETIMEDOUT';
+  return createClientError(isTimeout ? 'timeout' : 'network_error');
+}
+
+/** The client sends one request and never rejects. */
+export function createHttpClient(services: PlatformServices, store: AppStore): HttpClient {
+  const client = axios.create({
+    baseURL: services.apiUrl,
+    adapter: services.httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: null,
+  });
+
+  return async (request, accessToken) => {
+    try {
+      const { status, headers, data } = await client.request<unknown>({
+        ...request,
+        headers: {
+          ...request.headers,
+          'Accept-Language': store.getState().preferences.language,
+          Authorization: accessToken && `Bearer ${accessToken}`,
+        },
+      });
+      const serverTimeMs = Date.parse(String(headers.date));
+      if (!Number.isNaN(serverTimeMs))
+        store.dispatch(serverTimeReceived({ serverTimeMs, deviceTimeMs: Date.now() }));
+      if (status < 300) return { data };
+      const errorBody = errorBodySchema.safeParse(data).data;
+      // Another body comes from a proxy or a captive portal, so its status says nothing about the request.
+      return { error: errorBody ? { status, ...errorBody } : createClientError('network_error') };
+    } catch (error) {
+      return { error: toTransportError(error) };
+    }
+  };
+}

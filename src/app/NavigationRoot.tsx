@@ -1,0 +1,25 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { ToastHost } from '../components/common';
+import { navigationTheme } from '../navigation/navigationTheme';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { navigationRef } from '../navigation/routes';
+import { useAppSelector } from '../store/hooks';
+import { SignedInEffects } from './SignedInEffects';
+
+export function NavigationRoot() {
+  const { user, generation } = useAppSelector((state) => state.session);
+
+  // The tree remounts when a session ends, so no screen state reaches the next user. A guest who signs in keeps it.
+  return (
+    <>
+      <NavigationContainer key={generation} ref={navigationRef} theme={navigationTheme}>
+        <BottomSheetModalProvider>
+          <RootNavigator />
+          {user && <SignedInEffects />}
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Provider as StoreProvider } from 'react-redux';
+import { getSharedStore, type AppStore } from '../store/createStore';
+import { pendingUrlChanged } from '../store/deviceSlice';
+import { colors } from '../theme';
+import { CrashBoundary } from './CrashBoundary';
+import { LanguageProvider } from './LanguageProvider';
+import { NavigationRoot } from './NavigationRoot';
+import type { PlatformServices } from './PlatformServices';
+import { ServicesContext } from './useServices';
+
+async function loadStoreWithLaunchUrl(services: PlatformServices): Promise<AppStore> {
+  const [store, linkUrl, notificationUrl] = await Promise.all([
+    getSharedStore(services),
+    services.links.getInitialUrl(),
+    services.notifications.getInitialUrl(),
+  ]);
+  const launchUrl = linkUrl ?? notificationUrl;
+  if (launchUrl) store.dispatch(pendingUrlChanged(launchUrl));
+  return store;
+}
+
+export function PaperwickApp({ services }: { services: PlatformServices }) {
+  const [store, setStore] = useState<AppStore>();
+
+  useEffect(() => {
+    void loadStoreWithLaunchUrl(services).then(setStore);
+  }, [services]);
+
+  useEffect(() => {
+    if (store) services.splashScreen.hide();
+  }, [store, services]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      {store && (
+        <ServicesContext value={services}>
+          <StoreProvider store={store}>
+            <services.SafeAreaProvider>
+              <KeyboardProvider>
+                <LanguageProvider>
+                  <CrashBoundary>
+                    <NavigationRoot />
+                  </CrashBoundary>
+                </LanguageProvider>
+              </KeyboardProvider>
+            </services.SafeAreaProvider>
+          </StoreProvider>
+        </ServicesContext>
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.background } });

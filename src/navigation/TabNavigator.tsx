@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { TabRouteParams } from './routes';
+import { TabBar } from './TabBar';
+import { useDeepLinks } from './useDeepLinks';
+import { useSignInAfterExpiry } from './useSignInAfterExpiry';
+
+const Tab = createBottomTabNavigator<TabRouteParams>();
+
+const BlankScreen = () => null;
+
+export function TabNavigator() {
+  // The tabs are the bottom of the stack and mount after onboarding, so both hooks can push a screen from here.
+  useDeepLinks();
+  useSignInAfterExpiry();
+
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Markets" component={BlankScreen} />
+      <Tab.Screen name="Watchlist" component={BlankScreen} />
+      <Tab.Screen name="News" component={BlankScreen} />
+      <Tab.Screen name="Portfolio" component={BlankScreen} />
+      <Tab.Screen name="Trade" component={BlankScreen} />
+      <Tab.Screen name="Progress" component={BlankScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,56 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import {
+  createNavigationContainerRef,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRouteParams = {
+  Markets: undefined;
+  Watchlist: undefined;
+  News: { coinId?: string } | undefined;
+  Portfolio: undefined;
+  Trade: { coinId?: string; side?: 'buy' | 'sell' } | undefined;
+  Progress: undefined;
+};
+
+export type RootRouteParams = {
+  Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+
+  CoinDetail: { coinId: string };
+  Sentiment: undefined;
+
+  /** `reason` is a translated sentence on why an account is needed. */
+  SignIn: { reason?: string } | undefined;
+  Settings: undefined;
+
+  Alerts: undefined;
+  AlertForm:
+    { alertId?: string; coinId?: string; direction?: 'above' | 'below'; target?: string } | undefined;
+
+  TransactionForm: { transactionId?: string; coinId?: string } | undefined;
+  Holding: { coinId: string };
+
+  Leaderboard: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootRouteParams> = NativeStackScreenProps<
+  RootRouteParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabRouteParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabRouteParams, Name>,
+  NativeStackScreenProps<RootRouteParams>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface can be merged.
+    interface RootParamList extends RootRouteParams {}
+  }
+}
+
+export const navigationRef = createNavigationContainerRef<RootRouteParams>();

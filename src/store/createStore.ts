@@ -1,0 +1,54 @@
+import {
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { api } from '../api/api';
+import { createHttpClient } from '../api/httpClient';
+import { createSessionClient, type SessionClient } from '../api/sessionClient';
+import type { PlatformServices } from '../app/PlatformServices';
+import { loadState } from './persistence/loadState';
+import { persistChanges } from './persistence/persistChanges';
+import { rootReducer, type RootState } from './rootReducer';
+import { subscribeToDevice } from './subscribeToDevice';
+
+export interface ThunkDependencies {
+  services: PlatformServices;
+  sendRequest: SessionClient;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
+
+/** Resolves once the persisted state is loaded. */
+export async function createStore(services: PlatformServices): Promise<AppStore> {
+  const extraArgument: ThunkDependencies = { services, sendRequest: (request) => sessionClient(request) };
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    preloadedState: await loadState(services),
+    middleware: (getDefaultMiddleware) =>
+      // Both checks would traverse the 1,000 coins on every action of a debug build.
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+    devTools: false,
+  });
+  const sessionClient = createSessionClient(createHttpClient(services, store), store);
+  persistChanges(store, services);
+  subscribeToDevice(store, services);
+  return store;
+}
+
+const storesByServices = new WeakMap<PlatformServices, Promise<AppStore>>();
+
+/** The UI and the background task share one store, because a second one would reuse rotated refresh tokens. */
+export function getSharedStore(services: PlatformServices): Promise<AppStore> {
+  const store = storesByServices.get(services) ?? createStore(services);
+  storesByServices.set(services, store);
+  return store;
+}

@@ -1,0 +1,13 @@
+import type { KeyValueStorage } from '../../app/PlatformServices';
+
+/** Marks data that the server can send again. It is removed on sign-out, and when storage is full. */
+export const CACHE_KEY_PREFIX = 'cache/';
+
+export function isCacheKey(key: string): boolean {
+  return key.startsWith(CACHE_KEY_PREFIX);
+}
+
+export async function removeCacheItems(storage: KeyValueStorage): Promise<void> {
+  const cacheKeys = (await storage.getAllKeys()).filter(isCacheKey);
+  await Promise.all(cacheKeys.map((key) => storage.removeItem(key)));
+}

@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+import type { RootState } from '../rootReducer';
+import { CACHE_KEY_PREFIX } from './cacheItems';
+
+/** A part of the state that is stored under a key of its own, so that it fails independently of the others. */
+export interface PersistedItem {
+  key: string;
+  /** A stored value with another version is ignored. A cache item is also ignored after an app update. */
+  version: number;
+  /** The value is written when its reference changes. */
+  select(state: RootState): unknown;
+  /** Throws when `value` has the wrong shape. */
+  restore(state: RootState, value: unknown): RootState;
+}
+
+interface SliceOptions<State> {
+  version: number;
+  schema: z.ZodType<State>;
+  /** See CACHE_KEY_PREFIX. */
+  isCache: boolean;
+}
+
+export function persistSlice<Name extends keyof RootState>(
+  name: Name,
+  { version, schema, isCache }: SliceOptions<RootState[Name]>,
+): PersistedItem {
+  return {
+    key: isCache ? CACHE_KEY_PREFIX + name : name,
+    version,
+    select: (state) => state[name],
+    restore: (state, value) => ({ ...state, [name]: schema.parse(value) }),
+  };
+}

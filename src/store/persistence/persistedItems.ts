@@ -1,0 +1,19 @@
+import { zUser } from '../../api/generated/zod.gen';
+import { preferencesSchema } from '../preferencesSlice';
+import { persistSlice, type PersistedItem } from './persistedItem';
+
+const currentUserItem: PersistedItem = {
+  key: 'currentUser',
+  version: 1,
+  select: (state) => state.session.user,
+  restore: (state, value) => ({
+    ...state,
+    session: { ...state.session, user: zUser.nullable().parse(value) },
+  }),
+};
+
+/** Everything that survives a restart, apart from the tokens in the keychain. */
+export const persistedItems: PersistedItem[] = [
+  currentUserItem,
+  persistSlice('preferences', { version: 1, schema: preferencesSchema, isCache: false }),
+];

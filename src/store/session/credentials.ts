@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import type { TokenPair } from '../../api/generated';
+import { zTokenPair } from '../../api/generated/zod.gen';
+import type { PlatformServices } from '../../app/PlatformServices';
+
+const credentialsSchema = z.object({ userId: z.string(), tokens: zTokenPair });
+
+/** After a failed write, the session lasts until the process ends. */
+export async function writeCredentials(
+  services: PlatformServices,
+  userId: string,
+  tokens: TokenPair,
+): Promise<void> {
+  try {
+    await services.keychain.writeSecret(JSON.stringify({ userId, tokens }));
+  } catch (error) {
+    services.crashReporter.reportError(error);
+  }
+}
+
+/**
+ * Returns the tokens of `userId`, the user in key-value storage. The iOS keychain outlives a reinstall and
+ * key-value storage does not, so any other tokens are removed.
+ */
+export async function readTokens(
+  services: PlatformServices,
+  userId: string | undefined,
+): Promise<TokenPair | null> {
+  try {
+    const secret = await services.keychain.readSecret();
+    if (secret === null) return null;
+    const credentials = credentialsSchema.parse(JSON.parse(secret));
+    if (credentials.userId === userId) return credentials.tokens;
+    await services.keychain.removeSecret();
+  } catch {
+    // A parser's message could quote the secret, so the cause is not reported.
+    services.crashReporter.reportError(new Error('Failed to read the credentials from the keychain'));
+  }
+  return null;
+}

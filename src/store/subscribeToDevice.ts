@@ -1,0 +1,29 @@
+import { AppState, type AppStateStatus } from 'react-native';
+import { api } from '../api/api';
+import type { PlatformServices } from '../app/PlatformServices';
+import type { AppStore } from './createStore';
+import { connectivityChanged, foregroundChanged, pendingUrlChanged } from './deviceSlice';
+
+/** Mirrors connectivity, foreground state and deep links into the store, for the lifetime of the process. */
+export function subscribeToDevice(store: AppStore, services: PlatformServices): void {
+  const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
+
+  services.connectivity.subscribe((isOnline) => {
+    if (isOnline === store.getState().device.isOnline) return;
+    store.dispatch(connectivityChanged(isOnline));
+    store.dispatch(isOnline ? onOnline() : onOffline());
+  });
+
+  function handleAppState(status: AppStateStatus) {
+    // iOS reports 'inactive' while the app is still visible, such as under a permission prompt.
+    const isForeground = status !== 'background';
+    if (isForeground === store.getState().device.isForeground) return;
+    store.dispatch(foregroundChanged(isForeground));
+    store.dispatch(isForeground ? onFocus() : onFocusLost());
+  }
+  handleAppState(AppState.currentState);
+  AppState.addEventListener('change', handleAppState);
+
+  services.links.subscribe((url) => store.dispatch(pendingUrlChanged(url)));
+  services.notifications.subscribe((url) => store.dispatch(pendingUrlChanged(url)));
+}

@@ -1,0 +1,23 @@
+import { CommonActions } from '@react-navigation/native';
+import { act, render, waitFor } from '@testing-library/react-native';
+import { PaperwickApp } from '../src/app/PaperwickApp';
+import { navigationRef } from '../src/navigation/routes';
+import { createFakeDevice, flushPromises } from './fakeDevice';
+
+export async function navigate(name: string, params?: object) {
+  await act(async () => {
+    navigationRef.dispatch(CommonActions.navigate(name, params));
+    await flushPromises();
+  });
+}
+
+export const getCurrentRoute = () => navigationRef.getCurrentRoute();
+
+/** Renders the whole app. Options: `device`, `user` (a guest without one) and `isOnboardingComplete`. */
+export async function renderApp({ device = createFakeDevice(), ...storeOptions } = {}) {
+  const store = await device.openStore(storeOptions);
+  render(<PaperwickApp services={device.services} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await act(flushPromises);
+  return { device, store };
+}
