@@ -9,7 +9,7 @@ export async function getNewsPreferences(database: Database, userId: string): Pr
     .select()
     .from(newsPreferences)
     .where(eq(newsPreferences.userId, userId));
-  return preferences ?? { languages: null };
+  return preferences ?? { alertsEnabled: false, languages: null };
 }
 
 export async function updateNewsPreferences(

@@ -9,7 +9,7 @@ import {
   newsQuerySchema,
   savedNewsSchema,
 } from './schemas.js';
-import { getNewsItem, listNews } from './service.js';
+import { getNewsItem, listNews, recordArticleOpened } from './service.js';
 
 export const newsRoutes = [
   defineRoute({
@@ -26,7 +26,7 @@ export const newsRoutes = [
     method: 'get',
     path: '/v1/news/preferences',
     operationId: 'getNewsPreferences',
-    summary: 'The languages in which the user reads news and gets breaking-news pushes',
+    summary: "The user's news languages and breaking-news switch",
     access: 'user',
     response: newsPreferencesSchema,
     handle: ({ user }, { database }) => getNewsPreferences(database, user.id),
@@ -50,6 +50,15 @@ export const newsRoutes = [
     params: idParamsSchema,
     response: newsItemSchema,
     handle: ({ params }, dependencies) => getNewsItem(dependencies, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/news/{id}/reads',
+    operationId: 'recordArticleOpened',
+    summary: "Counts an opened article toward the user's tasks, once per article",
+    access: 'user',
+    params: idParamsSchema,
+    handle: ({ user, params }, dependencies) => recordArticleOpened(dependencies, user.id, params.id),
   }),
   defineRoute({
     method: 'get',

@@ -59,6 +59,7 @@ export const savedNewsSchema = z.object({ items: z.array(newsItemSchema) }).meta
 
 export const newsPreferencesSchema = z
   .object({
+    alertsEnabled: z.boolean().describe('Whether breaking news is pushed'),
     languages: z
       .array(languageSchema)
       .min(1)

@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import { decodeCursor, encodeCursor } from '../../http/cursor.js';
 import { timestampSchema } from '../../http/schemas.js';
+import { recordActivity } from '../progress/recordActivity.js';
 import { findNewsItem, listClusterKeys, listClusterMembers } from './repository.js';
 import type { NewsItem, NewsQuery } from './schemas.js';
 import { groupByCluster, selectDisplayedItem, toNewsItem } from './stories.js';
@@ -42,4 +43,15 @@ export async function requireNewsItem(database: Database, id: string): Promise<N
 export async function getNewsItem({ database, clock }: Dependencies, id: string): Promise<NewsItem> {
   const item = await requireNewsItem(database, id);
   return toNewsItem(item, await listClusterMembers(database, [item.clusterId]), clock.now());
+}
+
+export function recordArticleOpened(
+  { database, clock }: Dependencies,
+  userId: string,
+  newsItemId: string,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const { id } = await requireNewsItem(transaction, newsItemId);
+    await recordActivity(transaction, userId, { type: 'article_opened', newsItemId: id }, clock.now());
+  });
 }

@@ -2,13 +2,9 @@ import { sql } from 'drizzle-orm';
 import { boolean, customType, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.js';
 import { LANGUAGES } from '../../i18n/languages.js';
-import { users } from '../accounts/tables.js';
+import { userReference } from '../accounts/userReference.js';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
-const userIdColumn = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 
 /** The polling state of each configured feed. */
 export const newsFeedStates = pgTable('news_feed_states', {
@@ -82,7 +78,7 @@ export type NewsItemRow = typeof newsItems.$inferSelect;
 export const savedNewsItems = pgTable(
   'saved_news_items',
   {
-    userId: userIdColumn(),
+    userId: userReference(),
     newsItemId: uuid()
       .notNull()
       .references(() => newsItems.id),
@@ -95,7 +91,8 @@ export const savedNewsItems = pgTable(
 );
 
 export const newsPreferences = pgTable('news_preferences', {
-  userId: userIdColumn().primaryKey(),
+  userId: userReference().primaryKey(),
+  alertsEnabled: boolean().notNull().default(false),
   /** Null stands for the user's language and English. */
   languages: text({ enum: LANGUAGES }).array(),
 });
@@ -104,7 +101,7 @@ export const newsPreferences = pgTable('news_preferences', {
 export const breakingNewsPushes = pgTable(
   'breaking_news_pushes',
   {
-    userId: userIdColumn(),
+    userId: userReference(),
     clusterId: uuid().notNull(),
     language: text({ enum: LANGUAGES }).notNull(),
     /** Identifies the same event in another language. Null when the story names no coin. */

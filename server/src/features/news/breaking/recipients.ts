@@ -1,10 +1,10 @@
-import { TZDate } from '@date-fns/tz';
-import { startOfDay, subHours } from 'date-fns';
+import { subHours } from 'date-fns';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
+import { getLocalDate, getStartOfDate } from '../../../localDate.js';
 import { users } from '../../accounts/tables.js';
 import { findMajorEvent } from '../classification.js';
-import type { NewsItemRow } from '../tables.js';
+import { newsPreferences, type NewsItemRow } from '../tables.js';
 
 export const MAX_DAILY_PUSH_COUNT = 3;
 const TRANSLATION_WINDOW_HOURS = 6;
@@ -18,10 +18,11 @@ async function listLocalDayStarts(database: Database, now: Date) {
   const rows = await database
     .selectDistinct({ timeZone: users.timeZone })
     .from(users)
-    .where(eq(users.newsAlertsEnabled, true));
+    .innerJoin(newsPreferences, eq(newsPreferences.userId, users.id))
+    .where(eq(newsPreferences.alertsEnabled, true));
   return rows.map(({ timeZone }) => ({
     time_zone: timeZone,
-    day_start: new Date(startOfDay(new TZDate(now, timeZone))),
+    day_start: getStartOfDate(getLocalDate(now, timeZone), timeZone),
   }));
 }
 
@@ -41,8 +42,8 @@ export async function claimRecipientIds(
     SELECT users.id, ${item.clusterId}, ${item.language}, ${topicKey}, ${now}
     FROM users
     JOIN json_to_recordset(${JSON.stringify(dayStarts)}) AS local_days (time_zone text, day_start timestamptz) USING (time_zone)
-    LEFT JOIN news_preferences ON news_preferences.user_id = users.id
-    WHERE users.news_alerts_enabled
+    JOIN news_preferences ON news_preferences.user_id = users.id
+    WHERE news_preferences.alerts_enabled
       AND ${item.language} = ANY (coalesce(news_preferences.languages, ARRAY[users.language, 'en']))
       AND (
         SELECT count(*) FROM breaking_news_pushes pushes
