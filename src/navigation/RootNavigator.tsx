@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SentimentScreen } from '../screens/markets/SentimentScreen';
 import type { RootRouteParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -9,6 +10,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Sentiment" component={SentimentScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CoinListScreen } from '../screens/markets/CoinListScreen';
 import type { TabRouteParams } from './routes';
 import { TabBar } from './TabBar';
 import { useDeepLinks } from './useDeepLinks';
@@ -15,7 +16,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Markets" component={BlankScreen} />
+      <Tab.Screen name="Markets" component={CoinListScreen} />
       <Tab.Screen name="Watchlist" component={BlankScreen} />
       <Tab.Screen name="News" component={BlankScreen} />
       <Tab.Screen name="Portfolio" component={BlankScreen} />

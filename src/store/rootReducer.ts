@@ -1,6 +1,9 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { deviceSlice } from './deviceSlice';
+import { marketDataReducer } from './market/marketDataSlice';
+import { marketRefreshSlice } from './market/marketRefreshSlice';
+import { recentCoinsSlice } from './market/recentCoinsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionEnded, sessionSlice } from './session/sessionSlice';
 
@@ -12,7 +15,10 @@ export function scopeToUser<State>(reducer: Reducer<State>): Reducer<State> {
 export const rootReducer = combineSlices({
   api: api.reducer,
   device: deviceSlice.reducer,
+  marketData: marketDataReducer,
+  marketRefresh: marketRefreshSlice.reducer,
   preferences: preferencesSlice.reducer,
+  recentCoins: scopeToUser(recentCoinsSlice.reducer),
   session: sessionSlice.reducer,
 });
 

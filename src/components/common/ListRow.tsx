@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -21,6 +22,8 @@ type ListRowProps = {
   /** Rendered outside the pressable area, so it can be a control such as a `Switch`. */
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Shows a check mark. */
+  isSelected?: boolean;
   hasDivider?: boolean;
   onPress?: () => void;
   /** Defaults to the row's texts. */
@@ -58,13 +61,19 @@ export function ListRow(props: ListRowProps) {
           )}
         </View>
       )}
+      {props.isSelected && <Check color={colors.accent} size={sizes.icon} />}
       {props.hasChevron && <ChevronRight color={colors.textTertiary} size={sizes.icon} />}
     </>
   );
   return (
     <View style={[styles.row, hasDivider && styles.divided, props.style]} testID={props.testID}>
       {onPress ? (
-        <Touchable accessibilityLabel={label} onPress={() => onPress()} style={styles.main}>
+        <Touchable
+          accessibilityLabel={label}
+          aria-selected={props.isSelected}
+          onPress={() => onPress()}
+          style={styles.main}
+        >
           {content}
         </Touchable>
       ) : (

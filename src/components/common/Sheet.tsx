@@ -5,13 +5,14 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { HeaderAction } from './HeaderAction';
+import { useBackButton } from './useBackButton';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -51,20 +52,12 @@ function SheetModal({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(isOpen, onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    if (!isOpen) {
-      modalRef.current?.dismiss();
-      return;
-    }
-    modalRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => subscription.remove();
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
   }, [isOpen]);
 
   const header = (

@@ -11,9 +11,9 @@ export function getChangeColor(
   return rounded.s > 0 ? 'positive' : 'negative';
 }
 
-type SignedTextProps = Omit<AppTextProps, 'color'> & { value: OptionalNumeric };
+type SignedTextProps = Omit<AppTextProps, 'color'> & { value: OptionalNumeric; decimals?: number };
 
 /** Colors its already formatted `children` by the sign of `value`. */
-export function SignedText({ value, ...textProps }: SignedTextProps) {
-  return <AppText isNumeric weight="medium" color={getChangeColor(value)} {...textProps} />;
+export function SignedText({ value, decimals, ...textProps }: SignedTextProps) {
+  return <AppText isNumeric weight="medium" color={getChangeColor(value, decimals)} {...textProps} />;
 }

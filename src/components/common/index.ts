@@ -45,4 +45,5 @@ export * from './TextTabs';
 export * from './Toast';
 export * from './Touchable';
 export * from './ValueRow';
+export * from './useBackButton';
 export * from './useBottomPadding';

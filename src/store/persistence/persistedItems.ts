@@ -1,6 +1,10 @@
 import { zUser } from '../../api/generated/zod.gen';
+import { sentimentApi } from '../../api/sentimentApi';
+import { marketDataSchema } from '../market/marketDataSlice';
+import { recentCoinsSchema } from '../market/recentCoinsSlice';
 import { preferencesSchema } from '../preferencesSlice';
 import { persistSlice, type PersistedItem } from './persistedItem';
+import { persistQuery } from './persistQuery';
 
 const currentUserItem: PersistedItem = {
   key: 'currentUser',
@@ -16,4 +20,7 @@ const currentUserItem: PersistedItem = {
 export const persistedItems: PersistedItem[] = [
   currentUserItem,
   persistSlice('preferences', { version: 1, schema: preferencesSchema, isCache: false }),
+  persistSlice('marketData', { version: 1, schema: marketDataSchema, isCache: true }),
+  persistSlice('recentCoins', { version: 1, schema: recentCoinsSchema, isCache: true }),
+  persistQuery(sentimentApi.endpoints.getSentiment),
 ];

@@ -1,0 +1,76 @@
+import type { AppDriver } from '../support/AppDriver';
+import type { Scenes } from '../support/scenes';
+
+async function openMarkets(app: AppDriver) {
+  await app.start();
+  await app.page.getByTestId('coin-row-bitcoin').waitFor();
+  await app.page.getByTestId('sentiment-card').waitFor();
+}
+
+async function openTab(app: AppDriver, name: string) {
+  await openMarkets(app);
+  await app.page.getByRole('tab', { name }).click();
+}
+
+async function searchFor(app: AppDriver, query: string) {
+  await openMarkets(app);
+  await app.page.getByRole('searchbox').fill(query);
+  await app.page.getByTestId('coin-search-results').waitFor();
+}
+
+export const scenes: Scenes = {
+  list: openMarkets,
+  gainers: (app) => openTab(app, 'Gainers'),
+  heatmap: (app) => openTab(app, 'Heatmap'),
+  async lowestPrices(app) {
+    await openMarkets(app);
+    await app.page.getByRole('button', { name: 'Sort by price' }).click();
+    await app.page.getByRole('button', { name: 'Sort by price' }).click();
+  },
+  search: (app) => searchFor(app, 'x'),
+  noMatch: (app) => searchFor(app, 'no such coin'),
+  async recentCoins(app) {
+    await searchFor(app, 'sol');
+    await app.page.getByTestId('coin-search-results').getByTestId('coin-row-solana').click();
+    await app.restart();
+    await app.page.getByRole('searchbox').click();
+    await app.page.getByRole('heading', { name: 'Recent' }).waitFor();
+  },
+  async loading(app) {
+    await app.hangRequests('/v1/coins');
+    await app.hangRequests('/v1/sentiment');
+    await app.start();
+    await app.page.getByLabel('Loading').first().waitFor();
+  },
+  async error(app) {
+    await app.failRequests('/v1/coins');
+    await app.failRequests('/v1/sentiment');
+    await app.start();
+    await app.page.getByRole('button', { name: 'Retry' }).nth(1).waitFor();
+  },
+  async offline(app) {
+    await openMarkets(app);
+    await app.setOnline(false);
+    await app.page.getByTestId('stale-prices-banner').waitFor();
+  },
+  async sentiment(app) {
+    await openMarkets(app);
+    await app.page.getByTestId('sentiment-card').click();
+    await app.page.getByText('Past 30 days').waitFor();
+  },
+  async sentimentPending(app) {
+    const { market } = await app.request('GET', '/v1/sentiment');
+    const readings = {
+      value: null,
+      band: null,
+      computedAt: null,
+      yesterday: null,
+      lastWeek: null,
+      lastMonth: null,
+    };
+    await app.stubRequests('/v1/sentiment', { ...readings, components: null, history: [], market });
+    await openMarkets(app);
+    await app.page.getByTestId('sentiment-card').click();
+    await app.page.getByText('Other indicators').waitFor();
+  },
+};

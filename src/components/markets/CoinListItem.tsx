@@ -1,0 +1,114 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useAppSelector } from '../../store/hooks';
+import { useCoin } from '../../store/market';
+import { colors, NARROW_WINDOW_WIDTH, sizes, spacing } from '../../theme';
+import {
+  AppText,
+  ChangeBadge,
+  CoinLogo,
+  getChangeColor,
+  PriceText,
+  Sparkline,
+  Tag,
+  Touchable,
+} from '../common';
+
+type CoinListItemProps = { coinId: string; onPress: (coinId: string) => void };
+
+export const CoinListItem = memo(function CoinListItem({ coinId, onPress }: CoinListItemProps) {
+  const { t } = useTranslation();
+  const { formatCompactUsd, formatNumber, formatSignedPercent, formatUsdPrice } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const coin = useCoin(coinId);
+  const isStale = useAppSelector((state) => isStaleInSnapshot(state.marketData, coinId));
+  if (!coin) return null;
+
+  // A narrow row drops the sparkline and gives its second line the width under the badge.
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const marketCap = formatCompactUsd(coin.marketCapUsd);
+  const volume = formatCompactUsd(coin.volume24hUsd);
+  const badge = <ChangeBadge changePct={coin.change24hPct} />;
+  const summary = t('markets.row.summary', {
+    name: coin.name,
+    symbol: coin.symbol,
+    rank: formatNumber(coin.rank),
+    price: formatUsdPrice(coin.priceUsd),
+    change: formatSignedPercent(coin.change24hPct),
+    marketCap,
+    volume,
+  });
+
+  return (
+    <Touchable
+      accessibilityLabel={isStale ? `${summary}, ${t('markets.row.stale')}` : summary}
+      onPress={() => onPress(coinId)}
+      style={styles.row}
+      testID={`coin-row-${coinId}`}
+    >
+      <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText weight="semibold" numberOfLines={1} style={styles.grow}>
+            {coin.symbol}{' '}
+            {coin.name !== coin.symbol && (
+              <AppText variant="bodySmall" color="textTertiary">
+                {coin.name}
+              </AppText>
+            )}
+          </AppText>
+          {!isNarrow && (
+            <View style={styles.sparkline}>
+              <Sparkline
+                values={coin.sparkline}
+                color={getChangeColor(coin.change24hPct)}
+                width={42}
+                height={22}
+              />
+            </View>
+          )}
+          <PriceText
+            coinId={coinId}
+            priceUsd={coin.priceUsd}
+            weight="semibold"
+            align="right"
+            color={isStale ? 'textTertiary' : 'textPrimary'}
+            style={!isNarrow && styles.price}
+          />
+          {isNarrow && badge}
+        </View>
+        <View style={styles.line}>
+          {coin.rank !== null && <Tag label={String(coin.rank)} />}
+          <AppText variant="bodySmall" color="textSecondary" style={styles.grow}>
+            {marketCap}
+          </AppText>
+          <AppText variant="bodySmall" color={isStale ? 'accent' : 'textTertiary'}>
+            {isStale ? t('markets.row.stale') : t('markets.row.volume', { volume })}
+          </AppText>
+        </View>
+      </View>
+      {!isNarrow && badge}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.listRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  grow: { flex: 1 },
+  sparkline: { height: 18 },
+  price: { minWidth: 82 },
+});

@@ -1,0 +1,118 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { memo, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DEFAULT_SORTS, MARKET_TABS, type MarketTab } from '../../domain/markets/marketTabs';
+import type { CoinSort } from '../../domain/markets/sortCoins';
+import { useAppSelector } from '../../store/hooks';
+import { colors, spacing } from '../../theme';
+import { EmptyState, PullToRefresh, TextTabs } from '../common';
+import { SentimentCard } from '../sentiment/SentimentCard';
+import { CoinListItem } from './CoinListItem';
+import { CoinListPlaceholder } from './CoinListPlaceholder';
+import { Heatmap } from './Heatmap';
+import { MarketFootnote } from './MarketFootnote';
+import { SortHeader } from './SortHeader';
+import { useTabCoinIds } from './useCoinIds';
+
+/** The first item stands for the tabs and column headers, since only an item can stick. No coin id is empty. */
+const CONTROLS_ITEM = '';
+const STICKY_INDICES = [0];
+// The scroll offset stays put when a refresh reorders coins; by default the list would follow the top row.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+type MarketListProps = {
+  onCoinPress: (coinId: string) => void;
+  onSentimentPress: () => void;
+  onRefresh: () => unknown;
+};
+
+export const MarketList = memo(function MarketList({
+  onCoinPress,
+  onSentimentPress,
+  onRefresh,
+}: MarketListProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<string>>(null);
+  const scrollOffsetRef = useRef(0);
+  const [{ tab, sort }, setView] = useState<{ tab: MarketTab; sort: CoinSort }>({
+    tab: 'all',
+    sort: DEFAULT_SORTS.all,
+  });
+  const isLoaded = useAppSelector((state) => state.marketData.quotedAt !== null);
+  const coinIds = useTabCoinIds(tab, sort);
+  const items = useMemo(() => [CONTROLS_ITEM].concat(tab === 'heatmap' ? [] : coinIds), [tab, coinIds]);
+  useScrollToTop(listRef);
+
+  function showView(nextTab: MarketTab, nextSort = DEFAULT_SORTS[nextTab]) {
+    setView({ tab: nextTab, sort: nextSort });
+    const controlsOffset = listRef.current?.getFirstItemOffset() ?? 0;
+    if (scrollOffsetRef.current > controlsOffset)
+      listRef.current?.scrollToOffset({ offset: controlsOffset, animated: false });
+  }
+
+  const controls = (
+    <View style={styles.controls}>
+      <TextTabs
+        options={MARKET_TABS.map((value) => ({ value, label: t(`markets.tabs.${value}`) }))}
+        value={tab}
+        onChange={showView}
+        contentStyle={styles.tabs}
+      />
+      {tab !== 'heatmap' && <SortHeader sort={sort} onChange={(nextSort) => showView(tab, nextSort)} />}
+    </View>
+  );
+
+  const footer = isLoaded ? (
+    <>
+      {tab === 'heatmap' && <Heatmap onCoinPress={onCoinPress} />}
+      {coinIds.length === 0 && (
+        <EmptyState
+          icon={ListFilter}
+          title={t('markets.emptyTab.title')}
+          action={{ label: t('markets.emptyTab.action'), onPress: () => showView('all') }}
+          isCompact
+        />
+      )}
+      <MarketFootnote tab={tab} />
+    </>
+  ) : (
+    <View style={styles.inset}>
+      <CoinListPlaceholder />
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => `coin:${item}`}
+      getItemType={(item) => (item === CONTROLS_ITEM ? 'controls' : 'coin')}
+      renderItem={({ item }) =>
+        item === CONTROLS_ITEM ? controls : <CoinListItem coinId={item} onPress={onCoinPress} />
+      }
+      stickyHeaderIndices={STICKY_INDICES}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      ListHeaderComponent={
+        <View style={styles.inset}>
+          <SentimentCard onPress={onSentimentPress} />
+        </View>
+      }
+      ListFooterComponent={footer}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
+      indicatorStyle="white"
+      testID="market-list"
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  controls: { backgroundColor: colors.background },
+  tabs: { paddingLeft: spacing.screen },
+  inset: { paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MarketOverview } from '../../api/generated';
+import { useFormatters } from '../../i18n/useFormatters';
+import { AppText, Card, Divider, ProgressBar, SectionHeader, SignedText, ValueRow } from '../common';
+import { BreadthBar } from './BreadthBar';
+import { IndicatorBlock } from './IndicatorBlock';
+
+export function MarketIndicators({ market }: { market: MarketOverview }) {
+  const { t } = useTranslation();
+  const { formatCompactUsd, formatNumber, formatPercent, formatSignedPercent } = useFormatters();
+  const {
+    bitcoinComparison30d: comparison,
+    bitcoinDominancePct,
+    totalMarketCapChange24hPct,
+    risingCount,
+    fallingCount,
+  } = market;
+  const dominanceName = t('sentiment.indicators.dominance');
+  const outperformersName = t('sentiment.indicators.outperformers');
+
+  return (
+    <>
+      <SectionHeader title={t('sentiment.indicators.title')} />
+      <Card variant="list">
+        <ValueRow
+          label={t('sentiment.indicators.totalMarketCap')}
+          value={formatCompactUsd(market.totalMarketCapUsd)}
+          accessory={
+            <SignedText value={totalMarketCapChange24hPct} variant="bodySmall">
+              {formatSignedPercent(totalMarketCapChange24hPct)}
+            </SignedText>
+          }
+          hasDivider
+        />
+        <ValueRow
+          label={t('sentiment.indicators.totalVolume')}
+          value={formatCompactUsd(market.totalVolume24hUsd)}
+        />
+      </Card>
+      <Card>
+        <IndicatorBlock name={t('sentiment.indicators.risingAgainstFalling')}>
+          <BreadthBar risingCount={risingCount} fallingCount={fallingCount} />
+          <View style={styles.counts}>
+            <AppText variant="bodySmall" color="positive">
+              {t('sentiment.indicators.rising', { total: formatNumber(risingCount) })}
+            </AppText>
+            <AppText variant="bodySmall" color="negative">
+              {t('sentiment.indicators.falling', { total: formatNumber(fallingCount) })}
+            </AppText>
+          </View>
+        </IndicatorBlock>
+        <Divider />
+        <IndicatorBlock
+          name={dominanceName}
+          value={formatPercent(bitcoinDominancePct, 1)}
+          explanation={t('sentiment.indicators.dominanceExplanation')}
+        >
+          <ProgressBar
+            fraction={(bitcoinDominancePct ?? 0) / 100}
+            color="orange"
+            accessibilityLabel={dominanceName}
+          />
+        </IndicatorBlock>
+        <Divider />
+        <IndicatorBlock
+          name={outperformersName}
+          value={
+            comparison
+              ? t('sentiment.indicators.outperformerShare', {
+                  part: comparison.outperformerCount,
+                  total: comparison.comparedCount,
+                })
+              : formatNumber(null)
+          }
+          explanation={t('sentiment.indicators.outperformersExplanation')}
+        >
+          <ProgressBar
+            fraction={comparison ? comparison.outperformerCount / comparison.comparedCount : 0}
+            color="blue"
+            accessibilityLabel={outperformersName}
+          />
+        </IndicatorBlock>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', justifyContent: 'space-between' },
+});

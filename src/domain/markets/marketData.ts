@@ -1,0 +1,135 @@
+import type { Coin, CoinList, QuoteList } from '../../api/generated';
+
+export const MAX_QUOTE_AGE_MS = 60_000;
+const MAX_UNLISTED_COIN_COUNT = 300;
+
+/** The quote time is stored apart, so that a coin keeps its identity while its numbers do not change. */
+export type MarketCoin = Omit<Coin, 'updatedAt'>;
+
+export type MarketData = {
+  /** The listed coins, and the unlisted ones seen so far, whose `rank` is null. */
+  coinsById: Partial<Record<string, MarketCoin>>;
+  rankedIds: string[];
+  /** The latest snapshot's time; null until the list first loads. */
+  quotedAt: string | null;
+  /** The quote time of each coin that is not in the latest snapshot or is stale in it. */
+  quotedAtOverrides: Partial<Record<string, string>>;
+  /** The snapshot time of the last full list, which alone carries names, logos and sparklines. */
+  listQuotedAt: string | null;
+  priceSourceName: string | null;
+};
+
+export const EMPTY_MARKET_DATA: MarketData = {
+  coinsById: {},
+  rankedIds: [],
+  quotedAt: null,
+  quotedAtOverrides: {},
+  listQuotedAt: null,
+  priceSourceName: null,
+};
+
+export function getQuotedAt(data: MarketData, coinId: string): string | null {
+  return data.coinsById[coinId] ? (data.quotedAtOverrides[coinId] ?? data.quotedAt) : null;
+}
+
+export function getRankedCoins(data: MarketData): MarketCoin[] {
+  return data.rankedIds.map((coinId) => data.coinsById[coinId]).filter((coin) => coin !== undefined);
+}
+
+function hasSameSparkline(first: MarketCoin, second: MarketCoin): boolean {
+  return first.sparkline?.join() === second.sparkline?.join();
+}
+
+const SCALAR_FIELDS = [
+  'priceUsd',
+  'change24hPct',
+  'marketCapUsd',
+  'volume24hUsd',
+  'rank',
+  'name',
+  'symbol',
+  'logoUrl',
+] as const;
+
+function reuseIfEqual(stored: MarketCoin | undefined, received: MarketCoin): MarketCoin {
+  const isEqual =
+    stored &&
+    SCALAR_FIELDS.every((field) => stored[field] === received[field]) &&
+    hasSameSparkline(stored, received);
+  return isEqual ? stored : received;
+}
+
+/** Adds to `next` the coins of `previous` that it lacks, each unranked and with the time of its last quote. */
+function keepUnlistedCoins(previous: MarketData, next: MarketData): MarketData {
+  const unlistedIds = Object.keys(previous.coinsById).filter((coinId) => !next.coinsById[coinId]);
+  // Coins that just left the list come first in key order, so the limit drops the longest unlisted.
+  for (const coinId of unlistedIds.slice(0, MAX_UNLISTED_COIN_COUNT)) {
+    const coin = previous.coinsById[coinId];
+    const quotedAt = getQuotedAt(previous, coinId);
+    if (!coin || !quotedAt) continue;
+    next.coinsById[coinId] = coin.rank === null ? coin : { ...coin, rank: null };
+    next.quotedAtOverrides[coinId] = quotedAt;
+  }
+  return next;
+}
+
+export function applyCoinList(data: MarketData, { coins, quotedAt, priceSourceName }: CoinList): MarketData {
+  const next: MarketData = {
+    coinsById: {},
+    rankedIds: [],
+    quotedAtOverrides: {},
+    quotedAt,
+    listQuotedAt: quotedAt,
+    priceSourceName,
+  };
+  for (const { updatedAt, ...coin } of coins) {
+    next.coinsById[coin.id] = reuseIfEqual(data.coinsById[coin.id], coin);
+    next.rankedIds.push(coin.id);
+    if (updatedAt !== quotedAt) next.quotedAtOverrides[coin.id] = updatedAt;
+  }
+  return keepUnlistedCoins(data, next);
+}
+
+/** Skips quotes of unknown coins, which only a full list can introduce. */
+export function applyQuotes(data: MarketData, { quotes, quotedAt, staleQuotedAt }: QuoteList): MarketData {
+  const next: MarketData = {
+    ...data,
+    coinsById: {},
+    rankedIds: [],
+    quotedAtOverrides: { ...staleQuotedAt },
+    quotedAt,
+  };
+  quotes.forEach((quote, index) => {
+    // Indexing avoids the iterator protocol, which makes array destructuring slow on Hermes.
+    const { 0: id, 1: priceUsd, 2: change24hPct, 3: marketCapUsd, 4: volume24hUsd } = quote;
+    const coin = data.coinsById[id];
+    if (!coin) return;
+    const rank = index + 1;
+    const isUnchanged =
+      coin.priceUsd === priceUsd &&
+      coin.change24hPct === change24hPct &&
+      coin.marketCapUsd === marketCapUsd &&
+      coin.volume24hUsd === volume24hUsd &&
+      coin.rank === rank;
+    next.coinsById[id] = isUnchanged
+      ? coin
+      : { ...coin, priceUsd, change24hPct, marketCapUsd, volume24hUsd, rank };
+    next.rankedIds.push(id);
+  });
+  return keepUnlistedCoins(data, next);
+}
+
+/** Stores coins that were requested by id. Only a list or its quotes can rank a coin. */
+export function applyUnlistedCoins(data: MarketData, coins: Coin[]): MarketData {
+  const next = {
+    ...data,
+    coinsById: { ...data.coinsById },
+    quotedAtOverrides: { ...data.quotedAtOverrides },
+  };
+  for (const { updatedAt, ...coin } of coins) {
+    const stored = data.coinsById[coin.id];
+    next.coinsById[coin.id] = reuseIfEqual(stored, { ...coin, rank: stored?.rank ?? null });
+    next.quotedAtOverrides[coin.id] = updatedAt;
+  }
+  return next;
+}

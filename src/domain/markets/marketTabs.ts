@@ -1,0 +1,45 @@
+import { getRankedCoins, MAX_QUOTE_AGE_MS, type MarketCoin, type MarketData } from './marketData';
+import { sortCoins, type CoinSort } from './sortCoins';
+
+export const MARKET_TABS = ['all', 'gainers', 'losers', 'mostTraded', 'heatmap'] as const;
+export type MarketTab = (typeof MARKET_TABS)[number];
+
+export const MIN_MOVER_VOLUME_USD = 50_000;
+export const HEATMAP_COIN_COUNT = 50;
+const MOST_TRADED_COIN_COUNT = 100;
+
+export const DEFAULT_SORTS: Record<MarketTab, CoinSort> = {
+  all: { column: 'rank', isDescending: false },
+  gainers: { column: 'change24hPct', isDescending: true },
+  losers: { column: 'change24hPct', isDescending: false },
+  mostTraded: { column: 'volume24hUsd', isDescending: true },
+  heatmap: { column: 'rank', isDescending: false },
+};
+
+/** Compares with the snapshot rather than the clock, so that the tabs still list cached movers offline. */
+export function isStaleInSnapshot(data: MarketData, coinId: string): boolean {
+  const coinQuotedAt = data.quotedAtOverrides[coinId];
+  if (!coinQuotedAt || !data.quotedAt) return false;
+  return Date.parse(data.quotedAt) - Date.parse(coinQuotedAt) > MAX_QUOTE_AGE_MS;
+}
+
+export function getTabCoins(data: MarketData, tab: MarketTab): MarketCoin[] {
+  const coins = getRankedCoins(data);
+  const isLiquid = (coin: MarketCoin) =>
+    Number(coin.volume24hUsd) >= MIN_MOVER_VOLUME_USD && !isStaleInSnapshot(data, coin.id);
+  switch (tab) {
+    case 'all':
+      return coins;
+    case 'gainers':
+      return coins.filter((coin) => Number(coin.change24hPct) > 0 && isLiquid(coin));
+    case 'losers':
+      return coins.filter((coin) => Number(coin.change24hPct) < 0 && isLiquid(coin));
+    case 'mostTraded':
+      return sortCoins(
+        coins.filter((coin) => coin.volume24hUsd !== null),
+        DEFAULT_SORTS.mostTraded,
+      ).slice(0, MOST_TRADED_COIN_COUNT);
+    case 'heatmap':
+      return coins.filter((coin) => Number(coin.marketCapUsd) > 0).slice(0, HEATMAP_COIN_COUNT);
+  }
+}

@@ -1,0 +1,110 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../api/apiError';
+import { sentimentApi } from '../../api/sentimentApi';
+import {
+  ScreenContainer,
+  SearchField,
+  showToast,
+  TabHeader,
+  TextButton,
+  useBackButton,
+} from '../../components/common';
+import { CoinSearchResults } from '../../components/markets/CoinSearchResults';
+import { MarketList } from '../../components/markets/MarketList';
+import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { refreshMarket, useLiveQuotes } from '../../store/market';
+import { coinChosen } from '../../store/market/recentCoinsSlice';
+import { colors, spacing } from '../../theme';
+
+export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const dispatch = useAppDispatch();
+  const coinCount = useAppSelector((state) => state.marketData.rankedIds.length);
+  /** Null while the search is closed. */
+  const [query, setQuery] = useState<string | null>(null);
+  const isSearching = query !== null;
+  useLiveQuotes();
+
+  function closeSearch() {
+    Keyboard.dismiss();
+    setQuery(null);
+  }
+  useBackButton(useIsFocused() && isSearching, closeSearch);
+
+  const openCoin = useCallback(
+    (coinId: string) => navigation.navigate('CoinDetail', { coinId }),
+    [navigation],
+  );
+  const openSearchResult = useCallback(
+    (coinId: string) => {
+      Keyboard.dismiss();
+      dispatch(coinChosen(coinId));
+      openCoin(coinId);
+    },
+    [dispatch, openCoin],
+  );
+  const openSentiment = useCallback(() => navigation.navigate('Sentiment'), [navigation]);
+  const reloadMarket = useCallback(async () => {
+    dispatch(sentimentApi.util.prefetch('getSentiment', undefined, { force: true }));
+    const error = await dispatch(refreshMarket({ reloadList: true }));
+    if (error) showToast({ tone: 'error', message: getErrorMessage(error, t) });
+  }, [dispatch, t]);
+
+  return (
+    <ScreenContainer testID="markets-screen">
+      <TabHeader title={t('markets.title')} hasLogo />
+      <StalePricesBanner style={styles.banner} />
+      <View style={styles.search}>
+        <View style={styles.fill}>
+          <SearchField
+            value={query ?? ''}
+            onChangeText={setQuery}
+            onFocus={() => setQuery(query ?? '')}
+            placeholder={
+              coinCount > 0 && !isSearching
+                ? t('markets.search.placeholderWithCount', { total: formatNumber(coinCount) })
+                : t('markets.search.placeholder')
+            }
+          />
+        </View>
+        {isSearching && <TextButton label={t('common.cancel')} onPress={closeSearch} />}
+      </View>
+      <View style={styles.fill}>
+        {/* The list stays mounted under the results, so that its tab, sort and scroll offset survive a search. */}
+        <View style={[styles.fill, isSearching && styles.covered]} aria-hidden={isSearching}>
+          <MarketList onCoinPress={openCoin} onSentimentPress={openSentiment} onRefresh={reloadMarket} />
+        </View>
+        {isSearching && (
+          <View style={[StyleSheet.absoluteFill, styles.results]}>
+            <CoinSearchResults
+              query={query}
+              onClearQuery={() => setQuery('')}
+              onCoinPress={openSearchResult}
+            />
+          </View>
+        )}
+      </View>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  covered: { opacity: 0 },
+  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.sm,
+  },
+  results: { backgroundColor: colors.background },
+});
