@@ -4,6 +4,7 @@ import type { Session } from '../../src/api/generated';
 import type { Language } from '../../src/i18n/languages';
 import { navigationRef } from '../../src/navigation/routes';
 import type { AppStore } from '../../src/store/createStore';
+import { refreshMarket } from '../../src/store/market';
 import { languageChanged, onboardingCompleted } from '../../src/store/preferencesSlice';
 import { startSession } from '../../src/store/session/sessionThunks';
 import { openLink } from '../services/links';
@@ -17,7 +18,7 @@ async function waitForLayout() {
   await new Promise(requestAnimationFrame);
 }
 
-/** Lets the end-to-end tests reach a state without tapping through the screens that lead to it. */
+/** Lets the panel and the end-to-end tests reach a state without tapping through the screens that lead to it. */
 export function createPreviewDriver(store: AppStore) {
   return {
     completeOnboarding: () => store.dispatch(onboardingCompleted()),
@@ -26,7 +27,10 @@ export function createPreviewDriver(store: AppStore) {
     getRouteNames: () => (navigationRef.isReady() ? navigationRef.getRootState()?.routeNames : undefined),
     navigate: (name: string, params?: object) =>
       navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true })),
-    refetchQueries: () => store.dispatch(api.internalActions.onFocus()),
+    async refreshData() {
+      store.dispatch(api.internalActions.onFocus());
+      await store.dispatch(refreshMarket());
+    },
     openLink,
     updateSimulatedDevice,
     async auditText(language: Language) {

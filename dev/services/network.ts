@@ -12,6 +12,8 @@ function assertIsOnline() {
 /** Going offline also loses the responses of requests in flight. */
 export const httpAdapter: AxiosAdapter = async (config) => {
   assertIsOnline();
+  // A pinned price must show at once, not after the cached response expires.
+  config.headers.set('Cache-Control', 'no-cache');
   const response = await xhrAdapter(config);
   assertIsOnline();
   return response;

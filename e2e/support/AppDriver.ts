@@ -82,7 +82,7 @@ export class AppDriver {
   async pinPrice(coinId: string, priceUsd: number | string) {
     this.pinnedCoinIds.add(coinId);
     await this.request('PUT', `/dev/prices/${coinId}`, { priceUsd: String(priceUsd) });
-    await this.page.evaluate(() => window.preview?.refetchQueries());
+    await this.page.evaluate(() => window.preview?.refreshData());
   }
 
   async releasePrices() {

@@ -5,9 +5,10 @@ import {
   updateSimulatedDevice,
 } from '../../services/simulatedDevice';
 import { storage } from '../../services/storage';
+import { getAppWindow } from '../appFrame';
 
 function restartApp() {
-  document.querySelector('iframe')?.contentWindow?.location.reload();
+  getAppWindow()?.location.reload();
 }
 
 /** As on iOS, the keychain survives. */

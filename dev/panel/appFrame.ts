@@ -1,0 +1,3 @@
+export function getAppWindow(): Window | null | undefined {
+  return document.querySelector('iframe')?.contentWindow;
+}
