@@ -70,12 +70,12 @@ it.each([
   { search: 'a\0' },
   { analysis: 'maybe' },
 ])('refuses %j', async (query) => {
-  await server.guest.get('/v1/news').query(query).expect(400);
+  expect((await server.guest.get('/v1/news').query(query)).status).toBe(400);
 });
 
 it('returns one article by id, and 404 for an unknown id', async () => {
   await publishArticles(server, [{ title: 'Fees fall' }]);
   const [story] = await listStories(server);
-  await server.guest.get(`/v1/news/${story?.id}`).expect(200, story);
-  await server.guest.get(`/v1/news/${crypto.randomUUID()}`).expect(404);
+  expect((await server.guest.get(`/v1/news/${story?.id}`)).body).toEqual(story);
+  expect((await server.guest.get(`/v1/news/${crypto.randomUUID()}`)).status).toBe(404);
 });

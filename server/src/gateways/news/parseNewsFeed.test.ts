@@ -20,6 +20,15 @@ describe('formats', () => {
     });
   });
 
+  it('reads an RSS 1.0 item', () => {
+    const xml = `<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#" xmlns="http://purl.org/rss/1.0/" xmlns:dc="http://purl.org/dc/elements/1.1/">
+      <channel><title>Publisher</title><items/></channel>
+      <item rdf:about="/1"><title>Fees fall</title><link>/1</link><dc:date>2027-01-06T09:00:00Z</dc:date></item></rdf:RDF>`;
+    expect(parseNewsFeed(Buffer.from(xml), FEED_URL)).toMatchObject([
+      { title: 'Fees fall', publishedAt: new Date('2027-01-06T09:00:00Z') },
+    ]);
+  });
+
   it('reads an Atom entry by its alternate link and publication date', () => {
     const xml = `<feed xmlns="http://www.w3.org/2005/Atom"><title>Publisher</title><entry>
       <title type="html">Fees &lt;b&gt;fall&lt;/b&gt;</title><id>urn:1</id>
@@ -52,6 +61,25 @@ describe('formats', () => {
   ])('keeps the letters of a feed in %s', (encoding, title) => {
     const body = iconv.encode(createRssDocument([createRssItem({ title })], encoding), encoding);
     expect(parseNewsFeed(body, FEED_URL)[0]?.title).toBe(title);
+  });
+});
+
+describe('malformed XML', () => {
+  it.each([
+    '<item><title>Unclosed</item>',
+    '<item><title>Unclosed</title>',
+    createRssItem({}, '<x>'),
+    createRssItem({}, '<!-- x'),
+    createRssItem({ description: '<![CDATA[x' }),
+  ])('keeps the items around %s', (item) => {
+    const titles = parseItems(createRssItem({ title: 'First' }), item, createRssItem({ title: 'Last' })).map(
+      (entry) => entry.title,
+    );
+    expect([titles[0], titles.at(-1)]).toEqual(['First', 'Last']);
+  });
+
+  it('reads an unescaped less-than sign', () => {
+    expect(parseItem({ title: 'Fees < 1%' })?.title).toBe('Fees < 1%');
   });
 });
 

@@ -3,11 +3,11 @@ import { parseFeedDate } from './feedDate.js';
 import type { FeedEntry } from './newsSource.js';
 import { convertToPlainText, truncateText } from './plainText.js';
 import { readRawEntries, type RawEntry } from './rawEntries.js';
+import { splitFeed } from './splitFeed.js';
 import { canonicalizeArticleUrl, parseWebUrl } from './webUrl.js';
 
 export const MAX_TITLE_LENGTH = 300;
 export const MAX_SUMMARY_LENGTH = 300;
-const MAX_ENTRY_COUNT = 500;
 const MAX_CATEGORY_COUNT = 30;
 
 function cleanEntry(entry: RawEntry, feedUrl: string): FeedEntry | null {
@@ -30,12 +30,12 @@ function cleanEntry(entry: RawEntry, feedUrl: string): FeedEntry | null {
 }
 
 /**
- * Parses an RSS or Atom document, dropping entries that lack a title or an http(s) link.
+ * Parses an RSS or Atom document, dropping entries that are malformed or lack a title or an http(s) link.
  * `charset` is the one from the Content-Type header. Throws when `body` is not a feed.
  */
 export function parseNewsFeed(body: Buffer, feedUrl: string, charset?: string): FeedEntry[] {
   const xml = decodeBuffer(body, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' });
-  return readRawEntries(xml)
-    .slice(0, MAX_ENTRY_COUNT)
+  return splitFeed(xml)
+    .flatMap(readRawEntries)
     .flatMap((entry) => cleanEntry(entry, feedUrl) ?? []);
 }

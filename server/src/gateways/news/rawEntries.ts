@@ -60,16 +60,13 @@ function readAtomEntry(entry: AtomFeed.Entry<string>): RawEntry {
   };
 }
 
-/** Throws when `xml` is not an RSS or Atom document. */
+/** Returns no entries when `xml` is malformed. */
 export function readRawEntries(xml: string): RawEntry[] {
-  const { format, feed } = parseFeed(xml);
-  switch (format) {
-    case 'rss':
-    case 'rdf':
-      return feed.items?.map(readRssItem) ?? [];
-    case 'atom':
-      return feed.entries?.map(readAtomEntry) ?? [];
-    case 'json':
-      throw new Error('Expected an RSS or Atom document, received a JSON Feed');
+  try {
+    const { format, feed } = parseFeed(xml);
+    if (format === 'atom') return feed.entries?.map(readAtomEntry) ?? [];
+    return format === 'json' ? [] : (feed.items?.map(readRssItem) ?? []);
+  } catch {
+    return [];
   }
 }
