@@ -5,6 +5,7 @@ import { createPool } from '../src/db/database.js';
 import { createDependencies } from '../src/dependencies.js';
 import { pollPrices } from '../src/features/markets/pollPrices.js';
 import { pollNews } from '../src/features/news/ingestion/pollNews.js';
+import { createOutboxPushGateway } from '../src/features/push/outboxPushGateway.js';
 import { createHttpPriceSource } from '../src/gateways/httpPriceSource.js';
 import { createSmtpMailer } from '../src/gateways/mailer.js';
 import { readNewsFeedsFile } from '../src/gateways/news/readNewsFeedsFile.js';
@@ -43,6 +44,7 @@ const dependencies = await createDependencies({
     ? createHttpPriceSource({ ...config, PRICE_FEED_URL }, systemClock, logger)
     : simulatedPriceSource,
   newsSource: NEWS_FEEDS_FILE ? createRssNewsSource(readNewsFeedsFile(NEWS_FEEDS_FILE)) : simulatedNewsSource,
+  pushGateway: createOutboxPushGateway(pool),
   mailer: createSmtpMailer(config.SMTP_URL ?? outbox.url, config.MAIL_FROM ?? 'no-reply@paperwick.test'),
   rateLimits: DEV_RATE_LIMITS,
 });

@@ -15,6 +15,7 @@ import { createSentimentCache, type SentimentCache } from './features/sentiment/
 import type { Mailer } from './gateways/mailer.js';
 import type { NewsSource } from './gateways/news/newsSource.js';
 import type { PriceSource } from './gateways/priceSource.js';
+import type { PushGateway } from './gateways/pushGateway.js';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
 
@@ -27,6 +28,7 @@ export interface InjectedDependencies {
   mailer: Mailer;
   priceSource: PriceSource;
   newsSource: NewsSource;
+  pushGateway: PushGateway;
   rateLimits?: Partial<RateLimits>;
 }
 

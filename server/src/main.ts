@@ -3,6 +3,7 @@ import { ConfigError, parseConfig, productionConfigSchema } from './config.js';
 import { applyMigrations } from './db/applyMigrations.js';
 import { createPool } from './db/database.js';
 import { createDependencies } from './dependencies.js';
+import { createOutboxPushGateway } from './features/push/outboxPushGateway.js';
 import { createHttpPriceSource } from './gateways/httpPriceSource.js';
 import { createSmtpMailer } from './gateways/mailer.js';
 import { readNewsFeedsFile } from './gateways/news/readNewsFeedsFile.js';
@@ -23,6 +24,7 @@ try {
     pool,
     priceSource: createHttpPriceSource(config, systemClock, logger),
     newsSource: createRssNewsSource(newsFeeds),
+    pushGateway: createOutboxPushGateway(pool),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   });
   await startServer(dependencies);

@@ -1,7 +1,12 @@
 import { accountRoutes } from './features/accounts/routes.js';
+import { alertRoutes } from './features/alerts/routes.js';
 import { healthRoutes } from './features/health/routes.js';
+import { leagueRoutes } from './features/leagues/routes.js';
 import { marketRoutes } from './features/markets/routes.js';
 import { newsRoutes } from './features/news/routes.js';
+import { notificationRoutes } from './features/notifications/routes.js';
+import { progressRoutes } from './features/progress/routes.js';
+import { pushRoutes } from './features/push/routes.js';
 import { sentimentRoutes } from './features/sentiment/routes.js';
 import type { Route } from './http/defineRoute.js';
 
@@ -12,4 +17,9 @@ export const routes: Route[] = [
   ...sentimentRoutes,
   ...accountRoutes,
   ...newsRoutes,
+  ...progressRoutes,
+  ...leagueRoutes,
+  ...alertRoutes,
+  ...notificationRoutes,
+  ...pushRoutes,
 ];

@@ -1,6 +1,16 @@
 import { accountJobs } from '../features/accounts/jobs.js';
+import { rollOverLeaguesJob } from '../features/leagues/jobs.js';
 import { marketJobs } from '../features/markets/jobs.js';
 import { pruneNewsJob } from '../features/news/jobs.js';
+import { notificationJobs } from '../features/notifications/jobs.js';
+import { generateDailyTasksJob } from '../features/progress/jobs.js';
 import type { Job } from './defineJob.js';
 
-export const jobs: Job[] = [...accountJobs, ...marketJobs, pruneNewsJob];
+export const jobs: Job[] = [
+  ...accountJobs,
+  ...marketJobs,
+  ...notificationJobs,
+  generateDailyTasksJob,
+  rollOverLeaguesJob,
+  pruneNewsJob,
+];

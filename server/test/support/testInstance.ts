@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
+import { createFakePushGateway } from '../../dev/push/fakePushGateway.js';
 import { createApp } from '../../src/app.js';
 import { coreConfigSchema, parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/db/database.js';
@@ -21,6 +22,7 @@ function createFakes() {
     clock,
     priceSource: createFixturePriceSource(clock),
     newsSource: createFakeNewsSource(),
+    pushGateway: createFakePushGateway(),
     mailer: createFakeMailer(),
   };
 }

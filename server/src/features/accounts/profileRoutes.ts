@@ -1,4 +1,5 @@
 import { defineRoute } from '../../http/defineRoute.js';
+import { refreshProgress } from '../progress/progressService.js';
 import { setPassword } from './credentialService.js';
 import { deleteAccount } from './deleteAccount.js';
 import { requestLink } from './linkService.js';
@@ -14,7 +15,10 @@ export const profileRoutes = [
     summary: 'The signed-in user',
     access: 'user',
     response: userSchema,
-    handle: async ({ user }, { database }) => serializeUser(await getUser(database, user.id)),
+    async handle({ user }, { clock, database, pool }) {
+      await refreshProgress(pool, user.id, clock.now());
+      return serializeUser(await getUser(database, user.id));
+    },
   }),
   defineRoute({
     method: 'patch',

@@ -39,7 +39,11 @@ export const userSchema = z
     timeZone: z.string(),
     createdAt: timestampSchema,
     xp: z.int(),
+    level: z.int(),
     league: z.enum(LEAGUES),
+    leagueGroupId: z.uuid().nullable(),
+    streakDays: z.int(),
+    lastTaskDate: z.iso.date().nullable(),
   })
   .meta({ id: 'User' });
 

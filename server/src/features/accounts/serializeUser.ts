@@ -1,3 +1,4 @@
+import { calculateLevel } from '../progress/level.js';
 import type { User } from './schemas.js';
 import type { UserRow } from './tables.js';
 
@@ -12,6 +13,10 @@ export function serializeUser(user: UserRow): User {
     timeZone: user.timeZone,
     createdAt: user.createdAt.toISOString(),
     xp: user.xp,
+    level: calculateLevel(user.xp),
     league: user.league,
+    leagueGroupId: user.leagueGroupId,
+    streakDays: user.streakDays,
+    lastTaskDate: user.lastTaskDate,
   };
 }

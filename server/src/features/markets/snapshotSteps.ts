@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.js';
+import { evaluateAlerts } from '../alerts/evaluateAlerts.js';
 
 export interface PriceChange {
   coinId: string;
@@ -15,4 +16,4 @@ export interface Snapshot {
 export type SnapshotStep = (transaction: Database, snapshot: Snapshot) => Promise<void>;
 
 /** Run in this order inside each snapshot's SQL transaction, after its quotes are written. */
-export const snapshotSteps: SnapshotStep[] = [];
+export const snapshotSteps: SnapshotStep[] = [evaluateAlerts];

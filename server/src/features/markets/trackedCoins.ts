@@ -1,10 +1,11 @@
-import { and, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { priceAlerts } from '../alerts/tables.js';
 import { coins } from './tables.js';
 
 /** Each condition is true while a user depends on `coins.id`. It runs once per unlisted coin, so it needs an index. */
 function createTrackingConditions(): SQL[] {
-  return [sql`false`];
+  return [sql`EXISTS (SELECT FROM ${priceAlerts} WHERE ${eq(priceAlerts.coinId, coins.id)})`];
 }
 
 /** The coins outside the list that someone holds, watches or has an alert on. */

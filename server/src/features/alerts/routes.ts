@@ -1,0 +1,40 @@
+import { defineRoute } from '../../http/defineRoute.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { deleteAlert, listAlerts, MAX_ACTIVE_ALERT_COUNT, saveAlert } from './alertService.js';
+import { alertInputSchema, alertListSchema, alertSchema } from './schemas.js';
+
+export const alertRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/v1/alerts',
+    operationId: 'listAlerts',
+    summary: "All of the user's price alerts, newest first",
+    access: 'user',
+    response: alertListSchema,
+    handle: async ({ user }, { database }) => ({
+      items: await listAlerts(database, user.id),
+      maxActiveCount: MAX_ACTIVE_ALERT_COUNT,
+    }),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/v1/alerts/{id}',
+    operationId: 'saveAlert',
+    summary: 'Creates, edits or switches a price alert',
+    access: 'user',
+    params: idParamsSchema,
+    body: alertInputSchema,
+    response: alertSchema,
+    handle: ({ params, body, user }, { database, clock }) =>
+      saveAlert(database, { userId: user.id, id: params.id }, body, clock.now()),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/v1/alerts/{id}',
+    operationId: 'deleteAlert',
+    summary: 'Deletes a price alert',
+    access: 'user',
+    params: idParamsSchema,
+    handle: ({ params, user }, { database }) => deleteAlert(database, { userId: user.id, id: params.id }),
+  }),
+];

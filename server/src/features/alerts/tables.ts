@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+import { boolean, index, numeric, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns.js';
+import { userReference } from '../accounts/userReference.js';
+
+export const ALERT_DIRECTIONS = ['above', 'below'] as const;
+
+export const priceAlerts = pgTable(
+  'price_alerts',
+  {
+    userId: userReference(),
+    /** Created by the app, so it is unique per user only. */
+    id: uuid().notNull(),
+    coinId: text().notNull(),
+    direction: text({ enum: ALERT_DIRECTIONS }).notNull(),
+    target: numeric().notNull(),
+    active: boolean().notNull(),
+    firedAt: instant(),
+    firedPriceUsd: numeric(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    // A snapshot reads only the targets that lie between a coin's previous and current price.
+    index('price_alerts_crossing_index')
+      .on(table.coinId, table.direction, table.target)
+      .where(sql`${table.active}`),
+    index('price_alerts_coin_id_index').on(table.coinId),
+  ],
+);
+
+export type PriceAlertRow = typeof priceAlerts.$inferSelect;

@@ -1,0 +1,42 @@
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import type { Job } from '../../jobs/defineJob.js';
+import { users } from '../accounts/tables.js';
+import { applyResults, settleGroups } from './settlement.js';
+import { leagueGroups } from './tables.js';
+
+const USER_BATCH_SIZE = 2000;
+
+/** Returns the batch's last user id, or undefined when no user after `previousUserId` has a result to apply. */
+async function applyResultBatch(database: Database, previousUserId?: string): Promise<string | undefined> {
+  return database.transaction(async (transaction) => {
+    const batch = await transaction
+      .select({ id: users.id })
+      .from(users)
+      .innerJoin(leagueGroups, eq(leagueGroups.id, users.leagueGroupId))
+      .where(and(eq(leagueGroups.isSettled, true), previousUserId ? gt(users.id, previousUserId) : undefined))
+      // Locking in id order keeps two concurrent runs from deadlocking.
+      .orderBy(users.id)
+      .limit(USER_BATCH_SIZE)
+      .for('no key update', { of: users });
+    const userIds = batch.map(({ id }) => id);
+    await applyResults(transaction, inArray(users.id, userIds));
+    return userIds.at(-1);
+  });
+}
+
+/** Each batch commits by itself and is skipped by a later run, so the job can be interrupted and repeated. */
+export const rollOverLeaguesJob: Job = {
+  name: 'roll_over_leagues',
+  // Hourly rather than weekly, so that a run that was killed is completed without a restart.
+  schedule: '0 * * * *',
+  async run({ clock, database }) {
+    let settledCount: number;
+    do settledCount = await database.transaction((transaction) => settleGroups(transaction, clock.now()));
+    while (settledCount > 0);
+
+    let lastUserId: string | undefined;
+    do lastUserId = await applyResultBatch(database, lastUserId);
+    while (lastUserId);
+  },
+};

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { defineRoute } from '../../http/defineRoute.js';
+import { refreshProgress } from '../progress/progressService.js';
+import { acknowledgeResult, getLeaderboard } from './leaderboard.js';
+import { leaderboardSchema } from './schemas.js';
+
+export const leagueRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/v1/leaderboard',
+    operationId: 'getLeaderboard',
+    summary: "The ranked members of the user's league group, and the user's own standing",
+    access: 'user',
+    response: leaderboardSchema,
+    async handle({ user }, dependencies) {
+      const now = dependencies.clock.now();
+      const progress = await refreshProgress(dependencies.pool, user.id, now);
+      return getLeaderboard(dependencies.database, progress.user, now);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/leaderboard/acknowledgements',
+    operationId: 'acknowledgeLeagueResult',
+    summary: "Confirms that the user has seen a week's result",
+    access: 'user',
+    // PostgreSQL refuses the year 0000, which ISO 8601 allows.
+    body: z.object({ weekStart: z.iso.date().startsWith('2') }),
+    handle: ({ body, user }, { database }) => acknowledgeResult(database, user.id, body.weekStart),
+  }),
+];

@@ -1,0 +1,30 @@
+import { lt } from 'drizzle-orm';
+import { z } from 'zod';
+import { DAY_MS } from '../../durations.js';
+import { defineQueuedJob, type Job } from '../../jobs/defineJob.js';
+import { sendNotifications } from './sendNotifications.js';
+import { notifications } from './tables.js';
+
+const NOTIFICATION_RETENTION_MS = 30 * DAY_MS;
+
+/** Queued with each insert. The schedule retries the rows whose send failed or was interrupted. */
+export const sendNotificationsJob = {
+  ...defineQueuedJob({
+    name: 'send_notifications',
+    payload: z.object({}),
+    maxAttempts: 3,
+    run: sendNotifications,
+  }),
+  schedule: '* * * * *',
+};
+
+export const deleteOldNotificationsJob: Job = {
+  name: 'delete_old_notifications',
+  schedule: '41 3 * * *',
+  async run({ clock, database }) {
+    const cutoff = new Date(clock.now().getTime() - NOTIFICATION_RETENTION_MS);
+    await database.delete(notifications).where(lt(notifications.createdAt, cutoff));
+  },
+};
+
+export const notificationJobs: Job[] = [sendNotificationsJob, deleteOldNotificationsJob];

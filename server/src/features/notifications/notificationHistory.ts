@@ -1,0 +1,45 @@
+import { and, desc, eq, lt, lte, not } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
+import { renderNotification } from './renderNotification.js';
+import { notificationIdSchema, type NotificationPage } from './schemas.js';
+import { notifications } from './tables.js';
+
+const matchUnread = (userId: string) => and(eq(notifications.userId, userId), not(notifications.isRead));
+
+export async function listNotifications(
+  database: Database,
+  user: AuthenticatedUser,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<NotificationPage> {
+  const isAfterCursor = cursor ? lt(notifications.id, decodeCursor(notificationIdSchema, cursor)) : undefined;
+  const rows = await database
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, user.id), isAfterCursor))
+    .orderBy(desc(notifications.id))
+    .limit(limit + 1);
+  const items = rows.slice(0, limit).map((row) => ({
+    id: row.id,
+    createdAt: row.createdAt.toISOString(),
+    isRead: row.isRead,
+    ...renderNotification(row, user),
+  }));
+  return {
+    items,
+    nextCursor: rows.length > limit ? encodeCursor(items.at(-1)?.id) : null,
+    unreadCount: await database.$count(notifications, matchUnread(user.id)),
+  };
+}
+
+export async function markNotificationsRead(
+  database: Database,
+  userId: string,
+  throughId: number,
+): Promise<void> {
+  await database
+    .update(notifications)
+    .set({ isRead: true })
+    .where(and(matchUnread(userId), lte(notifications.id, throughId)));
+}

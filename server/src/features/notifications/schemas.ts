@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { pushTargetSchema } from '../../gateways/pushGateway.js';
+import { timestampSchema } from '../../http/schemas.js';
+
+export const notificationIdSchema = z.int().positive();
+
+export const pushMessageSchema = z
+  .object({ id: notificationIdSchema, title: z.string(), body: z.string(), target: pushTargetSchema })
+  .meta({ id: 'PushMessage' });
+
+const notificationSchema = pushMessageSchema
+  .extend({ createdAt: timestampSchema, isRead: z.boolean() })
+  .meta({ id: 'RecentNotification' });
+
+export const notificationPageSchema = z
+  .object({ items: z.array(notificationSchema), nextCursor: z.string().nullable(), unreadCount: z.int() })
+  .meta({ id: 'NotificationPage' });
+
+export type PushMessage = z.infer<typeof pushMessageSchema>;
+export type NotificationPage = z.infer<typeof notificationPageSchema>;

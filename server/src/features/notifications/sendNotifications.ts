@@ -1,0 +1,67 @@
+import { and, eq, inArray, isNull, lte, not, or } from 'drizzle-orm';
+import { splitIntoChunks } from '../../arrays.js';
+import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
+import { users } from '../accounts/tables.js';
+import { renderNotification } from './renderNotification.js';
+import { notifications } from './tables.js';
+
+const BATCH_SIZE = 200;
+const SEND_CONCURRENCY = 4;
+const LEASE_DURATION_MS = 30_000;
+
+/** A lease, unlike a row lock, keeps no SQL transaction open while the gateway is called. */
+function leaseUnsentNotifications(database: Database, now: Date) {
+  const { id, userId, content, createdAt, isSent, leaseExpiresAt } = notifications;
+  const batch = database.$with('batch').as(
+    database
+      .select({ id, userId })
+      .from(notifications)
+      .where(and(not(isSent), or(isNull(leaseExpiresAt), lte(leaseExpiresAt, now))))
+      .orderBy(id)
+      .limit(BATCH_SIZE)
+      .for('no key update', { skipLocked: true }),
+  );
+  return database
+    .with(batch)
+    .update(notifications)
+    .set({ leaseExpiresAt: new Date(now.getTime() + LEASE_DURATION_MS) })
+    .from(batch)
+    .innerJoin(users, eq(users.id, batch.userId))
+    .where(eq(id, batch.id))
+    .returning({ id, userId, content, createdAt, language: users.language, timeZone: users.timeZone });
+}
+
+type LeasedNotification = Awaited<ReturnType<typeof leaseUnsentNotifications>>[number];
+
+/** False if the gateway failed; the row is then sent again once its lease has expired. */
+async function sendNotification(
+  { pushGateway, logger }: Dependencies,
+  row: LeasedNotification,
+): Promise<boolean> {
+  try {
+    const { title, body, target } = renderNotification(row, row);
+    await pushGateway.send(row.userId, title, body, { notificationId: row.id, target });
+    return true;
+  } catch (error) {
+    logger.error({ error, notificationId: row.id }, 'Notification not sent');
+    return false;
+  }
+}
+
+export async function sendNotifications(dependencies: Dependencies): Promise<void> {
+  const { database, clock } = dependencies;
+  let batch: LeasedNotification[];
+  do {
+    batch = await leaseUnsentNotifications(database, clock.now());
+    const sentIds: number[] = [];
+    for (const rows of splitIntoChunks(batch, SEND_CONCURRENCY)) {
+      await Promise.all(
+        rows.map(async (row) => {
+          if (await sendNotification(dependencies, row)) sentIds.push(row.id);
+        }),
+      );
+    }
+    await database.update(notifications).set({ isSent: true }).where(inArray(notifications.id, sentIds));
+  } while (batch.length === BATCH_SIZE);
+}

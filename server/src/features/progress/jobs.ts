@@ -1,0 +1,29 @@
+import { and, eq, gte, sql } from 'drizzle-orm';
+import type { Job } from '../../jobs/defineJob.js';
+import { addCalendarDays, getUtcDate } from '../../localDate.js';
+import { users } from '../accounts/tables.js';
+import { refreshProgress } from './progressService.js';
+import { progressStates } from './tables.js';
+
+const ACTIVE_USER_DAY_COUNT = 7;
+
+/** Starts the new day of every recently active user. Anyone else gets the same tasks with their next request. */
+export const generateDailyTasksJob: Job = {
+  name: 'generate_daily_tasks',
+  // The offset of every time zone is a multiple of 15 minutes.
+  schedule: '*/15 * * * *',
+  async run({ clock, database, pool }) {
+    const now = clock.now();
+    const dueUsers = await database
+      .select({ id: users.id })
+      .from(users)
+      .innerJoin(progressStates, eq(progressStates.userId, users.id))
+      .where(
+        and(
+          gte(users.lastTaskDate, addCalendarDays(getUtcDate(now), -ACTIVE_USER_DAY_COUNT)),
+          sql`(${progressStates.state} #>> '{day,endsAtMs}')::bigint <= ${now.getTime()}`,
+        ),
+      );
+    for (const { id } of dueUsers) await refreshProgress(pool, id, clock.now());
+  },
+};

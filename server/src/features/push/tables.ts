@@ -1,0 +1,40 @@
+import { bigint, boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { DEVICE_PLATFORMS, type PushTarget } from '../../gateways/pushGateway.js';
+import { sessions } from '../accounts/tables.js';
+import { userReference } from '../accounts/userReference.js';
+import { notifications } from '../notifications/tables.js';
+
+/** One device per session, so that ending the session in any way unregisters the device. */
+export const deviceTokens = pgTable(
+  'device_tokens',
+  {
+    sessionId: uuid()
+      .primaryKey()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    userId: userReference(),
+    token: text().notNull().unique(),
+    platform: text({ enum: DEVICE_PLATFORMS }).notNull(),
+  },
+  (table) => [index('device_tokens_user_id_index').on(table.userId)],
+);
+
+/** One row per device and notification. An acknowledged row stays, so that a repeated send finds it. */
+export const pushMessages = pgTable(
+  'push_messages',
+  {
+    sessionId: uuid()
+      .notNull()
+      .references(() => deviceTokens.sessionId, { onDelete: 'cascade' }),
+    notificationId: bigint({ mode: 'number' })
+      .notNull()
+      .references(() => notifications.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    body: text().notNull(),
+    target: jsonb().$type<PushTarget>().notNull(),
+    isAcknowledged: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.notificationId] }),
+    index('push_messages_notification_id_index').on(table.notificationId),
+  ],
+);
