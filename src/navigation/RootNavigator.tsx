@@ -1,5 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { LinkSentScreen } from '../screens/auth/LinkSentScreen';
+import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
+import { RedeemLinkScreen } from '../screens/auth/RedeemLinkScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { SentimentScreen } from '../screens/markets/SentimentScreen';
+import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { PasswordScreen } from '../screens/settings/PasswordScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useAppSelector } from '../store/hooks';
 import type { RootRouteParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -7,9 +17,26 @@ const Stack = createNativeStackNavigator<RootRouteParams>();
 
 /** No screen uses a native modal presentation, which would cover sheets and toasts on iOS. */
 export function RootNavigator() {
+  const isOnboardingComplete = useAppSelector((state) => state.preferences.isOnboardingComplete);
+  if (!isOnboardingComplete) {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      </Stack.Navigator>
+    );
+  }
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="LinkSent" component={LinkSentScreen} />
+      <Stack.Screen name="RedeemLink" component={RedeemLinkScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+      <Stack.Screen name="Password" component={PasswordScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />
     </Stack.Navigator>
   );

@@ -7,6 +7,7 @@ const URL_PREFIX = 'paperwick://';
 const screens: PathConfigMap<RootRouteParams> = {
   CoinDetail: 'coins/:coinId',
   Alerts: 'alerts',
+  RedeemLink: 'sign-in',
 };
 
 /** Returns undefined for a URL that names no screen. */

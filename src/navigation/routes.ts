@@ -5,6 +5,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LinkRedemption, LinkRequest } from '../api/generated';
 
 export type TabRouteParams = {
   Markets: undefined;
@@ -16,14 +17,22 @@ export type TabRouteParams = {
 };
 
 export type RootRouteParams = {
+  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
 
   CoinDetail: { coinId: string };
   Sentiment: undefined;
 
   /** `reason` is a translated sentence on why an account is needed. */
-  SignIn: { reason?: string } | undefined;
+  SignIn: { reason?: string; email?: string } | undefined;
+  SignUp: RootRouteParams['SignIn'];
+  LinkSent: { request: LinkRequest; sentAtMs: number };
+  RedeemLink: { code?: string } | undefined;
   Settings: undefined;
+  DisplayName: undefined;
+  /** With a `prompt`, a redeemed link has replaced the current password. */
+  Password: { prompt?: LinkRedemption['passwordPrompt'] } | undefined;
+  Licenses: undefined;
 
   Alerts: undefined;
   AlertForm:

@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { openLink } from '../../services/links';
+
+const POLL_INTERVAL_MS = 2000;
+const VISIBLE_EMAIL_COUNT = 3;
+
+interface OutboxEmail {
+  to: string;
+  subject: string;
+  html: string;
+  code: string;
+}
+
+function viewEmail({ html }: OutboxEmail) {
+  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })), '_blank', 'noopener');
+}
+
+export default function OutboxControl() {
+  const [emails, setEmails] = useState<OutboxEmail[]>([]);
+
+  useEffect(() => {
+    async function loadEmails() {
+      const response = await fetch('/dev/outbox');
+      if (response.ok) setEmails((await response.json()) as OutboxEmail[]);
+    }
+    const timer = setInterval(() => void loadEmails(), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <section>
+      <h2>Email outbox</h2>
+      {emails.length === 0 && <p>Sign-in and confirmation links arrive here.</p>}
+      {emails.slice(0, VISIBLE_EMAIL_COUNT).map((email) => (
+        <div key={email.code} className="row">
+          <p>
+            {email.subject} · {email.to}
+          </p>
+          <button onClick={() => viewEmail(email)}>View</button>
+          <button onClick={() => openLink(`paperwick://sign-in?code=${email.code}`)}>Open link</button>
+        </div>
+      ))}
+    </section>
+  );
+}

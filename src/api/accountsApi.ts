@@ -1,0 +1,81 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { userUpdated } from '../store/session/sessionSlice';
+import { api } from './api';
+import type {
+  LinkRedemption,
+  LinkRequest,
+  PasswordUpdate,
+  ProfileUpdate,
+  RedeemLinkRequest,
+  Session,
+  SignInRequest,
+  SignUpRequest,
+  User,
+} from './generated';
+import { zLinkRedemption, zSession, zUser } from './generated/zod.gen';
+
+interface UserRequestLifecycle {
+  dispatch: ThunkDispatch<unknown, unknown, UnknownAction>;
+  queryFulfilled: Promise<{ data: User }>;
+}
+
+async function storeReturnedUser(_argument: unknown, { dispatch, queryFulfilled }: UserRequestLifecycle) {
+  // The caller of the endpoint reports a failure.
+  const result = await queryFulfilled.catch(() => undefined);
+  if (result) dispatch(userUpdated(result.data));
+}
+
+const accountsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    signUp: build.mutation<Session, SignUpRequest>({
+      query: (data) => ({ url: '/v1/auth/sign-up', method: 'POST', data }),
+      responseSchema: zSession,
+    }),
+    signIn: build.mutation<Session, SignInRequest>({
+      query: (data) => ({ url: '/v1/auth/sign-in', method: 'POST', data }),
+      responseSchema: zSession,
+    }),
+    requestLink: build.mutation<void, LinkRequest>({
+      query: (data) => ({ url: '/v1/auth/links', method: 'POST', data }),
+    }),
+    redeemLink: build.mutation<LinkRedemption, RedeemLinkRequest>({
+      query: (data) => ({ url: '/v1/auth/links/redeem', method: 'POST', data }),
+      responseSchema: zLinkRedemption,
+    }),
+    getProfile: build.query<User, void>({
+      query: () => ({ url: '/v1/me' }),
+      responseSchema: zUser,
+      providesTags: ['Me'],
+      onQueryStarted: storeReturnedUser,
+    }),
+    updateProfile: build.mutation<User, ProfileUpdate>({
+      query: (data) => ({ url: '/v1/me', method: 'PATCH', data }),
+      responseSchema: zUser,
+      invalidatesTags: (user) => (user ? ['Progress'] : []),
+      onQueryStarted: storeReturnedUser,
+    }),
+    setPassword: build.mutation<User, PasswordUpdate>({
+      query: (data) => ({ url: '/v1/me/password', method: 'PUT', data }),
+      responseSchema: zUser,
+      onQueryStarted: storeReturnedUser,
+    }),
+    resendConfirmationLink: build.mutation<void, void>({
+      query: () => ({ url: '/v1/me/confirmation-link', method: 'POST' }),
+    }),
+    deleteAccount: build.mutation<void, void>({
+      query: () => ({ url: '/v1/me', method: 'DELETE' }),
+    }),
+  }),
+});
+
+export const {
+  useSignUpMutation,
+  useSignInMutation,
+  useRequestLinkMutation,
+  useRedeemLinkMutation,
+  useGetProfileQuery,
+  useUpdateProfileMutation,
+  useSetPasswordMutation,
+  useResendConfirmationLinkMutation,
+  useDeleteAccountMutation,
+} = accountsApi;

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { AppText, LogoMark, ScreenContainer, ScreenScroll, StackHeader, TextButton } from '../common';
+
+type AuthLayoutProps = {
+  title: string;
+  subtitle: string;
+  children: ReactNode;
+  /** The way to the other form, at the bottom of the screen. */
+  alternative?: { prompt: string; label: string; onPress: () => void };
+};
+
+// Keeps the submit button, below the last field and its links, above the keyboard.
+const KEYBOARD_OFFSET = 140;
+
+export function AuthLayout({ title, subtitle, children, alternative }: AuthLayoutProps) {
+  return (
+    <ScreenContainer>
+      <StackHeader isModal />
+      <ScreenScroll keyboardOffset={KEYBOARD_OFFSET} contentContainerStyle={styles.content}>
+        <LogoMark height={48} />
+        <View style={styles.heading}>
+          <AppText variant="display" role="heading">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{subtitle}</AppText>
+        </View>
+        {children}
+        {alternative && (
+          <View style={styles.alternative}>
+            <AppText color="textSecondary">{alternative.prompt}</AppText>
+            <TextButton label={alternative.label} onPress={alternative.onPress} />
+          </View>
+        )}
+      </ScreenScroll>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingTop: spacing.sm },
+  heading: { gap: spacing.xs, marginBottom: spacing.sm },
+  alternative: {
+    marginTop: 'auto',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+});

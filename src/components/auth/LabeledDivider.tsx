@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../theme';
+import { AppText } from '../common';
+
+export function LabeledDivider({ label }: { label: string }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.line} />
+      <AppText variant="bodySmall" color="textTertiary">
+        {label}
+      </AppText>
+      <View style={styles.line} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flex: 1, height: 1, backgroundColor: colors.border },
+});

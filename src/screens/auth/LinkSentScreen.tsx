@@ -1,0 +1,46 @@
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useTranslation } from 'react-i18next';
+import { ResendButton } from '../../components/auth/ResendButton';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  ScreenContainer,
+  ScreenScroll,
+  showToast,
+  StackHeader,
+} from '../../components/common';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useCurrentUser } from '../../store/hooks';
+import { useSendLink } from './useSendLink';
+
+export function LinkSentScreen({ navigation, route }: RootScreenProps<'LinkSent'>) {
+  const { request, sentAtMs } = route.params;
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { sendLink, isSending } = useSendLink();
+
+  async function resendLink() {
+    if (await sendLink(request)) showToast({ tone: 'success', message: t('auth.linkSent.resent') });
+  }
+
+  return (
+    <ScreenContainer>
+      <StackHeader />
+      <ScreenScroll>
+        <EmptyState
+          icon={MailCheck}
+          title={t('auth.linkSent.title')}
+          message={t('auth.linkSent.message', { email: request.email })}
+        />
+        <ResendButton sentAtMs={sentAtMs} isLoading={isSending} onPress={() => void resendLink()} />
+        {!user && (
+          <Button variant="plain" label={t('auth.linkSent.changeEmail')} onPress={navigation.goBack} />
+        )}
+        <AppText variant="bodySmall" color="textTertiary" align="center">
+          {t('auth.linkSent.spamHint')}
+        </AppText>
+      </ScreenScroll>
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Glow,
+  LogoMark,
+  ScreenContainer,
+  ScreenScroll,
+  SectionHeader,
+} from '../../components/common';
+import { DisclaimerCard } from '../../components/settings/DisclaimerCard';
+import { LanguageGrid } from '../../components/settings/LanguageGrid';
+import { INITIAL_CASH_USDT } from '../../domain/initialCash';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useAppDispatch } from '../../store/hooks';
+import { languageChanged, onboardingCompleted } from '../../store/preferencesSlice';
+import { spacing } from '../../theme';
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const language = useLanguage();
+  const dispatch = useAppDispatch();
+
+  return (
+    <ScreenContainer>
+      <Glow centerX="50%" centerY="18%" radius="42%" opacity={0.16} />
+      <ScreenScroll>
+        <View style={styles.hero}>
+          <LogoMark height={76} />
+          <AppText variant="display" role="heading">
+            {t('common.appName')}
+          </AppText>
+          <AppText color="textSecondary" align="center" style={styles.tagline}>
+            {t('onboarding.tagline', { amount: formatNumber(INITIAL_CASH_USDT) })}
+          </AppText>
+        </View>
+        <SectionHeader title={t('onboarding.chooseLanguage')} />
+        <LanguageGrid value={language} onChange={(selected) => dispatch(languageChanged(selected))} />
+        {/* The button scrolls with the content, so that it is never visible without the disclaimer. */}
+        <View style={styles.consent}>
+          <DisclaimerCard />
+          <Button label={t('onboarding.accept')} onPress={() => dispatch(onboardingCompleted())} />
+        </View>
+      </ScreenScroll>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xxl,
+  },
+  tagline: { maxWidth: 250 },
+  consent: { gap: spacing.xl, marginTop: spacing.sm },
+});

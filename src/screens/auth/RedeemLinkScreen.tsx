@@ -1,0 +1,107 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { getErrorMessage, parseApiError } from '../../api/apiError';
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { DisplayNameForm, useDisplayNameForm } from '../../components/auth/DisplayNameForm';
+import {
+  AppText,
+  EmptyState,
+  ErrorState,
+  ScreenContainer,
+  ScreenScroll,
+  StackHeader,
+} from '../../components/common';
+import type { RootScreenProps } from '../../navigation/routes';
+import { signOut } from '../../store/accounts/signOut';
+import { pendingUrlChanged } from '../../store/deviceSlice';
+import { useAppDispatch, useCurrentUser } from '../../store/hooks';
+import { colors, spacing } from '../../theme';
+import { useLinkRedemption } from './useLinkRedemption';
+import { useSendLink } from './useSendLink';
+
+/** A second link replaces the route's params; the key restarts the redemption. */
+export function RedeemLinkScreen({ navigation, route }: RootScreenProps<'RedeemLink'>) {
+  const code = String(route.params?.code);
+  return (
+    <LinkRedemption
+      key={code}
+      code={code}
+      onSignIn={() => navigation.popTo('SignIn', undefined, { merge: true })}
+    />
+  );
+}
+
+function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const { sendLink } = useSendLink();
+  const displayNameForm = useDisplayNameForm('');
+  const { failure, retry, redeemWithDisplayName } = useLinkRedemption(code);
+  const failureCode = parseApiError(failure)?.code;
+
+  function requestNewLink() {
+    if (user) void sendLink({ email: user.email });
+    else onSignIn();
+  }
+
+  async function switchAccount() {
+    await dispatch(signOut());
+    // Sign-out remounts the navigator, so the link has to be opened again.
+    dispatch(pendingUrlChanged(`paperwick://sign-in?code=${encodeURIComponent(code)}`));
+  }
+
+  function renderStatus() {
+    if (failureCode === 'link_expired' || failureCode === 'invalid_request') {
+      return (
+        <EmptyState
+          icon={ClockAlert}
+          title={t('auth.link.expiredTitle')}
+          message={t('auth.link.expiredMessage')}
+          action={{ label: t('auth.link.requestNew'), onPress: requestNewLink }}
+        />
+      );
+    }
+    if (failureCode === 'link_for_other_account') {
+      return (
+        <EmptyState
+          icon={Users}
+          title={t('auth.link.otherAccountTitle')}
+          message={t('auth.link.otherAccountMessage', { name: user?.displayName })}
+          action={{ label: t('auth.link.switchAccount'), onPress: () => void switchAccount() }}
+        />
+      );
+    }
+    if (failure) return <ErrorState message={getErrorMessage(failure, t)} onRetry={retry} />;
+    return (
+      <View style={styles.progress}>
+        <ActivityIndicator color={colors.accent} size="large" />
+        <AppText color="textSecondary">{t('auth.link.checking')}</AppText>
+      </View>
+    );
+  }
+
+  if (failureCode === 'display_name_required') {
+    return (
+      <AuthLayout title={t('auth.link.nameTitle')} subtitle={t('auth.link.nameSubtitle')}>
+        <DisplayNameForm
+          form={displayNameForm}
+          submitLabel={t('auth.signUp.submit')}
+          onSubmit={redeemWithDisplayName}
+        />
+      </AuthLayout>
+    );
+  }
+  return (
+    <ScreenContainer>
+      <StackHeader isModal />
+      <ScreenScroll>{renderStatus()}</ScreenScroll>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+});

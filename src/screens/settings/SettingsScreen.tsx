@@ -1,0 +1,110 @@
+import Bell from 'lucide-react-native/icons/bell';
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
+import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Languages from 'lucide-react-native/icons/languages';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../app/useServices';
+import { AppText, ScreenContainer, ScreenScroll, Sheet, StackHeader } from '../../components/common';
+import { DisclaimerCard } from '../../components/settings/DisclaimerCard';
+import { LanguageGrid } from '../../components/settings/LanguageGrid';
+import { GuestProfileCard, ProfileCard } from '../../components/settings/ProfileCard';
+import { SettingsSection } from '../../components/settings/SettingsSection';
+import { LANGUAGE_NAMES, type Language } from '../../i18n/languages';
+import { useLanguage } from '../../i18n/useLanguage';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useAppDispatch, useCurrentUser } from '../../store/hooks';
+import { languageChanged } from '../../store/preferencesSlice';
+import { SessionActions } from './SessionActions';
+import { UnconfirmedEmailBanner } from './UnconfirmedEmailBanner';
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { appVersion } = useServices();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const language = useLanguage();
+  const [openSheet, setOpenSheet] = useState<'language' | 'disclaimer'>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  function selectLanguage(selectedLanguage: Language) {
+    dispatch(languageChanged(selectedLanguage));
+    closeSheet();
+  }
+
+  const notificationsRow = {
+    icon: Bell,
+    title: t('settings.notifications'),
+    subtitle: t('settings.notificationsValue'),
+    onPress: () => navigation.navigate('Alerts'),
+  };
+
+  return (
+    <ScreenContainer>
+      <StackHeader title={t('common.settings')} />
+      <ScreenScroll>
+        {user ? (
+          <ProfileCard user={user} />
+        ) : (
+          <GuestProfileCard onSignIn={() => navigation.navigate('SignIn')} />
+        )}
+        {user && !user.isEmailConfirmed && <UnconfirmedEmailBanner />}
+        <SettingsSection
+          title={t('settings.section.preferences')}
+          rows={[
+            {
+              icon: Languages,
+              title: t('settings.language'),
+              subtitle: LANGUAGE_NAMES[language],
+              onPress: () => setOpenSheet('language'),
+            },
+            ...(user ? [notificationsRow] : []),
+            { icon: DollarSign, title: t('settings.currency'), subtitle: t('settings.currencyValue') },
+          ]}
+        />
+        {user && (
+          <SettingsSection
+            title={t('settings.section.account')}
+            rows={[
+              {
+                icon: UserRound,
+                title: t('auth.displayName'),
+                subtitle: user.displayName,
+                onPress: () => navigation.navigate('DisplayName'),
+              },
+              {
+                icon: KeyRound,
+                title: user.hasPassword ? t('settings.password.change') : t('settings.password.set'),
+                onPress: () => navigation.navigate('Password'),
+              },
+            ]}
+          />
+        )}
+        <SettingsSection
+          title={t('settings.section.about')}
+          rows={[
+            { icon: ShieldAlert, title: t('disclaimer.title'), onPress: () => setOpenSheet('disclaimer') },
+            {
+              icon: ScrollText,
+              title: t('settings.licenses'),
+              onPress: () => navigation.navigate('Licenses'),
+            },
+            { icon: Info, title: t('settings.version'), subtitle: appVersion },
+          ]}
+        />
+        {user && <SessionActions />}
+      </ScreenScroll>
+      <Sheet isOpen={openSheet === 'language'} onClose={closeSheet} title={t('settings.language')}>
+        <LanguageGrid value={language} onChange={selectLanguage} />
+      </Sheet>
+      <Sheet isOpen={openSheet === 'disclaimer'} onClose={closeSheet} title={t('disclaimer.title')}>
+        <DisclaimerCard />
+        <AppText color="textSecondary">{t('disclaimer.advice')}</AppText>
+      </Sheet>
+    </ScreenContainer>
+  );
+}
