@@ -47,6 +47,7 @@ h2 {
 }
 
 section {
+  grid-template-columns: minmax(0, 1fr);
   display: grid;
   gap: 10px;
   margin-bottom: 12px;
