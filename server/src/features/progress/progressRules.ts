@@ -34,8 +34,7 @@ function queueCelebration({ state }: Progress, content: CelebrationContent): voi
 }
 
 function applyElapsedTime({ user, state }: Progress, now: Date): void {
-  if (user.streakDays > 0 && hasStreakExpired(state.streakExpiresAtMs, user.timeZone, now))
-    user.streakDays = 0;
+  if (user.streakDays > 0 && hasStreakExpired({ user, state }, now)) user.streakDays = 0;
   if (!hasDayEnded(state.day, user.timeZone, now)) return;
 
   const previousMonth = state.day.date.slice(0, 'YYYY-MM'.length);

@@ -1,3 +1,5 @@
+import { addCalendarDays, getLocalDate } from '../../localDate.js';
+import type { Progress } from './progressState.js';
 import { getDayEndMs, roundUpToMidnightMs, type TaskDay } from './taskDay.js';
 
 /** When a streak that was extended on `day` is lost: at the end of the next whole local day. */
@@ -6,7 +8,13 @@ export function getStreakExpiryMs(day: TaskDay, timeZone: string): number {
   return roundUpToMidnightMs(nextWholeDayStartMs + 1, timeZone);
 }
 
-/** After a change of zone the expiry moves to the new zone's next midnight, so it can only come later. */
-export function hasStreakExpired(expiresAtMs: number, timeZone: string, now: Date): boolean {
-  return now.getTime() >= expiresAtMs && now.getTime() >= roundUpToMidnightMs(expiresAtMs, timeZone);
+/** A change of zone can only postpone the expiry: to a midnight of the new zone, after the date that follows `lastTaskDate`. */
+export function hasStreakExpired({ user, state }: Progress, now: Date): boolean {
+  const { lastTaskDate, timeZone } = user;
+  return (
+    lastTaskDate !== null &&
+    now.getTime() >= state.streakExpiresAtMs &&
+    now.getTime() >= roundUpToMidnightMs(state.streakExpiresAtMs, timeZone) &&
+    getLocalDate(now, timeZone) > addCalendarDays(lastTaskDate, 1)
+  );
 }

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
+import type { Activity, ClosedTradeActivity } from '../../src/features/progress/activity.js';
+import { recordActivity } from '../../src/features/progress/recordActivity.js';
+import type { TestInstance } from '../support/testInstance.js';
+
+export const WATCHLIST_VISIT: Activity = { type: 'watchlist_visited' };
+
+export const BUY: Activity = { type: 'buy_filled', positionShare: 0.5 };
+
+export function createClosedTrade(
+  pnlUsdt = '0',
+  fields: Partial<ClosedTradeActivity> = {},
+): ClosedTradeActivity {
+  return {
+    type: 'trade_closed',
+    tradeId: randomUUID(),
+    coinId: 'bitcoin',
+    pnlUsdt,
+    costUsdt: '1000',
+    holdMs: 60_000,
+    ...fields,
+  };
+}
+
+export const createArticleOpening = (newsItemId: string = randomUUID()): Activity => ({
+  type: 'article_opened',
+  newsItemId,
+});
+
+/** Completes at least one task of any day, without closing a trade. */
+export const createTaskActivities = (): Activity[] => [
+  WATCHLIST_VISIT,
+  ...Array.from({ length: 4 }, () => createArticleOpening()),
+];
+
+export function submitActivity({ dependencies }: TestInstance, user: { id: string }, activity: Activity) {
+  return runInTransaction(dependencies.pool, (transaction) =>
+    recordActivity(transaction, user.id, activity, dependencies.clock.now()),
+  );
+}
