@@ -13,7 +13,7 @@ export function createApp(dependencies: Dependencies, additionalRouters: Router[
   app.set('trust proxy', dependencies.config.TRUST_PROXY);
   // Cacheable routes set their own ETag; hashing every other body would be wasted work.
   app.set('etag', false);
-  app.use(createRequestLogger(dependencies.logger), helmet(), compression());
+  app.use(createRequestLogger(dependencies), helmet(), compression());
   app.use((_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();

@@ -25,6 +25,8 @@ export const coreConfigSchema = z.object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?$/, 'a postgres:// URL'),
   HOST: z.string().optional(),
   PORT: createIntegerSchema(0, 65_535).default(4000),
+  METRICS_PORT: createIntegerSchema(1, 65_535).optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: httpUrlSchema,
   JWT_SECRET: z.string('must have 32 characters or more').min(32),
   PRICE_FEED_NAME: z.string().optional(),

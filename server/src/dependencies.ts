@@ -18,6 +18,7 @@ import type { PriceSource } from './gateways/priceSource.js';
 import type { PushGateway } from './gateways/pushGateway.js';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
+import { createMetrics, type Metrics } from './metrics/metrics.js';
 
 /** What an entry point supplies: the real gateways in production, stand-ins in dev and tests. */
 export interface InjectedDependencies {
@@ -37,6 +38,7 @@ export interface Dependencies extends InjectedDependencies {
   eventBus: EventBus;
   rateLimiter: RateLimiter;
   accessTokens: AccessTokens;
+  metrics: Metrics;
   marketCache: MarketCache;
   sentimentCache: SentimentCache;
   historyBackfill: HistoryBackfill;
@@ -54,6 +56,7 @@ export async function createDependencies(injected: InjectedDependencies): Promis
   const core = { ...injected, database, eventBus, rateLimiter: createRateLimiter(rateLimits, pool) };
   return {
     ...core,
+    metrics: createMetrics(),
     marketCache: createMarketCache(core),
     sentimentCache: createSentimentCache(core),
     historyBackfill: createHistoryBackfill(core),

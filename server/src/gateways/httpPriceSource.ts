@@ -1,9 +1,10 @@
 import axios from 'axios';
+import { setImmediate } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { splitIntoChunks } from '../arrays.js';
 import type { Clock } from '../clock.js';
 import { createBackoff, parseRetryAfterMs } from './backoff.js';
-import { parseMarketChart, parseMarketPage } from './priceFeedParser.js';
+import { marketPageSchema, parseMarketChart, parseMarketRows } from './priceFeedParser.js';
 import { LISTED_COIN_COUNT, type FeedCoin, type FeedResult, type PriceSource } from './priceSource.js';
 
 const PAGE_SIZE = 250;
@@ -54,9 +55,11 @@ export function createHttpPriceSource(
   const getRetryAfterMs = (error: unknown) =>
     parseRetryAfterMs(getErrorResponse(error)?.headers['retry-after'], clock.now());
 
-  async function fetchMarketPage(parameters: object): Promise<FeedCoin[] | undefined> {
+  async function fetchMarketPage(parameters: object): Promise<unknown[] | undefined> {
     try {
-      return parseMarketPage(await fetchJson('/coins/markets', { ...MARKET_PARAMETERS, ...parameters }));
+      return marketPageSchema.parse(
+        await fetchJson('/coins/markets', { ...MARKET_PARAMETERS, ...parameters }),
+      );
     } catch (error) {
       logger.warn({ error }, 'Price feed request failed');
       const retryAfterMs = getRetryAfterMs(error);
@@ -69,7 +72,13 @@ export function createHttpPriceSource(
   async function fetchMarketPages(pageParameters: object[]): Promise<FeedResult> {
     if (pollBackoff.isActive()) return { coins: [], isComplete: false };
     const pages = await Promise.all(pageParameters.map(fetchMarketPage));
-    return { coins: pages.flatMap((page) => page ?? []), isComplete: !pages.includes(undefined) };
+    const coins: FeedCoin[] = [];
+    for (const rows of pages) {
+      // Yield between pages, so that validating 1,000 rows does not hold up API requests.
+      await setImmediate();
+      coins.push(...parseMarketRows(rows ?? []));
+    }
+    return { coins, isComplete: !pages.includes(undefined) };
   }
 
   return {

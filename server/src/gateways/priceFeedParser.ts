@@ -59,7 +59,7 @@ const marketRowSchema = z.object({
   price_change_percentage_1y_in_currency: optionalPercentSchema,
 });
 
-const marketPageSchema = z.array(z.unknown());
+export const marketPageSchema = z.array(z.unknown());
 const marketChartSchema = z.object({ prices: z.array(z.unknown()) });
 const sampleSchema = z.tuple([z.number().positive(), priceSchema]);
 
@@ -93,9 +93,9 @@ function toFeedCoin(row: z.output<typeof marketRowSchema>): FeedCoin {
   };
 }
 
-/** Drops each invalid row. Throws when `body` is not an array. */
-export function parseMarketPage(body: unknown): FeedCoin[] {
-  return marketPageSchema.parse(body).flatMap((row) => {
+/** Drops each invalid row. */
+export function parseMarketRows(rows: unknown[]): FeedCoin[] {
+  return rows.flatMap((row) => {
     const { data } = marketRowSchema.safeParse(row);
     return data ? [toFeedCoin(data)] : [];
   });

@@ -2,6 +2,7 @@ import type { Dependencies } from '../dependencies.js';
 import { startPricePoller } from '../features/markets/startPricePoller.js';
 import { startNewsPoller } from '../features/news/ingestion/startNewsPoller.js';
 import { startSentimentRecorder } from '../features/sentiment/recordSentiment.js';
+import { startMetricsServer } from '../metrics/startMetricsServer.js';
 import { startJobRunner } from './startJobRunner.js';
 
 export type StopService = () => Promise<void> | void;
@@ -12,4 +13,5 @@ export const backgroundServices: ((dependencies: Dependencies) => Promise<StopSe
   startPricePoller,
   startNewsPoller,
   startJobRunner,
+  startMetricsServer,
 ];

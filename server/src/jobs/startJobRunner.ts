@@ -6,7 +6,7 @@ import { jobs } from './jobs.js';
 const JOB_CONCURRENCY = 4;
 
 export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
-  const { pool, logger } = dependencies;
+  const { pool, logger, metrics } = dependencies;
   return {
     pgPool: pool,
     noHandleSignals: true,
@@ -18,6 +18,7 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
         (payload: unknown) =>
           job.run(dependencies, payload).catch((error: unknown) => {
             logger.error({ error, job: job.name }, 'Job failed');
+            metrics.jobFailures.inc({ job: job.name });
             // The worker stores this message in its table, so it must hold no user data either.
             throw new Error(`Job ${job.name} failed; the server log has the cause`);
           }),

@@ -1,5 +1,5 @@
 import type { Clock } from '../../src/clock.js';
-import { parseMarketPage } from '../../src/gateways/priceFeedParser.js';
+import { parseMarketRows } from '../../src/gateways/priceFeedParser.js';
 import {
   LISTED_COIN_COUNT,
   type FeedCoin,
@@ -10,7 +10,7 @@ import marketPage from '../fixtures/marketPage.json' with { type: 'json' };
 
 /** The fixture's rows, with their update times moved to `now`. */
 export const loadFixtureCoins = (now: Date): FeedCoin[] =>
-  parseMarketPage(marketPage).map((coin) => ({ ...coin, feedUpdatedAt: now }));
+  parseMarketRows(marketPage).map((coin) => ({ ...coin, feedUpdatedAt: now }));
 
 /** Replays a page in the feed's wire format. A test edits `state` to change what the next request receives. */
 export function createFixturePriceSource(clock: Clock) {

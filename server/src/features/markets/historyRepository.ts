@@ -1,8 +1,7 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { DAY_MS } from '../../durations.js';
 import { floorTimeMs } from './historyRules.js';
-import { pricePoints } from './tables.js';
 
 export interface PricePoint {
   timeMs: number;
@@ -25,18 +24,20 @@ export async function insertPricePoints(database: Database, points: NewPricePoin
 }
 
 /** The first sample of each `intervalMs` from `from` to `to` inclusive, oldest first. */
-export function findPricePoints(
+export async function findPricePoints(
   database: Database,
   coinId: string,
   { from, to, intervalMs }: { from: Date; to: Date; intervalMs: number },
 ): Promise<PricePoint[]> {
-  const timeMs = sql<number>`date_part('epoch', ${pricePoints.time}) * 1000`;
-  const intervalIndex = sql`floor(${timeMs} / ${sql.raw(String(intervalMs))})`;
-  return database
-    .selectDistinctOn([intervalIndex], { timeMs, priceUsd: pricePoints.priceUsd })
-    .from(pricePoints)
-    .where(and(eq(pricePoints.coinId, coinId), between(pricePoints.time, from, to)))
-    .orderBy(intervalIndex, pricePoints.time);
+  // One JSON row: the driver parses it several times faster than a thousand result rows.
+  const { rows } = await database.execute<{ points: PricePoint[] | null }>(sql`
+    SELECT json_agg(point ORDER BY "timeMs") AS points FROM (
+      SELECT DISTINCT ON (interval_start) date_part('epoch', time) * 1000 AS "timeMs", price_usd::text AS "priceUsd"
+      FROM price_points, date_bin(${intervalMs} * interval '1 millisecond', time, 'epoch') AS interval_start
+      WHERE coin_id = ${coinId} AND time BETWEEN ${from} AND ${to}
+      ORDER BY interval_start, time
+    ) AS point`);
+  return rows[0]?.points ?? [];
 }
 
 /** The first sample of today and of each of the `dayCount` UTC days before it. */

@@ -9,13 +9,18 @@ const FIRST_POLL_WAIT_MS = 5000;
 
 /** Every instance runs the timer, and the one that holds the lock polls. */
 export async function startPricePoller(dependencies: Dependencies): Promise<StopService> {
-  const { config, logger, pool, marketCache } = dependencies;
+  const { config, logger, pool, marketCache, metrics } = dependencies;
   const leaderLock = createLeaderLock(pool, 'price_poll');
 
   async function pollIfLeader() {
+    const recordDuration = metrics.pollDuration.startTimer();
     try {
-      if (await leaderLock.tryAcquire()) await pollPrices(dependencies);
+      metrics.isPollLeader.set(0);
+      if (!(await leaderLock.tryAcquire())) return;
+      metrics.isPollLeader.set(1);
+      recordDuration({ outcome: await pollPrices(dependencies) });
     } catch (error) {
+      recordDuration({ outcome: 'error' });
       logger.error({ error }, 'Price poll failed');
     }
   }

@@ -1,6 +1,7 @@
 import {
   boolean,
   doublePrecision,
+  index,
   integer,
   jsonb,
   numeric,
@@ -45,7 +46,11 @@ export const pricePoints = pgTable(
     time: instant().notNull(),
     priceUsd: numeric().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.coinId, table.time] })],
+  (table) => [
+    primaryKey({ columns: [table.coinId, table.time] }),
+    // Polls scatter a coin's samples over as many pages; with this index a chart reads none of those pages.
+    index('price_points_chart_index').on(table.coinId, table.time, table.priceUsd),
+  ],
 );
 
 export const sparklines = pgTable('sparklines', {
