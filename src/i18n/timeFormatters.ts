@@ -58,6 +58,8 @@ export function createTimeFormatters(language: Language, t: TFunction) {
     formatDate,
     /** `10 Jan` */
     formatDayMonth: createDateFormatter(DAY_AND_MONTH),
+    /** `Jan` */
+    formatMonth: createDateFormatter({ month: 'short' }),
     /** `Jan 2027` */
     formatMonthYear: createDateFormatter({ month: 'short', year: 'numeric' }),
     /** `14:02` */

@@ -4,6 +4,7 @@ import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { RedeemLinkScreen } from '../screens/auth/RedeemLinkScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { CoinDetailScreen } from '../screens/coin/CoinDetailScreen';
 import { SentimentScreen } from '../screens/markets/SentimentScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
@@ -37,6 +38,13 @@ export function RootNavigator() {
       <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen
+        name="CoinDetail"
+        component={CoinDetailScreen}
+        getId={({ params }) => params.coinId}
+        // A swipe across the chart scrubs it; only one from the screen's edge goes back.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />
     </Stack.Navigator>
   );

@@ -1,5 +1,6 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { api } from '../api/api';
+import { chartSettingsSlice } from './coin/chartSettingsSlice';
 import { deviceSlice } from './deviceSlice';
 import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
@@ -14,6 +15,7 @@ export function scopeToUser<State>(reducer: Reducer<State>): Reducer<State> {
 
 export const rootReducer = combineSlices({
   api: api.reducer,
+  chartSettings: chartSettingsSlice.reducer,
   device: deviceSlice.reducer,
   marketData: marketDataReducer,
   marketRefresh: marketRefreshSlice.reducer,

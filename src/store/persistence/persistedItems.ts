@@ -1,5 +1,7 @@
+import { coinApi } from '../../api/coinApi';
 import { zUser } from '../../api/generated/zod.gen';
 import { sentimentApi } from '../../api/sentimentApi';
+import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { marketDataSchema } from '../market/marketDataSlice';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
 import { preferencesSchema } from '../preferencesSlice';
@@ -22,5 +24,8 @@ export const persistedItems: PersistedItem[] = [
   persistSlice('preferences', { version: 1, schema: preferencesSchema, isCache: false }),
   persistSlice('marketData', { version: 1, schema: marketDataSchema, isCache: true }),
   persistSlice('recentCoins', { version: 1, schema: recentCoinsSchema, isCache: true }),
+  persistSlice('chartSettings', { version: 1, schema: chartSettingsSchema, isCache: false }),
+  persistQuery(coinApi.endpoints.getCoin, 20),
+  persistQuery(coinApi.endpoints.getCoinChart, 8),
   persistQuery(sentimentApi.endpoints.getSentiment),
 ];

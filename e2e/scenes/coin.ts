@@ -1,0 +1,72 @@
+import type { AppDriver } from '../support/AppDriver';
+import type { Scenes } from '../support/scenes';
+
+async function openCoin(app: AppDriver, coinId = 'bitcoin') {
+  await app.start();
+  await app.navigate('CoinDetail', { coinId });
+}
+
+async function openLoadedCoin(app: AppDriver, coinId?: string) {
+  await openCoin(app, coinId);
+  await app.page.getByText('Statistics', { exact: true }).waitFor();
+}
+
+async function openChart(app: AppDriver, rangeName: string, coinId?: string) {
+  await openLoadedCoin(app, coinId);
+  await app.page.getByRole('tab', { name: rangeName }).click();
+  await app.page.getByRole('img', { name: rangeName }).waitFor();
+}
+
+async function enableIndicators(app: AppDriver, names: string[]) {
+  await app.page.getByRole('button', { name: 'Indicators' }).click();
+  for (const name of names) await app.page.getByRole('switch', { name }).click();
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await app.page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+export const scenes: Scenes = {
+  line: (app) => openChart(app, 'Past week'),
+  async scrubbing(app) {
+    await openChart(app, 'Past week');
+    await app.page.getByTestId('coin-chart').hover({ position: { x: 100, y: 100 } });
+    await app.page.mouse.down();
+    await app.page.mouse.move(220, 300, { steps: 5 });
+    await app.page.getByTestId('scrub-price').waitFor();
+  },
+  async candles(app) {
+    await openChart(app, 'Past month');
+    await enableIndicators(app, ['Relative strength']);
+  },
+  async tinyPrice(app) {
+    await openChart(app, 'Past year', 'pha');
+    await enableIndicators(app, ['Bollinger bands']);
+  },
+  async indicators(app) {
+    await openLoadedCoin(app);
+    await app.page.getByRole('button', { name: 'Indicators' }).click();
+    await app.page.getByRole('switch').first().waitFor();
+  },
+  async explanation(app) {
+    await openLoadedCoin(app);
+    await app.page.getByRole('button', { name: 'Fully diluted value' }).click();
+    await app.page.getByRole('dialog').waitFor();
+  },
+  stablecoin: (app) => openChart(app, 'Past day', 'tether'),
+  noHistory: (app) => openLoadedCoin(app, 'dimitra'),
+  nullStatistics: (app) => openLoadedCoin(app, 'xana'),
+  async loading(app) {
+    await app.hangRequests('/v1/coins/bitcoin');
+    await app.hangRequests('/v1/coins/bitcoin/chart');
+    await openCoin(app);
+    await app.page.getByTestId('coin-price').waitFor();
+  },
+  async error(app) {
+    await openCoin(app, 'unknown-coin');
+    await app.page.getByRole('button', { name: 'Retry' }).waitFor();
+  },
+  async offline(app) {
+    await openChart(app, 'Past day');
+    await app.setOnline(false);
+    await app.page.getByTestId('coin-detail').getByTestId('stale-prices-banner').waitFor();
+  },
+};

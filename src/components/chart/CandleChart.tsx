@@ -1,0 +1,118 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { calculateCandleGeometry, type ChartCandle } from '../../domain/chart/candleGeometry';
+import type { ReferenceLine } from '../../domain/chart/referenceLines';
+import { createLinearScale } from '../../domain/chart/scales';
+import { useFormatters } from '../../i18n/useFormatters';
+import { colors, spacing } from '../../theme';
+import { CandlePlot, RSI_LEVELS, type IndicatorLine } from './CandlePlot';
+import { ChartFrame } from './ChartFrame';
+import { ChartLegend } from './ChartLegend';
+import { EXTREME_LABEL_HEIGHT, ExtremeLabels } from './ExtremeLabels';
+import { calculatePriceAxisWidth, PriceAxis } from './PriceAxis';
+import { ReferenceLineOverlay } from './ReferenceLineOverlay';
+import { ScrubArea } from './ScrubArea';
+import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
+import type { Scrub } from './useScrub';
+
+const RSI_LEGEND_HEIGHT = 20;
+const RSI_PANE_HEIGHT = 96;
+
+type CandleChartProps = {
+  /** At least one, in ascending time order. */
+  candles: readonly ChartCandle[];
+  intervalMs: number;
+  /** Without the RSI pane, which adds its own height. */
+  height: number;
+  overlays: readonly IndicatorLine[];
+  rsi?: IndicatorLine;
+  referenceLines: readonly ReferenceLine[];
+  scrub: Scrub;
+  accessibilityLabel: string;
+  transitionKey: string;
+  testID?: string;
+};
+
+export function CandleChart({
+  candles,
+  intervalMs,
+  height,
+  overlays,
+  rsi,
+  referenceLines,
+  scrub,
+  ...frameProps
+}: CandleChartProps) {
+  const { formatAxisPrice, formatPlainPrice, formatUsdPrice, formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const pricePaneHeight = height - TIME_AXIS_HEIGHT;
+  const plotHeight = pricePaneHeight + (rsi ? RSI_PANE_HEIGHT : 0);
+  const scaleRsi = createLinearScale([0, 100], [plotHeight, pricePaneHeight + RSI_LEGEND_HEIGHT]);
+  const lastPriceText = formatPlainPrice(candles.at(-1)?.close);
+
+  function renderChart(frameWidth: number) {
+    const width = frameWidth - calculatePriceAxisWidth(lastPriceText, fontScale);
+    const yRange = [pricePaneHeight - EXTREME_LABEL_HEIGHT, EXTREME_LABEL_HEIGHT] as const;
+    const geometry = calculateCandleGeometry(candles, {
+      width,
+      yRange,
+      intervalMs,
+      overlays: overlays.map((overlay) => overlay.series),
+    });
+    const { scaleY, xPositions, yPositions } = geometry;
+    const priceTicks = geometry.priceTicks.map((price) => ({
+      text: formatAxisPrice(price),
+      y: scaleY(price),
+    }));
+    const rsiTicks = rsi
+      ? Object.values(RSI_LEVELS).map((level) => ({ text: formatNumber(level), y: scaleRsi(level) }))
+      : [];
+
+    return (
+      <>
+        <CandlePlot
+          geometry={geometry}
+          width={width}
+          height={plotHeight}
+          overlays={overlays}
+          rsi={rsi}
+          scaleRsi={scaleRsi}
+        />
+        <ExtremeLabels geometry={geometry} formatValue={formatUsdPrice} plotWidth={width} />
+        <PriceAxis
+          ticks={[...priceTicks, ...rsiTicks]}
+          lastPrice={{ text: lastPriceText, y: yPositions.at(-1) ?? 0 }}
+        />
+        <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />
+        {rsi && (
+          <View style={[styles.rsiLegend, { top: pricePaneHeight + spacing.xs }]}>
+            <ChartLegend items={[rsi]} formatValue={(value) => formatNumber(value, 1)} scrub={scrub} />
+          </View>
+        )}
+        <ReferenceLineOverlay
+          lines={referenceLines}
+          scaleY={scaleY}
+          yBounds={[yRange[1], yRange[0]]}
+          width={width}
+        />
+        <ScrubArea
+          scrub={scrub}
+          xPositions={xPositions}
+          yPositions={yPositions}
+          height={plotHeight}
+          color={colors.accent}
+          hasHapticTicks
+        />
+      </>
+    );
+  }
+
+  return (
+    <ChartFrame height={plotHeight + TIME_AXIS_HEIGHT} {...frameProps}>
+      {renderChart}
+    </ChartFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  rsiLegend: { position: 'absolute', left: 0 },
+});

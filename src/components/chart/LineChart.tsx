@@ -1,0 +1,88 @@
+import { calculateLineGeometry, type ChartPoint } from '../../domain/chart/lineGeometry';
+import type { ReferenceLine } from '../../domain/chart/referenceLines';
+import { colors, type ColorName } from '../../theme';
+import { ChartFrame } from './ChartFrame';
+import { EXTREME_LABEL_HEIGHT, ExtremeLabels } from './ExtremeLabels';
+import { END_DOT_RADIUS, LinePlot } from './LinePlot';
+import { LineReadout } from './LineReadout';
+import { ReferenceLineOverlay } from './ReferenceLineOverlay';
+import { ScrubArea } from './ScrubArea';
+import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
+import { useScrub, type Scrub } from './useScrub';
+
+type LineChartProps = {
+  /** At least one, in ascending time order. */
+  points: readonly ChartPoint[];
+  color: ColorName;
+  height: number;
+  formatValue: (value: number) => string;
+  /** A text summary of the chart. */
+  accessibilityLabel: string;
+  /** Adds the time axis, the high and low labels and the opening line. */
+  hasAxes?: boolean;
+  /** The line is interrupted between points that are further apart. */
+  maxGapMs?: number;
+  referenceLines?: readonly ReferenceLine[];
+  /** The chart eases in again whenever this changes, such as the selected range. */
+  transitionKey?: string;
+  /** For a parent that shows the values under the cursor itself. */
+  scrub?: Scrub;
+  testID?: string;
+};
+
+export function LineChart(props: LineChartProps) {
+  const { points, height, formatValue, hasAxes = false, maxGapMs = Infinity, referenceLines = [] } = props;
+  const ownScrub = useScrub();
+  const color = colors[props.color];
+  const plotHeight = hasAxes ? height - TIME_AXIS_HEIGHT : height;
+  const inset = hasAxes ? EXTREME_LABEL_HEIGHT : END_DOT_RADIUS;
+
+  function renderChart(width: number) {
+    const geometry = calculateLineGeometry(points, {
+      xRange: [1, width - END_DOT_RADIUS],
+      yRange: [plotHeight - inset, inset],
+      baselineY: plotHeight,
+      maxGapMs,
+    });
+    const { scaleY, xPositions, yPositions } = geometry;
+
+    return (
+      <>
+        <LinePlot
+          geometry={geometry}
+          width={width}
+          height={plotHeight}
+          color={color}
+          hasOpeningLine={hasAxes}
+        />
+        {hasAxes && <ExtremeLabels geometry={geometry} formatValue={formatValue} plotWidth={width} />}
+        {hasAxes && <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />}
+        <ReferenceLineOverlay
+          lines={referenceLines}
+          scaleY={scaleY}
+          yBounds={[inset, plotHeight - inset]}
+          width={width}
+        />
+        <ScrubArea
+          scrub={props.scrub ?? ownScrub}
+          xPositions={xPositions}
+          yPositions={yPositions}
+          height={plotHeight}
+          color={color}
+        />
+        {ownScrub.isScrubbing && <LineReadout scrub={ownScrub} points={points} formatValue={formatValue} />}
+      </>
+    );
+  }
+
+  return (
+    <ChartFrame
+      height={height}
+      accessibilityLabel={props.accessibilityLabel}
+      transitionKey={props.transitionKey}
+      testID={props.testID}
+    >
+      {renderChart}
+    </ChartFrame>
+  );
+}

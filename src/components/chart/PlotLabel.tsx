@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../common';
+
+type PlotLabelProps = { text: string; centerX: number; top: number; plotWidth: number };
+
+/** A label near `centerX` that stays inside the plot: the two spacers share the free width in proportion. */
+export function PlotLabel({ text, centerX, top, plotWidth }: PlotLabelProps) {
+  const fraction = Math.min(1, Math.max(0, centerX / plotWidth));
+  return (
+    <View style={[styles.row, { top, width: plotWidth }]}>
+      <View style={{ flexGrow: fraction }} />
+      <AppText variant="labelSmall" weight="regular" color="textTertiary" isNumeric>
+        {text}
+      </AppText>
+      <View style={{ flexGrow: 1 - fraction }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', left: 0, flexDirection: 'row', pointerEvents: 'none' },
+});

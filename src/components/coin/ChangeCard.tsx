@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CoinStatistics } from '../../api/generated';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme';
+import { AppText, Card, SignedText } from '../common';
+import type { ExplainStatistic } from './statisticNames';
+
+type ChangeCardProps = {
+  change24hPct: number | null;
+  statistics: CoinStatistics;
+  onExplain: ExplainStatistic;
+};
+
+export function ChangeCard({ change24hPct, statistics, onExplain }: ChangeCardProps) {
+  const { t } = useTranslation();
+  const { formatSignedPercent } = useFormatters();
+  const changes = [
+    { label: t('coin.period.hour'), changePct: statistics.change1hPct },
+    { label: t('coin.period.day'), changePct: change24hPct },
+    { label: t('coin.period.week'), changePct: statistics.change7dPct },
+    { label: t('coin.period.month'), changePct: statistics.change30dPct },
+    { label: t('coin.period.year'), changePct: statistics.change1yPct },
+  ].map((change) => ({
+    ...change,
+    text: formatSignedPercent(change.changePct, Math.abs(change.changePct ?? 0) >= 100 ? 0 : 2),
+  }));
+  const spokenParts = [
+    t('coin.statistics.change.name'),
+    ...changes.map(({ label, text }) => `${label} ${text}`),
+  ];
+
+  return (
+    <Card onPress={() => onExplain('change')} accessibilityLabel={spokenParts.join(', ')} style={styles.card}>
+      {changes.map(({ label, changePct, text }) => (
+        <View key={label} style={styles.cell}>
+          <AppText variant="bodySmall" color="textTertiary">
+            {label}
+          </AppText>
+          <SignedText value={changePct} variant="bodySmall" weight="semibold">
+            {text}
+          </SignedText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  cell: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+});

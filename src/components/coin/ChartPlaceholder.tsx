@@ -1,0 +1,38 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../api/apiError';
+import { EmptyState, ErrorState, Skeleton, SkeletonGroup } from '../common';
+import type { useCoinChart } from './useCoinChart';
+
+type ChartPlaceholderProps = { chart: ReturnType<typeof useCoinChart>; height: number };
+
+/** Takes the place of a price chart that has no points: loading, failed, or without history. */
+export function ChartPlaceholder({ chart: { series, error, refetch }, height }: ChartPlaceholderProps) {
+  const { t } = useTranslation();
+  if (!error && (!series || series.isHistoryPending)) {
+    return (
+      <SkeletonGroup>
+        <Skeleton height={height} />
+      </SkeletonGroup>
+    );
+  }
+  return (
+    <View style={[styles.container, { minHeight: height }]}>
+      {error ? (
+        <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} isCompact />
+      ) : (
+        <EmptyState
+          icon={ChartLine}
+          title={t('coin.chart.emptyTitle')}
+          message={t('coin.chart.emptyMessage')}
+          isCompact
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'center' },
+});

@@ -1,0 +1,89 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { calculateIndicators, INDICATOR_PERIODS } from '../../domain/chart/indicators';
+import type { ReferenceLine } from '../../domain/chart/referenceLines';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { ChartSettings } from '../../store/coin/chartSettingsSlice';
+import { CandleChart } from '../chart/CandleChart';
+import type { IndicatorLine } from '../chart/CandlePlot';
+import { ChartLegend } from '../chart/ChartLegend';
+import type { Scrub } from '../chart/useScrub';
+import type { CoinSeries } from './useCoinChart';
+
+const CANDLE_FIELDS = ['open', 'high', 'low', 'close'] as const;
+
+type CoinCandleChartProps = {
+  series: CoinSeries;
+  indicators: ChartSettings['indicators'];
+  height: number;
+  referenceLines: readonly ReferenceLine[];
+  scrub: Scrub;
+  accessibilityLabel: string;
+  transitionKey: string;
+  testID: string;
+};
+
+/** The candle chart with the user's indicators, under a legend of the candle's prices and the indicators' values. */
+export function CoinCandleChart({ series, indicators, ...chartProps }: CoinCandleChartProps) {
+  const { t } = useTranslation();
+  const { formatPlainPrice } = useFormatters();
+  const { candles, warmupCloses, candleIntervalMs } = series;
+  const values = useMemo(
+    () =>
+      calculateIndicators(
+        warmupCloses,
+        candles.map((candle) => candle.close),
+      ),
+    [warmupCloses, candles],
+  );
+
+  const averageLines: IndicatorLine[] = [
+    {
+      label: t('coin.indicators.legend.average', { period: INDICATOR_PERIODS.shortAverage }),
+      series: values.shortAverage,
+      color: 'accent',
+    },
+    {
+      label: t('coin.indicators.legend.average', { period: INDICATOR_PERIODS.longAverage }),
+      series: values.longAverage,
+      color: 'blue',
+    },
+  ];
+  const bandLines: IndicatorLine[] = [
+    { label: t('coin.indicators.legend.upperBand'), series: values.upperBand, color: 'teal' },
+    { label: t('coin.indicators.legend.lowerBand'), series: values.lowerBand, color: 'teal' },
+  ];
+  const rsiLine: IndicatorLine = {
+    label: t('coin.indicators.legend.rsi', { period: INDICATOR_PERIODS.rsi }),
+    series: values.rsi,
+    color: 'violet',
+  };
+  const overlays = [
+    ...(indicators.movingAverages ? averageLines : []),
+    ...(indicators.bollingerBands ? bandLines : []),
+  ];
+  const candleItems = CANDLE_FIELDS.map((field): IndicatorLine => ({
+    label: t(`coin.chart.candle.${field}`),
+    series: candles.map((candle) => candle[field]),
+    color: 'textSecondary',
+  }));
+
+  return (
+    <View style={styles.container}>
+      <ChartLegend items={candleItems} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+      <ChartLegend items={overlays} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+      <CandleChart
+        candles={candles}
+        intervalMs={candleIntervalMs}
+        overlays={overlays}
+        rsi={indicators.rsi ? rsiLine : undefined}
+        {...chartProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 2 },
+});

@@ -1,0 +1,35 @@
+import type { Coin, CoinStatistics } from '../../api/generated';
+import { MISSING_VALUE } from '../../i18n/numberFormatters';
+import { useFormatters } from '../../i18n/useFormatters';
+import { Card } from '../common';
+import type { ExplainStatistic } from './statisticNames';
+import { StatisticRows, type StatisticRow } from './StatisticRows';
+
+const MIN_DISPLAYED_PCT = 0.01;
+
+type MarketCardProps = {
+  coin: Pick<Coin, 'rank' | 'marketCapUsd' | 'volume24hUsd'>;
+  statistics: CoinStatistics;
+  onExplain: ExplainStatistic;
+};
+
+export function MarketCard({ coin, statistics, onExplain }: MarketCardProps) {
+  const { formatCompactUsd, formatPercent, formatNumber } = useFormatters();
+  const formatShare = (sharePct: number | null) =>
+    sharePct && sharePct < MIN_DISPLAYED_PCT
+      ? `<\u00a0${formatPercent(MIN_DISPLAYED_PCT)}`
+      : formatPercent(sharePct);
+  const rows: StatisticRow[] = [
+    { name: 'marketCap', value: formatCompactUsd(coin.marketCapUsd) },
+    { name: 'volume', value: formatCompactUsd(coin.volume24hUsd) },
+    { name: 'volumeToMarketCap', value: formatShare(statistics.volumeToMarketCapPct) },
+    { name: 'fullyDilutedValue', value: formatCompactUsd(statistics.fullyDilutedValueUsd) },
+    { name: 'dominance', value: formatShare(statistics.dominancePct) },
+    { name: 'rank', value: coin.rank === null ? MISSING_VALUE : `#${formatNumber(coin.rank)}` },
+  ];
+  return (
+    <Card variant="list">
+      <StatisticRows rows={rows} onExplain={onExplain} />
+    </Card>
+  );
+}

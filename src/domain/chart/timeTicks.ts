@@ -1,0 +1,38 @@
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { addMonths } from 'date-fns/addMonths';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfYear } from 'date-fns/startOfYear';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import type { Interval } from './scales';
+
+const MAX_TICK_COUNT = 4;
+
+const TICK_UNITS = [
+  { unit: 'hour', unitMs: millisecondsInHour, steps: [1, 2, 3, 6, 12], floor: startOfDay, add: addHours },
+  { unit: 'day', unitMs: millisecondsInDay, steps: [1, 2, 4, 8, 16], floor: startOfDay, add: addDays },
+  {
+    unit: 'month',
+    unitMs: 30 * millisecondsInDay,
+    steps: [1, 2, 3, 6, 12],
+    floor: startOfYear,
+    add: addMonths,
+  },
+] as const;
+
+export type TimeTick = { timeMs: number; unit: (typeof TICK_UNITS)[number]['unit'] };
+
+/** About four round local times within the domain. */
+export function calculateTimeTicks([startMs, endMs]: Interval): TimeTick[] {
+  const minStepMs = (endMs - startMs) / (MAX_TICK_COUNT + 0.25);
+  for (const { unit, unitMs, steps, floor, add } of TICK_UNITS) {
+    const step = steps.find((candidate) => candidate * unitMs >= minStepMs);
+    if (!step) continue;
+    const ticks: TimeTick[] = [];
+    for (let time = floor(startMs); time.getTime() <= endMs; time = add(time, step)) {
+      if (time.getTime() >= startMs) ticks.push({ timeMs: time.getTime(), unit });
+    }
+    return ticks;
+  }
+  return [];
+}

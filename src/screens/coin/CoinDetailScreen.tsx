@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../api/apiError';
+import { useGetCoinQuery } from '../../api/coinApi';
+import { CoinActionsFooter } from '../../components/coin/CoinActionsFooter';
+import { CoinChartSection } from '../../components/coin/CoinChartSection';
+import { CoinConverter } from '../../components/coin/CoinConverter';
+import { CoinFootnote } from '../../components/coin/CoinFootnote';
+import { CoinHeader } from '../../components/coin/CoinHeader';
+import { CoinSkeleton, StatisticsSkeleton } from '../../components/coin/CoinSkeleton';
+import { CoinStatisticsSection } from '../../components/coin/CoinStatisticsSection';
+import { useHistoryPolling } from '../../components/coin/useHistoryPolling';
+import {
+  ErrorState,
+  ScreenContainer,
+  ScreenScroll,
+  SectionHeader,
+  StackHeader,
+} from '../../components/common';
+import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useCoin, useLiveQuotes, useQuotedAt } from '../../store/market';
+
+export function CoinDetailScreen({ route }: RootScreenProps<'CoinDetail'>) {
+  const { coinId } = route.params;
+  const { t } = useTranslation();
+  const refreshQuotes = useLiveQuotes();
+  const liveCoin = useCoin(coinId);
+  const quotedAt = useQuotedAt(coinId);
+  const detailQuery = useGetCoinQuery(coinId);
+  useHistoryPolling(detailQuery);
+  const { currentData: detail, error, isFetching, refetch } = detailQuery;
+  const coin = liveCoin && quotedAt ? { ...liveCoin, updatedAt: quotedAt } : detail;
+  const errorMessage = error && !isFetching ? getErrorMessage(error, t) : undefined;
+
+  if (!coin) {
+    return (
+      <ScreenContainer>
+        <StackHeader />
+        <ScreenScroll>
+          {errorMessage ? <ErrorState message={errorMessage} onRetry={refetch} /> : <CoinSkeleton />}
+        </ScreenScroll>
+      </ScreenContainer>
+    );
+  }
+
+  return (
+    <ScreenContainer testID="coin-detail">
+      <CoinHeader coin={coin} />
+      <ScreenScroll onRefresh={() => Promise.all([refreshQuotes(), refetch()])}>
+        <StalePricesBanner coinId={coinId} />
+        <CoinChartSection coin={coin} referenceLines={[]} />
+        {detail && <CoinStatisticsSection coin={coin} statistics={detail.statistics} />}
+        {!detail &&
+          (errorMessage ? (
+            <ErrorState message={errorMessage} onRetry={refetch} isCompact />
+          ) : (
+            <StatisticsSkeleton />
+          ))}
+        <SectionHeader title={t('coin.sections.converter')} />
+        <CoinConverter symbol={coin.symbol} priceUsd={coin.priceUsd} />
+        <CoinFootnote coinId={coinId} quotedAt={coin.updatedAt} sourceName={detail?.priceSourceName} />
+      </ScreenScroll>
+      <CoinActionsFooter coinId={coinId} name={coin.name} />
+    </ScreenContainer>
+  );
+}
