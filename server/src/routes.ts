@@ -5,9 +5,11 @@ import { leagueRoutes } from './features/leagues/routes.js';
 import { marketRoutes } from './features/markets/routes.js';
 import { newsRoutes } from './features/news/routes.js';
 import { notificationRoutes } from './features/notifications/routes.js';
+import { portfolioRoutes } from './features/portfolio/routes.js';
 import { progressRoutes } from './features/progress/routes.js';
 import { pushRoutes } from './features/push/routes.js';
 import { sentimentRoutes } from './features/sentiment/routes.js';
+import { watchlistRoutes } from './features/watchlist/routes.js';
 import type { Route } from './http/defineRoute.js';
 
 export const routes: Route[] = [
@@ -17,6 +19,8 @@ export const routes: Route[] = [
   ...sentimentRoutes,
   ...accountRoutes,
   ...newsRoutes,
+  ...watchlistRoutes,
+  ...portfolioRoutes,
   ...progressRoutes,
   ...leagueRoutes,
   ...alertRoutes,

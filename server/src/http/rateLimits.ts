@@ -16,6 +16,8 @@ export const DEFAULT_RATE_LIMITS = {
   linkPerEmail: { requestCount: 5, windowSeconds: 900, isShared: true },
   /** The server's own history requests to the price feed; PRICE_FEED_REQUESTS_PER_MINUTE can raise it. */
   priceHistory: { requestCount: 10, windowSeconds: 60, isShared: true },
+  /** Import previews, imports and exports, per user. */
+  portfolioFile: { requestCount: 60, windowSeconds: 300, isShared: false },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

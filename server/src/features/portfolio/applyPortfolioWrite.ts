@@ -1,0 +1,29 @@
+import type { Database } from '../../db/database.js';
+import { ApiError } from '../../http/ApiError.js';
+import { applyWriteOnce, type WriteIdentity } from '../writeQueue/applyWriteOnce.js';
+import { MAX_TRANSACTION_COUNT } from './limits.js';
+import { getRevision, incrementRevision } from './repository.js';
+
+export function assertWithinTransactionLimit(transactionCount: number): void {
+  if (transactionCount > MAX_TRANSACTION_COUNT)
+    throw new ApiError(409, 'portfolio_full', { limit: MAX_TRANSACTION_COUNT });
+}
+
+/** `change` resolves to whether it changed a row, which raises the revision. If it throws, nothing is committed. */
+export function applyPortfolioWrite(
+  database: Database,
+  write: WriteIdentity,
+  change: (database: Database) => Promise<boolean>,
+) {
+  let isApplied = false;
+  return applyWriteOnce(database, write, {
+    async apply(sqlTransaction) {
+      isApplied = await change(sqlTransaction);
+      if (isApplied) await incrementRevision(sqlTransaction, write.userId);
+    },
+    readResult: async (sqlTransaction) => ({
+      revision: await getRevision(sqlTransaction, write.userId),
+      isApplied,
+    }),
+  });
+}

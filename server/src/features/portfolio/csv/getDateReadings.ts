@@ -1,0 +1,79 @@
+import { isExists } from 'date-fns';
+import { LANGUAGES } from '../../../i18n/languages.js';
+import { MIN_TRANSACTION_DATE } from '../limits.js';
+import type { Readings } from './createNotationReader.js';
+
+export const DATE_ORDERS = ['day_first', 'month_first', 'year_first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+const MAX_CELL_LENGTH = 80;
+const TIME_PATTERN =
+  /T?\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?\s*(?:[AP]\.?M\.?)?\s*(?:Z|UTC|GMT)?\s*(?:[+-]\d{2}(?::?\d{2})?)?/i;
+const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
+const DAY_MS = 86_400_000;
+
+const normalizeWord = (word: string) =>
+  word
+    .normalize('NFD')
+    .toLowerCase()
+    .replaceAll('ı', 'i')
+    .replace(/[\p{M}.]/gu, '');
+
+const MONTH_NUMBERS = new Map(
+  [...LANGUAGES, 'en-GB'].flatMap((language) =>
+    (['long', 'short'] as const).flatMap((month) => {
+      const formatter = new Intl.DateTimeFormat(language, { month, timeZone: 'UTC' });
+      return Array.from(
+        { length: 12 },
+        (_, index) => [normalizeWord(formatter.format(Date.UTC(2001, index))), `${index + 1}`] as const,
+      );
+    }),
+  ),
+);
+
+function toCalendarDate(yearText = '', month = '', day = ''): string | undefined {
+  if (![2, 4].includes(yearText.length) || month.length > 2 || day.length > 2) return undefined;
+  const year = yearText.padStart(4, '20');
+  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return isExists(Number(year), Number(month) - 1, Number(day)) && date >= MIN_TRANSACTION_DATE
+    ? date
+    : undefined;
+}
+
+/** Reads the spellings whose field order is not in doubt: 20240116, a spreadsheet's day number, or a month name. */
+function readUnambiguousDate(text: string, numbers: string[]): string | undefined {
+  const compactMatch = /^(\d{4})(\d{2})(\d{2})(?:T\d{4,6}Z?)?$/.exec(text);
+  if (compactMatch) return toCalendarDate(compactMatch[1], compactMatch[2], compactMatch[3]);
+  if (/^[45]\d{4}([.,]\d+)?$/.test(text)) {
+    return new Date(SPREADSHEET_EPOCH_MS + parseInt(text, 10) * DAY_MS).toISOString().slice(0, 10);
+  }
+  // The last name wins, because a leading weekday can spell a month: "mar., 16 ene 2024".
+  const month = text
+    .match(/\p{L}+/gu)
+    ?.map((word) => MONTH_NUMBERS.get(normalizeWord(word)))
+    .findLast(Boolean);
+  const [first, second] = numbers;
+  if (!month || numbers.length !== 2) return undefined;
+  return first?.length === 4 ? toCalendarDate(first, month, second) : toCalendarDate(second, month, first);
+}
+
+/** The calendar date as written. The time of day and its zone are ignored. */
+export function getDateReadings(cellText: string): Readings<DateOrder> {
+  if (cellText.length > MAX_CELL_LENGTH) return [];
+  const text = cellText.replace(TIME_PATTERN, ' ').trim();
+  const numbers = text.match(/\d+/g) ?? [];
+  const [first = '', second, third] = numbers;
+
+  if (numbers.length !== 3 || first.length === 4) {
+    const value =
+      numbers.length === 3 ? toCalendarDate(first, second, third) : readUnambiguousDate(text, numbers);
+    return value ? DATE_ORDERS.map((notation) => ({ notation, value })) : [];
+  }
+  const values = {
+    day_first: toCalendarDate(third, second, first),
+    month_first: toCalendarDate(third, first, second),
+    // Binance writes 24-01-16. With other separators, a two-digit year comes last.
+    year_first: text.includes('-') ? toCalendarDate(first, second, third) : undefined,
+  };
+  return DATE_ORDERS.flatMap((notation) => (values[notation] ? [{ notation, value: values[notation] }] : []));
+}

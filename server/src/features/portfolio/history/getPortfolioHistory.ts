@@ -1,0 +1,51 @@
+import type { Dependencies } from '../../../dependencies.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../durations.js';
+import { floorTimeMs } from '../../markets/historyRules.js';
+import type { ChartRange } from '../../markets/schemas.js';
+import type { HistoryResolution } from '../../markets/tables.js';
+import { getLocalDate } from '../../../localDate.js';
+import { calculateValueSeries } from './calculateValueSeries.js';
+import { findPriceSeries, findQuantitySteps } from './repository.js';
+
+const MAX_BACKFILLED_COIN_COUNT = 8;
+
+const RANGE_SETTINGS: Record<
+  ChartRange,
+  { durationMs: number; intervalMs: number; resolution: HistoryResolution }
+> = {
+  '1D': { durationMs: DAY_MS, intervalMs: 15 * MINUTE_MS, resolution: 'fiveMinute' },
+  '7D': { durationMs: 7 * DAY_MS, intervalMs: 2 * HOUR_MS, resolution: 'hourly' },
+  '1M': { durationMs: 30 * DAY_MS, intervalMs: 6 * HOUR_MS, resolution: 'hourly' },
+  '1Y': { durationMs: 365 * DAY_MS, intervalMs: 3 * DAY_MS, resolution: 'daily' },
+};
+
+export async function getPortfolioHistory(
+  { database, clock, historyBackfill }: Dependencies,
+  user: { id: string; timeZone: string },
+  range: ChartRange,
+) {
+  const { durationMs, intervalMs, resolution } = RANGE_SETTINGS[range];
+  const now = clock.now();
+  const sampleCount = Math.floor(durationMs / intervalMs);
+  const lastSampleMs = floorTimeMs(now.getTime() - 1, intervalMs);
+  const pastTimes = Array.from(
+    { length: sampleCount },
+    (_, index) => new Date(lastSampleMs - (sampleCount - 1 - index) * intervalMs),
+  );
+  const samples = [...pastTimes, now].map((time) => ({ time, date: getLocalDate(time, user.timeZone) }));
+
+  const steps = await findQuantitySteps(
+    database,
+    user.id,
+    getLocalDate(new Date(now.getTime() - durationMs), user.timeZone),
+  );
+  const coinIds = steps.map(({ coinId }) => coinId);
+  const prices = await findPriceSeries(database, coinIds, pastTimes);
+
+  const unpricedCoinIds = coinIds
+    .filter((coinId) => prices.get(coinId)?.includes(null))
+    .slice(0, MAX_BACKFILLED_COIN_COUNT);
+  await Promise.all(unpricedCoinIds.map((coinId) => historyBackfill.ensure(coinId, [resolution])));
+  const backfilledPrices = await findPriceSeries(database, unpricedCoinIds, pastTimes);
+  return calculateValueSeries(steps, samples, new Map([...prices, ...backfilledPrices]));
+}

@@ -1,0 +1,10 @@
+export const MAX_TRANSACTION_COUNT = 20_000;
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_INTEGER_DIGIT_COUNT = 20;
+export const MAX_FRACTION_DIGIT_COUNT = 20;
+/** The day of Bitcoin's first block. An earlier date is a typing or parsing mistake. */
+export const MIN_TRANSACTION_DATE = '2009-01-03';
+
+export const MAX_IMPORT_MEGABYTES = 5;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+export const MAX_IMPORT_ROW_COUNT = 20_000;

@@ -1,0 +1,131 @@
+import { z } from 'zod';
+import { defineRoute } from '../../http/defineRoute.js';
+import { createPageLimitSchema, idParamsSchema } from '../../http/schemas.js';
+import type { Language } from '../../i18n/languages.js';
+import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
+import { chartRangeSchema } from '../markets/schemas.js';
+import { writeQuerySchema } from '../writeQueue/applyWriteOnce.js';
+import { writeTransactionsCsv } from './csv/writeTransactionsCsv.js';
+import { getPortfolioHistory } from './history/getPortfolioHistory.js';
+import { commitImport, previewImport } from './import/importService.js';
+import { importPreviewRequestSchema, importPreviewSchema, importRequestSchema } from './import/schemas.js';
+import { MAX_IMPORT_BYTES } from './limits.js';
+import { findAllTransactions, getRevision } from './repository.js';
+import {
+  portfolioExportSchema,
+  portfolioHistorySchema,
+  portfolioRevisionSchema,
+  transactionInputSchema,
+  transactionPageSchema,
+  transactionWriteResultSchema,
+} from './schemas.js';
+import {
+  deleteTransaction,
+  listTransactions,
+  saveTransaction,
+  type PortfolioWriteContext,
+} from './transactionService.js';
+
+// Base64 adds a third. The rest lets a file somewhat over the limit reach the check that names the limit.
+const MAX_IMPORT_BODY_BYTES = 2 * MAX_IMPORT_BYTES;
+
+function createContext(user: AuthenticatedUser, language: Language, writeId?: string): PortfolioWriteContext {
+  return { userId: user.id, timeZone: user.timeZone, language, writeId };
+}
+
+export const portfolioRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/v1/transactions',
+    operationId: 'listTransactions',
+    summary: "One page of the user's transactions, in id order",
+    access: 'user',
+    query: z.object({ cursor: z.string().max(100).optional(), limit: createPageLimitSchema(1_000, 1_000) }),
+    response: transactionPageSchema,
+    handle: ({ user, query }, dependencies) => listTransactions(dependencies, user.id, query),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/v1/transactions/{id}',
+    operationId: 'saveTransaction',
+    summary: 'Adds or replaces a transaction, unless a holding would be negative on any date',
+    access: 'user',
+    params: idParamsSchema,
+    query: writeQuerySchema,
+    body: transactionInputSchema,
+    response: transactionWriteResultSchema,
+    handle: ({ user, language, params, query, body }, dependencies) =>
+      saveTransaction(dependencies, createContext(user, language, query.writeId), params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/v1/transactions/{id}',
+    operationId: 'deleteTransaction',
+    summary: 'Deletes a transaction, unless a later sell needs it',
+    access: 'user',
+    params: idParamsSchema,
+    query: writeQuerySchema,
+    response: transactionWriteResultSchema,
+    handle: ({ user, language, params, query }, dependencies) =>
+      deleteTransaction(dependencies, createContext(user, language, query.writeId), params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/v1/portfolio/revision',
+    operationId: 'getPortfolioRevision',
+    summary: "Tells whether a stored copy of the user's transactions is current",
+    access: 'user',
+    response: portfolioRevisionSchema,
+    handle: async ({ user }, { database }) => ({ revision: await getRevision(database, user.id) }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/v1/portfolio/history',
+    operationId: 'getPortfolioHistory',
+    summary: 'The value of the quantities held at each time of a range',
+    access: 'user',
+    query: z.object({ range: chartRangeSchema }),
+    response: portfolioHistorySchema,
+    handle: ({ user, query }, dependencies) => getPortfolioHistory(dependencies, user, query.range),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/v1/portfolio/export',
+    operationId: 'exportPortfolio',
+    summary: 'All transactions as CSV text',
+    access: 'user',
+    response: portfolioExportSchema,
+    async handle({ user }, { database, rateLimiter }) {
+      await rateLimiter.consume('portfolioFile', user.id);
+      return { csv: writeTransactionsCsv(await findAllTransactions(database, user.id)) };
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/portfolio/import-previews',
+    operationId: 'previewImport',
+    summary: 'What an import of a CSV file would add and skip, with the questions that the file raises',
+    access: 'user',
+    body: importPreviewRequestSchema,
+    maxBodyBytes: MAX_IMPORT_BODY_BYTES,
+    response: importPreviewSchema,
+    async handle({ user, language, body }, dependencies) {
+      await dependencies.rateLimiter.consume('portfolioFile', user.id);
+      return previewImport(dependencies, createContext(user, language), body);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/portfolio/imports',
+    operationId: 'commitImport',
+    summary: "Adds a preview's accepted rows in one SQL transaction",
+    access: 'user',
+    body: importRequestSchema,
+    maxBodyBytes: MAX_IMPORT_BODY_BYTES,
+    response: transactionWriteResultSchema,
+    async handle({ user, language, body }, dependencies) {
+      await dependencies.rateLimiter.consume('portfolioFile', user.id);
+      return commitImport(dependencies, createContext(user, language), body);
+    },
+  }),
+];

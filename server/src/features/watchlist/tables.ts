@@ -1,0 +1,20 @@
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns.js';
+import { userReference } from '../accounts/userReference.js';
+import { coins } from '../markets/tables.js';
+
+export const watchItems = pgTable(
+  'watch_items',
+  {
+    userId: userReference(),
+    coinId: text()
+      .notNull()
+      .references(() => coins.id),
+    position: integer().notNull(),
+    addedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.coinId] }),
+    index('watch_items_coin_id_index').on(table.coinId),
+  ],
+);

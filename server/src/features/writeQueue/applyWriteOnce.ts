@@ -1,0 +1,60 @@
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Database } from '../../db/database.js';
+import { appliedWrites } from './tables.js';
+
+const RETAINED_WRITE_ID_COUNT = 2_000;
+
+export const writeQuerySchema = z.object({
+  writeId: z
+    .uuid()
+    .optional()
+    .meta({ description: 'Idempotency key: a write with an applied writeId has no effect.' }),
+});
+
+export interface WriteIdentity {
+  userId: string;
+  writeId?: string | undefined;
+}
+
+/** Returns false when writeId was already recorded. */
+async function recordWriteId(database: Database, userId: string, writeId: string): Promise<boolean> {
+  const insertedRows = await database
+    .insert(appliedWrites)
+    .values({ userId, writeId })
+    .onConflictDoNothing()
+    .returning();
+  const isUsersWrite = eq(appliedWrites.userId, userId);
+  const newestExpiredSequenceNumber = database
+    .select({ sequenceNumber: appliedWrites.sequenceNumber })
+    .from(appliedWrites)
+    .where(isUsersWrite)
+    .orderBy(desc(appliedWrites.sequenceNumber))
+    .offset(RETAINED_WRITE_ID_COUNT)
+    .limit(1);
+  await database
+    .delete(appliedWrites)
+    .where(and(isUsersWrite, lte(appliedWrites.sequenceNumber, newestExpiredSequenceNumber)));
+  return insertedRows.length > 0;
+}
+
+/**
+ * Runs `apply` and then `readResult` in one SQL transaction, serialised with the user's other watchlist and
+ * portfolio writes. `apply` is skipped for a known writeId: repeating even an idempotent PUT could undo a later write.
+ */
+export function applyWriteOnce<Result>(
+  database: Database,
+  { userId, writeId }: WriteIdentity,
+  steps: {
+    apply: (database: Database) => Promise<void>;
+    readResult: (database: Database) => Promise<Result>;
+  },
+): Promise<Result> {
+  return database.transaction(async (sqlTransaction) => {
+    await sqlTransaction.execute(
+      sql`SELECT pg_advisory_xact_lock(hashtextextended(${`user-write:${userId}`}, 0))`,
+    );
+    if (!writeId || (await recordWriteId(sqlTransaction, userId, writeId))) await steps.apply(sqlTransaction);
+    return steps.readResult(sqlTransaction);
+  });
+}

@@ -1,0 +1,58 @@
+import { beforeEach, expect, it } from 'vitest';
+import { insertPricePoints } from '../../src/features/markets/historyRepository.js';
+import { portfolioHistorySchema } from '../../src/features/portfolio/schemas.js';
+import { publishPrices } from '../support/prices.js';
+import type { TestUser } from '../support/testUser.js';
+import { useTestServer } from '../support/useTestServer.js';
+import { addTransaction } from './portfolioRequests.js';
+
+const server = useTestServer();
+
+const getHistory = async (user: TestUser) =>
+  portfolioHistorySchema.parse((await user.get('/v1/portfolio/history?range=7D')).body);
+const listDistinctValues = ({ points }: { points: { valueUsd: number }[] }) => [
+  ...new Set(points.map(({ valueUsd }) => valueUsd)),
+];
+const storePrice = (coinId: string, time: string, priceUsd: string) =>
+  insertPricePoints(server.database, [{ coinId, timeMs: Date.parse(time), priceUsd }]);
+
+beforeEach(async () => {
+  server.clock.set('2027-03-10T12:30:00Z');
+  await publishPrices(server, { bitcoin: '60000', ethereum: '120' });
+  await storePrice('ethereum', '2027-03-01T00:00:00Z', '100');
+});
+
+it('values the quantity held at each time at the price of that time', async () => {
+  const user = await server.createUser();
+  await storePrice('ethereum', '2027-03-09T00:00:00Z', '110');
+  await addTransaction(user, { quantity: '2', date: '2024-01-01' });
+  await addTransaction(user, { quantity: '3', date: '2027-03-06' });
+  await addTransaction(user, { side: 'sell', quantity: '4', date: '2027-03-08' });
+  expect(listDistinctValues(await getHistory(user))).toEqual([200, 500, 100, 110, 120]);
+});
+
+it("starts at the first buy's midnight in the user's time zone", async () => {
+  const user = await server.createUser({ timeZone: 'Europe/Athens' });
+  await addTransaction(user, { date: '2027-03-08' });
+  expect((await getHistory(user)).points[0]).toEqual({ time: '2027-03-07T22:00:00.000Z', valueUsd: 100 });
+});
+
+it('excludes and names a coin without price history', async () => {
+  const user = await server.createUser();
+  await addTransaction(user);
+  await addTransaction(user, { coinId: 'bitcoin' });
+  const history = await getHistory(user);
+  expect([history.excludedCoinIds, listDistinctValues(history)]).toEqual([['bitcoin'], [100, 120]]);
+});
+
+it('omits the times at which a held coin has no price yet', async () => {
+  const user = await server.createUser();
+  await storePrice('bitcoin', '2027-03-05T00:00:00Z', '50000');
+  await addTransaction(user);
+  await addTransaction(user, { coinId: 'bitcoin' });
+  expect((await getHistory(user)).points[0]).toEqual({ time: '2027-03-05T00:00:00.000Z', valueUsd: 50100 });
+});
+
+it('has no points for an empty portfolio', async () => {
+  expect(await getHistory(await server.createUser())).toEqual({ points: [], excludedCoinIds: [] });
+});
