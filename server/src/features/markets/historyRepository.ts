@@ -75,11 +75,12 @@ export async function deleteSurplusPricePoints(
   before: Date,
   intervalMs: number,
 ): Promise<void> {
+  // Deleting by ctid leaves the planner no join, which it could make quadratic after a bulk insert.
   await database.execute(sql`
-    DELETE FROM price_points USING (
-      SELECT coin_id, time, lag(time) OVER (PARTITION BY coin_id ORDER BY time) AS previous_time
-      FROM price_points WHERE coin_id = ANY(${sql.param(coinIds)}) AND time < ${before}
-    ) AS sample
-    WHERE sample.previous_time >= date_bin(${intervalMs} * interval '1 millisecond', sample.time, 'epoch')
-      AND price_points.coin_id = sample.coin_id AND price_points.time = sample.time`);
+    DELETE FROM price_points WHERE ctid = ANY(ARRAY(
+      SELECT ctid FROM (
+        SELECT ctid, time, lag(time) OVER (PARTITION BY coin_id ORDER BY time) AS previous_time
+        FROM price_points WHERE coin_id = ANY(${sql.param(coinIds)}) AND time < ${before}
+      ) AS sample
+      WHERE previous_time >= date_bin(${intervalMs} * interval '1 millisecond', time, 'epoch')))`);
 }
