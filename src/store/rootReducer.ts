@@ -5,8 +5,12 @@ import { deviceSlice } from './deviceSlice';
 import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
 import { recentCoinsSlice } from './market/recentCoinsSlice';
+import { portfolioDisplaySlice } from './portfolio/portfolioDisplaySlice';
+import { transactionsSlice } from './portfolio/transactionsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionEnded, sessionSlice } from './session/sessionSlice';
+import { watchlistSlice } from './watchlist/watchlistSlice';
+import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 
 /** Resets a slice that holds one user's data when that user's session ends. */
 export function scopeToUser<State>(reducer: Reducer<State>): Reducer<State> {
@@ -19,9 +23,13 @@ export const rootReducer = combineSlices({
   device: deviceSlice.reducer,
   marketData: marketDataReducer,
   marketRefresh: marketRefreshSlice.reducer,
+  portfolioDisplay: portfolioDisplaySlice.reducer,
   preferences: preferencesSlice.reducer,
   recentCoins: scopeToUser(recentCoinsSlice.reducer),
   session: sessionSlice.reducer,
+  transactions: scopeToUser(transactionsSlice.reducer),
+  watchlist: scopeToUser(watchlistSlice.reducer),
+  writeQueue: scopeToUser(writeQueueSlice.reducer),
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

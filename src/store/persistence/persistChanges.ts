@@ -1,20 +1,14 @@
 import type { PlatformServices } from '../../app/PlatformServices';
 import type { AppStore } from '../createStore';
-import { isCacheKey, removeCacheItems } from './cacheItems';
+import { isCacheKey, setDurableItem } from './cacheItems';
 import { serializeItem } from './envelope';
 import type { PersistedItem } from './persistedItem';
 import { persistedItems } from './persistedItems';
 
 async function writeItem(item: PersistedItem, store: AppStore, { storage, appVersion }: PlatformServices) {
-  const write = () => storage.setItem(item.key, serializeItem(item, store.getState(), appVersion));
-  try {
-    await write();
-  } catch {
-    if (isCacheKey(item.key)) return;
-    // Storage is probably full, and only the cache can be fetched again.
-    await removeCacheItems(storage);
-    await write();
-  }
+  const value = serializeItem(item, store.getState(), appVersion);
+  if (isCacheKey(item.key)) await storage.setItem(item.key, value).catch(() => undefined);
+  else await setDurableItem(storage, item.key, value);
 }
 
 /** Writes each persisted item when it changes. An item has one write in flight; later changes are coalesced. */

@@ -1,10 +1,14 @@
 import { coinApi } from '../../api/coinApi';
 import { zUser } from '../../api/generated/zod.gen';
+import { portfolioApi } from '../../api/portfolioApi';
 import { sentimentApi } from '../../api/sentimentApi';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { marketDataSchema } from '../market/marketDataSlice';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
+import { portfolioDisplaySchema } from '../portfolio/portfolioDisplaySlice';
+import { transactionItems } from '../portfolio/transactionItems';
 import { preferencesSchema } from '../preferencesSlice';
+import { watchlistStateSchema } from '../watchlist/watchlistSlice';
 import { persistSlice, type PersistedItem } from './persistedItem';
 import { persistQuery } from './persistQuery';
 
@@ -28,4 +32,8 @@ export const persistedItems: PersistedItem[] = [
   persistQuery(coinApi.endpoints.getCoin, 20),
   persistQuery(coinApi.endpoints.getCoinChart, 8),
   persistQuery(sentimentApi.endpoints.getSentiment),
+  persistSlice('watchlist', { version: 1, schema: watchlistStateSchema, isCache: true }),
+  persistSlice('portfolioDisplay', { version: 1, schema: portfolioDisplaySchema, isCache: false }),
+  persistQuery(portfolioApi.endpoints.getPortfolioHistory, 4),
+  ...transactionItems,
 ];

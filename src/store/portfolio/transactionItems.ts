@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { zTransaction } from '../../api/generated/zod.gen';
+import { CACHE_KEY_PREFIX } from '../persistence/cacheItems';
+import type { PersistedItem } from '../persistence/persistedItem';
+import { PAGE_COUNT } from './transactionsSlice';
+
+const KEY_PREFIX = `${CACHE_KEY_PREFIX}transactions/`;
+const VERSION = 1;
+
+const manifestSchema = z
+  .object({ revision: z.number().nullable(), pageRevisions: z.array(z.number()) })
+  .nullable();
+const pageSchema = z.object({ revision: z.number(), transactions: z.array(zTransaction) }).nullable();
+
+const manifestItem: PersistedItem = {
+  key: `${KEY_PREFIX}manifest`,
+  version: VERSION,
+  select: (state) => state.transactions.manifest,
+  restore: (state, value) => ({
+    ...state,
+    transactions: { ...state.transactions, manifest: manifestSchema.parse(value) },
+  }),
+};
+
+const createPageItem = (pageIndex: number): PersistedItem => ({
+  key: `${KEY_PREFIX}${pageIndex}`,
+  version: VERSION,
+  select: (state) => state.transactions.pages[pageIndex],
+  restore(state, value) {
+    const pages = state.transactions.pages.map((page, index) =>
+      index === pageIndex ? pageSchema.parse(value) : page,
+    );
+    return { ...state, transactions: { ...state.transactions, pages } };
+  },
+});
+
+export const transactionItems = [
+  manifestItem,
+  ...Array.from({ length: PAGE_COUNT }, (_, index) => createPageItem(index)),
+];
