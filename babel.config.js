@@ -1,5 +1,10 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the preset does not transform. The worklets plugin must come last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['transform-inline-environment-variables', { include: ['PAPERWICK_API_URL', 'PAPERWICK_SENTRY_DSN'] }],
+    // This plugin must come last.
+    'react-native-worklets/plugin',
+  ],
 };

@@ -72,10 +72,12 @@ export default defineConfig(
   },
   {
     files: ['*.config.js', 'test/**', ...TEST_FILES],
-    languageOptions: { globals: { module: 'writable', require: 'readonly', __dirname: 'readonly' } },
+    languageOptions: {
+      globals: { process: 'readonly', module: 'writable', require: 'readonly', __dirname: 'readonly' },
+    },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['index.js'], rules: restrictImports() },
+  { files: ['index.js'], languageOptions: { globals: { process: 'readonly' } }, rules: restrictImports() },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,

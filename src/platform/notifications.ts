@@ -1,0 +1,102 @@
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import type {
+  DeepLinkSource,
+  KeyValueStorage,
+  LocalNotification,
+  NotificationPermission,
+  Notifications,
+} from '../app/PlatformServices';
+import { colors } from '../theme';
+
+const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
+
+function getUrl(notification: Notification | undefined): string | null {
+  const url = notification?.data?.url;
+  return typeof url === 'string' ? url : null;
+}
+
+function createTapSource(): DeepLinkSource {
+  const listeners = new Set<(url: string) => void>();
+  // A tap that launches the app on iOS arrives before the store has loaded and subscribed.
+  let undeliveredUrl: string | null = null;
+
+  function handleEvent({ type, detail }: Event) {
+    const url = getUrl(detail.notification);
+    if (type !== EventType.PRESS || url === null) return;
+    if (listeners.size === 0) undeliveredUrl = url;
+    listeners.forEach((listener) => listener(url));
+  }
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(async (event) => handleEvent(event));
+
+  return {
+    // On iOS, Notifee deprecates this call in favor of the event, and it can stay pending.
+    getInitialUrl: async () =>
+      Platform.OS === 'android' ? getUrl((await notifee.getInitialNotification())?.notification) : null,
+    subscribe(listener) {
+      listeners.add(listener);
+      if (undeliveredUrl !== null) listener(undeliveredUrl);
+      undeliveredUrl = null;
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** Notifee renders a title and a body as HTML on Android, and a headline is a publisher's text. */
+function escapeForPlatform(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+async function displayNotification({ id, channel, title, body, url }: LocalNotification): Promise<void> {
+  // For an existing channel this updates only the name, which so follows the app's language.
+  await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH });
+  await notifee.displayNotification({
+    id,
+    title: escapeForPlatform(title),
+    body: escapeForPlatform(body),
+    data: { url },
+    android: {
+      channelId: channel.id,
+      smallIcon: 'ic_notification',
+      color: colors.accent,
+      onlyAlertOnce: true,
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: escapeForPlatform(body) },
+    },
+    ios: { sound: 'default', threadId: channel.id },
+  });
+}
+
+/** Call it while the entry point is evaluated: Notifee needs its background handler before the first event. */
+export function createNotifications(storage: KeyValueStorage): Notifications {
+  async function toPermission({
+    authorizationStatus,
+  }: NotificationSettings): Promise<NotificationPermission> {
+    if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+    if (authorizationStatus !== AuthorizationStatus.DENIED) return 'granted';
+    // Android reports DENIED before the first request too.
+    const isUnrequested =
+      Platform.OS === 'android' && (await storage.getItem(PERMISSION_REQUESTED_KEY)) === null;
+    return isUnrequested ? 'undetermined' : 'denied';
+  }
+
+  return {
+    ...createTapSource(),
+    getPermission: async () => toPermission(await notifee.getNotificationSettings()),
+    async requestPermission() {
+      await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+      return toPermission(await notifee.requestPermission());
+    },
+    display: displayNotification,
+    cancelAll: () => notifee.cancelAllNotifications(),
+  };
+}
