@@ -38,32 +38,41 @@ export function ScrubArea({
   const { activeIndex, isScrubbing, setIsScrubbing } = scrub;
   const playTick = () => haptics.trigger('selection');
 
-  const callbacks = {
-    hitSlop: HIT_SLOP,
-    onActivate: ({ x }: { x: number }) => {
-      'worklet';
-      activeIndex.set(findNearestIndex(xPositions, x));
-      scheduleOnRN(setIsScrubbing, true);
-      scheduleOnRN(playTick);
-    },
-    onUpdate: ({ x }: { x: number }) => {
-      'worklet';
-      const index = findNearestIndex(xPositions, x);
-      if (hasHapticTicks && index !== activeIndex.get()) scheduleOnRN(playTick);
-      activeIndex.set(index);
-    },
-    onDeactivate: () => {
-      'worklet';
-      scheduleOnRN(setIsScrubbing, false);
-    },
-  };
+  function startScrub({ x }: { x: number }) {
+    'worklet';
+    activeIndex.set(findNearestIndex(xPositions, x));
+    scheduleOnRN(setIsScrubbing, true);
+    scheduleOnRN(playTick);
+  }
+
+  function moveCursor({ x }: { x: number }) {
+    'worklet';
+    const index = findNearestIndex(xPositions, x);
+    if (hasHapticTicks && index !== activeIndex.get()) scheduleOnRN(playTick);
+    activeIndex.set(index);
+  }
+
+  function endScrub() {
+    'worklet';
+    scheduleOnRN(setIsScrubbing, false);
+  }
+
   const dragGesture = usePanGesture({
-    ...callbacks,
     testID: 'chart-scrub',
     activeOffsetX: [-HORIZONTAL_ACTIVATION_OFFSET, HORIZONTAL_ACTIVATION_OFFSET],
     failOffsetY: [-VERTICAL_FAILURE_OFFSET, VERTICAL_FAILURE_OFFSET],
+    hitSlop: HIT_SLOP,
+    onActivate: startScrub,
+    onUpdate: moveCursor,
+    onDeactivate: endScrub,
   });
-  const longPressGesture = usePanGesture({ ...callbacks, activateAfterLongPress: LONG_PRESS_DURATION_MS });
+  const longPressGesture = usePanGesture({
+    activateAfterLongPress: LONG_PRESS_DURATION_MS,
+    hitSlop: HIT_SLOP,
+    onActivate: startScrub,
+    onUpdate: moveCursor,
+    onDeactivate: endScrub,
+  });
   const gesture = useCompetingGestures(dragGesture, longPressGesture);
 
   const cursorStyle = useAnimatedStyle(() => ({
