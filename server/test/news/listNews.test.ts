@@ -26,7 +26,7 @@ describe('filters', () => {
     [{ coinId: 'bitcoin,ethereum', language: 'en,de' }, [BITCOIN, ETHEREUM]],
     [{ coinId: 'unknown"{}' }, []],
     [{ analysis: 'true' }, [ETHEREUM]],
-    [{ search: 'bitcoin hashr' }, [BITCOIN]],
+    [{ search: 'bitc hashrate' }, [BITCOIN]],
     [{ search: 'upgrading machine', language: 'en' }, [BITCOIN]],
     [{ search: 'ISTANBUL agi' }, [TURKISH]],
     [{ search: "staking' & !(:* |" }, [ETHEREUM]],
@@ -78,4 +78,15 @@ it('returns one article by id, and 404 for an unknown id', async () => {
   const [story] = await listStories(server);
   expect((await server.guest.get(`/v1/news/${story?.id}`)).body).toEqual(story);
   expect((await server.guest.get(`/v1/news/${crypto.randomUUID()}`)).status).toBe(404);
+});
+
+it('counts an opened article toward the reading task once', async () => {
+  const user = await server.createUser();
+  await publishArticles(server, [{ title: 'Fees fall' }]);
+  const path = `/v1/news/${(await listStories(server))[0]?.id}/reads`;
+  await user.post(path);
+  await user.post(path);
+  expect((await user.get('/v1/progress')).body.tasks).toContainEqual(
+    expect.objectContaining({ type: 'read_news', progress: 1 }),
+  );
 });

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Language } from '../../i18n/languages.js';
+import type { NewsItemRow } from './tables.js';
 import { normalizePhrase, splitFoldedWords } from './words.js';
 
 const TEXT_SEARCH_CONFIGS: Record<Language, string> = {
@@ -13,27 +14,32 @@ const TEXT_SEARCH_CONFIGS: Record<Language, string> = {
   nl: 'dutch',
 };
 
-const MAX_TERM_COUNT = 8;
-/** A shorter prefix would match a large part of the index. */
 const MIN_PREFIX_LENGTH = 3;
+const MAX_PREFIX_LENGTH = 12;
 
-/** Holds each word folded, for prefix matches, and stemmed, so that "hacks" finds "hacked". */
-export function createSearchVector(text: string, language: Language): SQL {
-  const phrase = normalizePhrase(text);
-  return sql`strip(to_tsvector('simple', ${phrase}) || to_tsvector(${TEXT_SEARCH_CONFIGS[language]}::regconfig, ${phrase}))`;
+function listPrefixes(word: string): string[] {
+  const letters = [...word].slice(0, MAX_PREFIX_LENGTH);
+  return letters.map((_letter, index) => letters.slice(0, index + 1).join('')).slice(MIN_PREFIX_LENGTH - 1);
 }
 
 /**
- * Matches text that has every word of `search`; the last word may be incomplete. The terms hold
- * only letters and digits, so they cannot contain tsquery operators.
+ * Holds each word folded and stemmed, so that "hacks" finds "hacked", and the prefixes of title
+ * words. A `:*` query would need no stored prefixes, but the planner overestimates its matches
+ * and then scans the whole table for a rare word.
  */
+export function createSearchVector(items: NewsItemRow[], language: Language): SQL {
+  const words = normalizePhrase(items.map((item) => `${item.title} ${item.summary}`).join(' '));
+  const prefixes = items
+    .flatMap((item) => splitFoldedWords(item.title))
+    .flatMap(listPrefixes)
+    .join(' ');
+  return sql`strip(to_tsvector('simple', ${`${words} ${prefixes}`}) || to_tsvector(${TEXT_SEARCH_CONFIGS[language]}::regconfig, ${words}))`;
+}
+
+/** Matches text that has every word of `search`, as typed or stemmed in one of `languages`. */
 export function createSearchQuery(search: string, languages: readonly Language[]): SQL {
-  const terms = splitFoldedWords(search).slice(0, MAX_TERM_COUNT);
-  const phrase = terms.join(' ');
-  const isLastTermPrefix = (terms.at(-1)?.length ?? 0) >= MIN_PREFIX_LENGTH;
-  const literalQuery = sql`to_tsquery('simple', ${terms.join(' & ') + (isLastTermPrefix ? ':*' : '')})`;
-  const stemmedQueries = languages.map(
-    (language) => sql`plainto_tsquery(${TEXT_SEARCH_CONFIGS[language]}::regconfig, ${phrase})`,
-  );
-  return sql`(${sql.join([literalQuery, ...stemmedQueries], sql` || `)})`;
+  const words = normalizePhrase(search);
+  const configs = ['simple', ...languages.map((language) => TEXT_SEARCH_CONFIGS[language])];
+  const queries = configs.map((config) => sql`plainto_tsquery(${config}::regconfig, ${words})`);
+  return sql`(${sql.join(queries, sql` || `)})`;
 }

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
 import type { Dependencies } from '../../../dependencies.js';
+import { insertNotifications } from '../../notifications/insertNotifications.js';
 import { lockNews } from '../repository.js';
 import { newsClusters, newsItems, type NewsItemRow } from '../tables.js';
 import { isRecentItem, markBreakingItems } from './markBreakingItems.js';
@@ -34,7 +35,13 @@ export function pushBreakingNews({ database, clock }: Dependencies): Promise<voi
         .update(newsClusters)
         .set({ isPushed: true })
         .where(eq(newsClusters.id, item.clusterId));
-      await claimRecipientIds(transaction, item, now);
+      const userIds = await claimRecipientIds(transaction, item, now);
+      const parameters = { newsItemId: item.id, title: item.title, source: item.source };
+      await insertNotifications(
+        transaction,
+        userIds.map((userId) => ({ userId, content: { code: 'breaking_news', parameters } })),
+        now,
+      );
     }
   });
 }

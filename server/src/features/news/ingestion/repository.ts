@@ -34,14 +34,13 @@ function createOverwriteClause(table: PgTable): Record<string, SQL> {
 
 function summarizeCluster(members: NewsItemRow[]) {
   const { id, language, publishedAt, isAnalysis } = getFirstItem(members);
-  const text = members.map((member) => `${member.title} ${member.summary}`).join(' ');
   return {
     id,
     language,
     publishedAt,
     isAnalysis,
     coinTags: mergeCoinTags(members),
-    searchVector: createSearchVector(text, language),
+    searchVector: createSearchVector(members, language),
   };
 }
 
