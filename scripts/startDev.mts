@@ -49,7 +49,7 @@ console.log(`
 const { result } = concurrently(
   [
     { name: 'api', command: 'npm run --silent --prefix server dev', env: ports },
-    { name: 'metro', command: `react-native start --no-interactive --host 127.0.0.1 --port ${ports.METRO_PORT}` },
+    { name: 'metro', command: `react-native start --no-interactive --host ${process.env.HOST || '127.0.0.1'} --port ${ports.METRO_PORT}` },
     { name: 'preview', command: 'npm run --silent dev:preview', env: ports },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },

@@ -10,7 +10,7 @@ export const sharing: Sharing = {
     await Share.open({ title, url, failOnCancel: false });
   },
   async shareCsvFile({ baseName, text }) {
-    const base64 = await readBlobAsBase64(new Blob([text], { type: CSV_TYPE }));
+    const base64 = await readBlobAsBase64(new Blob([text]));
     await Share.open({
       url: `data:${CSV_TYPE};base64,${base64}`,
       type: CSV_TYPE,
