@@ -3,6 +3,7 @@ import { systemClock } from '../src/clock.js';
 import { applyMigrations } from '../src/db/applyMigrations.js';
 import { createPool } from '../src/db/database.js';
 import { createDependencies } from '../src/dependencies.js';
+import { ruleBasedAnalyzer } from '../src/features/feedback/ruleBasedAnalyzer.js';
 import { pollPrices } from '../src/features/markets/pollPrices.js';
 import { pollNews } from '../src/features/news/ingestion/pollNews.js';
 import { createOutboxPushGateway } from '../src/features/push/outboxPushGateway.js';
@@ -40,6 +41,7 @@ const dependencies = await createDependencies({
   clock: systemClock,
   logger,
   pool,
+  tradeAnalyzer: ruleBasedAnalyzer,
   priceSource: PRICE_FEED_URL
     ? createHttpPriceSource({ ...config, PRICE_FEED_URL }, systemClock, logger)
     : simulatedPriceSource,

@@ -5,6 +5,7 @@ import type { Config } from './config.js';
 import { createDatabase, type Database } from './db/database.js';
 import { connectEventBus, type EventBus } from './db/eventBus.js';
 import { createAccessTokens, type AccessTokens } from './features/accounts/accessTokens.js';
+import type { TradeAnalyzer } from './features/feedback/tradeAnalyzer.js';
 import {
   calculateHistoryRateLimit,
   createHistoryBackfill,
@@ -30,6 +31,7 @@ export interface InjectedDependencies {
   priceSource: PriceSource;
   newsSource: NewsSource;
   pushGateway: PushGateway;
+  tradeAnalyzer: TradeAnalyzer;
   rateLimits?: Partial<RateLimits>;
 }
 

@@ -3,6 +3,7 @@ import { ConfigError, parseConfig, productionConfigSchema } from './config.js';
 import { applyMigrations } from './db/applyMigrations.js';
 import { createPool } from './db/database.js';
 import { createDependencies } from './dependencies.js';
+import { ruleBasedAnalyzer } from './features/feedback/ruleBasedAnalyzer.js';
 import { createOutboxPushGateway } from './features/push/outboxPushGateway.js';
 import { createHttpPriceSource } from './gateways/httpPriceSource.js';
 import { createSmtpMailer } from './gateways/mailer.js';
@@ -22,6 +23,7 @@ try {
     clock: systemClock,
     logger,
     pool,
+    tradeAnalyzer: ruleBasedAnalyzer,
     priceSource: createHttpPriceSource(config, systemClock, logger),
     newsSource: createRssNewsSource(newsFeeds),
     pushGateway: createOutboxPushGateway(pool),

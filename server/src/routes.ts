@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/accounts/routes.js';
 import { alertRoutes } from './features/alerts/routes.js';
+import { feedbackRoutes } from './features/feedback/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { leagueRoutes } from './features/leagues/routes.js';
 import { marketRoutes } from './features/markets/routes.js';
@@ -10,6 +11,7 @@ import { progressRoutes } from './features/progress/routes.js';
 import { pushRoutes } from './features/push/routes.js';
 import { sentimentRoutes } from './features/sentiment/routes.js';
 import { watchlistRoutes } from './features/watchlist/routes.js';
+import { tradingRoutes } from './features/trading/routes.js';
 import type { Route } from './http/defineRoute.js';
 
 export const routes: Route[] = [
@@ -26,4 +28,6 @@ export const routes: Route[] = [
   ...alertRoutes,
   ...notificationRoutes,
   ...pushRoutes,
+  ...tradingRoutes,
+  ...feedbackRoutes,
 ];

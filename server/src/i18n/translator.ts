@@ -15,7 +15,7 @@ declare module 'i18next' {
   }
 }
 
-type WithoutPluralSuffix<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
+export type WithoutPluralSuffix<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
 
 export type ErrorCode = WithoutPluralSuffix<keyof typeof en.errors>;
 

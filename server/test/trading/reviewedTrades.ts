@@ -1,4 +1,4 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { HOUR_MS, MINUTE_MS } from '../../src/durations.js';
 import type { ReviewedBuy, ReviewedTrade } from '../../src/features/feedback/tradeAnalyzer.js';
 
 const START_TIME_MS = Date.parse('2027-01-01T00:00:00Z');
@@ -21,10 +21,9 @@ export function createHistory(tradeFields: TradeFields[]): ReviewedTrade[] {
   let timeMs = START_TIME_MS;
   return tradeFields.map((fields, index) => {
     const { pnlUsdt = 10, costUsdt = 1000, holdMinutes = 120, exitBitcoinPriceUsd = 60_000 } = fields;
-    timeMs +=
-      fields.gapMinutes === undefined ? 48 * millisecondsInHour : fields.gapMinutes * millisecondsInMinute;
+    timeMs += fields.gapMinutes === undefined ? 48 * HOUR_MS : fields.gapMinutes * MINUTE_MS;
     const entryAt = new Date(timeMs);
-    timeMs += holdMinutes * millisecondsInMinute;
+    timeMs += holdMinutes * MINUTE_MS;
     return {
       id: `trade-${index}`,
       coinId: fields.coinId ?? 'ethereum',

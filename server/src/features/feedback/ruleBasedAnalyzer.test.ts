@@ -42,15 +42,15 @@ describe('recommendations', () => {
   );
 
   it.each([
-    [66_000, 'behind', 10],
-    [60_600, 'level', 1],
-    [54_000, 'ahead', -10],
+    [66_000, 'behindBitcoin', 10],
+    [60_600, 'levelWithBitcoin', 1],
+    [54_000, 'aheadOfBitcoin', -10],
   ])(
     'compares a 1%% gain with Bitcoin moving from 60000 to %d',
-    (exitBitcoinPriceUsd, variant, bitcoinReturnPct) => {
+    (exitBitcoinPriceUsd, evidenceKey, bitcoinReturnPct) => {
       expect(analyzeHistory([{ exitBitcoinPriceUsd }]).recommendations[0]).toMatchObject({
         code: 'benchmark_return',
-        variant,
+        evidenceKey,
         parameters: { returnPct: 1, bitcoinReturnPct: expect.closeTo(bitcoinReturnPct) },
       });
     },

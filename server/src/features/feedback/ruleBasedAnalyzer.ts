@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { DAY_MS, HOUR_MS } from '../../durations.js';
 import { max } from 'date-fns/max';
 import { compareHabits } from './compareHabits.js';
 import {
@@ -61,9 +61,9 @@ const baselineRules: Record<BaselineCode, BaselineRule> = {
 };
 
 function classifyStyle(medianHoldMs: number): TradingStyle {
-  if (medianHoldMs < millisecondsInHour) return 'scalper';
-  if (medianHoldMs < millisecondsInDay) return 'day_trader';
-  return medianHoldMs < 14 * millisecondsInDay ? 'swing_trader' : 'position_trader';
+  if (medianHoldMs < HOUR_MS) return 'scalper';
+  if (medianHoldMs < DAY_MS) return 'day_trader';
+  return medianHoldMs < 14 * DAY_MS ? 'swing_trader' : 'position_trader';
 }
 
 const compareImpact = (first: Finding, second: Finding) => second.impactUsdt - first.impactUsdt;

@@ -1,6 +1,6 @@
 import { date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.js';
-import { users } from '../accounts/tables.js';
+import { userReference } from '../accounts/userReference.js';
 import type { TradeAnalysis } from './tradeAnalyzer.js';
 
 export const FEEDBACK_STATUSES = ['pending', 'ready', 'failed'] as const;
@@ -9,9 +9,7 @@ export const tradeFeedback = pgTable(
   'trade_feedback',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
     tradeIds: uuid().array().notNull(),
     status: text({ enum: FEEDBACK_STATUSES }).notNull(),
     /** Set when the status becomes `ready`. */

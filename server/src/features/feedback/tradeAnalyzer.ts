@@ -1,3 +1,5 @@
+import type { translations, WithoutPluralSuffix } from '../../i18n/translator.js';
+
 /** In the order that breaks a tie in impact. */
 export const HABIT_CODES = [
   'disposition_effect',
@@ -50,10 +52,12 @@ export interface ReviewedTrade {
   buys: ReviewedBuy[];
 }
 
+/** A rule with several outcomes has one sentence for each. */
+export type EvidenceKey = WithoutPluralSuffix<keyof typeof translations.en.feedback.evidence>;
+
 export interface Finding<Code = HabitCode | BaselineCode> {
   code: Code;
-  /** Selects among the texts of one code. */
-  variant?: string;
+  evidenceKey: EvidenceKey;
   /** A name's suffix (`Usdt`, `Pct`, `Ms`, `Ratio`) selects its format; `count` also selects the plural form. */
   parameters: Record<string, number>;
   tradeIds: string[];

@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database.js';
 import { evaluateAlerts } from '../alerts/evaluateAlerts.js';
+import { trackExcursions } from '../trading/excursions.js';
 
 export interface PriceChange {
   coinId: string;
@@ -16,4 +17,4 @@ export interface Snapshot {
 export type SnapshotStep = (transaction: Database, snapshot: Snapshot) => Promise<void>;
 
 /** Run in this order inside each snapshot's SQL transaction, after its quotes are written. */
-export const snapshotSteps: SnapshotStep[] = [evaluateAlerts];
+export const snapshotSteps: SnapshotStep[] = [trackExcursions, evaluateAlerts];

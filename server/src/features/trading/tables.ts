@@ -14,15 +14,11 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.js';
-import { users } from '../accounts/tables.js';
+import type { XpLine } from '../progress/schemas.js';
+import { userReference } from '../accounts/userReference.js';
 
 export const ORDER_SIDES = ['buy', 'sell'] as const;
 export const TRADE_STATUSES = ['open', 'closed'] as const;
-
-const userReference = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 
 /** Created by the user's first write. Its row lock serialises that user's orders, resets and review requests. */
 export const mockAccounts = pgTable(
@@ -66,9 +62,15 @@ export const mockTrades = pgTable(
     uniqueIndex('mock_trades_position_unique')
       .on(table.userId, table.coinId)
       .where(sql`${table.status} = 'open'`),
+    index('mock_trades_position_coin_index')
+      .on(table.coinId)
+      .where(sql`${table.status} = 'open'`),
     index('mock_trades_history_index').on(table.userId, table.resetCount, table.exitAt, table.id),
   ],
 );
+
+/** A literal rather than a parameter, so that prepared statements can use the partial indexes. */
+export const isOpenTrade = sql`${mockTrades.status} = 'open'`;
 
 export interface PositionSnapshot {
   coinId: string;
@@ -103,6 +105,8 @@ export const mockOrders = pgTable(
     // With the state after each order, a point of the equity curve costs the same at any history length.
     cashAfterUsdt: numeric().notNull(),
     positionsAfter: jsonb().$type<PositionSnapshot[]>().notNull(),
+    /** Stored so that a repeated request returns the same receipt. */
+    xpLines: jsonb().$type<XpLine[]>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

@@ -11,8 +11,10 @@ import {
   toPercent,
 } from '../tradeMetrics.js';
 
+type BaselineResult = Omit<Finding, 'code'>;
+
 /** A measure that needs only one trade. Its finding always links to at least one. */
-export type BaselineRule = (trades: ReviewedTrade[]) => Omit<Finding, 'code'> | null;
+export type BaselineRule = (trades: ReviewedTrade[]) => BaselineResult | null;
 
 /** Differences that round to 0.0% are reported as level. */
 const LEVEL_MARGIN_PCT = 0.05;
@@ -44,16 +46,21 @@ export const evaluateBenchmarkReturn: BaselineRule = (trades) => {
 
   if (returnPct - bitcoinReturnPct <= -LEVEL_MARGIN_PCT) {
     const trailing = comparisons.filter(({ trade, bitcoinPnlUsdt }) => trade.pnlUsdt < bitcoinPnlUsdt);
-    return { variant: 'behind', parameters, ...summarizeFlaggedTrades(trailing.map(({ trade }) => trade)) };
+    return {
+      evidenceKey: 'behindBitcoin',
+      parameters,
+      ...summarizeFlaggedTrades(trailing.map(({ trade }) => trade)),
+    };
   }
-  const variant = returnPct - bitcoinReturnPct < LEVEL_MARGIN_PCT ? 'level' : 'ahead';
-  return { variant, parameters, ...summarizeFlaggedTrades(comparedTrades), impactUsdt: 0 };
+  const evidenceKey = returnPct - bitcoinReturnPct < LEVEL_MARGIN_PCT ? 'levelWithBitcoin' : 'aheadOfBitcoin';
+  return { evidenceKey, parameters, ...summarizeFlaggedTrades(comparedTrades), impactUsdt: 0 };
 };
 
 export const evaluatePositionSize: BaselineRule = (trades) => {
   const sharesPct = trades.map(getMaxEquitySharePct);
   const maxSharePct = max(sharesPct);
   return {
+    evidenceKey: 'positionSize',
     parameters: { count: trades.length, medianSharePct: median(sharesPct), maxSharePct },
     ...summarizeFlaggedTrades(trades.filter((trade) => getMaxEquitySharePct(trade) === maxSharePct)),
   };
@@ -62,20 +69,25 @@ export const evaluatePositionSize: BaselineRule = (trades) => {
 export const evaluateHoldingTime: BaselineRule = (trades) => {
   const maxHoldMs = max(trades.map(getHoldMs));
   return {
+    evidenceKey: 'holdingTime',
     parameters: { count: trades.length, medianHoldMs: getMedianHoldMs(trades), maxHoldMs },
     ...summarizeFlaggedTrades(trades.filter((trade) => getHoldMs(trade) === maxHoldMs)),
   };
 };
 
-export const evaluateExitEfficiency: BaselineRule = (trades) => {
+export const evaluateExitEfficiency: BaselineRule = (trades): BaselineResult => {
   const gainingTrades = trades.filter((trade) => trade.maxFavorableExcursionUsdt > 0);
   if (gainingTrades.length === 0) {
     return {
-      variant: 'noGain',
+      evidenceKey: 'neverInProfit',
       parameters: { netPnlUsdt: sumPnlUsdt(trades) },
       ...summarizeFlaggedTrades(trades),
     };
   }
   const { bestGainUsdt, keptPct } = calculateProfitCapture(gainingTrades);
-  return { variant: 'gain', parameters: { bestGainUsdt, keptPct }, ...summarizeFlaggedTrades(gainingTrades) };
+  return {
+    evidenceKey: 'bestGainKept',
+    parameters: { bestGainUsdt, keptPct },
+    ...summarizeFlaggedTrades(gainingTrades),
+  };
 };

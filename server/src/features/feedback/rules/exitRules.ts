@@ -10,7 +10,7 @@ import {
   sumPnlUsdt,
   toPercent,
 } from '../tradeMetrics.js';
-import type { HabitRule } from './habitRule.js';
+import type { HabitResult, HabitRule } from './habitRule.js';
 
 const MIN_BEST_GAIN_PCT = 2;
 const MIN_GAINING_TRADE_COUNT = 3;
@@ -27,6 +27,7 @@ export const evaluateLowProfitCapture: HabitRule = (trades) => {
     isTriggered: keptPct < LOW_CAPTURE_PCT,
     isClearPass: keptPct >= 70,
     severity: 100 - keptPct,
+    evidenceKey: 'lowCapture',
     parameters: { count: gainingTrades.length, keptPct, gainPct: MIN_BEST_GAIN_PCT },
     tradeIds: getTradeIds(gainingTrades),
     impactUsdt: givenBackUsdt,
@@ -38,13 +39,14 @@ const OUTLIER_LOSS_RATIO = 3;
 
 const getLossPct = (trade: ReviewedTrade) => toPercent(-trade.pnlUsdt, trade.costUsdt);
 
-export const evaluateLargeLoss: HabitRule = (trades) => {
+export const evaluateLargeLoss: HabitRule = (trades): HabitResult => {
   const losses = trades.filter(isLoss);
   if (losses.length === 0) {
     return {
       isTriggered: false,
       isClearPass: false,
       severity: 0,
+      evidenceKey: 'deepLosses',
       parameters: {},
       tradeIds: [],
       impactUsdt: 0,
@@ -62,7 +64,7 @@ export const evaluateLargeLoss: HabitRule = (trades) => {
     isTriggered: flaggedTrades.length > 0,
     isClearPass: flaggedTrades.length === 0 && losses.length >= 2 && worstLossPct <= LARGE_LOSS_PCT / 2,
     severity: sumLossesUsdt(flaggedTrades) / trades.length,
-    variant: deepLosses.length > 0 ? 'deep' : 'outlier',
+    evidenceKey: deepLosses.length > 0 ? 'deepLosses' : 'outlierLoss',
     parameters: {
       count: flaggedTrades.length,
       limitPct: LARGE_LOSS_PCT,
@@ -93,6 +95,7 @@ export const evaluateNegativeExpectancy: HabitRule = (trades) => {
     isTriggered: meanPnlUsdt < 0,
     isClearPass: losses.length >= 2 && meanPnlUsdt > 0 && meanWinUsdt >= 1.5 * meanLossUsdt,
     severity: -meanPnlUsdt,
+    evidenceKey: 'negativeExpectancy',
     parameters: { winRatePct, meanWinUsdt, meanLossUsdt },
     ...summarizeFlaggedTrades(losses),
   };

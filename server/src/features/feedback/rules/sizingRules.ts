@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { MINUTE_MS } from '../../../durations.js';
 import { max, median } from 'simple-statistics';
 import { STABLECOIN_IDS } from '../stablecoinIds.js';
 import type { ReviewedBuy } from '../tradeAnalyzer.js';
@@ -11,7 +11,7 @@ import {
 } from '../tradeMetrics.js';
 import type { HabitRule } from './habitRule.js';
 
-export const POST_LOSS_WINDOW_MS = 30 * millisecondsInMinute;
+export const POST_LOSS_WINDOW_MS = 30 * MINUTE_MS;
 export const POST_LOSS_SIZE_RATIO = 1.5;
 const MIN_POST_LOSS_BUY_COUNT = 2;
 
@@ -32,6 +32,7 @@ export const evaluatePostLossSizeIncrease: HabitRule = (trades) => {
     isTriggered: buyCount >= MIN_POST_LOSS_BUY_COUNT,
     isClearPass: buyCount === 0 && losses.length >= 3,
     severity: buyCount / losses.length,
+    evidenceKey: 'postLossBuys',
     parameters: {
       count: buyCount,
       lossCount: losses.length,
@@ -57,6 +58,7 @@ export const evaluatePositionConcentration: HabitRule = (trades) => {
     isTriggered: flaggedTrades.length > 0,
     isClearPass: maxSharePct <= CONCENTRATION_LIMIT_PCT / 2,
     severity: flaggedTrades.length / volatileTrades.length,
+    evidenceKey: 'concentratedPositions',
     parameters: { count: flaggedTrades.length, maxSharePct, limitPct: CONCENTRATION_LIMIT_PCT },
     ...summarizeFlaggedTrades(flaggedTrades),
   };
@@ -74,6 +76,7 @@ export const evaluateSmallCapExposure: HabitRule = (trades) => {
     isTriggered: sharePct > SMALL_CAP_LIMIT_PCT,
     isClearPass: flaggedTrades.length === 0 && trades.length >= 5,
     severity: sharePct,
+    evidenceKey: 'smallCapShare',
     parameters: { sharePct, rank: SMALL_CAP_RANK },
     ...summarizeFlaggedTrades(flaggedTrades),
   };

@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../durations.js';
 import { getHoldMs, getMedianHoldMs, isLoss, isWin, summarizeFlaggedTrades } from '../tradeMetrics.js';
 import type { ReviewedTrade } from '../tradeAnalyzer.js';
 import type { HabitRule } from './habitRule.js';
@@ -13,11 +13,12 @@ export const evaluateDispositionEffect: HabitRule = (trades) => {
 
   const winHoldMs = getMedianHoldMs(wins);
   const lossHoldMs = getMedianHoldMs(losses);
-  const holdRatio = lossHoldMs / Math.max(winHoldMs, millisecondsInSecond);
+  const holdRatio = lossHoldMs / Math.max(winHoldMs, SECOND_MS);
   return {
     isTriggered: holdRatio >= DISPOSITION_HOLD_RATIO,
     isClearPass: holdRatio <= 1,
     severity: holdRatio,
+    evidenceKey: 'longLosses',
     parameters: { winHoldMs, lossHoldMs, holdRatio },
     ...summarizeFlaggedTrades(
       losses.filter((trade) => getHoldMs(trade) >= DISPOSITION_HOLD_RATIO * winHoldMs),
@@ -27,13 +28,13 @@ export const evaluateDispositionEffect: HabitRule = (trades) => {
 
 const MIN_OVERTRADING_TRADE_COUNT = 5;
 const DAILY_CLOSE_COUNT = 10;
-const SHORT_HOLD_MS = 15 * millisecondsInMinute;
+const SHORT_HOLD_MS = 15 * MINUTE_MS;
 
 function findBusiestDayTrades(trades: ReviewedTrade[]): ReviewedTrade[] {
   const windows = trades.map((first) =>
     trades.filter((trade) => {
       const offsetMs = trade.exitAt.getTime() - first.exitAt.getTime();
-      return offsetMs >= 0 && offsetMs <= millisecondsInDay;
+      return offsetMs >= 0 && offsetMs <= DAY_MS;
     }),
   );
   return windows.reduce((busiest, window) => (window.length > busiest.length ? window : busiest));
@@ -47,7 +48,7 @@ export const evaluateOvertrading: HabitRule = (trades) => {
   const isFrequent = busiestDayTrades.length >= DAILY_CLOSE_COUNT;
   const severity = Math.max(
     busiestDayTrades.length / DAILY_CLOSE_COUNT,
-    SHORT_HOLD_MS / Math.max(medianHoldMs, millisecondsInSecond),
+    SHORT_HOLD_MS / Math.max(medianHoldMs, SECOND_MS),
   );
   const flaggedTrades = isFrequent
     ? busiestDayTrades
@@ -56,7 +57,7 @@ export const evaluateOvertrading: HabitRule = (trades) => {
     isTriggered: isFrequent || medianHoldMs < SHORT_HOLD_MS,
     isClearPass: severity <= 0.3,
     severity,
-    variant: isFrequent ? 'frequent' : 'brief',
+    evidenceKey: isFrequent ? 'frequentCloses' : 'briefHolds',
     parameters: { count: flaggedTrades.length, medianHoldMs, limitMs: SHORT_HOLD_MS },
     ...summarizeFlaggedTrades(flaggedTrades),
   };
@@ -75,6 +76,7 @@ export const evaluateMomentumEntry: HabitRule = (trades) => {
     isTriggered: flaggedTrades.length >= MIN_MOMENTUM_ENTRY_COUNT,
     isClearPass: flaggedTrades.length === 0,
     severity: flaggedTrades.length / trades.length,
+    evidenceKey: 'momentumEntries',
     parameters: { count: flaggedTrades.length, tradeCount: trades.length, risePct: MOMENTUM_RISE_PCT },
     ...summarizeFlaggedTrades(flaggedTrades),
   };

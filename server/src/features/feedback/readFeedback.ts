@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/ApiError.js';
+import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { timestampSchema } from '../../http/schemas.js';
+import type { Language } from '../../i18n/languages.js';
+import { getLocalDate } from '../../localDate.js';
+import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
+import { findSoldTrades, findTradesByIds } from '../trading/tradeRepository.js';
+import { DAILY_REVIEW_LIMIT, MAX_REVIEWED_TRADE_COUNT } from './limits.js';
+import { renderFeedback, renderFeedbackSummary } from './renderFeedback.js';
+import { countUsedSlots, findFeedback, findFeedbackPage } from './repository.js';
+import type { FeedbackPageQuery } from './schemas.js';
+
+const sortKeySchema = z.tuple([timestampSchema, z.uuid()]);
+
+export async function getFeedback(database: Database, userId: string, id: string, language: Language) {
+  const feedback = await findFeedback(database, userId, id);
+  if (!feedback) throw new ApiError(404, 'not_found');
+  return renderFeedback(feedback, await findTradesByIds(database, userId, feedback.tradeIds), language);
+}
+
+export async function listFeedback(
+  database: Database,
+  userId: string,
+  { cursor, limit }: FeedbackPageQuery,
+  language: Language,
+) {
+  const before = cursor ? decodeCursor(sortKeySchema, cursor) : undefined;
+  const rows = await findFeedbackPage(database, userId, { before, limit: limit + 1 });
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => renderFeedbackSummary(row, language)),
+    nextCursor: lastRow ? encodeCursor([lastRow.createdAt, lastRow.id]) : null,
+  };
+}
+
+export async function getFeedbackQuota(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  user: AuthenticatedUser,
+) {
+  const now = clock.now();
+  const usedSlotCount = await countUsedSlots(database, user.id, getLocalDate(now, user.timeZone), now);
+  const trades = await findSoldTrades(database, user.id, MAX_REVIEWED_TRADE_COUNT);
+  return {
+    dailyLimit: DAILY_REVIEW_LIMIT,
+    remainingCount: Math.max(0, DAILY_REVIEW_LIMIT - usedSlotCount),
+    reviewableTradeCount: trades.length,
+  };
+}

@@ -1,0 +1,51 @@
+import { desc, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { prepareOnce } from '../../db/prepareOnce.js';
+import { ApiError } from '../../http/ApiError.js';
+import { coins, type CoinRow } from '../markets/tables.js';
+import { sentimentReadings } from '../sentiment/tables.js';
+
+export type OrderQuote = Pick<
+  CoinRow,
+  'id' | 'priceUsd' | 'rank' | 'change24hPct' | 'quotedAt' | 'feedUpdatedAt'
+>;
+
+export interface OrderMarket {
+  /** One for each requested coin that exists. */
+  quotes: OrderQuote[];
+  fearGreedValue: number | null;
+}
+
+export type OrderMarketLoader = (database: Database, coinIds: string[]) => Promise<OrderMarket>;
+
+const getMarketQuery = prepareOnce((database) => {
+  const latestReading = database
+    .select({ value: sentimentReadings.value })
+    .from(sentimentReadings)
+    .orderBy(desc(sentimentReadings.hour))
+    .limit(1);
+  return database
+    .select({
+      id: coins.id,
+      priceUsd: coins.priceUsd,
+      rank: coins.rank,
+      change24hPct: coins.change24hPct,
+      quotedAt: coins.quotedAt,
+      feedUpdatedAt: coins.feedUpdatedAt,
+      fearGreedValue: sql<number | null>`${latestReading}`,
+    })
+    .from(coins)
+    .where(sql`${coins.id} = ANY(${sql.placeholder('coinIds')})`)
+    .prepare('select_order_market');
+});
+
+export const loadStoredMarket: OrderMarketLoader = async (database, coinIds) => {
+  const quotes = await getMarketQuery(database).execute({ coinIds });
+  return { quotes, fearGreedValue: quotes[0]?.fearGreedValue ?? null };
+};
+
+export function getMarketQuote({ quotes }: OrderMarket, coinId: string): OrderQuote {
+  const quote = quotes.find(({ id }) => id === coinId);
+  if (!quote) throw new ApiError(404, 'coin_not_found');
+  return quote;
+}

@@ -1,0 +1,23 @@
+import { ApiError } from '../../http/ApiError.js';
+import { isQuoteExpired, isQuoteStale, MAX_QUOTE_AGE_MS } from '../markets/quoteRules.js';
+import { MAX_ORDER_COUNT, MAX_POSITION_COUNT } from './limits.js';
+import type { OrderQuote } from './orderMarket.js';
+import type { OrderRequest } from './schemas.js';
+import type { MockAccountRow, MockTradeRow } from './tables.js';
+
+/** Throws an ApiError unless `request` may fill at `quote`. */
+export function checkQuote(request: OrderRequest, quote: OrderQuote, now: Date): { isAtLastQuote: boolean } {
+  if (request.side === 'sell' && isQuoteExpired(quote, now)) return { isAtLastQuote: true };
+  if (isQuoteStale(quote, now)) throw new ApiError(409, 'coin_not_tradable');
+  if (now.getTime() - Date.parse(request.quotedAt) > MAX_QUOTE_AGE_MS) {
+    throw new ApiError(409, 'order_quote_expired');
+  }
+  return { isAtLastQuote: false };
+}
+
+export function checkBuyLimits(account: MockAccountRow, positions: MockTradeRow[], coinId: string): void {
+  if (account.orderCount >= MAX_ORDER_COUNT) throw new ApiError(422, 'order_limit_reached');
+  if (positions.length >= MAX_POSITION_COUNT && !positions.some((position) => position.coinId === coinId)) {
+    throw new ApiError(422, 'position_limit_reached', { limit: MAX_POSITION_COUNT });
+  }
+}

@@ -1,0 +1,132 @@
+import { z } from 'zod';
+import {
+  coinIdSchema,
+  createPageLimitSchema,
+  decimalSchema,
+  positiveDecimalInputSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
+import { xpLineSchema } from '../progress/schemas.js';
+import { ORDER_SIDES, TRADE_STATUSES } from './tables.js';
+
+const excursionSchema = z
+  .object({ pnlUsdt: decimalSchema, priceUsd: decimalSchema, time: timestampSchema })
+  .meta({ id: 'Excursion' });
+
+export const mockTradeSchema = z
+  .object({
+    id: z.uuid(),
+    coinId: z.string(),
+    side: z.literal('long'),
+    status: z.enum(TRADE_STATUSES),
+    quantity: decimalSchema,
+    costUsdt: decimalSchema,
+    entryPrice: decimalSchema.meta({ description: 'The weighted price of the buys' }),
+    entryAt: timestampSchema,
+    exitPrice: decimalSchema.nullable(),
+    exitAt: timestampSchema.nullable(),
+    pnlUsdt: decimalSchema
+      .nullable()
+      .meta({ description: 'Null while open, and when a reset closed the trade' }),
+    maxFavorableExcursion: excursionSchema,
+    maxAdverseExcursion: excursionSchema,
+  })
+  .meta({ id: 'MockTrade' });
+
+const mockOrderSchema = z
+  .object({
+    id: z.uuid(),
+    side: z.enum(ORDER_SIDES),
+    quantity: decimalSchema,
+    priceUsd: decimalSchema,
+    amountUsdt: decimalSchema,
+    filledAt: timestampSchema,
+    isAtLastQuote: z.boolean(),
+    equityUsdt: decimalSchema,
+    change24hPct: z.number().nullable(),
+    coinRank: z.int().nullable(),
+    fearGreedValue: z.int().nullable(),
+  })
+  .meta({ id: 'MockOrder' });
+
+export const mockAccountSchema = z
+  .object({
+    cashUsdt: decimalSchema,
+    initialCashUsdt: decimalSchema,
+    minBuyUsdt: decimalSchema,
+    positions: z.array(mockTradeSchema),
+    resetCount: z.int(),
+    resetIntervalHours: z.int(),
+    resetAt: timestampSchema.nullable(),
+    nextResetAt: timestampSchema.nullable().meta({ description: 'Null before the first reset' }),
+    concentrationLimitPct: z
+      .number()
+      .meta({ description: 'A buy above this share of equity gets a caution' }),
+    postLossCaution: z
+      .object({ minAmountUsdt: z.number(), expiresAt: timestampSchema })
+      .nullable()
+      .meta({ description: 'Set after a recent loss: a buy of at least this amount gets a caution' }),
+  })
+  .meta({ id: 'MockAccount' });
+
+const orderFields = {
+  id: z.uuid().toLowerCase(),
+  coinId: coinIdSchema,
+  quotedAt: z.iso.datetime({ offset: true }).meta({ description: 'The time of the quote that the user saw' }),
+};
+
+// Strict, so that a buy with two sizes or a sell with a size is refused rather than half understood.
+export const orderRequestSchema = z
+  .union([
+    z.strictObject({ ...orderFields, side: z.literal('buy'), quantity: positiveDecimalInputSchema }),
+    z.strictObject({ ...orderFields, side: z.literal('buy'), amountUsdt: positiveDecimalInputSchema }),
+    z.strictObject({ ...orderFields, side: z.literal('sell') }),
+  ])
+  .meta({ id: 'MockOrderRequest' });
+
+export const orderReceiptSchema = z
+  .object({
+    order: mockOrderSchema,
+    trade: mockTradeSchema,
+    cashUsdt: decimalSchema,
+    xpLines: z.array(xpLineSchema),
+  })
+  .meta({ id: 'MockOrderReceipt' });
+
+export const tradePageQuerySchema = z.object({
+  archived: z
+    .enum(['true', 'false'])
+    .default('false')
+    .meta({ description: 'Trades from before the last reset' }),
+  cursor: z.string().optional(),
+  limit: createPageLimitSchema(50, 100),
+});
+
+export const tradePageSchema = z
+  .object({ items: z.array(mockTradeSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'MockTradePage' });
+
+export const tradeDetailSchema = z
+  .object({
+    trade: mockTradeSchema,
+    orders: z.array(mockOrderSchema).meta({ description: 'The first 100, oldest first' }),
+    feedbackId: z.uuid().nullable().meta({ description: 'The latest review of this trade alone' }),
+  })
+  .meta({ id: 'MockTradeDetail' });
+
+export const equityCurveSchema = z
+  .object({
+    points: z.array(z.object({ time: timestampSchema, equityUsdt: decimalSchema })),
+    bitcoinStartPriceUsd: decimalSchema
+      .nullable()
+      .meta({ description: 'At the first order since the last reset' }),
+  })
+  .meta({ id: 'EquityCurve' });
+
+export type MockTrade = z.infer<typeof mockTradeSchema>;
+export type MockOrder = z.infer<typeof mockOrderSchema>;
+export type MockAccount = z.infer<typeof mockAccountSchema>;
+export type OrderRequest = z.infer<typeof orderRequestSchema>;
+export type OrderReceipt = z.infer<typeof orderReceiptSchema>;
+export type TradePageQuery = z.infer<typeof tradePageQuerySchema>;
+export type EquityCurve = z.infer<typeof equityCurveSchema>;

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import type { Database } from '../../db/database.js';
+import { ApiError } from '../../http/ApiError.js';
+import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { timestampSchema } from '../../http/schemas.js';
+import { findSingleTradeFeedbackId } from '../feedback/repository.js';
+import { getAccount } from './accountRepository.js';
+import { findTradeOrders } from './orderRepository.js';
+import type { TradePageQuery } from './schemas.js';
+import { serializeOrder, serializeTrade } from './serializers.js';
+import { findClosedTrades, findTradesByIds } from './tradeRepository.js';
+
+const MAX_LISTED_ORDER_COUNT = 100;
+
+const sortKeySchema = z.tuple([z.int32(), timestampSchema, z.uuid()]);
+
+export async function listClosedTrades(
+  database: Database,
+  userId: string,
+  { archived, cursor, limit }: TradePageQuery,
+) {
+  const rows = await findClosedTrades(database, await getAccount(database, userId), {
+    isArchived: archived === 'true',
+    before: cursor ? decodeCursor(sortKeySchema, cursor) : undefined,
+    limit: limit + 1,
+  });
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(serializeTrade),
+    nextCursor: lastRow ? encodeCursor([lastRow.resetCount, lastRow.exitAt, lastRow.id]) : null,
+  };
+}
+
+export async function getTradeDetail(database: Database, userId: string, tradeId: string) {
+  const [trade] = await findTradesByIds(database, userId, [tradeId]);
+  if (!trade) throw new ApiError(404, 'not_found');
+  const orders = await findTradeOrders(database, tradeId, MAX_LISTED_ORDER_COUNT);
+  return {
+    trade: serializeTrade(trade),
+    orders: orders.map(serializeOrder),
+    feedbackId: await findSingleTradeFeedbackId(database, userId, tradeId),
+  };
+}

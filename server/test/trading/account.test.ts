@@ -1,0 +1,172 @@
+import fc from 'fast-check';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { Big } from '../../src/decimal.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/durations.js';
+import type { MockTrade } from '../../src/features/trading/schemas.js';
+import { publishPrices } from '../support/prices.js';
+import { useTestServer } from '../support/useTestServer.js';
+import { createTrader } from './trader.js';
+
+const server = useTestServer();
+let trader: Awaited<ReturnType<typeof createTrader>>;
+
+beforeEach(async () => {
+  await publishPrices(server, { bitcoin: '60000', ethereum: '100' });
+  trader = await createTrader(server);
+});
+
+const resetAccount = () => trader.post('/v1/mock/reset');
+
+async function listAllTrades(query = ''): Promise<MockTrade[]> {
+  const trades = [];
+  let cursor = '';
+  do {
+    const { body } = await trader.get(`/v1/mock/trades?limit=2&cursor=${cursor}${query}`);
+    trades.push(...body.items);
+    cursor = body.nextCursor;
+  } while (cursor);
+  return trades;
+}
+
+describe('reset', () => {
+  it('restores 50000 USDT and archives all trades, open ones without P/L', async () => {
+    const closedTrade = await trader.closeTrade('90');
+    await trader.buy('bitcoin', { quantity: '0.1' });
+    server.clock.advance(MINUTE_MS);
+    expect((await resetAccount()).body).toMatchObject({ cashUsdt: '50000', positions: [], resetCount: 1 });
+    expect(await listAllTrades()).toEqual([]);
+    expect(await listAllTrades('&archived=true')).toMatchObject([
+      { coinId: 'bitcoin', status: 'closed', pnlUsdt: null, exitPrice: null },
+      closedTrade,
+    ]);
+  });
+
+  it('leaves XP as it was', async () => {
+    await trader.closeTrade();
+    await trader.buy('bitcoin', { quantity: '0.1' });
+    const { xp } = (await trader.get('/v1/me')).body;
+    await resetAccount();
+    expect((await trader.get('/v1/me')).body.xp).toBe(xp);
+  });
+
+  it('is available again after exactly 168 hours', async () => {
+    const { nextResetAt } = (await resetAccount()).body;
+    server.clock.advance(168 * HOUR_MS - 1);
+    expect((await resetAccount()).body.code).toBe('reset_not_available');
+    server.clock.advance(1);
+    expect(server.clock.now().toISOString()).toBe(nextResetAt);
+    expect((await resetAccount()).body.resetCount).toBe(2);
+  });
+
+  it('happens once for two concurrent requests', async () => {
+    await Promise.all([resetAccount(), resetAccount()]);
+    expect((await trader.getAccount()).resetCount).toBe(1);
+  });
+});
+
+describe('closed trades', () => {
+  it('pages newest first and leaves out open positions', async () => {
+    const closedTrades = [await trader.closeTrade(), await trader.closeTrade(), await trader.closeTrade()];
+    await trader.buy('ethereum', { quantity: '1' });
+    expect(await listAllTrades()).toEqual(closedTrades.reverse());
+  });
+
+  it('pages through trades with one exit time without a gap or a repeat', async () => {
+    for (let index = 0; index < 5; index++) {
+      await trader.buy('ethereum', { quantity: '1' });
+      await trader.sell('ethereum');
+    }
+    const tradeIds = (await listAllTrades()).map(({ id }) => id);
+    expect([tradeIds.length, new Set(tradeIds).size]).toEqual([5, 5]);
+  });
+
+  it("hides one user's trade from another", async () => {
+    const { id } = await trader.closeTrade();
+    const otherTrader = await createTrader(server);
+    expect((await otherTrader.get(`/v1/mock/trades/${id}`)).status).toBe(404);
+  });
+});
+
+describe('equity curve', () => {
+  const getCurve = async () => (await trader.get('/v1/mock/equity')).body;
+
+  it('values the quantities held at each time at the prices of that time', async () => {
+    await trader.buy('ethereum', { quantity: '100' });
+    for (const [ethereum, shouldSell] of [
+      ['110', false],
+      ['90', true],
+      ['120', false],
+    ] as const) {
+      server.clock.advance(HOUR_MS);
+      await publishPrices(server, { ethereum });
+      if (shouldSell) await trader.sell('ethereum');
+    }
+    server.clock.advance(HOUR_MS);
+    const { points, bitcoinStartPriceUsd } = await getCurve();
+    const equityByHour = [0, 23, 24, 47, 48, 95].map((index) => Number(points[index].equityUsdt));
+    expect(equityByHour).toEqual([50_000, 50_000, 51_000, 51_000, 49_000, 49_000]);
+    expect(bitcoinStartPriceUsd).toBe('60000');
+  });
+
+  it('is empty after a reset', async () => {
+    await trader.closeTrade();
+    await resetAccount();
+    expect(await getCurve()).toEqual({ points: [], bitcoinStartPriceUsd: null });
+  });
+});
+
+describe('postLossCaution', () => {
+  it('is 1.5 times the median buy for 30 minutes after a loss', async () => {
+    await trader.closeTrade('99', '1000');
+    server.clock.advance(30 * MINUTE_MS);
+    expect((await trader.getAccount()).postLossCaution?.minAmountUsdt).toBe(1500);
+    server.clock.advance(1);
+    expect((await trader.getAccount()).postLossCaution).toBeNull();
+  });
+
+  it('is null after a win', async () => {
+    await trader.closeTrade('101');
+    expect((await trader.getAccount()).postLossCaution).toBeNull();
+  });
+});
+
+describe('conservation', () => {
+  const createDecimal = (minExponent: number, maxExponent: number) =>
+    fc
+      .tuple(fc.integer({ min: 100_000, max: 999_999 }), fc.integer({ min: minExponent, max: maxExponent }))
+      .map(([digits, exponent]) => Big(`${digits}e${exponent}`).toFixed());
+  const step = fc.record({
+    action: fc.constantFrom('buyAmount', 'buyAmount', 'buyQuantity', 'sell', 'sell', 'sell', 'reset'),
+    coinId: fc.constantFrom('bitcoin', 'ethereum'),
+    priceUsd: createDecimal(-15, -1),
+    size: createDecimal(-6, -1),
+  });
+
+  it('keeps cash plus open cost equal to 50000 plus realised P/L since the last reset', async () => {
+    let filledSellCount = 0;
+    const property = fc.asyncProperty(fc.array(step, { minLength: 12, maxLength: 16 }), async (steps) => {
+      trader = await createTrader(server);
+      for (const { action, coinId, priceUsd, size } of steps) {
+        server.clock.advance(DAY_MS);
+        await publishPrices(server, { [coinId]: priceUsd });
+        const { status } = await {
+          buyAmount: () => trader.buy(coinId, { amountUsdt: size }),
+          buyQuantity: () => trader.buy(coinId, { quantity: size }),
+          sell: () => trader.sell(coinId),
+          reset: resetAccount,
+        }[action]();
+        expect(status).toBeOneOf([200, 409, 422]);
+        if (action === 'sell' && status === 200) filledSellCount++;
+      }
+      const { cashUsdt, positions } = await trader.getAccount();
+      const assets = positions.reduce((total, { costUsdt }) => total.plus(costUsdt), Big(cashUsdt));
+      const expected = (await listAllTrades()).reduce(
+        (total, { pnlUsdt }) => total.plus(pnlUsdt ?? 'NaN'),
+        Big('50000'),
+      );
+      expect(assets.toFixed()).toBe(expected.toFixed());
+    });
+    await fc.assert(property, { seed: 6, numRuns: 10 });
+    expect(filledSellCount).toBeGreaterThan(10);
+  });
+});

@@ -1,0 +1,176 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { HOUR_MS } from '../../src/durations.js';
+import { PENDING_TIMEOUT_MS } from '../../src/features/feedback/limits.js';
+import { sentimentReadings } from '../../src/features/sentiment/tables.js';
+import { publishPrices } from '../support/prices.js';
+import { useTestServer } from '../support/useTestServer.js';
+import { createTrader } from './trader.js';
+
+const server = useTestServer();
+let trader: Awaited<ReturnType<typeof createTrader>>;
+
+beforeEach(async () => {
+  await publishPrices(server, { bitcoin: '60000', ethereum: '100' });
+  trader = await createTrader(server, { timeZone: 'Europe/Istanbul' });
+});
+
+const requestReview = (body = {}) => trader.post('/v1/feedback', body);
+const getRemainingCount = async () => (await trader.get('/v1/feedback/quota')).body.remainingCount;
+
+describe('a review', () => {
+  it('has a summary, three distinct recommendations and the disclaimer', async () => {
+    await trader.closeTrade('110');
+    const loss = await trader.closeTrade('85');
+    const { body } = await requestReview();
+    expect(body.summary).toBe(
+      'You won 1 of 2 trades and lost 50.00\u00a0USDT overall. Losses were allowed to grow large.',
+    );
+    expect(new Set(body.recommendations).size).toBe(3);
+    expect(body.findings[0]).toMatchObject({ code: 'large_loss', impactUsdt: '150.00', tradeIds: [loss.id] });
+    expect(body).toMatchObject({
+      status: 'ready',
+      disclaimer: expect.stringContaining('Automated analysis'),
+    });
+  });
+
+  it('covers the last 20 closed trades by default', async () => {
+    const tradeIds = [];
+    for (let index = 0; index < 21; index++) tradeIds.unshift((await trader.closeTrade()).id);
+    expect((await requestReview()).body.tradeIds).toEqual(tradeIds.slice(0, 20));
+  });
+
+  it("links a single trade's review from that trade", async () => {
+    const { id } = await trader.closeTrade();
+    await trader.closeTrade();
+    const { body } = await requestReview({ tradeIds: [id] });
+    await requestReview();
+    expect((await trader.get(`/v1/mock/trades/${id}`)).body.feedbackId).toBe(body.id);
+  });
+
+  it('gives the analyzer the market context of each buy', async () => {
+    const reading = { value: 68, medianChange24hPct: 0, risingSharePct: 0, dailyVolatilityPct: 0 };
+    await server.database.insert(sentimentReadings).values({ hour: server.clock.now(), ...reading });
+    await trader.buy('ethereum', { quantity: '10' });
+    await publishPrices(server, {
+      bitcoin: { priceUsd: '61000', marketCapUsd: 2000 },
+      ethereum: { priceUsd: '120', marketCapUsd: 1000, change24hPct: 12.5 },
+    });
+    await trader.buy('ethereum', { quantity: '5' });
+    await trader.sell('ethereum');
+    await requestReview();
+    expect(server.tradeAnalyzer.state.receivedTrades[0]?.[0]?.buys[1]).toMatchObject({
+      amountUsdt: 600,
+      positionValueUsdt: 1800,
+      equityUsdt: 50_200,
+      change24hPct: 12.5,
+      coinRank: 2,
+      bitcoinPriceUsd: 61_000,
+      fearGreedValue: 68,
+    });
+  });
+
+  it('compares with the previous review of the same kind', async () => {
+    await trader.closeTrade('101', '30000');
+    const { id } = await trader.closeTrade();
+    await requestReview();
+    server.clock.advance(1);
+    await requestReview({ tradeIds: [id] });
+    await trader.closeTrade();
+    expect((await requestReview()).body.habitChanges).toEqual([
+      { code: 'position_concentration', trend: 'improved' },
+    ]);
+  });
+
+  it('needs a trade that was sold', async () => {
+    const { body } = await trader.buy('ethereum', { quantity: '1' });
+    await trader.post('/v1/mock/reset');
+    expect((await requestReview()).body.code).toBe('feedback_needs_closed_trade');
+    expect((await requestReview({ tradeIds: [body.trade.id] })).body.code).toBe(
+      'feedback_needs_closed_trade',
+    );
+    expect(await getRemainingCount()).toBe(5);
+  });
+
+  it("is refused for another user's trade", async () => {
+    const { id } = await (await createTrader(server)).closeTrade();
+    expect((await requestReview({ tradeIds: [id] })).status).toBe(404);
+  });
+});
+
+describe('past reviews', () => {
+  beforeEach(async () => void (await trader.closeTrade()));
+
+  it("open in the reader's language without using a slot", async () => {
+    const { id } = (await requestReview()).body;
+    const { body } = await trader.get(`/v1/feedback/${id}`, undefined, { 'Accept-Language': 'de' });
+    expect(body.summary).toContain('Dieser Trade brachte 10,00\u00a0USDT Gewinn.');
+    expect(await getRemainingCount()).toBe(4);
+  });
+
+  it('page newest first', async () => {
+    const older = (await requestReview()).body;
+    server.clock.advance(1);
+    const newer = (await requestReview()).body;
+    const firstPage = (await trader.get('/v1/feedback?limit=1')).body;
+    const secondPage = (await trader.get(`/v1/feedback?limit=1&cursor=${firstPage.nextCursor}`)).body;
+    expect([firstPage, secondPage]).toMatchObject([
+      { items: [{ id: newer.id }] },
+      { items: [{ id: older.id }], nextCursor: null },
+    ]);
+  });
+
+  it('are hidden from other users', async () => {
+    const { id } = (await requestReview()).body;
+    expect((await (await createTrader(server)).get(`/v1/feedback/${id}`)).status).toBe(404);
+  });
+});
+
+describe('the daily limit', () => {
+  beforeEach(async () => void (await trader.closeTrade()));
+
+  function blockAnalyses() {
+    let release = () => {};
+    const released = new Promise<void>((resolve) => (release = resolve));
+    server.tradeAnalyzer.state.beforeAnalysis = () => released;
+    return release;
+  }
+
+  const waitForAnalysisCount = (count: number) =>
+    vi.waitUntil(() => server.tradeAnalyzer.state.receivedTrades.length === count, { timeout: 30_000 });
+
+  it("refuses a sixth request until the user's local midnight", async () => {
+    for (let index = 0; index < 5; index++) await requestReview();
+    server.clock.set('2027-01-06T20:59:59Z');
+    expect(await requestReview()).toMatchObject({ status: 429, body: { code: 'feedback_limit_reached' } });
+    server.clock.advance(HOUR_MS);
+    expect((await requestReview()).status).toBe(200);
+  });
+
+  it('counts pending requests, so seven concurrent ones give five reviews', async () => {
+    const release = blockAnalyses();
+    const responses = Array.from({ length: 7 }, () => requestReview());
+    await waitForAnalysisCount(5);
+    expect(await getRemainingCount()).toBe(0);
+    release();
+    expect((await Promise.all(responses)).map(({ status }) => status).sort()).toEqual([
+      200, 200, 200, 200, 200, 429, 429,
+    ]);
+  });
+
+  it('frees the slot of a failed request and does not list it', async () => {
+    server.tradeAnalyzer.state.beforeAnalysis = () => Promise.reject(new Error('Analyzer failure'));
+    expect(await requestReview()).toMatchObject({ status: 503, body: { message: 'Try again later' } });
+    expect(await getRemainingCount()).toBe(5);
+    expect((await trader.get('/v1/feedback')).body.items).toEqual([]);
+  });
+
+  it('frees the slot of a request that stays pending past PENDING_TIMEOUT_MS', async () => {
+    const release = blockAnalyses();
+    const response = requestReview();
+    await waitForAnalysisCount(1);
+    server.clock.advance(PENDING_TIMEOUT_MS);
+    expect(await getRemainingCount()).toBe(5);
+    release();
+    await response;
+  });
+});

@@ -1,0 +1,126 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../../src/durations.js';
+import { findTrackedCoinIds } from '../../src/features/markets/trackedCoins.js';
+import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
+import { createFeedCoin, publishPrices } from '../support/prices.js';
+import { useTestServer } from '../support/useTestServer.js';
+import { createTrader } from './trader.js';
+
+const server = useTestServer();
+let trader: Awaited<ReturnType<typeof createTrader>>;
+
+beforeEach(async () => {
+  await publishPrices(server, { bitcoin: '60000', ethereum: '100' });
+  trader = await createTrader(server);
+});
+
+const getTimeAgo = (ageMs: number) => new Date(server.clock.now().getTime() - ageMs);
+
+describe('quote age', () => {
+  it.each([
+    [MINUTE_MS, undefined],
+    [MINUTE_MS + 1, 'order_quote_expired'],
+  ])("answers an app's quote aged %d ms with code %s", async (ageMs, expectedCode) => {
+    const { body } = await trader.buy('ethereum', {
+      quantity: '1',
+      quotedAt: getTimeAgo(ageMs).toISOString(),
+    });
+    expect(body.code).toBe(expectedCode);
+  });
+
+  it.each([
+    [MINUTE_MS, undefined],
+    [MINUTE_MS + 1, 'coin_not_tradable'],
+  ])("answers with the server's quote aged %d ms with code %s", async (ageMs, expectedCode) => {
+    server.clock.advance(ageMs);
+    expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe(expectedCode);
+  });
+
+  it('refuses a buy and a sell when the feed row is over 15 minutes old', async () => {
+    await trader.buy('ethereum', { quantity: '1' });
+    server.clock.advance(16 * MINUTE_MS);
+    await publishPrices(server, { ethereum: { priceUsd: '100', feedUpdatedAt: getTimeAgo(16 * MINUTE_MS) } });
+    expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe('coin_not_tradable');
+    expect((await trader.sell('ethereum')).body.code).toBe('coin_not_tradable');
+  });
+
+  it('sells, but does not buy, at the last quote after 24 hours without an update', async () => {
+    await trader.buy('ethereum', { quantity: '1' });
+    const quotedAt = server.clock.now().toISOString();
+    server.clock.advance(DAY_MS + 1);
+    expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe('coin_not_tradable');
+    expect((await trader.sell('ethereum', { quotedAt })).body.order).toMatchObject({
+      priceUsd: '100',
+      isAtLastQuote: true,
+    });
+  });
+});
+
+describe('fill price', () => {
+  it("is the server's current price, not that of the app's quote", async () => {
+    const quotedAt = server.clock.now().toISOString();
+    server.clock.advance(20_000);
+    await publishPrices(server, { ethereum: '104' });
+    expect((await trader.buy('ethereum', { quantity: '1', quotedAt })).body.order.priceUsd).toBe('104');
+  });
+
+  it('ignores an unconfirmed spike', async () => {
+    await trader.buy('bitcoin', { quantity: '0.1' });
+    server.clock.advance(15_000);
+    const now = server.clock.now();
+    await publishSnapshot(server.database, [createFeedCoin('bitcoin', now, { priceUsd: '6000000' })], now);
+    expect((await trader.sell('bitcoin')).body.trade).toMatchObject({
+      pnlUsdt: '0',
+      maxFavorableExcursion: { pnlUsdt: '0' },
+    });
+  });
+
+  it('keeps polling and selling a held coin that falls to rank 1001', async () => {
+    await trader.buy('ethereum', { quantity: '1' });
+    const largerCoins = Array.from({ length: 999 }, (_, index) => [
+      `coin-${index}`,
+      { priceUsd: '1', marketCapUsd: 2000 },
+    ]);
+    await publishPrices(server, {
+      ...Object.fromEntries(largerCoins),
+      bitcoin: { priceUsd: '60000', marketCapUsd: 3000 },
+      ethereum: { priceUsd: '90', marketCapUsd: 1000 },
+    });
+    expect(await findTrackedCoinIds(server.database)).toEqual(['ethereum']);
+    expect((await trader.sell('ethereum')).body).toMatchObject({
+      trade: { pnlUsdt: '-10' },
+      order: { coinRank: null },
+    });
+    expect(await findTrackedCoinIds(server.database)).toEqual([]);
+  });
+});
+
+describe('excursions', () => {
+  async function publishEthereumPrices(prices: string[]) {
+    const times = [];
+    for (const ethereum of prices) {
+      server.clock.advance(MINUTE_MS);
+      await publishPrices(server, { ethereum });
+      times.push(server.clock.now().toISOString());
+    }
+    return times;
+  }
+
+  it('records the best and worst P/L with their prices and times, until the sell', async () => {
+    await trader.buy('ethereum', { quantity: '2' });
+    const times = await publishEthereumPrices(['110', '120', '95', '90', '105']);
+    const { body } = await trader.sell('ethereum');
+    await publishEthereumPrices(['140']);
+    expect((await trader.get(`/v1/mock/trades/${body.trade.id}`)).body.trade).toMatchObject({
+      maxFavorableExcursion: { pnlUsdt: '40', priceUsd: '120', time: times[1] },
+      maxAdverseExcursion: { pnlUsdt: '-20', priceUsd: '90', time: times[3] },
+    });
+  });
+
+  it('does not value a later buy at a high from before it', async () => {
+    await trader.buy('ethereum', { quantity: '1' });
+    await publishEthereumPrices(['120', '80']);
+    await trader.buy('ethereum', { quantity: '100' });
+    expect((await trader.sell('ethereum')).body.trade.maxFavorableExcursion.pnlUsdt).toBe('20');
+  });
+});

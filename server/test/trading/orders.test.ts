@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { MINUTE_MS } from '../../src/durations.js';
+import { MAX_ORDER_COUNT, MAX_POSITION_COUNT } from '../../src/features/trading/limits.js';
+import { mockAccounts } from '../../src/features/trading/tables.js';
+import { publishPrices } from '../support/prices.js';
+import { useTestServer } from '../support/useTestServer.js';
+import { createTrader } from './trader.js';
+
+const server = useTestServer();
+let trader: Awaited<ReturnType<typeof createTrader>>;
+
+beforeEach(async () => {
+  await publishPrices(server, { bitcoin: '60000', ethereum: '100' });
+  trader = await createTrader(server);
+});
+
+const getXp = async () => (await trader.get('/v1/me')).body.xp;
+const getStatuses = (responses: { status: number }[]) => responses.map(({ status }) => status).sort();
+
+describe('buying', () => {
+  it('starts an account with 50000 USDT and no position', async () => {
+    expect(await trader.getAccount()).toMatchObject({ cashUsdt: '50000', positions: [], nextResetAt: null });
+  });
+
+  it('moves the exact cost from cash into a position', async () => {
+    const { body } = await trader.buy('bitcoin', { quantity: '0.5' });
+    expect(body).toMatchObject({ cashUsdt: '20000', order: { priceUsd: '60000', amountUsdt: '30000' } });
+    expect(await trader.getAccount()).toMatchObject({
+      cashUsdt: '20000',
+      positions: [{ coinId: 'bitcoin', side: 'long', status: 'open', quantity: '0.5', entryPrice: '60000' }],
+    });
+  });
+
+  it('buys 1.66666666 with all cash at 30000 and leaves cash positive', async () => {
+    await publishPrices(server, { bitcoin: '30000' });
+    const { body } = await trader.buy('bitcoin', { amountUsdt: '50000' });
+    expect(body).toMatchObject({ cashUsdt: '0.0002', trade: { quantity: '1.66666666' } });
+  });
+
+  it('refuses a buy above cashUsdt and changes nothing', async () => {
+    await trader.buy('ethereum', { amountUsdt: '49900' });
+    const before = await trader.getAccount();
+    const { status, body } = await trader.buy('bitcoin', { amountUsdt: '150' });
+    expect([status, body.message]).toEqual([422, 'Insufficient virtual balance']);
+    expect(await trader.getAccount()).toEqual(before);
+  });
+
+  it('joins a second buy to the position at the weighted price and the first entry time', async () => {
+    const { body: first } = await trader.buy('ethereum', { quantity: '1' });
+    server.clock.advance(MINUTE_MS);
+    await publishPrices(server, { ethereum: '140' });
+    await trader.buy('ethereum', { quantity: '3' });
+    expect((await trader.getAccount()).positions).toMatchObject([
+      { id: first.trade.id, quantity: '4', costUsdt: '520', entryPrice: '130', entryAt: first.trade.entryAt },
+    ]);
+  });
+
+  it('keeps separate positions for two coins with one symbol', async () => {
+    await publishPrices(server, {
+      toncoin: { priceUsd: '5', symbol: 'TON' },
+      tokamak: { priceUsd: '2', symbol: 'TON' },
+    });
+    await trader.buy('toncoin', { quantity: '1' });
+    await trader.buy('tokamak', { quantity: '1' });
+    await trader.sell('tokamak');
+    expect((await trader.getAccount()).positions).toMatchObject([{ coinId: 'toncoin' }]);
+  });
+
+  it.each([
+    [{}, 400],
+    [{ quantity: '1', amountUsdt: '100' }, 400],
+    [{ quantity: '-1' }, 400],
+    [{ quantity: '1e2' }, 400],
+    [{ amountUsdt: 100 }, 400],
+    [{ amountUsdt: '0.99' }, 422],
+    [{ amountUsdt: '100', coinId: 'unknown' }, 404],
+  ])('answers a buy of %o with %d', async (fields, expectedStatus) => {
+    expect((await trader.buy('ethereum', fields)).status).toBe(expectedStatus);
+  });
+});
+
+describe('selling', () => {
+  it('closes the whole position with its P/L and gives exactly 5 XP', async () => {
+    await trader.buy('bitcoin', { quantity: '0.5' });
+    await publishPrices(server, { bitcoin: '66000' });
+    expect((await trader.sell('bitcoin')).body).toMatchObject({
+      cashUsdt: '53000',
+      trade: { status: 'closed', exitPrice: '66000', pnlUsdt: '3000' },
+      xpLines: [{ taskType: null, xp: 5 }],
+    });
+    expect(await getXp()).toBe(5);
+  });
+
+  it('lists task XP on a line of its own', async () => {
+    await trader.buy('bitcoin', { quantity: '0.1' });
+    await trader.buy('bitcoin', { quantity: '0.1' });
+    const { body } = await trader.sell('bitcoin');
+    expect(body.xpLines).toMatchObject([{ taskType: null, xp: 5 }, { taskType: 'make_trade' }]);
+  });
+
+  it('sells a position worth less than the 1 USDT minimum', async () => {
+    expect((await trader.closeTrade('60', '1')).pnlUsdt).toBe('-0.4');
+  });
+
+  it('refuses a sell without a position', async () => {
+    expect((await trader.sell('bitcoin')).body.code).toBe('no_open_position');
+  });
+
+  it('refuses a sell that names a quantity, rather than selling more than it asks', async () => {
+    await trader.buy('bitcoin', { quantity: '0.5' });
+    expect((await trader.sell('bitcoin', { quantity: '0.1' })).status).toBe(400);
+  });
+});
+
+describe('concurrency and retries', () => {
+  it('fills one of two concurrent buys of 80 with cash at 100', async () => {
+    await trader.buy('ethereum', { amountUsdt: '49900' });
+    const responses = await Promise.all([1, 2].map(() => trader.buy('ethereum', { amountUsdt: '80' })));
+    expect(getStatuses(responses)).toEqual([200, 422]);
+    expect((await trader.getAccount()).cashUsdt).toBe('20');
+  });
+
+  it('fills concurrent requests with one id once, also as the first order of an account', async () => {
+    const fields = { id: randomUUID(), quantity: '1' };
+    const responses = await Promise.all([1, 2, 3].map(() => trader.buy('ethereum', fields)));
+    expect(getStatuses(responses)).toEqual([200, 200, 200]);
+    expect(await trader.getAccount()).toMatchObject({ cashUsdt: '49900', positions: [{ quantity: '1' }] });
+  });
+
+  it('returns the first receipt to a retry whose quote has since expired', async () => {
+    await trader.buy('ethereum', { quantity: '1' });
+    const fields = { id: randomUUID(), quotedAt: server.clock.now().toISOString() };
+    const first = await trader.sell('ethereum', fields);
+    server.clock.advance(5 * MINUTE_MS);
+    expect((await trader.sell('ethereum', fields)).body).toEqual(first.body);
+    expect(await getXp()).toBe(5);
+  });
+
+  it('closes a position once for two concurrent sells', async () => {
+    await trader.buy('ethereum', { quantity: '1' });
+    const responses = await Promise.all([trader.sell('ethereum'), trader.sell('ethereum')]);
+    expect(getStatuses(responses)).toEqual([200, 409]);
+    expect([(await trader.getAccount()).cashUsdt, await getXp()]).toEqual(['50000', 5]);
+  });
+
+  it('refuses an id that was used for another coin', async () => {
+    const fields = { id: randomUUID(), amountUsdt: '100' };
+    await trader.buy('ethereum', fields);
+    expect((await trader.buy('bitcoin', fields)).body.code).toBe('order_id_reused');
+  });
+
+  it('fills the orders of two users who send the same id', async () => {
+    const otherTrader = await createTrader(server);
+    const id = randomUUID();
+    await trader.buy('ethereum', { id, amountUsdt: '100' });
+    expect((await otherTrader.buy('ethereum', { id, amountUsdt: '200' })).body.cashUsdt).toBe('49800');
+  });
+});
+
+describe('limits', () => {
+  it('refuses a new position past MAX_POSITION_COUNT but adds to an open one', async () => {
+    const coinIds = Array.from({ length: MAX_POSITION_COUNT }, (_, index) => `coin-${index}`);
+    await publishPrices(server, Object.fromEntries(coinIds.map((coinId) => [coinId, '1'])));
+    for (const coinId of coinIds) await trader.buy(coinId, { amountUsdt: '1' });
+    expect((await trader.buy('bitcoin', { amountUsdt: '1' })).body.code).toBe('position_limit_reached');
+    expect((await trader.buy('coin-0', { amountUsdt: '1' })).status).toBe(200);
+  });
+
+  it('refuses buys but not sells past MAX_ORDER_COUNT', async () => {
+    await trader.buy('ethereum', { quantity: '1' });
+    await server.database
+      .update(mockAccounts)
+      .set({ orderCount: MAX_ORDER_COUNT })
+      .where(eq(mockAccounts.userId, trader.id));
+    expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe('order_limit_reached');
+    expect((await trader.sell('ethereum')).status).toBe(200);
+  });
+});

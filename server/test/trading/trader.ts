@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '../../src/durations.js';
+import type { MockAccount, MockTrade } from '../../src/features/trading/schemas.js';
+import { publishPrices } from '../support/prices.js';
+import type { TestInstance } from '../support/testInstance.js';
+import type { TestUserFields } from '../support/testUser.js';
+
+/** A signed-in user with shorthands for the mock trading routes. */
+export async function createTrader(server: TestInstance, userFields?: TestUserFields) {
+  const user = await server.createUser(userFields);
+  const sendOrder = (fields: object) =>
+    user.post('/v1/mock/orders', { id: randomUUID(), quotedAt: server.clock.now().toISOString(), ...fields });
+  const buy = (coinId: string, fields: object) => sendOrder({ coinId, side: 'buy', ...fields });
+  const sell = (coinId: string, fields: object = {}) => sendOrder({ coinId, side: 'sell', ...fields });
+
+  return {
+    ...user,
+    buy,
+    sell,
+    getAccount: async (): Promise<MockAccount> => (await user.get('/v1/mock/account')).body,
+    /** Buys Ethereum at 100 and sells it one minute later at `exitPrice`. */
+    async closeTrade(exitPrice = '101', amountUsdt = '1000'): Promise<MockTrade> {
+      await publishPrices(server, { ethereum: '100' });
+      await buy('ethereum', { amountUsdt });
+      server.clock.advance(MINUTE_MS);
+      await publishPrices(server, { ethereum: exitPrice });
+      return (await sell('ethereum')).body.trade;
+    },
+  };
+}
