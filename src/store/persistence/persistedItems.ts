@@ -8,12 +8,13 @@ import { recentCoinsSchema } from '../market/recentCoinsSlice';
 import { portfolioDisplaySchema } from '../portfolio/portfolioDisplaySlice';
 import { transactionItems } from '../portfolio/transactionItems';
 import { preferencesSchema } from '../preferencesSlice';
+import { CURRENT_USER_KEY } from '../session/credentials';
 import { watchlistStateSchema } from '../watchlist/watchlistSlice';
 import { persistSlice, type PersistedItem } from './persistedItem';
 import { persistQuery } from './persistQuery';
 
 const currentUserItem: PersistedItem = {
-  key: 'currentUser',
+  key: CURRENT_USER_KEY,
   version: 1,
   select: (state) => state.session.user,
   restore: (state, value) => ({

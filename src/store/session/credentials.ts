@@ -3,6 +3,8 @@ import type { TokenPair } from '../../api/generated';
 import { zTokenPair } from '../../api/generated/zod.gen';
 import type { PlatformServices } from '../../app/PlatformServices';
 
+export const CURRENT_USER_KEY = 'currentUser';
+
 const credentialsSchema = z.object({ userId: z.string(), tokens: zTokenPair });
 
 /** After a failed write, the session lasts until the process ends. */
@@ -20,7 +22,7 @@ export async function writeCredentials(
 
 /**
  * Returns the tokens of `userId`, the user in key-value storage. The iOS keychain outlives a reinstall and
- * key-value storage does not, so any other tokens are removed.
+ * key-value storage does not, so tokens without a stored user are removed.
  */
 export async function readTokens(
   services: PlatformServices,
@@ -31,7 +33,8 @@ export async function readTokens(
     if (secret === null) return null;
     const credentials = credentialsSchema.parse(JSON.parse(secret));
     if (credentials.userId === userId) return credentials.tokens;
-    await services.keychain.removeSecret();
+    // A missing userId can also come from a failed read of key-value storage, which must not end the session.
+    if ((await services.storage.getItem(CURRENT_USER_KEY)) === null) await services.keychain.removeSecret();
   } catch {
     // A parser's message could quote the secret, so the cause is not reported.
     services.crashReporter.reportError(new Error('Failed to read the credentials from the keychain'));
