@@ -13,7 +13,11 @@ export function createUser(overrides: Partial<User> = {}): User {
     timeZone: 'Europe/London',
     createdAt: '2026-01-05T09:00:00.000Z',
     xp: 0,
+    level: 1,
     league: 'iron',
+    leagueGroupId: null,
+    streakDays: 0,
+    lastTaskDate: null,
     ...overrides,
   };
 }
