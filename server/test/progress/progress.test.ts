@@ -74,6 +74,7 @@ describe('recordActivity', () => {
     await submitActivity(server, user, createArticleOpening('same'));
     expect((await getProgress(user)).achievements).toContainEqual({
       code: 'articles_25',
+      metric: 'articleCount',
       progress: 1,
       target: 25,
       unlockedAt: null,

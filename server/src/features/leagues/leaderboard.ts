@@ -50,13 +50,9 @@ export async function findUnacknowledgedResult(
   return { ...week, rank: week.rank, movement: week.movement, nextLeague: week.nextLeague };
 }
 
-export async function acknowledgeResult(
-  database: Database,
-  userId: string,
-  weekStart: string,
-): Promise<void> {
+export async function acknowledgeResult(database: Database, userId: string, groupId: string): Promise<void> {
   await database
     .update(leagueWeeks)
     .set({ isResultAcknowledged: true })
-    .where(and(matchSettledWeeks(userId), eq(leagueWeeks.weekStart, weekStart)));
+    .where(and(matchSettledWeeks(userId), eq(leagueWeeks.groupId, groupId)));
 }

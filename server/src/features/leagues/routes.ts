@@ -24,8 +24,7 @@ export const leagueRoutes = [
     operationId: 'acknowledgeLeagueResult',
     summary: "Confirms that the user has seen a week's result",
     access: 'user',
-    // PostgreSQL refuses the year 0000, which ISO 8601 allows.
-    body: z.object({ weekStart: z.iso.date().startsWith('2') }),
-    handle: ({ body, user }, { database }) => acknowledgeResult(database, user.id, body.weekStart),
+    body: z.object({ groupId: z.uuid() }),
+    handle: ({ body, user }, { database }) => acknowledgeResult(database, user.id, body.groupId),
   }),
 ];

@@ -28,7 +28,7 @@ export const leaderboardSchema = z
 
 export const leagueResultSchema = z
   .object({
-    weekStart: z.iso.date(),
+    groupId: z.uuid(),
     league: leagueSchema,
     nextLeague: leagueSchema,
     movement: movementSchema,

@@ -323,6 +323,7 @@ describe('achievements', () => {
     learner.advanceTime(DAY_MS);
     expect(learner.getOverview().achievements).toContainEqual({
       code: 'streak_7',
+      metric: 'streakDays',
       progress: 7,
       target: 7,
       unlockedAt: '2027-01-12T12:00:00.000Z',

@@ -30,6 +30,7 @@ const dailyTaskSchema = z
 const achievementSchema = z
   .object({
     code: achievementCodeSchema,
+    metric: z.enum(ACHIEVEMENTS.map(({ metric }) => metric)),
     progress: z.int(),
     target: z.int(),
     unlockedAt: timestampSchema.nullable(),

@@ -17,7 +17,13 @@ function listStreakWeek({ day, recentTaskDates }: ProgressState): ProgressOvervi
 function listAchievements(progress: Progress): ProgressOverview['achievements'] {
   return ACHIEVEMENTS.map(({ code, metric, target }) => {
     const unlockedAt = progress.state.unlockTimes[code] ?? null;
-    return { code, target, unlockedAt, progress: unlockedAt ? target : getMetricValue(progress, metric) };
+    return {
+      code,
+      metric,
+      target,
+      unlockedAt,
+      progress: unlockedAt ? target : getMetricValue(progress, metric),
+    };
   });
 }
 

@@ -1,0 +1,78 @@
+import { eq, sql } from 'drizzle-orm';
+import express, { Router } from 'express';
+import { z } from 'zod';
+import type { Database } from '../../src/db/database.js';
+import { getSingleRow } from '../../src/db/rows.js';
+import type { Dependencies } from '../../src/dependencies.js';
+import { users } from '../../src/features/accounts/tables.js';
+import { rollOverLeaguesJob } from '../../src/features/leagues/jobs.js';
+import { getLeagueWeekStart, MAX_GROUP_SIZE } from '../../src/features/leagues/leagueRules.js';
+import { leagueGroups, leagueWeeks } from '../../src/features/leagues/tables.js';
+import { parseInput } from '../../src/http/parseInput.js';
+import { fillGroup } from './fillGroup.js';
+
+const SILVER_GROUP_WEEK_XP = 410;
+
+/** Earlier weeks move too, oldest first, since a user has at most one row per week. */
+async function moveWeeksBack(transaction: Database, groupId?: string): Promise<void> {
+  const isMovedWeek = groupId ? eq(leagueWeeks.groupId, groupId) : sql`true`;
+  const weeks = await transaction
+    .selectDistinct({ weekStart: leagueWeeks.weekStart })
+    .from(leagueWeeks)
+    .where(isMovedWeek)
+    .orderBy(leagueWeeks.weekStart);
+  for (const { weekStart } of weeks) {
+    await transaction
+      .update(leagueWeeks)
+      .set({ weekStart: sql`${leagueWeeks.weekStart} - 7` })
+      .where(sql`${isMovedWeek} AND ${eq(leagueWeeks.weekStart, weekStart)}`);
+  }
+  await transaction
+    .update(leagueGroups)
+    .set({ weekStart: sql`${leagueGroups.weekStart} - 7` })
+    .where(groupId ? eq(leagueGroups.id, groupId) : undefined);
+}
+
+async function createSilverGroup(transaction: Database, userId: string, now: Date): Promise<string> {
+  const week = { league: 'silver', weekStart: getLeagueWeekStart(now) } as const;
+  const { id: groupId } = getSingleRow(
+    await transaction
+      .insert(leagueGroups)
+      .values({ ...week, memberCount: MAX_GROUP_SIZE })
+      .returning(),
+  );
+  await transaction
+    .insert(leagueWeeks)
+    .values({ ...week, userId, groupId, weekXp: SILVER_GROUP_WEEK_XP, reachedAt: now });
+  await transaction
+    .update(users)
+    .set({ league: week.league, leagueGroupId: groupId })
+    .where(eq(users.id, userId));
+  await fillGroup(transaction, groupId, groupId.slice(0, 6));
+  return groupId;
+}
+
+export function createLeagueRouter(dependencies: Dependencies): Router {
+  const { database, clock } = dependencies;
+  const router = Router();
+
+  // Ends the week for everyone, or only for `groupId`, so that a test leaves other tests' users alone.
+  router.post('/dev/leagues/end-week', express.json(), async (request, response) => {
+    const { groupId } = parseInput(z.object({ groupId: z.uuid().optional() }), request.body ?? {}, 'body');
+    await database.transaction((transaction) => moveWeeksBack(transaction, groupId));
+    await rollOverLeaguesJob.run(dependencies, {});
+    response.status(204).end();
+  });
+
+  // Ranks a user who has no XP yet 3rd in a full Silver group of their own.
+  router.post('/dev/leagues/silver-group', express.json(), async (request, response) => {
+    const { userId } = parseInput(z.object({ userId: z.uuid() }), request.body, 'body');
+    response.json({
+      groupId: await database.transaction((transaction) =>
+        createSilverGroup(transaction, userId, clock.now()),
+      ),
+    });
+  });
+
+  return router;
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../../src/db/database.js';
+import { getSingleRow } from '../../src/db/rows.js';
+import { users } from '../../src/features/accounts/tables.js';
+import { MAX_GROUP_SIZE } from '../../src/features/leagues/leagueRules.js';
+import { leagueGroups, leagueWeeks } from '../../src/features/leagues/tables.js';
+
+const PLAYER_NAMES =
+  `moonlit_owl deniz_k slowcandle lotte.v satstacker giulia88 hodl_hugo camille_r tidewatcher joao.pm
+  kerem34 paperhands noor_b quietbull elif.y matteo_g wicksandtea sanne92 lucia.m rangefinder
+  felix_w ines_pt dca_dave zeynep_a thijs.k mirabel longview_leo anouk bearly_awake`.split(/\s+/);
+
+const LEADER_COUNT = 2;
+const XP_STEP = 5;
+
+/** Leaders are ahead of `ownWeekXp` and the rest spread out below it. A tie ranks below the user, who was first. */
+function calculatePlayerXp(index: number, ownWeekXp: number): number {
+  if (index < LEADER_COUNT) return ownWeekXp + (LEADER_COUNT - index) * 11 * XP_STEP;
+  const share = 0.93 ** (index - LEADER_COUNT + 1);
+  return Math.max(XP_STEP, Math.floor((ownWeekXp * share) / XP_STEP) * XP_STEP);
+}
+
+/** Fills a group that has one member with demo players, so that this member is 3rd. */
+export async function fillGroup(database: Database, groupId: string, nameSuffix = ''): Promise<void> {
+  const ownWeek = getSingleRow(
+    await database.select().from(leagueWeeks).where(eq(leagueWeeks.groupId, groupId)),
+  );
+  const reachedAt = new Date(ownWeek.reachedAt.getTime() + 1);
+  const players = PLAYER_NAMES.map((name, index) => ({
+    id: randomUUID(),
+    displayName: name + nameSuffix,
+    email: `${name}${nameSuffix}@players.paperwick.test`,
+    language: 'en' as const,
+    timeZone: 'UTC',
+    createdAt: reachedAt,
+    xp: calculatePlayerXp(index, ownWeek.weekXp),
+    league: ownWeek.league,
+    leagueGroupId: groupId,
+  }));
+  await database.insert(users).values(players);
+  await database
+    .insert(leagueWeeks)
+    .values(players.map(({ id, xp }) => ({ ...ownWeek, userId: id, weekXp: xp, reachedAt })));
+  await database
+    .update(leagueGroups)
+    .set({ memberCount: MAX_GROUP_SIZE })
+    .where(eq(leagueGroups.id, groupId));
+}

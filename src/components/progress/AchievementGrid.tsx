@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Achievement, AchievementCode } from '../../api/generated';
+import { MAX_FONT_SCALE, NARROW_WINDOW_WIDTH, spacing } from '../../theme';
+import { AppText, ProgressBar, SectionHeader, TextButton, Touchable } from '../common';
+import { AchievementEmblem } from './AchievementEmblem';
+import { AchievementSheet } from './AchievementSheet';
+
+const COLLAPSED_ROW_COUNT = 2;
+const EMBLEM_SIZE = 54;
+
+export function AchievementGrid({ achievements }: { achievements: Achievement[] }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const [isExpanded, setIsExpanded] = useState(false);
+  // The code outlives `isOpen`, so that the sheet keeps its content while it closes.
+  const [sheet, setSheet] = useState<{ code: AchievementCode; isOpen: boolean }>();
+
+  const columnCount = width / Math.min(fontScale, MAX_FONT_SCALE) < NARROW_WINDOW_WIDTH ? 3 : 4;
+  const visibleAchievements = isExpanded
+    ? achievements
+    : achievements.slice(0, columnCount * COLLAPSED_ROW_COUNT);
+  const unlockedCount = achievements.filter(({ unlockedAt }) => unlockedAt).length;
+  const selectedAchievement = achievements.find(({ code }) => code === sheet?.code);
+
+  return (
+    <>
+      <SectionHeader
+        title={t('progress.achievements.title')}
+        action={
+          <AppText variant="bodySmall" weight="medium" color="accent">
+            {t('progress.countOfTotal', { value: unlockedCount, total: achievements.length })}
+          </AppText>
+        }
+      />
+      <View>
+        <View style={styles.grid}>
+          {visibleAchievements.map((achievement) => (
+            <View key={achievement.code} style={{ width: `${100 / columnCount}%` }}>
+              <AchievementTile
+                achievement={achievement}
+                onPress={() => setSheet({ code: achievement.code, isOpen: true })}
+              />
+            </View>
+          ))}
+        </View>
+        <TextButton
+          label={isExpanded ? t('progress.achievements.showFewer') : t('common.seeAll')}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        />
+      </View>
+      {sheet && selectedAchievement && (
+        <AchievementSheet
+          achievement={selectedAchievement}
+          isOpen={sheet.isOpen}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
+    </>
+  );
+}
+
+function AchievementTile({ achievement, onPress }: { achievement: Achievement; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { code, progress, target, unlockedAt } = achievement;
+  const name = t(`progress.achievementName.${code}`);
+  const status = unlockedAt
+    ? t('progress.achievements.unlocked')
+    : t('progress.countOfTotal', { value: progress, total: target });
+  return (
+    <Touchable
+      accessibilityLabel={`${name}, ${status}`}
+      onPress={onPress}
+      style={styles.tile}
+      testID={`achievement-${code}`}
+    >
+      <AchievementEmblem code={code} size={EMBLEM_SIZE} isLocked={!unlockedAt} />
+      <AppText
+        variant="bodySmall"
+        weight="medium"
+        color={unlockedAt ? 'textPrimary' : 'textTertiary'}
+        align="center"
+      >
+        {name}
+      </AppText>
+      {!unlockedAt && progress > 0 && (
+        <View style={styles.bar}>
+          <ProgressBar fraction={progress / target} accessibilityLabel={name} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
+  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 2 },
+  bar: { width: EMBLEM_SIZE },
+  toggle: { alignSelf: 'center', marginBottom: -spacing.md },
+});

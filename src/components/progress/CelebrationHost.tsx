@@ -1,0 +1,111 @@
+import type { TFunction } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp, FadeOut, ZoomIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Celebration } from '../../api/generated';
+import { useServices } from '../../app/useServices';
+import { useAppDispatch, useIsForeground } from '../../store/hooks';
+import { celebrationShown } from '../../store/progress/shownProgressSlice';
+import { useNextCelebration } from '../../store/progress/useNextCelebration';
+import { colors, radii, spacing, withOpacity } from '../../theme';
+import { AppText, Glow } from '../common';
+import { AchievementEmblem } from './AchievementEmblem';
+import { HexEmblem } from './HexEmblem';
+
+const VISIBLE_MS = 2800;
+const EMBLEM_SIZE = 38;
+
+function describeCelebration(celebration: Celebration, t: TFunction) {
+  switch (celebration.kind) {
+    case 'task':
+      return {
+        emblem: <HexEmblem icon={Check} color="discipline" size={EMBLEM_SIZE} />,
+        title: t(`progress.taskGoal.${celebration.taskType}`, { count: celebration.target }),
+        reward: t('progress.xpGain', { xp: celebration.xp }),
+      };
+    case 'level':
+      return {
+        emblem: <HexEmblem icon={ChevronsUp} color="gold" size={EMBLEM_SIZE} />,
+        title: t('progress.level', { level: celebration.level }),
+      };
+    case 'achievement':
+      return {
+        emblem: <AchievementEmblem code={celebration.code} size={EMBLEM_SIZE} />,
+        title: t(`progress.achievementName.${celebration.code}`),
+      };
+  }
+}
+
+/** Shows the signed-in user's celebrations one at a time, above any screen. */
+export function CelebrationHost() {
+  const celebration = useNextCelebration();
+  const isForeground = useIsForeground();
+  return celebration && isForeground ? (
+    <CelebrationBanner key={celebration.id} celebration={celebration} />
+  ) : null;
+}
+
+function CelebrationBanner({ celebration }: { celebration: Celebration }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { haptics } = useServices();
+  const dispatch = useAppDispatch();
+  const { emblem, title, reward } = describeCelebration(celebration, t);
+  const caption = t(`progress.celebration.${celebration.kind}`);
+  const announcement = [caption, title, reward].filter(Boolean).join(', ');
+
+  useEffect(() => {
+    haptics.trigger('success');
+    AccessibilityInfo.announceForAccessibility(announcement);
+    const timer = setTimeout(() => dispatch(celebrationShown(celebration.id)), VISIBLE_MS);
+    return () => clearTimeout(timer);
+  }, [announcement, celebration.id, dispatch, haptics]);
+
+  return (
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOut}
+      style={[styles.banner, { top }]}
+      testID="celebration"
+    >
+      <Glow opacity={0.2} />
+      <Animated.View entering={ZoomIn.springify()}>{emblem}</Animated.View>
+      <View style={styles.texts}>
+        <AppText variant="labelSmall" color="accent">
+          {caption}
+        </AppText>
+        <AppText weight="semibold">{title}</AppText>
+      </View>
+      {reward && (
+        <AppText weight="semibold" color="accent" isNumeric>
+          {reward}
+        </AppText>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It covers the header, above where toasts appear, and lets touches through.
+  banner: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 5,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: withOpacity(colors.accent, 0.4),
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceRaised,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  texts: { flex: 1 },
+});

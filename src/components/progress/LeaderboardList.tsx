@@ -1,0 +1,46 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Leaderboard } from '../../api/generated';
+import { colors, sizes, spacing } from '../../theme';
+import { AppText } from '../common';
+import { LeaderboardItem } from './LeaderboardItem';
+import { MOVEMENT_COLORS } from './movementColors';
+
+/** The zones come from each row's `movement`, which is what the rollover will apply. */
+export function LeaderboardList({ leaderboard: { rows, standing } }: { leaderboard: Leaderboard }) {
+  return (
+    <View testID="leaderboard-list">
+      {rows.map((row, index) => (
+        <Fragment key={row.rank}>
+          {row.movement === 'down' && rows[index - 1]?.movement !== 'down' && <ZoneDivider movement="down" />}
+          <LeaderboardItem row={row} isOwn={row.rank === standing.rank} />
+          {row.movement === 'up' && rows[index + 1]?.movement !== 'up' && <ZoneDivider movement="up" />}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function ZoneDivider({ movement }: { movement: 'up' | 'down' }) {
+  const { t } = useTranslation();
+  const Icon = movement === 'up' ? ArrowUp : ArrowDown;
+  const color = MOVEMENT_COLORS[movement];
+  return (
+    <View style={styles.divider}>
+      <View style={styles.line} />
+      <Icon color={colors[color]} size={sizes.iconSmall} />
+      <AppText variant="bodySmall" weight="semibold" color={color}>
+        {t(`progress.leaderboard.zone.${movement}`)}
+      </AppText>
+      <View style={styles.line} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  line: { flex: 1, height: 1, backgroundColor: colors.divider },
+});

@@ -1,0 +1,87 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Check from 'lucide-react-native/icons/check';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Star from 'lucide-react-native/icons/star';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DailyTask, TaskType } from '../../api/generated';
+import { sizes, spacing } from '../../theme';
+import { AppText, Card, IconTile, ProgressBar, SectionHeader, Touchable } from '../common';
+import { useRemainingTime } from './useRemainingTime';
+
+const TASK_ICONS = {
+  check_watchlist: Star,
+  read_news: Newspaper,
+  make_trade: ArrowLeftRight,
+  close_profit: TrendingUp,
+};
+
+type TaskListProps = { tasks: DailyTask[]; endsAt: string; onSelect: (type: TaskType) => void };
+
+export function TaskList({ tasks, endsAt, onSelect }: TaskListProps) {
+  const { t } = useTranslation();
+  const remainingTime = useRemainingTime(endsAt);
+  return (
+    <>
+      <SectionHeader
+        title={t('progress.tasks.title')}
+        caption={remainingTime ? t('progress.tasks.newIn', { duration: remainingTime }) : undefined}
+      />
+      <Card variant="list" style={styles.card}>
+        {tasks.map((task) => (
+          <TaskRow key={task.id} task={task} onPress={() => onSelect(task.type)} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+function TaskRow({ task, onPress }: { task: DailyTask; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { type, progress, target, xpReward, done } = task;
+  const goal = t(`progress.taskGoal.${type}`, { count: target });
+  const reward = t('progress.xpGain', { xp: xpReward });
+  const status = done
+    ? t('progress.celebration.task')
+    : t('progress.countOfTotal', { value: progress, total: target });
+  const color = done ? 'positive' : 'accent';
+  return (
+    <Touchable
+      accessibilityLabel={[goal, status, reward].join(', ')}
+      onPress={onPress}
+      style={styles.row}
+      testID={`task-${type}`}
+    >
+      <IconTile icon={done ? Check : TASK_ICONS[type]} color={color} />
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText weight="medium" style={styles.goal}>
+            {goal}
+          </AppText>
+          <AppText variant="bodySmall" color="textTertiary" isNumeric>
+            {`${progress}/${target}`}
+          </AppText>
+        </View>
+        <ProgressBar fraction={progress / target} color={color} accessibilityLabel={goal} />
+      </View>
+      <AppText variant="bodySmall" weight="semibold" color={color} isNumeric>
+        {reward}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+  row: {
+    minHeight: sizes.listRow - spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  body: { flex: 1, gap: 6 },
+  texts: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  goal: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+import Info from 'lucide-react-native/icons/info';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetLeaderboardQuery } from '../../api/progressApi';
+import {
+  EmptyState,
+  HeaderAction,
+  ScreenContainer,
+  Skeleton,
+  SkeletonRows,
+  StackHeader,
+  StickyFooter,
+} from '../../components/common';
+import { LeaderboardHeader } from '../../components/progress/LeaderboardHeader';
+import { LeaderboardItem } from '../../components/progress/LeaderboardItem';
+import { LeaderboardList } from '../../components/progress/LeaderboardList';
+import { LeagueRulesSheet } from '../../components/progress/LeagueRulesSheet';
+import { ProgressGuestState } from '../../components/progress/ProgressGuestState';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useCurrentUser } from '../../store/hooks';
+import { RefreshingBody } from './RefreshingBody';
+
+const SKELETON = (
+  <>
+    <Skeleton height={144} />
+    <SkeletonRows rowCount={7} />
+  </>
+);
+
+export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const query = useGetLeaderboardQuery(undefined, { skip: !user });
+  const [isRulesSheetOpen, setIsRulesSheetOpen] = useState(false);
+
+  return (
+    <ScreenContainer testID="leaderboard-screen">
+      <StackHeader
+        title={t('progress.leaderboard.title')}
+        actions={
+          <HeaderAction
+            icon={Info}
+            accessibilityLabel={t('progress.rules.title')}
+            onPress={() => setIsRulesSheetOpen(true)}
+          />
+        }
+      />
+      {user ? (
+        <RefreshingBody query={query} skeleton={SKELETON}>
+          {(leaderboard) => (
+            <>
+              <LeaderboardHeader standing={leaderboard.standing} />
+              {leaderboard.rows.length > 0 ? (
+                <LeaderboardList leaderboard={leaderboard} />
+              ) : (
+                <EmptyState
+                  isCompact
+                  icon={Users}
+                  title={t('progress.leaderboard.emptyTitle')}
+                  message={t('progress.leaderboard.emptyMessage')}
+                  action={{
+                    label: t('progress.leaderboard.emptyAction'),
+                    onPress: () => navigation.popTo('Tabs', { screen: 'Progress' }),
+                  }}
+                />
+              )}
+            </>
+          )}
+        </RefreshingBody>
+      ) : (
+        <ProgressGuestState />
+      )}
+      {user && query.data && (
+        <StickyFooter>
+          <LeaderboardItem
+            row={{ ...query.data.standing, displayName: user.displayName }}
+            isOwn
+            testID="own-row"
+          />
+        </StickyFooter>
+      )}
+      <LeagueRulesSheet isOpen={isRulesSheetOpen} onClose={() => setIsRulesSheetOpen(false)} />
+    </ScreenContainer>
+  );
+}

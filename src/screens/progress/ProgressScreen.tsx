@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { ProgressOverview, TaskType } from '../../api/generated';
+import { useGetProgressQuery } from '../../api/progressApi';
+import { ScreenContainer, Skeleton, TabHeader } from '../../components/common';
+import { AchievementGrid } from '../../components/progress/AchievementGrid';
+import { LeagueCard } from '../../components/progress/LeagueCard';
+import { LeagueResultSheet } from '../../components/progress/LeagueResultSheet';
+import { ProgressGuestState } from '../../components/progress/ProgressGuestState';
+import { StatisticsSection } from '../../components/progress/StatisticsSection';
+import { StreakCard } from '../../components/progress/StreakCard';
+import { TaskList } from '../../components/progress/TaskList';
+import { WelcomeCard } from '../../components/progress/WelcomeCard';
+import type { TabRouteParams } from '../../navigation/routes';
+import { useCurrentUser } from '../../store/hooks';
+import { RefreshingBody } from './RefreshingBody';
+
+const TASK_TABS = {
+  check_watchlist: 'Watchlist',
+  read_news: 'News',
+  make_trade: 'Trade',
+  close_profit: 'Trade',
+} as const satisfies Record<TaskType, keyof TabRouteParams>;
+
+const SKELETON = [144, 68, 220, 120].map((height) => <Skeleton key={height} height={height} />);
+
+export function ProgressScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const query = useGetProgressQuery(undefined, { skip: !user });
+  return (
+    <ScreenContainer testID="progress-screen">
+      <TabHeader title={t('progress.title')} />
+      {user ? (
+        <RefreshingBody query={query} skeleton={SKELETON}>
+          {(progress) => <ProgressSections progress={progress} />}
+        </RefreshingBody>
+      ) : (
+        <ProgressGuestState />
+      )}
+    </ScreenContainer>
+  );
+}
+
+function ProgressSections({ progress }: { progress: ProgressOverview }) {
+  const navigation = useNavigation();
+  const openTab = (screen: keyof TabRouteParams) => navigation.navigate('Tabs', { screen });
+  // Before the first XP, the tasks come first and the league and streak follow.
+  const isNewUser = progress.xp === 0;
+  const standingCards = (
+    <>
+      <LeagueCard
+        progress={progress}
+        variant={isNewUser ? 'plain' : 'gold'}
+        onPress={() => navigation.navigate('Leaderboard')}
+      />
+      <StreakCard progress={progress} />
+    </>
+  );
+  return (
+    <>
+      {isNewUser ? <WelcomeCard /> : standingCards}
+      <TaskList
+        tasks={progress.tasks}
+        endsAt={progress.tasksEndAt}
+        onSelect={(type) => openTab(TASK_TABS[type])}
+      />
+      {isNewUser && standingCards}
+      <AchievementGrid achievements={progress.achievements} />
+      <StatisticsSection statistics={progress.statistics} onOpenTrading={() => openTab('Trade')} />
+      {progress.leagueResult && <LeagueResultSheet result={progress.leagueResult} />}
+    </>
+  );
+}
