@@ -5,8 +5,10 @@ import { pruneNewsJob } from '../features/news/jobs.js';
 import { notificationJobs } from '../features/notifications/jobs.js';
 import { generateDailyTasksJob } from '../features/progress/jobs.js';
 import type { Job } from './defineJob.js';
+import { unlockAbandonedJobsJob } from './unlockAbandonedJobs.js';
 
 export const jobs: Job[] = [
+  unlockAbandonedJobsJob,
   ...accountJobs,
   ...marketJobs,
   ...notificationJobs,

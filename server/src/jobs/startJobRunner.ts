@@ -1,9 +1,17 @@
-import { Logger as WorkerLogger, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+} from 'graphile-worker';
 import type { Dependencies } from '../dependencies.js';
 import type { StopService } from './backgroundServices.js';
 import { jobs } from './jobs.js';
+import { startRepeatingTask } from './startRepeatingTask.js';
 
 const JOB_CONCURRENCY = 4;
+const RUNNER_CHECK_INTERVAL_MS = 5000;
 
 export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   const { pool, logger, metrics } = dependencies;
@@ -27,15 +35,40 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-export async function startJobRunner(dependencies: Dependencies): Promise<StopService> {
+async function startRunner(dependencies: Dependencies): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule, options: { jobKey: name } }] : [],
   );
-  const runner = await run({
+  for (const { task } of cronItems) {
+    await dependencies.pool.query('SELECT graphile_worker.add_job($1, job_key => $1)', [task]);
+  }
+  return run({
     ...createRunnerOptions(dependencies),
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
+    // Only batched results are retried. Unbatched, a job that ends during a database outage ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
-  for (const { task } of cronItems) await runner.addJob(task, {}, { jobKey: task });
-  return () => runner.stop();
+}
+
+/** A runner stops itself after some minutes without a database, so a timer replaces a stopped one. */
+export async function startJobRunner(dependencies: Dependencies): Promise<StopService> {
+  let runner: Runner | undefined;
+
+  async function startRunnerIfStopped() {
+    if (runner) return;
+    try {
+      runner = await startRunner(dependencies);
+      runner.events.once('stop', () => (runner = undefined));
+    } catch (error) {
+      dependencies.logger.error({ error }, 'Job runner failed to start');
+    }
+  }
+
+  const supervisor = startRepeatingTask(startRunnerIfStopped, RUNNER_CHECK_INTERVAL_MS);
+  await supervisor.firstRun;
+  return async () => {
+    await supervisor.stop();
+    await runner?.stop();
+  };
 }
