@@ -6,6 +6,9 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { CoinDetailScreen } from '../screens/coin/CoinDetailScreen';
 import { SentimentScreen } from '../screens/markets/SentimentScreen';
+import { ArticleScreen } from '../screens/news/ArticleScreen';
+import { NewsSearchScreen } from '../screens/news/NewsSearchScreen';
+import { SavedNewsScreen } from '../screens/news/SavedNewsScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
@@ -46,6 +49,9 @@ export function RootNavigator() {
         options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />
+      <Stack.Screen name="Article" component={ArticleScreen} />
+      <Stack.Screen name="NewsSearch" component={NewsSearchScreen} />
+      <Stack.Screen name="SavedNews" component={SavedNewsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CoinListScreen } from '../screens/markets/CoinListScreen';
+import { NewsScreen } from '../screens/news/NewsScreen';
 import type { TabRouteParams } from './routes';
 import { TabBar } from './TabBar';
 import { useDeepLinks } from './useDeepLinks';
@@ -18,7 +19,7 @@ export function TabNavigator() {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Markets" component={CoinListScreen} />
       <Tab.Screen name="Watchlist" component={BlankScreen} />
-      <Tab.Screen name="News" component={BlankScreen} />
+      <Tab.Screen name="News" component={NewsScreen} />
       <Tab.Screen name="Portfolio" component={BlankScreen} />
       <Tab.Screen name="Trade" component={BlankScreen} />
       <Tab.Screen name="Progress" component={BlankScreen} />

@@ -6,6 +6,7 @@ const URL_PREFIX = 'paperwick://';
 /** Path and query parameters become the route's params. Any app or web page can send them. */
 const screens: PathConfigMap<RootRouteParams> = {
   CoinDetail: 'coins/:coinId',
+  Article: 'articles/:newsItemId',
   Alerts: 'alerts',
   RedeemLink: 'sign-in',
 };

@@ -23,6 +23,10 @@ export type RootRouteParams = {
   CoinDetail: { coinId: string };
   Sentiment: undefined;
 
+  Article: { newsItemId: string };
+  NewsSearch: undefined;
+  SavedNews: undefined;
+
   /** `reason` is a translated sentence on why an account is needed. */
   SignIn: { reason?: string; email?: string } | undefined;
   SignUp: RootRouteParams['SignIn'];

@@ -5,6 +5,7 @@ import { deviceSlice } from './deviceSlice';
 import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
 import { recentCoinsSlice } from './market/recentCoinsSlice';
+import { newsSlice } from './news/newsSlice';
 import { portfolioDisplaySlice } from './portfolio/portfolioDisplaySlice';
 import { transactionsSlice } from './portfolio/transactionsSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -24,6 +25,7 @@ export const rootReducer = combineSlices({
   marketData: marketDataReducer,
   marketRefresh: marketRefreshSlice.reducer,
   portfolioDisplay: portfolioDisplaySlice.reducer,
+  news: scopeToUser(newsSlice.reducer),
   preferences: preferencesSlice.reducer,
   recentCoins: scopeToUser(recentCoinsSlice.reducer),
   session: sessionSlice.reducer,

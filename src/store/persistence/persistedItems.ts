@@ -5,6 +5,7 @@ import { sentimentApi } from '../../api/sentimentApi';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { marketDataSchema } from '../market/marketDataSlice';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
+import { persistedNewsItems } from '../news/persistedNewsItems';
 import { portfolioDisplaySchema } from '../portfolio/portfolioDisplaySlice';
 import { transactionItems } from '../portfolio/transactionItems';
 import { preferencesSchema } from '../preferencesSlice';
@@ -33,6 +34,7 @@ export const persistedItems: PersistedItem[] = [
   persistQuery(coinApi.endpoints.getCoin, 20),
   persistQuery(coinApi.endpoints.getCoinChart, 8),
   persistQuery(sentimentApi.endpoints.getSentiment),
+  ...persistedNewsItems,
   persistSlice('watchlist', { version: 1, schema: watchlistStateSchema, isCache: true }),
   persistSlice('portfolioDisplay', { version: 1, schema: portfolioDisplaySchema, isCache: false }),
   persistQuery(portfolioApi.endpoints.getPortfolioHistory, 4),

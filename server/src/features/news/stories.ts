@@ -1,13 +1,9 @@
+import { groupBy } from '../../arrays.js';
 import { isBreaking } from './breaking/breakingRule.js';
 import type { NewsItem } from './schemas.js';
 import type { NewsItemRow } from './tables.js';
 
-/** Keeps the order of `items` within each cluster. */
-export function groupByCluster(items: Iterable<NewsItemRow>): Map<string, NewsItemRow[]> {
-  const clusters = new Map<string, NewsItemRow[]>();
-  for (const item of items) clusters.set(item.clusterId, [...(clusters.get(item.clusterId) ?? []), item]);
-  return clusters;
-}
+export const groupByCluster = (items: NewsItemRow[]) => groupBy(items, (item) => item.clusterId);
 
 export const mergeCoinTags = (items: NewsItemRow[]): string[] => [
   ...new Set(items.flatMap((item) => item.coinTags)),

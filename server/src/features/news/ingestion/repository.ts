@@ -54,7 +54,7 @@ export async function upsertItems(database: Database, items: NewsItemRow[]): Pro
   const membersById = new Map([...storedMembers, ...items].map((item) => [item.id, item]));
   await database
     .insert(newsClusters)
-    .values([...groupByCluster(membersById.values()).values()].map(summarizeCluster))
+    .values([...groupByCluster([...membersById.values()]).values()].map(summarizeCluster))
     .onConflictDoUpdate({
       target: newsClusters.id,
       set: { ...createOverwriteClause(newsClusters), isPushed: undefined },

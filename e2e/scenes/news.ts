@@ -1,0 +1,142 @@
+import type { NewsItem, NewsPage } from '../../src/api/generated';
+import type { AppDriver } from '../support/AppDriver';
+import type { Scenes } from '../support/scenes';
+
+const EMPTY_PAGE: NewsPage = { items: [], nextCursor: null };
+
+const press = (app: AppDriver, name: string | RegExp) =>
+  app.page.getByRole('button', { name, exact: true }).click();
+
+async function fetchStories(app: AppDriver): Promise<NewsItem[]> {
+  return (await app.request('GET', '/v1/news?language=en')).items;
+}
+
+async function startOnNews(app: AppDriver) {
+  await app.start();
+  await app.navigate('News');
+}
+
+async function openFeed(app: AppDriver) {
+  await startOnNews(app);
+  await app.page.getByTestId('lead-story').getByRole('button').first().waitFor();
+}
+
+async function openGroupedStory(app: AppDriver) {
+  const story = (await fetchStories(app)).find(({ relatedItems }) => relatedItems.length > 0);
+  await app.start();
+  await app.navigate('Article', { newsItemId: story?.id });
+  await app.page.getByRole('button', { name: 'Share' }).waitFor();
+}
+
+async function searchFor(app: AppDriver, text: string) {
+  await app.start();
+  await app.navigate('NewsSearch');
+  await app.page.getByPlaceholder('Search news').fill(text);
+}
+
+async function openSavedNews(app: AppDriver, expectedText: string) {
+  await app.start();
+  await app.navigate('SavedNews');
+  await app.page.getByText(expectedText).first().waitFor();
+}
+
+export const scenes: Scenes = {
+  feed: openFeed,
+  async extremes(app) {
+    const [story] = await fetchStories(app);
+    const variants = [
+      {
+        source: 'Demo '.repeat(12).trim(),
+        title: 'Lorem ipsum dolor sit amet. '.repeat(10),
+        analysis: true,
+        coinTags: ['bitcoin', 'ethereum', 'solana', 'xana'],
+      },
+      { coinTags: [], imageUrl: 'http://127.0.0.1/missing.png' },
+      { coinTags: ['xana', 'bitcoin', 'solana'], publishedAt: '2026-03-04T10:00:00.000Z' },
+    ];
+    const items = variants.map((fields) => ({ ...story, id: crypto.randomUUID(), ...fields }));
+    await app.stubRequests('/v1/news', { items, nextCursor: null });
+    await openFeed(app);
+  },
+  async newStories(app) {
+    const stories = await fetchStories(app);
+    await app.stubRequests('/v1/news', { items: stories.slice(2), nextCursor: null });
+    await openFeed(app);
+    await app.stubRequests('/v1/news', { items: stories, nextCursor: null });
+    await app.page.evaluate(() => window.preview.refreshData());
+    await app.page.getByRole('button', { name: 'New stories' }).waitFor();
+  },
+  async coinFilter(app) {
+    await app.start();
+    await app.navigate('News', { coinId: 'bitcoin' });
+    await app.page.getByTestId('lead-story').waitFor();
+  },
+  async languages(app) {
+    await openFeed(app);
+    await press(app, /^News languages/);
+    await app.page.getByText('Nederlands').waitFor();
+  },
+  async myCoinsGuest(app) {
+    await startOnNews(app);
+    await press(app, 'My coins');
+  },
+  async myCoinsEmpty(app) {
+    await app.signUp();
+    await startOnNews(app);
+    await press(app, 'My coins');
+  },
+  async loading(app) {
+    await app.hangRequests('/v1/news');
+    await startOnNews(app);
+    await app.page.getByTestId('news-feed').getByLabel('Loading').waitFor();
+  },
+  async empty(app) {
+    await app.stubRequests('/v1/news', EMPTY_PAGE);
+    await startOnNews(app);
+    await app.page.getByText('No stories yet').waitFor();
+  },
+  async error(app) {
+    await app.failRequests('/v1/news');
+    await startOnNews(app);
+    await app.page.getByTestId('news-feed').getByRole('button', { name: 'Retry' }).waitFor();
+  },
+  async offline(app) {
+    await openFeed(app);
+    await app.setOnline(false);
+    await app.page.getByText('Stories and prices may be stale.').waitFor();
+  },
+  async article(app) {
+    await openGroupedStory(app);
+    await app.page.frameLocator('iframe').getByRole('heading').waitFor();
+  },
+  async articleOffline(app) {
+    await openGroupedStory(app);
+    await app.setOnline(false);
+    await app.page.getByText('The page didn’t load').waitFor();
+  },
+  async articleUnavailable(app) {
+    await app.start();
+    await app.navigate('Article', { newsItemId: crypto.randomUUID() });
+    await app.page.getByText('This article is no longer available').waitFor();
+  },
+  searchBlank: (app) => searchFor(app, ''),
+  async search(app) {
+    await searchFor(app, 'bitcoin');
+    await app.page.getByTestId('story-row').first().waitFor();
+  },
+  async searchNoMatch(app) {
+    await searchFor(app, 'zzzz');
+    await app.page.getByText('No stories match').waitFor();
+  },
+  async saved(app) {
+    await app.signUp();
+    for (const { id } of (await fetchStories(app)).slice(0, 4))
+      await app.request('PUT', `/v1/saved-news/${id}`);
+    await openSavedNews(app, 'Demo');
+  },
+  async savedEmpty(app) {
+    await app.signUp();
+    await openSavedNews(app, 'See the latest news');
+  },
+  savedGuest: (app) => openSavedNews(app, 'Keep articles for later'),
+};

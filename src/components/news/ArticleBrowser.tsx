@@ -1,0 +1,53 @@
+import { useEffect, useState } from 'react';
+import type { NewsItem } from '../../api/generated';
+import { useRecordArticleOpenedMutation } from '../../api/newsApi';
+import { getDomain } from '../../domain/news/getDomain';
+import { listStoryArticles } from '../../domain/news/stories';
+import { useAppDispatch, useCurrentUser, useIsOnline } from '../../store/hooks';
+import { storyRead } from '../../store/news/newsSlice';
+import { Chip, ChipRow } from '../common';
+import { ArticleHeader } from './ArticleHeader';
+import { ArticlePage } from './ArticlePage';
+
+/** Shows one article of `story` at a time, with a chip for each of its publishers. */
+export function ArticleBrowser({ story }: { story: NewsItem }) {
+  const dispatch = useAppDispatch();
+  const isSignedIn = useCurrentUser() !== null;
+  const isOnline = useIsOnline();
+  const [recordArticleOpened] = useRecordArticleOpenedMutation();
+  const [{ articleId, pageUrl }, setPage] = useState({ articleId: story.id, pageUrl: story.url });
+  const articles = listStoryArticles(story);
+  const article = articles.find(({ id }) => id === articleId) ?? story;
+
+  useEffect(() => {
+    if (isOnline) dispatch(storyRead(story));
+  }, [story, isOnline, dispatch]);
+
+  useEffect(() => {
+    if (isSignedIn && isOnline) void recordArticleOpened(articleId);
+  }, [articleId, isSignedIn, isOnline, recordArticleOpened]);
+
+  function handleUrlChange(url: string) {
+    // A web view also reports "about:blank", which must reach neither the header nor the system browser.
+    if (getDomain(url)) setPage({ articleId, pageUrl: url });
+  }
+
+  return (
+    <>
+      <ArticleHeader article={article} pageUrl={pageUrl} />
+      {articles.length > 1 && (
+        <ChipRow>
+          {articles.map(({ id, source, url }) => (
+            <Chip
+              key={id}
+              label={source}
+              isSelected={id === articleId}
+              onPress={() => id !== articleId && setPage({ articleId: id, pageUrl: url })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <ArticlePage key={articleId} article={article} onUrlChange={handleUrlChange} />
+    </>
+  );
+}

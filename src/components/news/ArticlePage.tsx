@@ -1,0 +1,70 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { NewsItem } from '../../api/generated';
+import { useServices } from '../../app/useServices';
+import { useIsOnline } from '../../store/hooks';
+import { colors } from '../../theme';
+import { AppText, Card, EmptyState, ScreenScroll } from '../common';
+
+/** The bar shows at once, before the web view reports anything. */
+const INITIAL_PROGRESS = 0.1;
+
+type ArticlePageProps = { article: NewsItem; onUrlChange: (url: string) => void };
+
+/** The publisher's page with its load progress. When it fails, the stored summary stands in. */
+export function ArticlePage({ article, onUrlChange }: ArticlePageProps) {
+  const { t } = useTranslation();
+  const { WebView } = useServices();
+  const isOnline = useIsOnline();
+  const [progress, setProgress] = useState(INITIAL_PROGRESS);
+  const [hasFailed, setHasFailed] = useState(false);
+  const handleError = useCallback(() => setHasFailed(true), []);
+
+  function retryLoading() {
+    setProgress(INITIAL_PROGRESS);
+    setHasFailed(false);
+  }
+
+  if (hasFailed) {
+    return (
+      <ScreenScroll>
+        <Card>
+          <AppText variant="heading">{article.title}</AppText>
+          {article.summary !== '' && <AppText color="textSecondary">{article.summary}</AppText>}
+        </Card>
+        <EmptyState
+          icon={CloudAlert}
+          color="negative"
+          title={t('news.article.failed')}
+          message={isOnline ? t('news.article.failedOnline') : t('news.article.failedOffline')}
+          action={{ label: t('common.retry'), onPress: retryLoading }}
+        />
+      </ScreenScroll>
+    );
+  }
+
+  const percent = Math.round(progress * 100);
+  return (
+    <View style={styles.page}>
+      <WebView url={article.url} onProgress={setProgress} onUrlChange={onUrlChange} onError={handleError} />
+      {progress < 1 && (
+        <View
+          accessible
+          role="progressbar"
+          accessibilityLabel={t('common.loading')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={[styles.progress, { width: `${percent}%` }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
+  progress: { position: 'absolute', top: 0, left: 0, height: 3, backgroundColor: colors.accent },
+});

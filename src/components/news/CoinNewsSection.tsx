@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getErrorMessage } from '../../api/apiError';
+import { useGetLatestNewsQuery } from '../../api/newsApi';
+import { EmptyState, ErrorState, SectionHeader, TextButton } from '../common';
+import { StoryRow } from './StoryRow';
+import { StorySkeleton } from './StorySkeleton';
+import { useNewsLanguages } from './useNewsLanguages';
+import { useServerMinute } from './useServerMinute';
+
+const STORY_COUNT = 3;
+
+/** One coin's latest stories, with a link to all of them on the News tab. */
+export function CoinNewsSection({ coinId }: { coinId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nowMs = useServerMinute();
+  const { languages } = useNewsLanguages();
+  const {
+    currentData: page,
+    error,
+    isFetching,
+    refetch,
+  } = useGetLatestNewsQuery({ coinId, language: languages.join(','), limit: STORY_COUNT });
+
+  const openNewsTab = () =>
+    navigation.navigate('Tabs', { screen: 'News', params: { coinId } }, { pop: true });
+
+  return (
+    <View testID="coin-news">
+      <SectionHeader
+        title={t('news.title')}
+        action={
+          page?.nextCursor ? <TextButton label={t('common.seeAll')} onPress={openNewsTab} /> : undefined
+        }
+      />
+      {page?.items.map((story) => (
+        <StoryRow key={story.id} story={story} nowMs={nowMs} omittedCoinId={coinId} />
+      ))}
+      {page?.items.length === 0 && <EmptyState icon={Newspaper} title={t('news.empty.coin')} isCompact />}
+      {!page &&
+        (error && !isFetching ? (
+          <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} isCompact />
+        ) : (
+          <StorySkeleton rowCount={STORY_COUNT} />
+        ))}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useCoin } from '../../store/market';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { AppText, CoinLogo, SignedText, Touchable } from '../common';
+
+const TAG_HEIGHT = 24;
+const TARGET_OVERHANG = (sizes.touchTarget - TAG_HEIGHT) / 2;
+
+function CoinTag({ coinId }: { coinId: string }) {
+  const navigation = useNavigation();
+  const { formatSignedPercent } = useFormatters();
+  const coin = useCoin(coinId);
+  if (!coin) return null;
+
+  const change = formatSignedPercent(coin.change24hPct);
+  return (
+    <Touchable
+      accessibilityLabel={`${coin.name}, ${change}`}
+      onPress={() => navigation.navigate('CoinDetail', { coinId })}
+      style={styles.target}
+    >
+      <View style={styles.tag}>
+        <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} size={14} />
+        <AppText variant="bodySmall" weight="medium" numberOfLines={1} style={styles.symbol}>
+          {coin.symbol}
+        </AppText>
+        <SignedText variant="bodySmall" value={coin.change24hPct}>
+          {change}
+        </SignedText>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Each coin with its live 24-hour change. A tag opens its coin. */
+export function CoinTags({ coinIds }: { coinIds: string[] }) {
+  if (coinIds.length === 0) return null;
+  return (
+    <View style={styles.tags}>
+      {coinIds.map((coinId) => (
+        <CoinTag key={coinId} coinId={coinId} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginBottom: -TARGET_OVERHANG },
+  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  tag: {
+    minHeight: TAG_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 6,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surfaceRaised,
+  },
+  symbol: { flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { AppText, Touchable } from '../common';
+
+/** Floats over the top of its parent. */
+export function NewStoriesPill({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      accessibilityLabel={t('news.newStories')}
+      aria-live="polite"
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={styles.pill}>
+        <ArrowUp color={colors.textOnFill} size={sizes.iconSmall} />
+        <AppText weight="semibold" color="textOnFill">
+          {t('news.newStories')}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    boxShadow: `0 4px 16px ${colors.backdrop}`,
+  },
+});

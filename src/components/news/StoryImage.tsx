@@ -1,0 +1,64 @@
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useState } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { NewsItem } from '../../api/generated';
+import { useCoin } from '../../store/market';
+import { colors, pickSeriesColor, radii } from '../../theme';
+import { CoinLogo, Glow } from '../common';
+
+const LOGO_BLUR_RADIUS = 30;
+
+type StoryImageProps = { story: NewsItem; logoSize: number; style: StyleProp<ViewStyle> };
+
+/** The publisher's image. Until it loads, or without one, the first coin's logo shows on a ground of its own colors. */
+export function StoryImage({ story, logoSize, style }: StoryImageProps) {
+  const coin = useCoin(story.coinTags[0]);
+  // A recycled list row keeps its state, so the load is stored with the URL it belongs to.
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
+  const { imageUrl } = story;
+  const isImageLoaded = imageUrl !== null && imageUrl === loadedUrl;
+
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {!isImageLoaded && (
+        <>
+          {coin?.logoUrl ? (
+            <Image
+              source={{ uri: coin.logoUrl }}
+              blurRadius={LOGO_BLUR_RADIUS}
+              resizeMode="stretch"
+              style={styles.tint}
+            />
+          ) : (
+            <Glow color={pickSeriesColor(story.source)} opacity={0.3} />
+          )}
+          {coin ? (
+            <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} size={logoSize} />
+          ) : (
+            <Newspaper color={colors.textSecondary} size={logoSize * 0.75} strokeWidth={1.5} />
+          )}
+        </>
+      )}
+      {imageUrl !== null && (
+        <Image
+          key={imageUrl}
+          source={{ uri: imageUrl }}
+          resizeMethod="resize"
+          onLoad={() => setLoadedUrl(imageUrl)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+    overflow: 'hidden',
+  },
+  tint: { position: 'absolute', top: '-45%', left: '-20%', width: '100%', height: '140%', opacity: 0.35 },
+});

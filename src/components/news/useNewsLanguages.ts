@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
+import type { Language } from '../../i18n/languages';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useAppDispatch, useAppSelector, useCurrentUser, useIsOnline } from '../../store/hooks';
+import { guestLanguagesChanged } from '../../store/news/newsSlice';
+import { showErrorToast } from '../auth/showErrorToast';
+import { showToast } from '../common';
+
+/** The languages that the user reads news in: by default the app's language and English. */
+export function useNewsLanguages() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const appLanguage = useLanguage();
+  const isOnline = useIsOnline();
+  const isGuest = useCurrentUser() === null;
+  const guestLanguages = useAppSelector((state) => state.news.guestLanguages);
+  const { currentData: preferences } = useGetNewsPreferencesQuery(undefined, { skip: isGuest });
+  const [updatePreferences] = useUpdateNewsPreferencesMutation();
+
+  async function setLanguages(languages: Language[]) {
+    if (isGuest) return void dispatch(guestLanguagesChanged(languages));
+    if (!isOnline) return showToast({ message: t('news.languages.offline') });
+    const { error } = await updatePreferences({ languages });
+    if (error) showErrorToast(error, t);
+  }
+
+  const chosenLanguages = isGuest ? guestLanguages : preferences?.languages;
+  return { languages: chosenLanguages ?? [...new Set<Language>([appLanguage, 'en'])], setLanguages };
+}

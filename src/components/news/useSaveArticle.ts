@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { NewsItem } from '../../api/generated';
+import { useSetArticleSavedMutation } from '../../api/newsApi';
+import { useServices } from '../../app/useServices';
+import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useIsOnline } from '../../store/hooks';
+import { showErrorToast } from '../auth/showErrorToast';
+import { showToast } from '../common';
+
+/** Returns a function that saves an article or removes it from the saved ones, with Undo. */
+export function useSaveArticle(): (item: NewsItem, isSaved: boolean) => void {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const isOnline = useIsOnline();
+  const requireAccount = useRequireAccount();
+  const [setArticleSaved] = useSetArticleSavedMutation();
+
+  async function sendChange(item: NewsItem, isSaved: boolean) {
+    haptics.trigger('selection');
+    const { error } = await setArticleSaved({ item, isSaved });
+    if (error) return showErrorToast(error, t);
+    if (isSaved) return showToast({ tone: 'success', message: t('news.saved.added') });
+    showToast({
+      message: t('news.saved.removed'),
+      action: { label: t('common.undo'), onPress: () => void sendChange(item, true) },
+    });
+  }
+
+  return (item, isSaved) => {
+    if (isOnline) requireAccount(t('news.saved.signInReason'), () => void sendChange(item, isSaved));
+    else showToast({ message: t('news.saved.offline') });
+  };
+}

@@ -1,0 +1,45 @@
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage, isRefusalError } from '../../api/apiError';
+import { useGetNewsItemQuery } from '../../api/newsApi';
+import { EmptyState, ErrorState, ScreenContainer, ScreenScroll, StackHeader } from '../../components/common';
+import { ArticleBrowser } from '../../components/news/ArticleBrowser';
+import { StorySkeleton } from '../../components/news/StorySkeleton';
+import type { RootScreenProps } from '../../navigation/routes';
+
+/** The route carries an id and no URL, so a deep link cannot open an arbitrary page inside the app. */
+export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>) {
+  const { t } = useTranslation();
+  const {
+    currentData: story,
+    error,
+    isFetching,
+    refetch,
+  } = useGetNewsItemQuery(route.params.newsItemId, { refetchOnMountOrArgChange: false });
+
+  function renderPlaceholder() {
+    if (!error || isFetching) return <StorySkeleton rowCount={2} hasLeadCard />;
+    if (!isRefusalError(error)) return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
+    const openNewsTab = () => navigation.popTo('Tabs', { screen: 'News' });
+    return (
+      <EmptyState
+        icon={Newspaper}
+        title={t('news.article.unavailable')}
+        action={{ label: t('news.showLatest'), onPress: openNewsTab }}
+      />
+    );
+  }
+
+  return (
+    <ScreenContainer testID="article-screen">
+      {story ? (
+        <ArticleBrowser key={story.id} story={story} />
+      ) : (
+        <>
+          <StackHeader />
+          <ScreenScroll>{renderPlaceholder()}</ScreenScroll>
+        </>
+      )}
+    </ScreenContainer>
+  );
+}

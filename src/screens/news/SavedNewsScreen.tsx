@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/apiError';
+import { useGetSavedNewsQuery } from '../../api/newsApi';
+import {
+  EmptyState,
+  ErrorState,
+  GuestState,
+  HeaderAction,
+  PullToRefresh,
+  ScreenContainer,
+  StackHeader,
+  useBottomPadding,
+} from '../../components/common';
+import { NewsOfflineBanner } from '../../components/news/NewsOfflineBanner';
+import { StoryRow } from '../../components/news/StoryRow';
+import { StorySkeleton } from '../../components/news/StorySkeleton';
+import { useSaveArticle } from '../../components/news/useSaveArticle';
+import { useServerMinute } from '../../components/news/useServerMinute';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useCurrentUser } from '../../store/hooks';
+import { useLiveQuotes } from '../../store/market';
+import { spacing } from '../../theme';
+
+export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
+  const { t } = useTranslation();
+  const nowMs = useServerMinute();
+  const paddingBottom = useBottomPadding();
+  const requireAccount = useRequireAccount();
+  const saveArticle = useSaveArticle();
+  const isGuest = useCurrentUser() === null;
+  const {
+    currentData: savedNews,
+    error,
+    isFetching,
+    refetch,
+  } = useGetSavedNewsQuery(undefined, { skip: isGuest });
+  useLiveQuotes();
+
+  function renderPlaceholder() {
+    const content = {
+      icon: Bookmark,
+      title: t('news.saved.emptyTitle'),
+      message: t('news.saved.emptyMessage'),
+    };
+    if (isGuest)
+      return <GuestState {...content} onSignIn={() => requireAccount(t('news.saved.signInReason'))} />;
+    if (savedNews)
+      return (
+        <EmptyState
+          {...content}
+          action={{ label: t('news.showLatest'), onPress: () => navigation.goBack() }}
+        />
+      );
+    return error && !isFetching ? (
+      <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />
+    ) : (
+      <StorySkeleton rowCount={5} />
+    );
+  }
+
+  return (
+    <ScreenContainer testID="saved-news-screen">
+      <StackHeader title={t('news.saved.title')} />
+      {!isGuest && <NewsOfflineBanner />}
+      <FlashList
+        data={savedNews?.items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => (
+          <StoryRow
+            story={item}
+            nowMs={nowMs}
+            action={
+              <HeaderAction
+                icon={Bookmark}
+                color="accent"
+                isFilled
+                accessibilityLabel={t('news.saved.remove')}
+                onPress={() => saveArticle(item, false)}
+                style={styles.removeAction}
+              />
+            }
+          />
+        )}
+        ListEmptyComponent={renderPlaceholder()}
+        refreshControl={isGuest ? undefined : <PullToRefresh onRefresh={refetch} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
+        indicatorStyle="white"
+      />
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  removeAction: { marginBottom: -spacing.md },
+});
