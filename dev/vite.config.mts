@@ -18,7 +18,7 @@ export default defineConfig(({ mode }) => {
     clearScreen: false,
     define,
     plugins: [createWorkletsPlugin()],
-    resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+    resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     oxc: { jsx: { runtime: 'automatic' } },
     optimizeDeps: {
       rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [createWorkletsPlugin()], transform: { define } },
