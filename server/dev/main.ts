@@ -16,6 +16,7 @@ import { startServer } from '../src/startServer.js';
 import { createDatabaseIfMissing, getDatabaseName } from './databases.js';
 import { readDevConfig } from './devConfig.js';
 import { DEV_RATE_LIMITS } from './devRateLimits.js';
+import { createLeagueRouter } from './leagues/createLeagueRouter.js';
 import { createOutboxRouter } from './mail/createOutboxRouter.js';
 import { startSmtpOutbox } from './mail/smtpOutbox.js';
 import { createNewsRouter } from './news/createNewsRouter.js';
@@ -55,7 +56,7 @@ if (!NEWS_FEEDS_FILE) await pollNews(dependencies);
 await seedDatabase(dependencies);
 
 /** Routes under /dev, for the preview's control panel and the end-to-end tests. */
-const devRouters: Router[] = [createOutboxRouter(outbox.emails)];
+const devRouters: Router[] = [createOutboxRouter(outbox.emails), createLeagueRouter(dependencies)];
 if (!PRICE_FEED_URL) devRouters.push(createPriceRouter(dependencies, simulatedPriceSource));
 if (!NEWS_FEEDS_FILE) devRouters.push(createNewsRouter(dependencies, simulatedNewsSource));
 

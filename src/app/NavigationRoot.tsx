@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { ToastHost } from '../components/common';
+import { CelebrationHost } from '../components/progress/CelebrationHost';
 import { navigationTheme } from '../navigation/navigationTheme';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { navigationRef } from '../navigation/routes';
@@ -19,6 +20,7 @@ export function NavigationRoot() {
           {user && <SignedInEffects />}
         </BottomSheetModalProvider>
       </NavigationContainer>
+      {user && <CelebrationHost />}
       <ToastHost />
     </>
   );

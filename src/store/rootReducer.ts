@@ -9,6 +9,7 @@ import { newsSlice } from './news/newsSlice';
 import { portfolioDisplaySlice } from './portfolio/portfolioDisplaySlice';
 import { transactionsSlice } from './portfolio/transactionsSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { shownProgressSlice } from './progress/shownProgressSlice';
 import { sessionEnded, sessionSlice } from './session/sessionSlice';
 import { watchlistSlice } from './watchlist/watchlistSlice';
 import { writeQueueSlice } from './writeQueue/writeQueueSlice';
@@ -29,6 +30,7 @@ export const rootReducer = combineSlices({
   preferences: preferencesSlice.reducer,
   recentCoins: scopeToUser(recentCoinsSlice.reducer),
   session: sessionSlice.reducer,
+  shownProgress: scopeToUser(shownProgressSlice.reducer),
   transactions: scopeToUser(transactionsSlice.reducer),
   watchlist: scopeToUser(watchlistSlice.reducer),
   writeQueue: scopeToUser(writeQueueSlice.reducer),
