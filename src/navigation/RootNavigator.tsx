@@ -13,6 +13,10 @@ import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ArchivedTradesScreen } from '../screens/trading/ArchivedTradesScreen';
+import { PastReviewsScreen } from '../screens/trading/PastReviewsScreen';
+import { PositionScreen } from '../screens/trading/PositionScreen';
+import { TradeFeedbackScreen } from '../screens/trading/TradeFeedbackScreen';
 import { useAppSelector } from '../store/hooks';
 import type { RootRouteParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -49,6 +53,14 @@ export function RootNavigator() {
         options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />
+      <Stack.Screen
+        name="Position"
+        component={PositionScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="ArchivedTrades" component={ArchivedTradesScreen} />
+      <Stack.Screen name="TradeFeedback" component={TradeFeedbackScreen} />
+      <Stack.Screen name="PastReviews" component={PastReviewsScreen} />
       <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="NewsSearch" component={NewsSearchScreen} />
       <Stack.Screen name="SavedNews" component={SavedNewsScreen} />

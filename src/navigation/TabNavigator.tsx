@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CoinListScreen } from '../screens/markets/CoinListScreen';
 import { NewsScreen } from '../screens/news/NewsScreen';
+import { MockTradingScreen } from '../screens/trading/MockTradingScreen';
 import type { TabRouteParams } from './routes';
 import { TabBar } from './TabBar';
 import { useDeepLinks } from './useDeepLinks';
@@ -21,7 +22,7 @@ export function TabNavigator() {
       <Tab.Screen name="Watchlist" component={BlankScreen} />
       <Tab.Screen name="News" component={NewsScreen} />
       <Tab.Screen name="Portfolio" component={BlankScreen} />
-      <Tab.Screen name="Trade" component={BlankScreen} />
+      <Tab.Screen name="Trade" component={MockTradingScreen} />
       <Tab.Screen name="Progress" component={BlankScreen} />
     </Tab.Navigator>
   );

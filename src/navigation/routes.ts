@@ -45,6 +45,13 @@ export type RootRouteParams = {
   TransactionForm: { transactionId?: string; coinId?: string } | undefined;
   Holding: { coinId: string };
 
+  /** An open position or a closed trade. */
+  Position: { tradeId: string };
+  ArchivedTrades: undefined;
+  /** Opens the past review `feedbackId`, or else requests one of `tradeIds`, by default the latest 20 trades. */
+  TradeFeedback: { feedbackId?: string; tradeIds?: string[] };
+  PastReviews: undefined;
+
   Leaderboard: undefined;
 };
 

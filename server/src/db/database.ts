@@ -3,7 +3,7 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-const MAX_CONNECTION_COUNT = 16;
+export const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** The pool or an open SQL transaction: repositories accept either. */

@@ -13,7 +13,11 @@ export const decimalSchema = z.string().regex(/^-?\d+(\.\d+)?$/);
 /** A non-negative decimal in a request. The digit limits bound the cost of arithmetic on it. */
 export const decimalInputSchema = z.string().regex(/^\d{1,20}(\.\d{1,20})?$/);
 
-export const positiveDecimalInputSchema = decimalInputSchema.regex(/[1-9]/);
+// One pattern, because the app's schema generator cannot combine two.
+export const positiveDecimalInputSchema = z
+  .string()
+  .regex(/^(?=.*[1-9])\d{1,20}(\.\d{1,20})?$/)
+  .meta({ id: 'PositiveDecimalInput' });
 
 export const coinIdSchema = z.string().min(1).max(200);
 

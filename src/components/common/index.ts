@@ -19,6 +19,8 @@ export * from './IconTile';
 export * from './ListRow';
 export * from './LogoMark';
 export * from './Monogram';
+export * from './PagedListView';
+export * from './PageStatus';
 export * from './PasswordField';
 export * from './PriceText';
 export * from './ProgressBar';

@@ -1,7 +1,9 @@
 import { coinApi } from '../../api/coinApi';
+import { feedbackApi } from '../../api/feedbackApi';
 import { zUser } from '../../api/generated/zod.gen';
 import { portfolioApi } from '../../api/portfolioApi';
 import { sentimentApi } from '../../api/sentimentApi';
+import { tradingApi } from '../../api/tradingApi';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { marketDataSchema } from '../market/marketDataSlice';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
@@ -12,6 +14,7 @@ import { preferencesSchema } from '../preferencesSlice';
 import { CURRENT_USER_KEY } from '../session/credentials';
 import { watchlistStateSchema } from '../watchlist/watchlistSlice';
 import { persistSlice, type PersistedItem } from './persistedItem';
+import { persistFirstPage } from './persistFirstPage';
 import { persistQuery } from './persistQuery';
 
 const currentUserItem: PersistedItem = {
@@ -39,4 +42,10 @@ export const persistedItems: PersistedItem[] = [
   persistSlice('portfolioDisplay', { version: 1, schema: portfolioDisplaySchema, isCache: false }),
   persistQuery(portfolioApi.endpoints.getPortfolioHistory, 4),
   ...transactionItems,
+  persistQuery(tradingApi.endpoints.getMockAccount),
+  persistQuery(tradingApi.endpoints.getEquityCurve),
+  persistQuery(tradingApi.endpoints.getMockTrade, 20),
+  persistFirstPage(tradingApi.endpoints.getClosedTrades, 2),
+  persistQuery(feedbackApi.endpoints.getFeedback, 5),
+  persistFirstPage(feedbackApi.endpoints.getPastReviews),
 ];

@@ -1,0 +1,36 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import type { PagedList } from '../../api/usePagedList';
+import { spacing } from '../../theme';
+import { PageStatus } from './PageStatus';
+import { PullToRefresh } from './PullToRefresh';
+import { useBottomPadding } from './useBottomPadding';
+
+type PagedListViewProps<Item> = {
+  list: PagedList<Item>;
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+};
+
+/** The whole body of a screen that is one paged list. */
+export function PagedListView<Item extends { id: string }>({
+  list,
+  renderItem,
+  emptyState,
+}: PagedListViewProps<Item>) {
+  const paddingBottom = useBottomPadding();
+  return (
+    <FlashList
+      data={list.items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ListFooterComponent={list.items?.length === 0 ? emptyState : <PageStatus list={list} />}
+      onEndReached={list.loadNextPage}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+      indicatorStyle="white"
+      contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
+    />
+  );
+}

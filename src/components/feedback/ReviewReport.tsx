@@ -1,0 +1,36 @@
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
+import { useTranslation } from 'react-i18next';
+import type { TradeFeedback } from '../../api/generated';
+import { AppText, Banner, SectionHeader } from '../common';
+import { HabitChangesCard } from './HabitChangesCard';
+import { HoldingTimeCard } from './HoldingTimeCard';
+import { RecommendationCard } from './RecommendationCard';
+import { ReviewSummaryCard } from './ReviewSummaryCard';
+
+export function ReviewReport({ feedback }: { feedback: TradeFeedback }) {
+  const { t } = useTranslation();
+  const { strength, findings, trades, habitChanges } = feedback;
+  return (
+    <>
+      <ReviewSummaryCard feedback={feedback} />
+      {strength !== null && (
+        <Banner icon={ThumbsUp} color="positive" title={t('feedback.strength')} message={strength} />
+      )}
+      <SectionHeader title={t('trading.trade.holdingTime')} caption={t('feedback.holding.median')} />
+      <HoldingTimeCard feedback={feedback} />
+      <SectionHeader title={t('feedback.recommendations')} />
+      {findings.map((finding, index) => (
+        <RecommendationCard key={finding.code} rank={index + 1} finding={finding} reviewedTrades={trades} />
+      ))}
+      {habitChanges && (
+        <>
+          <SectionHeader title={t('feedback.changes.title')} />
+          <HabitChangesCard changes={habitChanges} />
+        </>
+      )}
+      <AppText variant="bodySmall" color="textTertiary" align="center">
+        {feedback.disclaimer}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { TradeFeedback } from '../../api/generated';
+import { useFormatters } from '../../i18n/useFormatters';
+import { colors, sizes, spacing } from '../../theme';
+import { AppText, Card, getChangeColor, StatCell, StatGroup, Tag } from '../common';
+
+export function ReviewSummaryCard({ feedback }: { feedback: TradeFeedback }) {
+  const { t } = useTranslation();
+  const { formatDayMonth, formatNumber, formatPercent, formatSignedNumber } = useFormatters();
+  const { tradeCount, winCount, netPnlUsdt, profitFactor } = feedback.statistics;
+  return (
+    <Card variant="gold">
+      <View style={styles.caption}>
+        <Sparkles color={colors.accent} size={sizes.iconSmall} />
+        <AppText variant="bodySmall" weight="semibold" color="accent" style={styles.captionText}>
+          {`${t('feedback.scope', { count: tradeCount })} · ${formatDayMonth(feedback.createdAt)}`}
+        </AppText>
+        {feedback.isEarlySign && <Tag label={t('feedback.earlySign')} />}
+      </View>
+      <AppText variant="heading" weight="regular" testID="feedback-summary">
+        {feedback.summary}
+      </AppText>
+      <StatGroup>
+        <StatCell
+          label={t('feedback.netResult')}
+          value={formatSignedNumber(netPnlUsdt)}
+          color={getChangeColor(netPnlUsdt)}
+        />
+        <StatCell label={t('feedback.winRate')} value={formatPercent((100 * winCount) / tradeCount, 0)} />
+        <StatCell label={t('feedback.profitFactor')} value={formatNumber(profitFactor, 2)} />
+      </StatGroup>
+      {feedback.isEarlySign && (
+        <AppText variant="bodySmall" color="textTertiary">
+          {t('feedback.earlySignHint')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  captionText: { flex: 1 },
+});

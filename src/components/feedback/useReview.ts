@@ -1,0 +1,37 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetFeedbackQuery, useRequestFeedbackMutation } from '../../api/feedbackApi';
+import { useLanguage } from '../../i18n/useLanguage';
+import type { RootRouteParams } from '../../navigation/routes';
+import { useOnlineGuard } from '../trading/useOnlineGuard';
+
+/** Loads the past review `feedbackId`, or without one requests a new review of `tradeIds`. */
+export function useReview({ feedbackId, tradeIds }: RootRouteParams['TradeFeedback']) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const checkOnline = useOnlineGuard();
+  const [requestFeedback, request] = useRequestFeedbackMutation();
+  // A new review is read back as well, which stores it for offline use.
+  const storedId = feedbackId ?? request.data?.id;
+  const stored = useGetFeedbackQuery(storedId ? { feedbackId: storedId, language } : skipToken);
+  // Each request uses one of the day's slots, so an effect that runs twice must not send two.
+  const hasRequested = useRef(false);
+
+  useEffect(() => {
+    if (feedbackId || hasRequested.current) return;
+    hasRequested.current = true;
+    void requestFeedback({ tradeIds });
+  }, [feedbackId, tradeIds, requestFeedback]);
+
+  function retry() {
+    if (storedId) void stored.refetch();
+    else if (checkOnline(t('feedback.offline'))) void requestFeedback({ tradeIds });
+  }
+
+  return {
+    feedback: stored.currentData ?? request.data,
+    error: request.error ?? (stored.isFetching ? undefined : stored.error),
+    retry,
+  };
+}

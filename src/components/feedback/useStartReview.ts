@@ -1,0 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOnlineGuard } from '../trading/useOnlineGuard';
+
+/** The returned function opens a new review of `tradeIds`, or of the latest trades without them. */
+export function useStartReview(): (tradeIds?: string[]) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checkOnline = useOnlineGuard();
+  return (tradeIds) => {
+    if (checkOnline(t('feedback.offline'))) navigation.navigate('TradeFeedback', { tradeIds });
+  };
+}

@@ -1,0 +1,106 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MockAccount } from '../../api/generated';
+import { useFormatters } from '../../i18n/useFormatters';
+import { sizes, spacing } from '../../theme';
+import {
+  AppText,
+  Card,
+  getChangeColor,
+  Sparkline,
+  StatCell,
+  StatGroup,
+  TextButton,
+  Touchable,
+} from '../common';
+import { PerformanceSheet } from './PerformanceSheet';
+import { ResetAccountSheet } from './ResetAccountSheet';
+import { useAccountPerformance } from './useAccountPerformance';
+
+export function BalanceCard({ account }: { account: MockAccount }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatSignedNumber, formatSignedPercent } = useFormatters();
+  const [openSheet, setOpenSheet] = useState<'reset' | 'performance' | null>(null);
+  const performance = useAccountPerformance(account);
+  const { valuation, points, comparison } = performance;
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <Card variant="gold" style={styles.card}>
+      <View style={styles.row}>
+        <AppText variant="bodySmall" color="textSecondary" style={styles.label}>
+          {t('trading.balance.title')}
+        </AppText>
+        <TextButton
+          label={t('trading.reset.title')}
+          icon={RotateCcw}
+          color="textSecondary"
+          onPress={() => setOpenSheet('reset')}
+          style={styles.label}
+        />
+      </View>
+      <View style={[styles.row, styles.totalRow]}>
+        <AppText variant="display" isNumeric testID="mock-balance" style={styles.label}>
+          {formatNumber(valuation?.equityUsdt, 2)}
+          <AppText color="textSecondary">{' USDT'}</AppText>
+        </AppText>
+        {points.length > 1 && (
+          <Touchable
+            accessibilityLabel={t('trading.performance.open', {
+              change: formatSignedPercent(valuation?.returnPct),
+            })}
+            onPress={() => setOpenSheet('performance')}
+            style={styles.curve}
+          >
+            <Sparkline
+              values={points.map(({ value }) => value)}
+              color={getChangeColor(valuation?.returnPct)}
+              width={84}
+              height={32}
+            />
+          </Touchable>
+        )}
+      </View>
+      <StatGroup>
+        <StatCell
+          label={t('trading.balance.cash')}
+          value={formatNumber(account.cashUsdt, 2)}
+          testID="mock-cash"
+        />
+        <StatCell
+          label={t('trading.balance.unrealized')}
+          value={formatSignedNumber(valuation?.unrealizedPnlUsdt)}
+          color={getChangeColor(valuation?.unrealizedPnlUsdt)}
+        />
+        <StatCell
+          label={t('trading.balance.versusBitcoin')}
+          value={formatSignedPercent(comparison?.differencePct)}
+          color={getChangeColor(comparison?.differencePct)}
+        />
+      </StatGroup>
+      <ResetAccountSheet account={account} isOpen={openSheet === 'reset'} onClose={closeSheet} />
+      <PerformanceSheet
+        account={account}
+        performance={performance}
+        isOpen={openSheet === 'performance'}
+        onClose={closeSheet}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm },
+  totalRow: {
+    flexWrap: 'wrap',
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
+    marginBottom: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+
+  curve: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,36 @@
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MockAccount } from '../../api/generated';
+import { findBuyCaution } from '../../domain/trading/orderSize';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useServerClock } from '../../store/hooks';
+import { colors, sizes, spacing } from '../../theme';
+import { AppText } from '../common';
+import { useAccountValuation } from './useAccountValuation';
+
+/** Informs about a risky size; it never blocks the order. */
+export function BuyCautionLine({ account, amountUsdt }: { account: MockAccount; amountUsdt: string }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const getServerTimeMs = useServerClock();
+  const valuation = useAccountValuation(account);
+  const caution = findBuyCaution(amountUsdt, account, valuation?.equityUsdt, getServerTimeMs());
+  if (!caution) return null;
+
+  return (
+    <View style={styles.line}>
+      <Info color={colors.accent} size={sizes.iconSmall} />
+      <AppText variant="bodySmall" color="textSecondary" aria-live="polite" style={styles.text}>
+        {caution.code === 'postLoss'
+          ? t('trading.order.postLossCaution')
+          : t('trading.order.concentrationCaution', { share: formatPercent(caution.sharePct, 0) })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MockAccount, MockOrderReceipt } from '../../api/generated';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { MarketCoin } from '../../store/market';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { AmountField, AppText, Touchable, ValueRow } from '../common';
+import { BuyCautionLine } from './BuyCautionLine';
+import { CashShareControls } from './CashShareControls';
+import { OrderSubmitButton } from './OrderSubmitButton';
+import { useBuyForm } from './useBuyForm';
+
+type BuyPanelProps = {
+  account: MockAccount;
+  coin: MarketCoin;
+  onFilled: (receipt: MockOrderReceipt) => void;
+};
+
+export function BuyPanel({ account, coin, onFilled }: BuyPanelProps) {
+  const { t } = useTranslation();
+  const { formatQuantity, formatUsdtAmount } = useFormatters();
+  const form = useBuyForm(account, coin, onFilled);
+  const { estimate } = form;
+  const isUsdt = form.unit === 'usdt';
+  const unitLabel = isUsdt ? 'USDT' : coin.symbol;
+
+  const unitSwitch = (
+    <Touchable
+      accessibilityLabel={t('trading.order.switchUnit', { unit: isUsdt ? coin.symbol : 'USDT' })}
+      onPress={form.switchUnit}
+      style={styles.unitTarget}
+    >
+      <View style={styles.unit}>
+        <AppText
+          variant="bodySmall"
+          weight="semibold"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.unitLabel}
+        >
+          {unitLabel}
+        </AppText>
+        <ArrowDownUp color={colors.textSecondary} size={12} />
+      </View>
+    </Touchable>
+  );
+
+  return (
+    <View>
+      <AmountField
+        label={t('trading.order.amount')}
+        value={form.text}
+        onChangeText={form.setText}
+        unit={unitLabel}
+        trailing={unitSwitch}
+        error={form.errorMessage}
+        isInline
+      />
+      <CashShareControls
+        cashUsdt={account.cashUsdt}
+        amountUsdt={estimate?.amountUsdt}
+        onChange={form.setAmountUsdt}
+      />
+      <ValueRow
+        label={isUsdt ? t('trading.order.youGet') : t('trading.order.youPay')}
+        value={
+          isUsdt ? formatQuantity(estimate?.quantity, coin.symbol) : formatUsdtAmount(estimate?.amountUsdt)
+        }
+      />
+      {estimate && <BuyCautionLine account={account} amountUsdt={estimate.amountUsdt} />}
+      <OrderSubmitButton coin={coin} side="buy" isLoading={form.isPlacing} onPress={form.submit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  unitTarget: { minHeight: sizes.touchTarget, maxWidth: '40%', justifyContent: 'center' },
+  unit: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.badge,
+    backgroundColor: colors.border,
+  },
+  unitLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,102 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { MockAccount, MockTrade } from '../../api/generated';
+import { spacing } from '../../theme';
+import { AppText, EmptyState, PageStatus, PullToRefresh, useBottomPadding } from '../common';
+import { BalanceCard } from './BalanceCard';
+import { MockOrderForm, type OrderSelection } from './MockOrderForm';
+import { TradeListItem } from './TradeListItem';
+import { TradeListTabs, type TradeListTab } from './TradeListTabs';
+import { useClosedTrades } from './useClosedTrades';
+import { useTradeNavigation } from './useTradeNavigation';
+
+const DEFAULT_SELECTION: OrderSelection = { coinId: 'bitcoin', side: 'buy' };
+// The height of the slider, chips, preview and submit button under the amount field.
+const KEYBOARD_OFFSET = 240;
+
+const renderScrollView = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} {...props} />
+);
+
+type MockAccountViewProps = {
+  account: MockAccount;
+  /** Set by another screen. Each new object fills the form and scrolls to it. */
+  requestedOrder: Partial<OrderSelection> | undefined;
+  onRefresh: () => unknown;
+};
+
+export function MockAccountView({ account, requestedOrder, onRefresh }: MockAccountViewProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<MockTrade>>(null);
+  const paddingBottom = useBottomPadding();
+  const openTrade = useTradeNavigation();
+  const [tab, setTab] = useState<TradeListTab>('open');
+  const [edit, setEdit] = useState<{ selection: OrderSelection; requestedOrder: typeof requestedOrder }>();
+  const closedTrades = useClosedTrades({ archived: false });
+  const selection =
+    edit && edit.requestedOrder === requestedOrder
+      ? edit.selection
+      : { ...DEFAULT_SELECTION, ...requestedOrder };
+  const isOpenTab = tab === 'open';
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [requestedOrder]);
+
+  const trades = isOpenTab ? account.positions : closedTrades.items;
+  const isEmpty = trades?.length === 0;
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={trades}
+      keyExtractor={(trade) => trade.id}
+      renderItem={({ item }) => <TradeListItem trade={item} onPress={openTrade} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <BalanceCard account={account} />
+          <MockOrderForm
+            account={account}
+            selection={selection}
+            onSelectionChange={(next) => setEdit({ selection: next, requestedOrder })}
+          />
+          <TradeListTabs account={account} value={tab} onChange={setTab} />
+        </View>
+      }
+      ListFooterComponent={
+        <>
+          {isEmpty && (
+            <EmptyState
+              icon={ChartCandlestick}
+              title={t(`trading.list.empty.${tab}`)}
+              message={t(`trading.list.emptyHint.${tab}`)}
+              isCompact
+            />
+          )}
+          {!isOpenTab && <PageStatus list={closedTrades} />}
+          <AppText variant="bodySmall" color="textTertiary" align="center" style={styles.disclaimer}>
+            {t('trading.disclaimer')}
+          </AppText>
+        </>
+      }
+      onEndReached={isOpenTab ? undefined : closedTrades.loadNextPage}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderScrollComponent={renderScrollView}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
+      testID="trade-list"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  disclaimer: { marginTop: spacing.xl },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MockAccount } from '../../api/generated';
+import { spacing } from '../../theme';
+import { Chip, TextButton, TextTabs } from '../common';
+import { useStartReview } from '../feedback/useStartReview';
+
+export type TradeListTab = 'open' | 'closed';
+
+type TradeListTabsProps = {
+  account: MockAccount;
+  value: TradeListTab;
+  onChange: (tab: TradeListTab) => void;
+};
+
+export function TradeListTabs({ account, value, onChange }: TradeListTabsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const startReview = useStartReview();
+  return (
+    <View>
+      <View style={[styles.row, styles.spread]}>
+        <TextTabs
+          options={[
+            { value: 'open', label: t('trading.list.open', { positionCount: account.positions.length }) },
+            { value: 'closed', label: t('trading.list.closed') },
+          ]}
+          value={value}
+          onChange={onChange}
+        />
+        <TextButton label={t('feedback.reviewLatest')} icon={Sparkles} onPress={() => startReview()} />
+      </View>
+      {value === 'closed' && (
+        <View style={styles.row}>
+          <Chip
+            label={t('feedback.past.title')}
+            icon={NotebookText}
+            onPress={() => navigation.navigate('PastReviews')}
+          />
+          {account.resetCount > 0 && (
+            <Chip
+              label={t('trading.archive.title')}
+              icon={Archive}
+              onPress={() => navigation.navigate('ArchivedTrades')}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  spread: { justifyContent: 'space-between' },
+});

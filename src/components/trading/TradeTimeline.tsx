@@ -1,0 +1,54 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
+import type { MockTradeDetail } from '../../api/generated';
+import { useFormatters } from '../../i18n/useFormatters';
+import { Card, getChangeColor, IconTile, ListRow } from '../common';
+import { usePnlFormatter } from './usePnlFormatter';
+
+/** A trade's orders with its best and worst moment, in time order. */
+export function TradeTimeline({ detail: { trade, orders } }: { detail: MockTradeDetail }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatPlainPrice, formatQuantity } = useFormatters();
+  const formatPnl = usePnlFormatter();
+
+  const excursions = [
+    { icon: TrendingUp, title: t('trading.trade.best'), ...trade.maxFavorableExcursion },
+    { icon: TrendingDown, title: t('trading.trade.worst'), ...trade.maxAdverseExcursion },
+  ].map(({ pnlUsdt, ...event }) => ({
+    ...event,
+    color: getChangeColor(pnlUsdt),
+    detail: formatPnl(pnlUsdt, trade.costUsdt),
+  }));
+  const fills = orders.map((order) => ({
+    icon: order.side === 'buy' ? LogIn : LogOut,
+    title: t(`trading.filled.${order.side}`, { quantity: formatQuantity(order.quantity) }),
+    time: order.filledAt,
+    priceUsd: order.priceUsd,
+    color: 'textSecondary' as const,
+    detail: order.isAtLastQuote ? t('trading.trade.lastKnownPrice') : undefined,
+  }));
+  // The sort is stable, so an excursion at the time of the entry stays after the first buy.
+  const events = [...fills.slice(0, 1), ...excursions, ...fills.slice(1)].sort(
+    (first, second) => Date.parse(first.time) - Date.parse(second.time),
+  );
+
+  return (
+    <Card variant="list">
+      {events.map(({ icon, title, time, priceUsd, color, detail }, index) => (
+        <ListRow
+          key={index}
+          leading={<IconTile icon={icon} color={color} size={32} />}
+          title={title}
+          subtitle={formatDateTime(time)}
+          value={formatPlainPrice(priceUsd)}
+          detail={detail}
+          detailColor={color}
+          hasDivider={index < events.length - 1}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,11 @@
+import { useIsOnline } from '../../store/hooks';
+import { showToast } from '../common';
+
+/** The returned function tells whether the phone is online, and shows `offlineMessage` in a toast if it is not. */
+export function useOnlineGuard(): (offlineMessage: string) => boolean {
+  const isOnline = useIsOnline();
+  return (offlineMessage) => {
+    if (!isOnline) showToast({ message: offlineMessage });
+    return isOnline;
+  };
+}

@@ -1,0 +1,45 @@
+import Big from 'big.js';
+import type { MockAccount, MockTrade } from '../../api/generated';
+
+type TradeSize = Pick<MockTrade, 'quantity' | 'costUsdt'>;
+
+export const calculateReturnPct = (pnlUsdt: string, costUsdt: string) =>
+  (100 * Number(pnlUsdt)) / Number(costUsdt);
+
+export function valuePosition({ quantity, costUsdt }: TradeSize, priceUsd: string) {
+  const valueUsdt = Big(quantity).times(priceUsd);
+  const pnlUsdt = valueUsdt.minus(costUsdt).toFixed();
+  return { valueUsdt: valueUsdt.toFixed(), pnlUsdt, returnPct: calculateReturnPct(pnlUsdt, costUsdt) };
+}
+
+export type AccountValuation = { equityUsdt: string; unrealizedPnlUsdt: string; returnPct: number };
+
+/** Null while a position's price is unknown: a partial total would look like a loss. */
+export function valueAccount(
+  { cashUsdt, initialCashUsdt, positions }: MockAccount,
+  coinsById: Record<string, { priceUsd: string } | undefined>,
+): AccountValuation | null {
+  let equityUsdt = Big(cashUsdt);
+  let unrealizedPnlUsdt = Big('0');
+  for (const position of positions) {
+    const coin = coinsById[position.coinId];
+    if (!coin) return null;
+    const { valueUsdt, pnlUsdt } = valuePosition(position, coin.priceUsd);
+    equityUsdt = equityUsdt.plus(valueUsdt);
+    unrealizedPnlUsdt = unrealizedPnlUsdt.plus(pnlUsdt);
+  }
+  return {
+    equityUsdt: equityUsdt.toFixed(),
+    unrealizedPnlUsdt: unrealizedPnlUsdt.toFixed(),
+    returnPct: calculateReturnPct(equityUsdt.minus(initialCashUsdt).toFixed(), initialCashUsdt),
+  };
+}
+
+/** The account against its initial cash held in Bitcoin. `differencePct` is in percentage points. */
+export function compareWithBitcoin(accountReturnPct: number, startPriceUsd: string, currentPriceUsd: string) {
+  const bitcoinReturnPct = 100 * (Number(currentPriceUsd) / Number(startPriceUsd) - 1);
+  return { bitcoinReturnPct, differencePct: accountReturnPct - bitcoinReturnPct };
+}
+
+export const getHoldMs = ({ entryAt, exitAt }: Pick<MockTrade, 'entryAt' | 'exitAt'>, nowMs: number) =>
+  Math.max(0, (exitAt === null ? nowMs : Date.parse(exitAt)) - Date.parse(entryAt));

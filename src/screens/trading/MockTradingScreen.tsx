@@ -1,0 +1,87 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../api/apiError';
+import { tradingApi, useGetMockAccountQuery } from '../../api/tradingApi';
+import {
+  ErrorState,
+  GuestState,
+  ScreenContainer,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+  TabHeader,
+} from '../../components/common';
+import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
+import { MockAccountView } from '../../components/trading/MockAccountView';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useAppDispatch, useCurrentUser } from '../../store/hooks';
+import { useLiveQuotes } from '../../store/market';
+import { spacing } from '../../theme';
+
+export function MockTradingScreen({ route }: TabScreenProps<'Trade'>) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  return (
+    <ScreenContainer>
+      <TabHeader title={t('trading.title')} />
+      {user ? <SignedInContent key={user.id} requestedOrder={route.params} /> : <GuestContent />}
+    </ScreenContainer>
+  );
+}
+
+function SignedInContent({ requestedOrder }: { requestedOrder: TabScreenProps<'Trade'>['route']['params'] }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const refreshQuotes = useLiveQuotes();
+  const { data: account, error, isFetching, refetch } = useGetMockAccountQuery();
+
+  function refreshAll() {
+    dispatch(tradingApi.util.invalidateTags(['MockAccount']));
+    return refreshQuotes();
+  }
+
+  if (account) {
+    return (
+      <>
+        <StalePricesBanner style={styles.banner} />
+        <MockAccountView account={account} requestedOrder={requestedOrder} onRefresh={refreshAll} />
+      </>
+    );
+  }
+  if (error && !isFetching) return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton height={140} />
+      <Skeleton height={340} />
+      <SkeletonRows rowCount={2} />
+    </SkeletonGroup>
+  );
+}
+
+function GuestContent() {
+  const { t } = useTranslation();
+  const requireAccount = useRequireAccount();
+  return (
+    <GuestState
+      icon={ArrowLeftRight}
+      title={t('trading.guest.title')}
+      message={t('trading.disclaimer')}
+      benefits={[
+        { icon: Wallet, title: t('trading.guest.prices'), subtitle: t('trading.guest.pricesDetail') },
+        { icon: Sparkles, title: t('trading.guest.feedback'), subtitle: t('trading.guest.feedbackDetail') },
+        { icon: Trophy, title: t('trading.guest.progress'), subtitle: t('trading.guest.progressDetail') },
+      ]}
+      onSignIn={() => requireAccount(t('trading.guest.reason'))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  skeleton: { paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,53 @@
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { useGetFeedbackQuotaQuery, useGetPastReviewsInfiniteQuery } from '../../api/feedbackApi';
+import { usePagedList } from '../../api/usePagedList';
+import {
+  EmptyState,
+  IconTile,
+  ListRow,
+  PagedListView,
+  ScreenContainer,
+  StackHeader,
+} from '../../components/common';
+import { useStartReview } from '../../components/feedback/useStartReview';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useLanguage } from '../../i18n/useLanguage';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function PastReviewsScreen({ navigation }: RootScreenProps<'PastReviews'>) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const language = useLanguage();
+  const startReview = useStartReview();
+  const reviews = usePagedList(useGetPastReviewsInfiniteQuery({ language }));
+  const { data: quota } = useGetFeedbackQuotaQuery();
+
+  return (
+    <ScreenContainer>
+      <StackHeader title={t('feedback.past.title')} caption={quota && t('feedback.remaining', quota)} />
+      <PagedListView
+        list={reviews}
+        renderItem={({ id, createdAt, summary }) => (
+          <ListRow
+            leading={<IconTile icon={Sparkles} />}
+            title={formatDateTime(createdAt)}
+            subtitle={summary}
+            hasChevron
+            onPress={() => navigation.navigate('TradeFeedback', { feedbackId: id })}
+            testID="past-review"
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={NotebookText}
+            title={t('feedback.past.empty')}
+            message={t('feedback.past.hint')}
+            action={{ label: t('feedback.reviewLatest'), onPress: () => startReview() }}
+          />
+        }
+      />
+    </ScreenContainer>
+  );
+}
