@@ -53,7 +53,7 @@ describe.each(LANGUAGES)('the %s catalog', (language) => {
 });
 
 it('puts no suffix on a placeholder in Turkish, where it would depend on the value', () => {
-  expect([...readCatalog('tr')].filter(([, text]) => /}}['’]?\p{Ll}/u.test(text))).toEqual([]);
+  expect([...readCatalog('tr')].filter(([, text]) => /\}\}['’]?\p{Ll}/u.test(text))).toEqual([]);
 });
 
 it('uses every key in the source, literally or through a template', () => {

@@ -52,8 +52,8 @@ export const CoinListItem = memo(function CoinListItem({ coinId, onPress }: Coin
       <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <AppText weight="semibold" numberOfLines={1} style={styles.grow}>
-            {coin.symbol}{' '}
+          <AppText color="textTertiary" numberOfLines={1} style={styles.grow}>
+            <AppText weight="semibold">{coin.symbol}</AppText>{' '}
             {coin.name !== coin.symbol && (
               <AppText variant="bodySmall" color="textTertiary">
                 {coin.name}
@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   grow: { flex: 1 },
-  sparkline: { height: 18 },
+  sparkline: { top: 3, marginVertical: -2 },
   price: { minWidth: 82 },
 });

@@ -96,7 +96,7 @@ function Tile({
 }
 
 const styles = StyleSheet.create({
-  heatmap: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  heatmap: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
   legend: { flexDirection: 'row', gap: 2, borderRadius: radii.badge, overflow: 'hidden' },
   legendStep: { flex: 1, alignItems: 'center', paddingVertical: spacing.xs },
   tile: {

@@ -4,16 +4,22 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DEFAULT_SORTS, MARKET_TABS, type MarketTab } from '../../domain/markets/marketTabs';
+import {
+  DEFAULT_SORTS,
+  MARKET_TABS,
+  MIN_MOVER_VOLUME_USD,
+  type MarketTab,
+} from '../../domain/markets/marketTabs';
 import type { CoinSort } from '../../domain/markets/sortCoins';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { colors, spacing } from '../../theme';
-import { EmptyState, PullToRefresh, TextTabs } from '../common';
+import { AppText, EmptyState, PullToRefresh, TextTabs } from '../common';
 import { SentimentCard } from '../sentiment/SentimentCard';
 import { CoinListItem } from './CoinListItem';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
 import { Heatmap } from './Heatmap';
-import { MarketFootnote } from './MarketFootnote';
+import { PriceSourceNote } from './PriceSourceNote';
 import { SortHeader } from './SortHeader';
 import { useTabCoinIds } from './useCoinIds';
 
@@ -35,6 +41,7 @@ export const MarketList = memo(function MarketList({
   onRefresh,
 }: MarketListProps) {
   const { t } = useTranslation();
+  const { formatCompactUsd } = useFormatters();
   const listRef = useRef<FlashListRef<string>>(null);
   const scrollOffsetRef = useRef(0);
   const [{ tab, sort }, setView] = useState<{ tab: MarketTab; sort: CoinSort }>({
@@ -76,7 +83,11 @@ export const MarketList = memo(function MarketList({
           isCompact
         />
       )}
-      <MarketFootnote tab={tab} />
+      {(tab === 'gainers' || tab === 'losers') && (
+        <AppText variant="bodySmall" color="textTertiary" align="center" style={styles.note}>
+          {t('markets.moversNote', { volume: formatCompactUsd(MIN_MOVER_VOLUME_USD) })}
+        </AppText>
+      )}
     </>
   ) : (
     <View style={styles.inset}>
@@ -98,6 +109,7 @@ export const MarketList = memo(function MarketList({
       ListHeaderComponent={
         <View style={styles.inset}>
           <SentimentCard onPress={onSentimentPress} />
+          <PriceSourceNote />
         </View>
       }
       ListFooterComponent={footer}
@@ -114,5 +126,6 @@ export const MarketList = memo(function MarketList({
 const styles = StyleSheet.create({
   controls: { backgroundColor: colors.background },
   tabs: { paddingLeft: spacing.screen },
+  note: { padding: spacing.screen },
   inset: { paddingHorizontal: spacing.screen },
 });

@@ -3,7 +3,7 @@ import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy';
 import type { MarketCoin } from './marketData';
 
 const TILE_GAP = 2;
-const TARGET_MIN_TILE_AREA = 54 * 54;
+const TARGET_MIN_TILE_AREA = 50 * 50;
 const MIN_HEIGHT = 360;
 const MAX_HEIGHT = 1200;
 
@@ -12,7 +12,7 @@ export type HeatmapTile = { coin: MarketCoin; left: number; top: number; width: 
 type HeatmapNode = { coin?: MarketCoin; children?: HeatmapNode[] };
 
 // On a linear scale the top coin takes half the map and most tiles are too small to read or tap.
-const getWeight = (coin: MarketCoin) => Math.sqrt(Number(coin.marketCapUsd));
+const getWeight = (coin: MarketCoin) => Math.cbrt(Number(coin.marketCapUsd));
 
 /** Lays out `coins`, which must have positive market caps. The map is tall enough for its smallest tile to be tappable. */
 export function layOutHeatmap(

@@ -1,0 +1,21 @@
+import type { Coin } from '../src/api/generated';
+import { FakeResponse } from './fakeApi';
+import { createCoinList, createQuoteList } from './marketFactories';
+
+/** Serves `coins` as the list, quoted at the time of each request. Assign to the result's fields to change the market. */
+export function serveMarket(api, coins: Partial<Coin>[] = [{}]) {
+  const market = { coins, unlistedCoins: [] as Partial<Coin>[], serverClockOffsetMs: 0, quoteAgeMs: 0 };
+
+  function respond(listedCoins: Partial<Coin>[], toBody) {
+    const serverTimeMs = Date.now() + market.serverClockOffsetMs;
+    const list = createCoinList(listedCoins, new Date(serverTimeMs - market.quoteAgeMs).toISOString());
+    return new FakeResponse(200, toBody(list), { date: new Date(serverTimeMs).toUTCString() });
+  }
+
+  api.on('GET /v1/quotes', () => respond(market.coins, createQuoteList));
+  api.on('GET /v1/coins', ({ query }) => {
+    const requestedCoins = market.unlistedCoins.filter(({ id }) => query.ids?.split(',').includes(id));
+    return respond(query.ids ? requestedCoins : market.coins, (list) => list);
+  });
+  return market;
+}
