@@ -9,6 +9,9 @@ import { SentimentScreen } from '../screens/markets/SentimentScreen';
 import { ArticleScreen } from '../screens/news/ArticleScreen';
 import { NewsSearchScreen } from '../screens/news/NewsSearchScreen';
 import { SavedNewsScreen } from '../screens/news/SavedNewsScreen';
+import { HoldingScreen } from '../screens/portfolio/HoldingScreen';
+import { PortfolioImportScreen } from '../screens/portfolio/PortfolioImportScreen';
+import { TransactionFormScreen } from '../screens/portfolio/TransactionFormScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
@@ -52,6 +55,9 @@ export function RootNavigator() {
         // A swipe across the chart scrubs it; only one from the screen's edge goes back.
         options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen name="Holding" component={HoldingScreen} />
+      <Stack.Screen name="PortfolioImport" component={PortfolioImportScreen} />
+      <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />
       <Stack.Screen
         name="Position"

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CoinListScreen } from '../screens/markets/CoinListScreen';
 import { NewsScreen } from '../screens/news/NewsScreen';
+import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
 import { MockTradingScreen } from '../screens/trading/MockTradingScreen';
+import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import type { TabRouteParams } from './routes';
 import { TabBar } from './TabBar';
 import { useDeepLinks } from './useDeepLinks';
@@ -19,9 +21,9 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Markets" component={CoinListScreen} />
-      <Tab.Screen name="Watchlist" component={BlankScreen} />
+      <Tab.Screen name="Watchlist" component={WatchlistScreen} />
       <Tab.Screen name="News" component={NewsScreen} />
-      <Tab.Screen name="Portfolio" component={BlankScreen} />
+      <Tab.Screen name="Portfolio" component={PortfolioScreen} />
       <Tab.Screen name="Trade" component={MockTradingScreen} />
       <Tab.Screen name="Progress" component={BlankScreen} />
     </Tab.Navigator>

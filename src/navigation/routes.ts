@@ -42,8 +42,9 @@ export type RootRouteParams = {
   AlertForm:
     { alertId?: string; coinId?: string; direction?: 'above' | 'below'; target?: string } | undefined;
 
-  TransactionForm: { transactionId?: string; coinId?: string } | undefined;
+  TransactionForm: { transactionId?: string; coinId?: string; refusedWriteId?: string } | undefined;
   Holding: { coinId: string };
+  PortfolioImport: undefined;
 
   /** An open position or a closed trade. */
   Position: { tradeId: string };

@@ -5,7 +5,7 @@ import { ZERO } from '../../domain/portfolio/holdings';
 import { useCoin } from '../../store/market';
 import { Card, getChangeColor, IconTile, ListRow } from '../common';
 import { usePrivateFormatters } from './usePrivateFormatters';
-import { useValuedHolding } from './useValuedHolding';
+import { useValuedHolding } from './useValuedHoldings';
 
 /** Renders nothing unless the user holds the coin. */
 export function CoinHoldingCard({ coinId }: { coinId: string }) {

@@ -1,0 +1,78 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { OptionalNumeric } from '../../i18n/digits';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { amountVisibilityToggled } from '../../store/portfolio/portfolioDisplaySlice';
+import { colors, sizes, spacing } from '../../theme';
+import { AppText, Card, SignedText, Touchable } from '../common';
+import { usePrivateFormatters } from './usePrivateFormatters';
+
+// A longer amount would not fit a 320-point screen in the display size.
+const MAX_DISPLAY_LENGTH = 13;
+
+type TotalCardProps = {
+  label: string;
+  valueUsd: OptionalNumeric;
+  pnlUsd: OptionalNumeric;
+  pnlPct: number | null;
+  children?: ReactNode;
+};
+
+/** A value with its P/L, under a label that hides and shows all amounts. */
+export function TotalCard({ label, valueUsd, pnlUsd, pnlPct, children }: TotalCardProps) {
+  const { t } = useTranslation();
+  const { formatPnl, formatUsdAmount } = usePrivateFormatters();
+  const dispatch = useAppDispatch();
+  const areAmountsHidden = useAppSelector((state) => state.portfolioDisplay.areAmountsHidden);
+  const EyeIcon = areAmountsHidden ? EyeOff : Eye;
+  const value = formatUsdAmount(valueUsd);
+
+  return (
+    <Card variant="gold" style={styles.card}>
+      <View>
+        <Touchable
+          accessibilityLabel={t(areAmountsHidden ? 'portfolio.showAmounts' : 'portfolio.hideAmounts')}
+          onPress={() => dispatch(amountVisibilityToggled())}
+          style={styles.label}
+        >
+          <AppText variant="bodySmall" color="textSecondary">
+            {label}
+          </AppText>
+          <EyeIcon color={colors.textSecondary} size={sizes.iconSmall} />
+        </Touchable>
+        <AppText
+          variant={value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          accessibilityLabel={`${label}, ${value}`}
+          isNumeric
+          testID="total-value"
+        >
+          {value}
+        </AppText>
+        <View accessible style={styles.pnl}>
+          <SignedText value={pnlUsd} weight="medium" testID="total-pnl">
+            {formatPnl({ pnlUsd, pnlPct })}
+          </SignedText>
+          <AppText color="textTertiary">{t('portfolio.totalPnl')}</AppText>
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0 },
+  label: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginBottom: -spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  pnl: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: 2 },
+});

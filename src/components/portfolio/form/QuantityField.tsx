@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { calculateSellableQuantity } from '../../../domain/portfolio/holdings';
+import { useDecimalInput } from '../../../i18n/useDecimalInput';
+import { useAppSelector } from '../../../store/hooks';
+import { useCoin } from '../../../store/market';
+import { selectTransactionsByCoinId } from '../../../store/portfolio/selectors';
+import { spacing } from '../../../theme';
+import { AmountField, AppText, TextButton } from '../../common';
+import { usePrivateFormatters } from '../usePrivateFormatters';
+import type { TransactionFormValues } from './useTransactionForm';
+
+export function QuantityField({ transactionId }: { transactionId: string }) {
+  const { t } = useTranslation();
+  const { formatInput } = useDecimalInput();
+  const { formatQuantity } = usePrivateFormatters();
+  const { control } = useFormContext<TransactionFormValues>();
+  const { field, fieldState } = useController({ control, name: 'quantity' });
+  const [side, coinId, date] = useWatch({ control, name: ['side', 'coinId', 'date'] });
+  const symbol = useCoin(coinId || undefined)?.symbol ?? '';
+  const transactions = useAppSelector((state) => selectTransactionsByCoinId(state).get(coinId));
+
+  const sellableQuantity = useMemo(() => {
+    if (side !== 'sell' || !coinId) return undefined;
+    return calculateSellableQuantity(transactions?.filter(({ id }) => id !== transactionId) ?? [], date);
+  }, [side, coinId, transactions, transactionId, date]);
+
+  return (
+    <View style={{ gap: spacing.xs }}>
+      <AmountField
+        label={t('portfolio.quantity')}
+        unit={symbol}
+        value={field.value}
+        onChangeText={field.onChange}
+        error={fieldState.error?.message}
+        trailing={
+          sellableQuantity && (
+            <TextButton
+              label={t('portfolio.form.max')}
+              onPress={() => field.onChange(formatInput(sellableQuantity))}
+            />
+          )
+        }
+        testID="quantity-field"
+      />
+      {sellableQuantity && (
+        <AppText variant="bodySmall" color="textTertiary">
+          {t('portfolio.form.available', { quantity: formatQuantity(sellableQuantity, symbol) })}
+        </AppText>
+      )}
+    </View>
+  );
+}

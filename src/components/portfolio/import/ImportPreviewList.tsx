@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ImportAnswers, ImportRow, SkippedImportRow } from '../../../api/generated';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
+import { AppText, Banner, Card, IconTile, ListRow, Switch, TextButton, TextTabs } from '../../common';
+import { FORMAT_NAMES } from './ImportIntroduction';
+import { ImportQuestions } from './ImportQuestions';
+import { ImportedRow, SkippedRow } from './ImportRows';
+import type { ImportDraft } from './useCsvImport';
+
+const TABS = ['addedRows', 'skippedRows', 'existingRows'] as const;
+
+type ImportPreviewListProps = {
+  draft: ImportDraft;
+  onAnswer: (changes: ImportAnswers) => void;
+  onChangeFile: () => void;
+};
+
+export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPreviewListProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { preview, answers } = draft;
+  const [chosenTab, setChosenTab] = useState<(typeof TABS)[number]>();
+  const tab = chosenTab ?? TABS.find((name) => preview[name].length > 0) ?? 'addedRows';
+  const hasEstimates =
+    answers.skipEstimated || preview.addedRows.some(({ isPriceEstimated }) => isPriceEstimated);
+
+  const header = (
+    <View style={styles.header}>
+      <Card variant="list">
+        <ListRow
+          leading={<IconTile icon={FileSpreadsheet} />}
+          title={draft.fileName}
+          subtitle={FORMAT_NAMES[preview.format]}
+          isTruncated
+          trailing={<TextButton label={t('portfolio.import.changeFile')} onPress={onChangeFile} />}
+          hasDivider={hasEstimates}
+        />
+        {hasEstimates && (
+          <ListRow
+            title={t('portfolio.import.includeEstimates')}
+            subtitle={t('portfolio.import.estimatesExplanation')}
+            trailing={
+              <Switch
+                accessibilityLabel={t('portfolio.import.includeEstimates')}
+                value={!answers.skipEstimated}
+                onValueChange={(value) => onAnswer({ skipEstimated: !value })}
+              />
+            }
+            hasDivider={false}
+          />
+        )}
+      </Card>
+      <ImportQuestions draft={draft} onAnswer={onAnswer} />
+      <Banner icon={Info} message={t('portfolio.import.feesNote')} />
+      {preview.shortenedNoteCount > 0 && (
+        <Banner
+          icon={Info}
+          message={t('portfolio.import.shortenedNotes', { count: preview.shortenedNoteCount })}
+        />
+      )}
+      <TextTabs
+        options={TABS.map((value) => ({
+          value,
+          label: t(`portfolio.import.tabs.${value}`, { total: formatNumber(preview[value].length) }),
+        }))}
+        value={tab}
+        onChange={setChosenTab}
+      />
+    </View>
+  );
+
+  return (
+    <FlashList<ImportRow | SkippedImportRow>
+      data={preview[tab]}
+      getItemType={() => tab}
+      renderItem={({ item }) => ('reason' in item ? <SkippedRow row={item} /> : <ImportedRow row={item} />)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <AppText color="textTertiary" align="center" style={styles.empty}>
+          {t('portfolio.import.noRows')}
+        </AppText>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      indicatorStyle="white"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  empty: { padding: spacing.xxl },
+});

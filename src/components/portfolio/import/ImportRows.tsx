@@ -1,0 +1,38 @@
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import { useTranslation } from 'react-i18next';
+import type { ImportRow, SkippedImportRow } from '../../../api/generated';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { sizes } from '../../../theme';
+import { IconTile } from '../../common';
+import { CoinIcon } from '../../markets/CoinIcon';
+import { PortfolioRow } from '../PortfolioRow';
+import { useTransactionTexts } from '../useTransactionTexts';
+
+export function ImportedRow({ row }: { row: ImportRow }) {
+  const { t } = useTranslation();
+  const { estimateTag, ...texts } = useTransactionTexts(row, row.symbol);
+  const lineTag = { label: t('portfolio.import.line', { line: row.line }) };
+  return (
+    <PortfolioRow
+      {...texts}
+      leading={<CoinIcon coinId={row.coinId} />}
+      tags={[lineTag, estimateTag]}
+      testID="import-row"
+    />
+  );
+}
+
+export function SkippedRow({ row: { line, reason, text } }: { row: SkippedImportRow }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <PortfolioRow
+      leading={<IconTile icon={CircleSlash} color="textSecondary" size={sizes.logo} />}
+      title={t('portfolio.import.line', { line })}
+      subtitle={t(`portfolio.import.reasons.${reason}`, {
+        text: reason === 'future_date' ? formatDate(text) : text,
+      })}
+      testID="skipped-row"
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage, parseApiError } from '../../../api/apiError';
+import type { ImportAnswers, ImportPreview } from '../../../api/generated';
+import { useCommitImportMutation, usePreviewImportMutation } from '../../../api/portfolioApi';
+import { useServices } from '../../../app/useServices';
+import { useAppDispatch, useIsOnline } from '../../../store/hooks';
+import { synchronize, synchronizeAndRefresh } from '../../../store/writeQueue/synchronize';
+import { showToast } from '../../common';
+
+/** The server's limit, checked here too so that a large file is refused before it is read. */
+const MAX_FILE_MEGABYTES = 5;
+
+/** `preview` is always the server's result for exactly this file and these answers. */
+export interface ImportDraft {
+  fileName: string;
+  fileBase64: string;
+  answers: ImportAnswers;
+  preview: ImportPreview;
+}
+
+export function useCsvImport(onImported: (addedCount: number) => void) {
+  const { t } = useTranslation();
+  const { documentPicker } = useServices();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const [requestPreview] = usePreviewImportMutation();
+  const [requestCommit] = useCommitImportMutation();
+  const [draft, setDraft] = useState<ImportDraft>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function runStep(step: () => Promise<void>) {
+    if (isBusy) return;
+    if (!isOnline) return showToast({ message: t('portfolio.menu.needsConnection') });
+    setIsBusy(true);
+    setErrorMessage(undefined);
+    await step().catch((error: unknown) => setErrorMessage(getErrorMessage(error, t)));
+    setIsBusy(false);
+  }
+
+  async function loadPreview({ fileName, fileBase64, answers }: Omit<ImportDraft, 'preview'>) {
+    // The preview compares the file with the server's transactions, so the waiting writes go first.
+    await dispatch(synchronize());
+    setDraft({
+      fileName,
+      fileBase64,
+      answers,
+      preview: await requestPreview({ fileBase64, answers }).unwrap(),
+    });
+  }
+
+  async function chooseFile() {
+    const document = await documentPicker.pickCsvDocument();
+    if (!document) return;
+    setDraft(undefined);
+    if ((document.sizeBytes ?? 0) > MAX_FILE_MEGABYTES * 1024 * 1024) {
+      return setErrorMessage(t('portfolio.import.tooLarge', { limitMb: MAX_FILE_MEGABYTES }));
+    }
+    await loadPreview({ fileName: document.name, fileBase64: await document.readBase64(), answers: {} });
+  }
+
+  async function commitDraft(currentDraft: ImportDraft) {
+    const { fileBase64, answers, preview } = currentDraft;
+    try {
+      await requestCommit({ fileBase64, answers, expectedAddedCount: preview.addedRows.length }).unwrap();
+    } catch (error) {
+      if (parseApiError(error)?.code === 'import_preview_outdated') await loadPreview(currentDraft);
+      throw error;
+    }
+    await dispatch(synchronizeAndRefresh());
+    onImported(preview.addedRows.length);
+  }
+
+  return {
+    draft,
+    errorMessage,
+    isBusy,
+    chooseFile: () => void runStep(chooseFile),
+    changeAnswers: (changes: ImportAnswers) =>
+      draft && void runStep(() => loadPreview({ ...draft, answers: { ...draft.answers, ...changes } })),
+    commit: () => draft && void runStep(() => commitDraft(draft)),
+  };
+}

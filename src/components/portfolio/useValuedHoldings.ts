@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { valueHolding, type ValuedHolding } from '../../domain/portfolio/valuation';
+import { useAppSelector } from '../../store/hooks';
+import { useCoin, useCoins, type MarketCoin } from '../../store/market';
+import { selectHolding, selectHoldings } from '../../store/portfolio/selectors';
+
+export type HoldingWithCoin = ValuedHolding & { coin: MarketCoin | undefined };
+
+/** A price refresh costs one valuation per coin, however many transactions there are. */
+export function useValuedHoldings(): HoldingWithCoin[] {
+  const holdings = useAppSelector(selectHoldings);
+  const coinsById = useCoins(holdings.map(({ coinId }) => coinId));
+  return useMemo(
+    () =>
+      holdings.map((holding) => ({
+        ...valueHolding(holding, coinsById[holding.coinId]),
+        coin: coinsById[holding.coinId],
+      })),
+    [holdings, coinsById],
+  );
+}
+
+/** Undefined when the user has no transaction of the coin. */
+export function useValuedHolding(coinId: string): ValuedHolding | undefined {
+  const coin = useCoin(coinId);
+  const holding = useAppSelector((state) => selectHolding(state, coinId));
+  return holding && valueHolding(holding, coin);
+}

@@ -1,0 +1,81 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import { useServices } from '../../app/useServices';
+import { spacing } from '../../theme';
+import { AppText, PullToRefresh, TextButton, useBottomPadding } from '../common';
+import { StalePricesBanner } from '../markets/StalePricesBanner';
+import { QueueBanners } from '../writeQueue/QueueBanners';
+import { useWatchlistActions } from './useWatchlistActions';
+import { DRAG_DELAY_MS, WatchlistRow } from './WatchlistRow';
+import { WatchlistSummary } from './WatchlistSummary';
+
+// The list's pan must activate just after the row's long press, which it would otherwise cancel.
+const PAN_DELAY_MS = DRAG_DELAY_MS + 30;
+
+export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRefresh: () => unknown }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { removeCoin, reorderCoins } = useWatchlistActions();
+  const paddingBottom = useBottomPadding();
+  const [isReordering, setIsReordering] = useState(false);
+
+  const moveCoin = useCallback(
+    ({ from, to }: { from: number; to: number }) => {
+      if (to < 0 || to >= coinIds.length) return;
+      haptics.trigger('selection');
+      reorderCoins(reorderItems(coinIds, from, to));
+    },
+    [coinIds, haptics, reorderCoins],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.cards}>
+        <StalePricesBanner />
+        <QueueBanners area="watchlist" />
+        <WatchlistSummary coinIds={coinIds} />
+      </View>
+      <View style={styles.toolbar}>
+        <AppText variant="bodySmall" color="textTertiary" style={styles.caption}>
+          {isReordering ? t('watchlist.dragHint') : t('watchlist.count', { count: coinIds.length })}
+        </AppText>
+        <TextButton
+          label={t(isReordering ? 'common.done' : 'watchlist.reorder')}
+          onPress={() => setIsReordering(!isReordering)}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <ReorderableList
+      data={coinIds}
+      keyExtractor={(coinId) => coinId}
+      renderItem={({ item, index }) => (
+        <WatchlistRow
+          coinId={item}
+          index={index}
+          isReordering={isReordering}
+          onRemove={removeCoin}
+          onMove={moveCoin}
+        />
+      )}
+      onReorder={moveCoin}
+      // Outside reorder mode, the delay leaves quick movements to the swipe and to pull-to-refresh.
+      panActivateAfterLongPress={isReordering ? 0 : PAN_DELAY_MS}
+      ListHeaderComponent={header}
+      refreshControl={<PullToRefresh enabled={!isReordering} onRefresh={onRefresh} />}
+      contentContainerStyle={{ paddingBottom }}
+      indicatorStyle="white"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.screen },
+  cards: { gap: spacing.md },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  caption: { flex: 1 },
+});

@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import StarOff from 'lucide-react-native/icons/star-off';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useServices } from '../../app/useServices';
+import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useAppSelector } from '../../store/hooks';
+import { useCoin } from '../../store/market';
+import { selectIsWatchItemWaiting } from '../../store/watchlist/selectors';
+import { colors, sizes, spacing } from '../../theme';
+import { HeaderAction, Touchable } from '../common';
+import { SwipeToRemove } from './SwipeToRemove';
+import { WatchlistRowContent } from './WatchlistRowContent';
+
+export const DRAG_DELAY_MS = 350;
+
+type WatchlistRowProps = {
+  coinId: string;
+  index: number;
+  isReordering: boolean;
+  onRemove: (coinId: string) => void;
+  onMove: (move: { from: number; to: number }) => void;
+};
+
+export const WatchlistRow = memo(function WatchlistRow({
+  coinId,
+  index,
+  isReordering,
+  onRemove,
+  onMove,
+}: WatchlistRowProps) {
+  const { t } = useTranslation();
+  const { formatSignedPercent, formatUsdPrice } = useFormatters();
+  const { haptics } = useServices();
+  const navigation = useNavigation();
+  const drag = useReorderableDrag();
+  const coin = useCoin(coinId);
+  const isWaiting = useAppSelector((state) => selectIsWatchItemWaiting(state, coinId));
+  const isStale = useAppSelector((state) => isStaleInSnapshot(state.marketData, coinId));
+  const name = coin?.name ?? coinId;
+  const labelParts = [
+    name,
+    formatUsdPrice(coin?.priceUsd),
+    formatSignedPercent(coin?.change24hPct),
+    isStale && t('markets.row.stale'),
+    isWaiting && t('queue.waiting'),
+  ];
+
+  const actions = [
+    { name: 'moveUp', label: t('watchlist.moveUp'), run: () => onMove({ from: index, to: index - 1 }) },
+    { name: 'moveDown', label: t('watchlist.moveDown'), run: () => onMove({ from: index, to: index + 1 }) },
+    { name: 'remove', label: t('common.remove'), run: () => onRemove(coinId) },
+  ];
+  const actionProps = {
+    accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
+      actions.find((action) => action.name === nativeEvent.actionName)?.run(),
+  };
+
+  function startDrag() {
+    haptics.trigger('impact');
+    drag();
+  }
+
+  return (
+    <SwipeToRemove isEnabled={!isReordering} onRemove={() => onRemove(coinId)}>
+      {(isSwiping) => (
+        <View style={styles.surface}>
+          <View style={styles.row}>
+            <Touchable
+              {...actionProps}
+              accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+              onPress={
+                isSwiping || isReordering ? undefined : () => navigation.navigate('CoinDetail', { coinId })
+              }
+              onLongPress={isSwiping ? undefined : startDrag}
+              delayLongPress={DRAG_DELAY_MS}
+              style={styles.content}
+              testID={`watchlist-row-${coinId}`}
+            >
+              <WatchlistRowContent
+                coinId={coinId}
+                coin={coin}
+                isWaiting={isWaiting}
+                isStale={isStale}
+                isCompact={isReordering}
+              />
+            </Touchable>
+            {isReordering && (
+              <>
+                <HeaderAction
+                  icon={StarOff}
+                  color="negative"
+                  accessibilityLabel={t('watchlist.removeCoin', { name })}
+                  onPress={() => onRemove(coinId)}
+                />
+                <Touchable
+                  {...actionProps}
+                  accessibilityLabel={t('watchlist.moveCoin', { name })}
+                  onPressIn={startDrag}
+                  style={styles.handle}
+                >
+                  <GripVertical color={colors.textSecondary} size={sizes.iconLarge} />
+                </Touchable>
+              </>
+            )}
+          </View>
+        </View>
+      )}
+    </SwipeToRemove>
+  );
+});
+
+const styles = StyleSheet.create({
+  surface: { paddingHorizontal: spacing.screen, backgroundColor: colors.background },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  content: {
+    flex: 1,
+    minHeight: sizes.listRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: spacing.sm,
+  },
+  handle: {
+    width: sizes.touchTarget,
+    height: sizes.listRow,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { MarketCoin } from '../../store/market';
+import { NARROW_WINDOW_WIDTH } from '../../theme';
+import { AppText, ChangeBadge, CoinLogo, getChangeColor, PriceText, Sparkline, Tag } from '../common';
+import { getWaitingTag } from '../writeQueue/getWaitingTag';
+
+type WatchlistRowContentProps = {
+  coinId: string;
+  coin: MarketCoin | undefined;
+  isWaiting: boolean;
+  isStale: boolean;
+  /** Leaves room for the reorder controls. */
+  isCompact: boolean;
+};
+
+export function WatchlistRowContent({
+  coinId,
+  coin,
+  isWaiting,
+  isStale,
+  isCompact,
+}: WatchlistRowContentProps) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasSparkline = !isCompact && !isWaiting && width / fontScale >= NARROW_WINDOW_WIDTH;
+  const symbol = coin?.symbol ?? coinId;
+
+  return (
+    <>
+      <CoinLogo symbol={symbol} imageUrl={coin?.logoUrl} />
+      <View style={styles.names}>
+        <AppText weight="semibold" numberOfLines={1}>
+          {symbol}
+        </AppText>
+        {isWaiting ? (
+          <View style={styles.tagLine}>
+            <Tag {...getWaitingTag(t)} />
+          </View>
+        ) : (
+          <AppText variant="bodySmall" color="textTertiary" numberOfLines={1}>
+            {coin?.name}
+          </AppText>
+        )}
+      </View>
+      {hasSparkline && (
+        <Sparkline values={coin?.sparkline} color={getChangeColor(coin?.change24hPct)} width={56} />
+      )}
+      <View style={hasSparkline && styles.alignedPrice}>
+        <PriceText
+          coinId={coinId}
+          priceUsd={coin?.priceUsd}
+          weight="semibold"
+          align="right"
+          color={isStale ? 'textTertiary' : 'textPrimary'}
+        />
+        {isStale && (
+          <AppText variant="bodySmall" color="accent" align="right">
+            {t('markets.row.stale')}
+          </AppText>
+        )}
+      </View>
+      {!isCompact && <ChangeBadge changePct={coin?.change24hPct} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { flex: 1, gap: 2 },
+  tagLine: { flexDirection: 'row' },
+  alignedPrice: { minWidth: 92 },
+});

@@ -1,0 +1,54 @@
+import { greatest, least, mean } from 'd3-array';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useCoins, type MarketCoin } from '../../store/market';
+import { spacing } from '../../theme';
+import { AppText, Card, getChangeColor, SignedText, StatCell, StatGroup } from '../common';
+
+const getChangePct = (coin: MarketCoin) => coin.change24hPct;
+
+function MoverCell({ label, coin }: { label: string; coin: MarketCoin | undefined }) {
+  const { formatSignedPercent } = useFormatters();
+  return (
+    <View accessible style={styles.cell}>
+      <AppText variant="bodySmall" color="textTertiary">
+        {label}
+      </AppText>
+      <AppText weight="semibold">
+        {coin && `${coin.symbol} `}
+        <SignedText value={coin?.change24hPct} weight="semibold">
+          {formatSignedPercent(coin?.change24hPct)}
+        </SignedText>
+      </AppText>
+    </View>
+  );
+}
+
+export function WatchlistSummary({ coinIds }: { coinIds: string[] }) {
+  const { t } = useTranslation();
+  const { formatSignedPercent } = useFormatters();
+  const coins = Object.values(useCoins(coinIds)).flatMap((coin) =>
+    coin && coin.change24hPct !== null ? coin : [],
+  );
+  const averageChangePct = mean(coins, getChangePct);
+
+  return (
+    <Card style={styles.card} testID="watchlist-summary">
+      <StatGroup>
+        <StatCell
+          label={t('watchlist.summary.average')}
+          value={formatSignedPercent(averageChangePct)}
+          color={getChangeColor(averageChangePct)}
+        />
+        <MoverCell label={t('watchlist.summary.best')} coin={greatest(coins, getChangePct)} />
+        <MoverCell label={t('watchlist.summary.worst')} coin={least(coins, getChangePct)} />
+      </StatGroup>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  cell: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+});

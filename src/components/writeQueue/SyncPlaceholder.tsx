@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../api/apiError';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSyncError } from '../../store/writeQueue/selectors';
+import { synchronizeAndRefresh } from '../../store/writeQueue/synchronize';
+import { spacing } from '../../theme';
+import { ErrorState, ScreenScroll, Skeleton, SkeletonGroup, SkeletonRows } from '../common';
+import { QueueBanners } from './QueueBanners';
+
+type SyncPlaceholderProps = { area: 'watchlist' | 'portfolio'; cardHeights: number[] };
+
+/** A screen's body until its data has been downloaded once: a skeleton of cards and rows, or the error. */
+export function SyncPlaceholder({ area, cardHeights }: SyncPlaceholderProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const error = useAppSelector(selectSyncError);
+
+  return (
+    <ScreenScroll>
+      <QueueBanners area={area} />
+      {error ? (
+        <ErrorState message={getErrorMessage(error, t)} onRetry={() => dispatch(synchronizeAndRefresh())} />
+      ) : (
+        <SkeletonGroup style={{ gap: spacing.md }}>
+          {cardHeights.map((height) => (
+            <Skeleton key={height} height={height} />
+          ))}
+          <SkeletonRows />
+        </SkeletonGroup>
+      )}
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,21 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../api/apiError';
+import { useAppDispatch } from '../../store/hooks';
+import { useLiveQuotes } from '../../store/market';
+import { synchronizeAndRefresh } from '../../store/writeQueue/synchronize';
+import { showToast } from '../common';
+
+/** Keeps the screen's prices live and fetches other devices' changes on focus. Returns the pull-to-refresh handler. */
+export function useUserDataRefresh(): () => Promise<void> {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const refreshQuotes = useLiveQuotes();
+  useFocusEffect(useCallback(() => void dispatch(synchronizeAndRefresh()), [dispatch]));
+
+  return useCallback(async () => {
+    const [error] = await Promise.all([refreshQuotes(), dispatch(synchronizeAndRefresh())]);
+    if (error) showToast({ tone: 'error', message: getErrorMessage(error, t) });
+  }, [dispatch, refreshQuotes, t]);
+}

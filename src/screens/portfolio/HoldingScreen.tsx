@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  HeaderAction,
+  PullToRefresh,
+  ScreenContainer,
+  SectionHeader,
+  StackHeader,
+  StickyFooter,
+} from '../../components/common';
+import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
+import { HoldingDetails } from '../../components/portfolio/HoldingDetails';
+import { TotalCard } from '../../components/portfolio/TotalCard';
+import { TransactionRow } from '../../components/portfolio/TransactionRow';
+import { useValuedHolding } from '../../components/portfolio/useValuedHoldings';
+import { QueueBanners } from '../../components/writeQueue/QueueBanners';
+import { useUserDataRefresh } from '../../components/writeQueue/useUserDataRefresh';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useAppSelector } from '../../store/hooks';
+import { useCoin } from '../../store/market';
+import { selectTransactionsByCoinId } from '../../store/portfolio/selectors';
+import { spacing } from '../../theme';
+
+export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>) {
+  const { coinId } = route.params;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const requireAccount = useRequireAccount();
+  const refresh = useUserDataRefresh();
+  const coin = useCoin(coinId);
+  const holding = useValuedHolding(coinId);
+  const transactions = useAppSelector((state) => selectTransactionsByCoinId(state).get(coinId));
+  const name = coin?.name ?? coinId;
+
+  const header = (
+    <View style={styles.header}>
+      <StalePricesBanner coinId={coinId} />
+      <QueueBanners area="portfolio" />
+      {holding && (
+        <>
+          <TotalCard
+            label={t('portfolio.yourHolding')}
+            valueUsd={holding.valueUsd}
+            pnlUsd={holding.pnlUsd}
+            pnlPct={holding.pnlPct}
+          />
+          <HoldingDetails holding={holding} />
+          <SectionHeader title={t('portfolio.transactions')} caption={formatNumber(transactions?.length)} />
+        </>
+      )}
+    </View>
+  );
+
+  return (
+    <ScreenContainer testID="holding-screen">
+      <StackHeader
+        title={coin?.symbol ?? coinId}
+        actions={
+          <HeaderAction
+            icon={ChartLine}
+            accessibilityLabel={t('portfolio.holding.openCoin', { name })}
+            onPress={() => navigation.navigate('CoinDetail', { coinId })}
+          />
+        }
+      />
+      <FlashList
+        data={transactions ?? []}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TransactionRow transaction={item} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<EmptyState icon={Wallet} title={t('portfolio.holding.empty')} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        indicatorStyle="white"
+      />
+      <StickyFooter>
+        <Button
+          label={t('portfolio.addTransaction')}
+          icon={Plus}
+          onPress={() =>
+            requireAccount(t('portfolio.signInReason'), () =>
+              navigation.navigate('TransactionForm', { coinId }),
+            )
+          }
+        />
+      </StickyFooter>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingHorizontal: spacing.screen },
+});
