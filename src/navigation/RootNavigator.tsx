@@ -12,6 +12,7 @@ import { SavedNewsScreen } from '../screens/news/SavedNewsScreen';
 import { HoldingScreen } from '../screens/portfolio/HoldingScreen';
 import { PortfolioImportScreen } from '../screens/portfolio/PortfolioImportScreen';
 import { TransactionFormScreen } from '../screens/portfolio/TransactionFormScreen';
+import { LeaderboardScreen } from '../screens/progress/LeaderboardScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
@@ -58,6 +59,7 @@ export function RootNavigator() {
       <Stack.Screen name="Holding" component={HoldingScreen} />
       <Stack.Screen name="PortfolioImport" component={PortfolioImportScreen} />
       <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
+      <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />
       <Stack.Screen
         name="Position"

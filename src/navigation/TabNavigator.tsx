@@ -4,6 +4,7 @@ import { NewsScreen } from '../screens/news/NewsScreen';
 import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
 import { MockTradingScreen } from '../screens/trading/MockTradingScreen';
 import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import type { TabRouteParams } from './routes';
 import { TabBar } from './TabBar';
 import { useDeepLinks } from './useDeepLinks';
@@ -25,7 +26,7 @@ export function TabNavigator() {
       <Tab.Screen name="News" component={NewsScreen} />
       <Tab.Screen name="Portfolio" component={PortfolioScreen} />
       <Tab.Screen name="Trade" component={MockTradingScreen} />
-      <Tab.Screen name="Progress" component={BlankScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
     </Tab.Navigator>
   );
 }

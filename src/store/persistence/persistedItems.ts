@@ -2,6 +2,7 @@ import { coinApi } from '../../api/coinApi';
 import { feedbackApi } from '../../api/feedbackApi';
 import { zUser } from '../../api/generated/zod.gen';
 import { portfolioApi } from '../../api/portfolioApi';
+import { progressApi } from '../../api/progressApi';
 import { sentimentApi } from '../../api/sentimentApi';
 import { tradingApi } from '../../api/tradingApi';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
@@ -11,6 +12,7 @@ import { persistedNewsItems } from '../news/persistedNewsItems';
 import { portfolioDisplaySchema } from '../portfolio/portfolioDisplaySlice';
 import { transactionItems } from '../portfolio/transactionItems';
 import { preferencesSchema } from '../preferencesSlice';
+import { shownProgressSchema } from '../progress/shownProgressSlice';
 import { CURRENT_USER_KEY } from '../session/credentials';
 import { watchlistStateSchema } from '../watchlist/watchlistSlice';
 import { persistSlice, type PersistedItem } from './persistedItem';
@@ -48,4 +50,7 @@ export const persistedItems: PersistedItem[] = [
   persistFirstPage(tradingApi.endpoints.getClosedTrades, 2),
   persistQuery(feedbackApi.endpoints.getFeedback, 5),
   persistFirstPage(feedbackApi.endpoints.getPastReviews),
+  persistQuery(progressApi.endpoints.getProgress),
+  persistQuery(progressApi.endpoints.getLeaderboard),
+  persistSlice('shownProgress', { version: 1, schema: shownProgressSchema, isCache: true }),
 ];
