@@ -1,0 +1,83 @@
+const CSV_BASE64 = btoa('Date,Side,Symbol,Quantity,Price USD,Note\n2027-01-02,buy,BTC,1,100,');
+const MAX_ID = Number.MAX_SAFE_INTEGER;
+
+/** A well-formed request for every operation that takes input, naming the records in `ids` wherever it can. */
+export function createExampleRequests(ids, now) {
+  const coin = { coinId: 'bitcoin' };
+  const write = { writeId: ids.writeId };
+  const credentials = { email: 'new@example.com', password: 'correct horse battery' };
+  const profile = { displayName: 'new_user', language: 'de', timeZone: 'Europe/Berlin' };
+  const page = { limit: '20' };
+  const article = { params: { id: ids.articleId } };
+  const refreshToken = 'A'.repeat(43);
+
+  return {
+    listCoins: { query: { ids: 'bitcoin' } },
+    listQuotes: { query: { ids: 'bitcoin' } },
+    getCoin: { params: coin },
+    getCoinChart: { params: coin, query: { range: '1D' } },
+    getCoinPriceOnDate: { params: coin, query: { date: '2027-01-01' } },
+
+    signUp: { body: { ...credentials, ...profile } },
+    signIn: { body: credentials },
+    refreshSession: { body: { refreshToken } },
+    signOut: { body: { refreshToken } },
+    requestLink: { body: { email: credentials.email, purpose: 'sign_in' } },
+    redeemLink: { body: { code: refreshToken, ...profile } },
+    getLinkPage: { query: { code: refreshToken } },
+    updateProfile: { body: profile },
+    setPassword: { body: { currentPassword: credentials.password, newPassword: credentials.password } },
+
+    listNews: { query: { ...coin, ...page, language: 'en', analysis: 'true', search: 'office' } },
+    updateNewsPreferences: { body: { alertsEnabled: false, languages: ['en'] } },
+    getNewsItem: article,
+    recordArticleOpened: article,
+    saveNewsItem: article,
+    unsaveNewsItem: article,
+
+    addWatchItem: { params: coin, query: write },
+    removeWatchItem: { params: coin, query: write },
+    reorderWatchlist: { query: write, body: { coinIds: ['owner-coin', 'bitcoin'] } },
+    listTransactions: { query: page },
+    saveTransaction: {
+      params: { id: ids.transactionId },
+      query: write,
+      body: {
+        ...coin,
+        side: 'buy',
+        quantity: '1',
+        priceUsd: '1',
+        date: '2027-01-02',
+        note: '',
+        isPriceEstimated: false,
+      },
+    },
+    deleteTransaction: { params: { id: ids.transactionId }, query: write },
+    getPortfolioHistory: { query: { range: '1M' } },
+    previewImport: { body: { fileBase64: CSV_BASE64, answers: {} } },
+    commitImport: { body: { fileBase64: CSV_BASE64, answers: {}, expectedAddedCount: 1 } },
+
+    acknowledgeCelebrations: { body: { throughId: MAX_ID } },
+    acknowledgeLeagueResult: { body: { groupId: ids.leagueGroupId } },
+
+    saveAlert: {
+      params: { id: ids.alertId },
+      body: { ...coin, direction: 'below', target: '1', active: true },
+    },
+    deleteAlert: { params: { id: ids.alertId } },
+    listNotifications: { query: page },
+    markNotificationsRead: { body: { throughId: MAX_ID } },
+    registerDevice: { body: { token: 'another-phone-token', platform: 'android' } },
+    listPushMessages: { query: { waitSeconds: '0' } },
+    acknowledgePushMessages: { body: { ids: [ids.notificationId] } },
+
+    placeMockOrder: {
+      body: { id: ids.orderId, ...coin, side: 'buy', amountUsdt: '10', quotedAt: now.toISOString() },
+    },
+    listClosedTrades: { query: { ...page, archived: 'false' } },
+    getMockTrade: { params: { id: ids.tradeId } },
+    requestTradeFeedback: { body: { tradeIds: [ids.tradeId] } },
+    listTradeFeedback: { query: page },
+    getTradeFeedback: { params: { id: ids.feedbackId } },
+  };
+}
