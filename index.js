@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { version } from './package.json';
 import { PaperwickApp } from './src/app/PaperwickApp';
+import { registerBackgroundTask } from './src/app/registerBackgroundTask';
 import { createNativeServices } from './src/platform/nativeServices';
 
 // Babel inlines both variables, and metro.config.js validates them.
@@ -12,4 +13,5 @@ const services = createNativeServices({
   appVersion: version,
 });
 
+registerBackgroundTask(services);
 AppRegistry.registerComponent(appName, () => () => createElement(PaperwickApp, { services }));

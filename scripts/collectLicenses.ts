@@ -10,6 +10,7 @@ const lockFileSchema = z.object({
     z.string(),
     z.object({
       license: z.string().default('UNKNOWN'),
+      dependencies: z.record(z.string(), z.string()).default({}),
       dev: z.boolean().optional(),
       devOptional: z.boolean().optional(),
       optional: z.boolean().optional(),
@@ -30,7 +31,7 @@ function readLicenseText(directory: string): string {
     .join('\n\n');
 }
 
-/** Lists the font and the lock file's production packages, direct and transitive. Equal texts are stored once. */
+/** Lists the font and the lock file's production packages, direct ones first. Equal texts are stored once. */
 export function collectLicenses() {
   const lockFile = lockFileSchema.parse(JSON.parse(readFileSync('package-lock.json', 'utf8')));
   // Optional packages are build binaries for one host platform, which never reach a phone.
@@ -42,8 +43,13 @@ export function collectLicenses() {
       directory,
     }));
   const packagesByName = new Map([BUNDLED_FONT, ...lockedPackages].map((entry) => [entry.name, entry]));
+  const directNames = [BUNDLED_FONT.name, ...Object.keys(lockFile.packages['']?.dependencies ?? {})];
+  const getDepth = (name: string) => (directNames.includes(name) ? 0 : 1);
   const entries = [...packagesByName.values()]
-    .sort((first, second) => first.name.localeCompare(second.name, 'en'))
+    .sort(
+      (first, second) =>
+        getDepth(first.name) - getDepth(second.name) || first.name.localeCompare(second.name, 'en'),
+    )
     .map(({ directory, ...entry }) => ({ ...entry, text: readLicenseText(directory) }));
   const texts = [...new Set(entries.map(({ text }) => text))];
   return {

@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AlertFormScreen } from '../screens/alerts/AlertFormScreen';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { LinkSentScreen } from '../screens/auth/LinkSentScreen';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { RedeemLinkScreen } from '../screens/auth/RedeemLinkScreen';
@@ -49,6 +51,8 @@ export function RootNavigator() {
       <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="AlertForm" component={AlertFormScreen} />
       <Stack.Screen
         name="CoinDetail"
         component={CoinDetailScreen}

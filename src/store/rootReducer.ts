@@ -1,5 +1,6 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { api } from '../api/api';
+import { notificationDeliverySlice } from './alerts/notificationDeliverySlice';
 import { chartSettingsSlice } from './coin/chartSettingsSlice';
 import { deviceSlice } from './deviceSlice';
 import { marketDataReducer } from './market/marketDataSlice';
@@ -25,6 +26,7 @@ export const rootReducer = combineSlices({
   device: deviceSlice.reducer,
   marketData: marketDataReducer,
   marketRefresh: marketRefreshSlice.reducer,
+  notificationDelivery: notificationDeliverySlice.reducer,
   portfolioDisplay: portfolioDisplaySlice.reducer,
   news: scopeToUser(newsSlice.reducer),
   preferences: preferencesSlice.reducer,

@@ -4,7 +4,18 @@ import { useTestServer } from '../support/useTestServer.js';
 import { createAccountClient } from './accountHelpers.js';
 
 /** Tables without a row that belongs to one user. Every other table must be emptied by deleting `users`. */
-const SHARED_TABLES = ['rate_limit_counters'];
+const SHARED_TABLES = [
+  'coins',
+  'history_backfills',
+  'league_groups',
+  'news_clusters',
+  'news_feed_states',
+  'news_items',
+  'price_points',
+  'rate_limit_counters',
+  'sentiment_readings',
+  'sparklines',
+];
 /** Keyed by email, so `deleteAccount` deletes from it explicitly. */
 const EMAIL_KEYED_TABLES = ['sign_in_links'];
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
-import { AppText, LogoMark, ScreenContainer, ScreenScroll, StackHeader, TextButton } from '../common';
+import { sizes, spacing } from '../../theme';
+import { AppText, LogoMark, ScreenContainer, ScreenScroll, StackHeader, Touchable } from '../common';
 
 type AuthLayoutProps = {
   title: string;
@@ -28,10 +28,16 @@ export function AuthLayout({ title, subtitle, children, alternative }: AuthLayou
         </View>
         {children}
         {alternative && (
-          <View style={styles.alternative}>
+          <Touchable
+            accessibilityLabel={alternative.label}
+            onPress={alternative.onPress}
+            style={styles.alternative}
+          >
             <AppText color="textSecondary">{alternative.prompt}</AppText>
-            <TextButton label={alternative.label} onPress={alternative.onPress} />
-          </View>
+            <AppText color="accent" weight="semibold">
+              {alternative.label}
+            </AppText>
+          </Touchable>
         )}
       </ScreenScroll>
     </ScreenContainer>
@@ -45,7 +51,8 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignContent: 'center',
+    minHeight: sizes.touchTarget,
     justifyContent: 'center',
     columnGap: spacing.xs,
   },

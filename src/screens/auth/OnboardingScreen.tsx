@@ -26,9 +26,9 @@ export function OnboardingScreen() {
 
   return (
     <ScreenContainer>
-      <Glow centerX="50%" centerY="18%" radius="42%" opacity={0.16} />
       <ScreenScroll>
         <View style={styles.hero}>
+          <Glow centerX="50%" centerY="50%" radius="50%" opacity={0.18} />
           <LogoMark height={76} />
           <AppText variant="display" role="heading">
             {t('common.appName')}
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.xxl,
+    paddingVertical: spacing.lg,
   },
   tagline: { maxWidth: 250 },
   consent: { gap: spacing.xl, marginTop: spacing.sm },

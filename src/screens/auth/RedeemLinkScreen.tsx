@@ -23,7 +23,7 @@ import { useSendLink } from './useSendLink';
 
 /** A second link replaces the route's params; the key restarts the redemption. */
 export function RedeemLinkScreen({ navigation, route }: RootScreenProps<'RedeemLink'>) {
-  const code = String(route.params?.code);
+  const code = route.params?.code ?? '';
   return (
     <LinkRedemption
       key={code}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/apiError';
 import { sentimentApi } from '../../api/sentimentApi';
+import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import {
   ScreenContainer,
   SearchField,
@@ -59,7 +60,7 @@ export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
 
   return (
     <ScreenContainer testID="markets-screen">
-      <TabHeader title={t('markets.title')} hasLogo />
+      <TabHeader title={t('markets.title')} hasLogo actions={<AlertsBellAction />} />
       <StalePricesBanner style={styles.banner} />
       <View style={styles.search}>
         <View style={styles.fill}>

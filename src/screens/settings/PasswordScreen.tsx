@@ -47,8 +47,11 @@ export function PasswordScreen({ navigation, route }: RootScreenProps<'Password'
         title={needsCurrentPassword ? t('settings.password.change') : t('settings.password.set')}
       />
       <ScreenScroll>
-        {prompt === 'revoked' && <Banner icon={ShieldCheck} message={t('settings.password.revoked')} />}
-        <AppText color="textSecondary">{t('settings.password.note')}</AppText>
+        {prompt === 'revoked' ? (
+          <Banner icon={ShieldCheck} message={t('settings.password.revoked')} />
+        ) : (
+          <AppText color="textSecondary">{t('settings.password.note')}</AppText>
+        )}
         <FormProvider {...form}>
           {needsCurrentPassword && (
             <CurrentPasswordField

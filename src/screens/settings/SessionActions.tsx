@@ -1,19 +1,22 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteAccountMutation } from '../../api/accountsApi';
 import { getErrorMessage } from '../../api/apiError';
-import { AppText, Button, ConfirmDialog, showToast } from '../../components/common';
+import { AppText, Banner, Button, ConfirmDialog, showToast } from '../../components/common';
+import { removeDeletedAccount } from '../../store/accounts/removeDeletedAccount';
 import { signOut } from '../../store/accounts/signOut';
-import { useAppDispatch } from '../../store/hooks';
-import { endSession } from '../../store/session/sessionThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectQueuedWriteCount } from '../../store/writeQueue/selectors';
 import { spacing } from '../../theme';
 
 /** Sign out and Delete account, each with its confirmation. */
-export function SessionActions() {
+export function SessionActions({ userId }: { userId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const queuedWriteCount = useAppSelector(selectQueuedWriteCount);
   const [openDialog, setOpenDialog] = useState<'signOut' | 'delete'>();
   const [deleteAccount, deletion] = useDeleteAccountMutation();
 
@@ -25,7 +28,7 @@ export function SessionActions() {
   async function confirmDeletion() {
     const { error } = await deleteAccount();
     if (error) return;
-    await dispatch(endSession('signedOut'));
+    await dispatch(removeDeletedAccount(userId));
     showToast({ tone: 'success', message: t('settings.delete.done') });
   }
 
@@ -49,7 +52,11 @@ export function SessionActions() {
         confirmLabel={t('settings.signOut.action')}
         onConfirm={() => void dispatch(signOut())}
         onCancel={closeDialog}
-      />
+      >
+        {queuedWriteCount > 0 && (
+          <Banner icon={CloudOff} message={t('settings.signOut.unsent', { count: queuedWriteCount })} />
+        )}
+      </ConfirmDialog>
       <ConfirmDialog
         isOpen={openDialog === 'delete'}
         title={t('settings.delete.title')}

@@ -96,7 +96,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             { icon: Info, title: t('settings.version'), subtitle: appVersion },
           ]}
         />
-        {user && <SessionActions />}
+        {user && <SessionActions userId={user.id} />}
       </ScreenScroll>
       <Sheet isOpen={openSheet === 'language'} onClose={closeSheet} title={t('settings.language')}>
         <LanguageGrid value={language} onChange={selectLanguage} />

@@ -1,3 +1,4 @@
+import { alertsApi } from '../../api/alertsApi';
 import { coinApi } from '../../api/coinApi';
 import { feedbackApi } from '../../api/feedbackApi';
 import { zUser } from '../../api/generated/zod.gen';
@@ -5,6 +6,7 @@ import { portfolioApi } from '../../api/portfolioApi';
 import { progressApi } from '../../api/progressApi';
 import { sentimentApi } from '../../api/sentimentApi';
 import { tradingApi } from '../../api/tradingApi';
+import { notificationDeliverySchema } from '../alerts/notificationDeliverySlice';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { marketDataSchema } from '../market/marketDataSlice';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
@@ -38,6 +40,9 @@ export const persistedItems: PersistedItem[] = [
   persistSlice('chartSettings', { version: 1, schema: chartSettingsSchema, isCache: false }),
   persistQuery(coinApi.endpoints.getCoin, 20),
   persistQuery(coinApi.endpoints.getCoinChart, 8),
+  persistSlice('notificationDelivery', { version: 1, schema: notificationDeliverySchema, isCache: false }),
+  persistQuery(alertsApi.endpoints.listAlerts),
+  persistQuery(alertsApi.endpoints.listNotifications),
   persistQuery(sentimentApi.endpoints.getSentiment),
   ...persistedNewsItems,
   persistSlice('watchlist', { version: 1, schema: watchlistStateSchema, isCache: true }),

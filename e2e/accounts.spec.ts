@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from './support/fixtures';
+import { waitForEmailLink } from './support/outbox';
+
+test('a new user signs in by email link from a cold start, and the link works once', async ({
+  app,
+  page,
+}) => {
+  const suffix = randomUUID().slice(0, 8);
+  const email = `link-${suffix}@example.com`;
+  await app.start();
+  await app.navigate('SignIn');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+  await expect(page.getByText('Check your email')).toBeVisible();
+
+  const link = await waitForEmailLink(app, email);
+  await app.restart(link);
+  await page.getByRole('textbox', { name: 'Display name' }).fill(`Ada ${suffix}`);
+  await page.getByRole('button', { name: 'Create account' }).click();
+  await expect(page.getByTestId('toast')).toHaveText(`Signed in as Ada ${suffix}.`);
+
+  await app.openLink(link);
+  await expect(page.getByText('This link has expired')).toBeVisible();
+});
+
+test('an account is created, confirmed, renamed and deleted in the app', async ({ app, page }) => {
+  const suffix = randomUUID().slice(0, 8);
+  const credentials = { email: `form-${suffix}@example.com`, password: 'correct horse' };
+  await app.start();
+  await app.navigate('Settings');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByRole('button', { name: 'Create an account' }).click();
+  await page.getByRole('textbox', { name: 'Display name' }).fill(`Ada ${suffix}`);
+  await page.getByRole('textbox', { name: 'Email' }).fill(credentials.email);
+  await page.getByLabel('Password', { exact: true }).fill(credentials.password);
+  await page.getByRole('button', { name: 'Create account' }).click();
+  await expect(page.getByText('Confirm your email')).toBeVisible();
+
+  await app.openLink(await waitForEmailLink(app, credentials.email));
+  await expect(page.getByTestId('toast')).toHaveText('Your email is confirmed.');
+  await expect(page.getByText('Confirm your email')).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Display name' }).click();
+  await page.getByRole('textbox', { name: 'Display name' }).fill(`Eve ${suffix}`);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('button', { name: `Display name, Eve ${suffix}` })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete permanently' }).click();
+  await expect(page.getByTestId('toast')).toHaveText('Your account has been deleted.');
+  expect((await page.request.post('/v1/auth/sign-in', { data: credentials })).status()).toBe(401);
+});
+
+test('a language chosen in Settings applies at once, reaches the account and survives a restart', async ({
+  app,
+  page,
+}) => {
+  await app.signUp();
+  await app.start();
+  await app.navigate('Settings');
+  await page.getByRole('button', { name: 'Language' }).click();
+  await page.getByRole('radio', { name: 'Türkçe' }).click();
+  await expect(page.getByRole('heading', { name: 'Ayarlar' })).toBeVisible();
+  await expect.poll(async () => (await app.request('GET', '/v1/me')).language).toBe('tr');
+  await app.restart();
+  await expect(page.getByRole('heading', { name: 'Piyasalar' })).toBeVisible();
+});

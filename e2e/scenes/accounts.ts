@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import type { AppDriver } from '../support/AppDriver';
+import type { Scenes } from '../support/scenes';
+
+const REDEEM_PATH = '/v1/auth/links/redeem';
+
+const pressButton = (app: AppDriver, name: string) => app.page.getByRole('button', { name }).last().click();
+const waitForText = (app: AppDriver, text: string) => app.page.getByText(text).first().waitFor();
+
+async function openScreen(app: AppDriver, name: string, text: string, params?: object) {
+  await app.start();
+  await app.navigate(name, params);
+  await waitForText(app, text);
+}
+
+async function openSignedIn(app: AppDriver, name: string, text: string, params?: object) {
+  await app.signUp();
+  await openScreen(app, name, text, params);
+}
+
+async function openRefusedLink(app: AppDriver, code: string, text: string) {
+  await app.stubRequests(REDEEM_PATH, { code, message: code }, 409);
+  await openScreen(app, 'RedeemLink', text, { code: 'code' });
+}
+
+async function openFromSettings(app: AppDriver, buttonName: string, text: string) {
+  await openSignedIn(app, 'Settings', 'Preferences');
+  await pressButton(app, buttonName);
+  await waitForText(app, text);
+}
+
+export const scenes: Scenes = {
+  async onboarding(app) {
+    await app.start({ isOnboardingComplete: false });
+    await waitForText(app, 'Choose your language');
+  },
+  signIn: (app) => openScreen(app, 'SignIn', 'Welcome back'),
+  signUp: (app) => openScreen(app, 'SignUp', 'Create your account'),
+  async signUpInvalid(app) {
+    await openScreen(app, 'SignUp', 'Create your account');
+    await pressButton(app, 'Create account');
+    await waitForText(app, 'Use 3 to 20 characters.');
+  },
+  async linkSent(app) {
+    await openScreen(app, 'SignIn', 'Welcome back', { email: `ada-${randomUUID().slice(0, 6)}@example.com` });
+    await pressButton(app, 'Email me a sign-in link');
+    await waitForText(app, 'Check your email');
+  },
+  async linkUnreachable(app) {
+    await app.failRequests(REDEEM_PATH);
+    await openScreen(app, 'RedeemLink', 'reach the server', { code: 'code' });
+  },
+  linkExpired: (app) => openScreen(app, 'RedeemLink', 'This link has expired', { code: 'code' }),
+  linkDisplayName: (app) => openRefusedLink(app, 'display_name_required', 'Choose a display name'),
+  async linkOtherAccount(app) {
+    await app.signUp();
+    await openRefusedLink(app, 'link_for_other_account', 'This link is for another account');
+  },
+  settings: (app) => openSignedIn(app, 'Settings', 'Confirm your email'),
+  settingsGuest: (app) => openScreen(app, 'Settings', 'browsing as a guest'),
+  language: (app) => openFromSettings(app, 'Language', 'Nederlands'),
+  disclaimer: (app) => openFromSettings(app, 'Risk disclaimer', 'financial advice'),
+  signOut: (app) => openFromSettings(app, 'Sign out', 'Sign out?'),
+  deleteAccount: (app) => openFromSettings(app, 'Delete account', 'Delete your account?'),
+  displayName: (app) => openSignedIn(app, 'DisplayName', 'Other traders'),
+  password: (app) => openSignedIn(app, 'Password', 'Current password'),
+  passwordRevoked: (app) => openSignedIn(app, 'Password', 'Not now', { prompt: 'revoked' }),
+  licenses: (app) => openScreen(app, 'Licenses', 'built with these projects'),
+  async licenseText(app) {
+    await openScreen(app, 'Licenses', 'built with these projects');
+    await pressButton(app, '@gorhom/bottom-sheet');
+    await waitForText(app, 'Permission is hereby granted');
+  },
+};

@@ -1,0 +1,52 @@
+import type { AppDriver } from '../support/AppDriver';
+import type { Scenes } from '../support/scenes';
+
+async function openAlerts(app: AppDriver, text: string) {
+  await app.start();
+  await app.navigate('Alerts');
+  await app.page.getByText(text).first().waitFor();
+}
+
+async function openDemoAlerts(app: AppDriver) {
+  await app.signInAsDemo();
+  // Opening the screen would otherwise change the shared demo account.
+  await app.stubRequests('/v1/notifications/reads', null);
+  await openAlerts(app, 'to go');
+}
+
+async function openForm(app: AppDriver, params?: object) {
+  await app.signUp();
+  await app.start();
+  await app.navigate('AlertForm', params);
+}
+
+export const scenes: Scenes = {
+  list: openDemoAlerts,
+  async emptyDenied(app) {
+    await app.signUp();
+    await app.start();
+    await app.setNotificationPermission('denied');
+    await app.navigate('Alerts');
+    await app.page.getByText('No price alerts yet').waitFor();
+  },
+  guest: (app) => openAlerts(app, 'Know when it happens'),
+  async error(app) {
+    await app.signUp();
+    await app.failRequests('/v1/alerts');
+    await openAlerts(app, 'reach the server');
+  },
+  async formEdit(app) {
+    await openDemoAlerts(app);
+    await app.page.getByText('to go').first().click();
+    await app.page.getByText('notify you once').waitFor();
+  },
+  async formInvalid(app) {
+    await openForm(app);
+    await app.page.getByRole('button', { name: 'Create alert' }).click();
+    await app.page.getByText('Enter a valid price').waitFor();
+  },
+  async formPastTarget(app) {
+    await openForm(app, { coinId: 'pha', direction: 'below', target: '12345678901234' });
+    await app.page.getByText('is already at or below').waitFor();
+  },
+};

@@ -1,0 +1,61 @@
+import { api } from './api';
+import type { NotificationPage, PriceAlert, PriceAlertInput, PriceAlertList } from './generated';
+import { zNotificationPage, zPriceAlert, zPriceAlertList } from './generated/zod.gen';
+
+export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notifications'] }).injectEndpoints({
+  endpoints: (build) => ({
+    listAlerts: build.query<PriceAlertList, void>({
+      query: () => ({ url: '/v1/alerts' }),
+      responseSchema: zPriceAlertList,
+      providesTags: ['Alerts'],
+    }),
+    saveAlert: build.mutation<PriceAlert, PriceAlertInput & { id: string }>({
+      query: ({ id, coinId, direction, target, active }) => ({
+        url: `/v1/alerts/${id}`,
+        method: 'PUT',
+        data: { coinId, direction, target, active },
+      }),
+      responseSchema: zPriceAlert,
+      invalidatesTags: ['Alerts', 'Progress'],
+      async onQueryStarted(input, { dispatch, queryFulfilled }) {
+        const patch = dispatch(
+          alertsApi.util.updateQueryData('listAlerts', undefined, ({ items }) => {
+            const alert = items.find(({ id }) => id === input.id);
+            if (alert) alert.active = input.active;
+          }),
+        );
+        await queryFulfilled.catch(patch.undo);
+      },
+    }),
+    deleteAlert: build.mutation<void, string>({
+      query: (id) => ({ url: `/v1/alerts/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['Alerts'],
+    }),
+    listNotifications: build.query<NotificationPage, void>({
+      query: () => ({ url: '/v1/notifications' }),
+      responseSchema: zNotificationPage,
+      providesTags: ['Notifications'],
+    }),
+    markNotificationsRead: build.mutation<void, number>({
+      query: (throughId) => ({ url: '/v1/notifications/reads', method: 'POST', data: { throughId } }),
+      // Only the count changes, so that the rows stay marked as new while the user is looking at them.
+      async onQueryStarted(_throughId, { dispatch, queryFulfilled }) {
+        if (!(await queryFulfilled.catch(() => undefined))) return;
+        dispatch(
+          alertsApi.util.updateQueryData('listNotifications', undefined, (page) => ({
+            ...page,
+            unreadCount: 0,
+          })),
+        );
+      },
+    }),
+  }),
+});
+
+export const {
+  useListAlertsQuery,
+  useSaveAlertMutation,
+  useDeleteAlertMutation,
+  useListNotificationsQuery,
+  useMarkNotificationsReadMutation,
+} = alertsApi;

@@ -1,0 +1,11 @@
+import { collectNotifications } from '../store/alerts/collectNotifications';
+import { getSharedStore } from '../store/createStore';
+import type { PlatformServices } from './PlatformServices';
+
+/** Call this at module scope of the entry point: Android's headless task runs without rendering the app. */
+export function registerBackgroundTask(services: PlatformServices): void {
+  services.backgroundFetch.register(async () => {
+    const store = await getSharedStore(services);
+    await store.dispatch(collectNotifications(0));
+  });
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCoin } from '../../store/market';
+import { spacing } from '../../theme';
+import { AppText, ChangeBadge, PriceText, SelectField } from '../common';
+import { CoinIcon } from '../markets/CoinIcon';
+import { CoinPickerSheet } from '../markets/CoinPickerSheet';
+
+type AlertCoinFieldProps = { coinId: string; onChange: (coinId: string) => void; error?: string };
+
+/** The coin picker, with the selected coin's live price under it. */
+export function AlertCoinField({ coinId, onChange, error }: AlertCoinFieldProps) {
+  const { t } = useTranslation();
+  const coin = useCoin(coinId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectCoin(selectedCoinId: string) {
+    setIsPickerOpen(false);
+    onChange(selectedCoinId);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('alerts.form.coin')}
+        value={coinId ? (coin?.name ?? coinId) : undefined}
+        placeholder={t('alerts.form.chooseCoin')}
+        leading={coin && <CoinIcon coinId={coinId} size={24} />}
+        error={error}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {coin && (
+        <View accessible style={styles.quote}>
+          <View>
+            <AppText variant="bodySmall" color="textTertiary">
+              {t('alerts.form.currentPrice')}
+            </AppText>
+            <PriceText variant="display" coinId={coinId} priceUsd={coin.priceUsd} />
+          </View>
+          <ChangeBadge changePct={coin.change24hPct} />
+        </View>
+      )}
+      <CoinPickerSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} onSelect={selectCoin} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  quote: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+});

@@ -1,0 +1,45 @@
+import { isToday } from 'date-fns/isToday';
+import { useTranslation } from 'react-i18next';
+import type { PriceAlert } from '../../api/generated';
+import { calculateDistancePct, isPastTarget } from '../../domain/alertTargets';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useCoin } from '../../store/market';
+import { ListRow, Switch } from '../common';
+import { CoinIcon } from '../markets/CoinIcon';
+
+type AlertListItemProps = { alert: PriceAlert; onPress: () => void; onToggle: (active: boolean) => void };
+
+export function AlertListItem({ alert, onPress, onToggle }: AlertListItemProps) {
+  const { t } = useTranslation();
+  const { formatUsdPrice, formatPercent, formatTime, formatDateTime } = useFormatters();
+  const coin = useCoin(alert.coinId);
+  const title = t(`alerts.condition.${alert.direction}`, {
+    symbol: coin?.symbol ?? alert.coinId,
+    price: formatUsdPrice(alert.target),
+  });
+
+  function describeStatus(): string | undefined {
+    if (!alert.active && alert.firedAt) {
+      return isToday(alert.firedAt)
+        ? t('alerts.status.firedToday', { time: formatTime(alert.firedAt) })
+        : t('alerts.status.fired', { time: formatDateTime(alert.firedAt) });
+    }
+    if (!coin) return undefined;
+    const price = formatUsdPrice(coin.priceUsd);
+    if (!alert.active) return t('alerts.status.off', { price });
+    if (isPastTarget(alert, coin.priceUsd)) return t('alerts.status.pastTarget', { price });
+    const distance = formatPercent(calculateDistancePct(alert.target, coin.priceUsd), 1);
+    return t('alerts.status.approaching', { price, distance });
+  }
+
+  return (
+    <ListRow
+      leading={<CoinIcon coinId={alert.coinId} />}
+      title={title}
+      titleColor={alert.active ? 'textPrimary' : 'textSecondary'}
+      subtitle={describeStatus()}
+      onPress={onPress}
+      trailing={<Switch value={alert.active} onValueChange={onToggle} accessibilityLabel={title} />}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { alertsApi } from '../../api/alertsApi';
+import { AlertCoinField } from '../../components/alerts/AlertCoinField';
+import { AlertSummary } from '../../components/alerts/AlertSummary';
+import {
+  AmountField,
+  Button,
+  Chip,
+  DiscardChangesDialog,
+  HeaderAction,
+  ScreenContainer,
+  ScreenScroll,
+  SegmentedControl,
+  StackHeader,
+  StickyFooter,
+} from '../../components/common';
+import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
+import { createPresetCondition } from '../../domain/alertTargets';
+import { useDecimalInput } from '../../i18n/useDecimalInput';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useCoin, useLiveQuotes } from '../../store/market';
+import { spacing } from '../../theme';
+import { useAlertForm } from './useAlertForm';
+
+const PRESET_CHANGES_PCT = [-10, -5, 5, 10];
+// Keeps the chips and the footer, which follow the target field, above the keyboard.
+const KEYBOARD_OFFSET = 170;
+
+export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertForm'>) {
+  const { t } = useTranslation();
+  const { formatSignedPercent } = useFormatters();
+  const { formatInput } = useDecimalInput();
+  const { data: alertList } = alertsApi.endpoints.listAlerts.useQueryState();
+  // Read once: the form must not change when the alert fires or is deleted while it is open.
+  const [editedAlert] = useState(() => alertList?.items.find(({ id }) => id === params?.alertId));
+  const { form, readTarget, validateTarget, submit, deleteEditedAlert, hasUnsavedChanges } = useAlertForm(
+    editedAlert,
+    params,
+  );
+  const { control } = form;
+  const coinId = useController({ control, name: 'coinId', rules: { required: t('alerts.form.chooseCoin') } });
+  const direction = useController({ control, name: 'direction' }).field;
+  const targetText = useController({ control, name: 'targetText', rules: { validate: validateTarget } });
+  const coin = useCoin(coinId.field.value);
+  const target = readTarget(targetText.field.value);
+  useLiveQuotes();
+
+  function applyPreset(changePct: number) {
+    if (!coin) return;
+    const preset = createPresetCondition(coin.priceUsd, changePct);
+    direction.onChange(preset.direction);
+    targetText.field.onChange(formatInput(preset.target));
+  }
+
+  const editLabel = editedAlert?.active ? t('common.save') : t('alerts.form.saveAndEnable');
+  return (
+    <ScreenContainer>
+      <StackHeader
+        isModal
+        title={editedAlert ? t('alerts.form.editTitle') : t('alerts.form.newTitle')}
+        actions={
+          editedAlert && (
+            <HeaderAction
+              icon={Trash}
+              accessibilityLabel={t('alerts.form.delete')}
+              onPress={deleteEditedAlert}
+            />
+          )
+        }
+      />
+      <ScreenScroll keyboardOffset={KEYBOARD_OFFSET}>
+        <StalePricesBanner />
+        <AlertCoinField
+          coinId={coinId.field.value}
+          onChange={coinId.field.onChange}
+          error={coinId.fieldState.error?.message}
+        />
+        <SegmentedControl
+          options={[
+            { value: 'above', label: t('alerts.form.above'), color: 'positive' },
+            { value: 'below', label: t('alerts.form.below'), color: 'negative' },
+          ]}
+          value={direction.value}
+          onChange={direction.onChange}
+        />
+        <AmountField
+          label={t('alerts.form.target')}
+          unit="USD"
+          value={targetText.field.value}
+          onChangeText={targetText.field.onChange}
+          error={targetText.fieldState.error?.message}
+        />
+        <View style={styles.presets}>
+          {PRESET_CHANGES_PCT.map((changePct) => (
+            <Chip
+              key={changePct}
+              variant="block"
+              label={formatSignedPercent(changePct, 0)}
+              disabled={!coin}
+              onPress={() => applyPreset(changePct)}
+            />
+          ))}
+        </View>
+        {coin && target && <AlertSummary coin={coin} direction={direction.value} target={target} />}
+      </ScreenScroll>
+      <StickyFooter>
+        <Button
+          label={editedAlert ? editLabel : t('alerts.form.create')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submit}
+        />
+      </StickyFooter>
+      <DiscardChangesDialog hasUnsavedChanges={hasUnsavedChanges} />
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({ presets: { flexDirection: 'row', gap: spacing.sm } });

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { useListAlertsQuery, useListNotificationsQuery, useSaveAlertMutation } from '../../api/alertsApi';
+import { getErrorMessage } from '../../api/apiError';
+import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
+import { BreakingNewsCard } from '../../components/alerts/BreakingNewsCard';
+import { PermissionBanner } from '../../components/alerts/PermissionBanner';
+import {
+  AppText,
+  ErrorState,
+  ScreenScroll,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+} from '../../components/common';
+import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
+import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
+import { useLiveQuotes } from '../../store/market';
+import { sizes } from '../../theme';
+import { PriceAlertSection } from './PriceAlertSection';
+import { RecentNotifications } from './RecentNotifications';
+import { useAlertWrite } from './useAlertWrite';
+
+export function AlertsContent() {
+  const { t } = useTranslation();
+  const refreshQuotes = useLiveQuotes();
+  const alerts = useListAlertsQuery();
+  const notifications = useListNotificationsQuery();
+  const newsPreferences = useGetNewsPreferencesQuery();
+  const [saveAlert] = useSaveAlertMutation();
+  const [updateNewsPreferences] = useUpdateNewsPreferencesMutation();
+  const writeAlert = useAlertWrite();
+  const permissionState = useNotificationPermission();
+  const refreshAll = () =>
+    Promise.all([alerts.refetch(), notifications.refetch(), newsPreferences.refetch(), refreshQuotes()]);
+
+  async function sendToggle(isEnabled: boolean, sendChange: () => Promise<{ error?: unknown }>) {
+    if ((await writeAlert(sendChange)) && isEnabled) await permissionState.requestPermissionOnce();
+  }
+
+  if (!alerts.data || !newsPreferences.data) {
+    const error = alerts.error ?? newsPreferences.error;
+    return (
+      <ScreenScroll>
+        {error ? (
+          <ErrorState message={getErrorMessage(error, t)} onRetry={refreshAll} />
+        ) : (
+          <SkeletonGroup>
+            <Skeleton height={sizes.listRow} />
+            <SkeletonRows rowCount={4} />
+          </SkeletonGroup>
+        )}
+      </ScreenScroll>
+    );
+  }
+
+  const isNewsEnabled = newsPreferences.data.alertsEnabled;
+  return (
+    <ScreenScroll onRefresh={refreshAll}>
+      <PermissionBanner
+        {...permissionState}
+        hasActiveAlerts={isNewsEnabled || alerts.data.items.some(({ active }) => active)}
+      />
+      <StalePricesBanner />
+      <BreakingNewsCard
+        isEnabled={isNewsEnabled}
+        onToggle={(alertsEnabled) =>
+          void sendToggle(alertsEnabled, () => updateNewsPreferences({ alertsEnabled }))
+        }
+      />
+      <PriceAlertSection
+        alertList={alerts.data}
+        onToggle={(alert, active) => void sendToggle(active, () => saveAlert({ ...alert, active }))}
+      />
+      <RecentNotifications />
+      <AppText variant="bodySmall" color="textTertiary">
+        {t('alerts.deliveryLimit')}
+      </AppText>
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,114 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createPriceAlert } from '../../../test/alertFactories';
+import { createUser } from '../../../test/factories';
+import { createErrorResponse, failWithTimeout, FakeResponse } from '../../../test/fakeApi';
+import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { pressButton, typeText } from '../../../test/interactions';
+import { createCoinList } from '../../../test/marketFactories';
+import { renderScreen } from '../../../test/renderScreen';
+import { AlertFormScreen } from './AlertFormScreen';
+import { AlertsScreen } from './AlertsScreen';
+
+const SAVE_ROUTE = 'PUT /v1/alerts/:id';
+
+function renderWithAlerts(Screen, { alerts = [], params = undefined, permission = 'undetermined' } = {}) {
+  const device = createFakeDevice();
+  device.notificationPermission = permission;
+  device.api.on('GET /v1/coins', createCoinList([{ id: 'bitcoin', symbol: 'BTC', priceUsd: '56000' }]));
+  device.api.on('GET /v1/alerts', { items: alerts, maxActiveCount: 20 });
+  device.api.on('GET /v1/news/preferences', { alertsEnabled: false, languages: null });
+  device.api.on('GET /v1/notifications', { items: [], nextCursor: null, unreadCount: 0 });
+  device.api.on('POST /v1/notifications/reads', new FakeResponse(204));
+  device.api.on(SAVE_ROUTE, ({ body, params: { id } }) => createPriceAlert({ ...body, id }));
+  return renderScreen(Screen, { device, params, user: createUser() });
+}
+
+async function toggleAlert() {
+  fireEvent.press(screen.getByRole('switch', { name: /BTC/ }));
+  await act(flushPromises);
+}
+
+describe('Alerts', () => {
+  it('shows the distance to the target and the count of active alerts', async () => {
+    await renderWithAlerts(AlertsScreen, {
+      alerts: [createPriceAlert(), createPriceAlert({ active: false })],
+    });
+    expect(screen.getByText('Now $56,000.00 · 25.0% to go')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 20 active')).toBeOnTheScreen();
+  });
+
+  it('switches an alert back off and says why when the server refuses it', async () => {
+    const { device } = await renderWithAlerts(AlertsScreen, {
+      alerts: [createPriceAlert({ active: false })],
+    });
+    device.api.on(SAVE_ROUTE, createErrorResponse(409, 'active_alert_limit_reached', '20 at most.'));
+    await toggleAlert();
+    expect(screen.getByRole('switch', { name: /BTC/ })).not.toBeChecked();
+    expect(screen.getByTestId('toast')).toHaveTextContent('20 at most.');
+  });
+
+  it('blocks a change while offline', async () => {
+    const { device } = await renderWithAlerts(AlertsScreen, { alerts: [createPriceAlert()] });
+    act(() => device.setOnline(false));
+    await toggleAlert();
+    expect(screen.getByRole('switch', { name: /BTC/ })).toBeChecked();
+    expect(screen.getByTestId('toast')).toHaveTextContent(/Connect to change your alerts/);
+  });
+
+  it('links to system settings while permission is denied, and drops the banner on return', async () => {
+    const { device } = await renderWithAlerts(AlertsScreen, { permission: 'denied' });
+    await pressButton('Open settings');
+    expect(device.services.links.openSystemSettings).toHaveBeenCalled();
+    device.notificationPermission = 'granted';
+    act(() => device.setAppState('active'));
+    await act(flushPromises);
+    expect(screen.queryByText('Notifications are off for Paperwick.')).toBeNull();
+  });
+});
+
+describe('the alert form', () => {
+  const renderForm = () => renderWithAlerts(AlertFormScreen, { params: { coinId: 'bitcoin' } });
+
+  it('sets the direction and the target from a chip', async () => {
+    const { device } = await renderForm();
+    await pressButton('−10%');
+    await pressButton('Create alert');
+    expect(device.api.getRequests(SAVE_ROUTE)[0].body).toEqual({
+      coinId: 'bitcoin',
+      direction: 'below',
+      target: '50400',
+      active: true,
+    });
+  });
+
+  it('asks for permission with the first saved alert, and not before', async () => {
+    const { device } = await renderForm();
+    typeText('Target price', '70,000');
+    expect(device.services.notifications.requestPermission).not.toHaveBeenCalled();
+    await pressButton('Create alert');
+    expect(device.services.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('says when the price is already past the target', async () => {
+    await renderForm();
+    typeText('Target price', '50000');
+    expect(screen.getByText(/BTC is already at or above/)).toBeOnTheScreen();
+  });
+
+  it.each(['', '0', '1e5', '1'.repeat(21)])('does not send the target %j', async (text) => {
+    const { device } = await renderForm();
+    typeText('Target price', text);
+    await pressButton('Create alert');
+    expect(device.api.getRequests(SAVE_ROUTE)).toEqual([]);
+  });
+
+  it('reuses the alert id when a save is repeated after a timeout', async () => {
+    const { device } = await renderForm();
+    device.api.on(SAVE_ROUTE, failWithTimeout);
+    typeText('Target price', '70000');
+    await pressButton('Create alert');
+    await pressButton('Create alert');
+    const [first, second] = device.api.getRequests(SAVE_ROUTE);
+    expect(second.params.id).toBe(first.params.id);
+  });
+});

@@ -1,0 +1,16 @@
+import uuid from 'react-native-uuid';
+import type { PriceAlert } from '../src/api/generated';
+
+export function createPriceAlert(overrides: Partial<PriceAlert> = {}): PriceAlert {
+  return {
+    id: uuid.v4(),
+    coinId: 'bitcoin',
+    direction: 'above',
+    target: '70000',
+    active: true,
+    firedAt: null,
+    firedPriceUsd: null,
+    createdAt: '2026-01-05T09:00:00.000Z',
+    ...overrides,
+  };
+}
