@@ -3,6 +3,9 @@ import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
+// The real sheet needs native layout, and logs a warning for each measurement that it lacks.
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock').bottomSheetMock);
+
 // Jest lays nothing out, so a list is told that it is 390 by 844 points and that a row is 62 points high.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureList = () => ({ x: 0, y: 0, width: 390, height: 844 });
@@ -18,3 +21,13 @@ setUpTests();
 
 // A loaded machine needs far more than the default of 1 s.
 configure({ asyncUtilTimeout: 20_000 });
+
+// A store lives as long as the process, and so would its cache expiry and retry timers, keeping Jest from exiting.
+const timers = new Set<NodeJS.Timeout>();
+const { setTimeout: setRealTimeout, clearTimeout: clearRealTimeout } = globalThis;
+globalThis.setTimeout = (...args) => {
+  const timer = setRealTimeout(...args);
+  timers.add(timer);
+  return timer;
+};
+afterAll(() => timers.forEach(clearRealTimeout));

@@ -11,7 +11,7 @@ const envelopeSchema = z.object({
 });
 
 export function serializeItem(item: PersistedItem, state: RootState, appVersion: string): string {
-  const userId = state.session.user?.id ?? null;
+  const userId = isCacheKey(item.key) ? (state.session.user?.id ?? null) : null;
   return JSON.stringify({ version: item.version, appVersion, userId, value: item.select(state) });
 }
 
