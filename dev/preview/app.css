@@ -75,3 +75,12 @@ textarea {
   background: #343a44;
   font: inherit;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. React Navigation's web build removes it, and a FlashList that
+ * measures rows of zero height then mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
