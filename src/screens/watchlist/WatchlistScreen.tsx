@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordWatchlistVisitMutation } from '../../api/watchlistApi';
+import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import { HeaderAction, ScreenContainer, TabHeader } from '../../components/common';
 import { CoinPickerSheet } from '../../components/markets/CoinPickerSheet';
 import { EmptyWatchlist } from '../../components/watchlist/EmptyWatchlist';
@@ -60,6 +61,7 @@ export function WatchlistScreen() {
               accessibilityLabel={t('watchlist.addCoins')}
               onPress={() => requireAccount(t('watchlist.signInReason'), () => setIsPickerOpen(true))}
             />
+            <AlertsBellAction />
           </>
         }
       />
