@@ -35,6 +35,8 @@ export interface RouteDescription {
   query?: z.ZodObject;
   body?: z.ZodType;
   maxBodyBytes?: number;
+  /** Replaces the general refusal of a body over `maxBodyBytes`, such as to name the limit of the file in it. */
+  createTooLargeError?: () => Error;
   /** Without it the route answers 204. */
   response?: z.ZodType;
   responseContentType?: string;
@@ -111,7 +113,11 @@ export function defineRoute<
       // Authenticate first, so that a guest cannot make the server read a large body.
       const user = await userResolvers[definition.access](request, dependencies);
       if (user && definition.method !== 'get') await dependencies.rateLimiter.consume('write', user.id);
-      if (definition.body) await readJsonBody(parseJson, request, response);
+      if (definition.body) {
+        await readJsonBody(parseJson, request, response).catch((error: Error) => {
+          throw ('limit' in error && definition.createTooLargeError?.()) || error;
+        });
+      }
 
       const result = await handle(
         {

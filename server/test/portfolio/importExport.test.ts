@@ -141,8 +141,9 @@ describe('import', () => {
 
   it.each([
     ['5 MB', 'a'.repeat(MAX_IMPORT_BYTES + 1)],
+    ['5 MB', 'a'.repeat(2 * MAX_IMPORT_BYTES)],
     ['20,000 rows', createCsv(...Array.from({ length: 20_001 }, () => '2024-03-10,buy,ETH,1,100,'))],
-  ])('names the limit of %s for a file over it', async (limit, csv) => {
+  ])('names the limit of %s for a file over it (case %#)', async (limit, csv) => {
     const { status, text } = await user.post('/v1/portfolio/import-previews', createBody(csv));
     expect([status, text]).toEqual([413, expect.stringContaining(limit)]);
   });

@@ -133,10 +133,12 @@ const deltaFormat: CsvFormat = {
   mapRow(getCell) {
     const { symbol, name } = splitSymbolAndName(getCell('Base currency (name)', 'Base currency'));
     const assetType = getCell('Base type');
+    const way = getCell('Way');
+    // A stock or a currency can share its ticker with a coin.
+    const isOtherAssetTrade = /buy|sell/i.test(way) && !/^(crypto)?$/i.test(assetType);
     return {
       date: getCell('Date'),
-      // A stock can share its ticker with a coin, so the asset type decides.
-      type: /^(crypto|fiat|)$/i.test(assetType) ? getCell('Way') : assetType,
+      type: isOtherAssetTrade ? assetType : way,
       symbol,
       coinName: name,
       quantity: getCell('Base amount'),
