@@ -52,7 +52,22 @@ export const scenes: Scenes = {
     await app.page.getByRole('dialog').waitFor();
   },
   stablecoin: (app) => openChart(app, 'Past day', 'tether'),
-  noHistory: (app) => openLoadedCoin(app, 'dimitra'),
+  async noHistory(app) {
+    const chart = await app.request('GET', '/v1/coins/dimitra/chart?range=1D');
+    await app.stubRequests('/v1/coins/dimitra/chart', {
+      ...chart,
+      points: [],
+      candles: [],
+      isHistoryPending: false,
+    });
+    await openLoadedCoin(app, 'dimitra');
+    await app.page.getByText('No price history yet').waitFor();
+  },
+  async signedIn(app) {
+    await app.signInAsDemo();
+    await openChart(app, 'Past month');
+    await app.page.getByTestId('coin-holding-card').waitFor();
+  },
   nullStatistics: (app) => openLoadedCoin(app, 'xana'),
   async loading(app) {
     await app.hangRequests('/v1/coins/bitcoin');

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { calculateCandleGeometry, type ChartCandle } from '../../domain/chart/candleGeometry';
 import type { ReferenceLine } from '../../domain/chart/referenceLines';
-import { createLinearScale } from '../../domain/chart/scales';
+import { createLinearScale, getValueDomain } from '../../domain/chart/scales';
 import { useFormatters } from '../../i18n/useFormatters';
 import { colors, spacing } from '../../theme';
 import { CandlePlot, RSI_LEVELS, type IndicatorLine } from './CandlePlot';
@@ -15,6 +15,7 @@ import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 import type { Scrub } from './useScrub';
 
 const RSI_LEGEND_HEIGHT = 20;
+const RSI_MARGIN = 5;
 const RSI_PANE_HEIGHT = 96;
 
 type CandleChartProps = {
@@ -46,7 +47,13 @@ export function CandleChart({
   const { fontScale } = useWindowDimensions();
   const pricePaneHeight = height - TIME_AXIS_HEIGHT;
   const plotHeight = pricePaneHeight + (rsi ? RSI_PANE_HEIGHT : 0);
-  const scaleRsi = createLinearScale([0, 100], [plotHeight, pricePaneHeight + RSI_LEGEND_HEIGHT]);
+  const rsiValues = rsi?.series.filter((value) => value !== null) ?? [];
+  const rsiDomain = getValueDomain([
+    ...rsiValues,
+    RSI_LEVELS.oversold - RSI_MARGIN,
+    RSI_LEVELS.overbought + RSI_MARGIN,
+  ]);
+  const scaleRsi = createLinearScale(rsiDomain, [plotHeight, pricePaneHeight + RSI_LEGEND_HEIGHT]);
   const lastPriceText = formatPlainPrice(candles.at(-1)?.close);
 
   function renderChart(frameWidth: number) {

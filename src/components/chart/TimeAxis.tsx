@@ -10,7 +10,7 @@ type TimeAxisProps = { geometry: { timeDomain: Interval; scaleX: Scale }; top: n
 
 export function TimeAxis({ geometry, top, plotWidth }: TimeAxisProps) {
   const { formatTime, formatDayMonth, formatMonth } = useFormatters();
-  const formatters = { hour: formatTime, day: formatDayMonth, month: formatMonth };
+  const formatters = { minute: formatTime, hour: formatTime, day: formatDayMonth, month: formatMonth };
   return calculateTimeTicks(geometry.timeDomain).map(({ timeMs, unit }) => (
     <PlotLabel
       key={timeMs}

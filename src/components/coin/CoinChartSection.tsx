@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChartRange, Coin } from '../../api/generated';
-import type { ReferenceLine } from '../../domain/chart/referenceLines';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { LineChart } from '../chart/LineChart';
@@ -11,6 +10,7 @@ import { ChartToolbar } from './ChartToolbar';
 import { CoinCandleChart } from './CoinCandleChart';
 import { PriceHeader } from './PriceHeader';
 import { useCoinChart, type CoinSeries } from './useCoinChart';
+import { useReferenceLines } from './useReferenceLines';
 
 const LINE_CHART_HEIGHT = 256;
 // Leaves room for two rows of legend, so that the toolbar stays in place when the mode changes.
@@ -18,14 +18,14 @@ const CANDLE_CHART_HEIGHT = 224;
 
 type CoinChartSectionProps = {
   coin: Pick<Coin, 'id' | 'name' | 'priceUsd' | 'updatedAt'>;
-  referenceLines: readonly ReferenceLine[];
 };
 
-export function CoinChartSection({ coin, referenceLines }: CoinChartSectionProps) {
+export function CoinChartSection({ coin }: CoinChartSectionProps) {
   const { t } = useTranslation();
   const { formatUsdPrice } = useFormatters();
   const { mode, indicators } = useAppSelector((state) => state.chartSettings);
   const [range, setRange] = useState<ChartRange>('1D');
+  const referenceLines = useReferenceLines(coin.id);
   const scrub = useScrub();
   const chart = useCoinChart(coin, range);
   const { points = [], candles = [] } = chart.series ?? {};

@@ -1,14 +1,23 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfDay } from 'date-fns/startOfDay';
+import { startOfHour } from 'date-fns/startOfHour';
 import { startOfYear } from 'date-fns/startOfYear';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { Interval } from './scales';
 
 const MAX_TICK_COUNT = 4;
 
 const TICK_UNITS = [
+  {
+    unit: 'minute',
+    unitMs: millisecondsInMinute,
+    steps: [1, 2, 5, 15, 30],
+    floor: startOfHour,
+    add: addMinutes,
+  },
   { unit: 'hour', unitMs: millisecondsInHour, steps: [1, 2, 3, 6, 12], floor: startOfDay, add: addHours },
   { unit: 'day', unitMs: millisecondsInDay, steps: [1, 2, 4, 8, 16], floor: startOfDay, add: addDays },
   {

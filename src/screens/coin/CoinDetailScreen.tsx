@@ -17,6 +17,9 @@ import {
   StackHeader,
 } from '../../components/common';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
+import { CoinNewsSection } from '../../components/news/CoinNewsSection';
+import { CoinHoldingCard } from '../../components/portfolio/CoinHoldingCard';
+import { CoinPositionCard } from '../../components/trading/CoinPositionCard';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useCoin, useLiveQuotes, useQuotedAt } from '../../store/market';
 
@@ -48,7 +51,9 @@ export function CoinDetailScreen({ route }: RootScreenProps<'CoinDetail'>) {
       <CoinHeader coin={coin} />
       <ScreenScroll onRefresh={() => Promise.all([refreshQuotes(), refetch()])}>
         <StalePricesBanner coinId={coinId} />
-        <CoinChartSection coin={coin} referenceLines={[]} />
+        <CoinChartSection coin={coin} />
+        <CoinHoldingCard coinId={coinId} />
+        <CoinPositionCard coinId={coinId} />
         {detail && <CoinStatisticsSection coin={coin} statistics={detail.statistics} />}
         {!detail &&
           (errorMessage ? (
@@ -58,6 +63,7 @@ export function CoinDetailScreen({ route }: RootScreenProps<'CoinDetail'>) {
           ))}
         <SectionHeader title={t('coin.sections.converter')} />
         <CoinConverter symbol={coin.symbol} priceUsd={coin.priceUsd} />
+        <CoinNewsSection coinId={coinId} />
         <CoinFootnote coinId={coinId} quotedAt={coin.updatedAt} sourceName={detail?.priceSourceName} />
       </ScreenScroll>
       <CoinActionsFooter coinId={coinId} name={coin.name} />
