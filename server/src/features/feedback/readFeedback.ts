@@ -7,8 +7,8 @@ import { timestampSchema } from '../../http/schemas.js';
 import type { Language } from '../../i18n/languages.js';
 import { getLocalDate } from '../../localDate.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
-import { findSoldTrades, findTradesByIds } from '../trading/tradeRepository.js';
-import { DAILY_REVIEW_LIMIT, MAX_REVIEWED_TRADE_COUNT } from './limits.js';
+import { findTradesByIds } from '../trading/tradeRepository.js';
+import { DAILY_REVIEW_LIMIT } from './limits.js';
 import { renderFeedback, renderFeedbackSummary } from './renderFeedback.js';
 import { countUsedSlots, findFeedback, findFeedbackPage } from './repository.js';
 import type { FeedbackPageQuery } from './schemas.js';
@@ -42,10 +42,8 @@ export async function getFeedbackQuota(
 ) {
   const now = clock.now();
   const usedSlotCount = await countUsedSlots(database, user.id, getLocalDate(now, user.timeZone), now);
-  const trades = await findSoldTrades(database, user.id, MAX_REVIEWED_TRADE_COUNT);
   return {
     dailyLimit: DAILY_REVIEW_LIMIT,
     remainingCount: Math.max(0, DAILY_REVIEW_LIMIT - usedSlotCount),
-    reviewableTradeCount: trades.length,
   };
 }

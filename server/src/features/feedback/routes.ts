@@ -36,7 +36,7 @@ export const feedbackRoutes = [
     method: 'get',
     path: '/v1/feedback/quota',
     operationId: 'getTradeFeedbackQuota',
-    summary: 'Get the number of reviews left today, and of trades that a review would cover',
+    summary: 'Get the number of reviews left today',
     access: 'user',
     response: feedbackQuotaSchema,
     handle: ({ user }, dependencies) => getFeedbackQuota(dependencies, user),

@@ -78,7 +78,7 @@ export const feedbackPageSchema = z
   .meta({ id: 'TradeFeedbackPage' });
 
 export const feedbackQuotaSchema = z
-  .object({ dailyLimit: z.int(), remainingCount: z.int(), reviewableTradeCount: z.int() })
+  .object({ dailyLimit: z.int(), remainingCount: z.int() })
   .meta({ id: 'TradeFeedbackQuota' });
 
 export type TradeFeedback = z.infer<typeof tradeFeedbackSchema>;

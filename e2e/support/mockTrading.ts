@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import type { MockOrderReceipt } from '../../src/api/generated';
+import type { AppDriver } from './AppDriver';
+
+function placeOrder(app: AppDriver, fields: object): Promise<MockOrderReceipt> {
+  return app.request('POST', '/v1/mock/orders', {
+    id: randomUUID(),
+    quotedAt: new Date().toISOString(),
+    ...fields,
+  });
+}
+
+export const buyCoin = (
+  app: AppDriver,
+  coinId: string,
+  size: { amountUsdt: string } | { quantity: string },
+) => placeOrder(app, { coinId, side: 'buy', ...size });
+
+export async function closeTrade(app: AppDriver, coinId: string, amountUsdt = '1000') {
+  await buyCoin(app, coinId, { amountUsdt });
+  return (await placeOrder(app, { coinId, side: 'sell' })).trade;
+}
+
+export async function openMockTrading(app: AppDriver, params?: object) {
+  await app.start();
+  await app.navigate('Trade', params);
+  await app.page.getByText(/^Live · /).waitFor();
+}

@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createUser } from '../../../test/factories';
+import { createErrorResponse } from '../../../test/fakeApi';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { renderScreen } from '../../../test/renderScreen';
+import { createFeedback, createUuid } from '../../../test/tradingFactories';
+import { TradeFeedbackScreen } from './TradeFeedbackScreen';
+
+function renderFeedback(params: object, postResponse: unknown = createFeedback()) {
+  const device = createFakeDevice();
+  device.api.on('POST /v1/feedback', postResponse);
+  device.api.on(
+    'GET /v1/feedback/:id',
+    createFeedback({ habitChanges: [{ code: 'overtrading', trend: 'improved' }] }),
+  );
+  device.api.on('GET /v1/feedback/quota', { dailyLimit: 5, remainingCount: 4 });
+  return renderScreen(TradeFeedbackScreen, { device, user: createUser(), params });
+}
+
+it('requests one review of the given trade', async () => {
+  const { device } = await renderFeedback({ tradeIds: [createUuid(1)] });
+  expect(await screen.findByText('4 of 5 left today')).toBeOnTheScreen();
+  expect(device.api.getRequests('POST /v1/feedback')).toMatchObject([
+    { body: { tradeIds: [createUuid(1)] } },
+  ]);
+});
+
+it('opens a past review, with its habit changes, without requesting a new one', async () => {
+  const { device } = await renderFeedback({ feedbackId: createUuid(4) });
+  expect(await screen.findByText('Improved')).toBeOnTheScreen();
+  expect(device.api.getRequests('POST /v1/feedback')).toEqual([]);
+});
+
+it('links a recommendation to only the trades behind it', async () => {
+  const { onNavigate } = await renderFeedback({ feedbackId: createUuid(4) });
+  fireEvent.press((await screen.findAllByLabelText('See the trade'))[0]);
+  fireEvent.press(screen.getByText('−500.00'));
+  expect(screen.queryByText('+3,000.00')).toBeNull();
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'Position', params: { tradeId: createUuid(3) } }),
+  );
+});
+
+it('shows "Try again later" after a failure, and the review after Retry', async () => {
+  const { device } = await renderFeedback({}, createErrorResponse(503, 'feedback_failed'));
+  expect(await screen.findByText('Try again later')).toBeOnTheScreen();
+  device.api.on('POST /v1/feedback', createFeedback());
+  fireEvent.press(screen.getByLabelText('Retry'));
+  expect(await screen.findByText('The summary.')).toBeOnTheScreen();
+});
