@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 import { createClientError, type ApiError } from '../../api/apiError';
-import { zCoinList, zQuoteList } from '../../api/generated/zod.gen';
 import type { ApiRequest } from '../../api/httpClient';
 import type { AppThunk } from '../createStore';
 import { coinListReceived, quotesReceived, unlistedCoinsReceived } from './marketDataSlice';
 import { refreshSettled, refreshStarted } from './marketRefreshSlice';
+import { coinListSchema, quoteListSchema } from './marketSchemas';
 
-export const REFRESH_INTERVAL_MS = 30_000;
+const REFRESH_INTERVAL_MS = 30_000;
 const MAX_LIST_AGE_MS = 15 * 60_000;
 const MAX_IDS_PER_REQUEST = 100;
 
@@ -27,7 +27,7 @@ export function fetchUnlistedCoins(coinIds: string[]): AppThunk<Promise<void>> {
   return async (dispatch) => {
     for (let start = 0; start < coinIds.length; start += MAX_IDS_PER_REQUEST) {
       const ids = coinIds.slice(start, start + MAX_IDS_PER_REQUEST).join(',');
-      const { data } = await dispatch(fetchParsed({ url: '/v1/coins', params: { ids } }, zCoinList));
+      const { data } = await dispatch(fetchParsed({ url: '/v1/coins', params: { ids } }, coinListSchema));
       if (data) dispatch(unlistedCoinsReceived(data.coins));
     }
   };
@@ -39,13 +39,13 @@ function updateListedCoins(
 ): AppThunk<Promise<ApiError | null>> {
   return async (dispatch, getState) => {
     if (!isListRequired) {
-      const { data, error } = await dispatch(fetchParsed({ url: '/v1/quotes' }, zQuoteList));
+      const { data, error } = await dispatch(fetchParsed({ url: '/v1/quotes' }, quoteListSchema));
       if (error || !isLatestRefresh()) return error ?? null;
       dispatch(quotesReceived(data));
       const hasUnknownCoin = getState().marketData.rankedIds.length < data.quotes.length;
       if (!hasUnknownCoin) return null;
     }
-    const { data, error } = await dispatch(fetchParsed({ url: '/v1/coins' }, zCoinList));
+    const { data, error } = await dispatch(fetchParsed({ url: '/v1/coins' }, coinListSchema));
     if (data && isLatestRefresh()) dispatch(coinListReceived(data));
     return error ?? null;
   };

@@ -8,7 +8,7 @@ import { sentimentApi } from '../../api/sentimentApi';
 import { tradingApi } from '../../api/tradingApi';
 import { notificationDeliverySchema } from '../alerts/notificationDeliverySlice';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
-import { marketDataSchema } from '../market/marketDataSlice';
+import { marketDataSchema } from '../market/marketSchemas';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
 import { persistedNewsItems } from '../news/persistedNewsItems';
 import { portfolioDisplaySchema } from '../portfolio/portfolioDisplaySlice';
