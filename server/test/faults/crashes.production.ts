@@ -1,0 +1,53 @@
+import { setTimeout } from 'node:timers/promises';
+import { expect, it } from 'vitest';
+import { expectReconciled } from './reconcile.js';
+import { useDeployment, waitUntil } from './useDeployment.js';
+import { startWriteStream, type WriteLog } from './writeStream.js';
+
+const USER_COUNT = 30;
+const FAULT_COUNT = 5;
+const OUTAGE_DURATION_MS = 3000;
+
+const deployment = useDeployment();
+const createUsers = () => Promise.all(Array.from({ length: USER_COUNT }, deployment.createUserWithDevice));
+
+async function waitForOrders(log: WriteLog) {
+  const expectedCount = log.orderIds.length + 5 * USER_COUNT;
+  await waitUntil(() => expect(log.orderIds.length).toBeGreaterThan(expectedCount));
+}
+
+it('loses and doubles no acknowledged write when the server is killed repeatedly', async () => {
+  deployment.alternateBitcoinPrice();
+  let server = await deployment.startServer();
+  const stream = startWriteStream(await createUsers(), () => server.url);
+  for (let index = 0; index < FAULT_COUNT; index += 1) {
+    await waitForOrders(stream.log);
+    await server.stop('SIGKILL');
+    server = await deployment.startServer({ PORT: server.port });
+  }
+  await stream.stop();
+
+  expect(stream.log.statuses).not.toContain(500);
+  await expectReconciled(deployment.pool, stream.log);
+});
+
+it('serves cached prices and refuses writes with 503 while PostgreSQL restarts, then recovers', async () => {
+  deployment.alternateBitcoinPrice();
+  const server = await deployment.startServer();
+  const stream = startWriteStream(await createUsers(), () => server.url);
+  for (let index = 0; index < FAULT_COUNT; index += 1) {
+    await waitForOrders(stream.log);
+    deployment.databaseProxy.stop();
+    await setTimeout(OUTAGE_DURATION_MS);
+    expect((await server.getQuotes()).quotes).toHaveLength(7);
+
+    await deployment.databaseProxy.restart();
+    // A newer snapshot takes both the poll lock and LISTEN.
+    const restartTime = new Date().toISOString();
+    await waitUntil(async () => expect((await server.getQuotes()).quotedAt > restartTime).toBe(true));
+  }
+  await stream.stop();
+
+  expect([...stream.log.statuses].filter((status) => status >= 500)).toEqual([503]);
+  await expectReconciled(deployment.pool, stream.log);
+});
