@@ -32,6 +32,7 @@ export function StoryImage({ story, logoSize, style }: StoryImageProps) {
           ) : (
             <Glow color={pickSeriesColor(story.source)} opacity={0.3} />
           )}
+          <Glow color={colors.surfaceRaised} opacity={1} centerX="100%" centerY="100%" radius="150%" />
           {coin ? (
             <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} size={logoSize} />
           ) : (
@@ -60,5 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
   },
-  tint: { position: 'absolute', top: '-45%', left: '-20%', width: '100%', height: '140%', opacity: 0.35 },
+  tint: { position: 'absolute', top: '-25%', left: '-10%', width: '220%', height: '150%', opacity: 0.5 },
 });

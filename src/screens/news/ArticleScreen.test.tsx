@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createUser } from '../../../test/factories';
+import { createErrorResponse } from '../../../test/fakeApi';
+import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { createStory } from '../../../test/newsFactories';
+import { renderScreen } from '../../../test/renderScreen';
+import { ArticleScreen } from './ArticleScreen';
+
+const RELATED_ITEM = createStory(2, { source: 'Ledger', url: 'https://ledger.example/2' });
+const STORY = createStory(1, { relatedItems: [RELATED_ITEM] });
+
+async function renderArticle(options = {}) {
+  const device = createFakeDevice();
+  device.api.on('GET /v1/news/:id', STORY);
+  device.api.on('GET /v1/saved-news', { items: [] });
+  device.api.on('POST /v1/news/:id/reads', {});
+  const rendered = await renderScreen(ArticleScreen, {
+    device,
+    params: { newsItemId: STORY.id },
+    ...options,
+  });
+  await screen.findByTestId('web-view');
+  return rendered;
+}
+
+const getWebView = () => screen.getByTestId('web-view');
+
+async function press(label: string) {
+  fireEvent.press(screen.getByLabelText(label));
+  await act(flushPromises);
+}
+
+it('shows the load progress until the page has loaded', async () => {
+  await renderArticle();
+  fireEvent(getWebView(), 'progress', 0.6);
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 60 });
+  fireEvent(getWebView(), 'progress', 1);
+  expect(screen.queryByRole('progressbar')).toBeNull();
+});
+
+it("replaces the publisher's name with the domain of a followed link", async () => {
+  await renderArticle();
+  expect(screen.getByText('wire.example')).toBeOnTheScreen();
+  fireEvent(getWebView(), 'urlChange', 'https://other.example/offer');
+  expect(screen.getByText('other.example')).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Wire' })).toBeNull();
+});
+
+it("shares and opens the chosen publisher's article", async () => {
+  const { device } = await renderArticle();
+  await press('Ledger');
+  fireEvent(getWebView(), 'urlChange', 'about:blank');
+  await press('Share');
+  await press('Open in browser');
+  expect(getWebView().props.url).toBe(RELATED_ITEM.url);
+  expect(device.services.sharing.shareLink).toHaveBeenCalledWith({ title: 'Story 2', url: RELATED_ITEM.url });
+  expect(device.services.links.openExternalUrl).toHaveBeenCalledWith(RELATED_ITEM.url);
+});
+
+it('shows the summary when the page fails, and loads it again on Retry', async () => {
+  await renderArticle();
+  fireEvent(getWebView(), 'error');
+  expect(screen.getByText('Summary 1')).toBeOnTheScreen();
+  await press('Retry');
+  expect(getWebView()).toBeOnTheScreen();
+});
+
+it('reports the opened article for a user', async () => {
+  const { device } = await renderArticle({ user: createUser() });
+  await act(flushPromises);
+  expect(device.api.getRequests(`POST /v1/news/${STORY.id}/reads`)).toHaveLength(1);
+});
+
+it('sends a guest to Sign in before saving', async () => {
+  const { onNavigate } = await renderArticle();
+  await press('Save article');
+  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'SignIn' }));
+});
+
+it("shows the server's reason and stays unsaved when saving is refused", async () => {
+  const { device } = await renderArticle({ user: createUser() });
+  device.api.on(
+    'PUT /v1/saved-news/:id',
+    createErrorResponse(409, 'saved_news_limit_reached', 'Remove one first.'),
+  );
+  await press('Save article');
+  expect(await screen.findByText('Remove one first.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Save article')).toBeOnTheScreen();
+});

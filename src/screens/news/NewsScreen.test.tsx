@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { createUser } from '../../../test/factories';
+import { failWithTimeout } from '../../../test/fakeApi';
+import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { serveMarket } from '../../../test/fakeMarket';
+import { createStory } from '../../../test/newsFactories';
+import { renderScreen } from '../../../test/renderScreen';
+import { NewsScreen } from './NewsScreen';
+
+const FIRST_PAGE = {
+  items: [createStory(2, { coinTags: ['bitcoin'] }), createStory(3)],
+  nextCursor: 'second',
+};
+const SECOND_PAGE = { items: [createStory(4)], nextCursor: null };
+
+async function renderNews({ languageTags = ['en'], ...options } = {}) {
+  const device = createFakeDevice({ languageTags });
+  serveMarket(device.api, [{ id: 'bitcoin', change24hPct: 2.5 }]);
+  device.api.on('GET /v1/news', ({ query }) => (query.cursor ? SECOND_PAGE : FIRST_PAGE));
+  device.api.on('GET /v1/news/preferences', { alertsEnabled: false, languages: ['fr'] });
+  const rendered = await renderScreen(NewsScreen, { device, ...options });
+  await screen.findByText('Story 3');
+  return rendered;
+}
+
+const runAndFlush = (action: () => void) =>
+  act(async () => {
+    action();
+    await flushPromises();
+  });
+const getList = () => screen.UNSAFE_getByType(FlashList).props;
+const getTitles = () => getList().data.map((story) => story.title);
+const getLastQuery = (device) => device.api.getRequests('GET /v1/news').at(-1).query;
+const pullToRefresh = () => runAndFlush(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+async function loadSecondPage() {
+  await runAndFlush(getList().onEndReached);
+  await screen.findByText('Story 4');
+}
+
+it("asks a guest's feed for the app's language and English", async () => {
+  const { device } = await renderNews({ languageTags: ['tr'] });
+  expect(getLastQuery(device).language).toBe('tr,en');
+});
+
+it("asks a user's feed for the languages stored on the server", async () => {
+  const { device } = await renderNews({ user: createUser() });
+  await runAndFlush(() => undefined);
+  expect(getLastQuery(device).language).toBe('fr');
+});
+
+it('opens the coin of a tag that shows its live change', async () => {
+  const { onNavigate } = await renderNews();
+  fireEvent.press(await screen.findByLabelText('Bitcoin, +2.50%'));
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'CoinDetail', params: { coinId: 'bitcoin' } }),
+  );
+});
+
+it('combines the coin of the route with the Analysis section', async () => {
+  const { device } = await renderNews({ params: { coinId: 'bitcoin' } });
+  await runAndFlush(() => fireEvent.press(screen.getByLabelText('Analysis')));
+  expect(getLastQuery(device)).toMatchObject({ coinId: 'bitcoin', analysis: 'true' });
+});
+
+it('keeps the list as it is when new stories arrive, until the pill is pressed', async () => {
+  const { device } = await renderNews();
+  await loadSecondPage();
+  device.api.on('GET /v1/news', { items: [createStory(1), ...FIRST_PAGE.items], nextCursor: null });
+  await runAndFlush(() => device.setAppState('background'));
+  await runAndFlush(() => device.setAppState('active'));
+
+  const pill = await screen.findByLabelText('New stories');
+  expect(getTitles()).toEqual(['Story 2', 'Story 3', 'Story 4']);
+  fireEvent.press(pill);
+  await screen.findByText('Story 1');
+  expect(screen.queryByLabelText('New stories')).toBeNull();
+});
+
+it('keeps the stories and explains a failed pull-to-refresh', async () => {
+  const { device } = await renderNews();
+  await loadSecondPage();
+  device.api.on('GET /v1/news', failWithTimeout);
+  await pullToRefresh();
+  expect(await screen.findByText(/too long/)).toBeOnTheScreen();
+  expect(getTitles()).toHaveLength(3);
+});
+
+it('shows the loaded pages after an offline restart', async () => {
+  const { device } = await renderNews();
+  await loadSecondPage();
+  screen.unmount();
+  await device.restart();
+  device.setOnline(false);
+  await renderScreen(NewsScreen, { device });
+  expect(getTitles()).toEqual(['Story 2', 'Story 3', 'Story 4']);
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+});
