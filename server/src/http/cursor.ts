@@ -7,6 +7,16 @@ export function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 
+/** `rows` is the result of a query for `limit + 1` rows. Null on the last page. */
+export function createNextCursor<Row>(
+  rows: Row[],
+  limit: number,
+  getSortKey: (row: Row) => unknown,
+): string | null {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return lastRow === undefined ? null : encodeCursor(getSortKey(lastRow));
+}
+
 export function decodeCursor<Schema extends z.ZodType>(schema: Schema, cursor: string): z.output<Schema> {
   try {
     return parseInput(schema, JSON.parse(Buffer.from(cursor, 'base64url').toString()), 'cursor');

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/apiError';
 import { tradingApi, useGetMockAccountQuery } from '../../api/tradingApi';
+import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import {
   ErrorState,
   GuestState,
@@ -28,7 +29,7 @@ export function MockTradingScreen({ route }: TabScreenProps<'Trade'>) {
   const user = useCurrentUser();
   return (
     <ScreenContainer>
-      <TabHeader title={t('trading.title')} />
+      <TabHeader title={t('trading.title')} actions={<AlertsBellAction />} />
       {user ? <SignedInContent key={user.id} requestedOrder={route.params} /> : <GuestContent />}
     </ScreenContainer>
   );

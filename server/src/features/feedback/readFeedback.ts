@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
-import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { createNextCursor, decodeCursor } from '../../http/cursor.js';
 import { timestampSchema } from '../../http/schemas.js';
 import type { Language } from '../../i18n/languages.js';
 import { getLocalDate } from '../../localDate.js';
@@ -29,10 +29,9 @@ export async function listFeedback(
 ) {
   const before = cursor ? decodeCursor(sortKeySchema, cursor) : undefined;
   const rows = await findFeedbackPage(database, userId, { before, limit: limit + 1 });
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map((row) => renderFeedbackSummary(row, language)),
-    nextCursor: lastRow ? encodeCursor([lastRow.createdAt, lastRow.id]) : null,
+    nextCursor: createNextCursor(rows, limit, (row) => [row.createdAt, row.id]),
   };
 }
 

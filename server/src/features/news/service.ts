@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
-import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { createNextCursor, decodeCursor } from '../../http/cursor.js';
 import { timestampSchema } from '../../http/schemas.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import { findNewsItem, listClusterKeys, listClusterMembers } from './repository.js';
@@ -30,7 +30,7 @@ export async function listNews({ database, clock }: Dependencies, { cursor, ...q
       const members = clusters.get(id);
       return members ? toNewsItem(selectDisplayedItem(members, now), members, now) : [];
     }),
-    nextCursor: keys.length > query.limit ? encodeCursor(pageKeys.at(-1)) : null,
+    nextCursor: createNextCursor(keys, query.limit, (key) => key),
   };
 }
 

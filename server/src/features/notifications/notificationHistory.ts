@@ -1,6 +1,6 @@
 import { and, desc, eq, lt, lte, not } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { createNextCursor, decodeCursor } from '../../http/cursor.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import { renderNotification } from './renderNotification.js';
 import { notificationIdSchema, type NotificationPage } from './schemas.js';
@@ -28,7 +28,7 @@ export async function listNotifications(
   }));
   return {
     items,
-    nextCursor: rows.length > limit ? encodeCursor(items.at(-1)?.id) : null,
+    nextCursor: createNextCursor(rows, limit, ({ id }) => id),
     unreadCount: await database.$count(notifications, matchUnread(user.id)),
   };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
-import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { createNextCursor, decodeCursor } from '../../http/cursor.js';
 import type { Language } from '../../i18n/languages.js';
 import { getCoin } from '../markets/coinRepository.js';
 import { getLocalDate } from '../../localDate.js';
@@ -106,7 +106,7 @@ export function listTransactions(
     async (sqlTransaction) => {
       const rows = await findTransactionsAfter(sqlTransaction, userId, afterId, limit + 1);
       const items = rows.slice(0, limit);
-      const nextCursor = rows.length > limit ? encodeCursor(items.at(-1)?.id) : null;
+      const nextCursor = createNextCursor(rows, limit, ({ id }) => id);
       return { items, nextCursor, revision: await getRevision(sqlTransaction, userId) };
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/ApiError.js';
-import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { createNextCursor, decodeCursor } from '../../http/cursor.js';
 import { timestampSchema } from '../../http/schemas.js';
 import { findSingleTradeFeedbackId } from '../feedback/repository.js';
 import { getAccount } from './accountRepository.js';
@@ -24,10 +24,9 @@ export async function listClosedTrades(
     before: cursor ? decodeCursor(sortKeySchema, cursor) : undefined,
     limit: limit + 1,
   });
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(serializeTrade),
-    nextCursor: lastRow ? encodeCursor([lastRow.resetCount, lastRow.exitAt, lastRow.id]) : null,
+    nextCursor: createNextCursor(rows, limit, (row) => [row.resetCount, row.exitAt, row.id]),
   };
 }
 
