@@ -18,6 +18,21 @@ async function waitForLayout() {
   await new Promise(requestAnimationFrame);
 }
 
+/** A tab with a new key is unmounted until its next visit. */
+function unmountCoveredScreens() {
+  const rootState = navigationRef.getRootState();
+  const topRoute = rootState?.routes.at(-1);
+  if (!rootState || !topRoute) return;
+  const tabState = topRoute.state;
+  const state = tabState && {
+    index: tabState.index,
+    routes: tabState.routes.map(({ key, name, params }, index) =>
+      index === tabState.index ? { key, name, params } : { name },
+    ),
+  };
+  navigationRef.resetRoot({ routes: [{ ...topRoute, state }] });
+}
+
 /** Lets the panel and the end-to-end tests reach a state without tapping through the screens that lead to it. */
 export function createPreviewDriver(store: AppStore) {
   return {
@@ -32,6 +47,7 @@ export function createPreviewDriver(store: AppStore) {
       await store.dispatch(refreshMarket());
     },
     openLink,
+    unmountCoveredScreens,
     updateSimulatedDevice,
     async auditText(language: Language) {
       store.dispatch(languageChanged(language));

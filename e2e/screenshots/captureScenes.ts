@@ -1,9 +1,8 @@
-import { test } from '../support/fixtures';
-import { loadScenes } from '../support/scenes';
+import { loadScenes, sceneTest as test } from '../support/scenes';
 
 const { languages, widths, height, scale } = JSON.parse(process.env.SCREENSHOT_OPTIONS);
 
-test.use({ viewport: { width: widths[0], height }, deviceScaleFactor: scale });
+test.use({ viewport: { width: widths[0], height }, sceneScale: scale });
 
 for (const scene of loadScenes()) {
   test(scene.name, async ({ app, page }) => {

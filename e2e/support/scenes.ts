@@ -1,7 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import type { Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
+import { test } from './fixtures';
 
 const SCENES_DIRECTORY = path.join(__dirname, '../scenes');
 
@@ -18,3 +20,33 @@ export function loadScenes() {
     }));
   });
 }
+
+/** A worker's scenes share one page with emptied storage, because compiling the app in a new one takes 3 times as long. */
+export const sceneTest = test.extend<object, { sceneScale: number; sharedPage: Page }>({
+  sceneScale: [1, { scope: 'worker', option: true }],
+  sharedPage: [
+    async ({ browser, sceneScale }, runTests, { project }) => {
+      const { baseURL, locale, timezoneId, contextOptions, actionTimeout } = project.use;
+      const page = await browser.newPage({
+        ...contextOptions,
+        baseURL,
+        locale,
+        timezoneId,
+        deviceScaleFactor: sceneScale,
+      });
+      page.setDefaultTimeout(actionTimeout);
+      await runTests(page);
+      await page.close();
+    },
+    { scope: 'worker' },
+  ],
+  page: async ({ sharedPage, viewport }, runTest) => {
+    await sharedPage.setViewportSize(viewport);
+    await runTest(sharedPage);
+    await sharedPage.removeAllListeners();
+    // A page of the same origin without the app, which could write to storage again.
+    await sharedPage.goto('/blank.html');
+    await sharedPage.unrouteAll({ behavior: 'ignoreErrors' });
+    await sharedPage.evaluate(() => localStorage.clear());
+  },
+});

@@ -1,6 +1,9 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Language } from '../../../src/i18n/languages';
 import { createCatalogMatcher } from './catalogMatcher';
 import { findOverlappingPairs, hasBrokenWord, isClipped } from './textGeometry';
+
+const getCatalogMatcher = weakMapMemoize(createCatalogMatcher);
 
 function listVisibleTextNodes(): Text[] {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -23,7 +26,7 @@ function listAttributeTexts(): string[] {
 
 /** Describes each raw translation key on the page, and each interface text that is clipped or overlaps another text. */
 export function findTextDefects(language: Language): string[] {
-  const { isInterfaceText, hasRawKey } = createCatalogMatcher(language);
+  const { isInterfaceText, hasRawKey } = getCatalogMatcher(language);
   const nodes = listVisibleTextNodes();
   const interfaceNodes = nodes.filter((node) => isInterfaceText(node.data));
   const texts = [...nodes.map((node) => node.data), ...listAttributeTexts()];
