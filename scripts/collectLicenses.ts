@@ -54,6 +54,7 @@ export function collectLicenses() {
   const texts = [...new Set(entries.map(({ text }) => text))];
   return {
     packages: entries.map(({ text, ...entry }) => ({ ...entry, textIndex: texts.indexOf(text) })),
-    texts,
+    // Hermes stores equal strings once, and most licenses differ only in their copyright paragraph.
+    texts: texts.map((text) => text.split('\n\n')),
   };
 }

@@ -1,4 +1,4 @@
 import { writeFileSync } from 'node:fs';
 import { collectLicenses } from './collectLicenses';
 
-writeFileSync('src/assets/licenses.json', `${JSON.stringify(collectLicenses(), null, 2)}\n`);
+writeFileSync('src/screens/settings/licenses.json', `${JSON.stringify(collectLicenses(), null, 2)}\n`);

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import licenses from '../../assets/licenses.json';
+import licenses from './licenses.json';
 import {
   AppText,
   ListRow,
@@ -47,7 +47,7 @@ export function LicensesScreen() {
           title={selection.item.name}
         >
           <AppText variant="bodySmall" color="textSecondary" selectable>
-            {licenses.texts[selection.item.textIndex] ||
+            {licenses.texts[selection.item.textIndex]?.join('\n\n') ||
               t('settings.licenseWithoutText', { license: selection.item.license })}
           </AppText>
         </Sheet>

@@ -1,4 +1,4 @@
-import { collectLicenses } from '../../scripts/collectLicenses';
+import { collectLicenses } from '../../../scripts/collectLicenses';
 import licenses from './licenses.json';
 
 it('matches the lock file; run `npm run generate:licenses` after changing a dependency', () => {
