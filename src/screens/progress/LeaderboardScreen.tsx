@@ -19,7 +19,8 @@ import { LeagueRulesSheet } from '../../components/progress/LeagueRulesSheet';
 import { ProgressGuestState } from '../../components/progress/ProgressGuestState';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useCurrentUser } from '../../store/hooks';
-import { RefreshingBody } from './RefreshingBody';
+import { QueryBody } from './QueryBody';
+import { useRefreshWhileVisible } from './useRefreshWhileVisible';
 
 const SKELETON = (
   <>
@@ -32,6 +33,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useGetLeaderboardQuery(undefined, { skip: !user });
+  useRefreshWhileVisible(query);
   const [isRulesSheetOpen, setIsRulesSheetOpen] = useState(false);
 
   return (
@@ -47,7 +49,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
         }
       />
       {user ? (
-        <RefreshingBody query={query} skeleton={SKELETON}>
+        <QueryBody query={query} skeleton={SKELETON}>
           {(leaderboard) => (
             <>
               <LeaderboardHeader standing={leaderboard.standing} />
@@ -67,7 +69,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
               )}
             </>
           )}
-        </RefreshingBody>
+        </QueryBody>
       ) : (
         <ProgressGuestState />
       )}

@@ -13,7 +13,8 @@ import { TaskList } from '../../components/progress/TaskList';
 import { WelcomeCard } from '../../components/progress/WelcomeCard';
 import type { TabRouteParams } from '../../navigation/routes';
 import { useCurrentUser } from '../../store/hooks';
-import { RefreshingBody } from './RefreshingBody';
+import { QueryBody } from './QueryBody';
+import { useRefreshWhileVisible } from './useRefreshWhileVisible';
 
 const TASK_TABS = {
   check_watchlist: 'Watchlist',
@@ -28,13 +29,14 @@ export function ProgressScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useGetProgressQuery(undefined, { skip: !user });
+  useRefreshWhileVisible(query);
   return (
     <ScreenContainer testID="progress-screen">
       <TabHeader title={t('progress.title')} />
       {user ? (
-        <RefreshingBody query={query} skeleton={SKELETON}>
+        <QueryBody query={query} skeleton={SKELETON}>
           {(progress) => <ProgressSections progress={progress} />}
-        </RefreshingBody>
+        </QueryBody>
       ) : (
         <ProgressGuestState />
       )}

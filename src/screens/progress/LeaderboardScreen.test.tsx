@@ -1,0 +1,40 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createUser } from '../../../test/factories';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { createLeaderboard } from '../../../test/progressFactories';
+import { renderScreen } from '../../../test/renderScreen';
+import type { Leaderboard } from '../../api/generated';
+import { LeaderboardScreen } from './LeaderboardScreen';
+
+function renderLeaderboard(leaderboard: Leaderboard) {
+  const device = createFakeDevice();
+  device.api.on('GET /v1/leaderboard', leaderboard);
+  return renderScreen(LeaderboardScreen, { device, user: createUser() });
+}
+
+it("draws the zones where the rows' movements change, and pins the user's row", async () => {
+  await renderLeaderboard(createLeaderboard(['up', 'up', 'none', 'down', 'down'], { rank: 2, weekXp: 99 }));
+  expect(await screen.findByTestId('leaderboard-list')).toHaveTextContent(
+    /^1Pplayer1100XP2PYou99XPPromotion zone3Pplayer398XPDemotion zone4Pplayer497XP5Pplayer596XP$/,
+  );
+  expect(screen.getByTestId('own-row')).toHaveAccessibleName('2nd, You, 99 XP, Promotion zone');
+});
+
+it('offers no promotion in Challenger', async () => {
+  await renderLeaderboard(
+    createLeaderboard(['none', 'down'], { league: 'challenger', rank: 1, movement: 'none' }),
+  );
+  expect(await screen.findByText(/This is the highest league/)).toBeOnTheScreen();
+  expect(screen.queryByText('Promotion zone')).toBeNull();
+});
+
+it('says "Not ranked yet" at 0 XP', async () => {
+  await renderLeaderboard(createLeaderboard([], { rank: null, weekXp: 0, movement: 'none' }));
+  expect(await screen.findByTestId('own-row')).toHaveTextContent(/Not ranked yet/);
+});
+
+it('explains that only the first 5 closed trades of a day count', async () => {
+  await renderLeaderboard(createLeaderboard(['up']));
+  fireEvent.press(screen.getByLabelText('How leagues work'));
+  expect(await screen.findByText(/first 5 closed trades of a UTC day/)).toBeOnTheScreen();
+});

@@ -1,0 +1,97 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createUser } from '../../../test/factories';
+import { failWithNetworkError } from '../../../test/fakeApi';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { createProgress, createStanding } from '../../../test/progressFactories';
+import { renderScreen } from '../../../test/renderScreen';
+import { ProgressScreen } from './ProgressScreen';
+
+const GROUP_ID = '00000000-0000-4000-8000-000000000002';
+
+function renderProgress(response: unknown = createProgress()) {
+  const device = createFakeDevice();
+  device.api.on('GET /v1/progress', response);
+  return renderScreen(ProgressScreen, { device, user: createUser() });
+}
+
+it('offers a guest Sign in and requests nothing', async () => {
+  const { device, onNavigate } = await renderScreen(ProgressScreen);
+  fireEvent.press(screen.getByText('Sign in'));
+  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'SignIn' }));
+  expect(device.api.getRequests('GET /v1/progress')).toEqual([]);
+});
+
+it('shows the standing, level, streak and statistics', async () => {
+  await renderProgress();
+  expect(await screen.findByTestId('league-card')).toHaveTextContent(
+    /Silver league3rd of 30 · ends in 9\shLevel 41,240 \/ 1,600 XP/,
+  );
+  expect(screen.getByLabelText('Tuesday: task done')).toBeOnTheScreen();
+  expect(screen.getByTestId('progress-statistics')).toHaveTextContent(
+    /60%.*3\sh 10\smin.*\+3,000\.00\sUSDT.*1\.42/,
+  );
+});
+
+it.each([
+  ['Check your watchlist', 'Watchlist'],
+  ['Read 3 articles', 'News'],
+  ['Close a trade in profit', 'Trade'],
+])('opens where "%s" is done', async (goal, tabName) => {
+  const { onNavigate } = await renderProgress();
+  fireEvent.press(await screen.findByText(goal));
+  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ params: { screen: tabName } }));
+});
+
+it("shows a locked achievement's goal and progress", async () => {
+  await renderProgress();
+  fireEvent.press(await screen.findByTestId('achievement-league_gold'));
+  expect(await screen.findByText('Reach the Gold league.')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+});
+
+it('welcomes a new user instead of showing zeros', async () => {
+  const statistics = { ...createProgress().statistics, closedTradeCount: 0, bestTrade: null };
+  await renderProgress(
+    createProgress({ xp: 0, streakDays: 0, statistics, standing: createStanding({ rank: null }) }),
+  );
+  expect(await screen.findByText('Your first XP is a tap away')).toBeOnTheScreen();
+  expect(screen.getByText('Start a streak')).toBeOnTheScreen();
+  expect(screen.queryByText('Win rate')).toBeNull();
+});
+
+it('loads on Retry after a failure', async () => {
+  const { device } = await renderProgress(failWithNetworkError);
+  const retryButton = await screen.findByText('Retry');
+  device.api.on('GET /v1/progress', createProgress());
+  fireEvent.press(retryButton);
+  expect(await screen.findByText('Silver league')).toBeOnTheScreen();
+});
+
+it('shows the stored progress under a banner after an offline restart', async () => {
+  const { device } = await renderProgress();
+  await screen.findByText('Silver league');
+  act(() => device.setAppState('background'));
+  screen.unmount();
+  await device.restart();
+  device.setOnline(false);
+  await renderScreen(ProgressScreen, { device });
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  expect(screen.getByText('Silver league')).toBeOnTheScreen();
+});
+
+it("acknowledges last week's result only when the user closes it", async () => {
+  const leagueResult = {
+    groupId: GROUP_ID,
+    league: 'gold',
+    nextLeague: 'silver',
+    movement: 'down',
+    rank: 28,
+    weekXp: 15,
+  } as const;
+  const { device } = await renderProgress(createProgress({ leagueResult }));
+  const listAcknowledgements = () => device.api.getRequests('POST /v1/leaderboard/acknowledgements');
+  expect(await screen.findByText('You finished 28th in the Gold league with 15 XP.')).toBeOnTheScreen();
+  expect(listAcknowledgements()).toEqual([]);
+  fireEvent.press(screen.getByText('Continue'));
+  await waitFor(() => expect(listAcknowledgements()).toMatchObject([{ body: { groupId: GROUP_ID } }]));
+});
