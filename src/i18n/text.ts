@@ -1,6 +1,6 @@
 import type { Language } from './languages';
 
-/** Upper-cases interface text. Not for coin symbols, which have no language. */
+/** In Turkish the capital of i is İ; String.toUpperCase gives I. */
 export function toUpperCaseIn(text: string, language: Language): string {
   return (language === 'tr' ? text.replace(/i/g, 'İ') : text).toUpperCase();
 }
