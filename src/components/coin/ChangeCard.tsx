@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CoinStatistics } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme';
-import { AppText, Card, SignedText } from '../common';
+import { NARROW_WINDOW_WIDTH, spacing } from '../../theme';
+import { AppText, Card, getChangeColor } from '../common';
 import type { ExplainStatistic } from './statisticNames';
 
 type ChangeCardProps = {
@@ -15,6 +15,7 @@ type ChangeCardProps = {
 export function ChangeCard({ change24hPct, statistics, onExplain }: ChangeCardProps) {
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
+  const decimals = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 1 : 2;
   const changes = [
     { label: t('coin.period.hour'), changePct: statistics.change1hPct },
     { label: t('coin.period.day'), changePct: change24hPct },
@@ -23,7 +24,7 @@ export function ChangeCard({ change24hPct, statistics, onExplain }: ChangeCardPr
     { label: t('coin.period.year'), changePct: statistics.change1yPct },
   ].map((change) => ({
     ...change,
-    text: formatSignedPercent(change.changePct, Math.abs(change.changePct ?? 0) >= 100 ? 0 : 2),
+    text: formatSignedPercent(change.changePct, Math.abs(change.changePct ?? 0) >= 100 ? 0 : decimals),
   }));
   const spokenParts = [
     t('coin.statistics.change.name'),
@@ -37,9 +38,14 @@ export function ChangeCard({ change24hPct, statistics, onExplain }: ChangeCardPr
           <AppText variant="bodySmall" color="textTertiary">
             {label}
           </AppText>
-          <SignedText value={changePct} variant="bodySmall" weight="semibold">
+          <AppText
+            color={getChangeColor(changePct, decimals)}
+            isNumeric
+            variant="bodySmall"
+            weight="semibold"
+          >
             {text}
-          </SignedText>
+          </AppText>
         </View>
       ))}
     </Card>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Coin, CoinStatistics } from '../../api/generated';
 import { AppText, SectionHeader, Sheet } from '../common';
@@ -10,10 +10,15 @@ import { RiskCard } from './RiskCard';
 import type { StatisticName } from './statisticNames';
 import { SupplyCard } from './SupplyCard';
 
-type CoinStatisticsSectionProps = { coin: Coin; statistics: CoinStatistics };
+type CoinStatisticsSectionProps = {
+  coin: Coin;
+  statistics: CoinStatistics;
+  /** Shown between the price changes and the other statistics. */
+  children: ReactNode;
+};
 
 /** Every statistic of a coin; pressing one explains it. */
-export function CoinStatisticsSection({ coin, statistics }: CoinStatisticsSectionProps) {
+export function CoinStatisticsSection({ coin, statistics, children }: CoinStatisticsSectionProps) {
   const { t } = useTranslation();
   // The name outlives `isOpen`, so that the text stays during the closing animation.
   const [explanation, setExplanation] = useState<{ name: StatisticName; isOpen: boolean }>({
@@ -28,6 +33,7 @@ export function CoinStatisticsSection({ coin, statistics }: CoinStatisticsSectio
   return (
     <>
       <ChangeCard change24hPct={coin.change24hPct} {...cardProps} />
+      {children}
       <SectionHeader title={t('coin.sections.statistics')} />
       <DayRangeBar priceUsd={coin.priceUsd} {...cardProps} />
       <MarketCard coin={coin} {...cardProps} />

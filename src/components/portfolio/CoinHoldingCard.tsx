@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { ZERO } from '../../domain/portfolio/holdings';
 import { useCoin } from '../../store/market';
-import { Card, getChangeColor, IconTile, ListRow } from '../common';
+import { Card, getChangeColor, StatCell, StatGroup } from '../common';
 import { usePrivateFormatters } from './usePrivateFormatters';
 import { useValuedHolding } from './useValuedHoldings';
 
@@ -11,23 +10,32 @@ import { useValuedHolding } from './useValuedHoldings';
 export function CoinHoldingCard({ coinId }: { coinId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPnl, formatQuantity, formatUsdAmount } = usePrivateFormatters();
+  const { formatSignedUsdAmount, formatQuantity, formatUsdAmount } = usePrivateFormatters();
   const coin = useCoin(coinId);
   const holding = useValuedHolding(coinId);
   if (!holding?.quantity.gt(ZERO)) return null;
 
+  const cells = [
+    { label: t('portfolio.yourHolding'), value: formatQuantity(holding.quantity, coin?.symbol) },
+    { label: t('coin.holding.value'), value: formatUsdAmount(holding.valueUsd) },
+    {
+      label: t('coin.holding.pnl'),
+      value: formatSignedUsdAmount(holding.pnlUsd),
+      color: getChangeColor(holding.pnlUsd),
+    },
+  ];
   return (
-    <Card variant="list" testID="coin-holding-card">
-      <ListRow
-        leading={<IconTile icon={Wallet} />}
-        title={t('portfolio.yourHolding')}
-        subtitle={formatQuantity(holding.quantity, coin?.symbol)}
-        value={formatUsdAmount(holding.valueUsd)}
-        detail={formatPnl(holding)}
-        detailColor={getChangeColor(holding.pnlUsd)}
-        hasDivider={false}
-        onPress={() => navigation.navigate('Holding', { coinId })}
-      />
+    <Card
+      variant="gold"
+      accessibilityLabel={cells.map(({ label, value }) => `${label} ${value}`).join(', ')}
+      onPress={() => navigation.navigate('Holding', { coinId })}
+      testID="coin-holding-card"
+    >
+      <StatGroup>
+        {cells.map((cell) => (
+          <StatCell key={cell.label} {...cell} />
+        ))}
+      </StatGroup>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { BollingerBands, RSI, SMA } from 'trading-signals';
+import { bollingerbands, rsi, sma } from 'technicalindicators';
 
 export const INDICATOR_NAMES = ['movingAverages', 'bollingerBands', 'rsi'] as const;
 
@@ -6,22 +6,28 @@ export type IndicatorName = (typeof INDICATOR_NAMES)[number];
 
 export const INDICATOR_PERIODS = { shortAverage: 7, longAverage: 25, bollingerBands: 20, rsi: 14 } as const;
 
+const BAND_DEVIATION_COUNT = 2;
+
 /** Each series has one value per element of `closes`. The indicators consume `warmupCloses` first. */
 export function calculateIndicators(warmupCloses: readonly number[], closes: readonly number[]) {
-  const allCloses = [...warmupCloses, ...closes];
-  const dropWarmup = <Value>(values: Value[]) => values.slice(warmupCloses.length);
-  const bands = dropWarmup(new BollingerBands(INDICATOR_PERIODS.bollingerBands).updates(allCloses));
-  const firstMoveIndex = allCloses.findIndex((close) => close !== allCloses[0]);
+  const values = [...warmupCloses, ...closes];
+  // The library omits the results before an indicator has enough values, so its output aligns at the end.
+  const alignWithCloses = <Result>(results: Result[]) =>
+    closes.map((_, index) => results[results.length - closes.length + index] ?? null);
+  const bands = alignWithCloses(
+    bollingerbands({ values, period: INDICATOR_PERIODS.bollingerBands, stdDev: BAND_DEVIATION_COUNT }),
+  );
   // RSI is 0 / 0 until the price has moved; the library reports 100 for that, which would read as overbought.
-  const rsi = new RSI(INDICATOR_PERIODS.rsi)
-    .updates(allCloses)
-    .map((value, index) => (firstMoveIndex !== -1 && index >= firstMoveIndex ? value : null));
+  const hasMovedBy = (index: number) =>
+    values.slice(0, warmupCloses.length + index + 1).some((value) => value !== values[0]);
 
   return {
-    shortAverage: dropWarmup(new SMA(INDICATOR_PERIODS.shortAverage).updates(allCloses)),
-    longAverage: dropWarmup(new SMA(INDICATOR_PERIODS.longAverage).updates(allCloses)),
+    shortAverage: alignWithCloses(sma({ values, period: INDICATOR_PERIODS.shortAverage })),
+    longAverage: alignWithCloses(sma({ values, period: INDICATOR_PERIODS.longAverage })),
     upperBand: bands.map((band) => band?.upper ?? null),
     lowerBand: bands.map((band) => band?.lower ?? null),
-    rsi: dropWarmup(rsi),
+    rsi: alignWithCloses(rsi({ values, period: INDICATOR_PERIODS.rsi })).map((value, index) =>
+      hasMovedBy(index) ? value : null,
+    ),
   };
 }

@@ -1,7 +1,9 @@
 import { calculateTimeTicks } from './timeTicks';
 
 const getTickDates = (start, end) =>
-  calculateTimeTicks([start.getTime(), end.getTime()]).map((tick) => new Date(tick.timeMs));
+  calculateTimeTicks([start.getTime(), end.getTime()], (end - start) / 5).map(
+    (tick) => new Date(tick.timeMs),
+  );
 
 describe('calculateTimeTicks', () => {
   it('marks every sixth local hour over a day', () => {

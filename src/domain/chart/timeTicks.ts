@@ -8,8 +8,6 @@ import { startOfYear } from 'date-fns/startOfYear';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { Interval } from './scales';
 
-const MAX_TICK_COUNT = 4;
-
 const TICK_UNITS = [
   {
     unit: 'minute',
@@ -18,12 +16,12 @@ const TICK_UNITS = [
     floor: startOfHour,
     add: addMinutes,
   },
-  { unit: 'hour', unitMs: millisecondsInHour, steps: [1, 2, 3, 6, 12], floor: startOfDay, add: addHours },
-  { unit: 'day', unitMs: millisecondsInDay, steps: [1, 2, 4, 8, 16], floor: startOfDay, add: addDays },
+  { unit: 'hour', unitMs: millisecondsInHour, steps: [1, 2, 3, 6, 8, 12], floor: startOfDay, add: addHours },
+  { unit: 'day', unitMs: millisecondsInDay, steps: [1, 2, 3, 7, 10, 15], floor: startOfDay, add: addDays },
   {
     unit: 'month',
     unitMs: 30 * millisecondsInDay,
-    steps: [1, 2, 3, 6, 12],
+    steps: [1, 2, 3, 4, 6],
     floor: startOfYear,
     add: addMonths,
   },
@@ -31,9 +29,8 @@ const TICK_UNITS = [
 
 export type TimeTick = { timeMs: number; unit: (typeof TICK_UNITS)[number]['unit'] };
 
-/** About four round local times within the domain. */
-export function calculateTimeTicks([startMs, endMs]: Interval): TimeTick[] {
-  const minStepMs = (endMs - startMs) / (MAX_TICK_COUNT + 0.25);
+/** Round local times within the domain, at least `minStepMs` apart. */
+export function calculateTimeTicks([startMs, endMs]: Interval, minStepMs: number): TimeTick[] {
   for (const { unit, unitMs, steps, floor, add } of TICK_UNITS) {
     const step = steps.find((candidate) => candidate * unitMs >= minStepMs);
     if (!step) continue;

@@ -46,21 +46,32 @@ export function CoinDetailScreen({ route }: RootScreenProps<'CoinDetail'>) {
     );
   }
 
+  const userCards = (
+    <>
+      <CoinHoldingCard coinId={coinId} />
+      <CoinPositionCard coinId={coinId} />
+    </>
+  );
   return (
     <ScreenContainer testID="coin-detail">
       <CoinHeader coin={coin} />
       <ScreenScroll onRefresh={() => Promise.all([refreshQuotes(), refetch()])}>
         <StalePricesBanner coinId={coinId} />
         <CoinChartSection coin={coin} />
-        <CoinHoldingCard coinId={coinId} />
-        <CoinPositionCard coinId={coinId} />
-        {detail && <CoinStatisticsSection coin={coin} statistics={detail.statistics} />}
-        {!detail &&
-          (errorMessage ? (
-            <ErrorState message={errorMessage} onRetry={refetch} isCompact />
-          ) : (
-            <StatisticsSkeleton />
-          ))}
+        {detail ? (
+          <CoinStatisticsSection coin={coin} statistics={detail.statistics}>
+            {userCards}
+          </CoinStatisticsSection>
+        ) : (
+          <>
+            {userCards}
+            {errorMessage ? (
+              <ErrorState message={errorMessage} onRetry={refetch} isCompact />
+            ) : (
+              <StatisticsSkeleton />
+            )}
+          </>
+        )}
         <SectionHeader title={t('coin.sections.converter')} />
         <CoinConverter symbol={coin.symbol} priceUsd={coin.priceUsd} />
         <CoinNewsSection coinId={coinId} />
