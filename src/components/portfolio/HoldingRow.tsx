@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -9,6 +10,12 @@ import { getWaitingTag } from '../writeQueue/getWaitingTag';
 import { PortfolioRow } from './PortfolioRow';
 import { usePrivateFormatters } from './usePrivateFormatters';
 import type { HoldingWithCoin } from './useValuedHoldings';
+
+const SIGNIFICANT_DIGIT_COUNT = 8;
+
+/** Drops only decimals. The holding screen shows the exact quantity. */
+const shortenQuantity = (quantity: Big) =>
+  quantity.round(Math.max(0, SIGNIFICANT_DIGIT_COUNT - 1 - quantity.e));
 
 export function HoldingRow({ holding }: { holding: HoldingWithCoin }) {
   const { t } = useTranslation();
@@ -25,7 +32,7 @@ export function HoldingRow({ holding }: { holding: HoldingWithCoin }) {
   const figures = averageCostUsd
     ? {
         subtitle: t('portfolio.row.quantityAndAverage', {
-          quantity: formatQuantity(holding.quantity),
+          quantity: formatQuantity(shortenQuantity(holding.quantity)),
           average: formatUsdPrice(averageCostUsd),
         }),
         value: formatUsdAmount(holding.valueUsd),

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -53,11 +52,10 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
   const { errors, isSubmitting } = form.formState;
   const [isFinished, setIsFinished] = useState(false);
 
-  // Going back is an effect so that the discard guard is off by then. An expired session can put Sign in on top.
-  const isFocused = useIsFocused();
+  // Going back is an effect so that the discard guard is off by then.
   useEffect(() => {
-    if (isFinished && isFocused) navigation.goBack();
-  }, [isFinished, isFocused, navigation]);
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
 
   function finishEditing(outcome: TransactionOutcome, successMessage: string) {
     if (params?.refusedWriteId) void dispatch(discardWrite(params.refusedWriteId));

@@ -24,7 +24,10 @@ function createFormSchema(t: TFunction, { parseInput, getInputError }: ReturnTyp
   return z.object({
     side: inputShape.side,
     coinId: z.string().min(1, t('portfolio.form.coinRequired')),
-    quantity: amountSchema.refine((quantity) => /[1-9]/.test(quantity), t('portfolio.form.quantityZero')),
+    quantity: amountSchema.refine(
+      (quantity) => inputShape.quantity.safeParse(quantity).success,
+      t('portfolio.form.quantityZero'),
+    ),
     priceUsd: amountSchema,
     date: inputShape.date,
     note: z.string().trim(),

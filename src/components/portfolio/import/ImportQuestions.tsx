@@ -1,10 +1,12 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ImportAnswers } from '../../../api/generated';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { colors, spacing, withOpacity } from '../../../theme';
+import { colors, sizes, spacing, withOpacity } from '../../../theme';
 import { AppText, Card, ListRow } from '../../common';
 import { CoinIcon } from '../../markets/CoinIcon';
 import type { ImportDraft } from './useCsvImport';
@@ -17,6 +19,24 @@ type Choice = {
   isSelected: boolean;
   onPress: () => void;
 };
+
+function ChoiceRow({ leading, ...rowProps }: Omit<Choice, 'key'> & { hasDivider: boolean }) {
+  const RadioIcon = rowProps.isSelected ? CircleDot : Circle;
+  const radio = (
+    <RadioIcon color={rowProps.isSelected ? colors.accent : colors.textTertiary} size={sizes.icon} />
+  );
+  return (
+    <ListRow
+      {...rowProps}
+      leading={
+        <>
+          {radio}
+          {leading}
+        </>
+      }
+    />
+  );
+}
 
 function QuestionCard({ question, choices }: { question: string; choices: Choice[] }) {
   const isAnswered = choices.some(({ isSelected }) => isSelected);
@@ -31,7 +51,7 @@ function QuestionCard({ question, choices }: { question: string; choices: Choice
         {question}
       </AppText>
       {choices.map(({ key, ...rowProps }, index) => (
-        <ListRow key={key} {...rowProps} hasDivider={index < choices.length - 1} />
+        <ChoiceRow key={key} {...rowProps} hasDivider={index < choices.length - 1} />
       ))}
     </Card>
   );

@@ -1,0 +1,142 @@
+import type { AppDriver } from '../support/AppDriver';
+import { chooseCsvFile, pressButton, putTransaction, submitTransactionForm } from '../support/portfolio';
+import type { Scenes } from '../support/scenes';
+
+const formatPastDate = (dayCount: number) =>
+  new Date(Date.now() - dayCount * 86_400_000).toISOString().slice(0, 10);
+
+async function openPortfolio(app: AppDriver) {
+  await app.start();
+  await app.navigate('Portfolio');
+}
+
+async function openDemoPortfolio(app: AppDriver) {
+  await app.signInAsDemo();
+  await openPortfolio(app);
+  await app.page.getByTestId('allocation-card').waitFor();
+  await app.page.getByTestId('portfolio-chart').waitFor();
+}
+
+async function openDemoTransaction(app: AppDriver) {
+  await openDemoPortfolio(app);
+  await app.navigate('Holding', { coinId: 'solana' });
+  await app.page.getByRole('button', { name: /Rebalancing/ }).click();
+  await app.page.getByTestId('quantity-field').waitFor();
+}
+
+async function openImport(app: AppDriver) {
+  await app.signUp();
+  await app.start();
+  await app.navigate('PortfolioImport');
+  await app.page.getByTestId('import-screen').waitFor();
+}
+
+export const scenes: Scenes = {
+  overview: openDemoPortfolio,
+  async transactions(app) {
+    await openDemoPortfolio(app);
+    await app.page.getByTestId('allocation-donut').click();
+    await app.page.getByRole('tab', { name: 'Transactions' }).click();
+  },
+  async sort(app) {
+    await openDemoPortfolio(app);
+    await pressButton(app, 'Hide amounts');
+    await pressButton(app, 'Sort holdings');
+    await app.page.getByText('P/L percent').click({ trial: true });
+  },
+  async menu(app) {
+    await openDemoPortfolio(app);
+    await pressButton(app, 'Import and export');
+    await app.page.getByText('Export CSV').click({ trial: true });
+  },
+  async extremes(app) {
+    await app.signUp();
+    await putTransaction(app, { coinId: 'bitcoin', quantity: '123456789.12345678' });
+    for (const coinId of ['pha', 'dimitra', 'ox-fun', 'solana'])
+      await putTransaction(app, { coinId, quantity: '1000000', priceUsd: '0' });
+    await putTransaction(app, { coinId: 'solana', side: 'sell', quantity: '1000000' });
+    await openPortfolio(app);
+    await app.page.getByTestId('allocation-card').waitFor();
+    await app.page.getByTestId('portfolio-chart').waitFor();
+  },
+  async queue(app) {
+    await app.signUp();
+    await putTransaction(app);
+    await openPortfolio(app);
+    await app.page.getByTestId('allocation-card').waitFor();
+    await app.setOnline(false);
+    for (const [coinId, side] of [
+      ['ethereum', 'Sell'],
+      ['bitcoin', 'Buy'],
+    ] as const) {
+      await app.navigate('TransactionForm', { coinId });
+      await submitTransactionForm(app, { side, quantity: '1.5' });
+      await app.page.getByTestId('transaction-form').waitFor({ state: 'detached' });
+    }
+    await putTransaction(app, { side: 'sell', quantity: '1' });
+    await app.page.route('**/v1/transactions/*', (route) =>
+      route.request().postData()?.includes('bitcoin') ? route.abort() : route.fallback(),
+    );
+    await app.setOnline(true);
+    await app.page.getByTestId('refused-write').waitFor();
+    await app.page.getByTestId('toast').waitFor({ state: 'hidden' });
+  },
+  async empty(app) {
+    await app.signUp();
+    await openPortfolio(app);
+    await app.page.getByText('Add first transaction').waitFor();
+  },
+  async guest(app) {
+    await openPortfolio(app);
+    await app.page.getByText('Track what you own').waitFor();
+  },
+  async loading(app) {
+    await app.signUp();
+    await app.hangRequests('/v1/transactions');
+    await openPortfolio(app);
+    await app.page.getByTestId('portfolio-screen').waitFor();
+  },
+  async holding(app) {
+    await openDemoPortfolio(app);
+    await app.navigate('Holding', { coinId: 'solana' });
+    await app.page.getByTestId('average-cost').waitFor();
+  },
+  async averageCost(app) {
+    await scenes.holding(app);
+    await app.page.getByRole('button', { name: /Average cost/ }).click();
+    await app.page.getByText('Each buy moves the average').click({ trial: true });
+  },
+  async formErrors(app) {
+    await app.signUp();
+    await app.start();
+    await app.navigate('TransactionForm');
+    await pressButton(app, 'Save');
+    await app.page.getByText('Choose a coin.').waitFor();
+  },
+  formEdit: openDemoTransaction,
+  async formDelete(app) {
+    await openDemoTransaction(app);
+    await pressButton(app, 'Delete transaction');
+    await app.page.getByText('Delete this transaction?').waitFor();
+  },
+  import: openImport,
+  async importPreview(app) {
+    await openImport(app);
+    const time = `${formatPastDate(20)} 10:00:00`;
+    const rows = [
+      `${time},BTCUSDT,BUY,91000,0.05BTC,4550USDT`,
+      `${time},ETHEUR,BUY,2900,2ETH,5800EUR`,
+      `${time},SOLUSDT,SELL,190,4SOL,760USDT`,
+    ];
+    await chooseCsvFile(app, ['Date(UTC),Pair,Side,Price,Executed,Amount', ...rows].join('\n'));
+    await app.page.getByTestId('import-row').first().waitFor();
+  },
+  async importQuestions(app) {
+    await openImport(app);
+    await chooseCsvFile(
+      app,
+      'Date;Side;Symbol;Quantity;Price USD\n01/02/2024;buy;SOL;1.250;100\n03/02/2024;deposit;SOL;1;1',
+    );
+    await app.page.getByTestId('import-question').first().waitFor();
+  },
+};

@@ -1,0 +1,44 @@
+import type { AppDriver } from '../support/AppDriver';
+import { pressButton } from '../support/portfolio';
+import type { Scenes } from '../support/scenes';
+
+async function openWatchlist(app: AppDriver) {
+  await app.start();
+  await app.navigate('Watchlist');
+}
+
+async function openDemoWatchlist(app: AppDriver) {
+  await app.signInAsDemo();
+  await openWatchlist(app);
+  await app.page.getByTestId('watchlist-row-bitcoin').getByText('Bitcoin').waitFor();
+}
+
+export const scenes: Scenes = {
+  list: openDemoWatchlist,
+  async reordering(app) {
+    await openDemoWatchlist(app);
+    await pressButton(app, 'Reorder');
+  },
+  async guest(app) {
+    await openWatchlist(app);
+    await app.page.getByText('Start with these').waitFor();
+  },
+  async offline(app) {
+    await app.signUp();
+    for (const coinId of ['pha', 'xana', 'ox-fun']) await app.request('PUT', `/v1/watchlist/items/${coinId}`);
+    await openWatchlist(app);
+    await app.page.getByTestId('watchlist-row-pha').getByText('$').waitFor();
+    await app.setOnline(false);
+    await pressButton(app, 'Add coins');
+    await app.page.getByTestId('coin-option-bitcoin').click();
+    await app.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+    await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await app.page.getByTestId('toast').waitFor({ state: 'hidden' });
+  },
+  async error(app) {
+    await app.signUp();
+    await app.failRequests('/v1/watchlist');
+    await openWatchlist(app);
+    await app.page.getByRole('button', { name: 'Retry' }).waitFor();
+  },
+};

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import type { Transaction, TransactionInput } from '../../src/api/generated';
+import type { AppDriver } from './AppDriver';
+
+/** Records a transaction on the server, as another device would. Resolves to its id. */
+export async function putTransaction(app: AppDriver, fields: Partial<TransactionInput> = {}) {
+  const id = randomUUID();
+  const defaults = { coinId: 'ethereum', side: 'buy', quantity: '2', priceUsd: '3000', date: '2024-03-10' };
+  await app.request('PUT', `/v1/transactions/${id}`, { ...defaults, ...fields });
+  return id;
+}
+
+export async function listTransactions(app: AppDriver): Promise<Transaction[]> {
+  return (await app.request('GET', '/v1/transactions')).items;
+}
+
+export async function listWatchedCoinIds(app: AppDriver): Promise<string[]> {
+  return (await app.request('GET', '/v1/watchlist')).items.map(({ coinId }) => coinId);
+}
+
+export const pressButton = (app: AppDriver, name: string) =>
+  app.page.getByRole('button', { name, exact: true }).click();
+
+/** Fills and submits the open transaction form. */
+export async function submitTransactionForm(
+  app: AppDriver,
+  fields: { side?: 'Buy' | 'Sell'; quantity: string; priceUsd?: string },
+) {
+  if (fields.side) await app.page.getByRole('tab', { name: fields.side }).click();
+  await app.page.getByTestId('quantity-field').fill(fields.quantity);
+  if (fields.priceUsd) await app.page.getByTestId('price-field').fill(fields.priceUsd);
+  await pressButton(app, 'Save');
+}
+
+export async function chooseCsvFile(app: AppDriver, content: string | Buffer) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await pressButton(app, 'Choose file');
+  await (
+    await fileChooser
+  ).setFiles({ name: 'trades.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}

@@ -1,0 +1,161 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createUser } from '../../../test/factories';
+import { createErrorResponse } from '../../../test/fakeApi';
+import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { createTransaction, installFakePortfolio } from '../../../test/fakePortfolio';
+import { renderScreen } from '../../../test/renderScreen';
+import { refreshMarket } from '../../store/market';
+import { selectWrites } from '../../store/writeQueue/selectors';
+import { submitWrite } from '../../store/writeQueue/submitWrite';
+import { synchronize } from '../../store/writeQueue/synchronize';
+import { PortfolioImportScreen } from './PortfolioImportScreen';
+import { PortfolioScreen } from './PortfolioScreen';
+import { TransactionFormScreen } from './TransactionFormScreen';
+
+async function setUpDevice(transactions = [createTransaction()]) {
+  const device = createFakeDevice();
+  const server = installFakePortfolio(device, { transactions });
+  const store = await device.openStore({ user: createUser() });
+  await store.dispatch(synchronize());
+  await store.dispatch(refreshMarket());
+  return { device, server, store };
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(flushPromises);
+}
+
+/** Queues a sell offline that the server refuses on reconnect. Resolves to the write's id. */
+async function queueRefusedSell({ device, store }) {
+  device.setOnline(false);
+  await store.dispatch(
+    submitWrite({
+      type: 'saveTransaction',
+      transaction: createTransaction({ side: 'sell', quantity: '1.5' }),
+    }),
+  );
+  device.api.on(
+    'PUT /v1/transactions/:id',
+    createErrorResponse(409, 'sell_exceeds_holding', 'You hold less.'),
+  );
+  device.setOnline(true);
+  await store.dispatch(synchronize());
+  return selectWrites(store.getState())[0].id;
+}
+
+describe('Portfolio', () => {
+  it('shows the value and P/L offline, from cached quotes', async () => {
+    const { device } = await setUpDevice();
+    device.setOnline(false);
+    await renderScreen(PortfolioScreen, { device });
+    expect(screen.getByTestId('total-value')).toHaveTextContent('$6,000.00');
+    expect(screen.getByTestId('total-pnl')).toHaveTextContent('+$2,000.00 (+50.00%)');
+  });
+
+  it('shows a dash as the percentage of a holding that cost nothing', async () => {
+    await renderScreen(PortfolioScreen, await setUpDevice([createTransaction({ priceUsd: '0' })]));
+    expect(screen.getByTestId('total-pnl')).toHaveTextContent('+$6,000.00 (—)');
+  });
+
+  it('hides amounts from the screen and from screen readers', async () => {
+    await renderScreen(PortfolioScreen, await setUpDevice());
+    await pressButton('Hide amounts');
+    const amountPattern = /\$[46],000\.00|\+\$2,000\.00/;
+    expect([
+      screen.queryAllByText(amountPattern, { hidden: true }),
+      screen.queryAllByLabelText(amountPattern),
+    ]).toEqual([[], []]);
+  });
+
+  it('shows a refused write with its reason until it is discarded', async () => {
+    const context = await setUpDevice();
+    await queueRefusedSell(context);
+    await renderScreen(PortfolioScreen, context);
+    expect(screen.getByTestId('refused-write')).toHaveTextContent(/Sell 1.5\sETH.*You hold less\./);
+    await pressButton('Discard');
+    expect(screen.queryByTestId('refused-write')).toBeNull();
+  });
+});
+
+describe('the transaction form', () => {
+  async function renderForm(context, params = { coinId: 'ethereum' }) {
+    await renderScreen(TransactionFormScreen, { device: context.device, params });
+  }
+
+  async function pickDate(date: string) {
+    await pressButton(/^Date/);
+    fireEvent(screen.getByTestId('date-picker'), 'confirm', date);
+    await act(flushPromises);
+  }
+
+  it("prefills the chosen date's price, and clears it for a date without history", async () => {
+    const context = await setUpDevice();
+    context.device.api.on('GET /v1/coins/:id/price', ({ query }) => ({
+      date: query.date,
+      priceUsd: query.date === '2024-05-01' ? '2950.5' : null,
+    }));
+    await renderForm(context);
+    await pickDate('2024-05-01');
+    await screen.findByDisplayValue('2950.5');
+    await pickDate('2015-05-01');
+    expect(screen.getByTestId('price-field')).toHaveDisplayValue('');
+  });
+
+  it('keeps a typed price when the date changes', async () => {
+    const context = await setUpDevice();
+    context.device.api.on('GET /v1/coins/:id/price', { date: '2024-05-01', priceUsd: '2950.5' });
+    await renderForm(context);
+    fireEvent.changeText(screen.getByTestId('price-field'), '123');
+    await pickDate('2024-05-01');
+    await screen.findByRole('button', { name: 'Market price' });
+    expect(screen.getByTestId('price-field')).toHaveDisplayValue('123');
+  });
+
+  it('sells the exact holding with Max', async () => {
+    const context = await setUpDevice([createTransaction({ quantity: '0.12345678901234567891' })]);
+    await renderForm(context);
+    fireEvent.press(screen.getByRole('tab', { name: 'Sell' }));
+    await pressButton('Max');
+    await pressButton('Save');
+    expect(context.server.transactions[1]).toMatchObject({
+      side: 'sell',
+      quantity: '0.12345678901234567891',
+      priceUsd: '3000',
+    });
+  });
+
+  it('sends nothing for a quantity of 0', async () => {
+    const context = await setUpDevice([]);
+    await renderForm(context);
+    fireEvent.changeText(screen.getByTestId('quantity-field'), '0');
+    await pressButton('Save');
+    expect(screen.getByText('Enter a quantity above 0.')).toBeOnTheScreen();
+    expect(context.server.transactions).toEqual([]);
+  });
+
+  it('replaces a refused write with its corrected version', async () => {
+    const context = await setUpDevice();
+    const refusedWriteId = await queueRefusedSell(context);
+    const server = installFakePortfolio(context.device);
+    await renderForm(context, { refusedWriteId });
+    fireEvent.changeText(screen.getByDisplayValue('1.5'), '1');
+    await pressButton('Save');
+    expect(server.transactions).toMatchObject([{ side: 'sell', quantity: '1', date: '2024-03-10' }]);
+    expect(selectWrites(context.store.getState())).toEqual([]);
+  });
+});
+
+it('refuses a file over 5 MB without reading it', async () => {
+  const { device } = await setUpDevice();
+  const readBase64 = jest.fn();
+  device.services.documentPicker.pickCsvDocument.mockResolvedValue({
+    name: 'large.csv',
+    sizeBytes: 6e6,
+    readBase64,
+  });
+  await renderScreen(PortfolioImportScreen, { device });
+  await pressButton('Choose file');
+  expect(screen.getByTestId('import-error')).toHaveTextContent(/5 MB/);
+  expect(readBase64).not.toHaveBeenCalled();
+});
