@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import type { Coin } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useQuoteAgeMs } from '../../store/market';
 import { AppText } from '../common';
 
-type CoinFootnoteProps = { coinId: string; quotedAt: string; sourceName: string | null | undefined };
+type CoinFootnoteProps = { coin: Coin; sourceName: string | null | undefined };
 
-/** The data's source and age, and the disclaimer. */
-export function CoinFootnote({ coinId, quotedAt, sourceName }: CoinFootnoteProps) {
+/** The coin's name, which the header may truncate, the data's source and age, and the disclaimer. */
+export function CoinFootnote({ coin, sourceName }: CoinFootnoteProps) {
   const { t } = useTranslation();
   const { formatRelativeTime, formatDateTime } = useFormatters();
-  const ageMs = useQuoteAgeMs(coinId);
+  const { updatedAt: quotedAt } = coin;
+  const ageMs = useQuoteAgeMs(coin.id);
   const time =
     ageMs === null ? formatDateTime(quotedAt) : formatRelativeTime(quotedAt, Date.parse(quotedAt) + ageMs);
   const lines = [
+    `${coin.name} (${coin.symbol})`,
     sourceName && t('markets.priceSource', { source: sourceName }),
     t('coin.updated', { time }),
     t('common.disclaimerShort'),

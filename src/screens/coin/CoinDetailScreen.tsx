@@ -75,7 +75,7 @@ export function CoinDetailScreen({ route }: RootScreenProps<'CoinDetail'>) {
         <SectionHeader title={t('coin.sections.converter')} />
         <CoinConverter symbol={coin.symbol} priceUsd={coin.priceUsd} />
         <CoinNewsSection coinId={coinId} />
-        <CoinFootnote coinId={coinId} quotedAt={coin.updatedAt} sourceName={detail?.priceSourceName} />
+        <CoinFootnote coin={coin} sourceName={detail?.priceSourceName} />
       </ScreenScroll>
       <CoinActionsFooter coinId={coinId} name={coin.name} />
     </ScreenContainer>
