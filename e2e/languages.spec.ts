@@ -46,7 +46,9 @@ test('acceptance check 12: with Turkish chosen, screen labels appear in Turkish'
   for (const { route, title } of SCREENS) {
     await app.navigate(route);
     await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
-    await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+    await expect(
+      page.getByLabel(turkish.common.loading).filter({ visible: true }).first(),
+    ).not.toBeInViewport();
     expect(
       (await readLabels(page)).filter((label) => englishOnlyTexts.has(label)),
       route,

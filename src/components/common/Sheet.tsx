@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +53,14 @@ function SheetModal({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = useNavigation();
   useBackButton(isOpen, onClose);
+
+  // A sheet renders above the navigator, so it would cover a screen that a link or notification opens.
+  useEffect(
+    () => (isOpen ? navigation.addListener('blur', () => onClose()) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -17,5 +17,5 @@ export function PriceSourceNote() {
 }
 
 const styles = StyleSheet.create({
-  note: { marginTop: spacing.xs, marginBottom: -spacing.xs },
+  note: { marginTop: spacing.xs },
 });

@@ -1,9 +1,10 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MarketOverview } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, NARROW_WINDOW_WIDTH, spacing } from '../../theme';
+import { colors, NARROW_WINDOW_WIDTH, sizes, spacing } from '../../theme';
 import { AppText, Banner, Card, SignedText, Skeleton, SkeletonGroup } from '../common';
 import { BreadthBar } from './BreadthBar';
 import { SENTIMENT_BANDS } from './sentimentBands';
@@ -48,7 +49,11 @@ export function SentimentCard({ onPress }: { onPress: () => void }) {
           </AppText>
         )}
       </View>
-      {width / fontScale >= NARROW_WINDOW_WIDTH && <MarketSummary market={market} />}
+      {width / fontScale < NARROW_WINDOW_WIDTH ? (
+        <ChevronRight color={colors.textTertiary} size={sizes.icon} />
+      ) : (
+        <MarketSummary market={market} />
+      )}
     </Card>
   );
 }
