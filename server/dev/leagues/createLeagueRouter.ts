@@ -46,7 +46,7 @@ async function createSilverGroup(transaction: Database, userId: string, now: Dat
     .values({ ...week, userId, groupId, weekXp: SILVER_GROUP_WEEK_XP, reachedAt: now });
   await transaction
     .update(users)
-    .set({ league: week.league, leagueGroupId: groupId })
+    .set({ xp: SILVER_GROUP_WEEK_XP, league: week.league, leagueGroupId: groupId })
     .where(eq(users.id, userId));
   await fillGroup(transaction, groupId, groupId.slice(0, 6));
   return groupId;

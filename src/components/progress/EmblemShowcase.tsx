@@ -15,12 +15,12 @@ export const SHOWCASE_EMBLEM_SIZE = 104;
 export function EmblemShowcase({ children, isCelebrated }: EmblemShowcaseProps) {
   return (
     <View style={styles.showcase}>
-      {isCelebrated && <Glow centerX="50%" centerY="50%" radius="50%" opacity={0.22} />}
+      {isCelebrated && <Glow centerX="50%" centerY="50%" radius="50%" opacity={0.4} />}
       <Animated.View entering={isCelebrated ? ZoomIn.springify() : undefined}>{children}</Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  showcase: { alignItems: 'center', paddingVertical: spacing.xl },
+  showcase: { alignSelf: 'center', padding: spacing.xxxl, marginVertical: -spacing.md },
 });

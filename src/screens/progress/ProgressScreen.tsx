@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { ProgressOverview, TaskType } from '../../api/generated';
 import { useGetProgressQuery } from '../../api/progressApi';
+import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import { ScreenContainer, Skeleton, TabHeader } from '../../components/common';
 import { AchievementGrid } from '../../components/progress/AchievementGrid';
 import { LeagueCard } from '../../components/progress/LeagueCard';
@@ -32,7 +33,7 @@ export function ProgressScreen() {
   useRefreshWhileVisible(query);
   return (
     <ScreenContainer testID="progress-screen">
-      <TabHeader title={t('progress.title')} />
+      <TabHeader title={t('progress.title')} actions={<AlertsBellAction />} />
       {user ? (
         <QueryBody query={query} skeleton={SKELETON}>
           {(progress) => <ProgressSections progress={progress} />}
