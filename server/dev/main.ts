@@ -24,6 +24,7 @@ import { createSimulatedNewsSource } from './news/simulatedNewsSource.js';
 import { createPriceRouter } from './prices/createPriceRouter.js';
 import { createSimulatedPriceSource } from './prices/simulatedPriceSource.js';
 import { seedDatabase } from './seed/seedDatabase.js';
+import { DEMO_LOGIN, EMPTY_LOGIN } from './seed/testLogins.js';
 import { seedMarkets } from './seed/seedMarkets.js';
 
 const config = readDevConfig();
@@ -62,3 +63,5 @@ if (!NEWS_FEEDS_FILE) devRouters.push(createNewsRouter(dependencies, simulatedNe
 
 await startServer(dependencies, devRouters);
 console.log(`API ready at http://127.0.0.1:${config.PORT}`);
+for (const { email, password } of [DEMO_LOGIN, EMPTY_LOGIN])
+  console.log(`Test login: ${email} / ${password}`);
