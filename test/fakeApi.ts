@@ -57,7 +57,7 @@ export function createFakeApi() {
       const result = typeof handler === 'function' ? await handler(request) : handler;
       const { status, body, headers } =
         result instanceof FakeResponse ? result : new FakeResponse(200, result);
-      return { status, statusText: '', headers, config, data: JSON.stringify(body) };
+      return { status, statusText: '', headers, config, data: JSON.stringify(body) ?? '' };
     }) satisfies AxiosAdapter,
   };
   return api;

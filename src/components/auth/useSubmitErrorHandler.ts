@@ -1,7 +1,7 @@
 import type { FieldValues, Path, UseFormSetError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage, parseApiError } from '../../api/apiError';
-import { showErrorToast } from './showErrorToast';
+import { showErrorToast } from '../common';
 
 export const SERVER_ERROR_TYPE = 'server';
 

@@ -47,5 +47,6 @@ export * from './TextTabs';
 export * from './Toast';
 export * from './Touchable';
 export * from './ValueRow';
+export * from './showErrorToast';
 export * from './useBackButton';
 export * from './useBottomPadding';

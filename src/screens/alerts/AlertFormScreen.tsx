@@ -38,14 +38,18 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
   const { data: alertList } = alertsApi.endpoints.listAlerts.useQueryState();
   // Read once: the form must not change when the alert fires or is deleted while it is open.
   const [editedAlert] = useState(() => alertList?.items.find(({ id }) => id === params?.alertId));
-  const { form, readTarget, validateTarget, submit, deleteEditedAlert, hasUnsavedChanges } = useAlertForm(
+  const { form, readTarget, submit, deleteEditedAlert, hasUnsavedChanges } = useAlertForm(
     editedAlert,
     params,
   );
   const { control } = form;
-  const coinId = useController({ control, name: 'coinId', rules: { required: t('alerts.form.chooseCoin') } });
+  const coinId = useController({ control, name: 'coinId', rules: { required: true } });
   const direction = useController({ control, name: 'direction' }).field;
-  const targetText = useController({ control, name: 'targetText', rules: { validate: validateTarget } });
+  const targetText = useController({
+    control,
+    name: 'targetText',
+    rules: { validate: (text) => readTarget(text) !== undefined },
+  });
   const coin = useCoin(coinId.field.value);
   const target = readTarget(targetText.field.value);
   useLiveQuotes();
@@ -78,7 +82,7 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
         <AlertCoinField
           coinId={coinId.field.value}
           onChange={coinId.field.onChange}
-          error={coinId.fieldState.error?.message}
+          error={coinId.fieldState.error && t('alerts.form.chooseCoin')}
         />
         <SegmentedControl
           options={[
@@ -93,7 +97,7 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
           unit="USD"
           value={targetText.field.value}
           onChangeText={targetText.field.onChange}
-          error={targetText.fieldState.error?.message}
+          error={targetText.fieldState.error && t('alerts.form.targetInvalid')}
         />
         <View style={styles.presets}>
           {PRESET_CHANGES_PCT.map((changePct) => (

@@ -60,7 +60,6 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
   return {
     form,
     readTarget,
-    validateTarget: (text: string) => readTarget(text) !== undefined || t('alerts.form.targetInvalid'),
     submit: () => requireAccount(t('alerts.guest.reason'), () => void save()),
     deleteEditedAlert: () => void (editedAlert && deleteWithUndo(editedAlert)),
     hasUnsavedChanges: form.formState.isDirty && !isFinished,

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { showErrorToast } from '../../components/auth/showErrorToast';
-import { showToast } from '../../components/common';
+import { showErrorToast, showToast } from '../../components/common';
 import { useAppStore } from '../../store/hooks';
 
 /** The returned function sends a change unless offline, explains any failure in a toast, and resolves to its success. */

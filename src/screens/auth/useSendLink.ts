@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRequestLinkMutation } from '../../api/accountsApi';
 import type { LinkRequest } from '../../api/generated';
-import { showErrorToast } from '../../components/auth/showErrorToast';
+import { showErrorToast } from '../../components/common';
 
 /** `sendLink` requests the email, then shows "Check your email". It resolves to whether the request succeeded. */
 export function useSendLink() {

@@ -1,8 +1,7 @@
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import { useTranslation } from 'react-i18next';
 import { useResendConfirmationLinkMutation } from '../../api/accountsApi';
-import { showErrorToast } from '../../components/auth/showErrorToast';
-import { Banner, showToast } from '../../components/common';
+import { Banner, showErrorToast, showToast } from '../../components/common';
 
 export function UnconfirmedEmailBanner() {
   const { t } = useTranslation();

@@ -21,9 +21,8 @@ function registerDevice(): AppThunk<Promise<boolean>> {
 }
 
 /** Skips a message that was displayed before: the server sends it again when an acknowledgement is lost. */
-function displayMessages(messages: PushMessage[]): AppThunk<Promise<void>> {
+function displayMessages(messages: PushMessage[], generation: number): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
-    const { generation } = getState().session;
     // The headless task has no React tree, and so no i18n instance.
     const { t } = createI18n(getState().preferences.language);
     const channels = {
@@ -53,7 +52,8 @@ function displayMessages(messages: PushMessage[]): AppThunk<Promise<void>> {
  */
 export function collectNotifications(waitSeconds: number, signal?: AbortSignal): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { sendRequest, services }) => {
-    if (!getState().session.user) return false;
+    const { user, generation } = getState().session;
+    if (!user) return false;
     const { data, error } = await sendRequest({
       url: '/v1/push/messages',
       params: { waitSeconds },
@@ -67,11 +67,12 @@ export function collectNotifications(waitSeconds: number, signal?: AbortSignal):
 
     dispatch(alertsApi.util.invalidateTags(['Alerts', 'Notifications']));
     try {
-      await dispatch(displayMessages(messages));
+      await dispatch(displayMessages(messages, generation));
     } catch (displayError) {
       services.crashReporter.reportError(displayError);
       return false;
     }
+    if (getState().session.generation !== generation) return false;
     const ids = messages.map(({ id }) => id);
     const acknowledgement = await sendRequest({
       url: '/v1/push/acknowledgements',

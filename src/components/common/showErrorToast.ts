@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { getErrorMessage, isUnreachableError } from '../../api/apiError';
-import { showToast } from '../common';
+import { showToast } from './Toast';
 
 /** Offers `retry` when the server was unreachable or timed out. */
 export function showErrorToast(error: unknown, t: TFunction, retry?: () => void): void {
