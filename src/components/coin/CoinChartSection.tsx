@@ -18,13 +18,14 @@ const CANDLE_CHART_HEIGHT = 224;
 
 type CoinChartSectionProps = {
   coin: Pick<Coin, 'id' | 'name' | 'priceUsd' | 'updatedAt'>;
+  initialRange?: ChartRange;
 };
 
-export function CoinChartSection({ coin }: CoinChartSectionProps) {
+export function CoinChartSection({ coin, initialRange = '1D' }: CoinChartSectionProps) {
   const { t } = useTranslation();
   const { formatUsdPrice } = useFormatters();
   const { mode, indicators } = useAppSelector((state) => state.chartSettings);
-  const [range, setRange] = useState<ChartRange>('1D');
+  const [range, setRange] = useState(initialRange);
   const referenceLines = useReferenceLines(coin.id);
   const scrub = useScrub();
   const chart = useCoinChart(coin, range);

@@ -9,7 +9,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_TEXT_LENGTH = 40;
 
-type AmountFieldProps = Omit<TextFieldProps, 'hint' | 'leading' | 'isLabelHidden'> & {
+type AmountFieldProps = Omit<TextFieldProps, 'leading' | 'isLabelHidden'> & {
   /** The text as typed; read it with `useDecimalInput`. */
   value: string;
   onChangeText: (text: string) => void;
@@ -20,7 +20,14 @@ type AmountFieldProps = Omit<TextFieldProps, 'hint' | 'leading' | 'isLabelHidden
 };
 
 /** Echoes the amount as it was read, and reports unreadable or ambiguous text by itself. */
-export function AmountField({ unit, isInline = false, error, trailing, ...fieldProps }: AmountFieldProps) {
+export function AmountField({
+  unit,
+  isInline = false,
+  error,
+  hint,
+  trailing,
+  ...fieldProps
+}: AmountFieldProps) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { parseInput, formatInput, formatReading, getInputError } = useDecimalInput();
@@ -49,7 +56,7 @@ export function AmountField({ unit, isInline = false, error, trailing, ...fieldP
         hint={
           input.status === 'valid'
             ? t('common.amount.readAs', { value: formatQuantity(input.value, unit) })
-            : undefined
+            : hint
         }
         style={[styles.input, isInline && styles.inlineInput]}
       />

@@ -1,10 +1,10 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { sizes, spacing } from '../../theme';
+import { NARROW_WINDOW_WIDTH, sizes, spacing } from '../../theme';
 import {
   AppText,
   Card,
@@ -25,6 +25,8 @@ export function BalanceCard({ account }: { account: MockAccount }) {
   const [openSheet, setOpenSheet] = useState<'reset' | 'performance' | null>(null);
   const performance = useAccountPerformance(account);
   const { valuation, points, comparison } = performance;
+  const hasMoved = points.some(({ value }) => value !== Number(account.initialCashUsdt));
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const closeSheet = () => setOpenSheet(null);
 
   return (
@@ -34,7 +36,8 @@ export function BalanceCard({ account }: { account: MockAccount }) {
           {t('trading.balance.title')}
         </AppText>
         <TextButton
-          label={t('trading.reset.title')}
+          label={t('trading.reset.action')}
+          accessibilityLabel={t('trading.reset.title')}
           icon={RotateCcw}
           color="textSecondary"
           onPress={() => setOpenSheet('reset')}
@@ -46,7 +49,7 @@ export function BalanceCard({ account }: { account: MockAccount }) {
           {formatNumber(valuation?.equityUsdt, 2)}
           <AppText color="textSecondary">{' USDT'}</AppText>
         </AppText>
-        {points.length > 1 && (
+        {hasMoved && (
           <Touchable
             accessibilityLabel={t('trading.performance.open', {
               change: formatSignedPercent(valuation?.returnPct),
@@ -57,7 +60,7 @@ export function BalanceCard({ account }: { account: MockAccount }) {
             <Sparkline
               values={points.map(({ value }) => value)}
               color={getChangeColor(valuation?.returnPct)}
-              width={84}
+              width={isNarrow ? 40 : 84}
               height={32}
             />
           </Touchable>
@@ -93,7 +96,7 @@ export function BalanceCard({ account }: { account: MockAccount }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.xs },
   totalRow: {
     flexWrap: 'wrap',
     minHeight: sizes.touchTarget,
@@ -102,5 +105,10 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
 
-  curve: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  curve: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

@@ -2,6 +2,7 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockAccount, MockOrderReceipt } from '../../api/generated';
+import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MarketCoin } from '../../store/market';
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -54,6 +55,8 @@ export function BuyPanel({ account, coin, onFilled }: BuyPanelProps) {
         onChangeText={form.setText}
         unit={unitLabel}
         trailing={unitSwitch}
+        // Holds the line of the echo, so that the slider does not move when its first step fills the field.
+        hint={t('trading.order.available', { amount: formatUsdtAmount(account.cashUsdt) })}
         error={form.errorMessage}
         isInline
       />
@@ -65,7 +68,9 @@ export function BuyPanel({ account, coin, onFilled }: BuyPanelProps) {
       <ValueRow
         label={isUsdt ? t('trading.order.youGet') : t('trading.order.youPay')}
         value={
-          isUsdt ? formatQuantity(estimate?.quantity, coin.symbol) : formatUsdtAmount(estimate?.amountUsdt)
+          isUsdt
+            ? formatQuantity(estimate && shortenQuantity(estimate.quantity, FORM_DIGIT_COUNT), coin.symbol)
+            : formatUsdtAmount(estimate?.amountUsdt)
         }
       />
       {estimate && <BuyCautionLine account={account} amountUsdt={estimate.amountUsdt} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockOrderReceipt } from '../../api/generated';
+import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
@@ -24,7 +25,9 @@ export function ReceiptSheet({
       <View style={styles.headline}>
         <CoinIcon coinId={trade.coinId} size={48} />
         <AppText variant="title" align="center">
-          {t(`trading.filled.${order.side}`, { quantity: formatQuantity(order.quantity, coin?.symbol) })}
+          {t(`trading.filled.${order.side}`, {
+            quantity: formatQuantity(shortenQuantity(order.quantity, FORM_DIGIT_COUNT), coin?.symbol),
+          })}
         </AppText>
         <AppText variant="bodySmall" color="textTertiary">
           {formatDateTime(order.filledAt)}

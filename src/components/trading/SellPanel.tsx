@@ -3,6 +3,7 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockOrderReceipt, MockTrade } from '../../api/generated';
+import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MarketCoin } from '../../store/market';
@@ -38,7 +39,7 @@ export function SellPanel({ position, coin, onFilled }: SellPanelProps) {
     <View>
       <ValueRow
         label={t('trading.order.wholePosition')}
-        value={formatQuantity(position.quantity, coin.symbol)}
+        value={formatQuantity(shortenQuantity(position.quantity, FORM_DIGIT_COUNT), coin.symbol)}
         hasDivider
       />
       <ValueRow

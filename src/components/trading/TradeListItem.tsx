@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MockTrade } from '../../api/generated';
+import { LIST_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { calculateReturnPct, getHoldMs, valuePosition } from '../../domain/trading/valuation';
 import { MISSING_VALUE } from '../../i18n/numberFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -31,7 +32,7 @@ export const TradeListItem = memo(function TradeListItem({ trade, onPress, hasDi
   if (trade.exitAt === null) {
     const valuation = coin && valuePosition(trade, coin.priceUsd);
     const size = {
-      quantity: format.formatQuantity(trade.quantity),
+      quantity: format.formatQuantity(shortenQuantity(trade.quantity, LIST_DIGIT_COUNT)),
       price: format.formatPlainPrice(trade.entryPrice),
     };
     return (

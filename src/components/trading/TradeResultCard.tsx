@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MockTrade } from '../../api/generated';
+import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { calculateReturnPct, getHoldMs, valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServerClock } from '../../store/hooks';
 import { useCoin } from '../../store/market';
+import { spacing } from '../../theme';
 import { AppText, Card, SignedText, ValueRow } from '../common';
 import { PnlRow } from './PnlRow';
 
@@ -18,7 +20,7 @@ export function TradeResultCard({ trade }: { trade: MockTrade }) {
   const pnlUsdt = isOpen ? valuation?.pnlUsdt : trade.pnlUsdt;
 
   return (
-    <Card variant="gold">
+    <Card variant="gold" style={styles.card}>
       <View accessible>
         <AppText variant="bodySmall" color="textSecondary">
           {isOpen ? t('trading.trade.unrealizedPnl') : t('trading.trade.realizedPnl')}
@@ -40,7 +42,7 @@ export function TradeResultCard({ trade }: { trade: MockTrade }) {
       <View>
         <ValueRow
           label={t('trading.trade.quantity')}
-          value={format.formatQuantity(trade.quantity, coin?.symbol)}
+          value={format.formatQuantity(shortenQuantity(trade.quantity, FORM_DIGIT_COUNT), coin?.symbol)}
           hasDivider
         />
         <ValueRow
@@ -74,3 +76,7 @@ export function TradeResultCard({ trade }: { trade: MockTrade }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingBottom: spacing.xs },
+});

@@ -4,6 +4,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import type { MockTradeDetail } from '../../api/generated';
+import { LIST_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Card, getChangeColor, IconTile, ListRow } from '../common';
 import { usePnlFormatter } from './usePnlFormatter';
@@ -24,7 +25,9 @@ export function TradeTimeline({ detail: { trade, orders } }: { detail: MockTrade
   }));
   const fills = orders.map((order) => ({
     icon: order.side === 'buy' ? LogIn : LogOut,
-    title: t(`trading.filled.${order.side}`, { quantity: formatQuantity(order.quantity) }),
+    title: t(`trading.filled.${order.side}`, {
+      quantity: formatQuantity(shortenQuantity(order.quantity, LIST_DIGIT_COUNT)),
+    }),
     time: order.filledAt,
     priceUsd: order.priceUsd,
     color: 'textSecondary' as const,

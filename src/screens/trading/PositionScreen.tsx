@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/apiError';
 import type { MockTradeDetail } from '../../api/generated';
@@ -21,12 +22,22 @@ import { TradeResultCard } from '../../components/trading/TradeResultCard';
 import { TradeTimeline } from '../../components/trading/TradeTimeline';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useLiveQuotes } from '../../store/market';
+import { REFRESH_INTERVAL_MS } from '../../store/market/marketThunks';
 
 /** An open position or a closed trade. */
 export function PositionScreen({ route }: RootScreenProps<'Position'>) {
   const { t } = useTranslation();
   const refreshQuotes = useLiveQuotes();
-  const { currentData: detail, error, isFetching, refetch } = useGetMockTradeQuery(route.params.tradeId);
+  const {
+    currentData: detail,
+    error,
+    isFetching,
+    refetch,
+  } = useGetMockTradeQuery(route.params.tradeId, {
+    // Keeps an open position's best and worst moment in step with its live P/L.
+    pollingInterval: useIsFocused() ? REFRESH_INTERVAL_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
 
   return (
     <ScreenContainer>

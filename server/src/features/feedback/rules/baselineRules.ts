@@ -85,9 +85,10 @@ export const evaluateExitEfficiency: BaselineRule = (trades): BaselineResult => 
     };
   }
   const { bestGainUsdt, keptPct } = calculateProfitCapture(gainingTrades);
+  const weakExits = gainingTrades.filter((trade) => trade.pnlUsdt < trade.maxFavorableExcursionUsdt / 2);
   return {
     evidenceKey: 'bestGainKept',
     parameters: { bestGainUsdt, keptPct },
-    ...summarizeFlaggedTrades(gainingTrades),
+    ...summarizeFlaggedTrades(weakExits.length > 0 ? weakExits : gainingTrades),
   };
 };
