@@ -1,6 +1,8 @@
 import type { Request } from 'express';
 import { LANGUAGES, languageSchema, type Language } from '../i18n/languages.js';
 
+const requestLanguageSchema = languageSchema.catch('en');
+
 export function getRequestLanguage(request: Request): Language {
-  return languageSchema.catch('en').parse(request.acceptsLanguages(...LANGUAGES));
+  return requestLanguageSchema.parse(request.acceptsLanguages(...LANGUAGES));
 }

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../src/durations.js';
+import { DAY_MS, HOUR_MS } from '../../src/durations.js';
 import { pollPrices } from '../../src/features/markets/pollPrices.js';
 import { coinDetailSchema } from '../../src/features/markets/schemas.js';
 import { createHistory, publishPrices } from '../support/prices.js';
@@ -64,6 +64,26 @@ describe('GET /v1/coins/{coinId}', () => {
       volatilityLevel: 'high',
       maxDrawdown1yPct: -20,
       bitcoinCorrelation30d: -1,
+    });
+  });
+
+  it('measures a change that the feed omits from history, if a sample is near enough', async () => {
+    const createSample = (ageMs: number, priceUsd: number) => ({
+      timeMs: server.clock.now().getTime() - ageMs,
+      priceUsd,
+    });
+    server.priceSource.state.histories.ethereum = [
+      createSample(300 * DAY_MS, 1),
+      createSample(30 * DAY_MS, 1),
+      createSample(7 * DAY_MS + HOUR_MS, 1),
+      createSample(7 * DAY_MS, 4000),
+      createSample(HOUR_MS, 2500),
+    ];
+    expect(await getStatistics('ethereum')).toMatchObject({
+      change1hPct: 20,
+      change7dPct: -25,
+      change30dPct: 4,
+      change1yPct: null,
     });
   });
 

@@ -5,6 +5,7 @@ import { findPricePoints, insertPricePoints } from '../../src/features/markets/h
 import { backfillListedCoins, thinPriceHistory } from '../../src/features/markets/jobs.js';
 import { chartSchema } from '../../src/features/markets/schemas.js';
 import { calculateSparkline, updateSparklines } from '../../src/features/markets/sparklines.js';
+import type { PriceSample } from '../../src/gateways/priceSource.js';
 import { createHistory, publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -161,6 +162,39 @@ describe('backfill', () => {
       { timeMs: nowMs, priceUsd: '60000' },
     ]);
   });
+
+  it.each([
+    ['1D', '7D', '1Y'],
+    ['1Y', '7D', '1D'],
+    ['7D', '1D', '1Y'],
+  ])(
+    'keeps only the finest series of each period when %s, %s and %s are fetched in turn',
+    async (...ranges) => {
+      const now = server.clock.now();
+      const shiftedNow = new Date(now.getTime() - DAY_MS);
+      const histories: Record<string, PriceSample[]> = {
+        '1D': createHistory(now, 289, 5 * MINUTE_MS, () => 5),
+        '7D': createHistory(now, 169, HOUR_MS, () => 60),
+        // Off the grid of the other two.
+        '1Y': createHistory(shiftedNow, 30, DAY_MS, () => 1440).map((sample) => ({
+          ...sample,
+          timeMs: sample.timeMs + 20 * MINUTE_MS,
+        })),
+      };
+      for (const range of ranges) {
+        server.priceSource.state.histories.bitcoin = histories[range] ?? [];
+        await getChart(range);
+      }
+      const prices = (await findAllPoints()).map(({ priceUsd }) => priceUsd);
+      expect(prices.filter((price, index) => price !== prices[index - 1])).toEqual([
+        '1440',
+        '60',
+        '5',
+        '60000',
+      ]);
+      expect(prices.filter((price) => price === '5')).toHaveLength(288);
+    },
+  );
 
   it('fetches hourly history by rank in the background, then daily history', async () => {
     await publishPrices(server, { ethereum: '3000' });

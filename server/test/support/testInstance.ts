@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
@@ -8,6 +7,7 @@ import { createApp } from '../../src/app.js';
 import { coreConfigSchema, parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/db/database.js';
 import { createDependencies, type InjectedDependencies } from '../../src/dependencies.js';
+import { createHttpServer } from '../../src/http/createHttpServer.js';
 import { createRunnerOptions } from '../../src/jobs/startJobRunner.js';
 import { createLogger } from '../../src/logger.js';
 import { createFakeTradeAnalyzer } from '../trading/fakeTradeAnalyzer.js';
@@ -41,7 +41,7 @@ export async function startTestInstance(databaseUrl: string, overrides: Partial<
   const pool = createPool(databaseUrl, logger);
   const fakes = createFakes();
   const dependencies = await createDependencies({ config, logger, pool, ...fakes, ...overrides });
-  const httpServer = createServer(createApp(dependencies));
+  const httpServer = createHttpServer(createApp(dependencies));
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
 

@@ -5,6 +5,7 @@ import { deriveFeedStatistics, mapNullable } from './feedStatistics.js';
 import { findDailyPrices } from './historyRepository.js';
 import { getMarketState } from './marketCache.js';
 import { BITCOIN_ID } from './marketOverview.js';
+import { getChangeResolutions, getPriceChanges } from './priceChanges.js';
 import {
   calculateAnnualizedVolatilityPct,
   calculateCorrelation,
@@ -50,15 +51,17 @@ async function calculateRiskStatistics({ database, clock }: Dependencies, coinId
 export async function getCoinDetail(dependencies: Dependencies, coinId: string): Promise<CoinDetail> {
   const { database, marketCache, historyBackfill, priceSource } = dependencies;
   const coin = await getCoin(database, coinId);
-  const storedHistories = await Promise.all(
-    [coinId, BITCOIN_ID].map((id) => historyBackfill.ensure(id, ['daily'])),
-  );
+  const storedHistories = await Promise.all([
+    historyBackfill.ensure(coinId, ['daily', ...getChangeResolutions(coin)]),
+    historyBackfill.ensure(BITCOIN_ID, ['daily']),
+  ]);
   const { overview } = await getMarketState(marketCache);
   return {
     ...toCoin(coin),
     priceSourceName: priceSource.name,
     feedUpdatedAt: coin.feedUpdatedAt.toISOString(),
     statistics: {
+      ...(await getPriceChanges(database, coin)),
       ...deriveFeedStatistics(coin, overview.totalMarketCapUsd),
       ...(await calculateRiskStatistics(dependencies, coinId)),
     },

@@ -38,10 +38,6 @@ export function deriveFeedStatistics(coin: StoredCoin, totalMarketCapUsd: string
     statistics.maxSupply ?? statistics.totalSupply,
   );
   return {
-    change1hPct: mapNullable(statistics.change1hPct, roundPercent),
-    change7dPct: mapNullable(statistics.change7dPct, roundPercent),
-    change30dPct: mapNullable(statistics.change30dPct, roundPercent),
-    change1yPct: mapNullable(statistics.change1yPct, roundPercent),
     low24hUsd: mapNullable(statistics.low24hUsd, (lowUsd) => toDecimal(Math.min(lowUsd, priceUsd))),
     high24hUsd: mapNullable(statistics.high24hUsd, (highUsd) => toDecimal(Math.max(highUsd, priceUsd))),
     fullyDilutedValueUsd: mapNullable(statistics.fullyDilutedValueUsd, toDecimal),

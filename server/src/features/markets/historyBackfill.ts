@@ -6,13 +6,17 @@ import { PAGE_COUNT } from '../../gateways/httpPriceSource.js';
 import { ApiError } from '../../http/ApiError.js';
 import { DEFAULT_RATE_LIMITS, type RateLimit } from '../../http/rateLimits.js';
 import { raceTimeout } from '../../raceTimeout.js';
-import { insertPricePoints } from './historyRepository.js';
+import { mergeBackfill } from './historyRepository.js';
 import { normalizeFeedSamples } from './historyRules.js';
 import { isQuoteStale } from './quoteRules.js';
 import { updateSparklines } from './sparklines.js';
 import { coins, historyBackfills, type HistoryResolution } from './tables.js';
 
-const DAY_COUNTS: Record<HistoryResolution, number> = { fiveMinute: 1, hourly: 90, daily: 365 };
+const HISTORY_WINDOWS = {
+  fiveMinute: { dayCount: 1, intervalMinutes: 5 },
+  hourly: { dayCount: 90, intervalMinutes: 60 },
+  daily: { dayCount: 365, intervalMinutes: 1440 },
+};
 const RETRY_DELAY_MS = 30_000;
 const MAX_WAIT_MS = 4000;
 
@@ -58,11 +62,9 @@ export function createHistoryBackfill({
   async function fetchAndStore(coinId: string, resolution: HistoryResolution): Promise<boolean> {
     try {
       await rateLimiter.consume('priceHistory', 'feed');
-      const samples = await priceSource.fetchHistory(coinId, DAY_COUNTS[resolution]);
-      await insertPricePoints(
-        database,
-        normalizeFeedSamples(samples, clock.now()).map((sample) => ({ coinId, ...sample })),
-      );
+      const { dayCount, intervalMinutes } = HISTORY_WINDOWS[resolution];
+      const samples = await priceSource.fetchHistory(coinId, dayCount);
+      await mergeBackfill(database, coinId, normalizeFeedSamples(samples, clock.now()), intervalMinutes);
       await updateSparklines(database, clock.now(), coinId);
       await recordAttempt(coinId, resolution, true);
       return true;

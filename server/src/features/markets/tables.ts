@@ -45,6 +45,8 @@ export const pricePoints = pgTable(
     coinId: text().notNull(),
     time: instant().notNull(),
     priceUsd: numeric().notNull(),
+    /** The sample interval of the backfill that wrote the row; 0 for a poll. */
+    sourceIntervalMinutes: smallint().notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.coinId, table.time] }),
