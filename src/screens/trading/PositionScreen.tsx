@@ -22,7 +22,8 @@ import { TradeResultCard } from '../../components/trading/TradeResultCard';
 import { TradeTimeline } from '../../components/trading/TradeTimeline';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useLiveQuotes } from '../../store/market';
-import { REFRESH_INTERVAL_MS } from '../../store/market/marketThunks';
+
+const REFRESH_INTERVAL_MS = 30_000;
 
 /** An open position or a closed trade. */
 export function PositionScreen({ route }: RootScreenProps<'Position'>) {
