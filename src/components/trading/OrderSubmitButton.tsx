@@ -3,12 +3,11 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
 import type { OrderSide } from '../../domain/trading/orderSize';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../store/hooks';
 import { refreshMarket, useIsQuoteStale, useQuoteAgeMs, type MarketCoin } from '../../store/market';
 import { spacing } from '../../theme';
-import { Banner, Button, showToast } from '../common';
+import { Banner, Button, showErrorToast } from '../common';
 
 type OrderSubmitButtonProps = { coin: MarketCoin; side: OrderSide; isLoading: boolean; onPress: () => void };
 
@@ -26,7 +25,7 @@ export function OrderSubmitButton({ coin, side, ...buttonProps }: OrderSubmitBut
 
   async function refreshQuote() {
     const error = await dispatch(refreshMarket());
-    if (error) showToast({ tone: 'error', message: getErrorMessage(error, t) });
+    if (error) showErrorToast(error, t);
   }
 
   if (isStale && !isAtLastQuote) {

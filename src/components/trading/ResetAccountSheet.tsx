@@ -5,12 +5,11 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { addHours } from 'date-fns/addHours';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
 import type { MockAccount } from '../../api/generated';
 import { useResetMockAccountMutation } from '../../api/tradingApi';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServerClock } from '../../store/hooks';
-import { Banner, Button, IconTile, ListRow, Sheet, showToast } from '../common';
+import { Banner, Button, IconTile, ListRow, Sheet, showErrorToast, showToast } from '../common';
 import { useOnlineGuard } from './useOnlineGuard';
 
 type ResetAccountSheetProps = { account: MockAccount; isOpen: boolean; onClose: () => void };
@@ -27,7 +26,7 @@ export function ResetAccountSheet({ account, isOpen, onClose }: ResetAccountShee
   async function confirmReset() {
     if (!checkOnline(t('trading.reset.offline'))) return;
     const { error } = await resetAccount();
-    if (error) return showToast({ tone: 'error', message: getErrorMessage(error, t) });
+    if (error) return showErrorToast(error, t);
     onClose();
     showToast({ tone: 'success', message: t('trading.reset.done') });
   }
