@@ -1,9 +1,8 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, gt, inArray, isNotNull } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import type { Job } from '../../jobs/defineJob.js';
 import { users } from '../accounts/tables.js';
-import { applyResults, settleGroups } from './settlement.js';
-import { leagueGroups } from './tables.js';
+import { applyResults, pendingLeague, settleGroups } from './settlement.js';
 
 const USER_BATCH_SIZE = 2000;
 
@@ -13,12 +12,17 @@ async function applyResultBatch(database: Database, previousUserId?: string): Pr
     const batch = await transaction
       .select({ id: users.id })
       .from(users)
-      .innerJoin(leagueGroups, eq(leagueGroups.id, users.leagueGroupId))
-      .where(and(eq(leagueGroups.isSettled, true), previousUserId ? gt(users.id, previousUserId) : undefined))
+      .where(
+        and(
+          isNotNull(users.leagueGroupId),
+          isNotNull(pendingLeague),
+          previousUserId ? gt(users.id, previousUserId) : undefined,
+        ),
+      )
       // Locking in id order keeps two concurrent runs from deadlocking.
       .orderBy(users.id)
       .limit(USER_BATCH_SIZE)
-      .for('no key update', { of: users });
+      .for('no key update');
     const userIds = batch.map(({ id }) => id);
     await applyResults(transaction, inArray(users.id, userIds));
     return userIds.at(-1);

@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNotNull, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, isNotNull, lt, not, sql, type SQL } from 'drizzle-orm';
+import { groupBy } from '../../arrays.js';
 import type { Database } from '../../db/database.js';
 import { users } from '../accounts/tables.js';
 import { getLeagueAfter, getLeagueWeekStart, rankMembers, type League } from './leagueRules.js';
@@ -27,11 +28,9 @@ export async function settleGroups(transaction: Database, now: Date, groupFilter
     .from(leagueWeeks)
     .where(inArray(groupId, groupIds))
     .for('no key update');
+  const membersByGroupId = groupBy(members, (member) => member.groupId);
   const results = groups.flatMap(({ id, league, weekStart }) =>
-    rankMembers(
-      league,
-      members.filter((member) => member.groupId === id),
-    ).map(({ userId, rank, movement }) => ({
+    rankMembers(league, membersByGroupId.get(id) ?? []).map(({ userId, rank, movement }) => ({
       userId,
       weekStart,
       rank,
@@ -49,19 +48,18 @@ export async function settleGroups(transaction: Database, now: Date, groupFilter
   return groups.length;
 }
 
+/**
+ * The next league of a user whose group is settled, else null. It is a subquery because a join is planned badly right
+ * after a settlement, when the table statistics still say that no row is settled.
+ */
+export const pendingLeague = sql<League | null>`(
+  SELECT next_league FROM league_weeks WHERE user_id = users.id AND group_id = users.league_group_id)`;
+
 /** Moves users of settled groups to their next league. Clearing `leagueGroupId` makes a second run a no-op. */
 export function applyResults(database: Database, userFilter: SQL): Promise<{ league: League }[]> {
   return database
     .update(users)
-    .set({ league: sql`${leagueWeeks.nextLeague}`, leagueGroupId: null })
-    .from(leagueWeeks)
-    .where(
-      and(
-        eq(leagueWeeks.userId, users.id),
-        eq(leagueWeeks.groupId, users.leagueGroupId),
-        isNotNull(leagueWeeks.nextLeague),
-        userFilter,
-      ),
-    )
+    .set({ league: pendingLeague, leagueGroupId: null })
+    .where(and(userFilter, isNotNull(pendingLeague)))
     .returning({ league: users.league });
 }

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { PushTarget } from '../../gateways/pushGateway.js';
 import type { Language } from '../../i18n/languages.js';
 import { getTranslator } from '../../i18n/translator.js';
@@ -17,39 +18,49 @@ interface RenderedNotification {
 // Plain "en" would give the month before the day and a 12-hour clock.
 const getLocale = (language: Language) => (language === 'en' ? 'en-GB' : language);
 
-/** Every significant digit is shown, so that a price never appears to be on the wrong side of its target. */
-function formatUsdPrice(priceUsd: string, language: Language): string {
-  return Number(priceUsd).toLocaleString(getLocale(language), {
-    style: 'currency',
-    currency: 'USD',
-    currencyDisplay: 'narrowSymbol',
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 20,
-  });
+function createFormatters({ language, timeZone }: Recipient) {
+  return {
+    // Every significant digit is shown, so that a price never appears to be on the wrong side of its target.
+    price: new Intl.NumberFormat(getLocale(language), {
+      style: 'currency',
+      currency: 'USD',
+      currencyDisplay: 'narrowSymbol',
+      maximumFractionDigits: 20,
+    }),
+    time: new Intl.DateTimeFormat(getLocale(language), {
+      timeZone,
+      day: 'numeric',
+      month: 'short',
+      hour: '2-digit',
+      minute: '2-digit',
+    }),
+  };
 }
+
+// Constructing the formatters costs far more than rendering with them.
+const formatterCache = new LRUCache<string, ReturnType<typeof createFormatters>, Recipient>({
+  max: 500,
+  memoMethod: (_key, _staleValue, { context }) => createFormatters(context),
+});
 
 function renderPriceAlert(
   alert: PriceAlertParameters,
   crossedAt: Date,
-  { language, timeZone }: Recipient,
+  recipient: Recipient,
 ): RenderedNotification {
-  const t = getTranslator(language);
-  const time = crossedAt.toLocaleString(getLocale(language), {
-    timeZone,
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
+  const t = getTranslator(recipient.language);
+  const { price, time } = formatterCache.memo(`${recipient.language} ${recipient.timeZone}`, {
+    context: recipient,
   });
   return {
     title: t(`notifications.priceAlert.${alert.direction}`, {
       symbol: alert.symbol,
-      target: formatUsdPrice(alert.target, language),
+      target: price.format(Number(alert.target)),
     }),
     body: t('notifications.priceAlert.body', {
       name: alert.name,
-      price: formatUsdPrice(alert.priceUsd, language),
-      time,
+      price: price.format(Number(alert.priceUsd)),
+      time: time.format(crossedAt),
     }),
     target: { type: 'coin', coinId: alert.coinId },
   };

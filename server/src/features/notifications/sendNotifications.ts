@@ -1,5 +1,4 @@
 import { and, eq, inArray, isNull, lte, not, or } from 'drizzle-orm';
-import { splitIntoChunks } from '../../arrays.js';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { users } from '../accounts/tables.js';
@@ -7,7 +6,6 @@ import { renderNotification } from './renderNotification.js';
 import { notifications } from './tables.js';
 
 const BATCH_SIZE = 200;
-const SEND_CONCURRENCY = 4;
 const LEASE_DURATION_MS = 30_000;
 
 /** A lease, unlike a row lock, keeps no SQL transaction open while the gateway is called. */
@@ -54,14 +52,8 @@ export async function sendNotifications(dependencies: Dependencies): Promise<voi
   let batch: LeasedNotification[];
   do {
     batch = await leaseUnsentNotifications(database, clock.now());
-    const sentIds: number[] = [];
-    for (const rows of splitIntoChunks(batch, SEND_CONCURRENCY)) {
-      await Promise.all(
-        rows.map(async (row) => {
-          if (await sendNotification(dependencies, row)) sentIds.push(row.id);
-        }),
-      );
-    }
+    const outcomes = await Promise.all(batch.map((row) => sendNotification(dependencies, row)));
+    const sentIds = batch.filter((_row, index) => outcomes[index]).map(({ id }) => id);
     await database.update(notifications).set({ isSent: true }).where(inArray(notifications.id, sentIds));
   } while (batch.length === BATCH_SIZE);
 }

@@ -1,15 +1,46 @@
+import DataLoader from 'dataloader';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type pg from 'pg';
-import { createDatabase } from '../../db/database.js';
+import { createDatabase, type Database } from '../../db/database.js';
 import { publishEvents } from '../../db/eventBus.js';
-import type { PushGateway } from '../../gateways/pushGateway.js';
+import type { PushGateway, PushOptions } from '../../gateways/pushGateway.js';
 import { deviceTokens } from './tables.js';
 
 export const getPushTopic = (userId: string) => `push:${userId}`;
 
+type Message = PushOptions & { userId: string; title: string; body: string };
+
+async function storeMessages(database: Database, messages: readonly Message[]): Promise<undefined[]> {
+  await database.transaction(async (transaction) => {
+    const { rows } = await transaction.execute<{ user_id: string }>(sql`
+      WITH addressed AS (
+        SELECT message.*, device.session_id, device.user_id
+        FROM json_to_recordset(${JSON.stringify(messages)})
+          AS message ("userId" uuid, "notificationId" bigint, title text, body text, target jsonb)
+        JOIN device_tokens AS device ON device.user_id = message."userId"
+        -- The lock keeps a concurrent sign-out from failing the whole batch on the foreign key.
+        FOR KEY SHARE OF device
+      ), inserted AS (
+        INSERT INTO push_messages (session_id, notification_id, title, body, target)
+        SELECT session_id, "notificationId", title, body, target FROM addressed
+        ON CONFLICT DO NOTHING
+      )
+      SELECT DISTINCT user_id FROM addressed`);
+    await publishEvents(
+      transaction,
+      rows.map((row) => getPushTopic(row.user_id)),
+    );
+  });
+  return messages.map(() => undefined);
+}
+
 /** Stores each message for the user's registered devices, which collect it through GET /v1/push/messages. */
 export function createOutboxPushGateway(pool: pg.Pool): PushGateway {
   const database = createDatabase(pool);
+  // Concurrent sends share one statement and one commit.
+  const messageBatcher = new DataLoader((messages: readonly Message[]) => storeMessages(database, messages), {
+    cache: false,
+  });
   return {
     registerDevice: (token, owner) =>
       database.transaction(async (transaction) => {
@@ -24,13 +55,6 @@ export function createOutboxPushGateway(pool: pg.Pool): PushGateway {
           .onConflictDoUpdate({ target: deviceTokens.sessionId, set: { token, platform: owner.platform } });
       }),
 
-    async send(userId, title, body, { notificationId, target }) {
-      const { rowCount } = await database.execute(sql`
-        INSERT INTO push_messages (session_id, notification_id, title, body, target)
-        SELECT session_id, ${notificationId}, ${title}, ${body}, ${JSON.stringify(target)}
-        FROM device_tokens WHERE user_id = ${userId}
-        ON CONFLICT DO NOTHING`);
-      if (rowCount) await publishEvents(database, [getPushTopic(userId)]);
-    },
+    send: (userId, title, body, options) => messageBatcher.load({ userId, title, body, ...options }),
   };
 }
