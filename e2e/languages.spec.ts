@@ -19,7 +19,10 @@ const SCREENS = [
 const listTexts = (node: string | object): string[] =>
   typeof node === 'string' ? [node] : Object.values(node).flatMap(listTexts);
 const turkishTexts = new Set(listTexts(turkish));
-const englishOnlyTexts = new Set(listTexts(english).filter((text) => !turkishTexts.has(text)));
+// A single letter can also be a Turkish weekday's initial.
+const englishOnlyTexts = new Set(
+  listTexts(english).filter((text) => text.length > 1 && !turkishTexts.has(text)),
+);
 
 /** Everything on the page that a user can read or hear. */
 function readLabels(page: Page): Promise<string[]> {

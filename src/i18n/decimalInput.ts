@@ -9,7 +9,7 @@ export type DecimalInput =
   | { status: 'ambiguous'; readings: [string, string] }
   | { status: 'valid'; value: string };
 
-export type InputSeparators = { language: NumberSeparators; region: NumberSeparators };
+type InputSeparators = { language: NumberSeparators; region: NumberSeparators };
 
 const normalizeSpaces = (text: string) => text.replace(/\s/g, ' ');
 

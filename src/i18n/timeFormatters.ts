@@ -3,7 +3,7 @@ import { CONVENTIONS } from './conventions';
 import type { Language } from './languages';
 
 /** Epoch milliseconds, a Date, an ISO timestamp, or a calendar date (`2027-01-10`). */
-export type TimeValue = number | string | Date;
+type TimeValue = number | string | Date;
 
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
@@ -60,8 +60,6 @@ export function createTimeFormatters(language: Language, t: TFunction) {
     formatDayMonth: createDateFormatter(DAY_AND_MONTH),
     /** `Jan` */
     formatMonth: createDateFormatter({ month: 'short' }),
-    /** `Jan 2027` */
-    formatMonthYear: createDateFormatter({ month: 'short', year: 'numeric' }),
     /** `14:02` */
     formatTime: createDateFormatter(TIME_OF_DAY),
     /** `10 Jan, 14:02` */

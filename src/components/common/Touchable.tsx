@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { expandSubscriptZeros } from '../../i18n/digits';
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'accessibilityLabel'> & {
+type TouchableProps = Omit<PressableProps, 'style' | 'accessibilityLabel'> & {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
 };

@@ -3,11 +3,10 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppDispatch, useAppSelector, useIsOnline, useServerClock } from '../../store/hooks';
 import { refreshMarket, useIsQuoteStale, useQuotedAt } from '../../store/market';
-import { Banner, showToast } from '../common';
+import { Banner, showErrorToast } from '../common';
 
 type StalePricesBannerProps = {
   /** Judges this coin's quote rather than the whole list's. */
@@ -29,7 +28,7 @@ export function StalePricesBanner({ coinId, style }: StalePricesBannerProps) {
 
   async function retryRefresh() {
     const error = await dispatch(refreshMarket());
-    if (error) showToast({ tone: 'error', message: getErrorMessage(error, t) });
+    if (error) showErrorToast(error, t);
   }
 
   const time = isSameDay(quotedAt, getServerTimeMs()) ? formatTime(quotedAt) : formatDateTime(quotedAt);

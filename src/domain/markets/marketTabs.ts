@@ -5,7 +5,7 @@ export const MARKET_TABS = ['all', 'gainers', 'losers', 'mostTraded', 'heatmap']
 export type MarketTab = (typeof MARKET_TABS)[number];
 
 export const MIN_MOVER_VOLUME_USD = 50_000;
-export const HEATMAP_COIN_COUNT = 50;
+const HEATMAP_COIN_COUNT = 50;
 const MOST_TRADED_COIN_COUNT = 100;
 
 export const DEFAULT_SORTS: Record<MarketTab, CoinSort> = {

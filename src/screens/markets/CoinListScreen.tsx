@@ -2,13 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
 import { sentimentApi } from '../../api/sentimentApi';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import {
   ScreenContainer,
   SearchField,
-  showToast,
+  showErrorToast,
   TabHeader,
   TextButton,
   useBackButton,
@@ -55,7 +54,7 @@ export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
   const reloadMarket = useCallback(async () => {
     dispatch(sentimentApi.util.prefetch('getSentiment', undefined, { force: true }));
     const error = await dispatch(refreshMarket({ reloadList: true }));
-    if (error) showToast({ tone: 'error', message: getErrorMessage(error, t) });
+    if (error) showErrorToast(error, t);
   }, [dispatch, t]);
 
   return (
