@@ -8,7 +8,7 @@ import { useGetSavedNewsQuery } from '../../api/newsApi';
 import { useServices } from '../../app/useServices';
 import { getDomain } from '../../domain/news/getDomain';
 import { useCurrentUser } from '../../store/hooks';
-import { showErrorToast } from '../auth/showErrorToast';
+import { showErrorToast } from '../common/showErrorToast';
 import { AppText, HeaderAction, StackHeader } from '../common';
 import { useSaveArticle } from './useSaveArticle';
 

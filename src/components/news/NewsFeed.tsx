@@ -8,7 +8,7 @@ import type { NewsItem } from '../../api/generated';
 import type { NewsFilter } from '../../api/newsApi';
 import { useIsOnline } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { showErrorToast } from '../auth/showErrorToast';
+import { showErrorToast } from '../common/showErrorToast';
 import { AppText, ErrorState, PullToRefresh, useBottomPadding } from '../common';
 import { LeadStoryCard } from './LeadStoryCard';
 import { NewStoriesPill } from './NewStoriesPill';

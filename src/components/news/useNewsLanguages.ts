@@ -4,7 +4,7 @@ import type { Language } from '../../i18n/languages';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppDispatch, useAppSelector, useCurrentUser, useIsOnline } from '../../store/hooks';
 import { guestLanguagesChanged } from '../../store/news/newsSlice';
-import { showErrorToast } from '../auth/showErrorToast';
+import { showErrorToast } from '../common/showErrorToast';
 import { showToast } from '../common';
 
 /** The languages that the user reads news in: by default the app's language and English. */

@@ -4,7 +4,7 @@ import { useSetArticleSavedMutation } from '../../api/newsApi';
 import { useServices } from '../../app/useServices';
 import { useRequireAccount } from '../../navigation/useRequireAccount';
 import { useIsOnline } from '../../store/hooks';
-import { showErrorToast } from '../auth/showErrorToast';
+import { showErrorToast } from '../common/showErrorToast';
 import { showToast } from '../common';
 
 /** Returns a function that saves an article or removes it from the saved ones, with Undo. */
