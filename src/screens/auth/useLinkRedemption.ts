@@ -33,19 +33,28 @@ export function useLinkRedemption(code: string) {
   async function redeem(displayName?: string): Promise<{ error?: unknown }> {
     const { data: redemption, error } = await redeemLink({ code, displayName, ...deviceLocale });
     if (redemption) await completeRedemption(redemption);
-    // The display name form reports its own errors, unless the link expired while it was open.
-    else if (displayName !== undefined && parseApiError(error)?.code !== 'link_expired') return { error };
-    else setFailure(error);
-    return {};
+    return { error };
+  }
+
+  function checkCode() {
+    void redeem().then(({ error }) => setFailure(error));
   }
 
   function retry() {
     setFailure(undefined);
-    void redeem();
+    checkCode();
   }
 
-  const redeemOnMount = useEffectEvent(() => void redeem());
-  useEffect(() => redeemOnMount(), []);
+  /** The display name form reports the returned error, unless the link expired while the form was open. */
+  async function redeemWithDisplayName(displayName: string): Promise<{ error?: unknown }> {
+    const { error } = await redeem(displayName);
+    if (parseApiError(error)?.code !== 'link_expired') return { error };
+    setFailure(error);
+    return {};
+  }
 
-  return { failure, retry, redeemWithDisplayName: redeem };
+  const checkCodeOnMount = useEffectEvent(checkCode);
+  useEffect(() => checkCodeOnMount(), []);
+
+  return { failure, retry, redeemWithDisplayName };
 }
