@@ -29,10 +29,9 @@ test('a story from My coins opens in the app, dims once read, and stays saved af
 test('a breaking story is pushed, and a tap on it opens the article', async ({ app, page }) => {
   await app.signUp();
   await app.request('PATCH', '/v1/news/preferences', { alertsEnabled: true });
+  const registration = page.waitForResponse('**/v1/push/device');
   await app.start();
   await app.setNotificationPermission('granted');
-  const registration = page.waitForResponse('**/v1/push/device');
-  await app.restart();
   await registration;
 
   await app.request('POST', '/dev/news/breaking', { language: 'en' });

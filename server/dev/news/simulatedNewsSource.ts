@@ -21,7 +21,8 @@ export function createSimulatedNewsSource(clock: Clock, publicUrl: string): Simu
   const breakingStoryKeys = LANGUAGES.map((language): StoryKey => ({
     kind: 'breaking',
     language,
-    timeMs: initialTimeMs,
+    // A reader of English and another language then gets a lead story in that language.
+    timeMs: language === 'en' ? initialTimeMs - MINUTE_MS : initialTimeMs,
   }));
 
   function listStoryKeys(language: Language): StoryKey[] {

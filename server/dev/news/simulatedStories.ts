@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '../../src/durations.js';
-import type { Language } from '../../src/i18n/languages.js';
+import { LANGUAGES, type Language } from '../../src/i18n/languages.js';
 import { getSimulatedPrice } from '../prices/simulatedPrices.js';
 import { DEMO_TEXTS } from './texts/demoTexts.js';
 
@@ -54,7 +54,9 @@ function selectHeadlines({ kind, language }: StoryKey, sequenceNumber: number, c
 export function createStoryArticles(key: StoryKey) {
   const { kind, language, timeMs } = key;
   const text = DEMO_TEXTS[language];
-  const sequenceNumber = kind === 'breaking' ? timeMs : Math.floor(timeMs / STORY_INTERVAL_MS);
+  // The offset keeps a reader of two languages from seeing each story next to its translation.
+  const sequenceNumber =
+    (kind === 'breaking' ? timeMs : Math.floor(timeMs / STORY_INTERVAL_MS)) + LANGUAGES.indexOf(language);
   const [coinId, coinName] = selectCyclic(COIN_CYCLE, sequenceNumber);
   const priceUsd = Number(getSimulatedPrice(coinId, new Date(timeMs)));
   const change = priceUsd / Number(getSimulatedPrice(coinId, new Date(timeMs - DAY_MS))) - 1;

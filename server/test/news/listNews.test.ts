@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { MAX_SORTED_MATCH_COUNT } from '../../src/features/news/repository.js';
 import type { NewsItem } from '../../src/features/news/schemas.js';
 import { publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -34,6 +35,18 @@ describe('filters', () => {
   ])('applies %j', async (query, expected) => {
     expect(await listTitles(server, query)).toEqual(expected);
   });
+});
+
+it('returns the newest matches of a word with more matches than it sorts directly', async () => {
+  const matchCount = MAX_SORTED_MATCH_COUNT + 10;
+  await publishArticles(
+    server,
+    Array.from({ length: matchCount }, (_value, index) => ({
+      title: `Fees ${index + 1}?`,
+      ageMinutes: matchCount - index,
+    })),
+  );
+  expect(await listTitles(server, { search: 'fees', limit: 1 })).toEqual([`Fees ${matchCount}?`]);
 });
 
 it('neither repeats nor skips a story while new items arrive', async () => {

@@ -36,7 +36,9 @@ export function StoryImage({ story, logoSize, style }: StoryImageProps) {
           {coin ? (
             <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} size={logoSize} />
           ) : (
-            <Newspaper color={colors.textSecondary} size={logoSize * 0.75} strokeWidth={1.5} />
+            <View>
+              <Newspaper color={colors.textSecondary} size={logoSize * 0.75} strokeWidth={1.5} />
+            </View>
           )}
         </>
       )}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import type { NewsItem } from '../../api/generated';
 import { newsApi } from '../../api/newsApi';
@@ -14,10 +15,12 @@ export function useStoryLink(story: NewsItem, nowMs: number) {
   const dispatch = useAppDispatch();
   const isRead = useAppSelector((state) => state.news.readKeys.includes(getReadKey(story)));
   const isBreaking = isStillBreaking(story, nowMs);
+  const isUnderMinuteOld = nowMs - Date.parse(story.publishedAt) < millisecondsInMinute;
 
   const details = [
     story.source,
-    formatRelativeTime(story.publishedAt, nowMs),
+    // `nowMs` advances once a minute, so a count of seconds would stand still.
+    isUnderMinuteOld ? t('format.justNow') : formatRelativeTime(story.publishedAt, nowMs),
     story.analysis && t('news.analysis'),
     story.relatedItems.length > 0 && t('news.sourceCount', { count: story.relatedItems.length + 1 }),
   ].filter(Boolean);

@@ -5,6 +5,8 @@ import type { NewsQuery } from './schemas.js';
 import { createSearchQuery } from './searchText.js';
 import { newsClusters, newsItems, type NewsItemRow } from './tables.js';
 
+export const MAX_SORTED_MATCH_COUNT = 500;
+
 /** Serializes grouping, pushes and pruning across instances until the SQL transaction ends. */
 export async function lockNews(transaction: Database): Promise<void> {
   await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('news'))`);
@@ -24,11 +26,11 @@ export function listClusterMembers(database: Database, clusterIds: string[]): Pr
     .orderBy(newsItems.publishedAt, newsItems.id);
 }
 
-/** The sort keys of the matching clusters, newest first. */
-export function listClusterKeys(
+type ClusterQuery = Omit<NewsQuery, 'cursor'> & { after?: { publishedAt: string; id: string } };
+
+function selectClusterKeys(
   database: Database,
-  { coinId: coinIds, language: languages, analysis, search, limit }: Omit<NewsQuery, 'cursor'>,
-  after?: { publishedAt: string; id: string },
+  { coinId: coinIds, language: languages, analysis, search, after }: ClusterQuery,
 ) {
   const { id, publishedAt, language, coinTags, isAnalysis, searchVector } = newsClusters;
   return database
@@ -39,12 +41,38 @@ export function listClusterKeys(
         languages && inArray(language, languages),
         coinIds && arrayOverlaps(coinTags, coinIds),
         analysis === undefined ? undefined : eq(isAnalysis, analysis),
-        search?.trim()
-          ? sql`${searchVector} @@ ${createSearchQuery(search, languages ?? LANGUAGES)}`
-          : undefined,
+        search ? sql`${searchVector} @@ ${createSearchQuery(search, languages ?? LANGUAGES)}` : undefined,
         after && sql`(${publishedAt}, ${id}) < (${after.publishedAt}::timestamptz, ${after.id}::uuid)`,
       ),
-    )
-    .orderBy(desc(publishedAt), desc(id))
-    .limit(limit);
+    );
+}
+
+/**
+ * The planner overestimates the matches of a rare word, and then walks the whole time index to fill
+ * a page. An unordered subquery makes it use the text index. Returns null when there are too many
+ * matches to sort, which is when the time index is fast.
+ */
+async function listSparseMatches(database: Database, query: ClusterQuery) {
+  const matches = selectClusterKeys(database, query).limit(MAX_SORTED_MATCH_COUNT).as('matches');
+  const rows = await database
+    .select({
+      id: matches.id,
+      publishedAt: matches.publishedAt,
+      matchCount: sql`count(*) OVER ()`.mapWith(Number),
+    })
+    .from(matches)
+    .orderBy(desc(matches.publishedAt), desc(matches.id))
+    .limit(query.limit);
+  return rows[0]?.matchCount === MAX_SORTED_MATCH_COUNT ? null : rows.map(({ matchCount, ...key }) => key);
+}
+
+/** The sort keys of the matching clusters, newest first. */
+export async function listClusterKeys(database: Database, query: ClusterQuery) {
+  const sparseMatches = query.search ? await listSparseMatches(database, query) : null;
+  return (
+    sparseMatches ??
+    selectClusterKeys(database, query)
+      .orderBy(desc(newsClusters.publishedAt), desc(newsClusters.id))
+      .limit(query.limit)
+  );
 }

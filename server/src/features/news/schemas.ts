@@ -44,7 +44,7 @@ export const newsQuerySchema = z.object({
     .optional()
     .describe('Comma-separated language codes; all languages when absent'),
   analysis: z.stringbool().optional(),
-  search: z.string().max(MAX_SEARCH_LENGTH).optional(),
+  search: z.string().trim().max(MAX_SEARCH_LENGTH).optional(),
   cursor: z.string().optional(),
   limit: createPageLimitSchema(DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE),
 });

@@ -15,7 +15,7 @@ const cursorSchema = z.object({ publishedAt: timestampSchema.regex(/^[1-9]/), id
 
 export async function listNews({ database, clock }: Dependencies, { cursor, ...query }: NewsQuery) {
   const after = cursor ? decodeCursor(cursorSchema, cursor) : undefined;
-  const keys = await listClusterKeys(database, { ...query, limit: query.limit + 1 }, after);
+  const keys = await listClusterKeys(database, { ...query, after, limit: query.limit + 1 });
   const pageKeys = keys.slice(0, query.limit);
   const clusters = groupByCluster(
     await listClusterMembers(
