@@ -29,6 +29,19 @@ export const scenes: Scenes = {
   },
   unlockedAchievement: (app) => openAchievement(app, 'streak_7'),
   lockedAchievement: (app) => openAchievement(app, 'streak_30'),
+  async longestLeagueName(app) {
+    await app.signInAsDemo();
+    const progress = await app.request('GET', '/v1/progress');
+    await app.stubRequests('/v1/progress', {
+      ...progress,
+      xp: 123_456,
+      level: 36,
+      levelStartXp: 122_500,
+      nextLevelXp: 129_600,
+      standing: { ...progress.standing, league: 'grandmaster' },
+    });
+    await openRoute(app, 'Progress', 'Grandmaster league');
+  },
   async firstDay(app) {
     await app.signUp();
     await openRoute(app, 'Progress', 'Start a streak');

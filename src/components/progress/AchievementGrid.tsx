@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Achievement, AchievementCode } from '../../api/generated';
-import { MAX_FONT_SCALE, NARROW_WINDOW_WIDTH, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText, ProgressBar, SectionHeader, TextButton, Touchable } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { AchievementSheet } from './AchievementSheet';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const COLLAPSED_ROW_COUNT = 2;
 const EMBLEM_SIZE = 54;
 
 export function AchievementGrid({ achievements }: { achievements: Achievement[] }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   // The code outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [sheet, setSheet] = useState<{ code: AchievementCode; isOpen: boolean }>();
 
-  const columnCount = width / Math.min(fontScale, MAX_FONT_SCALE) < NARROW_WINDOW_WIDTH ? 3 : 4;
+  const columnCount = isNarrow ? 3 : 4;
   const visibleAchievements = isExpanded
     ? achievements
     : achievements.slice(0, columnCount * COLLAPSED_ROW_COUNT);

@@ -7,6 +7,7 @@ import { colors, sizes, spacing } from '../../theme';
 import { AppText, Card, ProgressBar } from '../common';
 import { LeagueEmblem } from './LeagueEmblem';
 import { MOVEMENT_COLORS } from './movementColors';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useRemainingTime } from './useRemainingTime';
 
 type LeagueCardProps = { progress: ProgressOverview; variant: 'gold' | 'plain'; onPress: () => void };
@@ -15,6 +16,7 @@ export function LeagueCard({ progress, variant, onPress }: LeagueCardProps) {
   const { t } = useTranslation();
   const { formatNumber, formatOrdinal } = useFormatters();
   const { xp, level, levelStartXp, nextLevelXp, standing } = progress;
+  const isNarrow = useIsNarrowLayout();
   const remainingTime = useRemainingTime(standing.weekEndsAt);
 
   const leagueName = t(`progress.league.${standing.league}`);
@@ -34,12 +36,12 @@ export function LeagueCard({ progress, variant, onPress }: LeagueCardProps) {
       <View style={styles.league}>
         <LeagueEmblem league={standing.league} size={60} />
         <View style={styles.texts}>
-          <AppText variant="title">{leagueName}</AppText>
+          <AppText variant={isNarrow ? 'heading' : 'title'}>{leagueName}</AppText>
           <AppText color="textTertiary">
             <AppText weight="semibold" color={MOVEMENT_COLORS[standing.movement]}>
               {rankText}
             </AppText>
-            {endText && ` · ${endText}`}
+            {endText && `${isNarrow ? '\n' : ' · '}${endText}`}
           </AppText>
         </View>
         <ChevronRight color={colors.textTertiary} size={sizes.icon} />

@@ -77,5 +77,5 @@ function StatisticsGrid({ statistics, bestTrade }: StatisticsGridProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-  cell: { width: '50%', paddingRight: spacing.xs },
+  cell: { width: '50%', paddingRight: spacing.sm },
 });

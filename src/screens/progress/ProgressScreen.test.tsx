@@ -24,7 +24,7 @@ it('offers a guest Sign in and requests nothing', async () => {
 it('shows the standing, level, streak and statistics', async () => {
   await renderProgress();
   expect(await screen.findByTestId('league-card')).toHaveTextContent(
-    /Silver league3rd of 30 · ends in 9\shLevel 41,240 \/ 1,600 XP/,
+    /Silver league3rd of 30.+ends in 9\shLevel 41,240 \/ 1,600 XP/,
   );
   expect(screen.getByLabelText('Tuesday: task done')).toBeOnTheScreen();
   expect(screen.getByTestId('progress-statistics')).toHaveTextContent(
