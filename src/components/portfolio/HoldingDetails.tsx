@@ -17,19 +17,22 @@ export function HoldingDetails({ holding }: { holding: ValuedHolding }) {
   return (
     <Card variant="list">
       <ValueRow
+        hasDivider
         label={t('portfolio.quantity')}
         value={formatQuantity(quantity, coin?.symbol)}
         testID="holding-quantity"
       />
-      <ValueRow label={t('portfolio.holding.price')} value={formatUsdPrice(coin?.priceUsd)} />
+      <ValueRow hasDivider label={t('portfolio.holding.price')} value={formatUsdPrice(coin?.priceUsd)} />
       <ValueRow
+        hasDivider
         label={t('portfolio.holding.averageCost')}
         value={formatUsdPrice(averageCostUsd)}
         onExplain={() => setIsExplanationOpen(true)}
         testID="average-cost"
       />
-      <ValueRow label={t('portfolio.costBasis')} value={formatUsdAmount(costBasisUsd)} />
+      <ValueRow hasDivider label={t('portfolio.costBasis')} value={formatUsdAmount(costBasisUsd)} />
       <ValueRow
+        hasDivider
         label={t('portfolio.sort.change24h')}
         value={formatSignedUsdAmount(change24hUsd)}
         color={getChangeColor(change24hUsd)}
@@ -38,7 +41,6 @@ export function HoldingDetails({ holding }: { holding: ValuedHolding }) {
         label={t('portfolio.holding.realizedPnl')}
         value={formatSignedUsdAmount(realizedPnlUsd)}
         color={getChangeColor(realizedPnlUsd)}
-        hasDivider={false}
       />
       <Sheet
         isOpen={isExplanationOpen}

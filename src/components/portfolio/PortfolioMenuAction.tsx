@@ -6,13 +6,12 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
 import { useExportPortfolioMutation } from '../../api/portfolioApi';
 import { useServices } from '../../app/useServices';
 import { useAppDispatch, useIsOnline } from '../../store/hooks';
 import { synchronize } from '../../store/writeQueue/synchronize';
 import { colors } from '../../theme';
-import { HeaderAction, IconTile, ListRow, Sheet, showToast } from '../common';
+import { HeaderAction, IconTile, ListRow, Sheet, showErrorToast, showToast } from '../common';
 
 export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
         text: csv,
       });
     } catch (error) {
-      showToast({ tone: 'error', message: getErrorMessage(error, t) });
+      showErrorToast(error, t);
     }
   }
 

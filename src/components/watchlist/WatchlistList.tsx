@@ -12,7 +12,7 @@ import { DRAG_DELAY_MS, WatchlistRow } from './WatchlistRow';
 import { WatchlistSummary } from './WatchlistSummary';
 
 // The list's pan must activate just after the row's long press, which it would otherwise cancel.
-const PAN_DELAY_MS = DRAG_DELAY_MS + 30;
+const PAN_DELAY_MS = DRAG_DELAY_MS + 50;
 
 export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRefresh: () => unknown }) {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/apiError';
 import { useAppDispatch } from '../../store/hooks';
 import { useLiveQuotes } from '../../store/market';
 import { synchronizeAndRefresh } from '../../store/writeQueue/synchronize';
-import { showToast } from '../common';
+import { showErrorToast } from '../common';
 
 /** Keeps the screen's prices live and fetches other devices' changes on focus. Returns the pull-to-refresh handler. */
 export function useUserDataRefresh(): () => Promise<void> {
@@ -16,6 +15,6 @@ export function useUserDataRefresh(): () => Promise<void> {
 
   return useCallback(async () => {
     const [error] = await Promise.all([refreshQuotes(), dispatch(synchronizeAndRefresh())]);
-    if (error) showToast({ tone: 'error', message: getErrorMessage(error, t) });
+    if (error) showErrorToast(error, t);
   }, [dispatch, refreshQuotes, t]);
 }

@@ -7,7 +7,7 @@ import { synchronize } from './synchronize';
 import { writeDiscarded, writeQueued } from './writeQueueSlice';
 import { removeStoredWrite, storeWrite } from './writeStorage';
 
-export const MAX_QUEUED_WRITE_COUNT = 1_000;
+const MAX_QUEUED_WRITE_COUNT = 1_000;
 
 export type WriteOutcome =
   | { status: 'accepted' | 'queueFull' | 'notStored' }

@@ -6,7 +6,7 @@ import { useGetCoinPriceOnDateQuery } from '../../../api/portfolioApi';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useCoin, useIsQuoteStale } from '../../../store/market';
 import { AmountField, TextButton } from '../../common';
-import type { TransactionFormValues } from './useTransactionForm';
+import { getAmountError, type TransactionFormValues } from './useTransactionForm';
 
 type PriceFieldProps = { today: string; isInitiallyPrefilled: boolean };
 
@@ -44,7 +44,7 @@ export function PriceField({ today, isInitiallyPrefilled }: PriceFieldProps) {
       unit="USD"
       value={field.value}
       onChangeText={changeText}
-      error={fieldState.error?.message}
+      error={getAmountError(fieldState.error, t)}
       trailing={
         canUseMarketPrice ? (
           <TextButton label={t('portfolio.form.useMarketPrice')} onPress={() => setIsPrefilled(true)} />

@@ -10,7 +10,7 @@ import { selectTransactionsByCoinId } from '../../../store/portfolio/selectors';
 import { spacing } from '../../../theme';
 import { AmountField, AppText, TextButton } from '../../common';
 import { usePrivateFormatters } from '../usePrivateFormatters';
-import type { TransactionFormValues } from './useTransactionForm';
+import { getAmountError, type TransactionFormValues } from './useTransactionForm';
 
 export function QuantityField({ transactionId }: { transactionId: string }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function QuantityField({ transactionId }: { transactionId: string }) {
         unit={symbol}
         value={field.value}
         onChangeText={field.onChange}
-        error={fieldState.error?.message}
+        error={getAmountError(fieldState.error, t)}
         trailing={
           sellableQuantity && (
             <TextButton

@@ -70,7 +70,7 @@ export function TransactionFields({ transactionId, today, isPricePrefilled }: Tr
         value={coin ? `${coin.symbol} · ${coin.name}` : coinId || undefined}
         placeholder={t('markets.picker.title')}
         leading={coinId ? <CoinIcon coinId={coinId} size={24} /> : undefined}
-        error={errors.coinId?.message}
+        error={errors.coinId && t('portfolio.form.coinRequired')}
         onPress={() => setOpenPicker('coin')}
       />
       <SelectField
@@ -91,7 +91,7 @@ export function TransactionFields({ transactionId, today, isPricePrefilled }: Tr
         testID="note-field"
       />
       <Card variant="list">
-        <ValueRow label={t('portfolio.form.total')} value={formatUsdAmount(totalUsd)} hasDivider={false} />
+        <ValueRow label={t('portfolio.form.total')} value={formatUsdAmount(totalUsd)} />
       </Card>
       <CoinPickerSheet
         isOpen={openPicker === 'coin'}

@@ -1,0 +1,66 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { listWatchedCoinIds, pressButton } from './support/portfolio';
+
+const getTop = async (target: Locator) => (await target.boundingBox()).y;
+
+/** Presses `target` and moves the pointer by `offset`, without releasing it. Resolves to the pointer's position. */
+async function startDrag(page: Page, target: Locator, offset: { x: number; y: number }) {
+  await target.hover();
+  const { x, y, width, height } = await target.boundingBox();
+  const position = { x: x + width / 2 + offset.x, y: y + height / 2 + offset.y };
+  await page.mouse.down();
+  await page.mouse.move(position.x, position.y, { steps: 20 });
+  return position;
+}
+
+test('acceptance check 2: a coin starred on Coin Detail is in the Watchlist, also after a restart', async ({
+  app,
+  page,
+}) => {
+  await app.signUp();
+  await app.start();
+  await page.getByRole('tab', { name: 'Watchlist' }).click();
+  await expect(page.getByText('Star coins to see them here')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Markets' }).click();
+  await page.getByTestId('coin-row-ethereum').click();
+  await pressButton(app, 'Add Ethereum to watchlist');
+  await pressButton(app, 'Back');
+  await page.getByRole('tab', { name: 'Watchlist' }).click();
+  await expect(page.getByTestId('watchlist-row-ethereum')).toBeVisible();
+
+  await app.restart();
+  await page.getByRole('tab', { name: 'Watchlist' }).click();
+  await expect(page.getByTestId('watchlist-row-ethereum')).toBeVisible();
+  await expect.poll(() => listWatchedCoinIds(app)).toEqual(['ethereum']);
+});
+
+test('stores a swipe, its Undo and a drag on the server', async ({ app, page }) => {
+  await app.signUp();
+  for (const coinId of ['bitcoin', 'ethereum', 'solana'])
+    await app.request('PUT', `/v1/watchlist/items/${coinId}`);
+  await app.start();
+  await app.navigate('Watchlist');
+
+  await startDrag(page, page.getByTestId('watchlist-row-ethereum'), { x: -180, y: 0 });
+  await page.mouse.up();
+  await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'solana']);
+  await pressButton(app, 'Undo');
+  await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'ethereum', 'solana']);
+
+  await pressButton(app, 'Reorder');
+  const lastRow = page.getByTestId('watchlist-row-solana');
+  const lastRowTop = await getTop(lastRow);
+  const position = await startDrag(page, page.getByRole('button', { name: 'Move Bitcoin', exact: true }), {
+    x: 0,
+    y: 150,
+  });
+  // The list passes one row per movement that it processes, and a slow machine merges movements.
+  await expect(async () => {
+    await page.mouse.move(position.x, ++position.y);
+    expect(await getTop(lastRow)).toBeLessThan(lastRowTop);
+  }).toPass();
+  await page.mouse.up();
+  await expect.poll(() => listWatchedCoinIds(app)).toEqual(['ethereum', 'solana', 'bitcoin']);
+});
