@@ -12,18 +12,31 @@ const UNTRANSPILED_PACKAGES = [
   'react-error-boundary',
   'react-redux',
   'standard-navigation',
-  'trading-signals',
 ];
 
-module.exports = {
+const sharedConfig = {
+  // The id names the transform cache's directory.
+  id: 'paperwick',
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   resolver: 'react-native-reanimated/jest/resolver',
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/babelTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+};
+
+module.exports = {
   // With a cold cache, a file's first test also waits for Babel to transform React Native.
   testTimeout: 120_000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/src/platform/*.test.{ts,tsx}', '<rootDir>/test/entryPoint.test.tsx'],
+    },
+  ],
 };

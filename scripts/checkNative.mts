@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -15,7 +15,9 @@ type NativePlatform = (typeof PLATFORMS)[number];
 
 function runCommand(command: string, ...args: string[]): string {
   const env = { ...process.env, PAPERWICK_API_URL: API_URL };
-  return execFileSync(command, args, { env, encoding: 'utf8', maxBuffer: Infinity, stdio: 'pipe' });
+  const { status, stdout, stderr, error } = spawnSync(command, args, { env, encoding: 'utf8', maxBuffer: Infinity });
+  if (status !== 0) throw error ?? new Error(`${command} ${args.join(' ')} failed:\n${stderr || stdout}`);
+  return stdout;
 }
 
 function readJson(filePath: string) {

@@ -1,17 +1,79 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createUser } from '../../test/factories';
 import { createFakeDevice } from '../../test/fakeDevice';
-import { getCurrentRoute, renderApp } from '../../test/renderApp';
+import { getCurrentRoute, navigate, renderApp } from '../../test/renderApp';
+import { onboardingCompleted } from '../store/preferencesSlice';
+import { endSession, startSession } from '../store/session/sessionThunks';
+
+const BITCOIN_URL = 'paperwick://coins/bitcoin';
+
+const waitForRoute = (route: object) => waitFor(() => expect(getCurrentRoute()).toMatchObject(route));
 
 it('opens the tab that is pressed', async () => {
   await renderApp();
 
-  await fireEvent.press(screen.getByRole('tab', { name: 'Mock trading' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Mock trading' }));
 
-  expect(getCurrentRoute().name).toBe('Trade');
+  await waitForRoute({ name: 'Trade' });
 });
 
 it("starts in the device's first supported language", async () => {
   await renderApp({ device: createFakeDevice({ languageTags: ['ja-JP', 'tr-TR'] }) });
 
   expect(screen.getByRole('tab', { name: 'Piyasalar' })).toBeSelected();
+});
+
+describe.each(['links', 'notifications'])('a URL from %s', (sourceName) => {
+  it('opens its screen from a cold start', async () => {
+    const device = createFakeDevice();
+    device.services[sourceName].getInitialUrl.mockResolvedValue(BITCOIN_URL);
+
+    await renderApp({ device });
+
+    await waitForRoute({ name: 'CoinDetail', params: { coinId: 'bitcoin' } });
+  });
+
+  it('opens its screen while the app runs', async () => {
+    const { device } = await renderApp();
+
+    await act(async () => device.services[sourceName].emit(BITCOIN_URL));
+
+    await waitForRoute({ name: 'CoinDetail', params: { coinId: 'bitcoin' } });
+  });
+});
+
+it('holds a link until onboarding is complete', async () => {
+  const { device, store } = await renderApp({ isOnboardingComplete: false });
+  await act(async () => device.services.links.emit(BITCOIN_URL));
+  expect(getCurrentRoute().name).toBe('Onboarding');
+
+  await act(async () => store.dispatch(onboardingCompleted()));
+
+  await waitForRoute({ name: 'CoinDetail' });
+});
+
+it('keeps the current screen when a guest signs in', async () => {
+  const { device, store } = await renderApp();
+  await navigate('Sentiment');
+
+  await act(() => store.dispatch(startSession(device.accounts.createSession(createUser()))));
+
+  expect(getCurrentRoute().name).toBe('Sentiment');
+});
+
+it("closes the user's screens on sign-out", async () => {
+  const { store } = await renderApp({ user: createUser() });
+  await navigate('Sentiment');
+
+  await act(() => store.dispatch(endSession('signedOut')));
+
+  await waitForRoute({ name: 'Markets' });
+});
+
+it('returns to Sign in, with the reason, when the session expires', async () => {
+  const { store } = await renderApp({ user: createUser() });
+
+  await act(() => store.dispatch(endSession('expired')));
+
+  expect(await screen.findByText('Your session has ended. Sign in again to carry on.')).toBeOnTheScreen();
 });

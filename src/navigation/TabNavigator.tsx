@@ -12,8 +12,6 @@ import { useSignInAfterExpiry } from './useSignInAfterExpiry';
 
 const Tab = createBottomTabNavigator<TabRouteParams>();
 
-const BlankScreen = () => null;
-
 export function TabNavigator() {
   // The tabs are the bottom of the stack and mount after onboarding, so both hooks can push a screen from here.
   useDeepLinks();

@@ -36,6 +36,8 @@ export async function createStore(services: PlatformServices): Promise<AppStore>
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware),
+    // The default defers subscribers, persistence among them, to a frame, and none is drawn in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
   const sessionClient = createSessionClient(createHttpClient(services, store), store);

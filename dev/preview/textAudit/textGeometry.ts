@@ -28,11 +28,13 @@ export function isClipped(node: Text): boolean {
   return false;
 }
 
+const countLines = (rects: DOMRect[]) => new Set(rects.map((rect) => rect.top)).size;
+
 /** True when a word is wider than its line, so that it wraps between two letters. */
 export function hasBrokenWord(node: Text): boolean {
-  if (getTextRects(node).length < 2) return false;
+  if (countLines(getTextRects(node)) < 2) return false;
   return [...node.data.matchAll(/\p{L}{2,}/gu)].some(
-    (word) => getTextRects(node, word.index, word.index + word[0].length).length > 1,
+    (word) => countLines(getTextRects(node, word.index, word.index + word[0].length)) > 1,
   );
 }
 
