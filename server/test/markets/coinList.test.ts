@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/durations.js';
-import { getQuote } from '../../src/features/markets/coinRepository.js';
+import { getCoin } from '../../src/features/markets/coinRepository.js';
 import { pollPrices } from '../../src/features/markets/pollPrices.js';
 import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
 import { coinListSchema, quoteListSchema } from '../../src/features/markets/schemas.js';
@@ -158,7 +158,7 @@ describe('pollPrices', () => {
     const prices = [];
     for (const priceUsd of ['60000', '6000000', '60010']) {
       await pollFeed([createBitcoinRow(priceUsd)]);
-      prices.push((await getQuote(server.database, 'bitcoin', server.clock.now())).priceUsd);
+      prices.push((await getCoin(server.database, 'bitcoin')).priceUsd);
       server.clock.advance(15_000);
     }
     expect(prices).toEqual(['60000', '60000', '60010']);
@@ -167,7 +167,7 @@ describe('pollPrices', () => {
   it('ignores a snapshot that is older than the stored one', async () => {
     await pollFeed([createBitcoinRow('61000')]);
     await publishSnapshot(server.database, [createBitcoinRow('60000')], new Date(Date.parse(START_TIME) - 1));
-    expect((await getQuote(server.database, 'bitcoin', server.clock.now())).priceUsd).toBe('61000');
+    expect((await getCoin(server.database, 'bitcoin')).priceUsd).toBe('61000');
   });
 
   it('takes a coin that falls to rank 1,001 off the list and still serves it by id', async () => {

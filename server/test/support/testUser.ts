@@ -31,11 +31,11 @@ export async function createTestUser(
   );
   const getAccessToken = () => accessTokens.sign(session.id);
 
+  const client = supertest(url);
   const createSender =
     (method: 'get' | 'post' | 'put' | 'patch' | 'delete') =>
     async (path: string, body?: object, headers: Record<string, string> = {}) =>
-      supertest(url)
-        [method](path)
+      client[method](path)
         .auth(await getAccessToken(), { type: 'bearer' })
         .set(headers)
         .send(body);

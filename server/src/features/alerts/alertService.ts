@@ -4,7 +4,7 @@ import { getSingleRow } from '../../db/rows.js';
 import { Big } from '../../decimal.js';
 import { ApiError } from '../../http/ApiError.js';
 import { users } from '../accounts/tables.js';
-import { getQuote } from '../markets/coinRepository.js';
+import { getCoin } from '../markets/coinRepository.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import type { PriceAlert, PriceAlertInput } from './schemas.js';
 import { priceAlerts, type PriceAlertRow } from './tables.js';
@@ -62,7 +62,7 @@ export function saveAlert(
       .where(eq(users.id, key.userId))
       .for('no key update');
     // Refuses an unknown coin.
-    await getQuote(transaction, input.coinId, now);
+    await getCoin(transaction, input.coinId);
     const alerts = await listAlerts(transaction, key.userId);
     const storedAlert = alerts.find(({ id }) => id === key.id.toLowerCase());
     checkLimits(

@@ -63,8 +63,10 @@ export async function getChart(
   range: ChartRange,
 ): Promise<CoinChart> {
   const { durationMs, pointIntervalMs, maxPointGapMs, candleIntervalMs, resolutions } = RANGE_SETTINGS[range];
-  const coin = await getCoin(database, coinId);
-  const isHistoryStored = await historyBackfill.ensure(coinId, resolutions);
+  const [coin, isHistoryStored] = await Promise.all([
+    getCoin(database, coinId),
+    historyBackfill.ensure(coinId, resolutions),
+  ]);
 
   const now = clock.now();
   const startMs = floorTimeMs(now.getTime() - durationMs, pointIntervalMs);

@@ -1,7 +1,7 @@
 import { eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { prepareOnce } from '../../db/prepareOnce.js';
 import { ApiError } from '../../http/ApiError.js';
-import { getQuoteTime, isQuoteExpired, isQuoteStale } from './quoteRules.js';
 import { coins, sparklines } from './tables.js';
 
 const listColumns = {
@@ -40,42 +40,20 @@ export const findListedCoins = (database: Database): Promise<ListedCoin[]> =>
 export const findCoins = (database: Database, coinIds: string[]): Promise<ListedCoin[]> =>
   selectCoins(database, inArray(coins.id, coinIds));
 
-/** Throws a 404 for an unknown `coinId`. */
-export async function getCoin(database: Database, coinId: string) {
-  const [coin] = await database
+const getCoinQuery = prepareOnce((database) =>
+  database
     .select({ ...listColumns, statistics: coins.statistics })
     .from(coins)
     .leftJoin(sparklines, eq(sparklines.coinId, coins.id))
-    .where(eq(coins.id, coinId));
+    .where(eq(coins.id, sql.placeholder('coinId')))
+    .prepare('select_coin_with_statistics'),
+);
+
+/** Throws a 404 for an unknown `coinId`. */
+export async function getCoin(database: Database, coinId: string) {
+  const [coin] = await getCoinQuery(database).execute({ coinId });
   if (!coin) throw new ApiError(404, 'coin_not_found');
   return coin;
 }
 
 export type StoredCoin = Awaited<ReturnType<typeof getCoin>>;
-
-/** The stored quote of one coin, with the market context of an order. Throws a 404 for an unknown `coinId`. */
-export async function getQuote(database: Database, coinId: string, now: Date) {
-  const [coin] = await database
-    .select({
-      coinId: coins.id,
-      symbol: coins.symbol,
-      rank: coins.rank,
-      priceUsd: coins.priceUsd,
-      quotedAt: coins.quotedAt,
-      feedUpdatedAt: coins.feedUpdatedAt,
-      change1hPct: selectChangePct('change1hPct'),
-      change24hPct: coins.change24hPct,
-      change7dPct: selectChangePct('change7dPct'),
-    })
-    .from(coins)
-    .where(eq(coins.id, coinId));
-  if (!coin) throw new ApiError(404, 'coin_not_found');
-  return {
-    ...coin,
-    quotedAt: getQuoteTime(coin),
-    isStale: isQuoteStale(coin, now),
-    isExpired: isQuoteExpired(coin, now),
-  };
-}
-
-export type CoinQuote = Awaited<ReturnType<typeof getQuote>>;
