@@ -15,8 +15,7 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
           `A release build needs an https:// PAPERWICK_API_URL, received "${PAPERWICK_API_URL}"`,
         );
       }
-      // Evaluate each module on first use, default imports included, so that only the active locale is parsed.
-      return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+      return { transform: { experimentalImportSupport: false, inlineRequires: true } };
     },
   },
 });

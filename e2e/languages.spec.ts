@@ -4,15 +4,15 @@ import turkish from '../src/i18n/locales/tr.json';
 import { expect, test } from './support/fixtures';
 
 const SCREENS = [
-  { route: 'Markets', title: 'Piyasalar' },
-  { route: 'Watchlist', title: 'İzleme listesi' },
-  { route: 'News', title: 'Haberler' },
-  { route: 'Portfolio', title: 'Portföy' },
-  { route: 'Trade', title: 'Sanal İşlem' },
-  { route: 'Progress', title: 'İlerleme' },
-  { route: 'Leaderboard', title: 'Liderlik tablosu' },
-  { route: 'Sentiment', title: 'Piyasa duyarlılığı' },
-  { route: 'Alerts', title: 'Alarmlar' },
+  { route: 'Markets', title: turkish.markets.title },
+  { route: 'Watchlist', title: turkish.watchlist.title },
+  { route: 'News', title: turkish.news.title },
+  { route: 'Portfolio', title: turkish.portfolio.title },
+  { route: 'Trade', title: turkish.trading.title },
+  { route: 'Progress', title: turkish.progress.title },
+  { route: 'Leaderboard', title: turkish.progress.leaderboard.title },
+  { route: 'Sentiment', title: turkish.sentiment.title },
+  { route: 'Alerts', title: turkish.alerts.title },
   { route: 'Settings', title: 'Ayarlar' },
 ];
 

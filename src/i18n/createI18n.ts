@@ -16,7 +16,7 @@ declare module 'i18next' {
   }
 }
 
-// Metro's inline requires evaluate a module on first use, so a catalog is parsed only when its loader runs.
+// babel.config.js makes these imports lazy, so a catalog is parsed only when its loader runs.
 const CATALOG_LOADERS: Record<Language, () => ResourceKey> = {
   en: () => en,
   tr: () => tr,

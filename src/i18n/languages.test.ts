@@ -11,8 +11,15 @@ it.each([
   expect(resolveLanguage(languageTags)).toBe(expected);
 });
 
-it('loads only the active catalog', () => {
-  expect(Object.keys(createI18n('tr').store.data)).toEqual(['tr']);
+it('evaluates only the active catalog', () => {
+  const loadEnglish = jest.fn(() => ({}));
+  jest.isolateModules(() => {
+    jest.doMock('./locales/en.json', loadEnglish);
+    const i18n = jest.requireActual('./createI18n').createI18n('tr');
+    expect(i18n.t('common.save')).toBe('Kaydet');
+  });
+  jest.dontMock('./locales/en.json');
+  expect(loadEnglish).not.toHaveBeenCalled();
 });
 
 it('loads another catalog when the language changes', async () => {

@@ -52,7 +52,7 @@ export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
   );
   const openSentiment = useCallback(() => navigation.navigate('Sentiment'), [navigation]);
   const reloadMarket = useCallback(async () => {
-    dispatch(sentimentApi.util.prefetch('getSentiment', undefined, { force: true }));
+    void dispatch(sentimentApi.util.prefetch('getSentiment', undefined, { force: true }));
     const error = await dispatch(refreshMarket({ reloadList: true }));
     if (error) showErrorToast(error, t);
   }, [dispatch, t]);
