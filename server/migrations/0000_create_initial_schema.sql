@@ -116,6 +116,7 @@ CREATE TABLE "price_points" (
 	"coin_id" text NOT NULL,
 	"time" timestamp (3) with time zone NOT NULL,
 	"price_usd" numeric NOT NULL,
+	"source_interval_minutes" smallint DEFAULT 0 NOT NULL,
 	CONSTRAINT "price_points_coin_id_time_pk" PRIMARY KEY("coin_id","time")
 );
 --> statement-breakpoint
