@@ -60,7 +60,7 @@ test('stores a swipe, its Undo and a drag on the server', async ({ app, page }) 
   await expect(async () => {
     await page.mouse.move(position.x, ++position.y);
     expect(await getTop(lastRow)).toBeLessThan(lastRowTop);
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
   await page.mouse.up();
   await expect.poll(() => listWatchedCoinIds(app)).toEqual(['ethereum', 'solana', 'bitcoin']);
 });

@@ -52,7 +52,8 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
   return (
     <ReorderableList
       data={coinIds}
-      keyExtractor={(coinId) => coinId}
+      // The list caches row offsets by index. Remounting for reorder mode measures them again after an Undo.
+      keyExtractor={(coinId) => `${isReordering} ${coinId}`}
       renderItem={({ item, index }) => (
         <WatchlistRow
           coinId={item}
