@@ -135,7 +135,7 @@ const deltaFormat: CsvFormat = {
     const assetType = getCell('Base type');
     const way = getCell('Way');
     // A stock or a currency can share its ticker with a coin.
-    const isOtherAssetTrade = /buy|sell/i.test(way) && !/^(crypto)?$/i.test(assetType);
+    const isOtherAssetTrade = /buy|sell/i.test(way) && !/^crypto|^$/i.test(assetType);
     return {
       date: getCell('Date'),
       type: isOtherAssetTrade ? assetType : way,
