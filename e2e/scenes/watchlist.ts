@@ -21,7 +21,7 @@ export const scenes: Scenes = {
   },
   async guest(app) {
     await openWatchlist(app);
-    await app.page.getByText('Start with these').waitFor();
+    await app.page.getByText('Well-known coins').waitFor();
   },
   async offline(app) {
     await app.signUp();

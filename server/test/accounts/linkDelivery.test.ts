@@ -16,7 +16,7 @@ it('delivers a redeemable link as HTML and text through a real SMTP server', asy
   await client.requestLink().set('Accept-Language', 'tr');
   await server.runJobs();
 
-  expect(outbox.emails).toMatchObject([{ to: 'ada@example.com', subject: "Paperwick'e giriş yapın" }]);
+  expect(outbox.emails).toMatchObject([{ to: 'ada@example.com', subject: 'Paperwick’e giriş yapın' }]);
   const [linkUrl] = outbox.emails.map(extractLinkUrl);
   expect(linkUrl?.origin).toBe('https://paperwick.example');
   expect(outbox.emails[0]?.html).toContain(`href="${linkUrl?.href}"`);

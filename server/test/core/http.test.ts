@@ -15,7 +15,7 @@ describe('error responses', () => {
     const response = await server.guest.get('/v1/unknown');
     expect([response.status, response.body]).toEqual([
       404,
-      { code: 'not_found', message: "We couldn't find that." },
+      { code: 'not_found', message: 'We couldn’t find that.' },
     ]);
   });
 
@@ -28,6 +28,6 @@ describe('error responses', () => {
 
   it('falls back to English for an unsupported language', async () => {
     const response = await server.guest.get('/v1/unknown').set('Accept-Language', 'ja');
-    expect(response.body.message).toBe("We couldn't find that.");
+    expect(response.body.message).toBe('We couldn’t find that.');
   });
 });
