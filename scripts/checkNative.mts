@@ -50,8 +50,8 @@ function checkReleaseBundle(platform: NativePlatform, outputDirectory: string) {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
   const mapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
-  // The flags of both tools are those of React Native's Gradle plugin.
-  const bundleFlags = `--platform ${platform} --dev false --minify false --entry-file index.js`.split(' ');
+  // The flags of both tools are those of a native release build.
+  const bundleFlags = `--platform ${platform} --dev false --minify true --entry-file index.js`.split(' ');
   runCommand('react-native', 'bundle', ...bundleFlags, '--bundle-output', bundlePath, '--sourcemap-output', mapPath);
   const hermesc = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
   runCommand(hermesc, '-w', '-emit-binary', '-O', '-output-source-map', '-out', bytecodePath, bundlePath);
