@@ -15,7 +15,7 @@ export function serializeItem(item: PersistedItem, state: RootState, appVersion:
   return JSON.stringify({ version: item.version, appVersion, userId, value: item.select(state) });
 }
 
-/** Returns `state` with the item restored, or unchanged when `text` is outdated. Throws when it is corrupt. */
+/** Returns `state` with the item restored, or unchanged when `text` is an unusable cache. Throws when it is corrupt. */
 export function restoreItem(
   item: PersistedItem,
   text: string,
@@ -25,6 +25,7 @@ export function restoreItem(
   const envelope = envelopeSchema.parse(JSON.parse(text));
   // The process can end between a sign-out and the removal of that user's cache.
   const isOtherUser = envelope.userId !== null && envelope.userId !== state.session.user?.id;
-  const isUnusableCache = isCacheKey(item.key) && (isOtherUser || envelope.appVersion !== appVersion);
-  return envelope.version !== item.version || isUnusableCache ? state : item.restore(state, envelope.value);
+  const isOutdated = envelope.version !== item.version || envelope.appVersion !== appVersion;
+  if (isCacheKey(item.key) && (isOtherUser || isOutdated)) return state;
+  return item.restore(state, envelope.value);
 }

@@ -5,7 +5,10 @@ import { CACHE_KEY_PREFIX } from './cacheItems';
 /** A part of the state that is stored under a key of its own, so that it fails independently of the others. */
 export interface PersistedItem {
   key: string;
-  /** A stored value with another version is ignored. A cache item is also ignored after an app update. */
+  /**
+   * A cache item is ignored when stored with another version, or by another release. Any other item is always
+   * restored, so `restore` must accept the value of every earlier version.
+   */
   version: number;
   /** The value is written when its reference changes. */
   select(state: RootState): unknown;

@@ -1,7 +1,6 @@
 import { alertsApi } from '../../api/alertsApi';
 import { coinApi } from '../../api/coinApi';
 import { feedbackApi } from '../../api/feedbackApi';
-import { zUser } from '../../api/generated/zod.gen';
 import { portfolioApi } from '../../api/portfolioApi';
 import { progressApi } from '../../api/progressApi';
 import { sentimentApi } from '../../api/sentimentApi';
@@ -16,6 +15,7 @@ import { transactionItems } from '../portfolio/transactionItems';
 import { preferencesSchema } from '../preferencesSlice';
 import { shownProgressSchema } from '../progress/shownProgressSlice';
 import { CURRENT_USER_KEY } from '../session/credentials';
+import { currentUserSchema } from '../session/currentUser';
 import { watchlistStateSchema } from '../watchlist/watchlistSlice';
 import { persistSlice, type PersistedItem } from './persistedItem';
 import { persistFirstPage } from './persistFirstPage';
@@ -27,7 +27,7 @@ const currentUserItem: PersistedItem = {
   select: (state) => state.session.user,
   restore: (state, value) => ({
     ...state,
-    session: { ...state.session, user: zUser.nullable().parse(value) },
+    session: { ...state.session, user: currentUserSchema.nullable().parse(value) },
   }),
 };
 

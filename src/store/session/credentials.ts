@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import type { TokenPair } from '../../api/generated';
-import { zTokenPair } from '../../api/generated/zod.gen';
 import type { PlatformServices } from '../../app/PlatformServices';
 
 export const CURRENT_USER_KEY = 'currentUser';
 
-const credentialsSchema = z.object({ userId: z.string(), tokens: zTokenPair });
+// A storage format, declared apart from the generated TokenPair schema so that an API change cannot end a session.
+const credentialsSchema = z.object({
+  userId: z.string(),
+  tokens: z.object({ accessToken: z.string(), refreshToken: z.string() }),
+});
 
 /** After a failed write, the session lasts until the process ends. */
 export async function writeCredentials(

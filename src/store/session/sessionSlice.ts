@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TokenPair, User } from '../../api/generated';
+import type { CurrentUser } from './currentUser';
 
 /** `expired` means that the server refused the tokens; `signedOut` also covers a deleted account. */
 export type SessionEndReason = 'signedOut' | 'expired';
 
 export interface SessionState {
-  user: User | null;
+  user: CurrentUser | null;
   tokens: TokenPair | null;
   /** The count of sessions that have ended in this process. */
   generation: number;

@@ -1,0 +1,100 @@
+import '../../../test/nativeModules';
+import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { createNotifications } from '../../platform/notifications';
+import { synchronize } from '../writeQueue/synchronize';
+import { isCacheKey } from './cacheItems';
+import { persistedItems } from './persistedItems';
+
+// Phones hold exactly these texts. Add records for a new key or version; never edit an existing one.
+
+const USER_ID = '6f1c2a9e-4b7d-4c58-9a31-0d2e8b5f7c44';
+
+const VERSION_1_SECRET = `{"userId":"${USER_ID}","tokens":{"accessToken":"access-1","refreshToken":"refresh-1"}}`;
+
+/** Each value differs from the app's default, so that a record which is dropped fails the test. */
+const VERSION_1_RECORDS = {
+  currentUser: `{"version":1,"appVersion":"1.0.0","userId":null,"value":{"id":"${USER_ID}","email":"ada@example.com","isEmailConfirmed":true,"hasPassword":true,"displayName":"Ada","language":"tr","timeZone":"Europe/Istanbul","createdAt":"2027-01-05T09:00:00.000Z","xp":120,"level":2,"league":"silver","leagueGroupId":null,"streakDays":3,"lastTaskDate":"2027-01-09"}}`,
+  preferences:
+    '{"version":1,"appVersion":"1.0.0","userId":null,"value":{"language":"tr","isOnboardingComplete":true}}',
+  chartSettings:
+    '{"version":1,"appVersion":"1.0.0","userId":null,"value":{"mode":"candles","indicators":{"movingAverages":false,"bollingerBands":true,"rsi":true}}}',
+  notificationDelivery:
+    '{"version":1,"appVersion":"1.0.0","userId":null,"value":{"deviceToken":"0b9d6c1e-7a52-4f03-8e6b-2c4a1d9f3e70","displayedIds":[7,8]}}',
+  news: '{"version":1,"appVersion":"1.0.0","userId":null,"value":{"readKeys":["story-1:2027-01-09"],"guestLanguages":["de","en"]}}',
+  portfolioDisplay:
+    '{"version":1,"appVersion":"1.0.0","userId":null,"value":{"areAmountsHidden":true,"sortKey":"pnlPct"}}',
+  notificationPermissionRequested: 'true',
+  [`writeQueue/${USER_ID}/w1`]:
+    '{"version":1,"write":{"id":"w1","sequenceNumber":1,"operation":{"type":"addWatchItem","coinId":"solana"},"refusal":null}}',
+  [`writeQueue/${USER_ID}/w2`]:
+    '{"version":1,"write":{"id":"w2","sequenceNumber":2,"operation":{"type":"saveTransaction","transaction":{"id":"a3e85d10-92c6-4b7f-b1d4-5f60c7e2a819","coinId":"ethereum","side":"sell","quantity":"3","priceUsd":"3000.5","isPriceEstimated":false,"date":"2027-01-08","note":"Rent"}},"refusal":{"status":409,"code":"sell_exceeds_holding","message":"Too much"}}}',
+};
+
+const parseRecord = (key: string) => JSON.parse(VERSION_1_RECORDS[key]);
+
+/** Starts a later release offline, so that the state comes from the records alone. */
+async function openRecords(records = VERSION_1_RECORDS) {
+  const device = createFakeDevice();
+  Object.entries(records).forEach(([key, text]) => device.storedItems.set(key, text));
+  device.secret = VERSION_1_SECRET;
+  device.services.appVersion = '99.0.0';
+  device.setOnline(false);
+  const store = await device.openStore({ isOnboardingComplete: false });
+  await store.dispatch(synchronize());
+  return { device, state: store.getState() };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('has a record of every persisted item outside the cache', () => {
+  const durableKeys = persistedItems.map(({ key }) => key).filter((key) => !isCacheKey(key));
+
+  expect(Object.keys(VERSION_1_RECORDS)).toEqual(expect.arrayContaining(durableKeys));
+});
+
+it('opens the version 1 session, settings and queued writes whole', async () => {
+  const { device, state } = await openRecords();
+
+  expect(state).toMatchObject({
+    session: {
+      user: parseRecord('currentUser').value,
+      tokens: { accessToken: 'access-1', refreshToken: 'refresh-1' },
+    },
+    preferences: parseRecord('preferences').value,
+    chartSettings: parseRecord('chartSettings').value,
+    notificationDelivery: parseRecord('notificationDelivery').value,
+    news: parseRecord('news').value,
+    portfolioDisplay: parseRecord('portfolioDisplay').value,
+    writeQueue: { writes: ['w1', 'w2'].map((id) => parseRecord(`writeQueue/${USER_ID}/${id}`).write) },
+  });
+  expect(device.services.crashReporter.reportError).not.toHaveBeenCalled();
+});
+
+it("opens Android's version 1 record of a refused notification permission", async () => {
+  const { device } = await openRecords();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest
+    .spyOn(notifee, 'getNotificationSettings')
+    .mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
+
+  expect(await createNotifications(device.services.storage).getPermission()).toBe('denied');
+});
+
+it('restores a setting that was stored with another version', async () => {
+  const preferences = JSON.stringify({ ...parseRecord('preferences'), version: 0 });
+
+  const { state } = await openRecords({ ...VERSION_1_RECORDS, preferences });
+
+  expect(state.preferences).toEqual({ language: 'tr', isOnboardingComplete: true });
+});
+
+it('keeps the session when the stored user lacks a field that the API requires', async () => {
+  const record = parseRecord('currentUser');
+  delete record.value.streakDays;
+
+  const { state } = await openRecords({ ...VERSION_1_RECORDS, currentUser: JSON.stringify(record) });
+
+  expect(state.session.user).toMatchObject({ id: USER_ID });
+});
