@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createUser } from '../../test/factories';
 import { createFakeDevice } from '../../test/fakeDevice';
 import { getCurrentRoute, navigate, renderApp } from '../../test/renderApp';
+import { navigationRef } from '../navigation/routes';
 import { onboardingCompleted } from '../store/preferencesSlice';
 import { endSession, startSession } from '../store/session/sessionThunks';
 
@@ -15,6 +16,16 @@ it('opens the tab that is pressed', async () => {
   await userEvent.press(screen.getByRole('tab', { name: 'Mock trading' }));
 
   await waitForRoute({ name: 'Trade' });
+});
+
+it("keeps a tab's params when the user returns to it", async () => {
+  await renderApp();
+  await navigate('Tabs', { screen: 'Trade', params: { coinId: 'solana' } });
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Markets' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Mock trading' }));
+
+  await waitForRoute({ name: 'Trade', params: { coinId: 'solana' } });
 });
 
 it("starts in the device's first supported language", async () => {
@@ -33,6 +44,15 @@ describe.each(['links', 'notifications'])('a URL from %s', (sourceName) => {
     await waitForRoute({ name: 'CoinDetail', params: { coinId: 'bitcoin' } });
   });
 
+  it('does not block the start when it cannot be read', async () => {
+    const device = createFakeDevice();
+    device.services[sourceName].getInitialUrl.mockRejectedValue(new Error('Could not get the initial URL'));
+
+    await renderApp({ device });
+
+    expect(device.services.splashScreen.hide).toHaveBeenCalled();
+  });
+
   it('opens its screen while the app runs', async () => {
     const { device } = await renderApp();
 
@@ -40,6 +60,16 @@ describe.each(['links', 'notifications'])('a URL from %s', (sourceName) => {
 
     await waitForRoute({ name: 'CoinDetail', params: { coinId: 'bitcoin' } });
   });
+});
+
+it('goes back to a coin that is already open instead of reordering the stack', async () => {
+  const { device } = await renderApp();
+  await navigate('CoinDetail', { coinId: 'bitcoin' });
+  await navigate('Sentiment');
+
+  await act(async () => device.services.links.emit(BITCOIN_URL));
+
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'CoinDetail']);
 });
 
 it('holds a link until onboarding is complete', async () => {

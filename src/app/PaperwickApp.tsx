@@ -9,14 +9,20 @@ import { colors } from '../theme';
 import { CrashBoundary } from './CrashBoundary';
 import { LanguageProvider } from './LanguageProvider';
 import { NavigationRoot } from './NavigationRoot';
-import type { PlatformServices } from './PlatformServices';
+import type { DeepLinkSource, PlatformServices } from './PlatformServices';
 import { ServicesContext } from './useServices';
 
 async function loadStoreWithLaunchUrl(services: PlatformServices): Promise<AppStore> {
+  // A rejection must not keep the app on its splash screen.
+  const readInitialUrl = (source: DeepLinkSource) =>
+    source.getInitialUrl().catch((error: unknown) => {
+      services.crashReporter.reportError(error);
+      return null;
+    });
   const [store, linkUrl, notificationUrl] = await Promise.all([
     getSharedStore(services),
-    services.links.getInitialUrl(),
-    services.notifications.getInitialUrl(),
+    readInitialUrl(services.links),
+    readInitialUrl(services.notifications),
   ]);
   const launchUrl = linkUrl ?? notificationUrl;
   if (launchUrl) store.dispatch(pendingUrlChanged(launchUrl));

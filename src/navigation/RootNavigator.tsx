@@ -56,6 +56,7 @@ export function RootNavigator() {
       <Stack.Screen
         name="CoinDetail"
         component={CoinDetailScreen}
+        // A native stack cannot reorder its screens, so navigate with `pop` wherever the coin may be open already.
         getId={({ params }) => params.coinId}
         // A swipe across the chart scrubs it; only one from the screen's edge goes back.
         options={{ fullScreenGestureEnabled: false }}

@@ -23,10 +23,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
 
   function openTab(name: string) {
-    const target = state.routes.find((route) => route.name === name)?.key;
+    const route = state.routes.find((candidate) => candidate.name === name);
     // useScrollToTop listens for this event.
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(name);
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    // Without its params, the tab would lose the order form's coin and amount, or the news filter.
+    navigation.navigate(name, route?.params);
   }
 
   return (

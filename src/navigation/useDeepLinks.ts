@@ -14,6 +14,9 @@ export function useDeepLinks(): void {
     if (pendingUrl === null) return;
     dispatch(pendingUrlChanged(null));
     const route = resolveDeepLink(pendingUrl);
-    if (route) navigation.dispatch(CommonActions.navigate(route.name, route.params));
+    if (!route) return;
+    navigation.dispatch(
+      CommonActions.navigate(route.name, route.params, { pop: route.name === 'CoinDetail' }),
+    );
   }, [pendingUrl, dispatch, navigation]);
 }

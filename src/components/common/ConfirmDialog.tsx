@@ -32,7 +32,11 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={props.onCancel}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.backdrop}
+        contentContainerStyle={styles.centered}
+      >
         <View role="alertdialog" aria-modal aria-label={props.title} style={styles.dialog}>
           <AppText variant="title" role="heading">
             {props.title}

@@ -91,24 +91,40 @@ function SheetModal({
       topInset={insets.top + spacing.md}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
       {isFullHeight ? (
-        <View role="dialog" aria-modal aria-label={title} style={styles.fullHeightContent}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={styles.fullHeightContent}
+        >
           {header}
           {children}
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View role="dialog" aria-modal aria-label={title}>
+          <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
             {header}
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>{children}</View>
           </View>
         </BottomSheetScrollView>
       )}
     </BottomSheetModal>
+  );
+}
+
+/** VoiceOver skips only the siblings of a modal view, and this is the navigator's sibling. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -143,6 +159,7 @@ function SheetHandle() {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.sheet,

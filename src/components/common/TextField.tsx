@@ -1,8 +1,11 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '../../theme';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { colors, MAX_FONT_SCALE, sizes, spacing, typography, withOpacity } from '../../theme';
 import { FieldFrame } from './FieldFrame';
+
+// iOS derives its caret and a translucent highlight from this color; Android paints it behind the text as it is.
+const SELECTION_COLOR = Platform.OS === 'android' ? withOpacity(colors.accent, 0.35) : colors.accent;
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -41,7 +44,9 @@ export function TextField({
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textTertiary}
-        selectionColor={colors.accent}
+        selectionColor={SELECTION_COLOR}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NewsItem } from '../../api/generated';
 import { useServices } from '../../app/useServices';
 import { useIsOnline } from '../../store/hooks';
@@ -18,6 +19,7 @@ export function ArticlePage({ article, onUrlChange }: ArticlePageProps) {
   const { t } = useTranslation();
   const { WebView } = useServices();
   const isOnline = useIsOnline();
+  const { bottom } = useSafeAreaInsets();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = useCallback(() => setHasFailed(true), []);
@@ -47,7 +49,8 @@ export function ArticlePage({ article, onUrlChange }: ArticlePageProps) {
 
   const percent = Math.round(progress * 100);
   return (
-    <View style={styles.page}>
+    // Without the inset, Android's navigation bar would cover the buttons of a publisher's consent banner.
+    <View style={[styles.page, { marginBottom: bottom }]}>
       <WebView url={article.url} onProgress={setProgress} onUrlChange={onUrlChange} onError={handleError} />
       {progress < 1 && (
         <View

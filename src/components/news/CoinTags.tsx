@@ -18,7 +18,7 @@ function CoinTag({ coinId }: { coinId: string }) {
   return (
     <Touchable
       accessibilityLabel={`${coin.name}, ${change}`}
-      onPress={() => navigation.navigate('CoinDetail', { coinId })}
+      onPress={() => navigation.navigate('CoinDetail', { coinId }, { pop: true })}
       style={styles.target}
     >
       <View style={styles.tag}>

@@ -17,7 +17,7 @@ export function TradeHeader({ trade: { coinId, status } }: { trade: MockTrade })
       <Touchable
         accessibilityLabel={`${name}, ${subtitle}`}
         role="link"
-        onPress={() => navigation.navigate('CoinDetail', { coinId })}
+        onPress={() => navigation.navigate('CoinDetail', { coinId }, { pop: true })}
         style={styles.coin}
       >
         <CoinIcon coinId={coinId} size={28} />

@@ -67,7 +67,7 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
           <HeaderAction
             icon={ChartLine}
             accessibilityLabel={t('portfolio.holding.openCoin', { name })}
-            onPress={() => navigation.navigate('CoinDetail', { coinId })}
+            onPress={() => navigation.navigate('CoinDetail', { coinId }, { pop: true })}
           />
         }
       />
