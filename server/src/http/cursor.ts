@@ -1,6 +1,10 @@
 import type { z } from 'zod';
 import { ApiError } from './ApiError.js';
 import { parseInput } from './parseInput.js';
+import { timestampSchema } from './schemas.js';
+
+/** A time in a sort key. PostgreSQL has no year 0. */
+export const cursorTimeSchema = timestampSchema.regex(/^[1-9]/);
 
 /** An opaque keyset cursor: the sort key of a page's last row. */
 export function encodeCursor(sortKey: unknown): string {

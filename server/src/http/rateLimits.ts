@@ -12,6 +12,8 @@ export const DEFAULT_RATE_LIMITS = {
   signInPerAddress: { requestCount: 60, windowSeconds: 900, isShared: true },
   /** Sign-ins per email, and password changes per user. */
   passwordPerAccount: { requestCount: 10, windowSeconds: 900, isShared: true },
+  /** Each rotation stores a row for 90 days. A session needs 4 an hour. */
+  refreshPerSession: { requestCount: 60, windowSeconds: 3600, isShared: false },
   linkPerAddress: { requestCount: 30, windowSeconds: 3600, isShared: true },
   linkPerEmail: { requestCount: 5, windowSeconds: 900, isShared: true },
   /** The server's own history requests to the price feed; PRICE_FEED_REQUESTS_PER_MINUTE can raise it. */

@@ -1,5 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { sessionSchema } from '../../src/features/accounts/schemas.js';
+import { evaluateAlerts } from '../../src/features/alerts/evaluateAlerts.js';
+import { priceAlerts } from '../../src/features/alerts/tables.js';
+import { lockQuoteStates } from '../../src/features/markets/snapshotRepository.js';
+import { publishBitcoinPrices, putAlert } from '../alerts/alertRequests.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { createAccountClient } from './accountHelpers.js';
 
@@ -78,6 +82,29 @@ describe('DELETE /v1/me', () => {
     await deleteAccount((await client.createSession()).accessToken);
     await server.runJobs();
     expect(server.mailer.emails).toEqual([]);
+  });
+
+  it("does not deadlock with a snapshot that fires the user's alert", async () => {
+    await publishBitcoinPrices(server, ['69900']);
+    const user = await server.createUser();
+    await putAlert(user);
+    const listBlockedQueries = () =>
+      selectNames(
+        "SELECT query AS name FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      );
+
+    const { deletion } = await server.database.transaction(async (transaction) => {
+      await lockQuoteStates(transaction);
+      await transaction.select().from(priceAlerts).for('no key update');
+      const deletion = user.delete('/v1/me');
+      await vi.waitUntil(async () => (await listBlockedQueries()).length > 0, { timeout: 20_000 });
+      await evaluateAlerts(transaction, {
+        quotedAt: server.clock.now(),
+        priceChanges: [{ coinId: 'bitcoin', previousPriceUsd: '69900', priceUsd: '70100' }],
+      });
+      return { deletion };
+    });
+    expect((await deletion).status).toBe(204);
   });
 
   it('leaves other accounts untouched', async () => {

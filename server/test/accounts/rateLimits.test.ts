@@ -1,4 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
+import { tokenPairSchema } from '../../src/features/accounts/schemas.js';
+import { REFRESH_RETRY_GRACE_PERIOD_MS } from '../../src/features/accounts/sessionService.js';
 import { DEFAULT_RATE_LIMITS, type RateLimitName } from '../../src/http/rateLimits.js';
 import { startTestInstance } from '../support/testInstance.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -37,4 +39,14 @@ it("does not count one email's links against another", async () => {
   const client = await startLimitedClient('linkPerEmail');
   await client.requestLink();
   expect((await client.requestLink({ email: 'other@example.com' })).status).toBe(204);
+});
+
+it('refuses a refresh past the limit of its session, and leaves the token unspent', async () => {
+  const client = await startLimitedClient('refreshPerSession');
+  const firstResponse = await client.refresh((await client.createSession()).refreshToken);
+  const { refreshToken } = tokenPairSchema.parse(firstResponse.body);
+  expect((await client.refresh(refreshToken)).status).toBe(429);
+
+  server.clock.advance(REFRESH_RETRY_GRACE_PERIOD_MS + 1);
+  expect((await createAccountClient(server).refresh(refreshToken)).status).toBe(200);
 });

@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { Big } from '../../src/decimal.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/durations.js';
 import type { MockTrade } from '../../src/features/trading/schemas.js';
+import { encodeCursor } from '../../src/http/cursor.js';
 import { publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { createTrader } from './trader.js';
@@ -78,6 +79,11 @@ describe('closed trades', () => {
     }
     const tradeIds = (await listAllTrades()).map(({ id }) => id);
     expect([tradeIds.length, new Set(tradeIds).size]).toEqual([5, 5]);
+  });
+
+  it('refuses a cursor in the year 0, which PostgreSQL lacks', async () => {
+    const cursor = encodeCursor([0, '0000-01-01T00:00:00.000Z', trader.id]);
+    expect((await trader.get(`/v1/mock/trades?cursor=${cursor}`)).status).toBe(400);
   });
 
   it("hides one user's trade from another", async () => {

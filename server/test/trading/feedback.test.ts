@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { HOUR_MS } from '../../src/durations.js';
 import { PENDING_TIMEOUT_MS } from '../../src/features/feedback/limits.js';
 import { sentimentReadings } from '../../src/features/sentiment/tables.js';
+import { encodeCursor } from '../../src/http/cursor.js';
 import { publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { createTrader } from './trader.js';
@@ -119,6 +120,11 @@ describe('past reviews', () => {
     ]);
   });
 
+  it('refuse a cursor in the year 0, which PostgreSQL lacks', async () => {
+    const cursor = encodeCursor(['0000-01-01T00:00:00.000Z', trader.id]);
+    expect((await trader.get(`/v1/feedback?cursor=${cursor}`)).status).toBe(400);
+  });
+
   it('are hidden from other users', async () => {
     const { id } = (await requestReview()).body;
     expect((await (await createTrader(server)).get(`/v1/feedback/${id}`)).status).toBe(404);
@@ -145,6 +151,17 @@ describe('the daily limit', () => {
     server.clock.advance(HOUR_MS);
     expect((await requestReview()).status).toBe(200);
   });
+
+  it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+    'gives no further slots after a move to %s, where the date differs',
+    async (timeZone) => {
+      server.clock.set('2027-01-07T10:30:00Z');
+      for (let index = 0; index < 5; index++) await requestReview();
+      await trader.patch('/v1/me', { timeZone });
+      expect(await getRemainingCount()).toBe(0);
+      expect((await requestReview()).status).toBe(429);
+    },
+  );
 
   it('counts pending requests, so seven concurrent ones give five reviews', async () => {
     const release = blockAnalyses();

@@ -10,6 +10,7 @@ import { AlertFormScreen } from './AlertFormScreen';
 import { AlertsScreen } from './AlertsScreen';
 
 const SAVE_ROUTE = 'PUT /v1/alerts/:id';
+const NEWS_PREFERENCES_ROUTE = 'PATCH /v1/news/preferences';
 
 function renderWithAlerts(Screen, { alerts = [], params = undefined, permission = 'undetermined' } = {}) {
   const device = createFakeDevice();
@@ -25,6 +26,13 @@ function renderWithAlerts(Screen, { alerts = [], params = undefined, permission 
 
 async function toggleAlert() {
   fireEvent.press(screen.getByRole('switch', { name: /BTC/ }));
+  await act(flushPromises);
+}
+
+const getBreakingNewsSwitch = () => screen.getByRole('switch', { name: 'Breaking news' });
+
+async function toggleBreakingNews() {
+  fireEvent.press(getBreakingNewsSwitch());
   await act(flushPromises);
 }
 
@@ -53,6 +61,24 @@ describe('Alerts', () => {
     await toggleAlert();
     expect(screen.getByRole('switch', { name: /BTC/ })).toBeChecked();
     expect(screen.getByTestId('toast')).toHaveTextContent(/Connect to change your alerts/);
+  });
+
+  it('switches breaking news on, and then asks for permission', async () => {
+    const { device } = await renderWithAlerts(AlertsScreen);
+    device.api.on(NEWS_PREFERENCES_ROUTE, ({ body }) => ({ languages: null, ...body }));
+    await toggleBreakingNews();
+    expect(device.api.getRequests(NEWS_PREFERENCES_ROUTE)).toMatchObject([{ body: { alertsEnabled: true } }]);
+    expect(getBreakingNewsSwitch()).toBeChecked();
+    expect(device.services.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('switches breaking news back off, without asking for permission, when the request fails', async () => {
+    const { device } = await renderWithAlerts(AlertsScreen);
+    device.api.on(NEWS_PREFERENCES_ROUTE, failWithTimeout);
+    await toggleBreakingNews();
+    expect(getBreakingNewsSwitch()).not.toBeChecked();
+    expect(screen.getByTestId('toast')).toBeOnTheScreen();
+    expect(device.services.notifications.requestPermission).not.toHaveBeenCalled();
   });
 
   it('links to system settings while permission is denied, and drops the banner on return', async () => {

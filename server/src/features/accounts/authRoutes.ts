@@ -1,5 +1,5 @@
-import type { Request } from 'express';
 import { defineRoute } from '../../http/defineRoute.js';
+import { getClientNetwork } from '../../http/getClientNetwork.js';
 import { signIn, signUp } from './credentialService.js';
 import { redeemLink, requestLink } from './linkService.js';
 import {
@@ -14,9 +14,6 @@ import {
 } from './schemas.js';
 import { endSession, refreshSession } from './sessionService.js';
 
-// `request.ip` is undefined once the client has disconnected.
-const getClientAddress = (request: Request) => request.ip ?? 'disconnected';
-
 export const authRoutes = [
   defineRoute({
     method: 'post',
@@ -27,7 +24,7 @@ export const authRoutes = [
     body: signUpRequestSchema,
     response: sessionSchema,
     async handle({ body, request }, dependencies) {
-      await dependencies.rateLimiter.consume('signUpPerAddress', getClientAddress(request));
+      await dependencies.rateLimiter.consume('signUpPerAddress', getClientNetwork(request.ip));
       return signUp(dependencies, body);
     },
   }),
@@ -40,7 +37,7 @@ export const authRoutes = [
     body: signInRequestSchema,
     response: sessionSchema,
     async handle({ body, request }, dependencies) {
-      await dependencies.rateLimiter.consume('signInPerAddress', getClientAddress(request));
+      await dependencies.rateLimiter.consume('signInPerAddress', getClientNetwork(request.ip));
       await dependencies.rateLimiter.consume('passwordPerAccount', body.email);
       return signIn(dependencies, body);
     },
@@ -72,7 +69,7 @@ export const authRoutes = [
     access: 'public',
     body: linkRequestSchema,
     async handle({ body: { email, purpose = 'sign_in' }, language, request }, dependencies) {
-      await dependencies.rateLimiter.consume('linkPerAddress', getClientAddress(request));
+      await dependencies.rateLimiter.consume('linkPerAddress', getClientNetwork(request.ip));
       await requestLink(dependencies, { email, language, purpose });
     },
   }),

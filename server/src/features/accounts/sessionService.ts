@@ -59,7 +59,13 @@ export async function startSession(
 }
 
 /** Resolves to the session id, or to undefined when `refreshToken` is unknown, expired or reused. */
-async function rotateRefreshToken(transaction: Database, refreshToken: string, nextToken: string, now: Date) {
+async function rotateRefreshToken(
+  { clock, rateLimiter }: Dependencies,
+  transaction: Database,
+  refreshToken: string,
+  nextToken: string,
+) {
+  const now = clock.now();
   // The session's lock serializes concurrent refreshes; the token is read after it is held.
   await transaction.select().from(sessions).where(isSessionOfToken(transaction, refreshToken)).for('update');
   const token = await findRefreshToken(transaction, refreshToken);
@@ -67,6 +73,7 @@ async function rotateRefreshToken(transaction: Database, refreshToken: string, n
   const { sessionId, tokenHash, rotatedAt } = token;
 
   if (!rotatedAt) {
+    await rateLimiter.consume('refreshPerSession', sessionId);
     await transaction
       .update(refreshTokens)
       .set({ rotatedAt: now })
@@ -85,13 +92,11 @@ async function rotateRefreshToken(transaction: Database, refreshToken: string, n
   return undefined;
 }
 
-export async function refreshSession(
-  { accessTokens, clock, config, database }: Dependencies,
-  refreshToken: string,
-): Promise<TokenPair> {
+export async function refreshSession(dependencies: Dependencies, refreshToken: string): Promise<TokenPair> {
+  const { accessTokens, config, database } = dependencies;
   const nextToken = deriveNextRefreshToken(refreshToken, config.JWT_SECRET);
   const sessionId = await database.transaction((transaction) =>
-    rotateRefreshToken(transaction, refreshToken, nextToken, clock.now()),
+    rotateRefreshToken(dependencies, transaction, refreshToken, nextToken),
   );
   // Thrown after the commit, so that a session ended for reuse stays ended.
   if (!sessionId) throw new ApiError(401, 'session_expired');

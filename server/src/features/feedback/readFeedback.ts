@@ -2,18 +2,17 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
-import { createNextCursor, decodeCursor } from '../../http/cursor.js';
-import { timestampSchema } from '../../http/schemas.js';
+import { createNextCursor, cursorTimeSchema, decodeCursor } from '../../http/cursor.js';
 import type { Language } from '../../i18n/languages.js';
-import { getLocalDate } from '../../localDate.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import { findTradesByIds } from '../trading/tradeRepository.js';
+import { getReviewDate } from './getReviewDate.js';
 import { DAILY_REVIEW_LIMIT } from './limits.js';
 import { renderFeedback, renderFeedbackSummary } from './renderFeedback.js';
 import { countUsedSlots, findFeedback, findFeedbackPage } from './repository.js';
 import type { FeedbackPageQuery } from './schemas.js';
 
-const sortKeySchema = z.tuple([timestampSchema, z.uuid()]);
+const sortKeySchema = z.tuple([cursorTimeSchema, z.uuid()]);
 
 export async function getFeedback(database: Database, userId: string, id: string, language: Language) {
   const feedback = await findFeedback(database, userId, id);
@@ -36,11 +35,11 @@ export async function listFeedback(
 }
 
 export async function getFeedbackQuota(
-  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  { database, clock, pool }: Pick<Dependencies, 'database' | 'clock' | 'pool'>,
   user: AuthenticatedUser,
 ) {
   const now = clock.now();
-  const usedSlotCount = await countUsedSlots(database, user.id, getLocalDate(now, user.timeZone), now);
+  const usedSlotCount = await countUsedSlots(database, user.id, await getReviewDate(pool, user.id, now), now);
   return {
     dailyLimit: DAILY_REVIEW_LIMIT,
     remainingCount: Math.max(0, DAILY_REVIEW_LIMIT - usedSlotCount),

@@ -2,12 +2,12 @@ import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { Language } from '../../i18n/languages.js';
-import { getLocalDate } from '../../localDate.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import { lockAccount } from '../trading/accountRepository.js';
 import type { MockTradeRow } from '../trading/tables.js';
 import { findSoldTrades, findTradesByIds } from '../trading/tradeRepository.js';
+import { getReviewDate } from './getReviewDate.js';
 import { DAILY_REVIEW_LIMIT, MAX_REVIEWED_TRADE_COUNT } from './limits.js';
 import { loadReviewedTrades } from './loadReviewedTrades.js';
 import { renderFeedback } from './renderFeedback.js';
@@ -16,8 +16,8 @@ import type { TradeFeedback } from './schemas.js';
 import type { TradeFeedbackRow } from './tables.js';
 import type { TradeAnalysis } from './tradeAnalyzer.js';
 
-type FeedbackUser = Pick<AuthenticatedUser, 'id' | 'timeZone'>;
-type FeedbackDependencies = Pick<Dependencies, 'database' | 'clock' | 'logger' | 'tradeAnalyzer'>;
+type FeedbackUser = Pick<AuthenticatedUser, 'id'>;
+type FeedbackDependencies = Pick<Dependencies, 'database' | 'pool' | 'clock' | 'logger' | 'tradeAnalyzer'>;
 
 async function findTradesToReview(database: Database, userId: string, tradeIds: string[] | undefined) {
   const trades = tradeIds
@@ -31,10 +31,15 @@ async function findTradesToReview(database: Database, userId: string, tradeIds: 
 }
 
 /** Commits a pending row before the analysis starts, so that concurrent requests count each other. */
-function reserveSlot(database: Database, user: FeedbackUser, trades: MockTradeRow[], now: Date) {
+async function reserveSlot(
+  { database, pool, clock }: FeedbackDependencies,
+  user: FeedbackUser,
+  trades: MockTradeRow[],
+) {
+  const now = clock.now();
+  const localDate = await getReviewDate(pool, user.id, now);
   return database.transaction(async (transaction) => {
     await lockAccount(transaction, user.id);
-    const localDate = getLocalDate(now, user.timeZone);
     if ((await countUsedSlots(transaction, user.id, localDate, now)) >= DAILY_REVIEW_LIMIT) {
       throw new ApiError(429, 'feedback_limit_reached', { limit: DAILY_REVIEW_LIMIT });
     }
@@ -60,13 +65,14 @@ function saveAnalysis(
 }
 
 export async function requestFeedback(
-  { database, clock, logger, tradeAnalyzer }: FeedbackDependencies,
+  dependencies: FeedbackDependencies,
   user: FeedbackUser,
   tradeIds: string[] | undefined,
   language: Language,
 ): Promise<TradeFeedback> {
+  const { database, clock, logger, tradeAnalyzer } = dependencies;
   const trades = await findTradesToReview(database, user.id, tradeIds);
-  const pending = await reserveSlot(database, user, trades, clock.now());
+  const pending = await reserveSlot(dependencies, user, trades);
   try {
     const analysis = await tradeAnalyzer.analyzeTrades(
       await loadReviewedTrades(database, trades),

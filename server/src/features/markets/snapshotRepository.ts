@@ -13,9 +13,16 @@ export interface PendingQuote {
   pendingFeedUpdatedAt: Date;
 }
 
-/** Serialises snapshots until `transaction` ends, and reads the state that the next one starts from. */
+const SNAPSHOT_LOCK_KEY = sql`hashtext('price_snapshot')`;
+
+/** Waits for a running snapshot, and holds back the next one until `transaction` ends. */
+export async function blockSnapshots(transaction: Database): Promise<void> {
+  await transaction.execute(sql`SELECT pg_advisory_xact_lock_shared(${SNAPSHOT_LOCK_KEY})`);
+}
+
+/** Serializes snapshots until `transaction` ends, and reads the state that the next one starts from. */
 export async function lockQuoteStates(transaction: Database): Promise<Map<string, QuoteState>> {
-  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('price_snapshot'))`);
+  await transaction.execute(sql`SELECT pg_advisory_xact_lock(${SNAPSHOT_LOCK_KEY})`);
   const {
     id,
     priceUsd,

@@ -61,6 +61,10 @@ describe('findMajorEvent', () => {
     ['Bank hosts a hackathon', 'en', null],
     ['Fund seeks approval for an ETF', 'en', null],
     ['Will Norway ban mining?', 'en', null],
+    ['Regulator hands former lender chief an industry ban', 'en', null],
+    ['Founder banned for life from trading', 'en', null],
+    ['Lebenslanges Verbot für Ex-Börsenchef', 'de', null],
+    ['Lifetime savings stolen in wallet hack', 'en', 'hack'],
   ])('classifies "%s"', (title, language, expected) => {
     expect(findMajorEvent(title, language)).toBe(expected);
   });

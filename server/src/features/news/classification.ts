@@ -146,8 +146,21 @@ const hasSpeculationTerm = createMatcher({
   nl: 'vraagt, mogelijk, wil, ontkent',
 });
 
+/** The ban is a penalty for one person. */
+const hasPersonalBanTerm = createMatcher({
+  en: 'industry ban, from the industry, director ban, lifetime, for life',
+  tr: 'ömür boyu, meslekten',
+  es: 'de por vida, inhabilita*',
+  fr: "à vie, interdiction d'exercer",
+  de: 'lebenslang*',
+  it: 'a vita, interdizione',
+  pt: 'vitalíci*, inabilita*',
+  nl: 'levenslang*',
+});
+
 /** The kind of major event that `title` reports as having happened, or null. */
 export function findMajorEvent(title: string, language: Language): string | null {
   if (title.includes('?') || hasSpeculationTerm(title, language)) return null;
-  return MAJOR_EVENT_MATCHERS.find(([, hasTerm]) => hasTerm(title, language))?.[0] ?? null;
+  const event = MAJOR_EVENT_MATCHERS.find(([, hasTerm]) => hasTerm(title, language))?.[0] ?? null;
+  return event === 'ban' && hasPersonalBanTerm(title, language) ? null : event;
 }

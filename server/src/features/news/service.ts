@@ -2,16 +2,14 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
-import { createNextCursor, decodeCursor } from '../../http/cursor.js';
-import { timestampSchema } from '../../http/schemas.js';
+import { createNextCursor, cursorTimeSchema, decodeCursor } from '../../http/cursor.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import { findNewsItem, listClusterKeys, listClusterMembers } from './repository.js';
 import type { NewsItem, NewsQuery } from './schemas.js';
 import { groupByCluster, selectDisplayedItem, toNewsItem } from './stories.js';
 import type { NewsItemRow } from './tables.js';
 
-// PostgreSQL has no year 0.
-const cursorSchema = z.object({ publishedAt: timestampSchema.regex(/^[1-9]/), id: z.uuid() });
+const cursorSchema = z.object({ publishedAt: cursorTimeSchema, id: z.uuid() });
 
 export async function listNews({ database, clock }: Dependencies, { cursor, ...query }: NewsQuery) {
   const after = cursor ? decodeCursor(cursorSchema, cursor) : undefined;

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/ApiError.js';
-import { createNextCursor, decodeCursor } from '../../http/cursor.js';
-import { timestampSchema } from '../../http/schemas.js';
+import { createNextCursor, cursorTimeSchema, decodeCursor } from '../../http/cursor.js';
 import { findSingleTradeFeedbackId } from '../feedback/repository.js';
 import { getAccount } from './accountRepository.js';
 import { findTradeOrders } from './orderRepository.js';
@@ -12,7 +11,7 @@ import { findClosedTrades, findTradesByIds } from './tradeRepository.js';
 
 const MAX_LISTED_ORDER_COUNT = 100;
 
-const sortKeySchema = z.tuple([z.int32(), timestampSchema, z.uuid()]);
+const sortKeySchema = z.tuple([z.int32(), cursorTimeSchema, z.uuid()]);
 
 export async function listClosedTrades(
   database: Database,

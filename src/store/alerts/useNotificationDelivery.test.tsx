@@ -1,0 +1,48 @@
+import { act } from '@testing-library/react-native';
+import { createUser } from '../../../test/factories';
+import { failWithNetworkError, neverRespond } from '../../../test/fakeApi';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { renderScreen } from '../../../test/renderScreen';
+import { useNotificationDelivery } from './useNotificationDelivery';
+
+const MESSAGES_ROUTE = 'GET /v1/push/messages';
+
+function DeliveryProbe() {
+  useNotificationDelivery();
+  return null;
+}
+
+/** Each request takes the next of `handlers`, and a request after the last one stays open. */
+async function renderProbe(handlers) {
+  const device = createFakeDevice();
+  const requestTimesMs = [];
+  device.api.on(MESSAGES_ROUTE, () => (handlers[requestTimesMs.push(Date.now()) - 1] ?? neverRespond)());
+  await renderScreen(DeliveryProbe, { device, user: createUser() });
+  return { device, requestTimesMs };
+}
+
+const advanceSeconds = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('backs off to 30 s while requests fail, and starts over after a success', async () => {
+  const failures = Array.from({ length: 5 }, () => failWithNetworkError);
+  const { requestTimesMs } = await renderProbe([...failures, () => ({ items: [] }), failWithNetworkError]);
+  await advanceSeconds(120);
+  const delaysMs = requestTimesMs.slice(1).map((timeMs, index) => timeMs - requestTimesMs[index]);
+  expect(delaysMs).toEqual([1000, 4000, 16_000, 30_000, 30_000, 250, 1000]);
+});
+
+it.each([
+  ['in the background', (device, isActive) => device.setAppState(isActive ? 'active' : 'background')],
+  ['offline', (device, isActive) => device.setOnline(isActive)],
+])('sends no request while %s, and one at once afterwards', async (_state, setActive) => {
+  const { device, requestTimesMs } = await renderProbe([failWithNetworkError]);
+  act(() => setActive(device, false));
+  await advanceSeconds(120);
+  expect(requestTimesMs).toHaveLength(1);
+  act(() => setActive(device, true));
+  await advanceSeconds(0);
+  expect(requestTimesMs).toHaveLength(2);
+});
