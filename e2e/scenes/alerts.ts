@@ -30,6 +30,13 @@ export const scenes: Scenes = {
     await app.page.getByText('No price alerts yet').waitFor();
   },
   guest: (app) => openAlerts(app, 'Know when it happens'),
+  async loading(app) {
+    await app.signUp();
+    await app.hangRequests('/v1/alerts');
+    await app.start();
+    await app.navigate('Alerts');
+    await app.page.getByRole('heading', { name: 'Alerts' }).waitFor();
+  },
   async error(app) {
     await app.signUp();
     await app.failRequests('/v1/alerts');

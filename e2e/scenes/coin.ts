@@ -68,6 +68,10 @@ export const scenes: Scenes = {
     await openChart(app, 'Past month');
     await app.page.getByTestId('coin-holding-card').waitFor();
   },
+  async news(app) {
+    await openLoadedCoin(app);
+    await app.page.getByTestId('coin-news').getByTestId('story-row').last().scrollIntoViewIfNeeded();
+  },
   nullStatistics: (app) => openLoadedCoin(app, 'xana'),
   async loading(app) {
     await app.hangRequests('/v1/coins/bitcoin');
@@ -75,7 +79,12 @@ export const scenes: Scenes = {
     await openCoin(app);
     await app.page.getByTestId('coin-price').waitFor();
   },
+  async notFound(app) {
+    await openCoin(app, 'unknown-coin');
+    await app.page.getByRole('button', { name: 'Show all coins' }).waitFor();
+  },
   async error(app) {
+    await app.failRequests('/v1/coins/unknown-coin');
     await openCoin(app, 'unknown-coin');
     await app.page.getByRole('button', { name: 'Retry' }).waitFor();
   },

@@ -18,7 +18,7 @@ export function AuthLayout({ title, subtitle, children, alternative }: AuthLayou
   return (
     <ScreenContainer>
       <StackHeader isModal />
-      <ScreenScroll keyboardOffset={KEYBOARD_OFFSET} contentContainerStyle={styles.content}>
+      <ScreenScroll isForm keyboardOffset={KEYBOARD_OFFSET}>
         <LogoMark height={48} />
         <View style={styles.heading}>
           <AppText variant="display" role="heading">
@@ -45,7 +45,6 @@ export function AuthLayout({ title, subtitle, children, alternative }: AuthLayou
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.sm },
   heading: { gap: spacing.xs, marginBottom: spacing.sm },
   alternative: {
     marginTop: 'auto',

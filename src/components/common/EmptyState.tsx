@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   disc: { padding: spacing.xl, borderRadius: radii.pill },
   compactDisc: { padding: spacing.md },
   text: { maxWidth: '100%' },
-  action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });

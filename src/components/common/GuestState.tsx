@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { IconTile } from './IconTile';
@@ -21,8 +20,12 @@ export function GuestState({ icon, title, message, benefits, onSignIn }: GuestSt
   const { t } = useTranslation();
   return (
     <ScreenScroll>
-      <EmptyState icon={icon} title={title} message={message} />
-      <Button label={t('common.signIn')} onPress={onSignIn} />
+      <EmptyState
+        icon={icon}
+        title={title}
+        message={message}
+        action={{ label: t('common.signIn'), onPress: onSignIn }}
+      />
       {benefits && (
         <Card variant="list">
           {benefits.map((benefit, index) => (

@@ -11,12 +11,15 @@ type ScreenScrollProps = ScrollViewProps & {
   onRefresh?: () => unknown;
   /** The space kept between the focused field and the keyboard. */
   keyboardOffset?: number;
+  /** Widens the gaps, so that a field's hint sits nearer its own field than the next one. */
+  isForm?: boolean;
 };
 
 /** A screen's or form's scrolling body, with the screen margin and a gap between children. */
 export function ScreenScroll({
   onRefresh,
   keyboardOffset = DEFAULT_KEYBOARD_OFFSET,
+  isForm = false,
   contentContainerStyle,
   ...scrollProps
 }: ScreenScrollProps) {
@@ -27,7 +30,12 @@ export function ScreenScroll({
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        isForm && styles.form,
+        { paddingBottom },
+        contentContainerStyle,
+      ]}
       {...scrollProps}
     />
   );
@@ -35,4 +43,5 @@ export function ScreenScroll({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen },
+  form: { gap: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { NewsItem } from '../../api/generated';
 import { useRecordArticleOpenedMutation } from '../../api/newsApi';
 import { getDomain } from '../../domain/news/getDomain';
 import { listStoryArticles } from '../../domain/news/stories';
 import { useAppDispatch, useCurrentUser, useIsOnline } from '../../store/hooks';
 import { storyRead } from '../../store/news/newsSlice';
+import { spacing } from '../../theme';
 import { Chip, ChipRow } from '../common';
 import { ArticleHeader } from './ArticleHeader';
 import { ArticlePage } from './ArticlePage';
@@ -36,18 +38,24 @@ export function ArticleBrowser({ story }: { story: NewsItem }) {
     <>
       <ArticleHeader article={article} pageUrl={pageUrl} />
       {articles.length > 1 && (
-        <ChipRow>
-          {articles.map(({ id, source, url }) => (
-            <Chip
-              key={id}
-              label={source}
-              isSelected={id === articleId}
-              onPress={() => id !== articleId && setPage({ articleId: id, pageUrl: url })}
-            />
-          ))}
-        </ChipRow>
+        <View style={styles.publishers}>
+          <ChipRow>
+            {articles.map(({ id, source, url }) => (
+              <Chip
+                key={id}
+                label={source}
+                isSelected={id === articleId}
+                onPress={() => id !== articleId && setPage({ articleId: id, pageUrl: url })}
+              />
+            ))}
+          </ChipRow>
+        </View>
       )}
       <ArticlePage key={articleId} article={article} onUrlChange={handleUrlChange} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  publishers: { marginBottom: spacing.xs },
+});

@@ -29,23 +29,25 @@ export function CoinNewsSection({ coinId }: { coinId: string }) {
     navigation.navigate('Tabs', { screen: 'News', params: { coinId } }, { pop: true });
 
   return (
-    <View testID="coin-news">
+    <>
       <SectionHeader
         title={t('news.title')}
         action={
           page?.nextCursor ? <TextButton label={t('common.seeAll')} onPress={openNewsTab} /> : undefined
         }
       />
-      {page?.items.map((story) => (
-        <StoryRow key={story.id} story={story} nowMs={nowMs} omittedCoinId={coinId} />
-      ))}
-      {page?.items.length === 0 && <EmptyState icon={Newspaper} title={t('news.empty.coin')} isCompact />}
-      {!page &&
-        (error && !isFetching ? (
-          <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} isCompact />
-        ) : (
-          <StorySkeleton rowCount={STORY_COUNT} />
+      <View testID="coin-news">
+        {page?.items.map((story) => (
+          <StoryRow key={story.id} story={story} nowMs={nowMs} omittedCoinId={coinId} />
         ))}
-    </View>
+        {page?.items.length === 0 && <EmptyState icon={Newspaper} title={t('news.empty.coin')} isCompact />}
+        {!page &&
+          (error && !isFetching ? (
+            <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} isCompact />
+          ) : (
+            <StorySkeleton rowCount={STORY_COUNT} />
+          ))}
+      </View>
+    </>
   );
 }

@@ -14,13 +14,11 @@ export function MyCoinsPrompt() {
   const content = { icon: Star, title: t('news.myCoins.title'), message: t('news.myCoins.message') };
   const openWatchlist = () => navigation.navigate('Tabs', { screen: 'Watchlist' });
 
+  if (isGuest)
+    return <GuestState {...content} onSignIn={() => requireAccount(t('news.myCoins.signInReason'))} />;
   return (
     <ScreenScroll>
-      {isGuest ? (
-        <GuestState {...content} onSignIn={() => requireAccount(t('news.myCoins.signInReason'))} />
-      ) : (
-        <EmptyState {...content} action={{ label: t('news.myCoins.action'), onPress: openWatchlist }} />
-      )}
+      <EmptyState {...content} action={{ label: t('news.myCoins.action'), onPress: openWatchlist }} />
     </ScreenScroll>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../i18n/languages';
-import { AppText, ListRow, Sheet, showToast } from '../common';
+import type { Language } from '../../i18n/languages';
+import { AppText, Sheet, showToast } from '../common';
+import { LanguageGrid } from '../settings/LanguageGrid';
 
 type NewsLanguageSheetProps = {
   isOpen: boolean;
@@ -24,16 +24,7 @@ export function NewsLanguageSheet({ isOpen, onClose, languages, onChange }: News
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('news.languages.title')}>
       <AppText color="textSecondary">{t('news.languages.message')}</AppText>
-      <View>
-        {LANGUAGES.map((language) => (
-          <ListRow
-            key={language}
-            title={LANGUAGE_NAMES[language]}
-            isSelected={languages.includes(language)}
-            onPress={() => toggleLanguage(language)}
-          />
-        ))}
-      </View>
+      <LanguageGrid selectedLanguages={languages} onSelect={toggleLanguage} isMultiSelect />
     </Sheet>
   );
 }

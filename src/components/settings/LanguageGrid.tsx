@@ -4,21 +4,25 @@ import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../i18n/languages';
 import { colors, getTint, radii, sizes, spacing } from '../../theme';
 import { AppText, Touchable } from '../common';
 
-type LanguageGridProps = { value: Language; onChange: (language: Language) => void };
+type LanguageGridProps = {
+  selectedLanguages: readonly Language[];
+  onSelect: (language: Language) => void;
+  isMultiSelect?: boolean;
+};
 
-export function LanguageGrid({ value, onChange }: LanguageGridProps) {
+export function LanguageGrid({ selectedLanguages, onSelect, isMultiSelect = false }: LanguageGridProps) {
   return (
-    <View role="radiogroup" style={styles.grid}>
+    <View role={isMultiSelect ? 'group' : 'radiogroup'} style={styles.grid}>
       {LANGUAGES.map((language) => {
-        const isSelected = language === value;
+        const isSelected = selectedLanguages.includes(language);
         return (
           <Touchable
             key={language}
-            role="radio"
+            role={isMultiSelect ? 'checkbox' : 'radio'}
             aria-checked={isSelected}
             accessibilityLabel={LANGUAGE_NAMES[language]}
             accessibilityLanguage={language}
-            onPress={() => onChange(language)}
+            onPress={() => onSelect(language)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
             <AppText weight="medium" color={isSelected ? 'accent' : 'textPrimary'}>

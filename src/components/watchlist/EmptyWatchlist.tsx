@@ -33,8 +33,8 @@ export function EmptyWatchlist({ onSignIn, onRefresh }: EmptyWatchlistProps) {
         message={t('watchlist.empty.message')}
         action={onSignIn && { label: t('common.signIn'), onPress: onSignIn }}
       />
+      {coins.length > 0 && <SectionHeader title={t('watchlist.empty.suggestions')} />}
       <View>
-        {coins.length > 0 && <SectionHeader title={t('watchlist.empty.suggestions')} />}
         {coins.map((coin) => (
           <ListRow
             key={coin.id}

@@ -77,7 +77,7 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
           )
         }
       />
-      <ScreenScroll keyboardOffset={KEYBOARD_OFFSET}>
+      <ScreenScroll isForm keyboardOffset={KEYBOARD_OFFSET}>
         <StalePricesBanner />
         <AlertCoinField
           coinId={coinId.field.value}
@@ -124,4 +124,6 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
   );
 }
 
-const styles = StyleSheet.create({ presets: { flexDirection: 'row', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.md, marginBottom: -spacing.xs },
+});

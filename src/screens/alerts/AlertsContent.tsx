@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useListAlertsQuery, useListNotificationsQuery, useSaveAlertMutation } from '../../api/alertsApi';
 import { getErrorMessage } from '../../api/apiError';
@@ -6,11 +8,13 @@ import { BreakingNewsCard } from '../../components/alerts/BreakingNewsCard';
 import { PermissionBanner } from '../../components/alerts/PermissionBanner';
 import {
   AppText,
+  Button,
   ErrorState,
   ScreenScroll,
   Skeleton,
   SkeletonGroup,
   SkeletonRows,
+  StickyFooter,
 } from '../../components/common';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
@@ -22,6 +26,7 @@ import { useAlertWrite } from './useAlertWrite';
 
 export function AlertsContent() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const refreshQuotes = useLiveQuotes();
   const alerts = useListAlertsQuery();
   const notifications = useListNotificationsQuery();
@@ -55,26 +60,35 @@ export function AlertsContent() {
 
   const isNewsEnabled = newsPreferences.data.alertsEnabled;
   return (
-    <ScreenScroll onRefresh={refreshAll}>
-      <PermissionBanner
-        {...permissionState}
-        hasActiveAlerts={isNewsEnabled || alerts.data.items.some(({ active }) => active)}
-      />
-      <StalePricesBanner />
-      <BreakingNewsCard
-        isEnabled={isNewsEnabled}
-        onToggle={(alertsEnabled) =>
-          void sendToggle(alertsEnabled, () => updateNewsPreferences({ alertsEnabled }))
-        }
-      />
-      <PriceAlertSection
-        alertList={alerts.data}
-        onToggle={(alert, active) => void sendToggle(active, () => saveAlert({ ...alert, active }))}
-      />
-      <RecentNotifications />
-      <AppText variant="bodySmall" color="textTertiary">
-        {t('alerts.deliveryLimit')}
-      </AppText>
-    </ScreenScroll>
+    <>
+      <ScreenScroll onRefresh={refreshAll}>
+        <PermissionBanner
+          {...permissionState}
+          hasActiveAlerts={isNewsEnabled || alerts.data.items.some(({ active }) => active)}
+        />
+        <StalePricesBanner />
+        <BreakingNewsCard
+          isEnabled={isNewsEnabled}
+          onToggle={(alertsEnabled) =>
+            void sendToggle(alertsEnabled, () => updateNewsPreferences({ alertsEnabled }))
+          }
+        />
+        <PriceAlertSection
+          alertList={alerts.data}
+          onToggle={(alert, active) => void sendToggle(active, () => saveAlert({ ...alert, active }))}
+        />
+        <RecentNotifications />
+        <AppText variant="bodySmall" color="textTertiary">
+          {t('alerts.deliveryLimit')}
+        </AppText>
+      </ScreenScroll>
+      <StickyFooter>
+        <Button
+          icon={Plus}
+          label={t('alerts.form.newTitle')}
+          onPress={() => navigation.navigate('AlertForm')}
+        />
+      </StickyFooter>
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Plus from 'lucide-react-native/icons/plus';
+import Target from 'lucide-react-native/icons/target';
+import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { Button, GuestState, ScreenContainer, StackHeader, StickyFooter } from '../../components/common';
+import { GuestState, ScreenContainer, StackHeader } from '../../components/common';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useCurrentUser } from '../../store/hooks';
 import { AlertsContent } from './AlertsContent';
@@ -13,21 +14,16 @@ export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>) {
     <ScreenContainer>
       <StackHeader title={t('alerts.title')} />
       {user ? (
-        <>
-          <AlertsContent />
-          <StickyFooter>
-            <Button
-              icon={Plus}
-              label={t('alerts.form.newTitle')}
-              onPress={() => navigation.navigate('AlertForm')}
-            />
-          </StickyFooter>
-        </>
+        <AlertsContent />
       ) : (
         <GuestState
           icon={BellRing}
           title={t('alerts.guest.title')}
           message={t('alerts.guest.message')}
+          benefits={[
+            { icon: Target, title: t('alerts.price.title'), subtitle: t('alerts.price.emptyMessage') },
+            { icon: Zap, title: t('alerts.news.title'), subtitle: t('alerts.news.limit') },
+          ]}
           onSignIn={() => navigation.navigate('SignIn', { reason: t('alerts.guest.reason') })}
         />
       )}

@@ -19,27 +19,29 @@ export function PriceAlertSection({
   const navigation = useNavigation();
   const activeCount = items.filter(({ active }) => active).length;
   return (
-    <View>
+    <>
       <SectionHeader
         title={t('alerts.price.title')}
         caption={t('alerts.price.activeCount', { active: activeCount, max: maxActiveCount })}
       />
-      {items.length === 0 && (
-        <EmptyState
-          isCompact
-          icon={BellPlus}
-          title={t('alerts.price.emptyTitle')}
-          message={t('alerts.price.emptyMessage')}
-        />
-      )}
-      {items.map((alert) => (
-        <AlertListItem
-          key={alert.id}
-          alert={alert}
-          onPress={() => navigation.navigate('AlertForm', { alertId: alert.id })}
-          onToggle={(active) => onToggle(alert, active)}
-        />
-      ))}
-    </View>
+      <View>
+        {items.length === 0 && (
+          <EmptyState
+            isCompact
+            icon={BellPlus}
+            title={t('alerts.price.emptyTitle')}
+            message={t('alerts.price.emptyMessage')}
+          />
+        )}
+        {items.map((alert) => (
+          <AlertListItem
+            key={alert.id}
+            alert={alert}
+            onPress={() => navigation.navigate('AlertForm', { alertId: alert.id })}
+            onToggle={(active) => onToggle(alert, active)}
+          />
+        ))}
+      </View>
+    </>
   );
 }

@@ -26,16 +26,18 @@ export function RecentNotifications() {
 
   if (!page?.items.length) return null;
   return (
-    <View>
+    <>
       <SectionHeader title={t('alerts.recent.title')} />
-      {page.items.map((notification) => (
-        <NotificationListItem
-          key={notification.id}
-          notification={notification}
-          nowMs={getServerTimeMs()}
-          onPress={() => dispatch(pendingUrlChanged(getTargetUrl(notification.target)))}
-        />
-      ))}
-    </View>
+      <View>
+        {page.items.map((notification) => (
+          <NotificationListItem
+            key={notification.id}
+            notification={notification}
+            nowMs={getServerTimeMs()}
+            onPress={() => dispatch(pendingUrlChanged(getTargetUrl(notification.target)))}
+          />
+        ))}
+      </View>
+    </>
   );
 }

@@ -38,7 +38,10 @@ export function OnboardingScreen() {
           </AppText>
         </View>
         <SectionHeader title={t('onboarding.chooseLanguage')} />
-        <LanguageGrid value={language} onChange={(selected) => dispatch(languageChanged(selected))} />
+        <LanguageGrid
+          selectedLanguages={[language]}
+          onSelect={(selected) => dispatch(languageChanged(selected))}
+        />
         {/* The button scrolls with the content, so that it is never visible without the disclaimer. */}
         <View style={styles.consent}>
           <DisclaimerCard />

@@ -46,6 +46,12 @@ async function startScrub() {
   return gesture;
 }
 
+it('offers the coin list instead of Retry for an unknown coin', async () => {
+  await renderScreen(CoinDetailScreen, { device: createDevice(), params: { coinId: 'unknown-coin' } });
+  await screen.findByRole('button', { name: 'Show all coins' });
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 describe('the chart', () => {
   it("shows the change since the range's first price", async () => {
     await openCoin();

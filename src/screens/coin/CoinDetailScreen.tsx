@@ -1,5 +1,6 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/apiError';
+import { getErrorMessage, isRefusalError } from '../../api/apiError';
 import { useGetCoinQuery } from '../../api/coinApi';
 import { CoinActionsFooter } from '../../components/coin/CoinActionsFooter';
 import { CoinChartSection } from '../../components/coin/CoinChartSection';
@@ -10,6 +11,7 @@ import { CoinSkeleton, StatisticsSkeleton } from '../../components/coin/CoinSkel
 import { CoinStatisticsSection } from '../../components/coin/CoinStatisticsSection';
 import { useHistoryPolling } from '../../components/coin/useHistoryPolling';
 import {
+  EmptyState,
   ErrorState,
   ScreenContainer,
   ScreenScroll,
@@ -23,7 +25,7 @@ import { CoinPositionCard } from '../../components/trading/CoinPositionCard';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useCoin, useLiveQuotes, useQuotedAt } from '../../store/market';
 
-export function CoinDetailScreen({ route }: RootScreenProps<'CoinDetail'>) {
+export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDetail'>) {
   const { coinId } = route.params;
   const { t } = useTranslation();
   const refreshQuotes = useLiveQuotes();
@@ -35,13 +37,24 @@ export function CoinDetailScreen({ route }: RootScreenProps<'CoinDetail'>) {
   const coin = liveCoin && quotedAt ? { ...liveCoin, updatedAt: quotedAt } : detail;
   const errorMessage = error && !isFetching ? getErrorMessage(error, t) : undefined;
 
+  function renderPlaceholder() {
+    if (!errorMessage) return <CoinSkeleton />;
+    if (!isRefusalError(error)) return <ErrorState message={errorMessage} onRetry={refetch} />;
+    const openMarketsTab = () => navigation.popTo('Tabs', { screen: 'Markets' });
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={errorMessage}
+        action={{ label: t('markets.emptyTab.action'), onPress: openMarketsTab }}
+      />
+    );
+  }
+
   if (!coin) {
     return (
       <ScreenContainer>
         <StackHeader />
-        <ScreenScroll>
-          {errorMessage ? <ErrorState message={errorMessage} onRetry={refetch} /> : <CoinSkeleton />}
-        </ScreenScroll>
+        <ScreenScroll>{renderPlaceholder()}</ScreenScroll>
       </ScreenContainer>
     );
   }

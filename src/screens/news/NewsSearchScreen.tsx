@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, ScreenContainer, ScreenScroll, SearchField, StackHeader } from '../../components/common';
 import { NewsFeed } from '../../components/news/NewsFeed';
+import { SearchSuggestions } from '../../components/news/SearchSuggestions';
 import { useNewsLanguages } from '../../components/news/useNewsLanguages';
 import { useLiveQuotes } from '../../store/market';
 import { spacing } from '../../theme';
@@ -52,6 +53,7 @@ export function NewsSearchScreen() {
       ) : (
         <ScreenScroll>
           <EmptyState icon={Search} title={t('news.search.hint')} isCompact />
+          <SearchSuggestions onSelect={setText} />
         </ScreenScroll>
       )}
     </ScreenContainer>

@@ -7,7 +7,6 @@ import { useGetSavedNewsQuery } from '../../api/newsApi';
 import {
   EmptyState,
   ErrorState,
-  GuestState,
   HeaderAction,
   PullToRefresh,
   ScreenContainer,
@@ -41,20 +40,19 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
   useLiveQuotes();
 
   function renderPlaceholder() {
-    const content = {
-      icon: Bookmark,
-      title: t('news.saved.emptyTitle'),
-      message: t('news.saved.emptyMessage'),
-    };
-    if (isGuest)
-      return <GuestState {...content} onSignIn={() => requireAccount(t('news.saved.signInReason'))} />;
-    if (savedNews)
+    const action = isGuest
+      ? { label: t('common.signIn'), onPress: () => requireAccount(t('news.saved.signInReason')) }
+      : { label: t('news.showLatest'), onPress: () => navigation.goBack() };
+    if (isGuest || savedNews) {
       return (
         <EmptyState
-          {...content}
-          action={{ label: t('news.showLatest'), onPress: () => navigation.goBack() }}
+          icon={Bookmark}
+          title={t('news.saved.emptyTitle')}
+          message={t('news.saved.emptyMessage')}
+          action={action}
         />
       );
+    }
     return error && !isFetching ? (
       <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />
     ) : (

@@ -94,7 +94,7 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
           )
         }
       />
-      <ScreenScroll>
+      <ScreenScroll isForm>
         <FormProvider {...form}>
           <TransactionFields transactionId={id} today={today} isPricePrefilled={!draft} />
         </FormProvider>

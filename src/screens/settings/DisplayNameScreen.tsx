@@ -14,7 +14,7 @@ export function DisplayNameScreen() {
   return (
     <ScreenContainer>
       <StackHeader title={t('auth.displayName')} />
-      <ScreenScroll>
+      <ScreenScroll isForm>
         <DisplayNameForm
           form={form}
           submitLabel={t('common.save')}

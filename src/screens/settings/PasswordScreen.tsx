@@ -46,7 +46,7 @@ export function PasswordScreen({ navigation, route }: RootScreenProps<'Password'
       <StackHeader
         title={needsCurrentPassword ? t('settings.password.change') : t('settings.password.set')}
       />
-      <ScreenScroll>
+      <ScreenScroll isForm>
         {prompt === 'revoked' ? (
           <Banner icon={ShieldCheck} message={t('settings.password.revoked')} />
         ) : (

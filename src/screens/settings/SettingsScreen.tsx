@@ -99,7 +99,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         {user && <SessionActions userId={user.id} />}
       </ScreenScroll>
       <Sheet isOpen={openSheet === 'language'} onClose={closeSheet} title={t('settings.language')}>
-        <LanguageGrid value={language} onChange={selectLanguage} />
+        <LanguageGrid selectedLanguages={[language]} onSelect={selectLanguage} />
       </Sheet>
       <Sheet isOpen={openSheet === 'disclaimer'} onClose={closeSheet} title={t('disclaimer.title')}>
         <DisclaimerCard />
