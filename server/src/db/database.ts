@@ -6,6 +6,11 @@ import type { Logger } from 'pino';
 export const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+// When a host vanishes without closing its connections, the system's default keepalive notices after two hours.
+// Until then the other end would miss every event, or hold the vanished instance's locks.
+export const KEEPALIVE_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+const KEEPALIVE_SETTINGS = '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=4';
+
 /** The pool or an open SQL transaction: repositories accept either. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
@@ -14,9 +19,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    ...KEEPALIVE_OPTIONS,
     // Date arithmetic in SQL must not depend on the time zone of the PostgreSQL host.
-    options: '-c TimeZone=UTC',
+    options: `-c TimeZone=UTC ${KEEPALIVE_SETTINGS}`,
   });
   // Without both listeners, a connection that PostgreSQL drops would end the process.
   const logConnectionError = (error: Error) => logger.warn({ error }, 'PostgreSQL connection lost');

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Database } from './database.js';
+import { KEEPALIVE_OPTIONS, type Database } from './database.js';
 
 const CHANNEL = 'paperwick_events';
 const RECONNECT_EVENT = Symbol('reconnect');
@@ -31,7 +31,7 @@ export async function connectEventBus(databaseUrl: string, logger: Logger): Prom
   let isClosed = false;
 
   async function connect() {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new pg.Client({ connectionString: databaseUrl, ...KEEPALIVE_OPTIONS });
     client.on('notification', ({ payload = '' }) => emitter.emit(payload));
     client.on('error', (error) => logger.warn({ error }, 'LISTEN connection lost'));
     client.once('end', scheduleReconnect);

@@ -46,20 +46,26 @@ async function startRunner(dependencies: Dependencies): Promise<Runner> {
     ...createRunnerOptions(dependencies),
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
-    // Only batched results are retried. Unbatched, a job that ends during a database outage ends the process.
+    // A batched result that cannot be stored emits `pool:fatalError`. An unbatched one would end the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }
 
-/** A runner stops itself after some minutes without a database, so a timer replaces a stopped one. */
+/** A runner is unusable once a job has ended during a database outage, so a timer replaces a stopped one. */
 export async function startJobRunner(dependencies: Dependencies): Promise<StopService> {
   let runner: Runner | undefined;
 
   async function startRunnerIfStopped() {
     if (runner) return;
     try {
-      runner = await startRunner(dependencies);
-      runner.events.once('stop', () => (runner = undefined));
+      const startedRunner = await startRunner(dependencies);
+      runner = startedRunner;
+      startedRunner.events.once('stop', () => (runner = undefined));
+      // The runner's own shutdown can hang after several such errors; `stop()` emits 'stop' without waiting for it.
+      startedRunner.events.once('pool:fatalError', ({ error }) => {
+        dependencies.logger.warn({ error }, 'Job runner stopped');
+        startedRunner.stop().catch(() => undefined);
+      });
     } catch (error) {
       dependencies.logger.error({ error }, 'Job runner failed to start');
     }

@@ -75,12 +75,15 @@ describe('after PostgreSQL returns', () => {
     expect(pool.totalCount - pool.idleCount).toBe(0);
   });
 
-  it('runs jobs again, although one ended during the outage', async () => {
+  it('runs jobs again, although one ended during the outage and another never ends', async () => {
     const stopRunner = await startJobRunner(instance.dependencies);
     const requestLink = (email: string) => otherInstance.guest.post('/v1/auth/links').send({ email });
     const send = vi
       .spyOn(instance.mailer, 'send')
+      .mockImplementationOnce(() => new Promise(() => undefined))
       .mockImplementationOnce(() => Promise.resolve(proxy.stop()));
+    await requestLink('unfinished@example.com');
+    await vi.waitFor(() => expect(send).toHaveBeenCalled(), WAIT_OPTIONS);
     await requestLink('first@example.com');
     await vi.waitFor(
       async () => expect((await instance.dependencies.metrics.jobFailures.get()).values).not.toEqual([]),
@@ -111,6 +114,13 @@ describe('the leader lock', () => {
       true,
     ]);
     lock.release();
+  });
+
+  it('is held on a connection that PostgreSQL drops 30 s after its host stops answering', async () => {
+    const { rows } = await instance.dependencies.pool.query(`
+      SELECT current_setting('tcp_keepalives_idle')::int
+        + current_setting('tcp_keepalives_interval')::int * current_setting('tcp_keepalives_count')::int AS seconds`);
+    expect(rows).toEqual([{ seconds: 30 }]);
   });
 
   it('passes to another instance when its holder is cut off, and the former holder notices', async () => {

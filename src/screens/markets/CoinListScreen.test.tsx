@@ -70,6 +70,15 @@ it('offers all coins when a tab is empty', async () => {
   expect(getListedIds()).toEqual(['bitcoin']);
 });
 
+it('opens the coin of a heatmap tile', async () => {
+  const { onNavigate } = await renderMarkets();
+  pressControl('Heatmap');
+  fireEvent.press(screen.getByLabelText(/^Toncoin, \+3\.00% in 24 hours/));
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'CoinDetail', params: { coinId: 'toncoin' } }),
+  );
+});
+
 it('remembers a coin opened from a search', async () => {
   await renderMarkets();
   fireEvent.changeText(screen.getByRole('searchbox'), 'ton');

@@ -6,6 +6,7 @@ import { pressButton, typeText } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { useProfileSync } from '../../store/accounts/useProfileSync';
 import { languageChanged } from '../../store/preferencesSlice';
+import { submitWrite } from '../../store/writeQueue/submitWrite';
 import { PasswordScreen } from './PasswordScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -38,6 +39,15 @@ describe('Settings', () => {
     await pressButton('Sign out');
     await pressButton('Sign out');
     expect(store.getState().session.user).toBeNull();
+  });
+
+  it('warns of queued writes before signing out', async () => {
+    const { device, store } = await renderScreen(SettingsScreen, { user: createUser() });
+    act(() => device.setOnline(false));
+    await act(() => store.dispatch(submitWrite({ type: 'addWatchItem', coinId: 'bitcoin' })));
+    await pressButton('Sign out');
+    expect(screen.getByText(/^1 change hasn.t been sent yet/)).toBeOnTheScreen();
+    expect(store.getState().session.user).not.toBeNull();
   });
 
   it("removes the user's queued writes from the phone on deletion", async () => {
