@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { renderScreen } from '../../../test/renderScreen';
 import { AmountField } from './AmountField';
@@ -24,6 +25,12 @@ it('echoes the value as it was read', async () => {
 it('reports unreadable text', async () => {
   await typeOnGermanPhone('1e5');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number, such as 1234.56.');
+});
+
+it('announces an error to VoiceOver', async () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await typeOnGermanPhone('1e5');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a number, such as 1234.56.');
 });
 
 it.each([

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, withOpacity } from '../../theme';
 import { AppText } from './AppText';
 
@@ -14,6 +14,11 @@ type FieldFrameProps = {
 
 /** The label, box and message that all form fields share. */
 export function FieldFrame({ label, error, hint, isFocused = false, children }: FieldFrameProps) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       {label !== undefined && (

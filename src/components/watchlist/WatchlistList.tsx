@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../app/useServices';
 import { spacing } from '../../theme';
 import { AppText, PullToRefresh, TextButton, useBottomPadding } from '../common';
@@ -20,6 +21,17 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
   const { removeCoin, reorderCoins } = useWatchlistActions();
   const paddingBottom = useBottomPadding();
   const [isReordering, setIsReordering] = useState(false);
+  // On Android, dragging a row downwards would also pull to refresh.
+  const [isDragging, setIsDragging] = useState(false);
+
+  const handleDragStart = useCallback(() => {
+    'worklet';
+    scheduleOnRN(setIsDragging, true);
+  }, []);
+  const handleDragEnd = useCallback(() => {
+    'worklet';
+    scheduleOnRN(setIsDragging, false);
+  }, []);
 
   const moveCoin = useCallback(
     ({ from, to }: { from: number; to: number }) => {
@@ -64,10 +76,12 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
         />
       )}
       onReorder={moveCoin}
+      onDragStart={handleDragStart}
+      onDragEnd={handleDragEnd}
       // Outside reorder mode, the delay leaves quick movements to the swipe and to pull-to-refresh.
       panActivateAfterLongPress={isReordering ? 0 : PAN_DELAY_MS}
       ListHeaderComponent={header}
-      refreshControl={<PullToRefresh enabled={!isReordering} onRefresh={onRefresh} />}
+      refreshControl={<PullToRefresh enabled={!isReordering && !isDragging} onRefresh={onRefresh} />}
       contentContainerStyle={{ paddingBottom }}
       indicatorStyle="white"
     />
