@@ -1,6 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { createCoin } from './marketFactories';
-
-const HOUR_MS = 3_600_000;
 
 export function createCoinDetail(coinFields = {}, statisticFields = {}) {
   const coin = createCoin(coinFields);
@@ -36,7 +35,7 @@ export function createCoinDetail(coinFields = {}, statisticFields = {}) {
 }
 
 /** One point and one flat candle per price, `intervalMs` apart, the last at `endTime`. */
-export function createCoinChart(prices: number[], endTime: string, intervalMs = HOUR_MS) {
+export function createCoinChart(prices: number[], endTime: string, intervalMs = millisecondsInHour) {
   const points = prices.map((price, index) => ({
     time: new Date(Date.parse(endTime) - (prices.length - 1 - index) * intervalMs).toISOString(),
     priceUsd: String(price),

@@ -21,8 +21,8 @@ export const httpAdapter: AxiosAdapter = async (config) => {
 
 export const connectivity: Connectivity = {
   subscribe(listener) {
-    const notify = () => listener(readSimulatedDevice().isOnline);
-    notify();
-    return subscribeToSimulatedDevice(notify);
+    const notifyListeners = () => listener(readSimulatedDevice().isOnline);
+    notifyListeners();
+    return subscribeToSimulatedDevice(notifyListeners);
   },
 };

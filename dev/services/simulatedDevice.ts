@@ -2,7 +2,7 @@ import type { NotificationPermission, Unsubscribe } from '../../src/app/Platform
 
 const STORAGE_KEY = 'simulatedDevice';
 
-export interface SimulatedDevice {
+interface SimulatedDevice {
   isOnline: boolean;
   notificationPermission: NotificationPermission;
 }

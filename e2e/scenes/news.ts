@@ -4,7 +4,7 @@ import type { Scenes } from '../support/scenes';
 
 const EMPTY_PAGE: NewsPage = { items: [], nextCursor: null };
 
-const press = (app: AppDriver, name: string | RegExp) =>
+const pressButton = (app: AppDriver, name: string | RegExp) =>
   app.page.getByRole('button', { name, exact: true }).click();
 
 async function fetchStories(app: AppDriver): Promise<NewsItem[]> {
@@ -73,17 +73,17 @@ export const scenes: Scenes = {
   },
   async languages(app) {
     await openFeed(app);
-    await press(app, /^News languages/);
+    await pressButton(app, /^News languages/);
     await app.page.getByText('Nederlands').waitFor();
   },
   async myCoinsGuest(app) {
     await startOnNews(app);
-    await press(app, 'My coins');
+    await pressButton(app, 'My coins');
   },
   async myCoinsEmpty(app) {
     await app.signUp();
     await startOnNews(app);
-    await press(app, 'My coins');
+    await pressButton(app, 'My coins');
   },
   async loading(app) {
     await app.hangRequests('/v1/news');

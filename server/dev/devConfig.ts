@@ -5,7 +5,7 @@ import { getDatabaseName, getDatabaseUrl } from './databases.js';
 /** A gateway whose variable is unset gets its stand-in. */
 const devConfigSchema = coreConfigSchema.extend(gatewayConfigSchema.partial().shape);
 
-export type DevConfig = z.infer<typeof devConfigSchema>;
+type DevConfig = z.infer<typeof devConfigSchema>;
 
 export function readDevConfig(): DevConfig {
   const databaseName = getDatabaseName(getDatabaseUrl());

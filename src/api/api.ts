@@ -1,9 +1,8 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { secondsInDay } from 'date-fns/constants';
 import type { ThunkDependencies } from '../store/createStore';
 import { createClientError, type ApiError } from './apiError';
 import type { ApiRequest } from './httpClient';
-
-const SECONDS_PER_DAY = 86_400;
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, { extra, signal }) =>
   // RTK Query types the thunk middleware's extra argument as unknown.
@@ -17,7 +16,7 @@ export const api = createApi({
   tagTypes: ['Me', 'Progress'],
   catchSchemaFailure: () => createClientError('invalid_response'),
   // A screen shows cached data at once, also offline, and refreshes it in the background.
-  keepUnusedDataFor: SECONDS_PER_DAY,
+  keepUnusedDataFor: secondsInDay,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

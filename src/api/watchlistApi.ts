@@ -1,7 +1,7 @@
 import { api } from './api';
 
 /** The watchlist itself is read and written through the write queue. */
-export const watchlistApi = api.injectEndpoints({
+const watchlistApi = api.injectEndpoints({
   endpoints: (build) => ({
     recordWatchlistVisit: build.mutation<unknown, void>({
       query: () => ({ url: '/v1/watchlist/visits', method: 'POST' }),

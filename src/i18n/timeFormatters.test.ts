@@ -1,9 +1,8 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { createI18n } from './createI18n';
 import type { Language } from './languages';
 import { getFormatters } from './useFormatters';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 const NOW_MS = new Date(2027, 0, 10, 14, 2).getTime();
 
 const getFormattersIn = (language: Language) => getFormatters(createI18n(language));
@@ -13,8 +12,8 @@ const english = getFormattersIn('en');
 it.each([
   [-5, '0 s'],
   [45_000, '45 s'],
-  [3 * HOUR_MS + 10 * MINUTE_MS + 59_000, '3 h 10 min'],
-  [48 * HOUR_MS + 5 * MINUTE_MS, '2 d'],
+  [3 * millisecondsInHour + 10 * millisecondsInMinute + 59_000, '3 h 10 min'],
+  [48 * millisecondsInHour + 5 * millisecondsInMinute, '2 d'],
 ])('formats a duration of %s ms as %s', (durationMs, expected) => {
   expect(normalizeSpaces(english.formatDuration(durationMs))).toBe(expected);
 });
@@ -29,12 +28,12 @@ it.each([
   ['pt', 'há 12 min'],
   ['nl', '12 min geleden'],
 ] as const)('formats a relative time in %s as %s', (language, expected) => {
-  const text = getFormattersIn(language).formatRelativeTime(NOW_MS - 12.5 * MINUTE_MS, NOW_MS);
+  const text = getFormattersIn(language).formatRelativeTime(NOW_MS - 12.5 * millisecondsInMinute, NOW_MS);
   expect(normalizeSpaces(text)).toBe(expected);
 });
 
 it('formats a time in the future as just now', () => {
-  expect(english.formatRelativeTime(NOW_MS + MINUTE_MS, NOW_MS)).toBe('just now');
+  expect(english.formatRelativeTime(NOW_MS + millisecondsInMinute, NOW_MS)).toBe('just now');
 });
 
 it('formats a time over a week old as a date', () => {

@@ -1,3 +1,9 @@
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInSecond,
+} from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import { CONVENTIONS } from './conventions';
 import type { Language } from './languages';
@@ -5,18 +11,14 @@ import type { Language } from './languages';
 /** Epoch milliseconds, a Date, an ISO timestamp, or a calendar date (`2027-01-10`). */
 type TimeValue = number | string | Date;
 
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
-const MAX_RELATIVE_AGE_MS = 7 * DAY_MS;
+const MAX_RELATIVE_AGE_MS = 7 * millisecondsInDay;
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 const DURATION_UNITS = [
-  { unitMs: DAY_MS, key: 'format.duration.days' },
-  { unitMs: HOUR_MS, key: 'format.duration.hours' },
-  { unitMs: MINUTE_MS, key: 'format.duration.minutes' },
-  { unitMs: SECOND_MS, key: 'format.duration.seconds' },
+  { unitMs: millisecondsInDay, key: 'format.duration.days' },
+  { unitMs: millisecondsInHour, key: 'format.duration.hours' },
+  { unitMs: millisecondsInMinute, key: 'format.duration.minutes' },
+  { unitMs: millisecondsInSecond, key: 'format.duration.seconds' },
 ] as const;
 
 const TIME_OF_DAY = { hour: '2-digit', minute: '2-digit' } as const;
@@ -74,7 +76,7 @@ export function createTimeFormatters(language: Language, t: TFunction) {
     /** `just now`, `12 min ago`, `2 d ago`; the date from 7 days on. */
     formatRelativeTime: (time: TimeValue, nowMs: number): string => {
       const ageMs = nowMs - new Date(time).getTime();
-      if (ageMs < SECOND_MS) return t('format.justNow');
+      if (ageMs < millisecondsInSecond) return t('format.justNow');
       if (ageMs >= MAX_RELATIVE_AGE_MS) return formatDate(time);
       return t('format.ago', { duration: formatDuration(ageMs, 1) });
     },

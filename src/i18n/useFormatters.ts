@@ -4,7 +4,7 @@ import { resolveLanguage, type Language } from './languages';
 import { createNumberFormatters } from './numberFormatters';
 import { createTimeFormatters } from './timeFormatters';
 
-export type Formatters = ReturnType<typeof createNumberFormatters> & ReturnType<typeof createTimeFormatters>;
+type Formatters = ReturnType<typeof createNumberFormatters> & ReturnType<typeof createTimeFormatters>;
 
 const formattersByLanguage = new Map<Language, Formatters>();
 

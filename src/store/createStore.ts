@@ -24,7 +24,7 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
 
 /** Resolves once the persisted state is loaded. */
-export async function createStore(services: PlatformServices): Promise<AppStore> {
+async function createStore(services: PlatformServices): Promise<AppStore> {
   const extraArgument: ThunkDependencies = { services, sendRequest: (request) => sessionClient(request) };
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -16,7 +16,7 @@ import { watchlistSlice } from './watchlist/watchlistSlice';
 import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 
 /** Resets a slice that holds one user's data when that user's session ends. */
-export function scopeToUser<State>(reducer: Reducer<State>): Reducer<State> {
+function scopeToUser<State>(reducer: Reducer<State>): Reducer<State> {
   return (state, action) => reducer(sessionEnded.match(action) ? undefined : state, action);
 }
 

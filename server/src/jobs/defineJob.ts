@@ -18,7 +18,7 @@ interface QueuedJobDefinition<Schema extends z.ZodType> {
   run: (dependencies: Dependencies, payload: z.output<Schema>) => Promise<void>;
 }
 
-export interface QueuedJob<Payload> extends Job {
+interface QueuedJob<Payload> extends Job {
   /** Inside a SQL transaction, the job exists only if that commits. */
   enqueue(database: Database, payload: Payload): Promise<void>;
 }

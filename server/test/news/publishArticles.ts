@@ -7,7 +7,7 @@ import type { TestInstance } from '../support/testInstance.js';
 
 export const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
-export type ArticleFields = Partial<FeedEntry> & { title: string; ageMinutes?: number };
+type ArticleFields = Partial<FeedEntry> & { title: string; ageMinutes?: number };
 
 export const createFeed = (name: string, language: Language = 'en') => ({
   name,

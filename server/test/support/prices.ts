@@ -5,7 +5,7 @@ import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
 import type { FeedCoin, FeedStatistics, PriceSample } from '../../src/gateways/priceSource.js';
 import { loadFixtureCoins } from './fixturePriceSource.js';
 
-export type FeedCoinFields = Partial<Omit<FeedCoin, 'statistics'>> & { statistics?: Partial<FeedStatistics> };
+type FeedCoinFields = Partial<Omit<FeedCoin, 'statistics'>> & { statistics?: Partial<FeedStatistics> };
 
 const fixtureCoins = loadFixtureCoins(new Date(0));
 

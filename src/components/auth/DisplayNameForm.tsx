@@ -26,17 +26,17 @@ type DisplayNameFormProps = {
 export function DisplayNameForm({ form, submitLabel, onSubmit }: DisplayNameFormProps) {
   const handleError = useSubmitErrorHandler(form.setError, DISPLAY_NAME_ERROR_FIELDS);
 
-  function submit() {
+  function submitForm() {
     void form.handleSubmit(async ({ displayName }) => {
       const { error } = await onSubmit(displayName);
-      if (error) handleError(error, submit);
+      if (error) handleError(error, submitForm);
     })();
   }
 
   return (
     <FormProvider {...form}>
-      <DisplayNameField autoFocus isLast onSubmitEditing={submit} />
-      <Button label={submitLabel} isLoading={form.formState.isSubmitting} onPress={submit} />
+      <DisplayNameField autoFocus isLast onSubmitEditing={submitForm} />
+      <Button label={submitLabel} isLoading={form.formState.isSubmitting} onPress={submitForm} />
     </FormProvider>
   );
 }

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useIsForeground, useIsOnline } from '../../store/hooks';
+import { useIsScreenLive } from '../../navigation/useIsScreenLive';
 
 const PENDING_HISTORY_INTERVAL_MS = 10_000;
 const REFRESH_INTERVAL_MS = 120_000;
@@ -9,13 +8,12 @@ type HistoryQuery = { currentData?: { isHistoryPending: boolean }; refetch: () =
 
 /** Refetches `query` while its screen is in view: sooner while the server is still backfilling history. */
 export function useHistoryPolling({ currentData, refetch }: HistoryQuery): void {
-  const [isFocused, isForeground, isOnline] = [useIsFocused(), useIsForeground(), useIsOnline()];
-  const isActive = isFocused && isForeground && isOnline;
+  const isScreenLive = useIsScreenLive();
   const intervalMs = currentData?.isHistoryPending ? PENDING_HISTORY_INTERVAL_MS : REFRESH_INTERVAL_MS;
 
   useEffect(() => {
-    if (!isActive) return;
+    if (!isScreenLive) return;
     const timer = setInterval(refetch, intervalMs);
     return () => clearInterval(timer);
-  }, [isActive, intervalMs, refetch]);
+  }, [isScreenLive, intervalMs, refetch]);
 }

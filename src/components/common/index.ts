@@ -50,3 +50,4 @@ export * from './ValueRow';
 export * from './showErrorToast';
 export * from './useBackButton';
 export * from './useBottomPadding';
+export * from './useOnlineGuard';

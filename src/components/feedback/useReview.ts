@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetFeedbackQuery, useRequestFeedbackMutation } from '../../api/feedbackApi';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { RootRouteParams } from '../../navigation/routes';
-import { useOnlineGuard } from '../trading/useOnlineGuard';
+import { useOnlineGuard } from '../common';
 
 /** Loads the past review `feedbackId`, or without one requests a new review of `tradeIds`. */
 export function useReview({ feedbackId, tradeIds }: RootRouteParams['TradeFeedback']) {

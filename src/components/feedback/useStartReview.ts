@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useOnlineGuard } from '../trading/useOnlineGuard';
+import { useOnlineGuard } from '../common';
 
 /** The returned function opens a new review of `tradeIds`, or of the latest trades without them. */
 export function useStartReview(): (tradeIds?: string[]) => void {

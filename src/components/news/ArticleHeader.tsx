@@ -8,8 +8,7 @@ import { useGetSavedNewsQuery } from '../../api/newsApi';
 import { useServices } from '../../app/useServices';
 import { getDomain } from '../../domain/news/getDomain';
 import { useCurrentUser } from '../../store/hooks';
-import { showErrorToast } from '../common/showErrorToast';
-import { AppText, HeaderAction, StackHeader } from '../common';
+import { AppText, HeaderAction, showErrorToast, StackHeader } from '../common';
 import { useSaveArticle } from './useSaveArticle';
 
 /** `pageUrl` is the page on screen, which differs from the article's after a redirect or a followed link. */

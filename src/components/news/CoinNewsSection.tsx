@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorMessage } from '../../api/apiError';
 import { useGetLatestNewsQuery } from '../../api/newsApi';
+import { useServerMinute } from '../../store/useServerMinute';
 import { EmptyState, ErrorState, SectionHeader, TextButton } from '../common';
 import { StoryRow } from './StoryRow';
 import { StorySkeleton } from './StorySkeleton';
 import { useNewsLanguages } from './useNewsLanguages';
-import { useServerMinute } from './useServerMinute';
 
 const STORY_COUNT = 3;
 

@@ -7,15 +7,14 @@ import { getErrorMessage } from '../../api/apiError';
 import type { NewsItem } from '../../api/generated';
 import type { NewsFilter } from '../../api/newsApi';
 import { useIsOnline } from '../../store/hooks';
+import { useServerMinute } from '../../store/useServerMinute';
 import { spacing } from '../../theme';
-import { showErrorToast } from '../common/showErrorToast';
-import { AppText, ErrorState, PullToRefresh, useBottomPadding } from '../common';
+import { AppText, ErrorState, PullToRefresh, showErrorToast, useBottomPadding } from '../common';
 import { LeadStoryCard } from './LeadStoryCard';
 import { NewStoriesPill } from './NewStoriesPill';
 import { StoryRow } from './StoryRow';
 import { StorySkeleton } from './StorySkeleton';
 import { useNewsFeed } from './useNewsFeed';
-import { useServerMinute } from './useServerMinute';
 
 // By default the list would follow its old top row after a refresh, leaving the new stories out of view.
 const KEEP_SCROLL_OFFSET = { disabled: true };

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import {
   newsApi,
@@ -7,14 +6,14 @@ import {
   type NewsFilter,
 } from '../../api/newsApi';
 import { hasNewStories, orderStories } from '../../domain/news/stories';
-import { useIsForeground, useIsOnline } from '../../store/hooks';
+import { useIsScreenLive } from '../../navigation/useIsScreenLive';
+import { useIsOnline } from '../../store/hooks';
 
 const NEW_STORY_CHECK_INTERVAL_MS = 60_000;
 
 /** The list changes only on the user's request. A second query watches for stories that it lacks. */
 export function useNewsFeed(filter: NewsFilter) {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenLive = useIsScreenLive();
   const isOnline = useIsOnline();
 
   // With no story on screen there is no scroll position to keep, so an empty or failed feed reloads by itself.
@@ -27,7 +26,7 @@ export function useNewsFeed(filter: NewsFilter) {
   });
   const pages = feed.currentData?.pages;
   const { currentData: latestPage } = useGetLatestNewsQuery(filter, {
-    skip: !pages || filter.search !== undefined || !isFocused || !isForeground || !isOnline,
+    skip: !pages || filter.search !== undefined || !isScreenLive,
     pollingInterval: NEW_STORY_CHECK_INTERVAL_MS,
   });
 

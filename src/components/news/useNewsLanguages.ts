@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
 import type { Language } from '../../i18n/languages';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useAppDispatch, useAppSelector, useCurrentUser, useIsOnline } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useCurrentUser } from '../../store/hooks';
 import { guestLanguagesChanged } from '../../store/news/newsSlice';
-import { showErrorToast } from '../common/showErrorToast';
-import { showToast } from '../common';
+import { showErrorToast, useOnlineGuard } from '../common';
 
 /** The languages that the user reads news in: by default the app's language and English. */
 export function useNewsLanguages() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const appLanguage = useLanguage();
-  const isOnline = useIsOnline();
+  const checkOnline = useOnlineGuard();
   const isGuest = useCurrentUser() === null;
   const guestLanguages = useAppSelector((state) => state.news.guestLanguages);
   const { currentData: preferences } = useGetNewsPreferencesQuery(undefined, { skip: isGuest });
@@ -20,7 +19,7 @@ export function useNewsLanguages() {
 
   async function setLanguages(languages: Language[]) {
     if (isGuest) return void dispatch(guestLanguagesChanged(languages));
-    if (!isOnline) return showToast({ message: t('news.languages.offline') });
+    if (!checkOnline(t('news.languages.offline'))) return;
     const { error } = await updatePreferences({ languages });
     if (error) showErrorToast(error, t);
   }

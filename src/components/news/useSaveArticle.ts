@@ -3,15 +3,13 @@ import type { NewsItem } from '../../api/generated';
 import { useSetArticleSavedMutation } from '../../api/newsApi';
 import { useServices } from '../../app/useServices';
 import { useRequireAccount } from '../../navigation/useRequireAccount';
-import { useIsOnline } from '../../store/hooks';
-import { showErrorToast } from '../common/showErrorToast';
-import { showToast } from '../common';
+import { showErrorToast, showToast, useOnlineGuard } from '../common';
 
 /** Returns a function that saves an article or removes it from the saved ones, with Undo. */
 export function useSaveArticle(): (item: NewsItem, isSaved: boolean) => void {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const isOnline = useIsOnline();
+  const checkOnline = useOnlineGuard();
   const requireAccount = useRequireAccount();
   const [setArticleSaved] = useSetArticleSavedMutation();
 
@@ -27,7 +25,7 @@ export function useSaveArticle(): (item: NewsItem, isSaved: boolean) => void {
   }
 
   return (item, isSaved) => {
-    if (isOnline) requireAccount(t('news.saved.signInReason'), () => void sendChange(item, isSaved));
-    else showToast({ message: t('news.saved.offline') });
+    if (!checkOnline(t('news.saved.offline'))) return;
+    requireAccount(t('news.saved.signInReason'), () => void sendChange(item, isSaved));
   };
 }

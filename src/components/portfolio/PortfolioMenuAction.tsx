@@ -8,22 +8,22 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useExportPortfolioMutation } from '../../api/portfolioApi';
 import { useServices } from '../../app/useServices';
-import { useAppDispatch, useIsOnline } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { synchronize } from '../../store/writeQueue/synchronize';
 import { colors } from '../../theme';
-import { HeaderAction, IconTile, ListRow, Sheet, showErrorToast, showToast } from '../common';
+import { HeaderAction, IconTile, ListRow, Sheet, showErrorToast, useOnlineGuard } from '../common';
 
 export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
+  const checkOnline = useOnlineGuard();
   const [requestExport, { isLoading }] = useExportPortfolioMutation();
   const [isOpen, setIsOpen] = useState(false);
 
   async function exportCsv() {
-    if (!isOnline) return showToast({ message: t('portfolio.menu.needsConnection') });
+    if (!checkOnline(t('portfolio.menu.needsConnection'))) return;
     try {
       // The server writes the file, so it has to receive the waiting writes first.
       await dispatch(synchronize());

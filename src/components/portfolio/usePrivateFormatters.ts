@@ -11,13 +11,14 @@ export function usePrivateFormatters() {
   const areAmountsHidden = useAppSelector((state) => state.portfolioDisplay.areAmountsHidden);
 
   return useMemo(() => {
-    const mask = (text: string) => (areAmountsHidden ? HIDDEN_AMOUNT : text);
-    const formatSignedUsdAmount = (value: OptionalNumeric) => mask(formatters.formatSignedUsdAmount(value));
+    const maskAmount = (text: string) => (areAmountsHidden ? HIDDEN_AMOUNT : text);
+    const formatSignedUsdAmount = (value: OptionalNumeric) =>
+      maskAmount(formatters.formatSignedUsdAmount(value));
     return {
       formatSignedUsdAmount,
-      formatUsdAmount: (value: OptionalNumeric) => mask(formatters.formatUsdAmount(value)),
+      formatUsdAmount: (value: OptionalNumeric) => maskAmount(formatters.formatUsdAmount(value)),
       formatQuantity: (value: OptionalNumeric, symbol?: string) =>
-        mask(formatters.formatQuantity(value, symbol)),
+        maskAmount(formatters.formatQuantity(value, symbol)),
       /** `+$4,701.31 (+35.79%)` */
       formatPnl: ({ pnlUsd, pnlPct }: { pnlUsd: OptionalNumeric; pnlPct: number | null }) =>
         `${formatSignedUsdAmount(pnlUsd)} (${formatters.formatSignedPercent(pnlPct)})`,

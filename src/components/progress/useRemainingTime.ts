@@ -1,5 +1,5 @@
 import { useFormatters } from '../../i18n/useFormatters';
-import { useServerMinute } from '../news/useServerMinute';
+import { useServerMinute } from '../../store/useServerMinute';
 
 /** The time until `endsAt` by the server's clock, such as `9 h`; null once it has passed. */
 export function useRemainingTime(endsAt: string): string | null {

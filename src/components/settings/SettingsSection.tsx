@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import { AppText, Card, ListRow } from '../common';
 
-export type SettingsRow = { icon: LucideIcon; title: string; subtitle?: string; onPress?: () => void };
+type SettingsRow = { icon: LucideIcon; title: string; subtitle?: string; onPress?: () => void };
 
 export function SettingsSection({ title, rows }: { title: string; rows: SettingsRow[] }) {
   return (

@@ -9,8 +9,16 @@ import type { MockAccount } from '../../api/generated';
 import { useResetMockAccountMutation } from '../../api/tradingApi';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServerClock } from '../../store/hooks';
-import { Banner, Button, IconTile, ListRow, Sheet, showErrorToast, showToast } from '../common';
-import { useOnlineGuard } from './useOnlineGuard';
+import {
+  Banner,
+  Button,
+  IconTile,
+  ListRow,
+  Sheet,
+  showErrorToast,
+  showToast,
+  useOnlineGuard,
+} from '../common';
 
 type ResetAccountSheetProps = { account: MockAccount; isOpen: boolean; onClose: () => void };
 

@@ -7,7 +7,7 @@ import { usePlaceOrderMutation } from '../../api/tradingApi';
 import { useServices } from '../../app/useServices';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshMarket, useQuotedAt } from '../../store/market';
-import { useOnlineGuard } from './useOnlineGuard';
+import { useOnlineGuard } from '../common';
 
 type OrderDetails =
   { side: 'buy'; amountUsdt: string } | { side: 'buy'; quantity: string } | { side: 'sell' };

@@ -9,7 +9,7 @@ type PositionedReferenceLine = ReferenceLine & {
   location: 'above' | 'inside' | 'below';
 };
 
-export const REFERENCE_LABEL_HEIGHT = 20;
+const REFERENCE_LABEL_HEIGHT = 20;
 const MAX_LABEL_COUNT = 4;
 
 /**

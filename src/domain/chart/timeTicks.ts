@@ -27,7 +27,7 @@ const TICK_UNITS = [
   },
 ] as const;
 
-export type TimeTick = { timeMs: number; unit: (typeof TICK_UNITS)[number]['unit'] };
+type TimeTick = { timeMs: number; unit: (typeof TICK_UNITS)[number]['unit'] };
 
 /** Round local times within the domain, at least `minStepMs` apart. */
 export function calculateTimeTicks([startMs, endMs]: Interval, minStepMs: number): TimeTick[] {

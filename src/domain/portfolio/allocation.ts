@@ -4,7 +4,7 @@ import type { ValuedHolding } from './valuation';
 const MAX_SLICE_COUNT = 6;
 const MIN_SLICE_SHARE_PCT = 2;
 
-export interface AllocationSlice {
+interface AllocationSlice {
   /** Null for the slice that joins the small holdings. */
   coinId: string | null;
   valueUsd: number;

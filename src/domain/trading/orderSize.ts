@@ -19,7 +19,7 @@ export function estimateBuy(amount: string, unit: AmountUnit, priceUsd: string) 
   };
 }
 
-export type BuyCaution = { code: 'postLoss' } | { code: 'concentration'; sharePct: number };
+type BuyCaution = { code: 'postLoss' } | { code: 'concentration'; sharePct: number };
 
 /** At most one caution, and none for a buy that the cash cannot pay for. */
 export function findBuyCaution(

@@ -12,7 +12,7 @@ export function valuePosition({ quantity, costUsdt }: TradeSize, priceUsd: strin
   return { valueUsdt: valueUsdt.toFixed(), pnlUsdt, returnPct: calculateReturnPct(pnlUsdt, costUsdt) };
 }
 
-export type AccountValuation = { equityUsdt: string; unrealizedPnlUsdt: string; returnPct: number };
+type AccountValuation = { equityUsdt: string; unrealizedPnlUsdt: string; returnPct: number };
 
 /** Null while a position's price is unknown: a partial total would look like a loss. */
 export function valueAccount(

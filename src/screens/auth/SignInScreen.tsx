@@ -32,10 +32,10 @@ export function SignInScreen({ navigation, route: { params } }: RootScreenProps<
   });
   const handleError = useSubmitErrorHandler(form.setError, { invalid_credentials: 'password' });
 
-  function submit() {
+  function submitForm() {
     void form.handleSubmit(async (credentials) => {
       const { data: session, error } = await signIn(credentials);
-      if (!session) return handleError(error, submit);
+      if (!session) return handleError(error, submitForm);
       await dispatch(startSession(session));
       leaveAuthFlow();
     })();
@@ -61,14 +61,19 @@ export function SignInScreen({ navigation, route: { params } }: RootScreenProps<
       <FormProvider {...form}>
         <EmailField onSubmitEditing={() => form.setFocus('password')} />
         <View>
-          <CurrentPasswordField name="password" label={t('auth.password')} isLast onSubmitEditing={submit} />
+          <CurrentPasswordField
+            name="password"
+            label={t('auth.password')}
+            isLast
+            onSubmitEditing={submitForm}
+          />
           <TextButton
             label={t('auth.signIn.forgotPassword')}
             disabled={isSending}
             onPress={() => void submitLinkRequest('reset_password')}
             style={styles.forgotPassword}
           />
-          <Button label={t('common.signIn')} isLoading={form.formState.isSubmitting} onPress={submit} />
+          <Button label={t('common.signIn')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
         </View>
       </FormProvider>
       <LabeledDivider label={t('auth.or')} />

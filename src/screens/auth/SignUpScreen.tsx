@@ -40,10 +40,10 @@ export function SignUpScreen({ navigation, route: { params } }: RootScreenProps<
     email_taken: 'email',
   });
 
-  function submit() {
+  function submitForm() {
     void form.handleSubmit(async (fields) => {
       const { data: session, error } = await signUp({ ...fields, ...deviceLocale });
-      if (!session) return handleError(error, submit);
+      if (!session) return handleError(error, submitForm);
       await dispatch(startSession(session));
       leaveAuthFlow();
     })();
@@ -63,9 +63,9 @@ export function SignUpScreen({ navigation, route: { params } }: RootScreenProps<
       <FormProvider {...form}>
         <DisplayNameField onSubmitEditing={() => form.setFocus('email')} />
         <EmailField onSubmitEditing={() => form.setFocus('password')} />
-        <NewPasswordField name="password" label={t('auth.password')} isLast onSubmitEditing={submit} />
+        <NewPasswordField name="password" label={t('auth.password')} isLast onSubmitEditing={submitForm} />
       </FormProvider>
-      <Button label={t('auth.signUp.submit')} isLoading={form.formState.isSubmitting} onPress={submit} />
+      <Button label={t('auth.signUp.submit')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
       <AppText variant="bodySmall" color="textTertiary" align="center">
         {t('common.disclaimerShort')}
       </AppText>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { createPriceAlert } from '../../../test/alertFactories';
 import { createCoinChart, createCoinDetail } from '../../../test/coinFactories';
 import { createUser } from '../../../test/factories';
 import { failWithNetworkError } from '../../../test/fakeApi';
@@ -28,7 +29,7 @@ async function openCoin({ Screen = CoinDetailScreen, device = createDevice(), ..
   return result;
 }
 
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function layOutChart() {
   fireEvent(await screen.findByTestId('coin-chart'), 'layout', { nativeEvent: { layout: { width: 360 } } });
@@ -94,7 +95,7 @@ describe('the chart', () => {
 
   it('remembers the mode and the indicators after a restart', async () => {
     const { device } = await openCoin();
-    press('Indicators');
+    pressButton('Indicators');
     fireEvent.press(await screen.findByRole('switch', { name: /Relative strength/ }));
     screen.unmount();
     await device.restart();
@@ -105,16 +106,7 @@ describe('the chart', () => {
 
   it('labels the target of an active alert', async () => {
     const device = createDevice();
-    const alert = {
-      id: 'f0b1c2d3-0000-4000-8000-000000000001',
-      coinId: 'bitcoin',
-      direction: 'above',
-      target: '70000',
-      active: true,
-      firedAt: null,
-      firedPriceUsd: null,
-      createdAt: '2027-01-01T00:00:00.000Z',
-    };
+    const alert = createPriceAlert({ target: '70000' });
     device.api.on('GET /v1/alerts', { items: [alert], maxActiveCount: 20 });
     await openCoin({ device, user: createUser() });
     await layOutChart();
@@ -139,7 +131,7 @@ describe('scrubbing', () => {
 
   it('gives one haptic tick per candle', async () => {
     const { device } = await openCoin();
-    press('Show candles');
+    pressButton('Show candles');
     const gesture = await startScrub();
     for (let x = 0; x <= 360; x += 6) act(() => gesture.update({ x }));
     await act(flushPromises);
@@ -150,7 +142,7 @@ describe('scrubbing', () => {
 describe('the statistics', () => {
   it('explain a statistic that is pressed', async () => {
     await openCoin();
-    press('Dominance, 56.00%');
+    pressButton('Dominance, 56.00%');
     expect(await screen.findByText(/share of the market cap of all listed coins/)).toBeOnTheScreen();
   });
 
@@ -198,13 +190,13 @@ describe('the actions', () => {
     ['Mock trade', { name: 'Tabs', params: { screen: 'Trade', params: { coinId: 'bitcoin', side: 'buy' } } }],
   ])('%s opens its form with the coin filled in', async (label, route) => {
     const { onNavigate } = await openCoin({ user: createUser() });
-    press(label);
+    pressButton(label);
     expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining(route));
   });
 
   it('ask a guest to sign in first', async () => {
     const { onNavigate } = await openCoin();
-    press('Set alert');
+    pressButton('Set alert');
     expect(onNavigate).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'SignIn', params: { reason: 'Sign in to set an alert for Bitcoin.' } }),
     );

@@ -25,7 +25,7 @@ async function renderArticle(options = {}) {
 
 const getWebView = () => screen.getByTestId('web-view');
 
-async function press(label: string) {
+async function pressByLabel(label: string) {
   fireEvent.press(screen.getByLabelText(label));
   await act(flushPromises);
 }
@@ -48,10 +48,10 @@ it("replaces the publisher's name with the domain of a followed link", async () 
 
 it("shares and opens the chosen publisher's article", async () => {
   const { device } = await renderArticle();
-  await press('Ledger');
+  await pressByLabel('Ledger');
   fireEvent(getWebView(), 'urlChange', 'about:blank');
-  await press('Share');
-  await press('Open in browser');
+  await pressByLabel('Share');
+  await pressByLabel('Open in browser');
   expect(getWebView().props.url).toBe(RELATED_ITEM.url);
   expect(device.services.sharing.shareLink).toHaveBeenCalledWith({ title: 'Story 2', url: RELATED_ITEM.url });
   expect(device.services.links.openExternalUrl).toHaveBeenCalledWith(RELATED_ITEM.url);
@@ -61,7 +61,7 @@ it('shows the summary when the page fails, and loads it again on Retry', async (
   await renderArticle();
   fireEvent(getWebView(), 'error');
   expect(screen.getByText('Summary 1')).toBeOnTheScreen();
-  await press('Retry');
+  await pressByLabel('Retry');
   expect(getWebView()).toBeOnTheScreen();
 });
 
@@ -73,7 +73,7 @@ it('reports the opened article for a user', async () => {
 
 it('sends a guest to Sign in before saving', async () => {
   const { onNavigate } = await renderArticle();
-  await press('Save article');
+  await pressByLabel('Save article');
   expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'SignIn' }));
 });
 
@@ -83,7 +83,7 @@ it("shows the server's reason and stays unsaved when saving is refused", async (
     'PUT /v1/saved-news/:id',
     createErrorResponse(409, 'saved_news_limit_reached', 'Remove one first.'),
   );
-  await press('Save article');
+  await pressByLabel('Save article');
   expect(await screen.findByText('Remove one first.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Save article')).toBeOnTheScreen();
 });

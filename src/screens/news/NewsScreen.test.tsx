@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createUser } from '../../../test/factories';
 import { failWithTimeout } from '../../../test/fakeApi';
-import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { createFakeDevice } from '../../../test/fakeDevice';
 import { serveMarket } from '../../../test/fakeMarket';
+import { pullToRefresh, runAndFlush } from '../../../test/interactions';
 import { createStory } from '../../../test/newsFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { NewsScreen } from './NewsScreen';
@@ -25,15 +25,9 @@ async function renderNews({ languageTags = ['en'], ...options } = {}) {
   return rendered;
 }
 
-const runAndFlush = (action: () => void) =>
-  act(async () => {
-    action();
-    await flushPromises();
-  });
 const getList = () => screen.UNSAFE_getByType(FlashList).props;
 const getTitles = () => getList().data.map((story) => story.title);
 const getLastQuery = (device) => device.api.getRequests('GET /v1/news').at(-1).query;
-const pullToRefresh = () => runAndFlush(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
 async function loadSecondPage() {
   await runAndFlush(getList().onEndReached);

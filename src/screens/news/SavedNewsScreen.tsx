@@ -17,11 +17,11 @@ import { NewsOfflineBanner } from '../../components/news/NewsOfflineBanner';
 import { StoryRow } from '../../components/news/StoryRow';
 import { StorySkeleton } from '../../components/news/StorySkeleton';
 import { useSaveArticle } from '../../components/news/useSaveArticle';
-import { useServerMinute } from '../../components/news/useServerMinute';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useRequireAccount } from '../../navigation/useRequireAccount';
 import { useCurrentUser } from '../../store/hooks';
 import { useLiveQuotes } from '../../store/market';
+import { useServerMinute } from '../../store/useServerMinute';
 import { spacing } from '../../theme';
 
 export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {

@@ -38,7 +38,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
     requireAccount(t('portfolio.signInReason'), () => navigation.navigate('TransactionForm'));
   const importTexts = { title: t('portfolio.menu.import'), subtitle: t('portfolio.menu.importSources') };
 
-  function refresh() {
+  function refreshPortfolio() {
     dispatch(portfolioApi.util.invalidateTags(['PortfolioHistory']));
     return refreshUserData();
   }
@@ -60,9 +60,10 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
       );
     }
     if (!isLoaded) return <SyncPlaceholder area="portfolio" cardHeights={[300, 136]} />;
-    if (transactions.length > 0) return <PortfolioOverview transactions={transactions} onRefresh={refresh} />;
+    if (transactions.length > 0)
+      return <PortfolioOverview transactions={transactions} onRefresh={refreshPortfolio} />;
     return (
-      <ScreenScroll onRefresh={refresh}>
+      <ScreenScroll onRefresh={refreshPortfolio}>
         <QueueBanners area="portfolio" />
         <EmptyState
           icon={Wallet}

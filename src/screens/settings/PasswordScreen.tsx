@@ -31,13 +31,13 @@ export function PasswordScreen({ navigation, route }: RootScreenProps<'Password'
   const handleError = useSubmitErrorHandler(form.setError, { current_password_incorrect: 'currentPassword' });
   useGoBackAfterSave(isSuccess, t('settings.password.saved'));
 
-  function submit() {
+  function submitForm() {
     void form.handleSubmit(async ({ currentPassword, newPassword }) => {
       const { error } = await setPassword({ currentPassword: currentPassword || undefined, newPassword });
       // A redeemed link replaces the current password only briefly; after that, the full form offers a new link.
       if (parseApiError(error)?.code === 'current_password_required')
         navigation.setParams({ prompt: undefined });
-      if (error) handleError(error, submit);
+      if (error) handleError(error, submitForm);
     })();
   }
 
@@ -64,10 +64,10 @@ export function PasswordScreen({ navigation, route }: RootScreenProps<'Password'
             name="newPassword"
             label={t('settings.password.new')}
             isLast
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
           />
         </FormProvider>
-        <Button label={t('common.save')} isLoading={form.formState.isSubmitting} onPress={submit} />
+        <Button label={t('common.save')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
         {needsCurrentPassword && (
           <Button
             variant="plain"

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,19 +10,18 @@ import { useWatchlistActions } from '../../components/watchlist/useWatchlistActi
 import { WatchlistList } from '../../components/watchlist/WatchlistList';
 import { SyncPlaceholder } from '../../components/writeQueue/SyncPlaceholder';
 import { useUserDataRefresh } from '../../components/writeQueue/useUserDataRefresh';
+import { useIsScreenLive } from '../../navigation/useIsScreenLive';
 import { useRequireAccount } from '../../navigation/useRequireAccount';
-import { useAppSelector, useCurrentUser, useIsForeground, useIsOnline } from '../../store/hooks';
+import { useAppSelector, useCurrentUser } from '../../store/hooks';
 import { selectIsWatchlistLoaded, selectWatchedCoinIds } from '../../store/watchlist/selectors';
 
 /** Reports each visit for the daily task; the server counts it once a day. */
 function useVisitReport(userId: string | undefined): void {
   const [recordVisit] = useRecordWatchlistVisitMutation();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const isOnline = useIsOnline();
+  const isScreenLive = useIsScreenLive();
   useEffect(() => {
-    if (userId && isFocused && isForeground && isOnline) void recordVisit();
-  }, [userId, isFocused, isForeground, isOnline, recordVisit]);
+    if (userId && isScreenLive) void recordVisit();
+  }, [userId, isScreenLive, recordVisit]);
 }
 
 export function WatchlistScreen() {

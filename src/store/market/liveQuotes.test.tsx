@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { createFakeDevice } from '../../../test/fakeDevice';
 import { serveMarket } from '../../../test/fakeMarket';
+import { runAndFlush } from '../../../test/interactions';
 import { createCoinList, createQuoteList } from '../../../test/marketFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { refreshMarket, useCoin, useIsQuoteStale, useLiveQuotes } from '.';
@@ -26,11 +27,6 @@ async function renderProbe({ coinId = 'bitcoin', ...marketFields } = {}) {
 }
 
 const advanceSeconds = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-const runAndFlush = (action: () => unknown) =>
-  act(async () => {
-    action();
-    await flushPromises();
-  });
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

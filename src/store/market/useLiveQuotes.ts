@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import type { ApiError } from '../../api/apiError';
-import { useAppDispatch, useIsForeground, useIsOnline } from '../hooks';
+import { useIsScreenLive } from '../../navigation/useIsScreenLive';
+import { useAppDispatch } from '../hooks';
 import { refreshMarket, refreshMarketIfDue } from './marketThunks';
 
 /**
@@ -10,20 +10,17 @@ import { refreshMarket, refreshMarketIfDue } from './marketThunks';
  */
 export function useLiveQuotes(): () => Promise<ApiError | null> {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const isOnline = useIsOnline();
-  const isActive = isFocused && isForeground && isOnline;
+  const isScreenLive = useIsScreenLive();
 
   useEffect(() => {
-    if (!isActive) return;
+    if (!isScreenLive) return;
     let timer: ReturnType<typeof setTimeout>;
     function runSchedule(retryFailure: boolean) {
       timer = setTimeout(() => runSchedule(false), dispatch(refreshMarketIfDue({ retryFailure })));
     }
     runSchedule(true);
     return () => clearTimeout(timer);
-  }, [isActive, dispatch]);
+  }, [isScreenLive, dispatch]);
 
   return useCallback(() => dispatch(refreshMarket()), [dispatch]);
 }

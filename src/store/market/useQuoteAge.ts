@@ -1,11 +1,10 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import { getQuotedAt, MAX_QUOTE_AGE_MS } from '../../domain/markets/marketData';
 import { useAppSelector, useServerClock } from '../hooks';
 
-const SECOND_MS = 1000;
-
 function subscribeToSeconds(listener: () => void): () => void {
-  const timer = setInterval(listener, SECOND_MS);
+  const timer = setInterval(listener, millisecondsInSecond);
   return () => clearInterval(timer);
 }
 
@@ -26,7 +25,10 @@ function useQuoteAgeSelector<Value>(
   return useSyncExternalStore(subscribeToSeconds, () => {
     if (quotedAt === null) return select(null);
     return select(
-      Math.max(0, Math.floor((getServerTimeMs() - Date.parse(quotedAt)) / SECOND_MS) * SECOND_MS),
+      Math.max(
+        0,
+        Math.floor((getServerTimeMs() - Date.parse(quotedAt)) / millisecondsInSecond) * millisecondsInSecond,
+      ),
     );
   });
 }

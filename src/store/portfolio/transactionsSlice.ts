@@ -10,7 +10,7 @@ export const PAGE_COUNT = 32;
  * The server's last known transactions, without waiting writes. Each page is stored under a key of its own, so a
  * write rewrites one page and the manifest. `revision` on a page is the one at which it last changed.
  */
-export interface TransactionsState {
+interface TransactionsState {
   /** Null until the first download. `revision` is null when the pages are known to lack another device's change. */
   manifest: { revision: number | null; pageRevisions: number[] } | null;
   pages: ({ revision: number; transactions: Transaction[] } | null)[];

@@ -5,7 +5,7 @@ import type { CurrentUser } from './currentUser';
 /** `expired` means that the server refused the tokens; `signedOut` also covers a deleted account. */
 export type SessionEndReason = 'signedOut' | 'expired';
 
-export interface SessionState {
+interface SessionState {
   user: CurrentUser | null;
   tokens: TokenPair | null;
   /** The count of sessions that have ended in this process. */

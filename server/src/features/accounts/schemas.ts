@@ -117,5 +117,5 @@ export type LinkRedemption = z.infer<typeof linkRedemptionSchema>;
 export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type RedeemLinkRequest = z.infer<typeof redeemLinkRequestSchema>;
-export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 export type PasswordUpdate = z.infer<typeof passwordUpdateSchema>;

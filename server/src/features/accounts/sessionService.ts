@@ -2,14 +2,15 @@ import { and, desc, eq, inArray, max, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
 import type { Dependencies } from '../../dependencies.js';
+import { DAY_MS, MINUTE_MS } from '../../durations.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { TokenPair } from './schemas.js';
 import { deriveNextRefreshToken, generateSecretToken, hashSecretToken } from './secretTokens.js';
 import { refreshTokens, sessions } from './tables.js';
 
 export const MAX_SESSION_COUNT = 50;
-export const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60_000;
-export const REFRESH_RETRY_GRACE_PERIOD_MS = 5 * 60_000;
+export const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
+export const REFRESH_RETRY_GRACE_PERIOD_MS = 5 * MINUTE_MS;
 
 const isSessionOfToken = (database: Database, refreshToken: string) =>
   inArray(

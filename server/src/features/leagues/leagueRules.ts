@@ -8,7 +8,7 @@ export const MOVEMENTS = ['up', 'none', 'down'] as const;
 const ZONE_SIZE = 5;
 
 export type League = (typeof LEAGUES)[number];
-export type Movement = (typeof MOVEMENTS)[number];
+type Movement = (typeof MOVEMENTS)[number];
 
 interface Member {
   userId: string;

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
 import { aggregateCandles, getCandleTimeMs, selectWarmupCandles, type Candle } from './candles.js';
 import { getCoin } from './coinRepository.js';
 import { findClosingPrice, findPricePoints, type PricePoint } from './historyRepository.js';
-import { downsample, floorTimeMs, SAMPLE_INTERVAL_MS } from './historyRules.js';
+import { downsampleSeries, floorTimeMs, SAMPLE_INTERVAL_MS } from './historyRules.js';
 import { getQuoteTime } from './quoteRules.js';
 import type { ChartRange, CoinChart } from './schemas.js';
 import type { HistoryResolution } from './tables.js';
@@ -65,7 +65,7 @@ export async function getChart(
   const { durationMs, pointIntervalMs, maxPointGapMs, candleIntervalMs, resolutions } = RANGE_SETTINGS[range];
   const [coin, isHistoryStored] = await Promise.all([
     getCoin(database, coinId),
-    historyBackfill.ensure(coinId, resolutions),
+    historyBackfill.ensureWindows(coinId, resolutions),
   ]);
 
   const now = clock.now();
@@ -84,7 +84,7 @@ export async function getChart(
   const appendQuote = (points: PricePoint[]) =>
     endsAtQuote ? [...points.filter(({ timeMs }) => timeMs < quote.timeMs), quote] : points;
 
-  const points = appendQuote(downsample(samples, () => pointIntervalMs)).filter(
+  const points = appendQuote(downsampleSeries(samples, () => pointIntervalMs)).filter(
     ({ timeMs }) => timeMs >= startMs,
   );
   const candles = aggregateCandles(appendQuote(samples), candleIntervalMs);
@@ -112,6 +112,6 @@ export async function getPriceOnDate(
   const coin = await getCoin(database, coinId);
   const daysAgo = (floorTimeMs(clock.now().getTime(), DAY_MS) - Date.parse(date)) / DAY_MS;
   if (daysAgo <= 0) return daysAgo >= -1 ? coin.priceUsd : null;
-  await historyBackfill.ensure(coinId, ['daily']);
+  await historyBackfill.ensureWindows(coinId, ['daily']);
   return findClosingPrice(database, coinId, date);
 }

@@ -52,8 +52,8 @@ export async function getCoinDetail(dependencies: Dependencies, coinId: string):
   const { database, marketCache, historyBackfill, priceSource } = dependencies;
   const coin = await getCoin(database, coinId);
   const storedHistories = await Promise.all([
-    historyBackfill.ensure(coinId, ['daily', ...getChangeResolutions(coin)]),
-    historyBackfill.ensure(BITCOIN_ID, ['daily']),
+    historyBackfill.ensureWindows(coinId, ['daily', ...getChangeResolutions(coin)]),
+    historyBackfill.ensureWindows(BITCOIN_ID, ['daily']),
   ]);
   const { overview } = await getMarketState(marketCache);
   return {

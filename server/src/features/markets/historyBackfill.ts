@@ -27,9 +27,9 @@ type BackfillDependencies = Pick<
 
 export interface HistoryBackfill {
   /** Requests one window of history. Resolves to false when the budget is spent or the feed fails. */
-  fetch(coinId: string, resolution: HistoryResolution): Promise<boolean>;
+  fetchWindow(coinId: string, resolution: HistoryResolution): Promise<boolean>;
   /** Requests whichever of `resolutions` the coin lacks, and waits briefly. Resolves to whether all are stored. */
-  ensure(coinId: string, resolutions: HistoryResolution[]): Promise<boolean>;
+  ensureWindows(coinId: string, resolutions: HistoryResolution[]): Promise<boolean>;
 }
 
 /** The feed's allowance less the polls' share: four pages, and one request for coins outside them. */
@@ -77,7 +77,7 @@ export function createHistoryBackfill({
     }
   }
 
-  function fetch(coinId: string, resolution: HistoryResolution): Promise<boolean> {
+  function fetchWindow(coinId: string, resolution: HistoryResolution): Promise<boolean> {
     const key = `${resolution} ${coinId}`;
     const request =
       runningRequests.get(key) ??
@@ -86,7 +86,7 @@ export function createHistoryBackfill({
     return request;
   }
 
-  async function ensure(coinId: string, resolutions: HistoryResolution[]): Promise<boolean> {
+  async function ensureWindows(coinId: string, resolutions: HistoryResolution[]): Promise<boolean> {
     const now = clock.now();
     const rows = await database
       .select({
@@ -111,10 +111,10 @@ export function createHistoryBackfill({
       if (attempt?.isSuccessful && attempt.attemptedAt.getTime() >= validAfterMs) return true;
       if (attempt?.isSuccessful === false && now.getTime() - attempt.attemptedAt.getTime() < RETRY_DELAY_MS)
         return false;
-      return fetch(coinId, resolution);
+      return fetchWindow(coinId, resolution);
     });
     return (await raceTimeout(Promise.all(results), MAX_WAIT_MS))?.every(Boolean) ?? false;
   }
 
-  return { fetch, ensure };
+  return { fetchWindow, ensureWindows };
 }

@@ -16,7 +16,7 @@ export const floorTimeMs = (timeMs: number, intervalMs: number) =>
 export const getSampleTimeMs = (timeMs: number) => floorTimeMs(timeMs, SAMPLE_INTERVAL_MS);
 
 /** Keeps the first sample of each interval. `samples` is sorted by time. */
-export function downsample<Sample extends { timeMs: number }>(
+export function downsampleSeries<Sample extends { timeMs: number }>(
   samples: Sample[],
   getIntervalMs: (timeMs: number) => number,
 ): Sample[] {
@@ -35,7 +35,7 @@ export function normalizeFeedSamples(samples: PriceSample[], now: Date): PriceSa
   const gridSamples = samples
     .map(({ timeMs, priceUsd }) => ({ timeMs: getSampleTimeMs(timeMs + SAMPLE_INTERVAL_MS / 2), priceUsd }))
     .filter(({ timeMs }) => timeMs < getSampleTimeMs(nowMs));
-  return downsample(
+  return downsampleSeries(
     gridSamples,
     (timeMs) =>
       RETENTION_TIERS.find(({ minAgeMs }) => nowMs - timeMs > minAgeMs)?.intervalMs ?? SAMPLE_INTERVAL_MS,

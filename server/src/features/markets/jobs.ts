@@ -43,7 +43,7 @@ export async function backfillListedCoins({
     ORDER BY required.priority, coins.rank
     LIMIT ${Math.min(budget, MAX_BACKGROUND_REQUEST_COUNT)}`);
   for (const { id, resolution } of rows) {
-    if (!(await historyBackfill.fetch(id, resolution))) return;
+    if (!(await historyBackfill.fetchWindow(id, resolution))) return;
   }
 }
 

@@ -5,7 +5,7 @@ import { publishSnapshot } from './publishSnapshot.js';
 import { coins } from './tables.js';
 import { findTrackedCoinIds } from './trackedCoins.js';
 
-export type PollOutcome = 'complete' | 'partial' | 'failed';
+type PollOutcome = 'complete' | 'partial' | 'failed';
 
 async function findListedCoinIds(database: Database): Promise<string[]> {
   const rows = await database.select({ id: coins.id }).from(coins).where(isNotNull(coins.rank));

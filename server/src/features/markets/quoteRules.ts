@@ -12,7 +12,7 @@ type QuoteTimes = Pick<CoinRow, 'quotedAt' | 'feedUpdatedAt'>;
 export type QuoteState = QuoteTimes &
   Pick<CoinRow, 'priceUsd' | 'previousPriceUsd' | 'quotedSince' | 'pendingPriceUsd' | 'pendingFeedUpdatedAt'>;
 
-export type QuoteDecision =
+type QuoteDecision =
   | { isAccepted: true; state: QuoteState }
   | { isAccepted: false; pendingPriceUsd: string; pendingFeedUpdatedAt: Date };
 

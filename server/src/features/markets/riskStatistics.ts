@@ -9,7 +9,7 @@ const MEDIUM_VOLATILITY_PCT = 30;
 const HIGH_VOLATILITY_PCT = 80;
 
 /** Simple returns in percent, keyed by the index of the UTC day on which they end. */
-export type DailyReturns = Map<number, number>;
+type DailyReturns = Map<number, number>;
 
 const getDayIndex = (timeMs: number) => Math.floor(timeMs / DAY_MS);
 

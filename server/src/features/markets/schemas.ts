@@ -23,7 +23,7 @@ export const coinIdsQuerySchema = z.object({
     }),
 });
 
-export const coinSchema = z
+const coinSchema = z
   .object({
     id: z.string(),
     symbol: z.string(),
@@ -72,7 +72,7 @@ const priceRecordSchema = z
   .object({ priceUsd: decimalSchema, time: timestampSchema.nullable(), distancePct: z.number() })
   .meta({ id: 'PriceRecord' });
 
-export const coinStatisticsSchema = z
+const coinStatisticsSchema = z
   .object({
     change1hPct: optionalPercentSchema,
     change7dPct: optionalPercentSchema,
@@ -150,7 +150,6 @@ export const datedPriceSchema = z
 export type Coin = z.infer<typeof coinSchema>;
 export type CoinList = z.infer<typeof coinListSchema>;
 export type QuoteList = z.infer<typeof quoteListSchema>;
-export type CoinStatistics = z.infer<typeof coinStatisticsSchema>;
 export type CoinDetail = z.infer<typeof coinDetailSchema>;
 export type ChartRange = z.infer<typeof chartRangeSchema>;
 export type CoinChart = z.infer<typeof chartSchema>;

@@ -23,26 +23,16 @@ export async function blockSnapshots(transaction: Database): Promise<void> {
 /** Serializes snapshots until `transaction` ends, and reads the state that the next one starts from. */
 export async function lockQuoteStates(transaction: Database): Promise<Map<string, QuoteState>> {
   await transaction.execute(sql`SELECT pg_advisory_xact_lock(${SNAPSHOT_LOCK_KEY})`);
-  const {
-    id,
-    priceUsd,
-    previousPriceUsd,
-    quotedAt,
-    quotedSince,
-    feedUpdatedAt,
-    pendingPriceUsd,
-    pendingFeedUpdatedAt,
-  } = coins;
   const rows = await transaction
     .select({
-      id,
-      priceUsd,
-      previousPriceUsd,
-      quotedAt,
-      quotedSince,
-      feedUpdatedAt,
-      pendingPriceUsd,
-      pendingFeedUpdatedAt,
+      id: coins.id,
+      priceUsd: coins.priceUsd,
+      previousPriceUsd: coins.previousPriceUsd,
+      quotedAt: coins.quotedAt,
+      quotedSince: coins.quotedSince,
+      feedUpdatedAt: coins.feedUpdatedAt,
+      pendingPriceUsd: coins.pendingPriceUsd,
+      pendingFeedUpdatedAt: coins.pendingFeedUpdatedAt,
     })
     .from(coins);
   return new Map(rows.map((row) => [row.id, row]));

@@ -14,7 +14,7 @@ export interface Snapshot {
   priceChanges: PriceChange[];
 }
 
-export type SnapshotStep = (transaction: Database, snapshot: Snapshot) => Promise<void>;
+type SnapshotStep = (transaction: Database, snapshot: Snapshot) => Promise<void>;
 
 /** Run in this order inside each snapshot's SQL transaction, after its quotes are written. */
 export const snapshotSteps: SnapshotStep[] = [trackExcursions, evaluateAlerts];

@@ -6,7 +6,7 @@ export interface QuantityChange {
   date: string;
 }
 
-export interface DailyBalance {
+interface DailyBalance {
   date: string;
   quantity: Big;
 }
@@ -17,7 +17,7 @@ const compareDates = (first: { date: string }, second: { date: string }) =>
   Number(first.date > second.date) - Number(first.date < second.date);
 
 /** One coin's quantity at the end of each date. Buys apply before sells, so that is also the date's minimum after a sell. */
-export function calculateDailyBalances(changes: QuantityChange[]): DailyBalance[] {
+function calculateDailyBalances(changes: QuantityChange[]): DailyBalance[] {
   const quantityByDate = new Map<string, Big>();
   let quantity = ZERO;
   for (const change of changes.toSorted(compareDates)) {

@@ -4,7 +4,7 @@ import type { SentimentBand } from './schemas.js';
 const MOMENTUM_COIN_COUNT = 100;
 export const VOLATILITY_RETURN_COUNT = 7;
 
-export interface SentimentInputs {
+interface SentimentInputs {
   medianChange24hPct: number;
   risingSharePct: number;
   dailyVolatilityPct: number;

@@ -25,7 +25,7 @@ export async function recordSentiment({ database, clock, historyBackfill }: Depe
   const coins = await findListedCoins(database);
   const [topCoin] = coins;
   if (!topCoin || isQuoteStale(topCoin, now)) return;
-  await historyBackfill.ensure(topCoin.id, ['daily']);
+  await historyBackfill.ensureWindows(topCoin.id, ['daily']);
   const returns = calculateDailyReturns(
     await findDailyPrices(database, topCoin.id, HISTORY_DAY_COUNT, now),
     HISTORY_DAY_COUNT,

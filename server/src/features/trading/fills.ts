@@ -8,7 +8,7 @@ import { checkBuyLimits } from './orderRules.js';
 import { addToPosition, closePosition } from './positionRepository.js';
 import type { MockAccountRow, MockTradeRow } from './tables.js';
 
-export interface FillContext {
+interface FillContext {
   account: MockAccountRow;
   positions: MockTradeRow[];
   quote: OrderQuote;

@@ -61,7 +61,7 @@ export async function insertOrder(transaction: Database, order: MockOrderRow): P
   await getInsertQuery(transaction).execute(order);
 }
 
-export const isOrderSinceReset = ({ userId, resetCount }: MockAccountRow) =>
+const isOrderSinceReset = ({ userId, resetCount }: MockAccountRow) =>
   and(eq(mockOrders.userId, userId), eq(mockOrders.resetCount, resetCount));
 
 export async function findFirstOrder(database: Database, account: MockAccountRow) {

@@ -2,7 +2,7 @@ import { and, desc, eq, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-or
 import type { Database } from '../../db/database.js';
 import { mockTrades, type MockAccountRow, type MockTradeRow } from './tables.js';
 
-export type TradeSortKey = [resetCount: number, exitAt: string, id: string];
+type TradeSortKey = [resetCount: number, exitAt: string, id: string];
 
 /** Newest first. */
 function selectTrades(database: Database, userId: string, condition: SQL | undefined, limit: number) {

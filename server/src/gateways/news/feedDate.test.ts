@@ -19,7 +19,7 @@ describe('parseFeedDate', () => {
   it.each([
     '',
     'yesterday',
-    'issue 12',
+    'volume 12',
     '05/01/2027',
     '31 Feb 2027 10:00 GMT',
     '05 Foo 2027 10:00 GMT',

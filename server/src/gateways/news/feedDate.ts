@@ -39,7 +39,7 @@ function convertToIsoDate(_match: string, day: string, monthName: string, year: 
 
 /**
  * Reads an RFC 822 or ISO 8601 date, as UTC when it has no zone, and returns null for anything
- * else. `Date.parse` is unsuitable: it reads "issue 12" as a date, and uses the server's zone.
+ * else. `Date.parse` is unsuitable: it reads "volume 12" as a date, and uses the server's zone.
  */
 export function parseFeedDate(text: string): Date | null {
   const normalizedText = text.trim().replace(RFC_822_DATE_PATTERN, convertToIsoDate);

@@ -4,9 +4,9 @@ import { getErrorMessage, parseApiError } from '../../../api/apiError';
 import type { ImportAnswers, ImportPreview } from '../../../api/generated';
 import { useCommitImportMutation, usePreviewImportMutation } from '../../../api/portfolioApi';
 import { useServices } from '../../../app/useServices';
-import { useAppDispatch, useIsOnline } from '../../../store/hooks';
+import { useAppDispatch } from '../../../store/hooks';
 import { synchronize, synchronizeAndRefresh } from '../../../store/writeQueue/synchronize';
-import { showToast } from '../../common';
+import { useOnlineGuard } from '../../common';
 
 /** The server's limit, checked here too so that a large file is refused before it is read. */
 const MAX_FILE_MEGABYTES = 5;
@@ -23,7 +23,7 @@ export function useCsvImport(onImported: (addedCount: number) => void) {
   const { t } = useTranslation();
   const { documentPicker } = useServices();
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
+  const checkOnline = useOnlineGuard();
   const [requestPreview] = usePreviewImportMutation();
   const [requestCommit] = useCommitImportMutation();
   const [draft, setDraft] = useState<ImportDraft>();
@@ -32,7 +32,7 @@ export function useCsvImport(onImported: (addedCount: number) => void) {
 
   async function runStep(step: () => Promise<void>) {
     if (isBusy) return;
-    if (!isOnline) return showToast({ message: t('portfolio.menu.needsConnection') });
+    if (!checkOnline(t('portfolio.menu.needsConnection'))) return;
     setIsBusy(true);
     setErrorMessage(undefined);
     await step().catch((error: unknown) => setErrorMessage(getErrorMessage(error, t)));

@@ -6,7 +6,7 @@ import { users } from '../../accounts/tables.js';
 import { findMajorEvent } from '../classification.js';
 import { newsPreferences, type NewsItemRow } from '../tables.js';
 
-export const MAX_DAILY_PUSH_COUNT = 3;
+const MAX_DAILY_PUSH_COUNT = 3;
 const TRANSLATION_WINDOW_HOURS = 6;
 
 /** Clusters are per language, so the kind of event and its main coin stand for a story across languages. */

@@ -8,7 +8,7 @@ export interface ClusterableItem extends HeadlineFeatures {
   isAnalysis: boolean;
 }
 
-export interface ClusterMember extends ClusterableItem {
+interface ClusterMember extends ClusterableItem {
   clusterId: string;
 }
 

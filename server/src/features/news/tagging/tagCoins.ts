@@ -3,7 +3,7 @@ import { normalizePhrase, splitWords, type Word } from '../words.js';
 import { MAX_NAME_WORD_COUNT, type CoinIndex } from './coinIndex.js';
 import { isCapitalized, isNameMention, isSymbolMention, type Mention } from './mentionRules.js';
 
-export const MAX_COIN_TAG_COUNT = 10;
+const MAX_COIN_TAG_COUNT = 10;
 /** Title Case leaves shorter words, such as "with", in lower case. */
 const MIN_CONTENT_WORD_LENGTH = 5;
 const NAME_SEPARATOR_PATTERN = /^[ .-]$/;

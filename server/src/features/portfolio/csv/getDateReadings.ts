@@ -1,4 +1,5 @@
 import { isExists } from 'date-fns';
+import { DAY_MS } from '../../../durations.js';
 import { LANGUAGES } from '../../../i18n/languages.js';
 import { MIN_TRANSACTION_DATE } from '../limits.js';
 import type { Readings } from './createNotationReader.js';
@@ -10,7 +11,6 @@ const MAX_CELL_LENGTH = 80;
 const TIME_PATTERN =
   /T?\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?\s*(?:[AP]\.?M\.?)?\s*(?:Z|UTC|GMT)?\s*(?:[+-]\d{2}(?::?\d{2})?)?/i;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 const normalizeWord = (word: string) =>
   word

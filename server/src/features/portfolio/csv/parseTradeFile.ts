@@ -51,5 +51,3 @@ export function parseTradeFile(bytes: Buffer, answers: NotationAnswers = {}) {
     numberQuestion: numberReader.question,
   };
 }
-
-export type TradeFile = ReturnType<typeof parseTradeFile>;

@@ -10,7 +10,7 @@ import { unescapeFormula } from './formulaEscaping.js';
 const MAX_RECORD_COUNT = 2 * MAX_IMPORT_ROW_COUNT + 100;
 const LINE_BREAK_PATTERN = /\r\n|\n|\r/g;
 
-export interface CsvRow {
+interface CsvRow {
   /** The 1-based line of the file on which the row starts. */
   line: number;
   /** True when the cells cannot be matched to the header, as after an unquoted decimal comma. */

@@ -5,7 +5,7 @@ export interface QuantitySteps {
   quantities: number[];
 }
 
-export interface ValueSample {
+interface ValueSample {
   time: Date;
   /** The user's calendar date at `time`. */
   date: string;

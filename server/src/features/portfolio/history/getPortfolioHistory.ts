@@ -45,7 +45,7 @@ export async function getPortfolioHistory(
   const unpricedCoinIds = coinIds
     .filter((coinId) => prices.get(coinId)?.includes(null))
     .slice(0, MAX_BACKFILLED_COIN_COUNT);
-  await Promise.all(unpricedCoinIds.map((coinId) => historyBackfill.ensure(coinId, [resolution])));
+  await Promise.all(unpricedCoinIds.map((coinId) => historyBackfill.ensureWindows(coinId, [resolution])));
   const backfilledPrices = await findPriceSeries(database, unpricedCoinIds, pastTimes);
   return calculateValueSeries(steps, samples, new Map([...prices, ...backfilledPrices]));
 }

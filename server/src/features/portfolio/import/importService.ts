@@ -48,7 +48,7 @@ async function readImportFile(
 
   const priceRequests = listPriceRequests(trades, context);
   const coinIds = [...new Set(priceRequests.map(({ coinId }) => coinId))].slice(0, MAX_BACKFILLED_COIN_COUNT);
-  await Promise.all(coinIds.map((coinId) => historyBackfill.ensure(coinId, ['daily'])));
+  await Promise.all(coinIds.map((coinId) => historyBackfill.ensureWindows(coinId, ['daily'])));
   const prices = new Map(
     (await findClosingPrices(database, priceRequests)).map((row) => [
       `${row.date} ${row.coinId}`,

@@ -1,5 +1,5 @@
 import { useIsOnline } from '../../store/hooks';
-import { showToast } from '../common';
+import { showToast } from './Toast';
 
 /** The returned function tells whether the phone is online, and shows `offlineMessage` in a toast if it is not. */
 export function useOnlineGuard(): (offlineMessage: string) => boolean {

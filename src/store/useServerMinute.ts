@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
-import { useServerClock } from '../../store/hooks';
+import { useServerClock } from './hooks';
 
 const CHECK_INTERVAL_MS = 15_000;
 
