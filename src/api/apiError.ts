@@ -35,7 +35,7 @@ export function isRefusalError(error: unknown): boolean {
 }
 
 /** Returns a sentence for the user. */
-export function getErrorMessage(error: unknown, t: TFunction): string {
+export function translateError(error: unknown, t: TFunction): string {
   const apiError = parseApiError(error);
   if (apiError?.message) return apiError.message;
   if (apiError?.code === 'timeout') return t('app.errors.timeout');

@@ -1,8 +1,8 @@
 import type { AppStore } from '../store/createStore';
 import { endSession, saveTokens } from '../store/session/sessionThunks';
 import { createClientError, type ApiError } from './apiError';
-import type { TokenPair } from './generated';
-import { zTokenPair } from './generated/zod.gen';
+import type { SessionTokens } from './generated';
+import { zSessionTokens } from './generated/zod.gen';
 import type { ApiRequest, ApiResult, HttpClient } from './httpClient';
 
 export type SessionClient = (request: ApiRequest) => Promise<ApiResult>;
@@ -21,7 +21,7 @@ export function createSessionClient(httpClient: HttpClient, store: AppStore): Se
   }
 
   async function refreshTokens(
-    { refreshToken }: TokenPair,
+    { refreshToken }: SessionTokens,
     generation: number,
   ): Promise<ApiError | undefined> {
     const request = { url: '/v1/auth/refresh', method: 'POST', data: { refreshToken } };
@@ -30,7 +30,7 @@ export function createSessionClient(httpClient: HttpClient, store: AppStore): Se
     if (getSession().tokens?.refreshToken !== refreshToken) return undefined;
     if (error?.status === 401) await store.dispatch(endSession('expired'));
     if (error) return error;
-    const tokens = zTokenPair.safeParse(data).data;
+    const tokens = zSessionTokens.safeParse(data).data;
     if (!tokens) return createClientError('invalid_response');
     await store.dispatch(saveTokens(tokens));
     return undefined;
@@ -38,7 +38,7 @@ export function createSessionClient(httpClient: HttpClient, store: AppStore): Se
 
   /** A refresh token is single-use, so concurrent requests share one refresh. */
   function joinRefresh(
-    refusedTokens: TokenPair,
+    refusedTokens: SessionTokens,
     generation: number,
   ): Promise<ApiError | undefined> | undefined {
     const key = refusedTokens.refreshToken;

@@ -4,7 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { api } from '../api/api';
-import { EmptyState, ScreenContainer } from '../components/common';
+import { EmptyNotice, ScreenContainer } from '../components/common';
 import { useAppDispatch } from '../store/hooks';
 import { useServices } from './useServices';
 
@@ -13,7 +13,7 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <ScreenContainer>
       <View style={styles.content}>
-        <EmptyState
+        <EmptyNotice
           icon={TriangleAlert}
           title={t('app.crash.title')}
           message={t('app.crash.message')}

@@ -33,7 +33,7 @@ function readUngroupedNumber(text: string): string | null {
   return match && /\d/.test(text) ? toDecimalString(match[1] ?? '', match[2]) : null;
 }
 
-function readNumber(text: string, separators: NumberSeparators): string | null {
+function readDecimal(text: string, separators: NumberSeparators): string | null {
   return readGroupedNumber(text, separators) ?? readUngroupedNumber(text);
 }
 
@@ -41,9 +41,9 @@ function readNumber(text: string, separators: NumberSeparators): string | null {
 export function parseDecimalInput(input: string, separators: InputSeparators): DecimalInput {
   const text = normalizeSpaces(input).trim();
   if (text === '') return { status: 'empty' };
-  const value = readNumber(text, separators.language);
+  const value = readDecimal(text, separators.language);
   if (value === null) return { status: 'invalid' };
-  const regionValue = readNumber(text, separators.region);
+  const regionValue = readDecimal(text, separators.region);
   if (regionValue === null || regionValue === value) return { status: 'valid', value };
   return {
     status: 'ambiguous',

@@ -4,12 +4,12 @@ import { useServices } from '../app/useServices';
 import { CONVENTIONS } from './conventions';
 import { formatDecimalInput, parseDecimalInput, type DecimalInput } from './decimalInput';
 import type { Numeric } from './digits';
-import { useLanguage } from './useLanguage';
+import { useAppLanguage } from './useAppLanguage';
 
 /** Reads and writes the text of an `AmountField` for the app's language and the phone's region. */
 export function useDecimalInput() {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const { locale } = useServices();
 
   return useMemo(() => {

@@ -7,8 +7,8 @@ import { createBackoff, parseRetryAfterMs } from './backoff.js';
 import { marketPageSchema, parseMarketChart, parseMarketRows } from './priceFeedParser.js';
 import { LISTED_COIN_COUNT, type FeedCoin, type FeedResult, type PriceSource } from './priceSource.js';
 
-const PAGE_SIZE = 250;
-export const PAGE_COUNT = LISTED_COIN_COUNT / PAGE_SIZE;
+const COINS_PER_PAGE = 250;
+export const PAGE_COUNT = LISTED_COIN_COUNT / COINS_PER_PAGE;
 // Keeps the URL under the 8 KB that proxies accept.
 const MAX_IDS_PER_REQUEST = 100;
 const DEFAULT_TIMEOUT_MS = 8000;
@@ -17,7 +17,7 @@ const HISTORY_RATE_LIMIT_DELAY_MS = 60_000;
 const MARKET_PARAMETERS = {
   vs_currency: 'usd',
   order: 'market_cap_desc',
-  per_page: PAGE_SIZE,
+  per_page: COINS_PER_PAGE,
   price_change_percentage: '1h,24h,7d,30d,1y',
 };
 

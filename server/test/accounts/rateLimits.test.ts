@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { tokenPairSchema } from '../../src/features/accounts/schemas.js';
+import { sessionTokensSchema } from '../../src/features/accounts/schemas.js';
 import { REFRESH_RETRY_GRACE_PERIOD_MS } from '../../src/features/accounts/sessionService.js';
 import { DEFAULT_RATE_LIMITS, type RateLimitName } from '../../src/http/rateLimits.js';
 import { startTestInstance } from '../support/testInstance.js';
@@ -44,7 +44,7 @@ it("does not count one email's links against another", async () => {
 it('refuses a refresh past the limit of its session, and leaves the token unspent', async () => {
   const client = await startLimitedClient('refreshPerSession');
   const firstResponse = await client.refresh((await client.createSession()).refreshToken);
-  const { refreshToken } = tokenPairSchema.parse(firstResponse.body);
+  const { refreshToken } = sessionTokensSchema.parse(firstResponse.body);
   expect((await client.refresh(refreshToken)).status).toBe(429);
 
   server.clock.advance(REFRESH_RETRY_GRACE_PERIOD_MS + 1);

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { deleteExpiredCredentialsJob } from '../../src/features/accounts/jobs.js';
-import { tokenPairSchema } from '../../src/features/accounts/schemas.js';
+import { sessionTokensSchema } from '../../src/features/accounts/schemas.js';
 import {
   MAX_SESSION_COUNT,
   REFRESH_RETRY_GRACE_PERIOD_MS,
@@ -17,7 +17,7 @@ const client = createAccountClient(server);
 const startUserSession = (userId: string) => startSession(server.dependencies, server.database, { userId });
 const createTokens = async () => startUserSession((await server.createUser()).id);
 const refreshTokenPair = async (refreshToken: string) =>
-  tokenPairSchema.parse((await client.refresh(refreshToken)).body);
+  sessionTokensSchema.parse((await client.refresh(refreshToken)).body);
 
 describe('refresh', () => {
   it('replaces an access token that has expired after 15 minutes', async () => {

@@ -20,7 +20,7 @@ export function createExampleRequests(ids, now) {
 
     signUp: { body: { ...credentials, ...profile } },
     signIn: { body: credentials },
-    refreshSession: { body: { refreshToken } },
+    rotateSessionTokens: { body: { refreshToken } },
     signOut: { body: { refreshToken } },
     requestLink: { body: { email: credentials.email, purpose: 'sign_in' } },
     redeemLink: { body: { code: refreshToken, ...profile } },

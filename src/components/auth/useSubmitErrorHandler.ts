@@ -1,6 +1,6 @@
 import type { FieldValues, Path, UseFormSetError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, parseApiError } from '../../api/apiError';
+import { translateError, parseApiError } from '../../api/apiError';
 import { showErrorToast } from '../common';
 
 export const SERVER_ERROR_TYPE = 'server';
@@ -14,7 +14,7 @@ export function useSubmitErrorHandler<Values extends FieldValues>(
   return (error: unknown, retry: () => void) => {
     const field = fieldsByCode[parseApiError(error)?.code ?? ''];
     if (field)
-      setError(field, { type: SERVER_ERROR_TYPE, message: getErrorMessage(error, t) }, { shouldFocus: true });
+      setError(field, { type: SERVER_ERROR_TYPE, message: translateError(error, t) }, { shouldFocus: true });
     else showErrorToast(error, t, retry);
   };
 }

@@ -1,8 +1,8 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
-import { EmptyState, ErrorState, Skeleton, SkeletonGroup } from '../common';
+import { translateError } from '../../api/apiError';
+import { EmptyNotice, ErrorState, Skeleton, SkeletonGroup } from '../common';
 import type { useCoinChart } from './useCoinChart';
 
 type ChartPlaceholderProps = { chart: ReturnType<typeof useCoinChart>; height: number };
@@ -20,9 +20,9 @@ export function ChartPlaceholder({ chart: { series, error, refetch }, height }: 
   return (
     <View style={[styles.container, { minHeight: height }]}>
       {error ? (
-        <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} isCompact />
+        <ErrorState message={translateError(error, t)} onRetry={refetch} isCompact />
       ) : (
-        <EmptyState
+        <EmptyNotice
           icon={ChartLine}
           title={t('coin.chart.emptyTitle')}
           message={t('coin.chart.emptyMessage')}

@@ -1,13 +1,13 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from './EmptyState';
+import { EmptyNotice } from './EmptyNotice';
 
 type ErrorStateProps = { message: string; onRetry: () => unknown; isCompact?: boolean };
 
 export function ErrorState({ message, onRetry, isCompact }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <EmptyNotice
       icon={CloudAlert}
       color="negative"
       title={t('common.loadFailed')}

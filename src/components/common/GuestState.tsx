@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Card } from './Card';
-import { EmptyState } from './EmptyState';
+import { EmptyNotice } from './EmptyNotice';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { ScreenScroll } from './ScreenScroll';
@@ -20,7 +20,7 @@ export function GuestState({ icon, title, message, benefits, onSignIn }: GuestSt
   const { t } = useTranslation();
   return (
     <ScreenScroll>
-      <EmptyState
+      <EmptyNotice
         icon={icon}
         title={title}
         message={message}

@@ -1,13 +1,13 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { toUpperCaseIn } from '../../i18n/text';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useAppLanguage } from '../../i18n/useAppLanguage';
 import { fontFamilies, getTint, pickSeriesColor, radii, sizes } from '../../theme';
 
 type MonogramProps = { text: string; size?: number; color?: string };
 
 /** The first character of `text` on a tinted disc. */
 export function Monogram({ text, size = sizes.logo, color = pickSeriesColor(text) }: MonogramProps) {
-  const language = useLanguage();
+  const language = useAppLanguage();
   const [initial = ''] = text.trim();
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: getTint(color) }]}>

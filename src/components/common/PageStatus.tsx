@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import type { PagedList } from '../../api/usePagedList';
 import { ErrorState } from './ErrorState';
 import { SkeletonGroup, SkeletonRows } from './Skeleton';
@@ -8,7 +8,7 @@ import { SkeletonGroup, SkeletonRows } from './Skeleton';
 export function PageStatus({ list }: { list: PagedList<unknown> }) {
   const { t } = useTranslation();
   if (list.pageError)
-    return <ErrorState message={getErrorMessage(list.pageError, t)} onRetry={list.retry} isCompact />;
+    return <ErrorState message={translateError(list.pageError, t)} onRetry={list.retry} isCompact />;
   if (!list.isLoadingPage) return null;
   return (
     <SkeletonGroup>

@@ -9,7 +9,7 @@ export * from './CoinLogo';
 export * from './ConfirmDialog';
 export * from './DiscardChangesDialog';
 export * from './Divider';
-export * from './EmptyState';
+export * from './EmptyNotice';
 export * from './ErrorState';
 export * from './FieldFrame';
 export * from './Glow';

@@ -2,22 +2,22 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, parseApiError } from '../../api/apiError';
-import { EmptyState } from '../common';
+import { translateError, parseApiError } from '../../api/apiError';
+import { EmptyNotice } from '../common';
 
 type ReviewErrorStateProps = { error: unknown; onRetry: () => void; onBack: () => void };
 
 export function ReviewErrorState({ error, onRetry, onBack }: ReviewErrorStateProps) {
   const { t } = useTranslation();
-  const message = getErrorMessage(error, t);
+  const message = translateError(error, t);
   const code = parseApiError(error)?.code;
 
   if (code === 'feedback_limit_reached') {
-    return <EmptyState icon={CalendarClock} title={t('feedback.limitReached')} message={message} />;
+    return <EmptyNotice icon={CalendarClock} title={t('feedback.limitReached')} message={message} />;
   }
   if (code === 'feedback_needs_closed_trade') {
     return (
-      <EmptyState
+      <EmptyNotice
         icon={Sparkles}
         title={t('feedback.nothingToReview')}
         message={message}
@@ -26,7 +26,7 @@ export function ReviewErrorState({ error, onRetry, onBack }: ReviewErrorStatePro
     );
   }
   return (
-    <EmptyState
+    <EmptyNotice
       icon={CloudAlert}
       color="negative"
       title={t('feedback.failed')}

@@ -2,14 +2,14 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetFeedbackQuery, useRequestFeedbackMutation } from '../../api/feedbackApi';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useAppLanguage } from '../../i18n/useAppLanguage';
 import type { RootRouteParams } from '../../navigation/routes';
 import { useOnlineGuard } from '../common';
 
 /** Loads the past review `feedbackId`, or without one requests a new review of `tradeIds`. */
 export function useReview({ feedbackId, tradeIds }: RootRouteParams['TradeFeedback']) {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const checkOnline = useOnlineGuard();
   const [requestFeedback, request] = useRequestFeedbackMutation();
   // A new review is read back as well, which stores it for offline use.

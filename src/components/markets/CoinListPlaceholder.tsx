@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { createClientError, getErrorMessage } from '../../api/apiError';
+import { createClientError, translateError } from '../../api/apiError';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../store/hooks';
 import { refreshMarket } from '../../store/market';
 import { ErrorState, SkeletonGroup, SkeletonRows } from '../common';
@@ -13,7 +13,7 @@ export function CoinListPlaceholder() {
   const failure = isOnline ? error : createClientError('network_error');
 
   if (failure && !isPending) {
-    return <ErrorState message={getErrorMessage(failure, t)} onRetry={() => dispatch(refreshMarket())} />;
+    return <ErrorState message={translateError(failure, t)} onRetry={() => dispatch(refreshMarket())} />;
   }
   return (
     <SkeletonGroup>

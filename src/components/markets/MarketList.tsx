@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   DEFAULT_SORTS,
-  MARKET_TABS,
+  COIN_LIST_TABS,
   MIN_MOVER_VOLUME_USD,
   type MarketTab,
 } from '../../domain/markets/marketTabs';
@@ -14,7 +14,7 @@ import type { CoinSort } from '../../domain/markets/sortCoins';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { colors, spacing } from '../../theme';
-import { AppText, EmptyState, PullToRefresh, TextTabs } from '../common';
+import { AppText, EmptyNotice, PullToRefresh, TextTabs } from '../common';
 import { SentimentCard } from '../sentiment/SentimentCard';
 import { CoinListItem } from './CoinListItem';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
@@ -63,7 +63,7 @@ export const MarketList = memo(function MarketList({
   const controls = (
     <View style={styles.controls}>
       <TextTabs
-        options={MARKET_TABS.map((value) => ({ value, label: t(`markets.tabs.${value}`) }))}
+        options={COIN_LIST_TABS.map((value) => ({ value, label: t(`markets.tabs.${value}`) }))}
         value={tab}
         onChange={showView}
         contentStyle={styles.tabs}
@@ -76,7 +76,7 @@ export const MarketList = memo(function MarketList({
     <>
       {tab === 'heatmap' && <Heatmap onCoinPress={onCoinPress} />}
       {coinIds.length === 0 && (
-        <EmptyState
+        <EmptyNotice
           icon={ListFilter}
           title={t('markets.emptyTab.title')}
           action={{ label: t('markets.emptyTab.action'), onPress: () => showView('all') }}

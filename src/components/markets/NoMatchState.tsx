@@ -1,11 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../common';
+import { EmptyNotice } from '../common';
 
 export function NoMatchState({ query, onClear }: { query: string; onClear: () => void }) {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <EmptyNotice
       icon={SearchX}
       title={t('markets.search.noMatchTitle', { query: query.trim() })}
       message={t('markets.search.noMatchMessage')}

@@ -7,7 +7,7 @@ import type { NewsItem } from '../../api/generated';
 import { useServices } from '../../app/useServices';
 import { useIsOnline } from '../../store/hooks';
 import { colors } from '../../theme';
-import { AppText, Card, EmptyState, ScreenScroll } from '../common';
+import { AppText, Card, EmptyNotice, ScreenScroll } from '../common';
 
 /** The bar shows at once, before the web view reports anything. */
 const INITIAL_PROGRESS = 0.1;
@@ -36,7 +36,7 @@ export function ArticlePage({ article, onUrlChange }: ArticlePageProps) {
           <AppText variant="heading">{article.title}</AppText>
           {article.summary !== '' && <AppText color="textSecondary">{article.summary}</AppText>}
         </Card>
-        <EmptyState
+        <EmptyNotice
           icon={CloudAlert}
           color="negative"
           title={t('news.article.failed')}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import { useGetLatestNewsQuery } from '../../api/newsApi';
 import { useServerMinute } from '../../store/useServerMinute';
-import { EmptyState, ErrorState, SectionHeader, TextButton } from '../common';
+import { EmptyNotice, ErrorState, SectionHeader, TextButton } from '../common';
 import { StoryRow } from './StoryRow';
 import { StorySkeleton } from './StorySkeleton';
 import { useNewsLanguages } from './useNewsLanguages';
@@ -40,10 +40,10 @@ export function CoinNewsSection({ coinId }: { coinId: string }) {
         {page?.items.map((story) => (
           <StoryRow key={story.id} story={story} nowMs={nowMs} omittedCoinId={coinId} />
         ))}
-        {page?.items.length === 0 && <EmptyState icon={Newspaper} title={t('news.empty.coin')} isCompact />}
+        {page?.items.length === 0 && <EmptyNotice icon={Newspaper} title={t('news.empty.coin')} isCompact />}
         {!page &&
           (error && !isFetching ? (
-            <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} isCompact />
+            <ErrorState message={translateError(error, t)} onRetry={refetch} isCompact />
           ) : (
             <StorySkeleton rowCount={STORY_COUNT} />
           ))}

@@ -3,7 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { useRequireAccount } from '../../navigation/useRequireAccount';
 import { useCurrentUser } from '../../store/hooks';
-import { EmptyState, GuestState, ScreenScroll } from '../common';
+import { EmptyNotice, GuestState, ScreenScroll } from '../common';
 
 /** Stands in for the My coins feed while the user has no coins. */
 export function MyCoinsPrompt() {
@@ -18,7 +18,7 @@ export function MyCoinsPrompt() {
     return <GuestState {...content} onSignIn={() => requireAccount(t('news.myCoins.signInReason'))} />;
   return (
     <ScreenScroll>
-      <EmptyState {...content} action={{ label: t('news.myCoins.action'), onPress: openWatchlist }} />
+      <EmptyNotice {...content} action={{ label: t('news.myCoins.action'), onPress: openWatchlist }} />
     </ScreenScroll>
   );
 }

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import type { NewsItem } from '../../api/generated';
 import type { NewsFilter } from '../../api/newsApi';
 import { useIsOnline } from '../../store/hooks';
@@ -40,7 +40,7 @@ export function NewsFeed({ filter, emptyState }: NewsFeedProps) {
 
   function renderFooter() {
     const hasFailed = feed.isError && !feed.isFetching;
-    const errorMessage = getErrorMessage(feed.error, t);
+    const errorMessage = translateError(feed.error, t);
     if (!stories) {
       return hasFailed ? (
         <ErrorState message={errorMessage} onRetry={feed.refetch} />

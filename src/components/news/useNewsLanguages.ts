@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
 import type { Language } from '../../i18n/languages';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useAppLanguage } from '../../i18n/useAppLanguage';
 import { useAppDispatch, useAppSelector, useCurrentUser } from '../../store/hooks';
 import { guestLanguagesChanged } from '../../store/news/newsSlice';
 import { showErrorToast, useOnlineGuard } from '../common';
@@ -10,7 +10,7 @@ import { showErrorToast, useOnlineGuard } from '../common';
 export function useNewsLanguages() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const appLanguage = useLanguage();
+  const appLanguage = useAppLanguage();
   const checkOnline = useOnlineGuard();
   const isGuest = useCurrentUser() === null;
   const guestLanguages = useAppSelector((state) => state.news.guestLanguages);

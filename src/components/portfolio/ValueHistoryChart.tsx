@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import type { ChartRange } from '../../api/generated';
 import { useGetPortfolioHistoryQuery } from '../../api/portfolioApi';
 import { useIsForeground } from '../../store/hooks';
@@ -75,7 +75,7 @@ export function ValueHistoryChart() {
     return (
       <View style={styles.placeholder}>
         <AppText variant="bodySmall" color="textTertiary" align="center">
-          {history ? t('portfolio.history.empty') : getErrorMessage(error, t)}
+          {history ? t('portfolio.history.empty') : translateError(error, t)}
         </AppText>
         {!history && <TextButton label={t('common.retry')} onPress={() => void refetch()} />}
       </View>

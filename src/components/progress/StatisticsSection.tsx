@@ -5,7 +5,7 @@ import type { ProgressStatistics } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
-import { AppText, Card, EmptyState, getChangeColor, SectionHeader, StatCell } from '../common';
+import { AppText, Card, EmptyNotice, getChangeColor, SectionHeader, StatCell } from '../common';
 
 type StatisticsSectionProps = { statistics: ProgressStatistics; onOpenTrading: () => void };
 
@@ -25,7 +25,7 @@ export function StatisticsSection({ statistics, onOpenTrading }: StatisticsSecti
         {bestTrade ? (
           <StatisticsGrid statistics={statistics} bestTrade={bestTrade} />
         ) : (
-          <EmptyState
+          <EmptyNotice
             isCompact
             icon={ChartNoAxesColumn}
             title={t('progress.statistics.emptyTitle')}

@@ -7,8 +7,8 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { MockAccount, MockTrade } from '../../api/generated';
 import { spacing } from '../../theme';
-import { AppText, EmptyState, PageStatus, PullToRefresh, useBottomPadding } from '../common';
-import { BalanceCard } from './BalanceCard';
+import { AppText, EmptyNotice, PageStatus, PullToRefresh, useBottomPadding } from '../common';
+import { MockBalanceCard } from './MockBalanceCard';
 import { MockOrderForm, type OrderSelection } from './MockOrderForm';
 import { TradeListItem } from './TradeListItem';
 import { TradeListTabs, type TradeListTab } from './TradeListTabs';
@@ -58,7 +58,7 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
       renderItem={({ item }) => <TradeListItem trade={item} onPress={openTrade} />}
       ListHeaderComponent={
         <View style={styles.header}>
-          <BalanceCard account={account} />
+          <MockBalanceCard account={account} />
           <MockOrderForm
             account={account}
             selection={selection}
@@ -70,7 +70,7 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
       ListFooterComponent={
         <>
           {isEmpty && (
-            <EmptyState
+            <EmptyNotice
               icon={ChartCandlestick}
               title={t(`trading.list.empty.${tab}`)}
               message={t(`trading.list.emptyHint.${tab}`)}

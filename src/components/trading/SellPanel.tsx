@@ -8,7 +8,7 @@ import { valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MarketCoin } from '../../store/market';
 import { spacing } from '../../theme';
-import { Banner, EmptyState, ValueRow } from '../common';
+import { Banner, EmptyNotice, ValueRow } from '../common';
 import { OrderSubmitButton } from './OrderSubmitButton';
 import { PnlRow } from './PnlRow';
 import { useOrderPlacement } from './useOrderPlacement';
@@ -25,7 +25,7 @@ export function SellPanel({ position, coin, onFilled }: SellPanelProps) {
   const { placeOrder, isPlacing, errorMessage } = useOrderPlacement(coin.id, onFilled);
   if (!position) {
     return (
-      <EmptyState
+      <EmptyNotice
         icon={PackageOpen}
         title={t('trading.order.nothingToSell')}
         message={t('trading.order.nothingToSellHint')}

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { getErrorMessage, isRefusalError, parseApiError } from '../../api/apiError';
+import { translateError, isRefusalError, parseApiError } from '../../api/apiError';
 import type { MockOrderReceipt } from '../../api/generated';
 import { usePlaceOrderMutation } from '../../api/tradingApi';
 import { useServices } from '../../app/useServices';
@@ -41,7 +41,7 @@ export function useOrderPlacement(coinId: string, onFilled: (receipt: MockOrderR
     haptics.trigger(receipt ? 'success' : 'error');
     if (receipt) return onFilled(receipt);
 
-    setErrorMessage(getErrorMessage(error, t));
+    setErrorMessage(translateError(error, t));
     if (QUOTE_REFUSAL_CODES.includes(parseApiError(error)?.code ?? '')) void dispatch(refreshMarket());
   }
 

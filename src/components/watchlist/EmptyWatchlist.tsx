@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoins } from '../../store/market';
-import { CoinLogo, EmptyState, ListRow, ScreenScroll, SectionHeader } from '../common';
+import { CoinLogo, EmptyNotice, ListRow, ScreenScroll, SectionHeader } from '../common';
 import { StalePricesBanner } from '../markets/StalePricesBanner';
 import { QueueBanners } from '../writeQueue/QueueBanners';
 import { WatchlistStarAction } from './WatchlistStarAction';
@@ -27,7 +27,7 @@ export function EmptyWatchlist({ onSignIn, onRefresh }: EmptyWatchlistProps) {
     <ScreenScroll onRefresh={onRefresh}>
       <StalePricesBanner />
       <QueueBanners area="watchlist" />
-      <EmptyState
+      <EmptyNotice
         icon={Star}
         title={t('watchlist.empty.title')}
         message={t('watchlist.empty.message')}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppDispatch } from '../../store/hooks';
 import { useCoin } from '../../store/market';
@@ -44,7 +44,7 @@ export function RefusedWriteCard({ write: { id, operation, refusal } }: { write:
         <View accessible role="alert" style={styles.texts}>
           <AppText weight="semibold">{t('queue.refusedTitle', { change })}</AppText>
           <AppText variant="bodySmall" color="textSecondary">
-            {getErrorMessage(refusal, t)}
+            {translateError(refusal, t)}
           </AppText>
         </View>
         <View style={styles.actions}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSyncError } from '../../store/writeQueue/selectors';
 import { synchronizeAndRefresh } from '../../store/writeQueue/synchronize';
@@ -19,7 +19,7 @@ export function SyncPlaceholder({ area, cardHeights }: SyncPlaceholderProps) {
     <ScreenScroll>
       <QueueBanners area={area} />
       {error ? (
-        <ErrorState message={getErrorMessage(error, t)} onRetry={() => dispatch(synchronizeAndRefresh())} />
+        <ErrorState message={translateError(error, t)} onRetry={() => dispatch(synchronizeAndRefresh())} />
       ) : (
         <SkeletonGroup style={{ gap: spacing.md }}>
           {cardHeights.map((height) => (

@@ -5,14 +5,20 @@ import {
   createQuoteList,
 } from '../../../test/marketFactories';
 import type { Coin } from '../../api/generated';
-import { applyCoinList, applyQuotes, applyUnlistedCoins, EMPTY_MARKET_DATA, getQuotedAt } from './marketData';
+import {
+  applyCoinList,
+  applyQuotes,
+  applyUnlistedCoins,
+  INITIAL_MARKET_DATA,
+  getQuotedAt,
+} from './marketData';
 
 const FIRST_TIME = '2027-01-10T12:00:00.000Z';
 const SECOND_TIME = '2027-01-10T12:00:30.000Z';
 const WEEK_OLD_TIME = '2027-01-03T12:00:00.000Z';
 
 const createList = (coins: Partial<Coin>[]) => createCoinList(coins, SECOND_TIME);
-const loaded = applyCoinList(EMPTY_MARKET_DATA, createCoinList([{ id: 'a' }, { id: 'b' }], FIRST_TIME));
+const loaded = applyCoinList(INITIAL_MARKET_DATA, createCoinList([{ id: 'a' }, { id: 'b' }], FIRST_TIME));
 
 describe.each([
   ['a list', (...coins: Partial<Coin>[]) => applyCoinList(loaded, createList(coins))],
@@ -65,6 +71,6 @@ it('stores a coin requested by id without listing it', () => {
 });
 
 it('keeps at most 300 unlisted coins', () => {
-  const large = applyCoinList(EMPTY_MARKET_DATA, createCoinList(createNumberedCoins(400)));
+  const large = applyCoinList(INITIAL_MARKET_DATA, createCoinList(createNumberedCoins(400)));
   expect(Object.keys(applyCoinList(large, createCoinList()).coinsById)).toHaveLength(301);
 });

@@ -19,7 +19,7 @@ export type MarketData = {
   priceSourceName: string | null;
 };
 
-export const EMPTY_MARKET_DATA: MarketData = {
+export const INITIAL_MARKET_DATA: MarketData = {
   coinsById: {},
   rankedIds: [],
   quotedAt: null,

@@ -1,9 +1,9 @@
 import { createCoinList } from '../../../test/marketFactories';
-import { applyCoinList, EMPTY_MARKET_DATA } from './marketData';
+import { applyCoinList, INITIAL_MARKET_DATA } from './marketData';
 import { getTabCoins, type MarketTab } from './marketTabs';
 
 const data = applyCoinList(
-  EMPTY_MARKET_DATA,
+  INITIAL_MARKET_DATA,
   createCoinList(
     [
       { id: 'rising', change24hPct: 4, volume24hUsd: '50000' },

@@ -1,8 +1,8 @@
 import { getRankedCoins, MAX_QUOTE_AGE_MS, type MarketCoin, type MarketData } from './marketData';
 import { sortCoins, type CoinSort } from './sortCoins';
 
-export const MARKET_TABS = ['all', 'gainers', 'losers', 'mostTraded', 'heatmap'] as const;
-export type MarketTab = (typeof MARKET_TABS)[number];
+export const COIN_LIST_TABS = ['all', 'gainers', 'losers', 'mostTraded', 'heatmap'] as const;
+export type MarketTab = (typeof COIN_LIST_TABS)[number];
 
 export const MIN_MOVER_VOLUME_USD = 50_000;
 const HEATMAP_COIN_COUNT = 50;

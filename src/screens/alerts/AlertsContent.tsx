@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useListAlertsQuery, useListNotificationsQuery, useSaveAlertMutation } from '../../api/alertsApi';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
 import { BreakingNewsCard } from '../../components/alerts/BreakingNewsCard';
 import { PermissionBanner } from '../../components/alerts/PermissionBanner';
@@ -47,7 +47,7 @@ export function AlertsContent() {
     return (
       <ScreenScroll>
         {error ? (
-          <ErrorState message={getErrorMessage(error, t)} onRetry={refreshAll} />
+          <ErrorState message={translateError(error, t)} onRetry={refreshAll} />
         ) : (
           <SkeletonGroup>
             <Skeleton height={sizes.listRow} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PriceAlert, PriceAlertList } from '../../api/generated';
 import { AlertListItem } from '../../components/alerts/AlertListItem';
-import { EmptyState, SectionHeader } from '../../components/common';
+import { EmptyNotice, SectionHeader } from '../../components/common';
 
 type PriceAlertSectionProps = {
   alertList: PriceAlertList;
@@ -26,7 +26,7 @@ export function PriceAlertSection({
       />
       <View>
         {items.length === 0 && (
-          <EmptyState
+          <EmptyNotice
             isCompact
             icon={BellPlus}
             title={t('alerts.price.emptyTitle')}

@@ -4,7 +4,7 @@ import { ResendButton } from '../../components/auth/ResendButton';
 import {
   AppText,
   Button,
-  EmptyState,
+  EmptyNotice,
   ScreenContainer,
   ScreenScroll,
   showToast,
@@ -28,7 +28,7 @@ export function LinkSentScreen({ navigation, route }: RootScreenProps<'LinkSent'
     <ScreenContainer>
       <StackHeader />
       <ScreenScroll>
-        <EmptyState
+        <EmptyNotice
           icon={MailCheck}
           title={t('auth.linkSent.title')}
           message={t('auth.linkSent.message', { email: request.email })}

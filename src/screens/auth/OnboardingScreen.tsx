@@ -13,7 +13,7 @@ import { DisclaimerCard } from '../../components/settings/DisclaimerCard';
 import { LanguageGrid } from '../../components/settings/LanguageGrid';
 import { INITIAL_CASH_USDT } from '../../domain/initialCash';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useAppLanguage } from '../../i18n/useAppLanguage';
 import { useAppDispatch } from '../../store/hooks';
 import { languageChanged, onboardingCompleted } from '../../store/preferencesSlice';
 import { spacing } from '../../theme';
@@ -21,7 +21,7 @@ import { spacing } from '../../theme';
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const dispatch = useAppDispatch();
 
   return (

@@ -2,12 +2,12 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { getErrorMessage, parseApiError } from '../../api/apiError';
+import { translateError, parseApiError } from '../../api/apiError';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { DisplayNameForm, useDisplayNameForm } from '../../components/auth/DisplayNameForm';
 import {
   AppText,
-  EmptyState,
+  EmptyNotice,
   ErrorState,
   ScreenContainer,
   ScreenScroll,
@@ -56,7 +56,7 @@ function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void
   function renderStatus() {
     if (failureCode === 'link_expired' || failureCode === 'invalid_request') {
       return (
-        <EmptyState
+        <EmptyNotice
           icon={ClockAlert}
           title={t('auth.link.expiredTitle')}
           message={t('auth.link.expiredMessage')}
@@ -66,7 +66,7 @@ function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void
     }
     if (failureCode === 'link_for_other_account') {
       return (
-        <EmptyState
+        <EmptyNotice
           icon={Users}
           title={t('auth.link.otherAccountTitle')}
           message={t('auth.link.otherAccountMessage', { name: user?.displayName })}
@@ -74,7 +74,7 @@ function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void
         />
       );
     }
-    if (failure) return <ErrorState message={getErrorMessage(failure, t)} onRetry={retry} />;
+    if (failure) return <ErrorState message={translateError(failure, t)} onRetry={retry} />;
     return (
       <View style={styles.progress}>
         <ActivityIndicator color={colors.accent} size="large" />

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, isRefusalError } from '../../api/apiError';
+import { translateError, isRefusalError } from '../../api/apiError';
 import { useGetCoinQuery } from '../../api/coinApi';
 import { CoinActionsFooter } from '../../components/coin/CoinActionsFooter';
 import { CoinChartSection } from '../../components/coin/CoinChartSection';
@@ -11,7 +11,7 @@ import { CoinSkeleton, StatisticsSkeleton } from '../../components/coin/CoinSkel
 import { CoinStatisticsSection } from '../../components/coin/CoinStatisticsSection';
 import { useHistoryPolling } from '../../components/coin/useHistoryPolling';
 import {
-  EmptyState,
+  EmptyNotice,
   ErrorState,
   ScreenContainer,
   ScreenScroll,
@@ -35,14 +35,14 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
   useHistoryPolling(detailQuery);
   const { currentData: detail, error, isFetching, refetch } = detailQuery;
   const coin = liveCoin && quotedAt ? { ...liveCoin, updatedAt: quotedAt } : detail;
-  const errorMessage = error && !isFetching ? getErrorMessage(error, t) : undefined;
+  const errorMessage = error && !isFetching ? translateError(error, t) : undefined;
 
   function renderPlaceholder() {
     if (!errorMessage) return <CoinSkeleton />;
     if (!isRefusalError(error)) return <ErrorState message={errorMessage} onRetry={refetch} />;
     const openMarketsTab = () => navigation.popTo('Tabs', { screen: 'Markets' });
     return (
-      <EmptyState
+      <EmptyNotice
         icon={SearchX}
         title={errorMessage}
         action={{ label: t('markets.emptyTab.action'), onPress: openMarketsTab }}

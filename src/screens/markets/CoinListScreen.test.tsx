@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
 import { failWithTimeout } from '../../../test/fakeApi';
-import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { createFakeDevice } from '../../../test/fakeDevice';
 import { serveMarket } from '../../../test/fakeMarket';
+import { pullToRefresh } from '../../../test/interactions';
 import { createNumberedCoins } from '../../../test/marketFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { refreshMarket } from '../../store/market';
@@ -25,11 +25,6 @@ const getListedIds = (testId = 'market-list') =>
   screen.UNSAFE_getAllByProps({ testID: testId })[0].props.data.filter(Boolean);
 // The list renders its sticky controls a second time.
 const pressControl = (name: string) => fireEvent.press(screen.getAllByLabelText(name)[0]);
-const pullToRefresh = () =>
-  act(async () => {
-    screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
-    await flushPromises();
-  });
 
 it('reads out each row with its tiny price in full and no sign on a zero change', async () => {
   await renderMarkets();

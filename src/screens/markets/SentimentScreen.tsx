@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import {
   AppText,
   ErrorState,
@@ -24,7 +24,7 @@ export function SentimentScreen() {
 
   function renderBody() {
     if (!sentiment && error && !isFetching)
-      return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
+      return <ErrorState message={translateError(error, t)} onRetry={refetch} />;
     if (!sentiment) {
       return (
         <SkeletonGroup>

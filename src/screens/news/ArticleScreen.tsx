@@ -1,8 +1,8 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, isRefusalError } from '../../api/apiError';
+import { translateError, isRefusalError } from '../../api/apiError';
 import { useGetNewsItemQuery } from '../../api/newsApi';
-import { EmptyState, ErrorState, ScreenContainer, ScreenScroll, StackHeader } from '../../components/common';
+import { EmptyNotice, ErrorState, ScreenContainer, ScreenScroll, StackHeader } from '../../components/common';
 import { ArticleBrowser } from '../../components/news/ArticleBrowser';
 import { StorySkeleton } from '../../components/news/StorySkeleton';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -19,10 +19,10 @@ export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>)
 
   function renderPlaceholder() {
     if (!error || isFetching) return <StorySkeleton rowCount={2} hasLeadCard />;
-    if (!isRefusalError(error)) return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
+    if (!isRefusalError(error)) return <ErrorState message={translateError(error, t)} onRetry={refetch} />;
     const openNewsTab = () => navigation.popTo('Tabs', { screen: 'News' });
     return (
-      <EmptyState
+      <EmptyNotice
         icon={Newspaper}
         title={t('news.article.unavailable')}
         action={{ label: t('news.showLatest'), onPress: openNewsTab }}

@@ -3,7 +3,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, HeaderAction, ScreenContainer, TabHeader } from '../../components/common';
+import { EmptyNotice, HeaderAction, ScreenContainer, TabHeader } from '../../components/common';
 import { CoinPickerSheet } from '../../components/markets/CoinPickerSheet';
 import { MyCoinsPrompt } from '../../components/news/MyCoinsPrompt';
 import { NewsFeed } from '../../components/news/NewsFeed';
@@ -43,14 +43,14 @@ export function NewsScreen({ route, navigation }: TabScreenProps<'News'>) {
   const closeSheet = () => setOpenSheet(null);
   const emptyState =
     section === 'latest' && !coinId ? (
-      <EmptyState
+      <EmptyNotice
         icon={Newspaper}
         title={t('news.empty.title')}
         message={t('news.empty.message')}
         action={{ label: t('news.empty.action'), onPress: () => setOpenSheet('languages') }}
       />
     ) : (
-      <EmptyState
+      <EmptyNotice
         icon={Newspaper}
         title={t('news.empty.filtered')}
         action={{ label: t('news.showLatest'), onPress: () => applyFilter('latest') }}

@@ -3,7 +3,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, ScreenContainer, ScreenScroll, SearchField, StackHeader } from '../../components/common';
+import {
+  EmptyNotice,
+  ScreenContainer,
+  ScreenScroll,
+  SearchField,
+  StackHeader,
+} from '../../components/common';
 import { NewsFeed } from '../../components/news/NewsFeed';
 import { SearchSuggestions } from '../../components/news/SearchSuggestions';
 import { useNewsLanguages } from '../../components/news/useNewsLanguages';
@@ -27,7 +33,7 @@ export function NewsSearchScreen() {
   }, [text]);
 
   const emptyState = (
-    <EmptyState
+    <EmptyNotice
       icon={SearchX}
       title={t('news.search.noMatch', { search })}
       message={t('news.search.noMatchHint')}
@@ -52,7 +58,7 @@ export function NewsSearchScreen() {
         <NewsFeed key={search} filter={{ language: languages.join(','), search }} emptyState={emptyState} />
       ) : (
         <ScreenScroll>
-          <EmptyState icon={Search} title={t('news.search.hint')} isCompact />
+          <EmptyNotice icon={Search} title={t('news.search.hint')} isCompact />
           <SearchSuggestions onSelect={setText} />
         </ScreenScroll>
       )}

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import { useGetSavedNewsQuery } from '../../api/newsApi';
 import {
-  EmptyState,
+  EmptyNotice,
   ErrorState,
   HeaderAction,
   PullToRefresh,
@@ -45,7 +45,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
       : { label: t('news.showLatest'), onPress: () => navigation.goBack() };
     if (isGuest || savedNews) {
       return (
-        <EmptyState
+        <EmptyNotice
           icon={Bookmark}
           title={t('news.saved.emptyTitle')}
           message={t('news.saved.emptyMessage')}
@@ -54,7 +54,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
       );
     }
     return error && !isFetching ? (
-      <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />
+      <ErrorState message={translateError(error, t)} onRetry={refetch} />
     ) : (
       <StorySkeleton rowCount={5} />
     );

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
-  EmptyState,
+  EmptyNotice,
   HeaderAction,
   PullToRefresh,
   ScreenContainer,
@@ -76,7 +76,7 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TransactionRow transaction={item} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyState icon={Wallet} title={t('portfolio.holding.empty')} />}
+        ListEmptyComponent={<EmptyNotice icon={Wallet} title={t('portfolio.holding.empty')} />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         indicatorStyle="white"

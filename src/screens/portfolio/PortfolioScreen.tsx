@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { portfolioApi } from '../../api/portfolioApi';
 import {
   Card,
-  EmptyState,
+  EmptyNotice,
   GuestState,
   HeaderAction,
   IconTile,
@@ -65,7 +65,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
     return (
       <ScreenScroll onRefresh={refreshPortfolio}>
         <QueueBanners area="portfolio" />
-        <EmptyState
+        <EmptyNotice
           icon={Wallet}
           title={t('portfolio.empty.title')}
           message={t('portfolio.empty.message')}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetLeaderboardQuery } from '../../api/progressApi';
 import {
-  EmptyState,
+  EmptyNotice,
   HeaderAction,
   ScreenContainer,
   Skeleton,
@@ -56,7 +56,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
               {leaderboard.rows.length > 0 ? (
                 <LeaderboardList leaderboard={leaderboard} />
               ) : (
-                <EmptyState
+                <EmptyNotice
                   isCompact
                   icon={Users}
                   title={t('progress.leaderboard.emptyTitle')}

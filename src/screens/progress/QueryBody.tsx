@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import { Banner, ErrorState, ScreenScroll, SkeletonGroup } from '../../components/common';
 import { useIsOnline } from '../../store/hooks';
 
@@ -20,7 +20,7 @@ export function QueryBody<Data>({ query, skeleton, children }: QueryBodyProps<Da
 
   function renderContent() {
     if (!data && error && !isFetching)
-      return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
+      return <ErrorState message={translateError(error, t)} onRetry={refetch} />;
     if (!data) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
     return (
       <>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteAccountMutation } from '../../api/accountsApi';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import { AppText, Banner, Button, ConfirmDialog, showToast } from '../../components/common';
 import { removeDeletedAccount } from '../../store/accounts/removeDeletedAccount';
 import { signOut } from '../../store/accounts/signOut';
@@ -69,7 +69,7 @@ export function SessionActions({ userId }: { userId: string }) {
       >
         {deletion.error && (
           <AppText color="negative" role="alert">
-            {getErrorMessage(deletion.error, t)}
+            {translateError(deletion.error, t)}
           </AppText>
         )}
       </ConfirmDialog>

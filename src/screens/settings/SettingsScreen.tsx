@@ -15,7 +15,7 @@ import { LanguageGrid } from '../../components/settings/LanguageGrid';
 import { GuestProfileCard, ProfileCard } from '../../components/settings/ProfileCard';
 import { SettingsSection } from '../../components/settings/SettingsSection';
 import { LANGUAGE_NAMES, type Language } from '../../i18n/languages';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useAppLanguage } from '../../i18n/useAppLanguage';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useCurrentUser } from '../../store/hooks';
 import { languageChanged } from '../../store/preferencesSlice';
@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { appVersion } = useServices();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const [openSheet, setOpenSheet] = useState<'language' | 'disclaimer'>();
   const closeSheet = () => setOpenSheet(undefined);
 

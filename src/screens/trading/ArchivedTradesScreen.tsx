@@ -1,6 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedListView, ScreenContainer, StackHeader } from '../../components/common';
+import { EmptyNotice, PagedListView, ScreenContainer, StackHeader } from '../../components/common';
 import { TradeListItem } from '../../components/trading/TradeListItem';
 import { useClosedTrades } from '../../components/trading/useClosedTrades';
 import { useTradeNavigation } from '../../components/trading/useTradeNavigation';
@@ -16,7 +16,11 @@ export function ArchivedTradesScreen() {
         list={trades}
         renderItem={(trade) => <TradeListItem trade={trade} onPress={openTrade} />}
         emptyState={
-          <EmptyState icon={Archive} title={t('trading.archive.empty')} message={t('trading.archive.hint')} />
+          <EmptyNotice
+            icon={Archive}
+            title={t('trading.archive.empty')}
+            message={t('trading.archive.hint')}
+          />
         }
       />
     </ScreenContainer>

@@ -4,7 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import { tradingApi, useGetMockAccountQuery } from '../../api/tradingApi';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import {
@@ -54,7 +54,7 @@ function SignedInContent({ requestedOrder }: { requestedOrder: TabScreenProps<'T
       </>
     );
   }
-  if (error && !isFetching) return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
+  if (error && !isFetching) return <ErrorState message={translateError(error, t)} onRetry={refetch} />;
   return (
     <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={140} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetFeedbackQuotaQuery, useGetPastReviewsInfiniteQuery } from '../../api/feedbackApi';
 import { usePagedList } from '../../api/usePagedList';
 import {
-  EmptyState,
+  EmptyNotice,
   IconTile,
   ListRow,
   PagedListView,
@@ -13,13 +13,13 @@ import {
 } from '../../components/common';
 import { useStartReview } from '../../components/feedback/useStartReview';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useAppLanguage } from '../../i18n/useAppLanguage';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function PastReviewsScreen({ navigation }: RootScreenProps<'PastReviews'>) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const language = useLanguage();
+  const language = useAppLanguage();
   const startReview = useStartReview();
   const reviews = usePagedList(useGetPastReviewsInfiniteQuery({ language }));
   const { data: quota } = useGetFeedbackQuotaQuery();
@@ -40,7 +40,7 @@ export function PastReviewsScreen({ navigation }: RootScreenProps<'PastReviews'>
           />
         )}
         emptyState={
-          <EmptyState
+          <EmptyNotice
             icon={NotebookText}
             title={t('feedback.past.empty')}
             message={t('feedback.past.hint')}

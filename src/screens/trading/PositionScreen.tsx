@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/apiError';
+import { translateError } from '../../api/apiError';
 import type { MockTradeDetail } from '../../api/generated';
 import { useGetMockTradeQuery } from '../../api/tradingApi';
 import {
@@ -47,7 +47,7 @@ export function PositionScreen({ route }: RootScreenProps<'Position'>) {
         {detail ? (
           <TradeSections detail={detail} />
         ) : error && !isFetching ? (
-          <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />
+          <ErrorState message={translateError(error, t)} onRetry={refetch} />
         ) : (
           <SkeletonGroup>
             <Skeleton height={320} />

@@ -4,7 +4,7 @@ import {
   applyCoinList,
   applyQuotes,
   applyUnlistedCoins,
-  EMPTY_MARKET_DATA,
+  INITIAL_MARKET_DATA,
   type MarketData,
 } from '../../domain/markets/marketData';
 
@@ -13,7 +13,10 @@ export const quotesReceived = createAction<QuoteList>('marketData/quotesReceived
 export const unlistedCoinsReceived = createAction<Coin[]>('marketData/unlistedCoinsReceived');
 
 /** Not a createSlice reducer, because Immer would traverse and freeze 1,000 coins on every refresh. */
-export function marketDataReducer(state: MarketData = EMPTY_MARKET_DATA, action: UnknownAction): MarketData {
+export function marketDataReducer(
+  state: MarketData = INITIAL_MARKET_DATA,
+  action: UnknownAction,
+): MarketData {
   if (coinListReceived.match(action)) return applyCoinList(state, action.payload);
   if (quotesReceived.match(action)) return applyQuotes(state, action.payload);
   if (unlistedCoinsReceived.match(action)) return applyUnlistedCoins(state, action.payload);

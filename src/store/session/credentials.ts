@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import type { TokenPair } from '../../api/generated';
+import type { SessionTokens } from '../../api/generated';
 import type { PlatformServices } from '../../app/PlatformServices';
 
 export const CURRENT_USER_KEY = 'currentUser';
 
-// A storage format, declared apart from the generated TokenPair schema so that an API change cannot end a session.
+// A storage format, declared apart from the generated SessionTokens schema so that an API change cannot end a session.
 const credentialsSchema = z.object({
   userId: z.string(),
   tokens: z.object({ accessToken: z.string(), refreshToken: z.string() }),
@@ -14,7 +14,7 @@ const credentialsSchema = z.object({
 export async function writeCredentials(
   services: PlatformServices,
   userId: string,
-  tokens: TokenPair,
+  tokens: SessionTokens,
 ): Promise<void> {
   try {
     await services.keychain.writeSecret(JSON.stringify({ userId, tokens }));
@@ -30,7 +30,7 @@ export async function writeCredentials(
 export async function readTokens(
   services: PlatformServices,
   userId: string | undefined,
-): Promise<TokenPair | null> {
+): Promise<SessionTokens | null> {
   try {
     const secret = await services.keychain.readSecret();
     if (secret === null) return null;

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { TokenPair, User } from '../../api/generated';
+import type { SessionTokens, User } from '../../api/generated';
 import type { CurrentUser } from './currentUser';
 
 /** `expired` means that the server refused the tokens; `signedOut` also covers a deleted account. */
@@ -7,7 +7,7 @@ export type SessionEndReason = 'signedOut' | 'expired';
 
 interface SessionState {
   user: CurrentUser | null;
-  tokens: TokenPair | null;
+  tokens: SessionTokens | null;
   /** The count of sessions that have ended in this process. */
   generation: number;
   /** True from an expiry until the app has opened Sign in. */
@@ -20,11 +20,11 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted(state, { payload }: PayloadAction<{ user: User; tokens: TokenPair }>) {
+    sessionStarted(state, { payload }: PayloadAction<{ user: User; tokens: SessionTokens }>) {
       state.user = payload.user;
       state.tokens = payload.tokens;
     },
-    tokensRefreshed(state, { payload }: PayloadAction<TokenPair>) {
+    tokensRefreshed(state, { payload }: PayloadAction<SessionTokens>) {
       state.tokens = payload;
     },
     userUpdated(state, { payload }: PayloadAction<User>) {

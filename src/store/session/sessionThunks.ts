@@ -1,5 +1,5 @@
 import { api } from '../../api/api';
-import type { Session, TokenPair } from '../../api/generated';
+import type { Session, SessionTokens } from '../../api/generated';
 import type { AppThunk } from '../createStore';
 import { removeCacheItems } from '../persistence/cacheItems';
 import { writeCredentials } from './credentials';
@@ -15,7 +15,7 @@ export function startSession({ user, accessToken, refreshToken }: Session): AppT
   };
 }
 
-export function saveTokens(tokens: TokenPair): AppThunk<Promise<void>> {
+export function saveTokens(tokens: SessionTokens): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { user } = getState().session;
     if (!user) return;

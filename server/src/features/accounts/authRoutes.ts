@@ -10,9 +10,9 @@ import {
   sessionSchema,
   signInRequestSchema,
   signUpRequestSchema,
-  tokenPairSchema,
+  sessionTokensSchema,
 } from './schemas.js';
-import { endSession, refreshSession } from './sessionService.js';
+import { endSession, rotateSessionTokens } from './sessionService.js';
 
 export const authRoutes = [
   defineRoute({
@@ -45,12 +45,12 @@ export const authRoutes = [
   defineRoute({
     method: 'post',
     path: '/v1/auth/refresh',
-    operationId: 'refreshSession',
+    operationId: 'rotateSessionTokens',
     summary: 'Exchanges a refresh token for a new token pair',
     access: 'public',
     body: refreshTokenRequestSchema,
-    response: tokenPairSchema,
-    handle: ({ body }, dependencies) => refreshSession(dependencies, body.refreshToken),
+    response: sessionTokensSchema,
+    handle: ({ body }, dependencies) => rotateSessionTokens(dependencies, body.refreshToken),
   }),
   defineRoute({
     method: 'post',

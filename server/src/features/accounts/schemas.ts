@@ -47,16 +47,18 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
-export const tokenPairSchema = z
+export const sessionTokensSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string() })
-  .meta({ id: 'TokenPair' });
+  .meta({ id: 'SessionTokens' });
 
-export const sessionSchema = tokenPairSchema.extend({ user: userSchema }).meta({ id: 'Session' });
+export const sessionSchema = sessionTokensSchema.extend({ user: userSchema }).meta({ id: 'Session' });
 
 export const linkRedemptionSchema = z
   .object({
     user: userSchema,
-    tokens: tokenPairSchema.nullable().describe('Null when the caller is already signed in to the account'),
+    tokens: sessionTokensSchema
+      .nullable()
+      .describe('Null when the caller is already signed in to the account'),
     passwordPrompt: z
       .enum(['revoked', 'forgotten'])
       .nullable()
@@ -111,7 +113,7 @@ export const passwordUpdateSchema = z
   .meta({ id: 'PasswordUpdate' });
 
 export type User = z.infer<typeof userSchema>;
-export type TokenPair = z.infer<typeof tokenPairSchema>;
+export type SessionTokens = z.infer<typeof sessionTokensSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type LinkRedemption = z.infer<typeof linkRedemptionSchema>;
 export type SignUpRequest = z.infer<typeof signUpRequestSchema>;

@@ -4,7 +4,7 @@ import { getSingleRow } from '../../db/rows.js';
 import type { Dependencies } from '../../dependencies.js';
 import { DAY_MS, MINUTE_MS } from '../../durations.js';
 import { ApiError } from '../../http/ApiError.js';
-import type { TokenPair } from './schemas.js';
+import type { SessionTokens } from './schemas.js';
 import { deriveNextRefreshToken, generateSecretToken, hashSecretToken } from './secretTokens.js';
 import { refreshTokens, sessions } from './tables.js';
 
@@ -43,7 +43,7 @@ export async function startSession(
   { accessTokens, clock }: Dependencies,
   transaction: Database,
   fields: { userId: string; linkRedeemedAt?: Date },
-): Promise<TokenPair> {
+): Promise<SessionTokens> {
   const createdAt = clock.now();
   await evictExcessSessions(transaction, fields.userId);
   const { id: sessionId } = getSingleRow(
@@ -93,7 +93,10 @@ async function rotateRefreshToken(
   return undefined;
 }
 
-export async function refreshSession(dependencies: Dependencies, refreshToken: string): Promise<TokenPair> {
+export async function rotateSessionTokens(
+  dependencies: Dependencies,
+  refreshToken: string,
+): Promise<SessionTokens> {
   const { accessTokens, config, database } = dependencies;
   const nextToken = deriveNextRefreshToken(refreshToken, config.JWT_SECRET);
   const sessionId = await database.transaction((transaction) =>

@@ -8,16 +8,16 @@ import {
   type QuoteState,
 } from './quoteRules.js';
 
-const toTime = (seconds: number) => new Date(Date.UTC(2027, 0, 6, 12, 0, seconds));
+const createTimestamp = (seconds: number) => new Date(Date.UTC(2027, 0, 6, 12, 0, seconds));
 
 /** Applies one row every 15 s, each as [price, second of its feed update], and returns the state after each. */
 function replayPolls(rows: [string, number | null][]): QuoteState[] {
   let state: QuoteState;
   return rows.map(([priceUsd, updatedSecond], index) => {
-    const now = toTime(index * 15);
+    const now = createTimestamp(index * 15);
     const row = createFeedCoin('bitcoin', now, {
       priceUsd,
-      feedUpdatedAt: updatedSecond === null ? null : toTime(updatedSecond),
+      feedUpdatedAt: updatedSecond === null ? null : createTimestamp(updatedSecond),
     });
     const decision = decideQuote(state, row, now);
     state = decision.isAccepted ? decision.state : { ...state, ...decision };
@@ -63,12 +63,12 @@ describe('decideQuote', () => {
     expect(states.at(-1)).toMatchObject({
       previousPriceUsd: '69900',
       priceUsd: '70200',
-      quotedSince: toTime(45),
+      quotedSince: createTimestamp(45),
     });
   });
 
   it('treats an update time in the future as now', () => {
-    expect(replayPolls([['100', 86_400]])[0]?.feedUpdatedAt).toEqual(toTime(0));
+    expect(replayPolls([['100', 86_400]])[0]?.feedUpdatedAt).toEqual(createTimestamp(0));
   });
 
   it('dates a row without an update time by its last price change', () => {
@@ -77,7 +77,7 @@ describe('decideQuote', () => {
       ['101', null],
       ['101', null],
     ]);
-    expect(states.at(-1)?.feedUpdatedAt).toEqual(toTime(15));
+    expect(states.at(-1)?.feedUpdatedAt).toEqual(createTimestamp(15));
   });
 });
 
@@ -87,24 +87,30 @@ describe('staleness', () => {
     [61, 61, true],
     [0, 901, true],
   ])('a quote %i s old from a feed row %i s old has isStale %s', (quoteAge, feedAge, expected) => {
-    expect(isQuoteStale({ quotedAt: toTime(-quoteAge), feedUpdatedAt: toTime(-feedAge) }, toTime(0))).toBe(
-      expected,
-    );
+    expect(
+      isQuoteStale(
+        { quotedAt: createTimestamp(-quoteAge), feedUpdatedAt: createTimestamp(-feedAge) },
+        createTimestamp(0),
+      ),
+    ).toBe(expected);
   });
 
   it.each([
     [86_400, false],
     [86_401, true],
   ])('a feed row %i s old has isExpired %s', (feedAge, expected) => {
-    expect(isQuoteExpired({ quotedAt: toTime(0), feedUpdatedAt: toTime(-feedAge) }, toTime(0))).toBe(
-      expected,
-    );
+    expect(
+      isQuoteExpired(
+        { quotedAt: createTimestamp(0), feedUpdatedAt: createTimestamp(-feedAge) },
+        createTimestamp(0),
+      ),
+    ).toBe(expected);
   });
 });
 
 describe('removeDuplicateCoins', () => {
   it('keeps the most recently updated row of an id', () => {
-    const rows = [10, 30, 20].map((second) => createFeedCoin('bitcoin', toTime(second)));
+    const rows = [10, 30, 20].map((second) => createFeedCoin('bitcoin', createTimestamp(second)));
     expect(removeDuplicateCoins(rows)).toEqual([rows[1]]);
   });
 });

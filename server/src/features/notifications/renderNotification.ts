@@ -38,7 +38,7 @@ function createFormatters({ language, timeZone }: Recipient) {
 }
 
 // Constructing the formatters costs far more than rendering with them.
-const formatterCache = new LRUCache<string, ReturnType<typeof createFormatters>, Recipient>({
+const formattersByLocale = new LRUCache<string, ReturnType<typeof createFormatters>, Recipient>({
   max: 500,
   memoMethod: (_key, _staleValue, { context }) => createFormatters(context),
 });
@@ -49,7 +49,7 @@ function renderPriceAlert(
   recipient: Recipient,
 ): RenderedNotification {
   const t = getTranslator(recipient.language);
-  const { price, time } = formatterCache.memo(`${recipient.language} ${recipient.timeZone}`, {
+  const { price, time } = formattersByLocale.memo(`${recipient.language} ${recipient.timeZone}`, {
     context: recipient,
   });
   return {

@@ -2,7 +2,7 @@ import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/ApiError.js';
 import { applyWriteOnce, type WriteIdentity } from '../writeQueue/applyWriteOnce.js';
 import { MAX_TRANSACTION_COUNT } from './limits.js';
-import { getRevision, incrementRevision } from './repository.js';
+import { getPortfolioRevision, incrementRevision } from './repository.js';
 
 export function assertWithinTransactionLimit(transactionCount: number): void {
   if (transactionCount > MAX_TRANSACTION_COUNT)
@@ -22,7 +22,7 @@ export function applyPortfolioWrite(
       if (isApplied) await incrementRevision(sqlTransaction, write.userId);
     },
     readResult: async (sqlTransaction) => ({
-      revision: await getRevision(sqlTransaction, write.userId),
+      revision: await getPortfolioRevision(sqlTransaction, write.userId),
       isApplied,
     }),
   });

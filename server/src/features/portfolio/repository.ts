@@ -11,7 +11,7 @@ const fieldColumns = { coinId, side, quantity, priceUsd, isPriceEstimated, date,
 const matchUser = (userId: string) => eq(transactions.userId, userId);
 const matchTransaction = (userId: string, id: string) => and(matchUser(userId), eq(transactions.id, id));
 
-export async function getRevision(database: Database, userId: string): Promise<number> {
+export async function getPortfolioRevision(database: Database, userId: string): Promise<number> {
   const [row] = await database.select().from(portfolioRevisions).where(eq(portfolioRevisions.userId, userId));
   return row?.revision ?? 0;
 }

@@ -11,7 +11,7 @@ import { getPortfolioHistory } from './history/getPortfolioHistory.js';
 import { commitImport, previewImport } from './import/importService.js';
 import { importPreviewRequestSchema, importPreviewSchema, importRequestSchema } from './import/schemas.js';
 import { MAX_IMPORT_BYTES } from './limits.js';
-import { findAllTransactions, getRevision } from './repository.js';
+import { findAllTransactions, getPortfolioRevision } from './repository.js';
 import {
   portfolioExportSchema,
   portfolioHistorySchema,
@@ -80,7 +80,7 @@ export const portfolioRoutes = [
     summary: "Tells whether a stored copy of the user's transactions is current",
     access: 'user',
     response: portfolioRevisionSchema,
-    handle: async ({ user }, { database }) => ({ revision: await getRevision(database, user.id) }),
+    handle: async ({ user }, { database }) => ({ revision: await getPortfolioRevision(database, user.id) }),
   }),
   defineRoute({
     method: 'get',

@@ -15,7 +15,7 @@ import {
   deleteTransactionRow,
   findQuantityChanges,
   findTransactionsAfter,
-  getRevision,
+  getPortfolioRevision,
   insertTransactionRows,
 } from './repository.js';
 import type { TransactionInput } from './schemas.js';
@@ -107,7 +107,7 @@ export function listTransactions(
       const rows = await findTransactionsAfter(sqlTransaction, userId, afterId, limit + 1);
       const items = rows.slice(0, limit);
       const nextCursor = createNextCursor(rows, limit, ({ id }) => id);
-      return { items, nextCursor, revision: await getRevision(sqlTransaction, userId) };
+      return { items, nextCursor, revision: await getPortfolioRevision(sqlTransaction, userId) };
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );

@@ -3,7 +3,8 @@ import type { CounterName } from './counters.js';
 import { calculateLevel } from './level.js';
 import type { Progress } from './progressState.js';
 
-type Metric = CounterName | 'winCount' | 'currentWinStreak' | 'streakDays' | 'level' | 'leagueIndex';
+type AchievementMetric =
+  CounterName | 'winCount' | 'currentWinStreak' | 'streakDays' | 'level' | 'leagueIndex';
 
 /** In display order. An achievement unlocks when its metric reaches its target, and gives no XP. */
 export const ACHIEVEMENTS = [
@@ -35,11 +36,11 @@ export const ACHIEVEMENTS = [
   { code: 'improved_habits_3', metric: 'improvedHabitCount', target: 3 },
   { code: 'profitable_months_3', metric: 'profitableMonthCount', target: 3 },
   { code: 'league_diamond', metric: 'leagueIndex', target: LEAGUES.indexOf('diamond') },
-] as const satisfies { code: string; metric: Metric; target: number }[];
+] as const satisfies { code: string; metric: AchievementMetric; target: number }[];
 
 export type AchievementCode = (typeof ACHIEVEMENTS)[number]['code'];
 
-export function getMetricValue({ user, state }: Progress, metric: Metric): number {
+export function getMetricValue({ user, state }: Progress, metric: AchievementMetric): number {
   switch (metric) {
     case 'winCount':
     case 'currentWinStreak':

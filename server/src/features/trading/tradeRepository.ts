@@ -5,7 +5,7 @@ import { mockTrades, type MockAccountRow, type MockTradeRow } from './tables.js'
 type TradeSortKey = [resetCount: number, exitAt: string, id: string];
 
 /** Newest first. */
-function selectTrades(database: Database, userId: string, condition: SQL | undefined, limit: number) {
+function findTradesWhere(database: Database, userId: string, condition: SQL | undefined, limit: number) {
   return database
     .select()
     .from(mockTrades)
@@ -24,12 +24,12 @@ export function findClosedTrades(
     (isArchived ? lt : eq)(mockTrades.resetCount, account.resetCount),
     before && sql`(${mockTrades.resetCount}, ${mockTrades.exitAt}, ${mockTrades.id}) < ${before}`,
   );
-  return selectTrades(database, account.userId, condition, limit);
+  return findTradesWhere(database, account.userId, condition, limit);
 }
 
 /** The latest trades that a sell closed, archived ones included. */
 export const findSoldTrades = (database: Database, userId: string, limit: number): Promise<MockTradeRow[]> =>
-  selectTrades(database, userId, isNotNull(mockTrades.pnlUsdt), limit);
+  findTradesWhere(database, userId, isNotNull(mockTrades.pnlUsdt), limit);
 
 export const findTradesByIds = (database: Database, userId: string, ids: string[]): Promise<MockTradeRow[]> =>
-  selectTrades(database, userId, inArray(mockTrades.id, ids), ids.length);
+  findTradesWhere(database, userId, inArray(mockTrades.id, ids), ids.length);

@@ -12,7 +12,7 @@ import { useMyCoinIds } from '../../../store/portfolio/useMyCoinIds';
 import { Card, SegmentedControl, SelectField, TextField, ValueRow } from '../../common';
 import { CoinIcon } from '../../markets/CoinIcon';
 import { CoinPickerSheet } from '../../markets/CoinPickerSheet';
-import { PriceField } from './PriceField';
+import { TransactionPriceField } from './TransactionPriceField';
 import { QuantityField } from './QuantityField';
 import { MAX_NOTE_LENGTH, type TransactionFormValues } from './useTransactionForm';
 
@@ -80,7 +80,7 @@ export function TransactionFields({ transactionId, today, isPricePrefilled }: Tr
         onPress={openDatePicker}
       />
       <QuantityField transactionId={transactionId} />
-      <PriceField today={today} isInitiallyPrefilled={isPricePrefilled} />
+      <TransactionPriceField today={today} isInitiallyPrefilled={isPricePrefilled} />
       <TextField
         label={t('portfolio.form.note')}
         value={note}

@@ -1,7 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
 import type { ImportPreview } from '../../../api/generated';
-import { AppText, Card, EmptyState, ListRow, Monogram, ScreenScroll } from '../../common';
+import { AppText, Card, EmptyNotice, ListRow, Monogram, ScreenScroll } from '../../common';
 
 export const FORMAT_NAMES: Record<ImportPreview['format'], string> = {
   coinbase: 'Coinbase',
@@ -17,7 +17,7 @@ export function ImportIntroduction() {
   const { t } = useTranslation();
   return (
     <ScreenScroll>
-      <EmptyState
+      <EmptyNotice
         icon={FileDown}
         title={t('portfolio.import.introTitle')}
         message={t('portfolio.import.introMessage')}

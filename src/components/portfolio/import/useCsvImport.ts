@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, parseApiError } from '../../../api/apiError';
+import { translateError, parseApiError } from '../../../api/apiError';
 import type { ImportAnswers, ImportPreview } from '../../../api/generated';
 import { useCommitImportMutation, usePreviewImportMutation } from '../../../api/portfolioApi';
 import { useServices } from '../../../app/useServices';
@@ -35,7 +35,7 @@ export function useCsvImport(onImported: (addedCount: number) => void) {
     if (!checkOnline(t('portfolio.menu.needsConnection'))) return;
     setIsBusy(true);
     setErrorMessage(undefined);
-    await step().catch((error: unknown) => setErrorMessage(getErrorMessage(error, t)));
+    await step().catch((error: unknown) => setErrorMessage(translateError(error, t)));
     setIsBusy(false);
   }
 

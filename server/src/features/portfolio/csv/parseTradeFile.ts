@@ -39,7 +39,10 @@ export function parseTradeFile(bytes: Buffer, answers: NotationAnswers = {}) {
 
   const trades: ParsedTrade[] = [];
   for (const row of tradeRows) {
-    const result = readTrade(row, { readDate: dateReader.readCell, readNumber: numberReader.readCell });
+    const result = readTrade(row, {
+      readDateCell: dateReader.readCell,
+      readNumberCell: numberReader.readCell,
+    });
     if ('reason' in result) skippedRows.push(result);
     else trades.push(result);
   }

@@ -6,19 +6,19 @@ import { getNumberReadings, hasForeignCurrencySign, toStoredDecimal } from './ge
 import { createSkippedRow, type ParsedTrade, type SkippedRow } from './importRows.js';
 
 interface CellReaders {
-  readDate: (text: string) => CellResult;
-  readNumber: (text: string) => CellResult;
+  readDateCell: (text: string) => CellResult;
+  readNumberCell: (text: string) => CellResult;
 }
 
 export type TradeRow = TradeCells & Pick<ParsedTrade, 'line' | 'side' | 'note'>;
 
 // Coinbase lists staked ether as ETH2.
-const normalizeSymbol = (symbol: string) => symbol.toUpperCase().replace(/^ETH2$/, 'ETH');
+const canonicalizeSymbol = (symbol: string) => symbol.toUpperCase().replace(/^ETH2$/, 'ETH');
 
 const removeSign = (decimal: string) => decimal.replace('-', '');
 
 function readCounterAsset(row: TradeRow, total: CellResult): ParsedTrade['counterAsset'] {
-  const symbol = normalizeSymbol(row.counterAsset?.symbol ?? row.currency);
+  const symbol = canonicalizeSymbol(row.counterAsset?.symbol ?? row.currency);
   const totalValue = total.status === 'read' ? total.value : undefined;
   const quantity = row.counterAsset ? getNumberReadings(row.counterAsset.quantity)[0]?.value : totalValue;
   return symbol && !isCash(symbol) && quantity && quantity !== '0'
@@ -27,13 +27,16 @@ function readCounterAsset(row: TradeRow, total: CellResult): ParsedTrade['counte
 }
 
 /** Turns the cells of a buy or sell into values, or names the first cell that has none. */
-export function readTrade(row: TradeRow, { readDate, readNumber }: CellReaders): ParsedTrade | SkippedRow {
+export function readTrade(
+  row: TradeRow,
+  { readDateCell, readNumberCell }: CellReaders,
+): ParsedTrade | SkippedRow {
   const { line, side } = row;
   const priceText = row.unitPrice ?? row.total ?? '';
-  const date = readDate(row.date);
-  const signedQuantity = readNumber(row.quantity);
-  const price = readNumber(priceText);
-  const total = readNumber(row.total ?? '');
+  const date = readDateCell(row.date);
+  const signedQuantity = readNumberCell(row.quantity);
+  const price = readNumberCell(priceText);
+  const total = readNumberCell(row.total ?? '');
   if ([date, signedQuantity, price, total].some(({ status }) => status === 'ambiguous'))
     return createSkippedRow(line, 'needs_answer');
   if (date.status !== 'read') return createSkippedRow(line, 'invalid_date', row.date);
@@ -54,7 +57,7 @@ export function readTrade(row: TradeRow, { readDate, readNumber }: CellReaders):
     row.unitPrice === undefined ? toStoredDecimal(new Big(price.value).div(quantity)) : price.value;
   if (unitPrice === undefined) return createSkippedRow(line, 'invalid_price', priceText);
 
-  const symbol = normalizeSymbol(row.symbol);
+  const symbol = canonicalizeSymbol(row.symbol);
   const counterAsset = readCounterAsset(row, total);
   if (counterAsset?.symbol === symbol) return createSkippedRow(line, 'transfer', symbol);
   const isPricedInUsd = isUsdEquivalent(row.currency.toUpperCase()) && !hasForeignCurrencySign(priceText);

@@ -19,7 +19,7 @@ import { PerformanceSheet } from './PerformanceSheet';
 import { ResetAccountSheet } from './ResetAccountSheet';
 import { useAccountPerformance } from './useAccountPerformance';
 
-export function BalanceCard({ account }: { account: MockAccount }) {
+export function MockBalanceCard({ account }: { account: MockAccount }) {
   const { t } = useTranslation();
   const { formatNumber, formatSignedNumber, formatSignedPercent } = useFormatters();
   const [openSheet, setOpenSheet] = useState<'reset' | 'performance' | null>(null);

@@ -8,10 +8,10 @@ import { useCoin, useIsQuoteStale } from '../../../store/market';
 import { AmountField, TextButton } from '../../common';
 import { getAmountError, type TransactionFormValues } from './useTransactionForm';
 
-type PriceFieldProps = { today: string; isInitiallyPrefilled: boolean };
+type TransactionPriceFieldProps = { today: string; isInitiallyPrefilled: boolean };
 
 /** Follows the market price of the chosen coin and date until the user types a price. */
-export function PriceField({ today, isInitiallyPrefilled }: PriceFieldProps) {
+export function TransactionPriceField({ today, isInitiallyPrefilled }: TransactionPriceFieldProps) {
   const { t } = useTranslation();
   const { formatInput } = useDecimalInput();
   const { control, clearErrors, setValue } = useFormContext<TransactionFormValues>();

@@ -4,7 +4,7 @@ import { colors, getTint, radii, spacing, withOpacity, type ColorName } from '..
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-type EmptyStateProps = {
+type EmptyNoticeProps = {
   icon: LucideIcon;
   title: string;
   message?: string;
@@ -14,14 +14,14 @@ type EmptyStateProps = {
   isCompact?: boolean;
 };
 
-export function EmptyState({
+export function EmptyNotice({
   icon: Icon,
   title,
   message,
   action,
   color = 'accent',
   isCompact = false,
-}: EmptyStateProps) {
+}: EmptyNoticeProps) {
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View

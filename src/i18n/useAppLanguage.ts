@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { resolveLanguage, type Language } from './languages';
 
-export function useLanguage(): Language {
+export function useAppLanguage(): Language {
   const { i18n } = useTranslation();
   return resolveLanguage([i18n.language]);
 }
