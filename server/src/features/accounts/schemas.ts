@@ -119,5 +119,4 @@ export type LinkRedemption = z.infer<typeof linkRedemptionSchema>;
 export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type RedeemLinkRequest = z.infer<typeof redeemLinkRequestSchema>;
-type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 export type PasswordUpdate = z.infer<typeof passwordUpdateSchema>;
