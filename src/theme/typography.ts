@@ -12,7 +12,8 @@ export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
   title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   heading: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
-  bodyMedium: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
+  // A unit nested in a `display` amount would otherwise inherit its negative letter spacing.
+  bodyMedium: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20, letterSpacing: 0 },
   bodySmall: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
   labelSmall: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 14 },
 } as const;

@@ -5,6 +5,7 @@ import { calculateIndicators, INDICATOR_PERIODS } from '../../domain/chart/indic
 import type { ReferenceLine } from '../../domain/chart/referenceLines';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ChartSettings } from '../../store/coin/chartSettingsSlice';
+import { spacing } from '../../theme';
 import { CandleChart } from '../chart/CandleChart';
 import type { IndicatorLine } from '../chart/CandlePlot';
 import { ChartLegend } from '../chart/ChartLegend';
@@ -85,5 +86,5 @@ export function CoinCandleChart({ series, indicators, ...chartProps }: CoinCandl
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 2 },
+  container: { gap: spacing.xs },
 });

@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
   },
-  tint: { position: 'absolute', top: '-25%', left: '-10%', width: '220%', height: '150%', opacity: 0.5 },
+  // Shows only the logo's left rim, because its center is often a white glyph that would gray the tint.
+  tint: { position: 'absolute', top: '-25%', left: '-40%', width: '500%', height: '150%', opacity: 0.5 },
 });

@@ -55,22 +55,24 @@ export function AllocationCard({ holdings }: { holdings: HoldingWithCoin[] }) {
         {slices.map((slice) => (
           <View key={slice.coinId} accessible style={styles.legendRow}>
             <View style={[styles.swatch, { backgroundColor: slice.color }]} />
-            <AppText
-              weight="medium"
-              color={selectedSlice && slice !== selectedSlice ? 'textTertiary' : 'textPrimary'}
-              numberOfLines={1}
-              style={styles.label}
-            >
-              {slice.label}
-            </AppText>
-            <AppText
-              color={slice === selectedSlice ? 'textPrimary' : 'textSecondary'}
-              align="right"
-              isNumeric
-              style={styles.value}
-            >
-              {slice === selectedSlice ? formatUsdAmount(slice.valueUsd) : slice.share}
-            </AppText>
+            <View style={styles.texts}>
+              <AppText
+                weight="medium"
+                color={selectedSlice && slice !== selectedSlice ? 'textTertiary' : 'textPrimary'}
+                numberOfLines={1}
+                style={styles.label}
+              >
+                {slice.label}
+              </AppText>
+              <AppText
+                color={slice === selectedSlice ? 'textPrimary' : 'textSecondary'}
+                align="right"
+                isNumeric
+                style={styles.value}
+              >
+                {slice === selectedSlice ? formatUsdAmount(slice.valueUsd) : slice.share}
+              </AppText>
+            </View>
           </View>
         ))}
       </View>
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
   legend: { flex: 1, gap: spacing.xs },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swatch: { width: 8, height: 8, borderRadius: radii.pill },
-  label: { flex: 1 },
-  value: { flexShrink: 1 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -27,11 +27,12 @@ export function HoldingSortAction() {
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('portfolio.sort.title')}>
         <View>
-          {HOLDING_SORT_KEYS.map((key) => (
+          {HOLDING_SORT_KEYS.map((key, index) => (
             <ListRow
               key={key}
               title={t(`portfolio.sort.${key}`)}
               isSelected={key === sortKey}
+              hasDivider={index < HOLDING_SORT_KEYS.length - 1}
               onPress={() => selectSortKey(key)}
             />
           ))}

@@ -6,12 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import type { OptionalNumeric } from '../../i18n/digits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { amountVisibilityToggled } from '../../store/portfolio/portfolioDisplaySlice';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing, type TextVariant } from '../../theme';
 import { AppText, Card, SignedText, Touchable } from '../common';
 import { usePrivateFormatters } from './usePrivateFormatters';
 
-// A longer amount would not fit a 320-point screen in the display size.
+// The longest amounts that fit one line of a 320-point screen in each text variant.
 const MAX_DISPLAY_LENGTH = 13;
+const MAX_TITLE_LENGTH = 19;
+
+function getAmountVariant({ length }: string): TextVariant {
+  if (length > MAX_TITLE_LENGTH) return 'heading';
+  return length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
+}
 
 type TotalCardProps = {
   label: string;
@@ -44,7 +50,7 @@ export function TotalCard({ label, valueUsd, pnlUsd, pnlPct, children }: TotalCa
           <EyeIcon color={colors.textSecondary} size={sizes.iconSmall} />
         </Touchable>
         <AppText
-          variant={value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          variant={getAmountVariant(value)}
           accessibilityLabel={`${label}, ${value}`}
           isNumeric
           testID="total-value"

@@ -94,6 +94,6 @@ export function ValueHistoryChart() {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs },
+  container: { gap: spacing.sm },
   placeholder: { minHeight: CHART_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

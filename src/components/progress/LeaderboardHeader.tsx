@@ -5,6 +5,7 @@ import { getAdjacentLeague } from '../../domain/leagues';
 import { spacing } from '../../theme';
 import { AppText } from '../common';
 import { LeagueEmblem } from './LeagueEmblem';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useRemainingTime } from './useRemainingTime';
 
 const EMBLEM_SLOTS = [
@@ -18,6 +19,7 @@ const EMBLEM_SLOTS = [
 export function LeaderboardHeader({ standing: { league, weekEndsAt } }: { standing: LeagueStanding }) {
   const { t } = useTranslation();
   const remainingTime = useRemainingTime(weekEndsAt);
+  const isNarrow = useIsNarrowLayout();
   const nextLeague = getAdjacentLeague(league, 1);
   const captions = [
     nextLeague
@@ -41,7 +43,7 @@ export function LeaderboardHeader({ standing: { league, weekEndsAt } }: { standi
         {t(`progress.league.${league}`)}
       </AppText>
       <AppText color="textTertiary" align="center">
-        {captions.filter(Boolean).join(' · ')}
+        {captions.filter(Boolean).join(isNarrow ? '\n' : ' · ')}
       </AppText>
     </View>
   );

@@ -56,5 +56,6 @@ export function TradeListTabs({ account, value, onChange }: TradeListTabsProps) 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  spread: { justifyContent: 'space-between' },
+  // Without room beside the tabs, the review link wraps above them rather than between them and their list.
+  spread: { flexWrap: 'wrap-reverse', justifyContent: 'space-between' },
 });

@@ -5,11 +5,24 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useCoins, type MarketCoin } from '../../store/market';
 import { spacing } from '../../theme';
 import { AppText, Card, getChangeColor, SignedText, StatCell, StatGroup } from '../common';
+import { useIsNarrowLayout } from '../progress/useIsNarrowLayout';
 
 const getChangePct = (coin: MarketCoin) => coin.change24hPct;
 
 function MoverCell({ label, coin }: { label: string; coin: MarketCoin | undefined }) {
   const { formatSignedPercent } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
+  const change = formatSignedPercent(coin?.change24hPct);
+  // The symbol moves up to the label, so that three cells still share one row.
+  if (isNarrow && coin) {
+    return (
+      <StatCell
+        label={`${label} · ${coin.symbol}`}
+        value={change}
+        color={getChangeColor(coin.change24hPct)}
+      />
+    );
+  }
   return (
     <View accessible style={styles.cell}>
       <AppText variant="bodySmall" color="textTertiary">
@@ -18,7 +31,7 @@ function MoverCell({ label, coin }: { label: string; coin: MarketCoin | undefine
       <AppText weight="semibold">
         {coin && `${coin.symbol} `}
         <SignedText value={coin?.change24hPct} weight="semibold">
-          {formatSignedPercent(coin?.change24hPct)}
+          {change}
         </SignedText>
       </AppText>
     </View>

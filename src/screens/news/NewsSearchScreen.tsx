@@ -38,6 +38,7 @@ export function NewsSearchScreen() {
       title={t('news.search.noMatch', { search })}
       message={t('news.search.noMatchHint')}
       action={{ label: t('common.clearSearch'), onPress: () => setText('') }}
+      isCompact
     />
   );
 

@@ -5,6 +5,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  AppText,
   Button,
   EmptyNotice,
   HeaderAction,
@@ -14,6 +15,7 @@ import {
   StackHeader,
   StickyFooter,
 } from '../../components/common';
+import { CoinIcon } from '../../components/markets/CoinIcon';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { HoldingDetails } from '../../components/portfolio/HoldingDetails';
 import { TotalCard } from '../../components/portfolio/TotalCard';
@@ -28,6 +30,8 @@ import { useAppSelector } from '../../store/hooks';
 import { useCoin } from '../../store/market';
 import { selectTransactionsByCoinId } from '../../store/portfolio/selectors';
 import { spacing } from '../../theme';
+
+const LOGO_SIZE = 26;
 
 export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>) {
   const { coinId } = route.params;
@@ -62,7 +66,6 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
   return (
     <ScreenContainer testID="holding-screen">
       <StackHeader
-        title={coin?.symbol ?? coinId}
         actions={
           <HeaderAction
             icon={ChartLine}
@@ -70,7 +73,12 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
             onPress={() => navigation.navigate('CoinDetail', { coinId }, { pop: true })}
           />
         }
-      />
+      >
+        <CoinIcon coinId={coinId} size={LOGO_SIZE} />
+        <AppText variant="heading" role="heading" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+      </StackHeader>
       <FlashList
         data={transactions ?? []}
         keyExtractor={({ id }) => id}
@@ -97,5 +105,6 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  name: { flexShrink: 1 },
 });

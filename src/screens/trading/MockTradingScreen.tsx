@@ -11,6 +11,7 @@ import {
   ErrorState,
   GuestState,
   ScreenContainer,
+  ScreenScroll,
   Skeleton,
   SkeletonGroup,
   SkeletonRows,
@@ -54,7 +55,13 @@ function SignedInContent({ requestedOrder }: { requestedOrder: TabScreenProps<'T
       </>
     );
   }
-  if (error && !isFetching) return <ErrorState message={translateError(error, t)} onRetry={refetch} />;
+  if (error && !isFetching) {
+    return (
+      <ScreenScroll>
+        <ErrorState message={translateError(error, t)} onRetry={refetch} />
+      </ScreenScroll>
+    );
+  }
   return (
     <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={140} />

@@ -38,7 +38,7 @@ export function TradeFeedbackScreen({ route, navigation }: RootScreenProps<'Trad
           <Button
             label={t('feedback.past.title')}
             icon={NotebookText}
-            variant="secondary"
+            variant={feedback ? 'secondary' : 'plain'}
             onPress={() => navigation.navigate('PastReviews', undefined, { pop: true })}
           />
         )}

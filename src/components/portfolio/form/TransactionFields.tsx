@@ -81,6 +81,9 @@ export function TransactionFields({ transactionId, today, isPricePrefilled }: Tr
       />
       <QuantityField transactionId={transactionId} />
       <TransactionPriceField today={today} isInitiallyPrefilled={isPricePrefilled} />
+      <Card variant="list">
+        <ValueRow label={t('portfolio.form.total')} value={formatUsdAmount(totalUsd)} />
+      </Card>
       <TextField
         label={t('portfolio.form.note')}
         value={note}
@@ -90,9 +93,6 @@ export function TransactionFields({ transactionId, today, isPricePrefilled }: Tr
         multiline
         testID="note-field"
       />
-      <Card variant="list">
-        <ValueRow label={t('portfolio.form.total')} value={formatUsdAmount(totalUsd)} />
-      </Card>
       <CoinPickerSheet
         isOpen={openPicker === 'coin'}
         onClose={closePicker}
