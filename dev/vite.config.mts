@@ -21,7 +21,12 @@ export default defineConfig(({ mode }) => {
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     oxc: { jsx: { runtime: 'automatic' } },
     optimizeDeps: {
-      rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [createWorkletsPlugin()], transform: { define } },
+      rolldownOptions: {
+        resolve: { extensions },
+        moduleTypes,
+        plugins: [createWorkletsPlugin()],
+        transform: { define },
+      },
     },
     server: {
       host: '127.0.0.1',
@@ -33,7 +38,11 @@ export default defineConfig(({ mode }) => {
       minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { input: [resolvePath('index.html'), resolvePath('app.html')], moduleTypes, checks: { moduleLevelDirective: false, bundlerTimings: false } },
+      rolldownOptions: {
+        input: [resolvePath('index.html'), resolvePath('app.html')],
+        moduleTypes,
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
     },
   };
 });

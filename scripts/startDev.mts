@@ -20,14 +20,19 @@ async function assertPortIsFree(variableName: string, port: string) {
   try {
     await once(server, 'listening');
   } catch {
-    exitWithMessage(`Port ${port} is taken: stop the program that uses it, or set ${variableName} to a free port.`);
+    exitWithMessage(
+      `Port ${port} is taken: stop the program that uses it, or set ${variableName} to a free port.`,
+    );
   }
   await once(server.close(), 'close');
 }
 
 /** The script prints its own reason for a failure. */
 function runServerScript(scriptName: string) {
-  const { status } = spawnSync(`npm run --silent --prefix server ${scriptName}`, { shell: true, stdio: 'inherit' });
+  const { status } = spawnSync(`npm run --silent --prefix server ${scriptName}`, {
+    shell: true,
+    stdio: 'inherit',
+  });
   if (status !== 0) process.exit(1);
 }
 
@@ -49,7 +54,10 @@ console.log(`
 const { result } = concurrently(
   [
     { name: 'api', command: 'npm run --silent --prefix server dev', env: ports },
-    { name: 'metro', command: `react-native start --no-interactive --host ${process.env.HOST || '127.0.0.1'} --port ${ports.METRO_PORT}` },
+    {
+      name: 'metro',
+      command: `react-native start --no-interactive --host ${process.env.HOST || '127.0.0.1'} --port ${ports.METRO_PORT}`,
+    },
     { name: 'preview', command: 'npm run --silent dev:preview', env: ports },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },

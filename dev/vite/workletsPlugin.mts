@@ -8,7 +8,8 @@ import type { Plugin } from 'vite';
 const CACHE_DIRECTORY = fileURLToPath(new URL('../../node_modules/.cache/worklets/', import.meta.url));
 
 const SCRIPT_ID = /\.(js|tsx?)$/;
-const WORKLET_SOURCE = /['"]worklet['"]|react-native-(reanimated|worklets|gesture-handler)|\buseAnimated[A-Z]/;
+const WORKLET_SOURCE =
+  /['"]worklet['"]|react-native-(reanimated|worklets|gesture-handler)|\buseAnimated[A-Z]/;
 
 async function transformWorklets(code: string, filename: string): Promise<string> {
   const result = await transformAsync(code, {
@@ -17,7 +18,10 @@ async function transformWorklets(code: string, filename: string): Promise<string
     babelrc: false,
     retainLines: true,
     presets: ['@babel/preset-typescript'],
-    plugins: [...(filename.endsWith('.ts') ? [] : ['@babel/plugin-syntax-jsx']), 'react-native-worklets/plugin'],
+    plugins: [
+      ...(filename.endsWith('.ts') ? [] : ['@babel/plugin-syntax-jsx']),
+      'react-native-worklets/plugin',
+    ],
   });
   return result?.code ?? code;
 }
@@ -32,7 +36,8 @@ export function createWorkletsPlugin(): Plugin {
       filter: { id: { include: SCRIPT_ID, exclude: /\/\.vite\// }, code: WORKLET_SOURCE },
       async handler(code, id) {
         const cachePath =
-          CACHE_DIRECTORY + createHash('sha1').update(`${workletsPackage.version}\n${id}\n${code}`).digest('hex');
+          CACHE_DIRECTORY +
+          createHash('sha1').update(`${workletsPackage.version}\n${id}\n${code}`).digest('hex');
         if (!existsSync(cachePath)) {
           // The rename keeps a concurrent build from reading a partial file.
           const temporaryPath = `${cachePath}.${process.pid}`;

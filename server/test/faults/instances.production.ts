@@ -63,16 +63,14 @@ it('promotes a user by one league when both instances run the rollover', async (
   const group = { id: randomUUID(), league: 'silver', weekStart: '2024-01-01' } as const;
   await database.insert(leagueGroups).values({ ...group, memberCount: 1 });
   const user = await createUser({ league: 'silver', leagueGroupId: group.id });
-  await database
-    .insert(leagueWeeks)
-    .values({
-      userId: user.id,
-      groupId: group.id,
-      league: 'silver',
-      weekStart: group.weekStart,
-      weekXp: 50,
-      reachedAt: new Date(group.weekStart),
-    });
+  await database.insert(leagueWeeks).values({
+    userId: user.id,
+    groupId: group.id,
+    league: 'silver',
+    weekStart: group.weekStart,
+    weekXp: 50,
+    reachedAt: new Date(group.weekStart),
+  });
 
   await startTwoServers();
   const selectRolloverJobs = "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'roll_over_leagues'";
