@@ -27,14 +27,16 @@ const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
 export function createTimeFormatters(language: Language, t: TFunction) {
   function createDateFormatter(options: Intl.DateTimeFormatOptions) {
     // Constructing an Intl formatter is slow on Hermes, so each is built on first use and kept.
-    const formatsByTimeZone = new Map<string | undefined, Intl.DateTimeFormat>();
+    const formatsByTimeZone = new Map<string | number, Intl.DateTimeFormat>();
     return (time: TimeValue): string => {
       // A calendar date parses as UTC midnight; formatting it in UTC gives the same day in every time zone.
       const timeZone = typeof time === 'string' && CALENDAR_DATE_PATTERN.test(time) ? 'UTC' : undefined;
+      // A formatter keeps the zone it was built in, so a phone that changes its offset needs a new one.
+      const zoneKey = timeZone ?? new Date().getTimezoneOffset();
       const format =
-        formatsByTimeZone.get(timeZone) ??
+        formatsByTimeZone.get(zoneKey) ??
         new Intl.DateTimeFormat(CONVENTIONS[language].localeTag, { ...options, timeZone });
-      formatsByTimeZone.set(timeZone, format);
+      formatsByTimeZone.set(zoneKey, format);
       return format.format(new Date(time));
     };
   }
