@@ -21,7 +21,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     ...KEEPALIVE_OPTIONS,
     // Date arithmetic in SQL must not depend on the time zone of the PostgreSQL host.
-    options: `-c TimeZone=UTC ${KEEPALIVE_SETTINGS}`,
+    // JIT compilation takes far longer than these short queries, and a high cost estimate alone triggers it.
+    options: `-c TimeZone=UTC -c jit=off ${KEEPALIVE_SETTINGS}`,
   });
   // Without both listeners, a connection that PostgreSQL drops would end the process.
   const logConnectionError = (error: Error) => logger.warn({ error }, 'PostgreSQL connection lost');
