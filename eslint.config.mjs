@@ -44,11 +44,14 @@ const restrictImports = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': [
     'error',
     {
-      paths: ['lucide-react-native', 'date-fns', 'date-fns/locale'].map((name) => ({
-        name,
-        allowTypeImports: true,
-        message: 'Metro bundles the whole barrel; import from the subpath.',
-      })),
+      paths: [
+        ...['lucide-react-native', 'date-fns', 'date-fns/locale'].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: 'Metro bundles the whole barrel; import from the subpath.',
+        })),
+        { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use RecyclingList.' },
+      ],
       patterns: [
         { regex: '^(\\.{1,2}/)+(dev|test|e2e)/', message: 'The app must not import dev/, test/ or e2e/.' },
         ...patterns,

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import type { PagedList } from '../../api/usePagedList';
 import { spacing } from '../../theme';
 import { PageStatus } from './PageStatus';
 import { PullToRefresh } from './PullToRefresh';
+import { RecyclingList } from './RecyclingList';
 import { useBottomPadding } from './useBottomPadding';
 
 type PagedListViewProps<Item> = {
@@ -20,16 +20,14 @@ export function PagedListView<Item extends { id: string }>({
 }: PagedListViewProps<Item>) {
   const paddingBottom = useBottomPadding();
   return (
-    <FlashList
+    <RecyclingList
       data={list.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       ListFooterComponent={list.items?.length === 0 ? emptyState : <PageStatus list={list} />}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={list.refresh} />}
-      indicatorStyle="white"
       contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
     />
   );

@@ -25,6 +25,7 @@ export * from './PasswordField';
 export * from './PriceText';
 export * from './ProgressBar';
 export * from './PullToRefresh';
+export * from './RecyclingList';
 export * from './ScreenContainer';
 export * from './ScreenScroll';
 export * from './SearchField';

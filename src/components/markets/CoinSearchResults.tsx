@@ -1,17 +1,15 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { recentCoinsCleared } from '../../store/market/recentCoinsSlice';
 import { spacing } from '../../theme';
-import { SectionHeader, TextButton } from '../common';
+import { RecyclingList, SectionHeader, TextButton } from '../common';
 import { CoinListItem } from './CoinListItem';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
 import { NoMatchState } from './NoMatchState';
 import { useMatchingCoinIds } from './useCoinIds';
-
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 type CoinSearchResultsProps = {
   query: string;
@@ -49,12 +47,11 @@ export function CoinSearchResults({ query, onClearQuery, onCoinPress }: CoinSear
   );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={showsRecent ? recentIds : matchingIds}
       keyExtractor={(coinId) => coinId}
       renderItem={({ item }) => <CoinListItem coinId={item} onPress={onCoinPress} />}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       ListHeaderComponent={isBlank ? header : null}
       ListEmptyComponent={
         <View style={styles.inset}>
@@ -63,7 +60,6 @@ export function CoinSearchResults({ query, onClearQuery, onCoinPress }: CoinSear
       }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      indicatorStyle="white"
       testID="coin-search-results"
     />
   );

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import type { CoinSort } from '../../domain/markets/sortCoins';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { colors, spacing } from '../../theme';
-import { AppText, EmptyNotice, PullToRefresh, TextTabs } from '../common';
+import { AppText, EmptyNotice, PullToRefresh, RecyclingList, TextTabs } from '../common';
 import { SentimentCard } from '../sentiment/SentimentCard';
 import { CoinListItem } from './CoinListItem';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
@@ -26,8 +26,6 @@ import { useTabCoinIds } from './useCoinIds';
 /** The first item stands for the tabs and column headers, since only an item can stick. No coin id is empty. */
 const CONTROLS_ITEM = '';
 const STICKY_INDICES = [0];
-// The scroll offset stays put when a refresh reorders coins; by default the list would follow the top row.
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 type MarketListProps = {
   onCoinPress: (coinId: string) => void;
@@ -96,7 +94,7 @@ export const MarketList = memo(function MarketList({
   );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={items}
       keyExtractor={(item) => `coin:${item}`}
@@ -105,7 +103,6 @@ export const MarketList = memo(function MarketList({
         item === CONTROLS_ITEM ? controls : <CoinListItem coinId={item} onPress={onCoinPress} />
       }
       stickyHeaderIndices={STICKY_INDICES}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       ListHeaderComponent={
         <View style={styles.inset}>
           <SentimentCard onPress={onSentimentPress} />
@@ -117,7 +114,6 @@ export const MarketList = memo(function MarketList({
       onScroll={({ nativeEvent }) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;
       }}
-      indicatorStyle="white"
       testID="market-list"
     />
   );

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +9,19 @@ import type { NewsFilter } from '../../api/newsApi';
 import { useIsOnline } from '../../store/hooks';
 import { useServerMinute } from '../../store/useServerMinute';
 import { spacing } from '../../theme';
-import { AppText, ErrorState, PullToRefresh, showErrorToast, useBottomPadding } from '../common';
+import {
+  AppText,
+  ErrorState,
+  PullToRefresh,
+  RecyclingList,
+  showErrorToast,
+  useBottomPadding,
+} from '../common';
 import { LeadStoryCard } from './LeadStoryCard';
 import { NewStoriesPill } from './NewStoriesPill';
 import { StoryRow } from './StoryRow';
 import { StorySkeleton } from './StorySkeleton';
 import { useNewsFeed } from './useNewsFeed';
-
-// By default the list would follow its old top row after a refresh, leaving the new stories out of view.
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 type NewsFeedProps = { filter: NewsFilter; emptyState: ReactElement };
 
@@ -65,7 +69,7 @@ export function NewsFeed({ filter, emptyState }: NewsFeedProps) {
 
   return (
     <View style={styles.fill}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={stories}
         keyExtractor={(story) => story.id}
@@ -80,12 +84,10 @@ export function NewsFeed({ filter, emptyState }: NewsFeedProps) {
         ListFooterComponent={renderFooter()}
         onEndReached={requestNextPage}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         refreshControl={<PullToRefresh onRefresh={refreshFeed} />}
         contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        indicatorStyle="white"
         testID="news-feed"
       />
       {isOutdated && <NewStoriesPill onPress={() => void refreshFeed()} />}

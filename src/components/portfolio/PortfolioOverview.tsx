@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,7 @@ import { sortHoldings } from '../../domain/portfolio/sortHoldings';
 import { summarizePortfolio } from '../../domain/portfolio/valuation';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { PullToRefresh, TextTabs, useBottomPadding } from '../common';
+import { PullToRefresh, RecyclingList, TextTabs, useBottomPadding } from '../common';
 import { StalePricesBanner } from '../markets/StalePricesBanner';
 import { QueueBanners } from '../writeQueue/QueueBanners';
 import { AllocationCard } from './AllocationCard';
@@ -55,7 +54,7 @@ export function PortfolioOverview({
   );
 
   return (
-    <FlashList<HoldingWithCoin | Transaction>
+    <RecyclingList<HoldingWithCoin | Transaction>
       data={tab === 'holdings' ? sortedHoldings : transactions}
       keyExtractor={(item) => ('id' in item ? item.id : item.coinId)}
       getItemType={(item) => ('id' in item ? 'transaction' : 'holding')}
@@ -63,10 +62,8 @@ export function PortfolioOverview({
         'id' in item ? <TransactionRow transaction={item} /> : <HoldingRow holding={item} />
       }
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={{ paddingBottom }}
-      indicatorStyle="white"
     />
   );
 }

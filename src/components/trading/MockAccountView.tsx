@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { MockAccount, MockTrade } from '../../api/generated';
 import { spacing } from '../../theme';
-import { AppText, EmptyNotice, PageStatus, PullToRefresh, useBottomPadding } from '../common';
+import { AppText, EmptyNotice, PageStatus, PullToRefresh, RecyclingList, useBottomPadding } from '../common';
 import { MockBalanceCard } from './MockBalanceCard';
 import { MockOrderForm, type OrderSelection } from './MockOrderForm';
 import { TradeListItem } from './TradeListItem';
@@ -51,7 +51,7 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
   const isEmpty = trades?.length === 0;
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={trades}
       keyExtractor={(trade) => trade.id}
@@ -85,11 +85,9 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
       }
       onEndReached={isOpenTab ? undefined : closedTrades.loadNextPage}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderScrollComponent={renderScrollView}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
       contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
       testID="trade-list"
     />

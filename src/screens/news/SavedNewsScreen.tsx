@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import {
   ErrorState,
   HeaderAction,
   PullToRefresh,
+  RecyclingList,
   ScreenContainer,
   StackHeader,
   useBottomPadding,
@@ -64,7 +64,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
     <ScreenContainer testID="saved-news-screen">
       <StackHeader title={t('news.saved.title')} />
       {!isGuest && <NewsOfflineBanner />}
-      <FlashList
+      <RecyclingList
         data={savedNews?.items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
@@ -85,9 +85,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
         )}
         ListEmptyComponent={renderPlaceholder()}
         refreshControl={isGuest ? undefined : <PullToRefresh onRefresh={refetch} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
-        indicatorStyle="white"
       />
     </ScreenContainer>
   );

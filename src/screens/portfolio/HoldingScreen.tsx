@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -10,6 +9,7 @@ import {
   EmptyNotice,
   HeaderAction,
   PullToRefresh,
+  RecyclingList,
   ScreenContainer,
   SectionHeader,
   StackHeader,
@@ -79,15 +79,13 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
           {name}
         </AppText>
       </StackHeader>
-      <FlashList
+      <RecyclingList
         data={transactions ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TransactionRow transaction={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyNotice icon={Wallet} title={t('portfolio.holding.empty')} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
-        indicatorStyle="white"
       />
       <StickyFooter>
         <Button

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import licenses from './licenses.json';
 import {
   AppText,
   ListRow,
+  RecyclingList,
   ScreenContainer,
   Sheet,
   StackHeader,
@@ -22,7 +22,7 @@ export function LicensesScreen() {
   return (
     <ScreenContainer>
       <StackHeader title={t('settings.licenses')} />
-      <FlashList
+      <RecyclingList
         data={licenses.packages}
         keyExtractor={({ name }) => name}
         contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
@@ -7,7 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import type { ImportAnswers, ImportRow, SkippedImportRow } from '../../../api/generated';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
-import { AppText, Banner, Card, IconTile, ListRow, Switch, TextButton, TextTabs } from '../../common';
+import {
+  AppText,
+  Banner,
+  Card,
+  IconTile,
+  ListRow,
+  RecyclingList,
+  Switch,
+  TextButton,
+  TextTabs,
+} from '../../common';
 import { FORMAT_NAMES } from './ImportIntroduction';
 import { ImportQuestions } from './ImportQuestions';
 import { ImportedRow, SkippedRow } from './ImportRows';
@@ -76,7 +85,7 @@ export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPrevi
   );
 
   return (
-    <FlashList<ImportRow | SkippedImportRow>
+    <RecyclingList<ImportRow | SkippedImportRow>
       data={preview[tab]}
       getItemType={() => tab}
       renderItem={({ item }) => ('reason' in item ? <SkippedRow row={item} /> : <ImportedRow row={item} />)}
@@ -86,8 +95,6 @@ export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPrevi
           {t('portfolio.import.noRows')}
         </AppText>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      indicatorStyle="white"
     />
   );
 }
