@@ -25,7 +25,12 @@ export async function startApiServer() {
   // Only these variables are passed, so that a real feed or mail server in the environment is never used.
   const options = {
     cwd: SERVER_DIRECTORY,
-    env: { PATH: process.env.PATH, PORT: String(port), DATABASE_URL: databaseUrl.href },
+    env: {
+      PATH: process.env.PATH,
+      PORT: String(port),
+      DATABASE_URL: databaseUrl.href,
+      SIMULATION_ORIGIN_MS: String(Date.now()),
+    },
   };
 
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {

@@ -2,6 +2,8 @@ import { createI18n } from '../../../src/i18n/createI18n';
 import type { Language } from '../../../src/i18n/languages';
 
 const PLACEHOLDER = /\{\{.*?\}\}/;
+const TEXT_PLACEHOLDER =
+  /\{\{(band|email|league|license|name|query|search|side|source|symbols?|text|unit|weekday)\}\}/;
 
 type Catalog = { [key: string]: string | Catalog };
 
@@ -11,11 +13,16 @@ function listTemplates(catalog: Catalog): string[] {
   );
 }
 
+/** A placeholder that is not a TEXT_PLACEHOLDER must hold a digit, or "{{count}} Coin" would match "USD Coin". */
+function toPatternSource(part: string): string {
+  if (TEXT_PLACEHOLDER.test(part)) return '.{1,24}';
+  if (PLACEHOLDER.test(part)) return '.{0,12}\\d.{0,16}';
+  return part.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+}
+
 function toPattern(template: string): RegExp {
-  const literals = template
-    .split(PLACEHOLDER)
-    .map((literal) => literal.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
-  return new RegExp(`^${literals.join('.{1,24}')}$`, 's');
+  const parts = template.split(/(\{\{.*?\}\})/);
+  return new RegExp(`^${parts.map(toPatternSource).join('')}$`, 's');
 }
 
 /** Tells the app's own text from data, such as a coin's name or a headline, which may be truncated by design. */

@@ -3,6 +3,8 @@ import { DAY_MS } from '../../src/durations.js';
 const OCTAVE_COUNT = 14;
 const SHORTEST_PERIOD_MS = 20_000;
 const MAX_AMPLITUDE_PERIOD_DAYS = 120;
+// The end-to-end tests pass their start time, so that every run sees the same market.
+const TIME_ORIGIN_MS = Number(process.env.SIMULATION_ORIGIN_MS ?? 0);
 
 // An amplitude proportional to the square root of the period imitates a random walk; the cap bounds its drift.
 const OCTAVES = Array.from({ length: OCTAVE_COUNT }, (_, index) => {
@@ -20,7 +22,7 @@ export function hashToUnit(seed: number, index: number): number {
 
 /** From -1 to 1, linear between random values one `periodMs` apart. */
 export function sampleValueNoise(seed: number, timeMs: number, periodMs: number): number {
-  const position = timeMs / periodMs + hashToUnit(seed, -1);
+  const position = (timeMs - TIME_ORIGIN_MS) / periodMs + hashToUnit(seed, -1);
   const index = Math.floor(position);
   const fraction = position - index;
   return 2 * (hashToUnit(seed, index) * (1 - fraction) + hashToUnit(seed, index + 1) * fraction) - 1;
