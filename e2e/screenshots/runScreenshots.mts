@@ -9,6 +9,7 @@ const { values, positionals: namePatterns } = parseArgs({
     width: { type: 'string', default: '390' },
     height: { type: 'string', default: '844' },
     scale: { type: 'string', default: '1' },
+    'font-scale': { type: 'string', default: '1' },
   },
 });
 
@@ -17,6 +18,7 @@ const options = {
   widths: values.width.split(',').map(Number),
   height: Number(values.height),
   scale: Number(values.scale),
+  fontScale: Number(values['font-scale']),
 };
 
 const { status } = spawnSync(
