@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { constants, gzip } from 'node:zlib';
 import type { ResponseWriter } from './defineRoute.js';
 
 const compressWithGzip = promisify(gzip);
@@ -14,7 +14,7 @@ export interface CachedPayload {
 
 export async function createCachedPayload(value: object): Promise<CachedPayload> {
   const json = Buffer.from(JSON.stringify(value));
-  const gzippedJson = await compressWithGzip(json);
+  const gzippedJson = await compressWithGzip(json, { level: constants.Z_BEST_COMPRESSION });
   // Weak, because both encodings share it. Equal content gives the same tag on every instance.
   return { json, gzippedJson, etag: `W/"${createHash('sha1').update(json).digest('base64url')}"` };
 }

@@ -58,6 +58,11 @@ describe('GET /v1/coins', () => {
     });
   });
 
+  it('truncates market cap and volume to 4 significant digits', async () => {
+    await publishPrices(server, { bitcoin: { marketCapUsd: 1_234_999_999, volume24hUsd: 683.56 } });
+    expect(await getCoins()).toMatchObject([{ marketCapUsd: '1234000000', volume24hUsd: '683.5' }]);
+  });
+
   it('names the price source and the time of the snapshot', async () => {
     await pollFeed();
     expect((await server.guest.get('/v1/coins')).body).toMatchObject({

@@ -147,9 +147,9 @@ describe('stored samples', () => {
 describe('sparklines', () => {
   const getSparkline = async () => (await server.guest.get('/v1/coins?ids=bitcoin')).body.coins[0].sparkline;
 
-  it('scales from 0 to 63, and centres a constant price', () => {
-    expect(calculateSparkline([...Array<number>(18).fill(2), 1, 4])?.slice(-3)).toEqual([21, 0, 63]);
-    expect(new Set(calculateSparkline(Array<number>(24).fill(1)))).toEqual(new Set([32]));
+  it('scales from 0 to 15, and centres a constant price', () => {
+    expect(calculateSparkline([...Array<number>(18).fill(2), 1, 4])?.slice(-3)).toEqual([5, 0, 15]);
+    expect(new Set(calculateSparkline(Array<number>(24).fill(1)))).toEqual(new Set([8]));
   });
 
   it('appears once a day of history is stored', async () => {
@@ -157,7 +157,7 @@ describe('sparklines', () => {
     expect(await getSparkline()).toBeNull();
     setFeedHistory(48, HOUR_MS);
     await getChart('7D');
-    expect(await getSparkline()).toEqual([...Array<number>(23).fill(0), 63]);
+    expect(await getSparkline()).toEqual([...Array<number>(23).fill(0), 15]);
   });
 
   it('disappears when the samples are older than a day', async () => {

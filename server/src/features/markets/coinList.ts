@@ -1,9 +1,15 @@
+import { Big } from '../../decimal.js';
 import type { ListedCoin } from './coinRepository.js';
 import { getQuoteTime } from './quoteRules.js';
 import type { Coin, CoinList, QuoteList } from './schemas.js';
 
 /** Rounds a percentage to the two decimals that the app shows. Adding 0 turns -0 into 0. */
 export const roundPercent = (percent: number) => Math.round(percent * 100) / 100 + 0;
+
+/** The app shows 3 significant digits. Truncating to 4 shortens the list and never changes how they round. */
+function truncateTotal(totalUsd: string | null): string | null {
+  return totalUsd === null ? null : new Big(totalUsd).prec(4, Big.roundDown).toFixed();
+}
 
 export function toCoin(coin: Omit<ListedCoin, 'change30dPct'>): Coin {
   return {
@@ -13,8 +19,8 @@ export function toCoin(coin: Omit<ListedCoin, 'change30dPct'>): Coin {
     logoUrl: coin.logoUrl,
     rank: coin.rank,
     priceUsd: coin.priceUsd,
-    marketCapUsd: coin.marketCapUsd,
-    volume24hUsd: coin.volume24hUsd,
+    marketCapUsd: truncateTotal(coin.marketCapUsd),
+    volume24hUsd: truncateTotal(coin.volume24hUsd),
     change24hPct: coin.change24hPct === null ? null : roundPercent(coin.change24hPct),
     updatedAt: getQuoteTime(coin).toISOString(),
     sparkline: coin.sparkline,

@@ -4,6 +4,7 @@ import { coinIdSchema, decimalSchema, timestampSchema } from '../../http/schemas
 const MAX_REQUESTED_COIN_COUNT = 100;
 
 const optionalDecimalSchema = decimalSchema.nullable();
+const truncatedDecimalSchema = optionalDecimalSchema.meta({ description: 'Truncated to 4 significant digits' });
 const optionalPercentSchema = z.number().nullable();
 const priceSourceNameSchema = z
   .string()
@@ -31,8 +32,8 @@ const coinSchema = z
     logoUrl: z.string().nullable(),
     rank: z.int().nullable().meta({ description: 'Null outside the list' }),
     priceUsd: decimalSchema,
-    marketCapUsd: optionalDecimalSchema,
-    volume24hUsd: optionalDecimalSchema,
+    marketCapUsd: truncatedDecimalSchema,
+    volume24hUsd: truncatedDecimalSchema,
     change24hPct: optionalPercentSchema,
     updatedAt: timestampSchema.meta({
       description: 'The quote time; the coin is stale when it is over 60 s old',
@@ -40,7 +41,7 @@ const coinSchema = z
     sparkline: z
       .array(z.number())
       .nullable()
-      .meta({ description: 'The last 24 hours, scaled from 0 (low) to 63 (high)' }),
+      .meta({ description: 'The last 24 hours, scaled from 0 (low) to 15 (high)' }),
   })
   .meta({ id: 'Coin' });
 

@@ -4,10 +4,11 @@ import { DAY_MS } from '../../durations.js';
 import { getSampleTimeMs } from './historyRules.js';
 import { sparklines } from './tables.js';
 
-const MAX_LEVEL = 63;
+// The app draws a sparkline about 20 points high, so one level is less than the width of its line.
+const MAX_LEVEL = 15;
 const MIN_SAMPLE_COUNT = 20;
 
-/** Scales prices to integers from 0 to 63; a constant price is a centred line. Null with too few samples. */
+/** Scales prices to integers from 0 to MAX_LEVEL; a constant price is a centred line. Null with too few samples. */
 export function calculateSparkline(prices: number[]): number[] | null {
   if (prices.length < MIN_SAMPLE_COUNT) return null;
   const low = Math.min(...prices);
