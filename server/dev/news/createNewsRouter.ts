@@ -29,7 +29,6 @@ export function createNewsRouter(dependencies: Dependencies, newsSource: Simulat
     const article = createStoryArticles(key)[articleIndex];
     if (!article) throw new ApiError(404, 'news_item_not_found');
     // The preview shows articles in a frame, from another origin.
-    response.removeHeader('X-Frame-Options');
     response.set('Content-Security-Policy', "default-src 'none'; style-src 'unsafe-inline'");
     response.send(renderArticlePage(article, key.language));
   });

@@ -2,6 +2,8 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { isDatabaseUnavailable } from '../db/errors.js';
+import { createFileTooLargeError } from '../features/portfolio/csv/readCsvTable.js';
+import { MAX_IMPORT_BYTES } from '../features/portfolio/limits.js';
 import { getTranslator } from '../i18n/translator.js';
 import { ApiError } from './ApiError.js';
 import { getRequestLanguage } from './getRequestLanguage.js';
@@ -15,14 +17,16 @@ function toApiError(error: unknown): ApiError {
     return new ApiError(503, 'service_unavailable', {}, { 'Retry-After': '5' });
   const clientError = clientErrorSchema.safeParse(error).data;
   if (!clientError) return new ApiError(500, 'internal_error');
-  if (clientError.limit)
-    return new ApiError(413, 'request_too_large', { limitKb: Math.floor(clientError.limit / 1024) });
-  return new ApiError(clientError.status, 'malformed_request');
+  const { status, limit } = clientError;
+  if (!limit) return new ApiError(status, 'malformed_request');
+  // Only an import may be this large, and the user needs the limit of the file, not that of its Base64 form.
+  if (limit > MAX_IMPORT_BYTES) return createFileTooLargeError();
+  return new ApiError(413, 'request_too_large', { limitKb: Math.floor(limit / 1024) });
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const { status, code, parameters, headers } = toApiError(error);
+    const { status, code, parameters, headers, fields } = toApiError(error);
     if (status >= 500) logger.error({ error }, 'Request failed');
     if (response.headersSent) return void response.destroy();
     const translate = getTranslator(getRequestLanguage(request));
@@ -30,6 +34,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     response
       .status(status)
       .set({ ...headers, 'Cache-Control': 'no-store' })
-      .json({ code, message });
+      .json({ code, message, fields });
   };
 }

@@ -11,12 +11,15 @@ export function createRequestLogger({
 }: Pick<Dependencies, 'logger' | 'metrics'>): RequestHandler {
   return (request, response, next) => {
     const startTimeMs = performance.now();
-    response.once('finish', () => {
+    response.on('finish', () => {
       const route = matchedRouteSchema.safeParse(request.route).data?.path ?? 'unmatched';
-      const labels = { method: request.method, route, status: response.statusCode };
+      const { method } = request;
+      const status = response.statusCode;
       const durationMs = performance.now() - startTimeMs;
-      metrics.requestDuration.observe(labels, durationMs / 1000);
-      logger.info({ ...labels, durationMs: Math.round(durationMs) }, 'Request completed');
+      metrics.requestDuration.observe({ method, route, status }, durationMs / 1000);
+      // Every open app polls, so successful reads would make up nearly all of the log.
+      const level = method === 'GET' && status < 400 ? 'debug' : 'info';
+      logger[level]({ method, route, status, durationMs: Math.round(durationMs) }, 'Request completed');
     });
     next();
   };

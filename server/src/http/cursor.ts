@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { ApiError } from './ApiError.js';
+import { InvalidRequestError } from './ApiError.js';
 import { parseInput } from './parseInput.js';
 import { timestampSchema } from './schemas.js';
 
@@ -25,6 +25,6 @@ export function decodeCursor<Schema extends z.ZodType>(schema: Schema, cursor: s
   try {
     return parseInput(schema, JSON.parse(Buffer.from(cursor, 'base64url').toString()), 'cursor');
   } catch {
-    throw new ApiError(400, 'invalid_request', { fields: 'cursor' });
+    throw new InvalidRequestError(['cursor']);
   }
 }

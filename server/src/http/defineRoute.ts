@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Request, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
@@ -10,6 +11,8 @@ const DEFAULT_MAX_BODY_BYTES = 32 * 1024;
 // A phone always revalidates, so that a refresh never comes from its own HTTP cache.
 const SHARED_CACHE_CONTROL = 'public, max-age=0, s-maxage=5';
 
+const compressResponse = compression();
+
 /** `optional` serves guests too, but refuses a token that is present and invalid. */
 type Access = 'public' | 'optional' | 'user';
 
@@ -19,7 +22,7 @@ interface UserByAccess {
   user: AuthenticatedUser;
 }
 
-/** Returned by a handler that sends its own bytes, such as a cached payload, a file or a page. */
+/** Returned by a handler that sends its own bytes, such as a cached payload or a page. They are sent as they are. */
 export type ResponseWriter = (response: Response) => void;
 
 export interface RouteDescription {
@@ -35,8 +38,6 @@ export interface RouteDescription {
   query?: z.ZodObject;
   body?: z.ZodType;
   maxBodyBytes?: number;
-  /** Replaces the general refusal of a body over `maxBodyBytes`, such as to name the limit of the file in it. */
-  createTooLargeError?: () => Error;
   /** Without it the route answers 204. */
   response?: z.ZodType;
   responseContentType?: string;
@@ -87,10 +88,10 @@ function parsePart<Schema extends z.ZodType>(schema: Schema | undefined, input: 
   return (schema && parseInput(schema, input, partName)) as z.output<Schema>;
 }
 
-function readJsonBody(parseJson: RequestHandler, request: Request, response: Response): Promise<void> {
+function runMiddleware(middleware: RequestHandler, request: Request, response: Response): Promise<void> {
   return new Promise(
     (resolve, reject) =>
-      void parseJson(request, response, (error?: unknown) =>
+      void middleware(request, response, (error?: unknown) =>
         error instanceof Error ? reject(error) : resolve(),
       ),
   );
@@ -113,11 +114,7 @@ export function defineRoute<
       // Authenticate first, so that a guest cannot make the server read a large body.
       const user = await userResolvers[definition.access](request, dependencies);
       if (user && definition.method !== 'get') await dependencies.rateLimiter.consume('write', user.id);
-      if (definition.body) {
-        await readJsonBody(parseJson, request, response).catch((error: Error) => {
-          throw ('limit' in error && definition.createTooLargeError?.()) || error;
-        });
-      }
+      if (definition.body) await runMiddleware(parseJson, request, response);
 
       const result = await handle(
         {
@@ -131,11 +128,12 @@ export function defineRoute<
         dependencies,
       );
 
-      if (definition.isCacheable) response.setHeader('Cache-Control', SHARED_CACHE_CONTROL);
-      if (isResponseWriter(result)) result(response);
+      response.setHeader('Cache-Control', definition.isCacheable ? SHARED_CACHE_CONTROL : 'no-store');
+      if (isResponseWriter(result)) return result(response);
+      if (!definition.response) return void response.status(204).end();
+      await runMiddleware(compressResponse, request, response);
       // Parsing strips every field that the schema does not list.
-      else if (definition.response) response.json(definition.response.parse(result));
-      else response.status(204).end();
+      response.json(definition.response.parse(result));
     };
 
   return { ...description, createHandler };

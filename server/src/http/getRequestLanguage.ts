@@ -4,5 +4,10 @@ import { LANGUAGES, languageSchema, type Language } from '../i18n/languages.js';
 const requestLanguageSchema = languageSchema.catch('en');
 
 export function getRequestLanguage(request: Request): Language {
-  return requestLanguageSchema.parse(request.acceptsLanguages(...LANGUAGES));
+  // The app sends exactly one supported language, which needs no negotiation.
+  const header = request.headers['accept-language'] ?? 'en';
+  return (
+    LANGUAGES.find((language) => language === header) ??
+    requestLanguageSchema.parse(request.acceptsLanguages(...LANGUAGES))
+  );
 }

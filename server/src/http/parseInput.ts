@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { ApiError } from './ApiError.js';
+import { InvalidRequestError } from './ApiError.js';
 
 const MAX_REPORTED_FIELD_COUNT = 5;
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
@@ -24,6 +24,5 @@ export function parseInput<Schema extends z.ZodType>(
     ? findUnstorableFields(result.data, partName)
     : result.error.issues.map((issue) => issue.path.join('.') || partName);
   if (result.success && invalidFields.length === 0) return result.data;
-  const fields = [...new Set(invalidFields)].slice(0, MAX_REPORTED_FIELD_COUNT).join(', ');
-  throw new ApiError(400, 'invalid_request', { fields });
+  throw new InvalidRequestError([...new Set(invalidFields)].slice(0, MAX_REPORTED_FIELD_COUNT));
 }

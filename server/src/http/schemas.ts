@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
 export const errorResponseSchema = z
-  .object({ code: z.string(), message: z.string() })
+  .object({
+    code: z.string(),
+    message: z.string(),
+    fields: z
+      .array(z.string())
+      .optional()
+      .meta({ description: 'The invalid inputs of an `invalid_request`' }),
+  })
   .meta({ id: 'ErrorResponse' });
 
 /** `Date.prototype.toISOString()` output. */

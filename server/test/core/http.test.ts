@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const server = useTestServer();
@@ -10,7 +11,40 @@ describe('health routes', () => {
   });
 });
 
+describe('response headers', () => {
+  it('keeps a private response out of caches, frames and content sniffing', async () => {
+    const user = await server.createUser();
+    expect((await user.get('/v1/me')).headers).toMatchObject({
+      'cache-control': 'no-store',
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
+  it("keeps the link page's URL out of caches and referrers", async () => {
+    expect((await server.guest.get('/sign-in?code=example')).headers).toMatchObject({
+      'cache-control': 'no-store',
+      'referrer-policy': 'no-referrer',
+    });
+  });
+
+  it('compresses a JSON body of over 1 KB', async () => {
+    const coinIds = Array.from({ length: 10 }, (_, index) => `coin-${index}`);
+    await publishPrices(server, Object.fromEntries(coinIds.map((coinId) => [coinId, '1'])));
+    const response = await server.guest.get(`/v1/coins?ids=${coinIds.join()}`).set('Accept-Encoding', 'gzip');
+    expect(response.headers['content-encoding']).toBe('gzip');
+  });
+});
+
 describe('error responses', () => {
+  it('names the invalid fields apart from the message', async () => {
+    expect((await server.guest.get('/v1/coins/bitcoin/chart?range=2D')).body).toEqual({
+      code: 'invalid_request',
+      message: 'Some of the details aren’t valid. Check them and try again.',
+      fields: ['range'],
+    });
+  });
+
   it('answers an unknown path with the error shape', async () => {
     const response = await server.guest.get('/v1/unknown');
     expect([response.status, response.body]).toEqual([

@@ -4,7 +4,9 @@ import { coinIdSchema, decimalSchema, timestampSchema } from '../../http/schemas
 const MAX_REQUESTED_COIN_COUNT = 100;
 
 const optionalDecimalSchema = decimalSchema.nullable();
-const truncatedDecimalSchema = optionalDecimalSchema.meta({ description: 'Truncated to 4 significant digits' });
+const truncatedDecimalSchema = optionalDecimalSchema.meta({
+  description: 'Truncated to 4 significant digits',
+});
 const optionalPercentSchema = z.number().nullable();
 const priceSourceNameSchema = z
   .string()
