@@ -1,8 +1,19 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
+import { test as baseTest, expect, type TestInfo } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
 import { AppDriver } from './AppDriver';
 
+/** Tasks, daily limits and the league week change at 00:00 UTC, so a test that could cross it starts after it. */
+async function waitForImminentMidnight(testInfo: TestInfo) {
+  const remainingMs = millisecondsInDay - (Date.now() % millisecondsInDay);
+  if (remainingMs > testInfo.timeout) return;
+  testInfo.setTimeout(testInfo.timeout + remainingMs);
+  await setTimeout(remainingMs + 1000);
+}
+
 export const test = baseTest.extend<{ app: AppDriver }>({
-  app: async ({ page }, runTest) => {
+  app: async ({ page }, runTest, testInfo) => {
+    await waitForImminentMidnight(testInfo);
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => {
       pageErrors.push(error.stack ?? error.message);
