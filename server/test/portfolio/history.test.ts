@@ -8,8 +8,8 @@ import { addTransaction } from './portfolioRequests.js';
 
 const server = useTestServer();
 
-const getHistory = async (user: TestUser) =>
-  portfolioHistorySchema.parse((await user.get('/v1/portfolio/history?range=7D')).body);
+const getHistory = async (user: TestUser, range = '7D') =>
+  portfolioHistorySchema.parse((await user.get(`/v1/portfolio/history?range=${range}`)).body);
 const listDistinctValues = ({ points }: { points: { valueUsd: number }[] }) => [
   ...new Set(points.map(({ valueUsd }) => valueUsd)),
 ];
@@ -35,6 +35,15 @@ it("starts at the first buy's midnight in the user's time zone", async () => {
   const user = await server.createUser({ timeZone: 'Europe/Athens' });
   await addTransaction(user, { date: '2027-03-08' });
   expect((await getHistory(user)).points[0]).toEqual({ time: '2027-03-07T22:00:00.000Z', valueUsd: 100 });
+});
+
+it('samples a portfolio that started today every 15 minutes, also for range 1Y', async () => {
+  const user = await server.createUser();
+  await addTransaction(user, { date: '2027-03-10' });
+  expect((await getHistory(user, '1Y')).points.slice(0, 2).map(({ time }) => time)).toEqual([
+    '2027-03-10T00:00:00.000Z',
+    '2027-03-10T00:15:00.000Z',
+  ]);
 });
 
 it('excludes and names a coin without price history', async () => {

@@ -5,6 +5,10 @@ export const MAX_FRACTION_DIGIT_COUNT = 20;
 /** The day of Bitcoin's first block. An earlier date is a typing or parsing mistake. */
 export const MIN_TRANSACTION_DATE = '2009-01-03';
 
-export const MAX_IMPORT_MEGABYTES = 5;
+/** Holds the largest export: MAX_TRANSACTION_COUNT rows, each with a full note of 3-byte characters. */
+export const MAX_IMPORT_MEGABYTES = 25;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
-export const MAX_IMPORT_ROW_COUNT = 20_000;
+export const MAX_IMPORT_ROW_COUNT = MAX_TRANSACTION_COUNT;
+
+/** The most coins whose missing price history one request fetches from the feed. */
+export const MAX_BACKFILLED_COIN_COUNT = 8;

@@ -1,13 +1,12 @@
 import type { Dependencies } from '../../../dependencies.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../durations.js';
 import { floorTimeMs } from '../../markets/historyRules.js';
-import type { ChartRange } from '../../markets/schemas.js';
+import { chartRangeSchema, type ChartRange } from '../../markets/schemas.js';
 import type { HistoryResolution } from '../../markets/tables.js';
 import { getLocalDate } from '../../../localDate.js';
+import { MAX_BACKFILLED_COIN_COUNT } from '../limits.js';
 import { calculateValueSeries } from './calculateValueSeries.js';
 import { findPriceSeries, findQuantitySteps } from './repository.js';
-
-const MAX_BACKFILLED_COIN_COUNT = 8;
 
 const RANGE_SETTINGS: Record<
   ChartRange,
@@ -19,26 +18,36 @@ const RANGE_SETTINGS: Record<
   '1Y': { durationMs: 365 * DAY_MS, intervalMs: 3 * DAY_MS, resolution: 'daily' },
 };
 
-export async function getPortfolioHistory(
-  { database, clock, historyBackfill }: Dependencies,
-  user: { id: string; timeZone: string },
-  range: ChartRange,
-) {
-  const { durationMs, intervalMs, resolution } = RANGE_SETTINGS[range];
-  const now = clock.now();
+/** The multiples of `intervalMs` in the `durationMs` before `now`. */
+function listPastTimes(now: Date, durationMs: number, intervalMs: number): Date[] {
   const sampleCount = Math.floor(durationMs / intervalMs);
   const lastSampleMs = floorTimeMs(now.getTime() - 1, intervalMs);
-  const pastTimes = Array.from(
+  return Array.from(
     { length: sampleCount },
     (_, index) => new Date(lastSampleMs - (sampleCount - 1 - index) * intervalMs),
   );
+}
+
+export async function getPortfolioHistory(
+  { database, clock, historyBackfill }: Dependencies,
+  user: { id: string; timeZone: string },
+  requestedRange: ChartRange,
+) {
+  const now = clock.now();
+  const getStartDate = (range: ChartRange) =>
+    getLocalDate(new Date(now.getTime() - RANGE_SETTINGS[range].durationMs), user.timeZone);
+  const steps = await findQuantitySteps(database, user.id, getStartDate(requestedRange));
+
+  // A portfolio younger than requestedRange is sampled as the shortest range that covers it, for a detailed line.
+  const coversAllSteps = (range: ChartRange) =>
+    steps.every(({ dates: [firstDate = ''] }) => firstDate > getStartDate(range));
+  const sampledRange = chartRangeSchema.options.find(
+    (range) => range === requestedRange || coversAllSteps(range),
+  );
+  const { durationMs, intervalMs, resolution } = RANGE_SETTINGS[sampledRange ?? requestedRange];
+  const pastTimes = listPastTimes(now, durationMs, intervalMs);
   const samples = [...pastTimes, now].map((time) => ({ time, date: getLocalDate(time, user.timeZone) }));
 
-  const steps = await findQuantitySteps(
-    database,
-    user.id,
-    getLocalDate(new Date(now.getTime() - durationMs), user.timeZone),
-  );
   const coinIds = steps.map(({ coinId }) => coinId);
   const prices = await findPriceSeries(database, coinIds, pastTimes);
 
