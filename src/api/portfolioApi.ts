@@ -17,8 +17,8 @@ import {
   zTransactionWriteResult,
 } from './generated/zod.gen';
 
-// A file of 5 MB can take longer than the usual 15 s on a mobile connection.
-const FILE_TIMEOUT_MS = 60_000;
+// A file of 25 MB takes far longer than the usual 15 s on a mobile connection.
+const FILE_TIMEOUT_MS = 120_000;
 
 export const portfolioApi = api.enhanceEndpoints({ addTagTypes: ['PortfolioHistory'] }).injectEndpoints({
   endpoints: (build) => ({

@@ -140,8 +140,8 @@ describe('import', () => {
   });
 
   it.each([
-    ['5 MB', 'a'.repeat(MAX_IMPORT_BYTES + 1)],
-    ['5 MB', 'a'.repeat(2 * MAX_IMPORT_BYTES)],
+    ['25 MB', 'a'.repeat(MAX_IMPORT_BYTES + 1)],
+    ['25 MB', 'a'.repeat(1.1 * MAX_IMPORT_BYTES)],
     ['20,000 rows', createCsv(...Array.from({ length: 20_001 }, () => '2024-03-10,buy,ETH,1,100,'))],
   ])('names the limit of %s for a file over it (case %#)', async (limit, csv) => {
     const { status, text } = await user.post('/v1/portfolio/import-previews', createBody(csv));
@@ -171,8 +171,14 @@ describe('a trade priced in another currency', () => {
 
   it('is skipped when its date has no stored price', async () => {
     expect((await previewCsv(euroCsv.replace('01-16', '01-20'))).skippedRows).toMatchObject([
-      { reason: 'no_stored_price' },
+      { reason: 'no_stored_price', missingPrice: { coinId: 'ethereum', date: '2024-01-20' } },
     ]);
+  });
+
+  it('takes the price that the user enters for a date without a stored one', async () => {
+    const prices = [{ coinId: 'ethereum', date: '2024-01-20', priceUsd: '2470.50' }];
+    await importCsv(euroCsv.replace('01-16', '01-20'), { prices });
+    expect(await listTransactions(user)).toMatchObject([{ priceUsd: '2470.5', isPriceEstimated: true }]);
   });
 
   it('is not added again after the stored price has changed', async () => {

@@ -191,16 +191,16 @@ describe('the transaction form', () => {
   });
 });
 
-it('refuses a file over 5 MB without reading it', async () => {
+it('refuses a file over 25 MB without reading it', async () => {
   const { device } = await setUpDevice();
   const readBase64 = jest.fn();
   device.services.documentPicker.pickCsvDocument.mockResolvedValue({
     name: 'large.csv',
-    sizeBytes: 6e6,
+    sizeBytes: 27e6,
     readBase64,
   });
   await renderScreen(PortfolioImportScreen, { device });
   await pressButton('Choose file');
-  expect(screen.getByTestId('import-error')).toHaveTextContent(/5 MB/);
+  expect(screen.getByTestId('import-error')).toHaveTextContent(/25 MB/);
   expect(readBase64).not.toHaveBeenCalled();
 });

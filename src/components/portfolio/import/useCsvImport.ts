@@ -9,7 +9,7 @@ import { synchronize, synchronizeAndRefresh } from '../../../store/writeQueue/sy
 import { useOnlineGuard } from '../../common';
 
 /** The server's limit, checked here too so that a large file is refused before it is read. */
-const MAX_FILE_MEGABYTES = 5;
+const MAX_FILE_MEGABYTES = 25;
 
 /** `preview` is always the server's result for exactly this file and these answers. */
 export interface ImportDraft {

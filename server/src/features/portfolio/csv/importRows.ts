@@ -16,11 +16,18 @@ export const SKIP_REASONS = [
 
 const MAX_QUOTED_TEXT_LENGTH = 40;
 
+export interface PriceRequest {
+  coinId: string;
+  date: string;
+}
+
 export interface SkippedRow {
   line: number;
   reason: (typeof SKIP_REASONS)[number];
   /** The cell or symbol that `reason` refers to. */
   text: string;
+  /** Set for `no_stored_price`: the price that the user can enter. */
+  missingPrice?: PriceRequest;
 }
 
 export interface CoinReference {

@@ -5,6 +5,7 @@ import {
   createSkippedRow,
   type CoinReference,
   type ParsedTrade,
+  type PriceRequest,
   type SkippedRow,
 } from '../csv/importRows.js';
 import type { TransactionFields } from '../schemas.js';
@@ -20,7 +21,7 @@ export interface CandidateContext {
   /** True for an exchange's file, whose USDT and USDC are the cash that trades are priced in. */
   treatsStablecoinsAsCash: boolean;
   resolveCoin: (reference: CoinReference) => CoinResolution;
-  getStoredPrice: (coinId: string, date: string) => string | undefined;
+  getPriceOnDate: (request: PriceRequest) => string | undefined;
 }
 
 type TradeLeg = Omit<ParsedTrade, 'counterAsset'>;
@@ -32,8 +33,10 @@ function createCandidateRow(leg: TradeLeg, context: CandidateContext): Candidate
   const coin = context.resolveCoin(leg);
   if (typeof coin === 'string') return createSkippedRow(line, coin, leg.coinId || leg.symbol);
   const symbol = coin.symbol.toUpperCase();
-  const priceUsd = leg.priceUsd ?? context.getStoredPrice(coin.id, date);
-  if (priceUsd === undefined) return createSkippedRow(line, 'no_stored_price', symbol);
+  const priceRequest = { coinId: coin.id, date };
+  const priceUsd = leg.priceUsd ?? context.getPriceOnDate(priceRequest);
+  if (priceUsd === undefined)
+    return { ...createSkippedRow(line, 'no_stored_price', symbol), missingPrice: priceRequest };
   return { line, symbol, coinId: coin.id, side, quantity, priceUsd, isPriceEstimated, date, note };
 }
 

@@ -1,12 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
 import { coins, pricePoints } from '../../markets/tables.js';
+import type { PriceRequest } from '../csv/importRows.js';
 import type { KnownCoin } from './createCoinResolver.js';
-
-export interface PriceRequest {
-  coinId: string;
-  date: string;
-}
 
 /** In rank order, with unlisted coins last. */
 export function findKnownCoins(database: Database): Promise<KnownCoin[]> {

@@ -1,12 +1,14 @@
 import { z } from 'zod';
-import { coinIdSchema } from '../../../http/schemas.js';
+import { coinIdSchema, decimalInputSchema } from '../../../http/schemas.js';
 import { CSV_FORMAT_NAMES } from '../csv/csvFormats.js';
 import { DATE_ORDERS } from '../csv/getDateReadings.js';
 import { DECIMAL_SEPARATORS } from '../csv/getNumberReadings.js';
 import { SKIP_REASONS } from '../csv/importRows.js';
 import { transactionFieldsSchema } from '../schemas.js';
 
-const MAX_COIN_CHOICE_COUNT = 1_000;
+const MAX_ANSWER_COUNT = 1_000;
+
+const priceRequestSchema = z.object({ coinId: coinIdSchema, date: z.iso.date() });
 
 const importAnswersSchema = z
   .object({
@@ -19,8 +21,13 @@ const importAnswersSchema = z
           coinId: coinIdSchema.nullable().meta({ description: 'Null skips the rows.' }),
         }),
       )
-      .max(MAX_COIN_CHOICE_COUNT)
+      .max(MAX_ANSWER_COUNT)
       .optional(),
+    prices: z
+      .array(priceRequestSchema.extend({ priceUsd: decimalInputSchema }))
+      .max(MAX_ANSWER_COUNT)
+      .optional()
+      .meta({ description: "The user's prices for the missingPrice of skipped rows." }),
     skipEstimated: z.boolean().optional(),
   })
   .meta({ id: 'ImportAnswers' });
@@ -65,7 +72,12 @@ export const importPreviewSchema = z
     existingRows: z.array(importRowSchema),
     skippedRows: z.array(
       z
-        .object({ line: z.int32(), reason: z.enum(SKIP_REASONS), text: z.string() })
+        .object({
+          line: z.int32(),
+          reason: z.enum(SKIP_REASONS),
+          text: z.string(),
+          missingPrice: priceRequestSchema.optional(),
+        })
         .meta({ id: 'SkippedImportRow' }),
     ),
     shortenedNoteCount: z.int32(),
