@@ -1,8 +1,7 @@
-import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock.js';
 import type { Config } from './config.js';
-import { createDatabase, type Database } from './db/database.js';
+import { createDatabase, type Database, type DatabasePool } from './db/database.js';
 import { connectEventBus, type EventBus } from './db/eventBus.js';
 import { createAccessTokens, type AccessTokens } from './features/accounts/accessTokens.js';
 import type { TradeAnalyzer } from './features/feedback/tradeAnalyzer.js';
@@ -26,7 +25,7 @@ export interface InjectedDependencies {
   config: Config;
   clock: Clock;
   logger: Logger;
-  pool: pg.Pool;
+  pool: DatabasePool;
   mailer: Mailer;
   priceSource: PriceSource;
   newsSource: NewsSource;
@@ -49,7 +48,8 @@ export interface Dependencies extends InjectedDependencies {
 export async function createDependencies(injected: InjectedDependencies): Promise<Dependencies> {
   const { config, clock, logger, pool } = injected;
   const database = createDatabase(pool);
-  const eventBus = await connectEventBus(config.DATABASE_URL, logger);
+  // A timeout per query would also end slow queries on a healthy database; a missed heartbeat tells the two apart.
+  const eventBus = await connectEventBus(config.DATABASE_URL, logger, () => pool.destroyConnections());
   const rateLimits = {
     ...DEFAULT_RATE_LIMITS,
     priceHistory: calculateHistoryRateLimit(config),

@@ -3,8 +3,10 @@ import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { KEEPALIVE_OPTIONS, type Database } from './database.js';
+import { startHeartbeat } from './startHeartbeat.js';
 
 const CHANNEL = 'paperwick_events';
+const LISTEN_QUERY = `LISTEN ${CHANNEL}`;
 const RECONNECT_EVENT = Symbol('reconnect');
 const RECONNECT_DELAY_MS = 1000;
 
@@ -24,7 +26,12 @@ export async function publishEvents(database: Database, topics: string[]): Promi
   );
 }
 
-export async function connectEventBus(databaseUrl: string, logger: Logger): Promise<EventBus> {
+/** `onTimeout` runs when PostgreSQL stops answering this connection without closing it. */
+export async function connectEventBus(
+  databaseUrl: string,
+  logger: Logger,
+  onTimeout: () => void,
+): Promise<EventBus> {
   const emitter = new EventEmitter().setMaxListeners(0);
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
@@ -35,9 +42,17 @@ export async function connectEventBus(databaseUrl: string, logger: Logger): Prom
     client.on('notification', ({ payload = '' }) => emitter.emit(payload));
     client.on('error', (error) => logger.warn({ error }, 'LISTEN connection lost'));
     client.once('end', scheduleReconnect);
+    // Repeating LISTEN has no effect.
+    startHeartbeat(client, LISTEN_QUERY, handleTimeout);
     await client.connect();
-    await client.query(`LISTEN ${CHANNEL}`);
+    await client.query(LISTEN_QUERY);
     emitter.emit(RECONNECT_EVENT);
+  }
+
+  function handleTimeout() {
+    logger.warn('PostgreSQL heartbeat timed out');
+    client.connection.stream.destroy();
+    onTimeout();
   }
 
   function scheduleReconnect() {

@@ -1,7 +1,10 @@
 import type pg from 'pg';
 
-/** A session advisory lock. PostgreSQL frees it when the holder's connection ends, so another instance takes over. */
-export function createLeaderLock(pool: pg.Pool, name: string) {
+/**
+ * A session advisory lock. PostgreSQL frees it when the holder's connection ends, or when the holder has not called
+ * `tryAcquire` for `idleTimeoutMs`, so another instance takes over.
+ */
+export function createLeaderLock(pool: pg.Pool, name: string, idleTimeoutMs: number) {
   let heldClient: pg.PoolClient | undefined;
 
   function release(): void {
@@ -23,7 +26,10 @@ export function createLeaderLock(pool: pg.Pool, name: string) {
     if (await isStillHeld()) return true;
     const client = await pool.connect();
     try {
-      const { rowCount } = await client.query('SELECT WHERE pg_try_advisory_lock(hashtext($1))', [name]);
+      const { rowCount } = await client.query(
+        "SELECT set_config('idle_session_timeout', $2, false) WHERE pg_try_advisory_lock(hashtext($1))",
+        [name, idleTimeoutMs],
+      );
       if (rowCount) heldClient = client;
       return heldClient !== undefined;
     } finally {

@@ -51,3 +51,23 @@ it('serves cached prices and refuses writes with 503 while PostgreSQL restarts, 
   expect([...stream.log.statuses].filter((status) => status >= 500)).toEqual([503]);
   await expectReconciled(deployment.pool, stream.log);
 });
+
+it('refuses writes with 503 while PostgreSQL hangs, then recovers on new connections', async () => {
+  deployment.alternateBitcoinPrice();
+  const server = await deployment.startServer();
+  const stream = startWriteStream(await createUsers(), () => server.url);
+  await waitForOrders(stream.log);
+  deployment.databaseProxy.stopForwarding();
+  await waitUntil(() => expect(stream.log.statuses).toContain(503));
+  expect((await server.getQuotes()).quotes).toHaveLength(7);
+
+  deployment.databaseProxy.forwardNewConnections();
+  // The hung sessions hold the poll lock and row locks until PostgreSQL times them out.
+  const recoveryTime = new Date().toISOString();
+  await waitUntil(async () => expect((await server.getQuotes()).quotedAt > recoveryTime).toBe(true));
+  await waitForOrders(stream.log);
+  await stream.stop();
+
+  expect([...stream.log.statuses].filter((status) => status >= 500)).toEqual([503]);
+  await expectReconciled(deployment.pool, stream.log);
+});

@@ -8,6 +8,7 @@ import { startTestInstance, type TestInstance } from '../support/testInstance.js
 import { useTestServer } from '../support/useTestServer.js';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
+const LOCK_IDLE_TIMEOUT_MS = 600_000;
 
 /** Connected directly, so it stays up. */
 const otherInstance = useTestServer();
@@ -102,8 +103,8 @@ describe('after PostgreSQL returns', () => {
 describe('the leader lock', () => {
   const createLocks = () =>
     [
-      createLeaderLock(instance.dependencies.pool, 'example'),
-      createLeaderLock(otherInstance.dependencies.pool, 'example'),
+      createLeaderLock(instance.dependencies.pool, 'example', LOCK_IDLE_TIMEOUT_MS),
+      createLeaderLock(otherInstance.dependencies.pool, 'example', LOCK_IDLE_TIMEOUT_MS),
     ] as const;
 
   it('has one holder at a time', async () => {

@@ -1,15 +1,31 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
 
 /** A loopback proxy for the server at `targetUrl`. Stopping it looks, to a client, like that server going down. */
 export async function startTcpProxy(targetUrl: string) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
-  const server = createServer({ noDelay: true }, (socket) => {
+  const hungSockets = new WeakSet<Socket>();
+  let isHanging = false;
+
+  function trackSocket(socket: Socket): Socket {
     sockets.add(socket);
+    return socket.on('error', () => socket.destroy()).on('close', () => sockets.delete(socket));
+  }
+
+  function forwardSocket(source: Socket, destination: Socket) {
+    source.pipe(destination);
+    source.on('close', () => {
+      if (!hungSockets.has(source)) destination.destroySoon();
+    });
+  }
+
+  const server = createServer({ noDelay: true }, (socket) => {
+    trackSocket(socket);
+    if (isHanging) return;
     const upstream = connect({ host: target.hostname, port: Number(target.port || 5432), noDelay: true });
-    pipeline(socket, upstream, socket, () => sockets.delete(socket));
+    forwardSocket(socket, trackSocket(upstream));
+    forwardSocket(upstream, socket);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
@@ -26,6 +42,15 @@ export async function startTcpProxy(targetUrl: string) {
       dropConnections();
     },
     restart: () => once(server.listen(port, '127.0.0.1'), 'listening'),
+    /** Keeps both ends of every connection open, and passes on neither data nor a close. */
+    stopForwarding() {
+      isHanging = true;
+      for (const socket of sockets) hungSockets.add(socket.unpipe());
+    },
+    /** The earlier connections stay hung, as after a failover. */
+    forwardNewConnections() {
+      isHanging = false;
+    },
   };
 }
 

@@ -6,11 +6,13 @@ import { raceTimeout } from '../../raceTimeout.js';
 import { pollPrices } from './pollPrices.js';
 
 const FIRST_POLL_WAIT_MS = 5000;
+// Longer than two of the longest poll intervals, since a slow poll makes the leader skip a turn.
+const LOCK_IDLE_TIMEOUT_MS = 60_000;
 
 /** Every instance runs the timer, and the one that holds the lock polls. */
 export async function startPricePoller(dependencies: Dependencies): Promise<StopService> {
   const { config, logger, pool, marketCache, metrics } = dependencies;
-  const leaderLock = createLeaderLock(pool, 'price_poll');
+  const leaderLock = createLeaderLock(pool, 'price_poll', LOCK_IDLE_TIMEOUT_MS);
 
   async function pollIfLeader() {
     const recordDuration = metrics.pollDuration.startTimer();
