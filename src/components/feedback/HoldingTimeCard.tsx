@@ -34,22 +34,23 @@ export function HoldingTimeCard({ feedback: { statistics, style } }: { feedback:
           {t(`feedback.styleHint.${style}`)}
         </AppText>
       </View>
-      {groups.map(
-        ({ label, holdMs, color }) =>
-          holdMs !== null && (
-            <View key={color} style={styles.group}>
-              <View accessible style={styles.row}>
-                <AppText color="textSecondary" style={styles.label}>
-                  {label}
-                </AppText>
-                <AppText weight="semibold" isNumeric>
-                  {formatDuration(holdMs)}
-                </AppText>
+      {statistics.tradeCount > 1 &&
+        groups.map(
+          ({ label, holdMs, color }) =>
+            holdMs !== null && (
+              <View key={color} style={styles.group}>
+                <View accessible style={styles.row}>
+                  <AppText color="textSecondary" style={styles.label}>
+                    {label}
+                  </AppText>
+                  <AppText weight="semibold" isNumeric>
+                    {formatDuration(holdMs)}
+                  </AppText>
+                </View>
+                <ProgressBar fraction={holdMs / maxHoldMs} color={color} accessibilityLabel={label} />
               </View>
-              <ProgressBar fraction={holdMs / maxHoldMs} color={color} accessibilityLabel={label} />
-            </View>
-          ),
-      )}
+            ),
+        )}
     </Card>
   );
 }

@@ -18,10 +18,12 @@ export function RecommendationCard({ rank, finding, reviewedTrades }: Recommenda
   const openTrade = useTradeNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const trades = reviewedTrades.filter(({ id }) => finding.tradeIds.includes(id));
+  // The summary card of a single trade's review already shows that trade and its result.
+  const hasTradeList = reviewedTrades.length > 1;
   const impactKey = finding.code === 'low_profit_capture' ? 'feedback.givenBack' : 'feedback.losses';
 
   return (
-    <Card style={styles.card} testID="recommendation">
+    <Card style={hasTradeList && styles.cardWithFooter} testID="recommendation">
       <View style={styles.row}>
         <View style={styles.rank}>
           <AppText variant="bodySmall" weight="semibold" color="accent">
@@ -34,18 +36,23 @@ export function RecommendationCard({ rank, finding, reviewedTrades }: Recommenda
           </AppText>
           <AppText>{finding.evidence}</AppText>
           <AppText color="textSecondary">{finding.advice}</AppText>
-          <View style={styles.footer}>
-            {Number(finding.impactUsdt) > 0 && (
-              <Tag color="negative" label={t(impactKey, { amount: formatUsdtAmount(finding.impactUsdt) })} />
-            )}
-            <TextButton
-              label={
-                isExpanded ? t('feedback.hideTrades') : t('feedback.showTrades', { count: trades.length })
-              }
-              icon={isExpanded ? ChevronUp : ChevronDown}
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
-          </View>
+          {hasTradeList && (
+            <View style={styles.footer}>
+              <TextButton
+                label={
+                  isExpanded ? t('feedback.hideTrades') : t('feedback.showTrades', { count: trades.length })
+                }
+                icon={isExpanded ? ChevronUp : ChevronDown}
+                onPress={() => setIsExpanded(!isExpanded)}
+              />
+              {Number(finding.impactUsdt) > 0 && (
+                <Tag
+                  color="negative"
+                  label={t(impactKey, { amount: formatUsdtAmount(finding.impactUsdt) })}
+                />
+              )}
+            </View>
+          )}
         </View>
       </View>
       {isExpanded &&
@@ -62,7 +69,7 @@ export function RecommendationCard({ rank, finding, reviewedTrades }: Recommenda
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: spacing.xs },
+  cardWithFooter: { gap: 0, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   rank: {
     minWidth: 26,
@@ -75,7 +82,8 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xs },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // Without room beside the toggle, the tag wraps above it.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,

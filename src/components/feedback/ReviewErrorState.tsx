@@ -5,15 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { translateError, parseApiError } from '../../api/apiError';
 import { EmptyNotice } from '../common';
 
-type ReviewErrorStateProps = { error: unknown; onRetry: () => void; onBack: () => void };
+type ReviewErrorStateProps = {
+  error: unknown;
+  onRetry: () => void;
+  onBack: () => void;
+  onOpenPastReviews: () => void;
+};
 
-export function ReviewErrorState({ error, onRetry, onBack }: ReviewErrorStateProps) {
+export function ReviewErrorState({ error, onRetry, onBack, onOpenPastReviews }: ReviewErrorStateProps) {
   const { t } = useTranslation();
   const message = translateError(error, t);
   const code = parseApiError(error)?.code;
 
   if (code === 'feedback_limit_reached') {
-    return <EmptyNotice icon={CalendarClock} title={t('feedback.limitReached')} message={message} />;
+    return (
+      <EmptyNotice
+        icon={CalendarClock}
+        title={t('feedback.limitReached')}
+        message={message}
+        action={{ label: t('feedback.past.title'), onPress: onOpenPastReviews }}
+      />
+    );
   }
   if (code === 'feedback_needs_closed_trade') {
     return (

@@ -16,7 +16,10 @@ export function ReviewReport({ feedback }: { feedback: TradeFeedback }) {
       {strength !== null && (
         <Banner icon={ThumbsUp} color="positive" title={t('feedback.strength')} message={strength} />
       )}
-      <SectionHeader title={t('trading.trade.holdingTime')} caption={t('feedback.holding.median')} />
+      <SectionHeader
+        title={t('trading.trade.holdingTime')}
+        caption={trades.length > 1 ? t('feedback.holding.median') : undefined}
+      />
       <HoldingTimeCard feedback={feedback} />
       <SectionHeader title={t('feedback.recommendations')} />
       {findings.map((finding, index) => (

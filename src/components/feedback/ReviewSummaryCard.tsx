@@ -5,11 +5,16 @@ import type { TradeFeedback } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { colors, sizes, spacing } from '../../theme';
 import { AppText, Card, getChangeColor, StatCell, StatGroup, Tag } from '../common';
+import { TradeListItem } from '../trading/TradeListItem';
+import { useTradeNavigation } from '../trading/useTradeNavigation';
 
 export function ReviewSummaryCard({ feedback }: { feedback: TradeFeedback }) {
   const { t } = useTranslation();
   const { formatDayMonth, formatNumber, formatPercent, formatSignedNumber } = useFormatters();
   const { tradeCount, winCount, netPnlUsdt, profitFactor } = feedback.statistics;
+  const openTrade = useTradeNavigation();
+  // A win rate and a profit factor say nothing about one trade.
+  const singleTrade = tradeCount === 1 ? feedback.trades[0] : undefined;
   return (
     <Card variant="gold">
       <View style={styles.caption}>
@@ -22,15 +27,21 @@ export function ReviewSummaryCard({ feedback }: { feedback: TradeFeedback }) {
       <AppText variant="heading" weight="regular" testID="feedback-summary">
         {feedback.summary}
       </AppText>
-      <StatGroup>
-        <StatCell
-          label={t('feedback.netResult')}
-          value={formatSignedNumber(netPnlUsdt)}
-          color={getChangeColor(netPnlUsdt)}
-        />
-        <StatCell label={t('feedback.winRate')} value={formatPercent((100 * winCount) / tradeCount, 0)} />
-        <StatCell label={t('feedback.profitFactor')} value={formatNumber(profitFactor, 2)} />
-      </StatGroup>
+      {singleTrade ? (
+        <View style={styles.trade}>
+          <TradeListItem trade={singleTrade} onPress={openTrade} hasDivider={false} />
+        </View>
+      ) : (
+        <StatGroup>
+          <StatCell
+            label={t('feedback.netResult')}
+            value={formatSignedNumber(netPnlUsdt)}
+            color={getChangeColor(netPnlUsdt)}
+          />
+          <StatCell label={t('feedback.winRate')} value={formatPercent((100 * winCount) / tradeCount, 0)} />
+          <StatCell label={t('feedback.profitFactor')} value={formatNumber(profitFactor, 2)} />
+        </StatGroup>
+      )}
       {feedback.isEarlySign && (
         <AppText variant="bodySmall" color="textTertiary">
           {t('feedback.earlySignHint')}
@@ -43,4 +54,5 @@ export function ReviewSummaryCard({ feedback }: { feedback: TradeFeedback }) {
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   captionText: { flex: 1 },
+  trade: { marginVertical: -spacing.sm },
 });

@@ -14,7 +14,7 @@ export function useReview({ feedbackId, tradeIds }: RootRouteParams['TradeFeedba
   const [requestFeedback, request] = useRequestFeedbackMutation();
   // A new review is read back as well, which stores it for offline use.
   const storedId = feedbackId ?? request.data?.id;
-  const stored = useGetFeedbackQuery(storedId ? { feedbackId: storedId, language } : skipToken);
+  const storedQuery = useGetFeedbackQuery(storedId ? { feedbackId: storedId, language } : skipToken);
   // Each request uses one of the day's slots, so an effect that runs twice must not send two.
   const hasRequested = useRef(false);
 
@@ -24,14 +24,15 @@ export function useReview({ feedbackId, tradeIds }: RootRouteParams['TradeFeedba
     void requestFeedback({ tradeIds });
   }, [feedbackId, tradeIds, requestFeedback]);
 
-  function retry() {
-    if (storedId) void stored.refetch();
+  function retryReview() {
+    if (storedId) void storedQuery.refetch();
     else if (checkOnline(t('feedback.offline'))) void requestFeedback({ tradeIds });
   }
 
   return {
-    feedback: stored.currentData ?? request.data,
-    error: request.error ?? (stored.isFetching ? undefined : stored.error),
-    retry,
+    feedback: storedQuery.currentData ?? request.data,
+    error: request.error ?? (storedQuery.isFetching ? undefined : storedQuery.error),
+    storedQuery,
+    retryReview,
   };
 }

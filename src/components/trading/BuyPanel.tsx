@@ -65,16 +65,18 @@ export function BuyPanel({ account, coin, onFilled }: BuyPanelProps) {
         amountUsdt={estimate?.amountUsdt}
         onChange={form.setAmountUsdt}
       />
-      <ValueRow
-        label={isUsdt ? t('trading.order.youGet') : t('trading.order.youPay')}
-        value={
-          isUsdt
-            ? formatQuantity(estimate && shortenQuantity(estimate.quantity, FORM_DIGIT_COUNT), coin.symbol)
-            : formatUsdtAmount(estimate?.amountUsdt)
-        }
-      />
+      <View style={styles.estimate}>
+        <ValueRow
+          label={isUsdt ? t('trading.order.youGet') : t('trading.order.youPay')}
+          value={
+            isUsdt
+              ? formatQuantity(estimate && shortenQuantity(estimate.quantity, FORM_DIGIT_COUNT), coin.symbol)
+              : formatUsdtAmount(estimate?.amountUsdt)
+          }
+        />
+      </View>
       {estimate && <BuyCautionLine account={account} amountUsdt={estimate.amountUsdt} />}
-      <OrderSubmitButton coin={coin} side="buy" isLoading={form.isPlacing} onPress={form.submit} />
+      <OrderSubmitButton coin={coin} side="buy" isLoading={form.isPlacing} onPress={form.submitOrder} />
     </View>
   );
 }
@@ -91,4 +93,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   unitLabel: { flexShrink: 1 },
+  // The row is not a control, so it needs less than a touch target's height. Touches reach the chips under it.
+  estimate: { marginTop: -spacing.sm, marginBottom: -spacing.xs, pointerEvents: 'none' },
 });

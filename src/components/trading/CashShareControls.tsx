@@ -22,7 +22,7 @@ export function CashShareControls({ cashUsdt, amountUsdt = '0', onChange }: Cash
   const selectPercent = (percent: number) => onChange(calculateCashShare(cashUsdt, percent));
 
   return (
-    <View>
+    <View style={styles.controls}>
       <Slider
         accessibilityLabel={t('trading.order.cashShare')}
         minimumValue={0}
@@ -53,6 +53,8 @@ export function CashShareControls({ cashUsdt, amountUsdt = '0', onChange }: Cash
 }
 
 const styles = StyleSheet.create({
+  // The slider's touch target reaches over the field's hint.
+  controls: { marginTop: -spacing.md },
   slider: { height: sizes.touchTarget },
   chips: { flexDirection: 'row', gap: spacing.sm },
 });

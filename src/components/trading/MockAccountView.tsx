@@ -6,13 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { MockAccount, MockTrade } from '../../api/generated';
+import { usePagedList } from '../../api/usePagedList';
+import type { OrderSide } from '../../domain/trading/orderSize';
 import { spacing } from '../../theme';
 import { AppText, EmptyNotice, PageStatus, PullToRefresh, RecyclingList, useBottomPadding } from '../common';
 import { MockBalanceCard } from './MockBalanceCard';
 import { MockOrderForm, type OrderSelection } from './MockOrderForm';
 import { TradeListItem } from './TradeListItem';
 import { TradeListTabs, type TradeListTab } from './TradeListTabs';
-import { useClosedTrades } from './useClosedTrades';
+import { useClosedTradesQuery } from './useClosedTradesQuery';
 import { useTradeNavigation } from './useTradeNavigation';
 
 const DEFAULT_SELECTION: OrderSelection = { coinId: 'bitcoin', side: 'buy' };
@@ -37,7 +39,7 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
   const openTrade = useTradeNavigation();
   const [tab, setTab] = useState<TradeListTab>('open');
   const [edit, setEdit] = useState<{ selection: OrderSelection; requestedOrder: typeof requestedOrder }>();
-  const closedTrades = useClosedTrades({ archived: false });
+  const closedTrades = usePagedList(useClosedTradesQuery({ archived: false }));
   const selection =
     edit && edit.requestedOrder === requestedOrder
       ? edit.selection
@@ -46,6 +48,12 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [requestedOrder]);
+
+  /** Shows the list that the order changed, but stays on the open positions while any remain. */
+  function selectTabAfterFill(side: OrderSide) {
+    const hasOtherPositions = account.positions.some(({ coinId }) => coinId !== selection.coinId);
+    setTab(side === 'buy' || hasOtherPositions ? 'open' : 'closed');
+  }
 
   const trades = isOpenTab ? account.positions : closedTrades.items;
   const isEmpty = trades?.length === 0;
@@ -57,15 +65,18 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
       keyExtractor={(trade) => trade.id}
       renderItem={({ item }) => <TradeListItem trade={item} onPress={openTrade} />}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <MockBalanceCard account={account} />
-          <MockOrderForm
-            account={account}
-            selection={selection}
-            onSelectionChange={(next) => setEdit({ selection: next, requestedOrder })}
-          />
+        <>
+          <View style={styles.cards}>
+            <MockBalanceCard account={account} />
+            <MockOrderForm
+              account={account}
+              selection={selection}
+              onSelectionChange={(next) => setEdit({ selection: next, requestedOrder })}
+              onFilled={selectTabAfterFill}
+            />
+          </View>{' '}
           <TradeListTabs account={account} value={tab} onChange={setTab} />
-        </View>
+        </>
       }
       ListFooterComponent={
         <>
@@ -95,6 +106,6 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm },
+  cards: { gap: spacing.sm },
   disclaimer: { marginTop: spacing.xl },
 });

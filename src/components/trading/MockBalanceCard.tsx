@@ -1,10 +1,10 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { NARROW_WINDOW_WIDTH, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import {
   AppText,
   Card,
@@ -14,6 +14,7 @@ import {
   StatGroup,
   TextButton,
   Touchable,
+  useIsNarrowLayout,
 } from '../common';
 import { PerformanceSheet } from './PerformanceSheet';
 import { ResetAccountSheet } from './ResetAccountSheet';
@@ -26,7 +27,7 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
   const performance = useAccountPerformance(account);
   const { valuation, points, comparison } = performance;
   const hasMoved = points.some(({ value }) => value !== Number(account.initialCashUsdt));
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const closeSheet = () => setOpenSheet(null);
 
   return (
@@ -95,16 +96,15 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 0 },
+  card: { gap: 0, paddingTop: 0, paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.xs },
   totalRow: {
     flexWrap: 'wrap',
     minHeight: sizes.touchTarget,
     marginTop: -spacing.sm,
-    marginBottom: spacing.sm,
+    marginBottom: spacing.xs,
   },
   label: { flexShrink: 1 },
-
   curve: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

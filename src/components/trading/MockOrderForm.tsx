@@ -18,9 +18,10 @@ type MockOrderFormProps = {
   account: MockAccount;
   selection: OrderSelection;
   onSelectionChange: (selection: OrderSelection) => void;
+  onFilled: (side: OrderSide) => void;
 };
 
-export function MockOrderForm({ account, selection, onSelectionChange }: MockOrderFormProps) {
+export function MockOrderForm({ account, selection, onSelectionChange, onFilled }: MockOrderFormProps) {
   const { t } = useTranslation();
   const { coinId, side } = selection;
   const coin = useCoin(coinId);
@@ -38,6 +39,7 @@ export function MockOrderForm({ account, selection, onSelectionChange }: MockOrd
     setReceipt(nextReceipt);
     setIsReceiptOpen(true);
     onSelectionChange({ coinId, side: 'buy' });
+    onFilled(nextReceipt.order.side);
   }
 
   return (
@@ -57,9 +59,7 @@ export function MockOrderForm({ account, selection, onSelectionChange }: MockOrd
         onSelect={(nextCoinId) => onSelectionChange({ coinId: nextCoinId, side })}
       />
       {!coin && <CoinListPlaceholder />}
-      {coin && side === 'buy' && (
-        <BuyPanel key={coinId} account={account} coin={coin} onFilled={showReceipt} />
-      )}
+      {coin && side === 'buy' && <BuyPanel account={account} coin={coin} onFilled={showReceipt} />}
       {coin && side === 'sell' && (
         <SellPanel key={position?.id} position={position} coin={coin} onFilled={showReceipt} />
       )}

@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    marginVertical: spacing.xs,
   },
   coin: {
     flexShrink: 1,

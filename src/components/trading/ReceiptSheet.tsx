@@ -6,6 +6,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
 import { AppText, Button, Sheet, ValueRow } from '../common';
+import { useStartReview } from '../feedback/useStartReview';
 import { CoinIcon } from '../markets/CoinIcon';
 import { PnlRow } from './PnlRow';
 
@@ -19,6 +20,9 @@ export function ReceiptSheet({
   const { t } = useTranslation();
   const { formatDateTime, formatNumber, formatQuantity, formatUsdtAmount } = useFormatters();
   const coin = useCoin(trade.coinId);
+  const startReview = useStartReview();
+  // Every digit of the fill price, which the price formatters would round.
+  const priceDecimalCount = Math.max(2, order.priceUsd.split('.')[1]?.length ?? 0);
 
   return (
     <Sheet title={t('trading.receipt.title')} isOpen={isOpen} onClose={onClose}>
@@ -36,8 +40,7 @@ export function ReceiptSheet({
       <View>
         <ValueRow
           label={order.isAtLastQuote ? t('trading.trade.lastKnownPrice') : t('trading.receipt.price')}
-          // Every digit of the fill price, which the price formatters would round.
-          value={formatQuantity(order.priceUsd, 'USDT')}
+          value={`${formatNumber(order.priceUsd, priceDecimalCount)}\u00a0USDT`}
           hasDivider
         />
         <ValueRow label={t('trading.receipt.total')} value={formatUsdtAmount(order.amountUsdt)} hasDivider />
@@ -58,16 +61,29 @@ export function ReceiptSheet({
           <ValueRow
             key={taskType}
             label={taskType ? t(`progress.taskName.${taskType}`) : t('trading.receipt.tradeXp')}
-            value={t('trading.receipt.xp', { xp: formatNumber(xp) })}
+            value={t('progress.xpGain', { xp })}
             color="accent"
           />
         ))}
       </View>
-      <Button label={t('common.done')} onPress={onClose} />
+      <View style={styles.actions}>
+        {order.side === 'sell' && (
+          <Button
+            label={t('feedback.reviewTrade')}
+            variant="secondary"
+            onPress={() => startReview([trade.id])}
+            style={styles.reviewAction}
+          />
+        )}
+        <Button label={t('common.done')} onPress={onClose} style={styles.doneAction} />
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   headline: { alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  reviewAction: { flexGrow: 1, flexShrink: 1 },
+  doneAction: { flexGrow: 1 },
 });

@@ -7,7 +7,7 @@ import { MISSING_VALUE } from '../../i18n/numberFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServerClock } from '../../store/hooks';
 import { useCoin } from '../../store/market';
-import { getChangeColor, ListRow } from '../common';
+import { getChangeColor, ListRow, useIsNarrowLayout } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
 import { usePnlFormatter } from './usePnlFormatter';
 
@@ -20,6 +20,7 @@ export const TradeListItem = memo(function TradeListItem({ trade, onPress, hasDi
   const formatPnl = usePnlFormatter();
   const getServerTimeMs = useServerClock();
   const coin = useCoin(trade.coinId);
+  const isNarrow = useIsNarrowLayout();
   const duration = format.formatDuration(getHoldMs(trade, getServerTimeMs()), 1);
   const rowProps = {
     leading: <CoinIcon coinId={trade.coinId} />,
@@ -31,14 +32,14 @@ export const TradeListItem = memo(function TradeListItem({ trade, onPress, hasDi
 
   if (trade.exitAt === null) {
     const valuation = coin && valuePosition(trade, coin.priceUsd);
-    const size = {
-      quantity: format.formatQuantity(shortenQuantity(trade.quantity, LIST_DIGIT_COUNT)),
-      price: format.formatPlainPrice(trade.entryPrice),
-    };
+    const quantity = format.formatQuantity(shortenQuantity(trade.quantity, LIST_DIGIT_COUNT));
+    const price = format.formatPlainPrice(trade.entryPrice);
     return (
       <ListRow
         {...rowProps}
-        subtitle={t('trading.list.position', { ...size, duration })}
+        subtitle={
+          isNarrow ? `${quantity} · ${duration}` : t('trading.list.position', { quantity, price, duration })
+        }
         value={format.formatNumber(valuation?.valueUsdt, 2)}
         detail={formatPnl(valuation?.pnlUsdt, trade.costUsdt)}
         detailColor={getChangeColor(valuation?.pnlUsdt)}

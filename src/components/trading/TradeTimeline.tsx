@@ -9,7 +9,9 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { Card, getChangeColor, IconTile, ListRow } from '../common';
 import { usePnlFormatter } from './usePnlFormatter';
 
-/** A trade's orders with its best and worst moment, in time order. */
+const MIN_EXCURSION_USDT = 0.005;
+
+/** A trade's orders in time order, with its best and worst moment unless that P/L rounds to 0. */
 export function TradeTimeline({ detail: { trade, orders } }: { detail: MockTradeDetail }) {
   const { t } = useTranslation();
   const { formatDateTime, formatPlainPrice, formatQuantity } = useFormatters();
@@ -18,11 +20,13 @@ export function TradeTimeline({ detail: { trade, orders } }: { detail: MockTrade
   const excursions = [
     { icon: TrendingUp, title: t('trading.trade.best'), ...trade.maxFavorableExcursion },
     { icon: TrendingDown, title: t('trading.trade.worst'), ...trade.maxAdverseExcursion },
-  ].map(({ pnlUsdt, ...event }) => ({
-    ...event,
-    color: getChangeColor(pnlUsdt),
-    detail: formatPnl(pnlUsdt, trade.costUsdt),
-  }));
+  ]
+    .filter(({ pnlUsdt }) => Math.abs(Number(pnlUsdt)) >= MIN_EXCURSION_USDT)
+    .map(({ pnlUsdt, ...event }) => ({
+      ...event,
+      color: getChangeColor(pnlUsdt),
+      detail: formatPnl(pnlUsdt, trade.costUsdt),
+    }));
   const fills = orders.map((order) => ({
     icon: order.side === 'buy' ? LogIn : LogOut,
     title: t(`trading.filled.${order.side}`, {

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MockAccount, MockOrderReceipt } from '../../api/generated';
@@ -19,7 +20,7 @@ export function useBuyForm(
   const { t } = useTranslation();
   const { formatUsdtAmount } = useFormatters();
   const { parseInput, formatInput, getInputError } = useDecimalInput();
-  const { control, handleSubmit, reset } = useForm<{ amount: Amount }>({
+  const { control, getValues, handleSubmit, reset } = useForm<{ amount: Amount }>({
     defaultValues: { amount: { text: '', unit: 'usdt' } },
   });
   const placement = useOrderPlacement(coin.id, (receipt) => {
@@ -27,17 +28,20 @@ export function useBuyForm(
     onFilled(receipt);
   });
 
+  // An amount in USDT carries over to another coin; a quantity does not.
+  useEffect(() => {
+    if (getValues('amount.unit') === 'coin') reset();
+  }, [coin.id, getValues, reset]);
+
   // An amount above the cash is left to the server, which holds the current balance.
   function validateAmount({ text, unit }: Amount) {
     const input = parseInput(text);
     if (input.status !== 'valid') return getInputError(input);
-    if (!zPositiveDecimalInput.safeParse(input.value).success) return t('trading.order.tooManyDigits');
-    const isBelowMinimum = Big(estimateBuy(input.value, unit, coin.priceUsd).amountUsdt).lt(
-      account.minBuyUsdt,
-    );
-    return isBelowMinimum
-      ? t('trading.order.belowMinimum', { amount: formatUsdtAmount(account.minBuyUsdt) })
-      : undefined;
+    if (Big(estimateBuy(input.value, unit, coin.priceUsd).amountUsdt).lt(account.minBuyUsdt))
+      return t('trading.order.belowMinimum', { amount: formatUsdtAmount(account.minBuyUsdt) });
+    return zPositiveDecimalInput.safeParse(input.value).success
+      ? undefined
+      : t('trading.order.tooManyDigits');
   }
 
   const { field, fieldState } = useController({
@@ -78,6 +82,6 @@ export function useBuyForm(
     setText: (nextText: string) => changeAmount({ text: nextText, unit }),
     setAmountUsdt: (amountUsdt: string) => changeAmount({ text: formatInput(amountUsdt), unit: 'usdt' }),
     switchUnit,
-    submit: () => void handleSubmit(placeBuy)(),
+    submitOrder: () => void handleSubmit(placeBuy)(),
   };
 }

@@ -21,7 +21,7 @@ export function useOrderPlacement(coinId: string, onFilled: (receipt: MockOrderR
   const checkOnline = useOnlineGuard();
   const quotedAt = useQuotedAt(coinId);
   const [sendOrder, { isLoading }] = usePlaceOrderMutation();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [failure, setFailure] = useState<{ coinId: string; message: string }>();
   // The id is kept until the server answers, so a double tap or a retry after a lost response fills once.
   const unansweredOrder = useRef<{ key: string; id: string }>(null);
 
@@ -29,7 +29,7 @@ export function useOrderPlacement(coinId: string, onFilled: (receipt: MockOrderR
     if (!checkOnline(t('trading.order.offline')) || quotedAt === null) return;
     const key = JSON.stringify({ coinId, ...details });
     if (unansweredOrder.current?.key !== key) unansweredOrder.current = { key, id: uuid.v4() };
-    setErrorMessage(undefined);
+    setFailure(undefined);
 
     const { data: receipt, error } = await sendOrder({
       id: unansweredOrder.current.id,
@@ -41,9 +41,14 @@ export function useOrderPlacement(coinId: string, onFilled: (receipt: MockOrderR
     haptics.trigger(receipt ? 'success' : 'error');
     if (receipt) return onFilled(receipt);
 
-    setErrorMessage(translateError(error, t));
+    setFailure({ coinId, message: translateError(error, t) });
     if (QUOTE_REFUSAL_CODES.includes(parseApiError(error)?.code ?? '')) void dispatch(refreshMarket());
   }
 
-  return { placeOrder, isPlacing: isLoading, errorMessage, clearError: () => setErrorMessage(undefined) };
+  return {
+    placeOrder,
+    isPlacing: isLoading,
+    errorMessage: failure?.coinId === coinId ? failure.message : undefined,
+    clearError: () => setFailure(undefined),
+  };
 }

@@ -1,17 +1,28 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
-import { EmptyNotice, PagedListView, ScreenContainer, StackHeader } from '../../components/common';
+import { StyleSheet } from 'react-native';
+import { usePagedList } from '../../api/usePagedList';
+import {
+  EmptyNotice,
+  PagedListView,
+  ScreenContainer,
+  StackHeader,
+  StaleQueryBanner,
+} from '../../components/common';
 import { TradeListItem } from '../../components/trading/TradeListItem';
-import { useClosedTrades } from '../../components/trading/useClosedTrades';
+import { useClosedTradesQuery } from '../../components/trading/useClosedTradesQuery';
 import { useTradeNavigation } from '../../components/trading/useTradeNavigation';
+import { spacing } from '../../theme';
 
 export function ArchivedTradesScreen() {
   const { t } = useTranslation();
-  const trades = useClosedTrades({ archived: true });
+  const query = useClosedTradesQuery({ archived: true });
+  const trades = usePagedList(query);
   const openTrade = useTradeNavigation();
   return (
     <ScreenContainer>
       <StackHeader title={t('trading.archive.title')} />
+      <StaleQueryBanner subject="data" query={query} style={styles.banner} />
       <PagedListView
         list={trades}
         renderItem={(trade) => <TradeListItem trade={trade} onPress={openTrade} />}
@@ -26,3 +37,7 @@ export function ArchivedTradesScreen() {
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+});

@@ -1,4 +1,4 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -7,17 +7,9 @@ import { StyleSheet } from 'react-native';
 import { translateError } from '../../api/apiError';
 import { tradingApi, useGetMockAccountQuery } from '../../api/tradingApi';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
-import {
-  ErrorState,
-  GuestState,
-  ScreenContainer,
-  ScreenScroll,
-  Skeleton,
-  SkeletonGroup,
-  SkeletonRows,
-  TabHeader,
-} from '../../components/common';
+import { ErrorState, GuestState, ScreenContainer, ScreenScroll, TabHeader } from '../../components/common';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
+import { MockAccountSkeleton } from '../../components/trading/MockAccountSkeleton';
 import { MockAccountView } from '../../components/trading/MockAccountView';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useRequireAccount } from '../../navigation/useRequireAccount';
@@ -62,13 +54,7 @@ function SignedInContent({ requestedOrder }: { requestedOrder: TabScreenProps<'T
       </ScreenScroll>
     );
   }
-  return (
-    <SkeletonGroup style={styles.skeleton}>
-      <Skeleton height={140} />
-      <Skeleton height={340} />
-      <SkeletonRows rowCount={2} />
-    </SkeletonGroup>
-  );
+  return <MockAccountSkeleton />;
 }
 
 function GuestContent() {
@@ -76,7 +62,7 @@ function GuestContent() {
   const requireAccount = useRequireAccount();
   return (
     <GuestState
-      icon={ArrowLeftRight}
+      icon={ArrowRightLeft}
       title={t('trading.guest.title')}
       message={t('trading.disclaimer')}
       benefits={[
@@ -91,5 +77,4 @@ function GuestContent() {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
-  skeleton: { paddingHorizontal: spacing.screen },
 });

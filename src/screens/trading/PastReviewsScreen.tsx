@@ -1,6 +1,7 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useGetFeedbackQuotaQuery, useGetPastReviewsInfiniteQuery } from '../../api/feedbackApi';
 import { usePagedList } from '../../api/usePagedList';
 import {
@@ -10,23 +11,27 @@ import {
   PagedListView,
   ScreenContainer,
   StackHeader,
+  StaleQueryBanner,
 } from '../../components/common';
 import { useStartReview } from '../../components/feedback/useStartReview';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
 import type { RootScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 
 export function PastReviewsScreen({ navigation }: RootScreenProps<'PastReviews'>) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const language = useAppLanguage();
   const startReview = useStartReview();
-  const reviews = usePagedList(useGetPastReviewsInfiniteQuery({ language }));
+  const query = useGetPastReviewsInfiniteQuery({ language });
+  const reviews = usePagedList(query);
   const { data: quota } = useGetFeedbackQuotaQuery();
 
   return (
     <ScreenContainer>
       <StackHeader title={t('feedback.past.title')} caption={quota && t('feedback.remaining', quota)} />
+      <StaleQueryBanner subject="data" query={query} style={styles.banner} />
       <PagedListView
         list={reviews}
         renderItem={({ id, createdAt, summary }) => (
@@ -51,3 +56,7 @@ export function PastReviewsScreen({ navigation }: RootScreenProps<'PastReviews'>
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+});

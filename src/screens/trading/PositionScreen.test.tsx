@@ -36,6 +36,13 @@ it('shows the holding time, both excursions and the result of holding until now'
   }
 });
 
+it('omits the best moment of a trade that was never in profit', async () => {
+  const trade = createClosedTrade();
+  await renderTrade({ ...trade, maxFavorableExcursion: { ...trade.maxFavorableExcursion, pnlUsdt: '0' } });
+  expect(screen.queryByText('Best moment')).toBeNull();
+  expect(screen.getByText('Worst moment')).toBeOnTheScreen();
+});
+
 it('opens the existing review of a trade instead of using a slot', async () => {
   const onNavigate = await renderTrade(createClosedTrade(), createUuid(4));
   fireEvent.press(screen.getByLabelText('Open its review'));

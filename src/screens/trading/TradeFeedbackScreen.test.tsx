@@ -3,16 +3,17 @@ import { createUser } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeApi';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { renderScreen } from '../../../test/renderScreen';
-import { createFeedback, createUuid } from '../../../test/tradingFactories';
+import { createClosedTrade, createFeedback, createUuid } from '../../../test/tradingFactories';
 import { TradeFeedbackScreen } from './TradeFeedbackScreen';
 
-function renderFeedback(params: object, postResponse: unknown = createFeedback()) {
+function renderFeedback(
+  params: object,
+  postResponse: unknown = createFeedback(),
+  storedFeedback = createFeedback({ habitChanges: [{ code: 'overtrading', trend: 'improved' }] }),
+) {
   const device = createFakeDevice();
   device.api.on('POST /v1/feedback', postResponse);
-  device.api.on(
-    'GET /v1/feedback/:id',
-    createFeedback({ habitChanges: [{ code: 'overtrading', trend: 'improved' }] }),
-  );
+  device.api.on('GET /v1/feedback/:id', storedFeedback);
   device.api.on('GET /v1/feedback/quota', { dailyLimit: 5, remainingCount: 4 });
   return renderScreen(TradeFeedbackScreen, { device, user: createUser(), params });
 }
@@ -39,6 +40,21 @@ it('links a recommendation to only the trades behind it', async () => {
   expect(onNavigate).toHaveBeenCalledWith(
     expect.objectContaining({ name: 'Position', params: { tradeId: createUuid(3) } }),
   );
+});
+
+it('shows the trade once, and no win rate, in the review of a single trade', async () => {
+  const statistics = { ...createFeedback().statistics, tradeCount: 1 };
+  const feedback = createFeedback({ statistics, trades: [createClosedTrade({ id: createUuid(3) })] });
+  await renderFeedback({}, feedback, feedback);
+  expect(await screen.findByText('+3,000.00')).toBeOnTheScreen();
+  expect(screen.queryByText('Win rate')).toBeNull();
+  expect(screen.queryByLabelText('See the trade')).toBeNull();
+});
+
+it('offers the past reviews once the daily limit is reached', async () => {
+  const { onNavigate } = await renderFeedback({}, createErrorResponse(429, 'feedback_limit_reached'));
+  fireEvent.press(await screen.findByLabelText('Past reviews'));
+  expect(onNavigate.mock.lastCall[0]).toMatchObject({ name: 'PastReviews' });
 });
 
 it('shows "Try again later" after a failure, and the review after Retry', async () => {
