@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Achievement, AchievementCode } from '../../api/generated';
 import { spacing } from '../../theme';
-import { AppText, ProgressBar, SectionHeader, TextButton, Touchable } from '../common';
+import { AppText, ProgressBar, SectionHeader, TextButton, Touchable, useIsNarrowLayout } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { AchievementSheet } from './AchievementSheet';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const COLLAPSED_ROW_COUNT = 2;
 const EMBLEM_SIZE = 54;
@@ -97,7 +96,7 @@ function AchievementTile({ achievement, onPress }: { achievement: Achievement; o
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 2 },
-  bar: { width: EMBLEM_SIZE },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 6, paddingHorizontal: 2 },
+  bar: { width: EMBLEM_SIZE, marginTop: 'auto' },
   toggle: { alignSelf: 'center', marginBottom: -spacing.md },
 });

@@ -4,20 +4,22 @@ import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp, FadeOut, ZoomIn } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOut, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Celebration } from '../../api/generated';
 import { useServices } from '../../app/useServices';
 import { useAppDispatch, useIsForeground } from '../../store/hooks';
 import { celebrationShown } from '../../store/progress/shownProgressSlice';
 import { useNextCelebration } from '../../store/progress/useNextCelebration';
-import { colors, radii, spacing, withOpacity } from '../../theme';
+import { colors, radii, sizes, spacing, withOpacity } from '../../theme';
 import { AppText, Glow } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { HexEmblem } from './HexEmblem';
 
 const VISIBLE_MS = 2800;
 const EMBLEM_SIZE = 38;
+// Clears the tab bar, a sticky footer and a sheet's last button. The header and toasts are at the top.
+const BOTTOM_OFFSET = sizes.button + spacing.xxxl + spacing.xs;
 
 function describeCelebration(celebration: Celebration, t: TFunction) {
   switch (celebration.kind) {
@@ -51,7 +53,7 @@ export function CelebrationHost() {
 
 function CelebrationBanner({ celebration }: { celebration: Celebration }) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const { emblem, title, reward } = describeCelebration(celebration, t);
@@ -67,9 +69,9 @@ function CelebrationBanner({ celebration }: { celebration: Celebration }) {
 
   return (
     <Animated.View
-      entering={FadeInUp}
+      entering={FadeInDown}
       exiting={FadeOut}
-      style={[styles.banner, { top }]}
+      style={[styles.banner, { bottom: bottom + BOTTOM_OFFSET }]}
       testID="celebration"
     >
       <Glow opacity={0.2} />
@@ -90,20 +92,20 @@ function CelebrationBanner({ celebration }: { celebration: Celebration }) {
 }
 
 const styles = StyleSheet.create({
-  // It covers the header, above where toasts appear, and lets touches through.
   banner: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    left: spacing.screen,
+    right: spacing.screen,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: 5,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: withOpacity(colors.accent, 0.4),
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 8px 24px ${colors.backdrop}`,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -6,7 +6,8 @@ import { Glow } from '../common';
 
 type EmblemShowcaseProps = {
   children: ReactNode;
-  /** Adds a glow and a brief entrance. */ isCelebrated: boolean;
+  /** Adds a glow and a brief entrance. */
+  isCelebrated: boolean;
 };
 
 export const SHOWCASE_EMBLEM_SIZE = 104;

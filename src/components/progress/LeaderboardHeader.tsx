@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { LeagueStanding } from '../../api/generated';
 import { getAdjacentLeague } from '../../domain/leagues';
 import { spacing } from '../../theme';
-import { AppText } from '../common';
+import { AppText, useIsNarrowLayout } from '../common';
 import { LeagueEmblem } from './LeagueEmblem';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useRemainingTime } from './useRemainingTime';
 
 const EMBLEM_SLOTS = [

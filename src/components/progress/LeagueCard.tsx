@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ProgressOverview } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { colors, sizes, spacing } from '../../theme';
-import { AppText, Card, ProgressBar } from '../common';
+import { AppText, Card, ProgressBar, useIsNarrowLayout } from '../common';
 import { LeagueEmblem } from './LeagueEmblem';
 import { MOVEMENT_COLORS } from './movementColors';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useRemainingTime } from './useRemainingTime';
 
 type LeagueCardProps = { progress: ProgressOverview; variant: 'gold' | 'plain'; onPress: () => void };

@@ -5,7 +5,8 @@ import type { ProgressStatistics } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
-import { AppText, Card, EmptyNotice, getChangeColor, SectionHeader, StatCell } from '../common';
+import { Card, Divider, EmptyNotice, getChangeColor, ListRow, SectionHeader, StatCell } from '../common';
+import { useTradeNavigation } from '../trading/useTradeNavigation';
 
 type StatisticsSectionProps = { statistics: ProgressStatistics; onOpenTrading: () => void };
 
@@ -45,17 +46,12 @@ type StatisticsGridProps = {
 
 function StatisticsGrid({ statistics, bestTrade }: StatisticsGridProps) {
   const { t } = useTranslation();
-  const { formatDuration, formatNumber, formatPercent, formatSignedUsdtAmount } = useFormatters();
+  const { formatDuration, formatNumber, formatPercent, formatSignedNumber } = useFormatters();
+  const openTrade = useTradeNavigation();
   const bestCoin = useCoin(bestTrade.coinId);
   const cells = [
     { label: t('progress.statistics.winRate'), value: formatPercent(statistics.winRatePct, 0) },
     { label: t('progress.statistics.averageHold'), value: formatDuration(statistics.averageHoldMs ?? 0) },
-    {
-      label: [t('progress.statistics.bestTrade'), bestCoin?.symbol].filter(Boolean).join(' · '),
-      value: formatSignedUsdtAmount(bestTrade.pnlUsdt),
-      color: getChangeColor(bestTrade.pnlUsdt),
-    },
-    { label: t('progress.statistics.profitFactor'), value: formatNumber(statistics.profitFactor, 2) },
     { label: t('progress.statistics.currentWinStreak'), value: formatNumber(statistics.currentWinStreak) },
     { label: t('progress.statistics.bestWinStreak'), value: formatNumber(statistics.bestWinStreak) },
   ];
@@ -68,9 +64,24 @@ function StatisticsGrid({ statistics, bestTrade }: StatisticsGridProps) {
           </View>
         ))}
       </View>
-      <AppText variant="bodySmall" color="textTertiary">
-        {t('progress.statistics.profitFactorHint')}
-      </AppText>
+      <View style={styles.rows}>
+        <Divider />
+        <ListRow
+          title={t('progress.statistics.profitFactor')}
+          subtitle={t('progress.statistics.profitFactorHint')}
+          value={formatNumber(statistics.profitFactor, 2)}
+        />
+        <ListRow
+          title={t('progress.statistics.bestTrade')}
+          subtitle={bestCoin?.name}
+          value={formatSignedNumber(bestTrade.pnlUsdt)}
+          valueColor={getChangeColor(bestTrade.pnlUsdt)}
+          detail="USDT"
+          hasChevron
+          hasDivider={false}
+          onPress={() => openTrade(bestTrade.id)}
+        />
+      </View>
     </>
   );
 }
@@ -78,4 +89,5 @@ function StatisticsGrid({ statistics, bestTrade }: StatisticsGridProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
   cell: { width: '50%', paddingRight: spacing.sm },
+  rows: { marginTop: spacing.xs, marginBottom: -spacing.md },
 });

@@ -1,4 +1,4 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Check from 'lucide-react-native/icons/check';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Star from 'lucide-react-native/icons/star';
@@ -13,7 +13,7 @@ import { useRemainingTime } from './useRemainingTime';
 const TASK_ICONS = {
   check_watchlist: Star,
   read_news: Newspaper,
-  make_trade: ArrowLeftRight,
+  make_trade: ArrowRightLeft,
   close_profit: TrendingUp,
 };
 

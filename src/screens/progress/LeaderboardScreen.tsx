@@ -7,27 +7,19 @@ import {
   EmptyNotice,
   HeaderAction,
   ScreenContainer,
-  Skeleton,
-  SkeletonRows,
   StackHeader,
   StickyFooter,
 } from '../../components/common';
 import { LeaderboardHeader } from '../../components/progress/LeaderboardHeader';
 import { LeaderboardItem } from '../../components/progress/LeaderboardItem';
 import { LeaderboardList } from '../../components/progress/LeaderboardList';
+import { LeaderboardSkeleton } from '../../components/progress/LeaderboardSkeleton';
 import { LeagueRulesSheet } from '../../components/progress/LeagueRulesSheet';
 import { ProgressGuestState } from '../../components/progress/ProgressGuestState';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useCurrentUser } from '../../store/hooks';
 import { QueryBody } from './QueryBody';
 import { useRefreshWhileVisible } from './useRefreshWhileVisible';
-
-const SKELETON = (
-  <>
-    <Skeleton height={144} />
-    <SkeletonRows rowCount={7} />
-  </>
-);
 
 export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>) {
   const { t } = useTranslation();
@@ -49,7 +41,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
         }
       />
       {user ? (
-        <QueryBody query={query} skeleton={SKELETON}>
+        <QueryBody query={query} skeleton={<LeaderboardSkeleton />}>
           {(leaderboard) => (
             <>
               <LeaderboardHeader standing={leaderboard.standing} />

@@ -28,7 +28,7 @@ it('shows the standing, level, streak and statistics', async () => {
   );
   expect(screen.getByLabelText('Tuesday: task done')).toBeOnTheScreen();
   expect(screen.getByTestId('progress-statistics')).toHaveTextContent(
-    /60%.*3\sh 10\smin.*\+3,000\.00\sUSDT.*1\.42/,
+    /60%.*3\sh 10\smin.*1\.42.*\+3,000\.00/,
   );
 });
 
@@ -40,6 +40,15 @@ it.each([
   const { onNavigate } = await renderProgress();
   fireEvent.press(await screen.findByText(goal));
   expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ params: { screen: tabName } }));
+});
+
+it('opens the best trade', async () => {
+  const { onNavigate } = await renderProgress();
+  fireEvent.press(await screen.findByText('Best trade'));
+  expect(onNavigate.mock.lastCall[0]).toMatchObject({
+    name: 'Position',
+    params: { tradeId: createProgress().statistics.bestTrade?.id },
+  });
 });
 
 it("shows a locked achievement's goal and progress", async () => {

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { ProgressOverview, TaskType } from '../../api/generated';
 import { useGetProgressQuery } from '../../api/progressApi';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
-import { ScreenContainer, Skeleton, TabHeader } from '../../components/common';
+import { ScreenContainer, TabHeader } from '../../components/common';
 import { AchievementGrid } from '../../components/progress/AchievementGrid';
 import { LeagueCard } from '../../components/progress/LeagueCard';
 import { LeagueResultSheet } from '../../components/progress/LeagueResultSheet';
 import { ProgressGuestState } from '../../components/progress/ProgressGuestState';
+import { ProgressSkeleton } from '../../components/progress/ProgressSkeleton';
 import { StatisticsSection } from '../../components/progress/StatisticsSection';
 import { StreakCard } from '../../components/progress/StreakCard';
 import { TaskList } from '../../components/progress/TaskList';
@@ -24,8 +25,6 @@ const TASK_TABS = {
   close_profit: 'Trade',
 } as const satisfies Record<TaskType, keyof TabRouteParams>;
 
-const SKELETON = [144, 68, 220, 120].map((height) => <Skeleton key={height} height={height} />);
-
 export function ProgressScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
@@ -35,7 +34,7 @@ export function ProgressScreen() {
     <ScreenContainer testID="progress-screen">
       <TabHeader title={t('progress.title')} actions={<AlertsBellAction />} />
       {user ? (
-        <QueryBody query={query} skeleton={SKELETON}>
+        <QueryBody query={query} skeleton={<ProgressSkeleton />}>
           {(progress) => <ProgressSections progress={progress} />}
         </QueryBody>
       ) : (

@@ -1,13 +1,10 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/apiError';
-import { Banner, ErrorState, ScreenScroll, SkeletonGroup } from '../../components/common';
-import { useIsOnline } from '../../store/hooks';
+import { ErrorState, ScreenScroll, SkeletonGroup, StaleQueryBanner } from '../../components/common';
 
 type QueryBodyProps<Data> = {
-  query: { data?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: ComponentProps<typeof StaleQueryBanner>['query'] & { data?: Data; isFetching: boolean };
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 };
@@ -16,7 +13,6 @@ type QueryBodyProps<Data> = {
 export function QueryBody<Data>({ query, skeleton, children }: QueryBodyProps<Data>) {
   const { t } = useTranslation();
   const { data, error, isFetching, refetch } = query;
-  const isOnline = useIsOnline();
 
   function renderContent() {
     if (!data && error && !isFetching)
@@ -24,13 +20,7 @@ export function QueryBody<Data>({ query, skeleton, children }: QueryBodyProps<Da
     if (!data) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
     return (
       <>
-        {(!isOnline || error !== undefined) && (
-          <Banner
-            icon={isOnline ? CloudAlert : WifiOff}
-            message={isOnline ? t('progress.refreshFailed') : t('progress.offline')}
-            action={{ label: t('common.retry'), onPress: refetch }}
-          />
-        )}
+        <StaleQueryBanner subject="data" query={query} />
         {children(data)}
       </>
     );
