@@ -2,6 +2,8 @@ import type { AppDriver } from '../support/AppDriver';
 import { buyCoin, closeTrade, openMockTrading } from '../support/mockTrading';
 import type { Scenes } from '../support/scenes';
 
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
 const pressButton = (app: AppDriver, name: string | RegExp) => app.page.getByRole('button', { name }).click();
 
 async function openDemoAccount(app: AppDriver, params?: object) {
@@ -23,17 +25,37 @@ async function openDemoClosedTrades(app: AppDriver) {
     .waitFor();
 }
 
-async function openSignedInTab(app: AppDriver) {
-  await app.signInAsDemo();
+/** Opens the app without the celebrations that the scene's own requests have earned. */
+async function openRoute(app: AppDriver, name: string, params?: object) {
+  await app.request('POST', '/v1/progress/acknowledgements', { throughId: 1000 });
   await app.start();
-  await app.navigate('Trade');
+  await app.navigate(name, params);
 }
 
-async function openRefusedReview(app: AppDriver, status: number, code: string, expectedText: string) {
-  await app.stubRequests('/v1/feedback', { code, message: 'The reason that the server gives.' }, status);
+async function openDemoRoute(app: AppDriver, name: string, params?: object) {
+  await app.signInAsDemo();
+  await app.start();
+  await app.navigate(name, params);
+}
+
+async function openDemoReview(app: AppDriver) {
+  await app.signInAsDemo();
+  const { items } = await app.request('GET', '/v1/feedback');
+  await openDemoRoute(app, 'TradeFeedback', { feedbackId: items[0].id });
+  await app.page.getByTestId('feedback-summary').waitFor();
+}
+
+async function openDemoPosition(app: AppDriver) {
   await openDemoAccount(app);
-  await pressButton(app, 'Review my last 20 trades');
-  await app.page.getByText(expectedText).waitFor();
+  await app.page.getByTestId('open-trade-bitcoin').click();
+  await app.page.getByTestId('coin-chart').waitFor();
+}
+
+const waitForText = (app: AppDriver, text: string) => app.page.getByText(text).last().waitFor();
+
+async function goOffline(app: AppDriver) {
+  await app.setOnline(false);
+  await waitForText(app, 'You’re offline');
 }
 
 export const scenes: Scenes = {
@@ -43,14 +65,21 @@ export const scenes: Scenes = {
     await app.page.getByText('Feedback on your trades').waitFor();
   },
   newAccount: (app) => openNewAccount(app),
+  overview: (app) => openDemoAccount(app),
   async buy(app) {
     await openDemoAccount(app, { coinId: 'solana' });
     await pressButton(app, '25%');
   },
+  async insufficientBalance(app) {
+    await openNewAccount(app);
+    await app.page.getByRole('textbox', { name: 'Amount' }).fill('60000');
+    await pressButton(app, 'Buy BTC');
+    await waitForText(app, 'Insufficient virtual balance');
+  },
   async tinyPrice(app) {
     await app.signUp();
     await buyCoin(app, 'pha', { amountUsdt: '20000' });
-    await openMockTrading(app, { coinId: 'pha' });
+    await openRoute(app, 'Trade', { coinId: 'pha' });
     await pressButton(app, 'Max');
     await app.page.getByText('of your balance in one coin').waitFor();
   },
@@ -61,8 +90,7 @@ export const scenes: Scenes = {
   },
   nothingToSell: (app) => openNewAccount(app, { side: 'sell' }),
   async staleQuote(app) {
-    await openSignedInTab(app);
-    await app.navigate('Trade', { coinId: 'ox-fun' });
+    await openDemoRoute(app, 'Trade', { coinId: 'ox-fun' });
     await app.page.getByRole('button', { name: 'Refresh price' }).waitFor();
   },
   async receipt(app) {
@@ -83,14 +111,32 @@ export const scenes: Scenes = {
     await pressButton(app, 'Reset account');
     await app.page.getByRole('button', { name: 'Reset now' }).waitFor();
   },
+  async resetUnavailable(app) {
+    await app.signUp();
+    await app.request('POST', '/v1/mock/reset');
+    await openMockTrading(app);
+    await pressButton(app, 'Reset account');
+    await waitForText(app, 'once every 7 days');
+  },
   closedTrades: openDemoClosedTrades,
-  async position(app) {
-    await openDemoAccount(app);
-    await app.page
-      .getByTestId(/^open-trade-/)
-      .first()
-      .click();
-    await app.page.getByTestId('coin-chart').waitFor();
+  async noClosedTrades(app) {
+    await openNewAccount(app);
+    await app.page.getByRole('tab', { name: 'Closed' }).click();
+    await waitForText(app, 'No closed trades');
+  },
+  position: openDemoPosition,
+  async positionOffline(app) {
+    await openDemoPosition(app);
+    await goOffline(app);
+  },
+  async positionLoading(app) {
+    await app.hangRequests(`/v1/mock/trades/${UNKNOWN_ID}`);
+    await openDemoRoute(app, 'Position', { tradeId: UNKNOWN_ID });
+    await app.page.getByRole('button', { name: 'Back' }).waitFor();
+  },
+  async positionError(app) {
+    await openDemoRoute(app, 'Position', { tradeId: UNKNOWN_ID });
+    await waitForText(app, 'Retry');
   },
   async closedTrade(app) {
     await openDemoClosedTrades(app);
@@ -105,46 +151,75 @@ export const scenes: Scenes = {
     await closeTrade(app, 'bitcoin');
     await buyCoin(app, 'ethereum', { amountUsdt: '1000' });
     await app.request('POST', '/v1/mock/reset');
-    await app.start();
-    await app.navigate('ArchivedTrades');
-    await app.page.getByText('Closed by reset').waitFor();
+    await openRoute(app, 'ArchivedTrades');
+    await waitForText(app, 'Closed by reset');
   },
-  async feedback(app) {
-    await app.signInAsDemo();
-    const { items } = await app.request('GET', '/v1/feedback');
-    await app.start();
-    await app.navigate('TradeFeedback', { feedbackId: items[0].id });
-    await app.page.getByTestId('feedback-summary').waitFor();
+  async archiveEmpty(app) {
+    await openDemoRoute(app, 'ArchivedTrades');
+    await waitForText(app, 'Nothing archived');
   },
-  async secondFeedback(app) {
+  feedback: openDemoReview,
+  async feedbackOffline(app) {
+    await openDemoReview(app);
+    await app.page
+      .getByRole('button', { name: /^See (the trade|\d+ trades)$/ })
+      .first()
+      .click();
+    await goOffline(app);
+  },
+  async singleTradeFeedback(app) {
     await app.signUp();
     await closeTrade(app, 'bitcoin', '30000');
     await app.request('POST', '/v1/feedback', {});
     const { id } = await closeTrade(app, 'ethereum');
-    await app.start();
-    await app.navigate('TradeFeedback', { tradeIds: [id] });
-    await app.page.getByRole('button', { name: 'See the trade' }).first().click();
+    const feedback = await app.request('POST', '/v1/feedback', { tradeIds: [id] });
+    await openRoute(app, 'TradeFeedback', { feedbackId: feedback.id });
+    await waitForText(app, 'Since your previous review');
   },
-  feedbackLimit: (app) => openRefusedReview(app, 429, 'feedback_limit_reached', 'No reviews left today'),
-  feedbackFailure: (app) => openRefusedReview(app, 503, 'feedback_failed', 'The review failed'),
+  async nothingToReview(app) {
+    await app.signUp();
+    await openRoute(app, 'TradeFeedback', {});
+    await waitForText(app, 'Nothing to review yet');
+  },
+  async feedbackLimit(app) {
+    await app.signUp();
+    await closeTrade(app, 'bitcoin');
+    const { dailyLimit } = await app.request('GET', '/v1/feedback/quota');
+    for (let count = 0; count < dailyLimit; count++) await app.request('POST', '/v1/feedback', {});
+    await openRoute(app, 'TradeFeedback', {});
+    await waitForText(app, '0 of 5 left today');
+  },
+  async feedbackFailure(app) {
+    await app.stubRequests('/v1/feedback', { code: 'feedback_failed', message: 'Try again later' }, 503);
+    await openDemoRoute(app, 'TradeFeedback', {});
+    await waitForText(app, 'The review failed');
+  },
+  async feedbackLoading(app) {
+    await app.hangRequests('/v1/feedback');
+    await openDemoRoute(app, 'TradeFeedback', {});
+    await waitForText(app, 'Trade Feedback');
+  },
   async pastReviews(app) {
-    await openDemoClosedTrades(app);
-    await pressButton(app, 'Past reviews');
-    await app.page.getByText('left today').waitFor();
+    await openDemoRoute(app, 'PastReviews');
+    await app.page.getByTestId('past-review').first().waitFor();
+  },
+  async pastReviewsEmpty(app) {
+    await app.signUp();
+    await openRoute(app, 'PastReviews');
+    await waitForText(app, 'No reviews yet');
   },
   async loading(app) {
     await app.hangRequests('/v1/mock/account');
-    await openSignedInTab(app);
+    await openDemoRoute(app, 'Trade');
     await app.page.getByRole('heading', { name: 'Mock Trading' }).waitFor();
   },
   async error(app) {
     await app.failRequests('/v1/mock/account');
-    await openSignedInTab(app);
+    await openDemoRoute(app, 'Trade');
     await app.page.getByRole('button', { name: 'Retry' }).waitFor();
   },
   async offline(app) {
     await openDemoAccount(app);
-    await app.setOnline(false);
-    await app.page.getByText('You’re offline').last().waitFor();
+    await goOffline(app);
   },
 };
