@@ -19,6 +19,27 @@ export const scenes: Scenes = {
     await openDemoWatchlist(app);
     await pressButton(app, 'Reorder');
   },
+  async firstCoin(app) {
+    await scenes.empty(app);
+    await pressButton(app, 'Add Bitcoin to watchlist');
+    await app.page.getByTestId('watchlist-row-bitcoin').waitFor();
+  },
+  async empty(app) {
+    await app.signUp();
+    await openWatchlist(app);
+    await app.page.getByText('Well-known coins').waitFor();
+  },
+  async addCoins(app) {
+    await openDemoWatchlist(app);
+    await pressButton(app, 'Add coins');
+    await app.page.getByTestId('coin-option-bitcoin').click({ trial: true });
+  },
+  async loading(app) {
+    await app.signUp();
+    await app.hangRequests('/v1/watchlist');
+    await openWatchlist(app);
+    await app.page.getByTestId('watchlist-screen').waitFor();
+  },
   async guest(app) {
     await openWatchlist(app);
     await app.page.getByText('Well-known coins').waitFor();

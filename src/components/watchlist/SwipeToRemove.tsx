@@ -11,13 +11,25 @@ const REMOVAL_DISTANCE = 96;
 type SwipeToRemoveProps = {
   isEnabled: boolean;
   onRemove: () => void;
-  /** Receives whether a swipe is under way, during which the row must not take a press. */
-  children: (isSwiping: boolean) => ReactNode;
+  /** Receives whether the latest touch became a swipe, in which case its release is not a press. */
+  children: (isSwipeTouch: boolean) => ReactNode;
 };
 
 export function SwipeToRemove({ isEnabled, onRemove, children }: SwipeToRemoveProps) {
   const { t } = useTranslation();
   const [isSwiping, setIsSwiping] = useState(false);
+  // Reset by the next touch: onSwipeableClose can precede the release, and is not called for a canceled swipe.
+  const [isSwipeTouch, setIsSwipeTouch] = useState(false);
+
+  function handleTouchStart() {
+    setIsSwipeTouch(false);
+    return false;
+  }
+
+  function handleSwipeStart() {
+    setIsSwiping(true);
+    setIsSwipeTouch(true);
+  }
 
   const renderBackdrop = () => (
     <View aria-hidden style={[styles.backdrop, isSwiping && styles.visibleBackdrop]}>
@@ -38,11 +50,11 @@ export function SwipeToRemove({ isEnabled, onRemove, children }: SwipeToRemovePr
       rightThreshold={REMOVAL_DISTANCE}
       overshootRight={false}
       renderRightActions={renderBackdrop}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={onRemove}
     >
-      {children(isSwiping)}
+      <View onStartShouldSetResponderCapture={handleTouchStart}>{children(isSwipeTouch)}</View>
     </ReanimatedSwipeable>
   );
 }

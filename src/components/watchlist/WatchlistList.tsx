@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../app/useServices';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { AppText, PullToRefresh, TextButton, useBottomPadding } from '../common';
 import { StalePricesBanner } from '../markets/StalePricesBanner';
 import { QueueBanners } from '../writeQueue/QueueBanners';
+import { SuggestedCoins } from './SuggestedCoins';
 import { useWatchlistActions } from './useWatchlistActions';
 import { DRAG_DELAY_MS, WatchlistRow } from './WatchlistRow';
 import { WatchlistSummary } from './WatchlistSummary';
@@ -42,21 +43,24 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
     [coinIds, haptics, reorderCoins],
   );
 
+  const hasSeveralCoins = coinIds.length > 1;
   const header = (
     <View style={styles.header}>
       <View style={styles.cards}>
         <StalePricesBanner />
         <QueueBanners area="watchlist" />
-        <WatchlistSummary coinIds={coinIds} />
+        {hasSeveralCoins && <WatchlistSummary coinIds={coinIds} />}
       </View>
       <View style={styles.toolbar}>
         <AppText variant="bodySmall" color="textTertiary" style={styles.caption}>
           {isReordering ? t('watchlist.dragHint') : t('watchlist.count', { count: coinIds.length })}
         </AppText>
-        <TextButton
-          label={t(isReordering ? 'common.done' : 'watchlist.reorder')}
-          onPress={() => setIsReordering(!isReordering)}
-        />
+        {(hasSeveralCoins || isReordering) && (
+          <TextButton
+            label={t(isReordering ? 'common.done' : 'watchlist.reorder')}
+            onPress={() => setIsReordering(!isReordering)}
+          />
+        )}
       </View>
     </View>
   );
@@ -81,6 +85,7 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
       // Outside reorder mode, the delay leaves quick movements to the swipe and to pull-to-refresh.
       panActivateAfterLongPress={isReordering ? 0 : PAN_DELAY_MS}
       ListHeaderComponent={header}
+      ListFooterComponent={isReordering ? null : <SuggestedCoins style={styles.footer} />}
       refreshControl={<PullToRefresh enabled={!isReordering && !isDragging} onRefresh={onRefresh} />}
       contentContainerStyle={{ paddingBottom }}
       indicatorStyle="white"
@@ -91,6 +96,7 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.screen },
   cards: { gap: spacing.md },
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  toolbar: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   caption: { flex: 1 },
+  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.lg },
 });

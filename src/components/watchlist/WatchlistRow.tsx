@@ -37,7 +37,7 @@ export const WatchlistRow = memo(function WatchlistRow({
   const { formatSignedPercent, formatUsdPrice } = useFormatters();
   const { haptics } = useServices();
   const navigation = useNavigation();
-  const drag = useReorderableDrag();
+  const activateDrag = useReorderableDrag();
   const coin = useCoin(coinId);
   const isWaiting = useAppSelector((state) => selectIsWatchItemWaiting(state, coinId));
   const isStale = useAppSelector((state) => isStaleInSnapshot(state.marketData, coinId));
@@ -51,33 +51,37 @@ export const WatchlistRow = memo(function WatchlistRow({
   ];
 
   const actions = [
-    { name: 'moveUp', label: t('watchlist.moveUp'), run: () => onMove({ from: index, to: index - 1 }) },
-    { name: 'moveDown', label: t('watchlist.moveDown'), run: () => onMove({ from: index, to: index + 1 }) },
-    { name: 'remove', label: t('common.remove'), run: () => onRemove(coinId) },
+    { name: 'moveUp', label: t('watchlist.moveUp'), runAction: () => onMove({ from: index, to: index - 1 }) },
+    {
+      name: 'moveDown',
+      label: t('watchlist.moveDown'),
+      runAction: () => onMove({ from: index, to: index + 1 }),
+    },
+    { name: 'remove', label: t('common.remove'), runAction: () => onRemove(coinId) },
   ];
   const actionProps = {
     accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
-      actions.find((action) => action.name === nativeEvent.actionName)?.run(),
+      actions.find((action) => action.name === nativeEvent.actionName)?.runAction(),
   };
 
   function startDrag() {
     haptics.trigger('impact');
-    drag();
+    activateDrag();
   }
 
   return (
     <SwipeToRemove isEnabled={!isReordering} onRemove={() => onRemove(coinId)}>
-      {(isSwiping) => (
+      {(isSwipeTouch) => (
         <View style={styles.surface}>
           <View style={styles.row}>
             <Touchable
               {...actionProps}
               accessibilityLabel={labelParts.filter(Boolean).join(', ')}
               onPress={
-                isSwiping || isReordering ? undefined : () => navigation.navigate('CoinDetail', { coinId })
+                isSwipeTouch || isReordering ? undefined : () => navigation.navigate('CoinDetail', { coinId })
               }
-              onLongPress={isSwiping ? undefined : startDrag}
+              onLongPress={isSwipeTouch ? undefined : startDrag}
               delayLongPress={DRAG_DELAY_MS}
               style={styles.content}
               testID={`watchlist-row-${coinId}`}

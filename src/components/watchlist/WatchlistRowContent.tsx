@@ -1,8 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MarketCoin } from '../../store/market';
-import { NARROW_WINDOW_WIDTH } from '../../theme';
-import { AppText, ChangeBadge, CoinLogo, getChangeColor, PriceText, Sparkline, Tag } from '../common';
+import {
+  AppText,
+  ChangeBadge,
+  CoinLogo,
+  getChangeColor,
+  PriceText,
+  Sparkline,
+  Tag,
+  useIsNarrowLayout,
+} from '../common';
 import { getWaitingTag } from '../writeQueue/getWaitingTag';
 
 type WatchlistRowContentProps = {
@@ -22,8 +30,8 @@ export function WatchlistRowContent({
   isCompact,
 }: WatchlistRowContentProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasSparkline = !isCompact && !isWaiting && width / fontScale >= NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
+  const hasSparkline = !isCompact && !isWaiting && !isNarrow;
   const symbol = coin?.symbol ?? coinId;
 
   return (

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoins, type MarketCoin } from '../../store/market';
 import { spacing } from '../../theme';
-import { AppText, Card, getChangeColor, SignedText, StatCell, StatGroup } from '../common';
-import { useIsNarrowLayout } from '../progress/useIsNarrowLayout';
+import { AppText, Card, getChangeColor, SignedText, StatCell, StatGroup, useIsNarrowLayout } from '../common';
 
 const getChangePct = (coin: MarketCoin) => coin.change24hPct;
 

@@ -46,12 +46,12 @@ export function useWatchlistActions() {
       if (index < 0) return;
       haptics.trigger('selection');
       void submitOperation({ type: 'removeWatchItem', coinId });
-      const undo = () => {
+      const undoRemoval = () => {
         if (store.getState().session.generation === state.session.generation) restoreCoin(coinId, index);
       };
       showToast({
         message: t('watchlist.removed', { symbol: state.marketData.coinsById[coinId]?.symbol ?? coinId }),
-        action: { label: t('common.undo'), onPress: undo },
+        action: { label: t('common.undo'), onPress: undoRemoval },
       });
     }
 

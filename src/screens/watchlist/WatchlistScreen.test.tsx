@@ -9,8 +9,8 @@ import { WatchlistScreen } from './WatchlistScreen';
 async function renderWatchlist(coinIds: string[]) {
   const device = createFakeDevice();
   const server = installFakePortfolio(device, { coinIds });
-  await renderScreen(WatchlistScreen, { device, user: createUser() });
-  return { device, server };
+  const { onNavigate } = await renderScreen(WatchlistScreen, { device, user: createUser() });
+  return { device, server, onNavigate };
 }
 
 async function runRowAction(coinId: string, actionName: string) {
@@ -25,6 +25,39 @@ it('summarizes the average, best and worst 24-hour change', async () => {
   expect(screen.getByTestId('watchlist-summary')).toHaveTextContent(
     'Average 24h+1.00%BestBTC +4.00%WorstETH −2.00%',
   );
+});
+
+it('has no summary and no Reorder for a single coin', async () => {
+  await renderWatchlist(['bitcoin']);
+  expect([screen.queryByTestId('watchlist-summary'), screen.queryByText('Reorder')]).toEqual([null, null]);
+});
+
+it('keeps suggesting the other well-known coins after the first star', async () => {
+  await renderWatchlist(['bitcoin']);
+  expect(screen.getByRole('button', { name: 'Add Ethereum to watchlist' })).toBeOnTheScreen();
+});
+
+describe('after a swipe that is dragged back', () => {
+  async function renderSwipedRow() {
+    const { onNavigate } = await renderWatchlist(['bitcoin']);
+    const row = screen.getByTestId('watchlist-row-bitcoin');
+    fireEvent(row, 'swipeableOpenStartDrag');
+    fireEvent(row, 'swipeableClose');
+    return { row, onNavigate };
+  }
+
+  it('does not open the coin on release', async () => {
+    const { row, onNavigate } = await renderSwipedRow();
+    fireEvent.press(row);
+    expect(onNavigate).not.toHaveBeenCalled();
+  });
+
+  it('opens the coin on the next touch', async () => {
+    const { row, onNavigate } = await renderSwipedRow();
+    fireEvent(row, 'startShouldSetResponderCapture');
+    fireEvent.press(row);
+    expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'CoinDetail' }));
+  });
 });
 
 it('moves a coin with an accessibility action', async () => {

@@ -28,7 +28,7 @@ export function WatchlistScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const requireAccount = useRequireAccount();
-  const refresh = useUserDataRefresh();
+  const refreshUserData = useUserDataRefresh();
   const { toggleCoin } = useWatchlistActions();
   const coinIds = useAppSelector(selectWatchedCoinIds);
   const isLoaded = useAppSelector(selectIsWatchlistLoaded);
@@ -38,13 +38,16 @@ export function WatchlistScreen() {
   function renderBody() {
     if (!user)
       return (
-        <EmptyWatchlist onSignIn={() => requireAccount(t('watchlist.signInReason'))} onRefresh={refresh} />
+        <EmptyWatchlist
+          onSignIn={() => requireAccount(t('watchlist.signInReason'))}
+          onRefresh={refreshUserData}
+        />
       );
     if (!isLoaded) return <SyncPlaceholder area="watchlist" cardHeights={[64]} />;
     return coinIds.length > 0 ? (
-      <WatchlistList coinIds={coinIds} onRefresh={refresh} />
+      <WatchlistList coinIds={coinIds} onRefresh={refreshUserData} />
     ) : (
-      <EmptyWatchlist onRefresh={refresh} />
+      <EmptyWatchlist onRefresh={refreshUserData} />
     );
   }
 
