@@ -2,6 +2,8 @@ import type { AppDriver } from '../support/AppDriver';
 import { chooseCsvFile, pressButton, putTransaction, submitTransactionForm } from '../support/portfolio';
 import type { Scenes } from '../support/scenes';
 
+const BINANCE_HEADER = 'Date(UTC),Pair,Side,Price,Executed,Amount';
+
 const formatPastDate = (dayCount: number) =>
   new Date(Date.now() - dayCount * 86_400_000).toISOString().slice(0, 10);
 
@@ -29,6 +31,13 @@ async function openImport(app: AppDriver) {
   await app.start();
   await app.navigate('PortfolioImport');
   await app.page.getByTestId('import-screen').waitFor();
+}
+
+async function openNewPortfolio(app: AppDriver) {
+  await app.signUp();
+  await putTransaction(app);
+  await openPortfolio(app);
+  await app.page.getByTestId('allocation-card').waitFor();
 }
 
 export const scenes: Scenes = {
@@ -60,10 +69,7 @@ export const scenes: Scenes = {
     await app.page.getByTestId('portfolio-chart').waitFor();
   },
   async queue(app) {
-    await app.signUp();
-    await putTransaction(app);
-    await openPortfolio(app);
-    await app.page.getByTestId('allocation-card').waitFor();
+    await openNewPortfolio(app);
     await app.setOnline(false);
     for (const [coinId, side] of [
       ['ethereum', 'Sell'],
@@ -80,6 +86,19 @@ export const scenes: Scenes = {
     await app.setOnline(true);
     await app.page.getByTestId('refused-write').waitFor();
     await app.page.getByTestId('toast').waitFor({ state: 'hidden' });
+  },
+  async offline(app) {
+    await app.failRequests('/v1/portfolio/history');
+    await openNewPortfolio(app);
+    await app.page.getByRole('button', { name: 'Retry' }).waitFor();
+    await app.setOnline(false);
+    await app.page.getByTestId('stale-prices-banner').waitFor();
+  },
+  async error(app) {
+    await app.signUp();
+    await app.failRequests('/v1/transactions');
+    await openPortfolio(app);
+    await app.page.getByRole('button', { name: 'Retry' }).waitFor();
   },
   async empty(app) {
     await app.signUp();
@@ -101,6 +120,20 @@ export const scenes: Scenes = {
     await app.navigate('Holding', { coinId: 'solana' });
     await app.page.getByTestId('average-cost').waitFor();
   },
+  async holdingSoldOut(app) {
+    await app.signUp();
+    await putTransaction(app);
+    await putTransaction(app, { side: 'sell', priceUsd: '3400', date: '2024-06-12' });
+    await app.start();
+    await app.navigate('Holding', { coinId: 'ethereum' });
+    await app.page.getByText('All sold').waitFor();
+  },
+  async holdingEmpty(app) {
+    await app.signInAsDemo();
+    await app.start();
+    await app.navigate('Holding', { coinId: 'dogecoin' });
+    await app.page.getByText('No transactions for this coin').waitFor();
+  },
   async averageCost(app) {
     await scenes.holding(app);
     await app.page.getByRole('button', { name: /Average cost/ }).click();
@@ -110,10 +143,18 @@ export const scenes: Scenes = {
     await app.signUp();
     await app.start();
     await app.navigate('TransactionForm');
+    await app.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+    await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
     await pressButton(app, 'Save');
     await app.page.getByText('Choose a coin.').waitFor();
   },
   formEdit: openDemoTransaction,
+  async formRefused(app) {
+    await openNewPortfolio(app);
+    await app.navigate('TransactionForm', { coinId: 'ethereum' });
+    await submitTransactionForm(app, { side: 'Sell', quantity: '3', priceUsd: '3100' });
+    await app.page.getByTestId('transaction-error').waitFor();
+  },
   async formDelete(app) {
     await openDemoTransaction(app);
     await pressButton(app, 'Delete transaction');
@@ -128,8 +169,23 @@ export const scenes: Scenes = {
       `${time},ETHEUR,BUY,2900,2ETH,5800EUR`,
       `${time},SOLUSDT,SELL,190,4SOL,760USDT`,
     ];
-    await chooseCsvFile(app, ['Date(UTC),Pair,Side,Price,Executed,Amount', ...rows].join('\n'));
+    await chooseCsvFile(app, [BINANCE_HEADER, ...rows].join('\n'));
     await app.page.getByTestId('import-row').first().waitFor();
+  },
+  async importSkipped(app) {
+    await openImport(app);
+    await chooseCsvFile(app, `${BINANCE_HEADER}\n2021-03-10 10:00:00,ETHEUR,BUY,1500,2ETH,3000EUR`);
+    await app.page.getByTestId('skipped-row').waitFor();
+  },
+  async importPrice(app) {
+    await scenes.importSkipped(app);
+    await app.page.getByTestId('skipped-row').click();
+    await app.page.getByText('Use this price').click({ trial: true });
+  },
+  async importError(app) {
+    await openImport(app);
+    await chooseCsvFile(app, 'Name,Age\nAda,36');
+    await app.page.getByTestId('import-error').waitFor();
   },
   async importQuestions(app) {
     await openImport(app);

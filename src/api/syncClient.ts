@@ -35,7 +35,7 @@ function createTransactionRequest({
 
 /** The write queue's requests. They bypass the query cache, because their order matters. Each rejects with a SyncError. */
 export function createSyncClient(sendRequest: SessionClient) {
-  async function send<Result>(request: ApiRequest, schema: z.ZodType<Result>): Promise<Result> {
+  async function fetchParsed<Result>(request: ApiRequest, schema: z.ZodType<Result>): Promise<Result> {
     const { data, error } = await sendRequest(request);
     const result = schema.safeParse(data);
     if (error || !result.success) throw new SyncError(error ?? createClientError('invalid_response'));
@@ -43,14 +43,14 @@ export function createSyncClient(sendRequest: SessionClient) {
   }
 
   return {
-    getWatchlist: () => send({ url: '/v1/watchlist' }, zWatchlist),
-    getPortfolioRevision: () => send({ url: '/v1/portfolio/revision' }, zPortfolioRevision),
+    getWatchlist: () => fetchParsed({ url: '/v1/watchlist' }, zWatchlist),
+    getPortfolioRevision: () => fetchParsed({ url: '/v1/portfolio/revision' }, zPortfolioRevision),
     getTransactionPage: (cursor: string | undefined) =>
-      send({ url: '/v1/transactions', params: { cursor } }, zTransactionPage),
+      fetchParsed({ url: '/v1/transactions', params: { cursor } }, zTransactionPage),
     sendWatchlistWrite: (writeId: string, operation: WatchlistOperation) =>
-      send({ ...createWatchlistRequest(operation), params: { writeId } }, zWatchlist),
+      fetchParsed({ ...createWatchlistRequest(operation), params: { writeId } }, zWatchlist),
     sendTransactionWrite: (writeId: string, operation: TransactionOperation) =>
-      send({ ...createTransactionRequest(operation), params: { writeId } }, zTransactionWriteResult),
+      fetchParsed({ ...createTransactionRequest(operation), params: { writeId } }, zTransactionWriteResult),
   };
 }
 

@@ -5,7 +5,7 @@ import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasWaitingTransaction } from '../../store/portfolio/selectors';
-import { CoinLogo, getChangeColor } from '../common';
+import { CoinLogo, getChangeColor, useIsNarrowLayout } from '../common';
 import { getWaitingTag } from '../writeQueue/getWaitingTag';
 import { PortfolioRow } from './PortfolioRow';
 import { usePrivateFormatters } from './usePrivateFormatters';
@@ -17,36 +17,54 @@ const SIGNIFICANT_DIGIT_COUNT = 8;
 const shortenQuantity = (quantity: Big) =>
   quantity.round(Math.max(0, SIGNIFICANT_DIGIT_COUNT - 1 - quantity.e));
 
-export function HoldingRow({ holding }: { holding: HoldingWithCoin }) {
+/** A narrow row has no room for the average cost, and has room for only one form of the P/L. */
+function useHoldingFigures(holding: HoldingWithCoin) {
   const { t } = useTranslation();
   const { formatSignedPercent, formatUsdPrice } = useFormatters();
   const { formatPnl, formatQuantity, formatSignedUsdAmount, formatUsdAmount } = usePrivateFormatters();
-  const navigation = useNavigation();
-  const { coinId, coin, averageCostUsd, realizedPnlUsd } = holding;
-  const isWaiting = useAppSelector((state) => selectHasWaitingTransaction(state, 'coinId', coinId));
-  const isStale = useAppSelector((state) => isStaleInSnapshot(state.marketData, coinId));
-  // The figure that the list is sorted by has to be visible.
-  const showsDayChange = useAppSelector((state) => state.portfolioDisplay.sortKey === 'change24h');
-  const symbol = coin?.symbol ?? coinId;
+  const isNarrow = useIsNarrowLayout();
+  const sortKey = useAppSelector((state) => state.portfolioDisplay.sortKey);
+  const { coin, averageCostUsd, pnlUsd, pnlPct, realizedPnlUsd } = holding;
 
-  const figures = averageCostUsd
-    ? {
-        subtitle: t('portfolio.row.quantityAndAverage', {
-          quantity: formatQuantity(shortenQuantity(holding.quantity)),
+  // The figure that the list is sorted by has to be visible.
+  function formatChange() {
+    if (sortKey === 'change24h')
+      return t('portfolio.row.dayChange', { change: formatSignedPercent(coin?.change24hPct) });
+    if (!isNarrow) return formatPnl(holding);
+    return sortKey === 'pnl' || pnlPct === null ? formatSignedUsdAmount(pnlUsd) : formatSignedPercent(pnlPct);
+  }
+
+  if (!averageCostUsd) {
+    return {
+      subtitle: t('portfolio.row.sold'),
+      value: formatSignedUsdAmount(realizedPnlUsd),
+      valueColor: getChangeColor(realizedPnlUsd),
+      detail: t('portfolio.realized'),
+    };
+  }
+  const quantity = shortenQuantity(holding.quantity);
+  return {
+    subtitle: isNarrow
+      ? formatQuantity(quantity, coin?.symbol)
+      : t('portfolio.row.quantityAndAverage', {
+          quantity: formatQuantity(quantity),
           average: formatUsdPrice(averageCostUsd),
         }),
-        value: formatUsdAmount(holding.valueUsd),
-        detail: showsDayChange
-          ? t('portfolio.row.dayChange', { change: formatSignedPercent(coin?.change24hPct) })
-          : formatPnl(holding),
-        detailColor: getChangeColor(showsDayChange ? coin?.change24hPct : holding.pnlUsd),
-      }
-    : {
-        subtitle: t('portfolio.row.sold'),
-        value: formatSignedUsdAmount(realizedPnlUsd),
-        valueColor: getChangeColor(realizedPnlUsd),
-        detail: t('portfolio.realized'),
-      };
+    value: formatUsdAmount(holding.valueUsd),
+    detail: formatChange(),
+    detailColor: getChangeColor(sortKey === 'change24h' ? coin?.change24hPct : pnlUsd),
+  };
+}
+
+export function HoldingRow({ holding }: { holding: HoldingWithCoin }) {
+  const { t } = useTranslation();
+  const { formatUsdPrice } = useFormatters();
+  const navigation = useNavigation();
+  const figures = useHoldingFigures(holding);
+  const { coinId, coin, averageCostUsd } = holding;
+  const isWaiting = useAppSelector((state) => selectHasWaitingTransaction(state, 'coinId', coinId));
+  const isStale = useAppSelector((state) => isStaleInSnapshot(state.marketData, coinId));
+  const symbol = coin?.symbol ?? coinId;
 
   return (
     <PortfolioRow

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { PortfolioSummary } from '../../domain/portfolio/valuation';
 import { AppText, getChangeColor, StatCell, StatGroup } from '../common';
+import { PnlCaption } from './PnlCaption';
 import { TotalCard } from './TotalCard';
 import { usePrivateFormatters } from './usePrivateFormatters';
 import { ValueHistoryChart } from './ValueHistoryChart';
@@ -11,7 +12,11 @@ export function PortfolioSummaryCard({ summary }: { summary: PortfolioSummary })
   const { valueUsd, pnlUsd, pnlPct, costBasisUsd, realizedPnlUsd, change24hUsd, unquotedCount } = summary;
 
   return (
-    <TotalCard label={t('portfolio.totalValue')} valueUsd={valueUsd} pnlUsd={pnlUsd} pnlPct={pnlPct}>
+    <TotalCard
+      label={t('portfolio.totalValue')}
+      value={formatUsdAmount(valueUsd)}
+      caption={<PnlCaption pnlUsd={pnlUsd} pnlPct={pnlPct} />}
+    >
       {unquotedCount > 0 && (
         <AppText variant="bodySmall" color="accent">
           {t('portfolio.unquoted', { count: unquotedCount })}

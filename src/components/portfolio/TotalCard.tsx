@@ -3,12 +3,10 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { OptionalNumeric } from '../../i18n/digits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { amountVisibilityToggled } from '../../store/portfolio/portfolioDisplaySlice';
-import { colors, sizes, spacing, type TextVariant } from '../../theme';
-import { AppText, Card, SignedText, Touchable } from '../common';
-import { usePrivateFormatters } from './usePrivateFormatters';
+import { colors, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
+import { AppText, Card, Touchable } from '../common';
 
 // The longest amounts that fit one line of a 320-point screen in each text variant.
 const MAX_DISPLAY_LENGTH = 13;
@@ -21,20 +19,19 @@ function getAmountVariant({ length }: string): TextVariant {
 
 type TotalCardProps = {
   label: string;
-  valueUsd: OptionalNumeric;
-  pnlUsd: OptionalNumeric;
-  pnlPct: number | null;
+  value: string;
+  valueColor?: ColorName;
+  /** The line under the value. */
+  caption: ReactNode;
   children?: ReactNode;
 };
 
-/** A value with its P/L, under a label that hides and shows all amounts. */
-export function TotalCard({ label, valueUsd, pnlUsd, pnlPct, children }: TotalCardProps) {
+/** A large amount, under a label that hides and shows all amounts. */
+export function TotalCard({ label, value, valueColor, caption, children }: TotalCardProps) {
   const { t } = useTranslation();
-  const { formatPnl, formatUsdAmount } = usePrivateFormatters();
   const dispatch = useAppDispatch();
   const areAmountsHidden = useAppSelector((state) => state.portfolioDisplay.areAmountsHidden);
   const EyeIcon = areAmountsHidden ? EyeOff : Eye;
-  const value = formatUsdAmount(valueUsd);
 
   return (
     <Card variant="gold" style={styles.card}>
@@ -52,17 +49,13 @@ export function TotalCard({ label, valueUsd, pnlUsd, pnlPct, children }: TotalCa
         <AppText
           variant={getAmountVariant(value)}
           accessibilityLabel={`${label}, ${value}`}
+          color={valueColor}
           isNumeric
           testID="total-value"
         >
           {value}
         </AppText>
-        <View accessible style={styles.pnl}>
-          <SignedText value={pnlUsd} weight="medium" testID="total-pnl">
-            {formatPnl({ pnlUsd, pnlPct })}
-          </SignedText>
-          <AppText color="textTertiary">{t('portfolio.totalPnl')}</AppText>
-        </View>
+        {caption}
       </View>
       {children}
     </Card>
@@ -80,5 +73,4 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     paddingTop: spacing.xs,
   },
-  pnl: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: 2 },
 });

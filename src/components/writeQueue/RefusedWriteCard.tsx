@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { translateError } from '../../api/apiError';
@@ -13,7 +14,7 @@ import {
 } from '../../store/writeQueue/queuedWrite';
 import { discardWrite } from '../../store/writeQueue/submitWrite';
 import { colors, getTint, radii, spacing } from '../../theme';
-import { AppText, TextButton } from '../common';
+import { AppText, ConfirmDialog, TextButton } from '../common';
 import { usePrivateFormatters } from '../portfolio/usePrivateFormatters';
 
 function getCoinId(operation: WriteOperation): string | undefined {
@@ -27,6 +28,9 @@ export function RefusedWriteCard({ write: { id, operation, refusal } }: { write:
   const { formatQuantity } = usePrivateFormatters();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasTypedInput = operation.type === 'saveTransaction';
+  const discardRefusedWrite = () => void dispatch(discardWrite(id));
   const coinId = getCoinId(operation);
   const symbol = useCoin(coinId)?.symbol ?? coinId ?? '';
   const change = isTransactionOperation(operation)
@@ -48,7 +52,7 @@ export function RefusedWriteCard({ write: { id, operation, refusal } }: { write:
           </AppText>
         </View>
         <View style={styles.actions}>
-          {operation.type === 'saveTransaction' && (
+          {hasTypedInput && (
             <TextButton
               label={t('common.edit')}
               onPress={() => navigation.navigate('TransactionForm', { refusedWriteId: id })}
@@ -57,10 +61,19 @@ export function RefusedWriteCard({ write: { id, operation, refusal } }: { write:
           <TextButton
             label={t('queue.discard')}
             color="negative"
-            onPress={() => void dispatch(discardWrite(id))}
+            onPress={hasTypedInput ? () => setIsConfirming(true) : discardRefusedWrite}
           />
         </View>
       </View>
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={t('common.discard.title')}
+        message={t('queue.refusedTitle', { change })}
+        confirmLabel={t('queue.discard')}
+        isDestructive
+        onConfirm={discardRefusedWrite}
+        onCancel={() => setIsConfirming(false)}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/apiError';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSyncError } from '../../store/writeQueue/selectors';
-import { synchronizeAndRefresh } from '../../store/writeQueue/synchronize';
+import { synchronizeUserData } from '../../store/writeQueue/synchronize';
 import { spacing } from '../../theme';
 import { ErrorState, ScreenScroll, Skeleton, SkeletonGroup, SkeletonRows } from '../common';
 import { QueueBanners } from './QueueBanners';
@@ -19,7 +19,7 @@ export function SyncPlaceholder({ area, cardHeights }: SyncPlaceholderProps) {
     <ScreenScroll>
       <QueueBanners area={area} />
       {error ? (
-        <ErrorState message={translateError(error, t)} onRetry={() => dispatch(synchronizeAndRefresh())} />
+        <ErrorState message={translateError(error, t)} onRetry={() => dispatch(synchronizeUserData())} />
       ) : (
         <SkeletonGroup style={{ gap: spacing.md }}>
           {cardHeights.map((height) => (

@@ -17,8 +17,7 @@ import {
 } from '../../components/common';
 import { CoinIcon } from '../../components/markets/CoinIcon';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
-import { HoldingDetails } from '../../components/portfolio/HoldingDetails';
-import { TotalCard } from '../../components/portfolio/TotalCard';
+import { HoldingSummary } from '../../components/portfolio/HoldingSummary';
 import { TransactionRow } from '../../components/portfolio/TransactionRow';
 import { useValuedHolding } from '../../components/portfolio/useValuedHoldings';
 import { QueueBanners } from '../../components/writeQueue/QueueBanners';
@@ -38,7 +37,7 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const requireAccount = useRequireAccount();
-  const refresh = useUserDataRefresh();
+  const refreshUserData = useUserDataRefresh();
   const coin = useCoin(coinId);
   const holding = useValuedHolding(coinId);
   const transactions = useAppSelector((state) => selectTransactionsByCoinId(state).get(coinId));
@@ -50,13 +49,7 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
       <QueueBanners area="portfolio" />
       {holding && (
         <>
-          <TotalCard
-            label={t('portfolio.yourHolding')}
-            valueUsd={holding.valueUsd}
-            pnlUsd={holding.pnlUsd}
-            pnlPct={holding.pnlPct}
-          />
-          <HoldingDetails holding={holding} />
+          <HoldingSummary holding={holding} />
           <SectionHeader title={t('portfolio.transactions')} caption={formatNumber(transactions?.length)} />
         </>
       )}
@@ -84,8 +77,14 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TransactionRow transaction={item} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyNotice icon={Wallet} title={t('portfolio.holding.empty')} />}
-        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        ListEmptyComponent={
+          <EmptyNotice
+            icon={Wallet}
+            title={t('portfolio.holding.empty')}
+            message={t('portfolio.holding.emptyMessage')}
+          />
+        }
+        refreshControl={<PullToRefresh onRefresh={refreshUserData} />}
       />
       <StickyFooter>
         <Button

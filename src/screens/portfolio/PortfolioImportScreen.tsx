@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import type { ImportPreview } from '../../api/generated';
 import {
+  AppText,
   Banner,
   Button,
   ScreenContainer,
@@ -18,7 +19,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 export function PortfolioImportScreen({ navigation }: RootScreenProps<'PortfolioImport'>) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { draft, errorMessage, isBusy, chooseFile, changeAnswers, commit } = useCsvImport((count) => {
+  const { draft, errorMessage, isBusy, chooseFile, changeAnswers, commitImport } = useCsvImport((count) => {
     showToast({
       tone: 'success',
       message: t('portfolio.import.added', { count, total: formatNumber(count) }),
@@ -26,12 +27,29 @@ export function PortfolioImportScreen({ navigation }: RootScreenProps<'Portfolio
     if (navigation.isFocused()) navigation.goBack();
   });
 
-  function getCommitProps({ addedRows, skippedRows }: ImportPreview) {
+  function renderPreviewAction({ addedRows, skippedRows }: ImportPreview) {
     const count = addedRows.length;
     if (skippedRows.some(({ reason }) => reason === 'needs_answer'))
-      return { label: t('portfolio.import.answerFirst'), disabled: true };
-    if (count === 0) return { label: t('portfolio.import.nothingToAdd'), disabled: true };
-    return { label: t('portfolio.import.commit', { count, total: formatNumber(count) }) };
+      return (
+        <Button
+          label={t('portfolio.import.answerFirst')}
+          disabled
+          isLoading={isBusy}
+          onPress={commitImport}
+        />
+      );
+    if (count > 0) {
+      const label = t('portfolio.import.commit', { count, total: formatNumber(count) });
+      return <Button label={label} isLoading={isBusy} onPress={commitImport} />;
+    }
+    return (
+      <>
+        <AppText variant="bodySmall" color="textSecondary" align="center">
+          {t('portfolio.import.nothingToAdd')}
+        </AppText>
+        <Button label={t('common.done')} variant="secondary" isLoading={isBusy} onPress={navigation.goBack} />
+      </>
+    );
   }
 
   return (
@@ -47,7 +65,7 @@ export function PortfolioImportScreen({ navigation }: RootScreenProps<'Portfolio
           <Banner icon={CircleAlert} color="negative" message={errorMessage} testID="import-error" />
         )}
         {draft ? (
-          <Button {...getCommitProps(draft.preview)} isLoading={isBusy} onPress={commit} />
+          renderPreviewAction(draft.preview)
         ) : (
           <Button label={t('portfolio.import.chooseFile')} isLoading={isBusy} onPress={chooseFile} />
         )}

@@ -30,7 +30,7 @@ import { selectWrites } from '../../store/writeQueue/selectors';
 import { discardWrite } from '../../store/writeQueue/submitWrite';
 
 /** `draft` is what the form starts from, and `recorded` is the transaction that it replaces. */
-function findSubject(
+function findEditTarget(
   state: RootState,
   { transactionId, refusedWriteId }: RootRouteParams['TransactionForm'] = {},
 ) {
@@ -47,7 +47,7 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
   const dispatch = useAppDispatch();
   const store = useAppStore();
   // Read once, because saving changes the store while the form is still on screen.
-  const [{ id, recorded, draft }] = useState(() => findSubject(store.getState(), params));
+  const [{ id, recorded, draft }] = useState(() => findEditTarget(store.getState(), params));
   const { form, today, hasChanges } = useTransactionForm(draft, params?.coinId);
   const { errors, isSubmitting } = form.formState;
   const [isFinished, setIsFinished] = useState(false);
@@ -68,7 +68,7 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
     setIsFinished(true);
   }
 
-  const saveTransaction = form.handleSubmit(async (fields) => {
+  const saveTransaction = form.handleSubmit(async ({ isPricePrefilled: _isPricePrefilled, ...fields }) => {
     const isPriceEstimated =
       draft !== undefined && draft.isPriceEstimated && draft.priceUsd === fields.priceUsd;
     const outcome = await dispatch(
@@ -96,7 +96,7 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
       />
       <ScreenScroll isForm>
         <FormProvider {...form}>
-          <TransactionFields transactionId={id} today={today} isPricePrefilled={!draft} />
+          <TransactionFields transactionId={id} today={today} />
         </FormProvider>
       </ScreenScroll>
       <StickyFooter>

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { Path } from 'react-native-svg';
 import { createUser } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeApi';
@@ -10,6 +11,7 @@ import { refreshMarket } from '../../store/market';
 import { selectWrites } from '../../store/writeQueue/selectors';
 import { submitWrite } from '../../store/writeQueue/submitWrite';
 import { synchronize } from '../../store/writeQueue/synchronize';
+import { HoldingScreen } from './HoldingScreen';
 import { PortfolioImportScreen } from './PortfolioImportScreen';
 import { PortfolioScreen } from './PortfolioScreen';
 import { TransactionFormScreen } from './TransactionFormScreen';
@@ -119,7 +121,40 @@ describe('Portfolio', () => {
     await renderScreen(PortfolioScreen, context);
     expect(screen.getByTestId('refused-write')).toHaveTextContent(/Sell 1.5\sETH.*You hold less\./);
     await pressButton('Discard');
+    fireEvent.press(
+      within(screen.getByLabelText('Discard your changes?')).getByRole('button', { name: 'Discard' }),
+    );
+    await act(flushPromises);
     expect(screen.queryByTestId('refused-write')).toBeNull();
+  });
+
+  it('keeps a refused transaction when discarding it is canceled', async () => {
+    const context = await setUpDevice();
+    await queueRefusedSell(context);
+    await renderScreen(PortfolioScreen, context);
+    await pressButton('Discard');
+    await pressButton('Cancel');
+    expect(selectWrites(context.store.getState())).toHaveLength(1);
+  });
+
+  it('shows only the quantity and the P/L percent in a narrow holding row', async () => {
+    const windowSize = Dimensions.get('window');
+    Dimensions.set({ window: { ...windowSize, width: 320, fontScale: 1 } });
+    await renderScreen(PortfolioScreen, await setUpDevice());
+    const rowLabel = screen.getByTestId('holding-row-ethereum').props.accessibilityLabel;
+    act(() => Dimensions.set({ window: windowSize }));
+    expect(rowLabel).toMatch(/^ETH, 2\sETH, \$6,000\.00, \+50\.00%$/);
+  });
+});
+
+describe('Holding', () => {
+  it('shows the realized P/L as the total of a sold-out holding', async () => {
+    const { device } = await setUpDevice([
+      createTransaction(),
+      createTransaction({ side: 'sell', priceUsd: '2400' }),
+    ]);
+    await renderScreen(HoldingScreen, { device, params: { coinId: 'ethereum' } });
+    expect(screen.getByTestId('total-value')).toHaveAccessibleName('Realised P/L, +$800.00');
   });
 });
 
@@ -145,6 +180,31 @@ describe('the transaction form', () => {
     await screen.findByDisplayValue('2950.5');
     await pickDate('2015-05-01');
     expect(screen.getByTestId('price-field')).toHaveDisplayValue('');
+  });
+
+  it('says that a date has no market price', async () => {
+    const context = await setUpDevice();
+    context.device.api.on('GET /v1/coins/:id/price', { date: '2015-05-01', priceUsd: null });
+    await renderForm(context);
+    await pickDate('2015-05-01');
+    expect(await screen.findByText(/No market price for this date/)).toBeOnTheScreen();
+  });
+
+  it('opens the coin picker when no coin is given', async () => {
+    await renderForm(await setUpDevice(), {});
+    expect(screen.getByTestId('coin-option-bitcoin')).toBeOnTheScreen();
+  });
+
+  it('removes a refusal when the quantity changes', async () => {
+    const context = await setUpDevice();
+    context.device.setOnline(false);
+    await renderForm(context);
+    fireEvent.press(screen.getByRole('tab', { name: 'Sell' }));
+    fireEvent.changeText(screen.getByTestId('quantity-field'), '3');
+    await pressButton('Save');
+    expect(screen.getByTestId('transaction-error')).toBeOnTheScreen();
+    await pressButton('Max');
+    expect(screen.queryByTestId('transaction-error')).toBeNull();
   });
 
   it('keeps a typed price when the date changes', async () => {
@@ -191,16 +251,45 @@ describe('the transaction form', () => {
   });
 });
 
-it('refuses a file over 25 MB without reading it', async () => {
-  const { device } = await setUpDevice();
-  const readBase64 = jest.fn();
-  device.services.documentPicker.pickCsvDocument.mockResolvedValue({
-    name: 'large.csv',
-    sizeBytes: 27e6,
-    readBase64,
+describe('Import CSV', () => {
+  it('refuses a file over 25 MB without reading it', async () => {
+    const { device } = await setUpDevice();
+    const readBase64 = jest.fn();
+    device.services.documentPicker.pickCsvDocument.mockResolvedValue({
+      name: 'large.csv',
+      sizeBytes: 27e6,
+      readBase64,
+    });
+    await renderScreen(PortfolioImportScreen, { device });
+    await pressButton('Choose file');
+    expect(screen.getByTestId('import-error')).toHaveTextContent(/25 MB/);
+    expect(readBase64).not.toHaveBeenCalled();
   });
-  await renderScreen(PortfolioImportScreen, { device });
-  await pressButton('Choose file');
-  expect(screen.getByTestId('import-error')).toHaveTextContent(/25 MB/);
-  expect(readBase64).not.toHaveBeenCalled();
+
+  it('previews the file again with a price that the user enters', async () => {
+    const { device } = await setUpDevice();
+    const missingPrice = { coinId: 'ethereum', date: '2021-03-10' };
+    device.api.on('POST /v1/portfolio/import-previews', {
+      format: 'binance',
+      dateQuestion: null,
+      numberQuestion: null,
+      coinQuestions: [],
+      addedRows: [],
+      existingRows: [],
+      skippedRows: [{ line: 2, reason: 'no_stored_price', text: 'ETH', missingPrice }],
+      shortenedNoteCount: 0,
+    });
+    device.services.documentPicker.pickCsvDocument.mockResolvedValue({
+      name: 'trades.csv',
+      readBase64: async () => '',
+    });
+    await renderScreen(PortfolioImportScreen, { device });
+    await pressButton('Choose file');
+    await pressButton(/Enter price/);
+    fireEvent.changeText(screen.getByTestId('price-field'), '1,800.50');
+    await pressButton('Use this price');
+    expect(device.api.getRequests('POST /v1/portfolio/import-previews')[1].body.answers).toEqual({
+      prices: [{ ...missingPrice, priceUsd: '1800.5' }],
+    });
+  });
 });

@@ -55,7 +55,7 @@ export function synchronize(): AppThunk<Promise<void>> {
   };
 }
 
-export function synchronizeAndRefresh(): AppThunk<Promise<void>> {
+export function synchronizeUserData(): AppThunk<Promise<void>> {
   return (dispatch) => {
     dispatch(refreshRequested());
     return dispatch(synchronize());

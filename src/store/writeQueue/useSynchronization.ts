@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector, useCurrentUser, useIsForeground, useIsOnline } from '../hooks';
-import { synchronize, synchronizeAndRefresh } from './synchronize';
+import { synchronize, synchronizeUserData } from './synchronize';
 
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -14,7 +14,7 @@ export function useSynchronization(): void {
   const failureCount = useAppSelector((state) => state.writeQueue.failureCount);
 
   useEffect(() => {
-    if (isForeground) void dispatch(synchronizeAndRefresh());
+    if (isForeground) void dispatch(synchronizeUserData());
   }, [dispatch, userId, isOnline, isForeground]);
 
   useEffect(() => {

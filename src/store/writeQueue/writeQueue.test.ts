@@ -14,7 +14,7 @@ import { endSession, startSession } from '../session/sessionThunks';
 import { selectWatchedCoinIds } from '../watchlist/selectors';
 import { selectWrites } from './selectors';
 import { submitWrite } from './submitWrite';
-import { synchronize, synchronizeAndRefresh } from './synchronize';
+import { synchronize, synchronizeUserData } from './synchronize';
 
 const PUT_TRANSACTION = 'PUT /v1/transactions/:id';
 
@@ -175,7 +175,7 @@ describe('the stored history', () => {
     await flushPromises();
     device.services.storage.setItem.mockClear();
     await saveTransaction();
-    await store.dispatch(synchronizeAndRefresh());
+    await store.dispatch(synchronizeUserData());
     expect(
       device.services.storage.setItem.mock.calls.filter(([key]) => key.startsWith('cache/transactions/')),
     ).toHaveLength(2);

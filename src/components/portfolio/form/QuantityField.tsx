@@ -10,7 +10,8 @@ import { selectTransactionsByCoinId } from '../../../store/portfolio/selectors';
 import { spacing } from '../../../theme';
 import { AmountField, AppText, TextButton } from '../../common';
 import { usePrivateFormatters } from '../usePrivateFormatters';
-import { getAmountError, type TransactionFormValues } from './useTransactionForm';
+import { getAmountError } from './amountSchema';
+import type { TransactionFormValues } from './useTransactionForm';
 
 export function QuantityField({ transactionId }: { transactionId: string }) {
   const { t } = useTranslation();

@@ -12,17 +12,17 @@ import { useMyCoinIds } from '../../../store/portfolio/useMyCoinIds';
 import { Card, SegmentedControl, SelectField, TextField, ValueRow } from '../../common';
 import { CoinIcon } from '../../markets/CoinIcon';
 import { CoinPickerSheet } from '../../markets/CoinPickerSheet';
-import { TransactionPriceField } from './TransactionPriceField';
 import { QuantityField } from './QuantityField';
+import { TransactionPriceField } from './TransactionPriceField';
 import { MAX_NOTE_LENGTH, type TransactionFormValues } from './useTransactionForm';
 
 /** The day of Bitcoin's first block; the server refuses earlier dates. */
 const MIN_DATE = '2009-01-03';
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-type TransactionFieldsProps = { transactionId: string; today: string; isPricePrefilled: boolean };
+type TransactionFieldsProps = { transactionId: string; today: string };
 
-export function TransactionFields({ transactionId, today, isPricePrefilled }: TransactionFieldsProps) {
+export function TransactionFields({ transactionId, today }: TransactionFieldsProps) {
   const { t } = useTranslation();
   const { formatDate, formatUsdAmount } = useFormatters();
   const { parseInput } = useDecimalInput();
@@ -35,8 +35,8 @@ export function TransactionFields({ transactionId, today, isPricePrefilled }: Tr
   });
   const coin = useCoin(coinId || undefined);
   const myCoinIds = useMyCoinIds();
-  const [openPicker, setOpenPicker] = useState<'coin' | 'date'>();
-  const closePicker = () => setOpenPicker(undefined);
+  const [openPicker, setOpenPicker] = useState<'coin' | 'date' | null>(coinId ? null : 'coin');
+  const closePicker = () => setOpenPicker(null);
 
   const quantity = parseInput(quantityText);
   const price = parseInput(priceText);
@@ -80,7 +80,7 @@ export function TransactionFields({ transactionId, today, isPricePrefilled }: Tr
         onPress={openDatePicker}
       />
       <QuantityField transactionId={transactionId} />
-      <TransactionPriceField today={today} isInitiallyPrefilled={isPricePrefilled} />
+      <TransactionPriceField today={today} />
       <Card variant="list">
         <ValueRow label={t('portfolio.form.total')} value={formatUsdAmount(totalUsd)} />
       </Card>

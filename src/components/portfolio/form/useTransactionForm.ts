@@ -1,38 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { TFunction } from 'i18next';
-import { useState } from 'react';
-import { useForm, type FieldError } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { Transaction } from '../../../api/generated';
 import { zTransactionInput } from '../../../api/generated/zod.gen';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useServerClock } from '../../../store/hooks';
+import { AMOUNT_ERROR_KEYS, createAmountSchema, type ParseInput } from './amountSchema';
 
 const inputShape = zTransactionInput.shape;
 
 export const MAX_NOTE_LENGTH = inputShape.note.unwrap().maxLength ?? undefined;
 
-// An issue's message is a translation key, so that a shown error follows the language.
-const AMOUNT_ERROR_KEYS = {
-  required: 'common.amount.required',
-  tooManyDigits: 'portfolio.form.tooManyDigits',
-  zero: 'portfolio.form.quantityZero',
-} as const;
-
-/** `AmountField` explains unreadable and ambiguous text itself, in place of this. */
-export function getAmountError(error: FieldError | undefined, t: TFunction): string | undefined {
-  const key = Object.values(AMOUNT_ERROR_KEYS).find((errorKey) => errorKey === error?.message);
-  return key && t(key);
-}
-
-function createFormSchema(parseInput: ReturnType<typeof useDecimalInput>['parseInput']) {
-  const amountSchema = z.string().transform((text, context) => {
-    const input = parseInput(text);
-    if (input.status === 'valid' && inputShape.priceUsd.safeParse(input.value).success) return input.value;
-    context.addIssue(input.status === 'valid' ? AMOUNT_ERROR_KEYS.tooManyDigits : AMOUNT_ERROR_KEYS.required);
-    return z.NEVER;
-  });
+function createFormSchema(parseInput: ParseInput) {
+  const amountSchema = createAmountSchema(parseInput);
   return z.object({
     side: inputShape.side,
     coinId: inputShape.coinId,
@@ -41,6 +23,8 @@ function createFormSchema(parseInput: ReturnType<typeof useDecimalInput>['parseI
       AMOUNT_ERROR_KEYS.zero,
     ),
     priceUsd: amountSchema,
+    /** True while priceUsd follows the market price of coinId and date. */
+    isPricePrefilled: z.boolean(),
     date: inputShape.date,
     note: z.string().trim(),
   });
@@ -60,12 +44,22 @@ export function useTransactionForm(draft: Transaction | undefined, initialCoinId
       coinId: draft?.coinId ?? initialCoinId,
       quantity: draft ? decimalInput.formatInput(draft.quantity) : '',
       priceUsd: draft ? decimalInput.formatInput(draft.priceUsd) : '',
+      isPricePrefilled: !draft,
       date: draft?.date ?? today,
       note: draft?.note ?? '',
     },
   });
 
+  // A refusal describes the values that were submitted, so the user's next change removes it.
+  useEffect(() => {
+    const subscription = form.watch(({ isPricePrefilled }, { name }) => {
+      if (name !== 'priceUsd' || !isPricePrefilled) form.clearErrors('root');
+    });
+    return () => subscription.unsubscribe();
+  }, [form]);
+
   // On a new transaction, a chosen coin and its prefilled price are not worth a question before leaving.
   const { isDirty, dirtyFields } = form.formState;
-  return { form, today, hasChanges: draft ? isDirty : Boolean(dirtyFields.quantity || dirtyFields.note) };
+  const hasTypedInput = Boolean(dirtyFields.quantity || dirtyFields.isPricePrefilled || dirtyFields.note);
+  return { form, today, hasChanges: draft ? isDirty : hasTypedInput };
 }

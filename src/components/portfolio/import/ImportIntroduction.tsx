@@ -1,15 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
-import type { ImportPreview } from '../../../api/generated';
 import { AppText, Card, EmptyNotice, ListRow, Monogram, ScreenScroll } from '../../common';
-
-export const FORMAT_NAMES: Record<ImportPreview['format'], string> = {
-  coinbase: 'Coinbase',
-  binance: 'Binance',
-  kraken: 'Kraken',
-  delta: 'Delta',
-  paperwick: 'Paperwick',
-};
+import { FORMAT_NAMES } from './formatNames';
 
 const FORMATS = ['coinbase', 'binance', 'kraken', 'delta', 'paperwick'] as const;
 

@@ -17,9 +17,10 @@ import {
   TextButton,
   TextTabs,
 } from '../../common';
-import { FORMAT_NAMES } from './ImportIntroduction';
+import { FORMAT_NAMES } from './formatNames';
 import { ImportQuestions } from './ImportQuestions';
 import { ImportedRow, SkippedRow } from './ImportRows';
+import { MissingPriceSheet } from './MissingPriceSheet';
 import type { ImportDraft } from './useCsvImport';
 
 const TABS = ['addedRows', 'skippedRows', 'existingRows'] as const;
@@ -38,6 +39,23 @@ export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPrevi
   const tab = chosenTab ?? TABS.find((name) => preview[name].length > 0) ?? 'addedRows';
   const hasEstimates =
     answers.skipEstimated || preview.addedRows.some(({ isPriceEstimated }) => isPriceEstimated);
+
+  // unpricedRow outlives isPriceSheetOpen, so that the sheet keeps its texts while it closes.
+  const [unpricedRow, setUnpricedRow] = useState<SkippedImportRow>();
+  const [isPriceSheetOpen, setIsPriceSheetOpen] = useState(false);
+
+  function openPriceSheet(row: SkippedImportRow) {
+    // The list stays on this tab after the first row moves to addedRows.
+    setChosenTab('skippedRows');
+    setUnpricedRow(row);
+    setIsPriceSheetOpen(true);
+  }
+
+  function submitPrice(priceUsd: string) {
+    setIsPriceSheetOpen(false);
+    if (unpricedRow?.missingPrice)
+      onAnswer({ prices: [...(answers.prices ?? []), { ...unpricedRow.missingPrice, priceUsd }] });
+  }
 
   const header = (
     <View style={styles.header}>
@@ -66,7 +84,9 @@ export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPrevi
         )}
       </Card>
       <ImportQuestions draft={draft} onAnswer={onAnswer} />
-      <Banner icon={Info} message={t('portfolio.import.feesNote')} />
+      <AppText variant="bodySmall" color="textTertiary">
+        {t('portfolio.import.feesNote')}
+      </AppText>
       {preview.shortenedNoteCount > 0 && (
         <Banner
           icon={Info}
@@ -85,17 +105,34 @@ export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPrevi
   );
 
   return (
-    <RecyclingList<ImportRow | SkippedImportRow>
-      data={preview[tab]}
-      getItemType={() => tab}
-      renderItem={({ item }) => ('reason' in item ? <SkippedRow row={item} /> : <ImportedRow row={item} />)}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <AppText color="textTertiary" align="center" style={styles.empty}>
-          {t('portfolio.import.noRows')}
-        </AppText>
-      }
-    />
+    <>
+      <RecyclingList<ImportRow | SkippedImportRow>
+        data={preview[tab]}
+        getItemType={() => tab}
+        renderItem={({ item }) =>
+          'reason' in item ? (
+            <SkippedRow row={item} onEnterPrice={() => openPriceSheet(item)} />
+          ) : (
+            <ImportedRow row={item} />
+          )
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <AppText color="textTertiary" align="center" style={styles.empty}>
+            {t('portfolio.import.noRows')}
+          </AppText>
+        }
+      />
+      {unpricedRow?.missingPrice && (
+        <MissingPriceSheet
+          isOpen={isPriceSheetOpen}
+          symbol={unpricedRow.text}
+          date={unpricedRow.missingPrice.date}
+          onSubmit={submitPrice}
+          onClose={() => setIsPriceSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }
 

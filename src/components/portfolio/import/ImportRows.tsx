@@ -1,4 +1,5 @@
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import type { ImportRow, SkippedImportRow } from '../../../api/generated';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -22,16 +23,26 @@ export function ImportedRow({ row }: { row: ImportRow }) {
   );
 }
 
-export function SkippedRow({ row: { line, reason, text } }: { row: SkippedImportRow }) {
+type SkippedRowProps = { row: SkippedImportRow; onEnterPrice: () => void };
+
+export function SkippedRow({ row: { line, reason, text, missingPrice }, onEnterPrice }: SkippedRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return (
     <PortfolioRow
-      leading={<IconTile icon={CircleSlash} color="textSecondary" size={sizes.logo} />}
+      leading={
+        missingPrice ? (
+          <CoinIcon coinId={missingPrice.coinId} />
+        ) : (
+          <IconTile icon={CircleSlash} color="textSecondary" size={sizes.logo} />
+        )
+      }
       title={t('portfolio.import.line', { line })}
       subtitle={t(`portfolio.import.reasons.${reason}`, {
         text: reason === 'future_date' ? formatDate(text) : text,
       })}
+      tags={missingPrice && [{ label: t('portfolio.import.enterPrice'), color: 'accent', icon: Pencil }]}
+      onPress={missingPrice && onEnterPrice}
       testID="skipped-row"
     />
   );

@@ -5,7 +5,7 @@ import type { ImportAnswers, ImportPreview } from '../../../api/generated';
 import { useCommitImportMutation, usePreviewImportMutation } from '../../../api/portfolioApi';
 import { useServices } from '../../../app/useServices';
 import { useAppDispatch } from '../../../store/hooks';
-import { synchronize, synchronizeAndRefresh } from '../../../store/writeQueue/synchronize';
+import { synchronize, synchronizeUserData } from '../../../store/writeQueue/synchronize';
 import { useOnlineGuard } from '../../common';
 
 /** The server's limit, checked here too so that a large file is refused before it is read. */
@@ -30,12 +30,12 @@ export function useCsvImport(onImported: (addedCount: number) => void) {
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
 
-  async function runStep(step: () => Promise<void>) {
+  async function runStep(executeStep: () => Promise<void>) {
     if (isBusy) return;
     if (!checkOnline(t('portfolio.menu.needsConnection'))) return;
     setIsBusy(true);
     setErrorMessage(undefined);
-    await step().catch((error: unknown) => setErrorMessage(translateError(error, t)));
+    await executeStep().catch((error: unknown) => setErrorMessage(translateError(error, t)));
     setIsBusy(false);
   }
 
@@ -68,7 +68,7 @@ export function useCsvImport(onImported: (addedCount: number) => void) {
       if (parseApiError(error)?.code === 'import_preview_outdated') await loadPreview(currentDraft);
       throw error;
     }
-    await dispatch(synchronizeAndRefresh());
+    await dispatch(synchronizeUserData());
     onImported(preview.addedRows.length);
   }
 
@@ -79,6 +79,6 @@ export function useCsvImport(onImported: (addedCount: number) => void) {
     chooseFile: () => void runStep(chooseFile),
     changeAnswers: (changes: ImportAnswers) =>
       draft && void runStep(() => loadPreview({ ...draft, answers: { ...draft.answers, ...changes } })),
-    commit: () => draft && void runStep(() => commitDraft(draft)),
+    commitImport: () => draft && void runStep(() => commitDraft(draft)),
   };
 }
