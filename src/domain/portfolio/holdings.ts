@@ -13,6 +13,17 @@ export interface Holding {
 
 export const ZERO = new Big('0');
 
+// The most that the API accepts. An amount in USD is the product of two such values, and so has twice as many.
+const FRACTION_DIGIT_COUNT = 20;
+
+/** On Hermes, replaying a long history is ten times as fast with bigint as with Big. */
+function toFixedPoint(decimal: string): bigint {
+  const [integerDigits, fractionDigits = ''] = decimal.split('.');
+  return BigInt(
+    integerDigits + fractionDigits.padEnd(FRACTION_DIGIT_COUNT, '0').slice(0, FRACTION_DIGIT_COUNT),
+  );
+}
+
 /** Oldest first, and buys before sells within one date. */
 export function compareChronologically(
   first: Pick<Transaction, 'date' | 'side'>,
@@ -27,32 +38,29 @@ export function compareChronologically(
  * Returns null when the quantity would be negative on any date.
  */
 export function calculateHolding(transactions: readonly HoldingChange[]): Holding | null {
-  let quantity = ZERO;
-  let costBasisUsd = ZERO;
-  let realizedPnlUsd = ZERO;
+  let quantity = 0n;
+  let costBasisUsd = 0n;
+  let realizedPnlUsd = 0n;
   for (const transaction of [...transactions].sort(compareChronologically)) {
-    const changedQuantity = new Big(transaction.quantity);
-    const totalUsd = changedQuantity.times(transaction.priceUsd);
+    const changedQuantity = toFixedPoint(transaction.quantity);
+    const totalUsd = changedQuantity * toFixedPoint(transaction.priceUsd);
     if (transaction.side === 'buy') {
-      quantity = quantity.plus(changedQuantity);
-      costBasisUsd = costBasisUsd.plus(totalUsd);
+      quantity += changedQuantity;
+      costBasisUsd += totalUsd;
       continue;
     }
-    if (changedQuantity.gt(quantity)) return null;
-    // Division rounds, so the sell that empties a holding takes the exact remainder.
-    const soldCostUsd = changedQuantity.eq(quantity)
-      ? costBasisUsd
-      : costBasisUsd.times(changedQuantity).div(quantity);
-    quantity = quantity.minus(changedQuantity);
-    costBasisUsd = costBasisUsd.minus(soldCostUsd);
-    realizedPnlUsd = realizedPnlUsd.plus(totalUsd).minus(soldCostUsd);
+    if (changedQuantity > quantity) return null;
+    const soldCostUsd = (costBasisUsd * changedQuantity) / quantity;
+    quantity -= changedQuantity;
+    costBasisUsd -= soldCostUsd;
+    realizedPnlUsd += totalUsd - soldCostUsd;
   }
-  return {
-    quantity,
-    costBasisUsd,
-    realizedPnlUsd,
-    averageCostUsd: quantity.gt(ZERO) ? costBasisUsd.div(quantity) : null,
+  const holding = {
+    quantity: new Big(`${quantity}e-${FRACTION_DIGIT_COUNT}`),
+    costBasisUsd: new Big(`${costBasisUsd}e-${2 * FRACTION_DIGIT_COUNT}`),
+    realizedPnlUsd: new Big(`${realizedPnlUsd}e-${2 * FRACTION_DIGIT_COUNT}`),
   };
+  return { ...holding, averageCostUsd: quantity > 0n ? holding.costBasisUsd.div(holding.quantity) : null };
 }
 
 /** The most that a new sell on `date` can take without leaving a later sell uncovered. */

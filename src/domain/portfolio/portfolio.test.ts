@@ -56,6 +56,12 @@ describe('calculateHolding', () => {
     ).toBe('150');
   });
 
+  it('keeps all 20 digits on each side of the decimal point', () => {
+    const quantity = '12345678901234567890.12345678901234567891';
+    const holding = getHolding([createBuy(1, quantity, '0.00000000000000000003')]);
+    expect(holding.costBasisUsd.toFixed()).toBe(new Big(quantity).times('3e-20').toFixed());
+  });
+
   it('returns null for a sell dated before its buy', () => {
     expect(calculateHolding([createBuy(9, '1'), createSell(5, '1')])).toBeNull();
   });

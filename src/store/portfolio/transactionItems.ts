@@ -10,7 +10,10 @@ const VERSION = 1;
 const manifestSchema = z
   .object({ revision: z.number().nullable(), pageRevisions: z.array(z.number()) })
   .nullable();
-const pageSchema = z.object({ revision: z.number(), transactions: z.array(zTransaction) }).nullable();
+// A compiled schema validates thousands of rows several times faster on Hermes.
+export const pageSchema = z.compile(
+  z.object({ revision: z.number(), transactions: z.array(zTransaction) }).nullable(),
+);
 
 const manifestItem: PersistedItem = {
   key: `${KEY_PREFIX}manifest`,
