@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { DAY_MS } from './durations.js';
 
 // A date in this file is a calendar date in the form YYYY-MM-DD, so dates compare as strings.

@@ -59,6 +59,9 @@ const marketRowSchema = z.object({
   price_change_percentage_1y_in_currency: optionalPercentSchema,
 });
 
+// The compiled form allocates far less for the 1,000 rows of each poll.
+const compiledMarketRowSchema = z.compile(marketRowSchema);
+
 export const marketPageSchema = z.array(z.unknown());
 const marketChartSchema = z.object({ prices: z.array(z.unknown()) });
 const sampleSchema = z.tuple([z.number().positive(), priceSchema]);
@@ -96,7 +99,7 @@ function toFeedCoin(row: z.output<typeof marketRowSchema>): FeedCoin {
 /** Drops each invalid row. */
 export function parseMarketRows(rows: unknown[]): FeedCoin[] {
   return rows.flatMap((row) => {
-    const { data } = marketRowSchema.safeParse(row);
+    const { data } = compiledMarketRowSchema.safeParse(row);
     return data ? [toFeedCoin(data)] : [];
   });
 }

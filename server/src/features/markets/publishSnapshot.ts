@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../arrays.js';
 import type { Database } from '../../db/database.js';
 import { publishEvents } from '../../db/eventBus.js';
 import type { FeedCoin } from '../../gateways/priceSource.js';
@@ -15,17 +16,35 @@ import {
 } from './snapshotRepository.js';
 import { snapshotSteps, type PriceChange } from './snapshotSteps.js';
 
+// Requests are served between two batches, so a poll never stalls the event loop for long.
+const QUOTE_BATCH_SIZE = 250;
+
 function partitionRows(rows: FeedCoin[], storedStates: Map<string, QuoteState>, quotedAt: Date) {
   const accepted: AcceptedQuote[] = [];
   const pending: PendingQuote[] = [];
-  for (const row of removeDuplicateCoins(rows)) {
+  for (const row of rows) {
     const stored = storedStates.get(row.id);
     // A slow poll must not overwrite the quotes of a later one.
     if (stored && stored.quotedAt > quotedAt) continue;
     const decision = decideQuote(stored, row, quotedAt);
-    if (decision.isAccepted) accepted.push({ ...row, ...decision.state });
+    // V8 merges two spread objects with different keys several times slower than Object.assign.
+    if (decision.isAccepted) accepted.push(Object.assign({}, row, decision.state));
     else pending.push({ id: row.id, ...decision });
   }
+  return { accepted, pending };
+}
+
+async function storeQuotes(transaction: Database, rows: FeedCoin[], quotedAt: Date) {
+  const storedStates = await lockQuoteStates(transaction);
+  const accepted: AcceptedQuote[] = [];
+  const pending: PendingQuote[] = [];
+  for (const batchRows of splitIntoChunks(removeDuplicateCoins(rows), QUOTE_BATCH_SIZE)) {
+    const batch = partitionRows(batchRows, storedStates, quotedAt);
+    await upsertQuotes(transaction, batch.accepted);
+    accepted.push(...batch.accepted);
+    pending.push(...batch.pending);
+  }
+  await updatePendingQuotes(transaction, pending);
   return { accepted, pending };
 }
 
@@ -44,10 +63,7 @@ export function publishSnapshot(
   quotedAt: Date,
 ): Promise<{ pendingCoinIds: string[] }> {
   return database.transaction(async (transaction) => {
-    const storedStates = await lockQuoteStates(transaction);
-    const { accepted, pending } = partitionRows(rows, storedStates, quotedAt);
-    await upsertQuotes(transaction, accepted);
-    await updatePendingQuotes(transaction, pending);
+    const { accepted, pending } = await storeQuotes(transaction, rows, quotedAt);
     await updateRanks(transaction, quotedAt);
 
     const freshQuotes = accepted.filter((quote) => !isStaleOnArrival(quote));

@@ -47,16 +47,20 @@ function createAcceptedState(
   priceUsd: string,
   times: QuoteTimes,
 ): QuoteState {
-  const state = { ...times, priceUsd, pendingPriceUsd: null, pendingFeedUpdatedAt: null };
-  if (!stored) return { ...state, previousPriceUsd: null, quotedSince: times.quotedAt };
-  const endsGap =
-    !isStaleOnArrival(times) &&
-    (isStaleOnArrival(stored) || getAgeMs(stored.quotedAt, times.quotedAt) > MAX_FEED_AGE_MS);
+  const continuesRun =
+    stored &&
+    (isStaleOnArrival(times) ||
+      (!isStaleOnArrival(stored) && getAgeMs(stored.quotedAt, times.quotedAt) <= MAX_FEED_AGE_MS));
+  // Skipping stale prices lets an alert see a crossing that happened while the coin was stale.
+  const previousPriceUsd = stored && isStaleOnArrival(stored) ? stored.previousPriceUsd : stored?.priceUsd;
   return {
-    ...state,
-    // Skipping stale prices lets an alert see a crossing that happened while the coin was stale.
-    previousPriceUsd: isStaleOnArrival(stored) ? stored.previousPriceUsd : stored.priceUsd,
-    quotedSince: endsGap ? times.quotedAt : stored.quotedSince,
+    priceUsd,
+    previousPriceUsd: previousPriceUsd ?? null,
+    quotedAt: times.quotedAt,
+    quotedSince: continuesRun ? stored.quotedSince : times.quotedAt,
+    feedUpdatedAt: times.feedUpdatedAt,
+    pendingPriceUsd: null,
+    pendingFeedUpdatedAt: null,
   };
 }
 

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, gte, isNotNull, lt, notExists, or } from 'drizzle-orm';
 import type { Job } from '../../jobs/defineJob.js';
 import { breakingNewsPushes, newsClusters, newsItems, savedNewsItems } from './tables.js';

@@ -1,4 +1,4 @@
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
 import { listMovingCoinIds } from '../coinRepository.js';

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
 import { getLocalDate, getStartOfDate } from '../../../localDate.js';

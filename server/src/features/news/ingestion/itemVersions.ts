@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { max, min } from 'date-fns';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { MINUTE_MS } from '../../../durations.js';
 import type { FeedEntry, NewsFeed } from '../../../gateways/news/newsSource.js';
 import { isAnalysis, isMarkedBreaking } from '../classification.js';

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Dependencies } from '../../../dependencies.js';
 import type { FeedResponse, NewsFeed } from '../../../gateways/news/newsSource.js';
 import { pushBreakingNews } from '../breaking/pushBreakingNews.js';

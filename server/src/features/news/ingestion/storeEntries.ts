@@ -1,4 +1,8 @@
-import { addMilliseconds, compareAsc, max, min, subMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { compareAsc } from 'date-fns/compareAsc';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Database } from '../../../db/database.js';
 import type { FeedEntry } from '../../../gateways/news/newsSource.js';
 import type { Language } from '../../../i18n/languages.js';
