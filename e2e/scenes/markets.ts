@@ -18,6 +18,11 @@ async function searchFor(app: AppDriver, query: string) {
   await app.page.getByTestId('coin-search-results').waitFor();
 }
 
+async function openSentiment(app: AppDriver) {
+  await app.start();
+  await app.navigate('Sentiment');
+}
+
 export const scenes: Scenes = {
   list: openMarkets,
   gainers: (app) => openTab(app, 'Gainers'),
@@ -46,7 +51,13 @@ export const scenes: Scenes = {
     await app.failRequests('/v1/coins');
     await app.failRequests('/v1/sentiment');
     await app.start();
-    await app.page.getByRole('button', { name: 'Retry' }).nth(1).waitFor();
+    await app.page.getByRole('button', { name: 'Retry' }).waitFor();
+  },
+  async sentimentCardError(app) {
+    await app.failRequests('/v1/sentiment');
+    await app.start();
+    await app.page.getByTestId('coin-row-bitcoin').waitFor();
+    await app.page.getByRole('button', { name: 'Retry' }).waitFor();
   },
   async offline(app) {
     await openMarkets(app);
@@ -57,6 +68,22 @@ export const scenes: Scenes = {
     await openMarkets(app);
     await app.page.getByTestId('sentiment-card').click();
     await app.page.getByText('Past 30 days').waitFor();
+  },
+  async sentimentLoading(app) {
+    await app.hangRequests('/v1/sentiment');
+    await openSentiment(app);
+    await app.page.getByTestId('sentiment-screen').getByLabel('Loading').waitFor();
+  },
+  async sentimentError(app) {
+    await app.failRequests('/v1/sentiment');
+    await openSentiment(app);
+    await app.page.getByTestId('sentiment-screen').getByRole('button', { name: 'Retry' }).waitFor();
+  },
+  async sentimentOffline(app) {
+    await openMarkets(app);
+    await app.navigate('Sentiment');
+    await app.setOnline(false);
+    await app.page.getByTestId('sentiment-screen').getByTestId('stale-prices-banner').waitFor();
   },
   async sentimentPending(app) {
     const { market } = await app.request('GET', '/v1/sentiment');

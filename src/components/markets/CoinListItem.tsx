@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { useCoin } from '../../store/market';
-import { colors, NARROW_WINDOW_WIDTH, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import {
   AppText,
   ChangeBadge,
@@ -15,6 +15,7 @@ import {
   Sparkline,
   Tag,
   Touchable,
+  useIsNarrowLayout,
 } from '../common';
 
 type CoinListItemProps = { coinId: string; onPress: (coinId: string) => void };
@@ -22,13 +23,12 @@ type CoinListItemProps = { coinId: string; onPress: (coinId: string) => void };
 export const CoinListItem = memo(function CoinListItem({ coinId, onPress }: CoinListItemProps) {
   const { t } = useTranslation();
   const { formatCompactUsd, formatNumber, formatSignedPercent, formatUsdPrice } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  // A narrow row drops the sparkline and gives its second line the width under the badge.
+  const isNarrow = useIsNarrowLayout();
   const coin = useCoin(coinId);
   const isStale = useAppSelector((state) => isStaleInSnapshot(state.marketData, coinId));
   if (!coin) return null;
 
-  // A narrow row drops the sparkline and gives its second line the width under the badge.
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   const marketCap = formatCompactUsd(coin.marketCapUsd);
   const volume = formatCompactUsd(coin.volume24hUsd);
   const badge = <ChangeBadge changePct={coin.change24hPct} />;

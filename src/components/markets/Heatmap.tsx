@@ -64,7 +64,6 @@ function Tile({
   const { t } = useTranslation();
   const { formatSignedPercent, formatCompactUsd } = useFormatters();
   const isLarge = Math.min(frame.width, frame.height) >= 100;
-  const isSmall = frame.width < 64 || frame.height < 48;
   return (
     <Touchable
       accessibilityLabel={t('markets.heatmap.tile', {
@@ -88,7 +87,7 @@ function Tile({
       </AppText>
       {frame.width >= 44 && frame.height >= 34 && (
         <AppText variant={isLarge ? 'bodyMedium' : 'labelSmall'} allowFontScaling={false}>
-          {formatSignedPercent(coin.change24hPct, isSmall ? 1 : 2)}
+          {formatSignedPercent(coin.change24hPct, isLarge ? 2 : 1)}
         </AppText>
       )}
     </Touchable>

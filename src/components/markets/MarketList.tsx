@@ -14,7 +14,7 @@ import type { CoinSort } from '../../domain/markets/sortCoins';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { colors, spacing } from '../../theme';
-import { AppText, EmptyNotice, PullToRefresh, RecyclingList, TextTabs } from '../common';
+import { AppText, EmptyNotice, PullToRefresh, RecyclingList, ScreenScroll, TextTabs } from '../common';
 import { SentimentCard } from '../sentiment/SentimentCard';
 import { CoinListItem } from './CoinListItem';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
@@ -22,6 +22,7 @@ import { Heatmap } from './Heatmap';
 import { PriceSourceNote } from './PriceSourceNote';
 import { SortHeader } from './SortHeader';
 import { useTabCoinIds } from './useCoinIds';
+import { useCoinListError } from './useCoinListError';
 
 /** The first item stands for the tabs and column headers, since only an item can stick. No coin id is empty. */
 const CONTROLS_ITEM = '';
@@ -47,6 +48,7 @@ export const MarketList = memo(function MarketList({
     sort: DEFAULT_SORTS.all,
   });
   const isLoaded = useAppSelector((state) => state.marketData.quotedAt !== null);
+  const loadError = useCoinListError();
   const coinIds = useTabCoinIds(tab, sort);
   const items = useMemo(() => [CONTROLS_ITEM].concat(tab === 'heatmap' ? [] : coinIds), [tab, coinIds]);
   useScrollToTop(listRef);
@@ -56,6 +58,15 @@ export const MarketList = memo(function MarketList({
     const controlsOffset = listRef.current?.getFirstItemOffset() ?? 0;
     if (scrollOffsetRef.current > controlsOffset)
       listRef.current?.scrollToOffset({ offset: controlsOffset, animated: false });
+  }
+
+  // The sentiment card mounts again on Retry, which reloads it too.
+  if (loadError) {
+    return (
+      <ScreenScroll>
+        <CoinListPlaceholder />
+      </ScreenScroll>
+    );
   }
 
   const controls = (

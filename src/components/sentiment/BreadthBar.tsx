@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii } from '../../theme';
 
+type BreadthBarProps = { risingCount: number; fallingCount: number; style?: StyleProp<ViewStyle> };
+
 /** Rising against falling coins. The text beside it carries the numbers. */
-export function BreadthBar({ risingCount, fallingCount }: { risingCount: number; fallingCount: number }) {
+export function BreadthBar({ risingCount, fallingCount, style }: BreadthBarProps) {
   return (
-    <View aria-hidden style={styles.bar}>
+    <View aria-hidden style={[styles.bar, style]}>
       <View style={[styles.part, { flexGrow: risingCount, backgroundColor: colors.positive }]} />
       <View style={[styles.part, { flexGrow: fallingCount, backgroundColor: colors.negative }]} />
     </View>
@@ -12,6 +14,6 @@ export function BreadthBar({ risingCount, fallingCount }: { risingCount: number;
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 2, marginVertical: 3 },
-  part: { height: 4, borderRadius: radii.pill },
+  bar: { height: 6, flexDirection: 'row', gap: 2 },
+  part: { borderRadius: radii.pill },
 });

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MarketOverview } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, NARROW_WINDOW_WIDTH, sizes, spacing } from '../../theme';
-import { AppText, Banner, Card, SignedText, Skeleton, SkeletonGroup } from '../common';
+import { colors, sizes, spacing } from '../../theme';
+import { AppText, Banner, Card, SignedText, Skeleton, SkeletonGroup, useIsNarrowLayout } from '../common';
 import { BreadthBar } from './BreadthBar';
 import { SENTIMENT_BANDS } from './sentimentBands';
 import { SentimentGauge } from './SentimentGauge';
@@ -15,7 +15,7 @@ const CARD_HEIGHT = 88;
 
 export function SentimentCard({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const { data: sentiment, isError, isFetching, refetch } = useSentiment();
 
   if (!sentiment && isError && !isFetching) {
@@ -49,7 +49,7 @@ export function SentimentCard({ onPress }: { onPress: () => void }) {
           </AppText>
         )}
       </View>
-      {width / fontScale < NARROW_WINDOW_WIDTH ? (
+      {isNarrow ? (
         <ChevronRight color={colors.textTertiary} size={sizes.icon} />
       ) : (
         <MarketSummary market={market} />
@@ -78,7 +78,11 @@ function MarketSummary({ market }: { market: MarketOverview }) {
           {formatSignedPercent(market.totalMarketCapChange24hPct, 1)}
         </SignedText>
       </View>
-      <BreadthBar risingCount={market.risingCount} fallingCount={market.fallingCount} />
+      <BreadthBar
+        risingCount={market.risingCount}
+        fallingCount={market.fallingCount}
+        style={styles.breadth}
+      />
       <AppText variant="labelSmall" weight="regular" color="textTertiary">
         {t('sentiment.risingShare', { share: formatPercent((100 * market.risingCount) / coinCount, 0) })}
       </AppText>
@@ -90,5 +94,6 @@ const styles = StyleSheet.create({
   card: { minHeight: CARD_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
   column: { flex: 1, gap: 1 },
   summary: { width: 126, paddingLeft: spacing.md, borderLeftWidth: 1, borderLeftColor: colors.border },
+  breadth: { height: 4, marginVertical: 3 },
   marketCap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 });

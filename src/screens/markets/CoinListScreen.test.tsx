@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { failWithTimeout } from '../../../test/fakeApi';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { serveMarket } from '../../../test/fakeMarket';
-import { pullToRefresh } from '../../../test/interactions';
+import { pressButton, pullToRefresh, runAndFlush } from '../../../test/interactions';
 import { createNumberedCoins } from '../../../test/marketFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { refreshMarket } from '../../store/market';
@@ -24,7 +24,9 @@ async function renderMarkets(coins = COINS) {
 const getListedIds = (testId = 'market-list') =>
   screen.UNSAFE_getAllByProps({ testID: testId })[0].props.data.filter(Boolean);
 // The list renders its sticky controls a second time.
-const pressControl = (name: string) => fireEvent.press(screen.getAllByLabelText(name)[0]);
+const pressControl = (name: string) => runAndFlush(() => fireEvent.press(screen.getAllByLabelText(name)[0]));
+const searchFor = (query: string) =>
+  runAndFlush(() => fireEvent.changeText(screen.getByRole('searchbox'), query));
 
 it('reads out each row with its tiny price in full and no sign on a zero change', async () => {
   await renderMarkets();
@@ -43,8 +45,8 @@ it('opens the pressed coin, also when another has the same symbol', async () => 
 
 it('keeps the chosen sort through a pull-to-refresh that reloads the list', async () => {
   const { market } = await renderMarkets();
-  pressControl('Sort by price');
-  pressControl('Sort by price');
+  await pressControl('Sort by price');
+  await pressControl('Sort by price');
   market.coins = [...COINS, { id: 'newcomer', priceUsd: '1' }];
   await pullToRefresh();
   expect(getListedIds()).toEqual(['tokamak', 'newcomer', 'toncoin', 'bitcoin']);
@@ -60,14 +62,14 @@ it('keeps the rows and explains a failed pull-to-refresh', async () => {
 
 it('offers all coins when a tab is empty', async () => {
   await renderMarkets([COINS[0]]);
-  pressControl('Gainers');
-  pressControl('Show all coins');
+  await pressControl('Gainers');
+  await pressControl('Show all coins');
   expect(getListedIds()).toEqual(['bitcoin']);
 });
 
 it('opens the coin of a heatmap tile', async () => {
   const { onNavigate } = await renderMarkets();
-  pressControl('Heatmap');
+  await pressControl('Heatmap');
   fireEvent.press(screen.getByLabelText(/^Toncoin, \+3\.00% in 24 hours/));
   expect(onNavigate).toHaveBeenCalledWith(
     expect.objectContaining({ name: 'CoinDetail', params: { coinId: 'toncoin' } }),
@@ -76,24 +78,24 @@ it('opens the coin of a heatmap tile', async () => {
 
 it('remembers a coin opened from a search', async () => {
   await renderMarkets();
-  fireEvent.changeText(screen.getByRole('searchbox'), 'ton');
+  await searchFor('ton');
   fireEvent.press(within(screen.getByTestId('coin-search-results')).getByTestId('coin-row-tokamak'));
-  pressControl('Clear search');
+  await pressControl('Clear search');
   expect(getListedIds('coin-search-results')).toEqual(['tokamak']);
 });
 
 it('names the query when nothing matches', async () => {
   await renderMarkets();
-  fireEvent.changeText(screen.getByRole('searchbox'), 'zzz');
+  await searchFor('zzz');
   expect(screen.getByText('No coin matches “zzz”')).toBeOnTheScreen();
 });
 
-it('loads the list on Retry after the first load timed out', async () => {
+it('offers one Retry, which loads the list, after the first load timed out', async () => {
   const device = createFakeDevice();
   device.api.on('GET /v1/coins', failWithTimeout);
   await renderScreen(CoinListScreen, { device });
   serveMarket(device.api);
-  fireEvent.press(screen.getAllByRole('button', { name: 'Retry' }).at(-1));
+  await pressButton('Retry');
   expect(await screen.findByTestId('coin-row-bitcoin')).toBeOnTheScreen();
 });
 
