@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import type { PriceAlert } from '../src/api/generated';
+import type { PriceAlert, RecentNotification } from '../src/api/generated';
 
 export function createPriceAlert(overrides: Partial<PriceAlert> = {}): PriceAlert {
   return {
@@ -12,5 +12,16 @@ export function createPriceAlert(overrides: Partial<PriceAlert> = {}): PriceAler
     firedPriceUsd: null,
     createdAt: '2026-01-05T09:00:00.000Z',
     ...overrides,
+  };
+}
+
+export function createNotification(id: number): RecentNotification {
+  return {
+    id,
+    title: `Notification ${id}`,
+    body: 'Bitcoin traded at $70,100.00.',
+    target: { type: 'coin', coinId: 'bitcoin' },
+    isRead: true,
+    createdAt: '2026-01-05T09:00:00.000Z',
   };
 }

@@ -42,6 +42,15 @@ export const scenes: Scenes = {
     await app.failRequests('/v1/alerts');
     await openAlerts(app, 'reach the server');
   },
+  async offline(app) {
+    await openDemoAlerts(app);
+    await app.setOnline(false);
+    await app.page.getByTestId('stale-prices-banner').last().waitFor();
+  },
+  async formNew(app) {
+    await openForm(app, { coinId: 'bitcoin' });
+    await app.page.getByText('Current price').waitFor();
+  },
   async formEdit(app) {
     await openDemoAlerts(app);
     await app.page.getByText('to go').first().click();

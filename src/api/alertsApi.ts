@@ -31,8 +31,13 @@ export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notific
       query: (id) => ({ url: `/v1/alerts/${id}`, method: 'DELETE' }),
       invalidatesTags: ['Alerts'],
     }),
-    listNotifications: build.query<NotificationPage, void>({
-      query: () => ({ url: '/v1/notifications' }),
+    listNotifications: build.infiniteQuery<NotificationPage, void, string | null>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (page) => page.nextCursor,
+        refetchCachedPages: false,
+      },
+      query: ({ pageParam }) => ({ url: '/v1/notifications', params: { cursor: pageParam } }),
       responseSchema: zNotificationPage,
       providesTags: ['Notifications'],
     }),
@@ -42,10 +47,9 @@ export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notific
       async onQueryStarted(_throughId, { dispatch, queryFulfilled }) {
         if (!(await queryFulfilled.catch(() => undefined))) return;
         dispatch(
-          alertsApi.util.updateQueryData('listNotifications', undefined, (page) => ({
-            ...page,
-            unreadCount: 0,
-          })),
+          alertsApi.util.updateQueryData('listNotifications', undefined, ({ pages }) => {
+            for (const page of pages) page.unreadCount = 0;
+          }),
         );
       },
     }),
@@ -56,6 +60,6 @@ export const {
   useListAlertsQuery,
   useSaveAlertMutation,
   useDeleteAlertMutation,
-  useListNotificationsQuery,
+  useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
 } = alertsApi;

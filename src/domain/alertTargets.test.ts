@@ -1,4 +1,4 @@
-import { calculateDistancePct, createPresetCondition, isPastTarget } from './alertTargets';
+import { calculateDistancePct, calculatePresetTarget, isPastTarget } from './alertTargets';
 
 it.each([
   ['above', '69999.99', false],
@@ -15,11 +15,11 @@ it('measures the distance relative to the current price, in either direction', (
 });
 
 it.each([
-  ['96412.5', 5, { direction: 'above', target: '101230' }],
-  ['0.000000000172', -10, { direction: 'below', target: '0.0000000001548' }],
+  ['96412.5', 5, '101230'],
+  ['0.000000000172', -10, '0.0000000001548'],
 ])(
   'the preset for price %s and %d%% has five significant digits and no exponent',
   (priceUsd, changePct, expected) => {
-    expect(createPresetCondition(priceUsd, changePct)).toEqual(expected);
+    expect(calculatePresetTarget(priceUsd, changePct)).toBe(expected);
   },
 );

@@ -15,12 +15,15 @@ export function calculateDistancePct(target: string, priceUsd: string): number {
   return Math.abs(Number(target) / Number(priceUsd) - 1) * 100;
 }
 
-export function createPresetCondition(priceUsd: string, changePct: number): AlertCondition {
-  const target = Big(priceUsd)
+/** The direction in which the price has to move to reach `target`. */
+export function inferDirection(target: string, priceUsd: string): AlertCondition['direction'] {
+  return Big(target).lt(priceUsd) ? 'below' : 'above';
+}
+
+export function calculatePresetTarget(priceUsd: string, changePct: number): string {
+  return Big(priceUsd)
     .times(String(100 + changePct))
-    .times('0.01');
-  return {
-    direction: changePct > 0 ? 'above' : 'below',
-    target: target.prec(PRESET_SIGNIFICANT_DIGITS).toFixed(),
-  };
+    .times('0.01')
+    .prec(PRESET_SIGNIFICANT_DIGITS)
+    .toFixed();
 }

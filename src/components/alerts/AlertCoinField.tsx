@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCoin } from '../../store/market';
+import { useMyCoinIds } from '../../store/portfolio/useMyCoinIds';
 import { spacing } from '../../theme';
 import { AppText, ChangeBadge, PriceText, SelectField } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
@@ -13,12 +14,8 @@ type AlertCoinFieldProps = { coinId: string; onChange: (coinId: string) => void;
 export function AlertCoinField({ coinId, onChange, error }: AlertCoinFieldProps) {
   const { t } = useTranslation();
   const coin = useCoin(coinId);
+  const myCoinIds = useMyCoinIds();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function selectCoin(selectedCoinId: string) {
-    setIsPickerOpen(false);
-    onChange(selectedCoinId);
-  }
 
   return (
     <>
@@ -41,7 +38,13 @@ export function AlertCoinField({ coinId, onChange, error }: AlertCoinFieldProps)
           <ChangeBadge changePct={coin.change24hPct} />
         </View>
       )}
-      <CoinPickerSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} onSelect={selectCoin} />
+      <CoinPickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        selectedCoinIds={[coinId]}
+        suggestedCoinIds={myCoinIds}
+        onSelect={onChange}
+      />
     </>
   );
 }

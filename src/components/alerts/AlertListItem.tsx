@@ -7,9 +7,15 @@ import { useCoin } from '../../store/market';
 import { ListRow, Switch } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
 
-type AlertListItemProps = { alert: PriceAlert; onPress: () => void; onToggle: (active: boolean) => void };
+type AlertListItemProps = {
+  alert: PriceAlert;
+  onPress: () => void;
+  /** Adds a switch in place of the chevron. */
+  onToggle?: (active: boolean) => void;
+  hasDivider?: boolean;
+};
 
-export function AlertListItem({ alert, onPress, onToggle }: AlertListItemProps) {
+export function AlertListItem({ alert, onPress, onToggle, hasDivider }: AlertListItemProps) {
   const { t } = useTranslation();
   const { formatUsdPrice, formatPercent, formatTime, formatDateTime } = useFormatters();
   const coin = useCoin(alert.coinId);
@@ -39,7 +45,11 @@ export function AlertListItem({ alert, onPress, onToggle }: AlertListItemProps) 
       titleColor={alert.active ? 'textPrimary' : 'textSecondary'}
       subtitle={describeStatus()}
       onPress={onPress}
-      trailing={<Switch value={alert.active} onValueChange={onToggle} accessibilityLabel={title} />}
+      hasDivider={hasDivider}
+      hasChevron={!onToggle}
+      trailing={
+        onToggle && <Switch value={alert.active} onValueChange={onToggle} accessibilityLabel={title} />
+      }
     />
   );
 }

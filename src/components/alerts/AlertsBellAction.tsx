@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
-import { useListNotificationsQuery } from '../../api/alertsApi';
+import { useListNotificationsInfiniteQuery } from '../../api/alertsApi';
 import { useCurrentUser } from '../../store/hooks';
 import { HeaderAction } from '../common';
 
 export function AlertsBellAction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasUnread } = useListNotificationsQuery(undefined, {
+  const { hasUnread } = useListNotificationsInfiniteQuery(undefined, {
     skip: !useCurrentUser(),
-    selectFromResult: ({ data }) => ({ hasUnread: (data?.unreadCount ?? 0) > 0 }),
+    selectFromResult: ({ data }) => ({ hasUnread: (data?.pages[0]?.unreadCount ?? 0) > 0 }),
   });
   return (
     <HeaderAction

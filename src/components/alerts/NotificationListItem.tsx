@@ -2,17 +2,18 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RecentNotification } from '../../api/generated';
-import { useFormatters } from '../../i18n/useFormatters';
 import { colors, sizes, spacing } from '../../theme';
 import { AppText, IconTile, Tag, Touchable } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
+import { useAgeFormatter } from '../news/useAgeFormatter';
 
 type NotificationListItemProps = { notification: RecentNotification; nowMs: number; onPress: () => void };
 
 export function NotificationListItem({ notification, nowMs, onPress }: NotificationListItemProps) {
   const { title, body, target, createdAt, isRead } = notification;
   const { t } = useTranslation();
-  const time = useFormatters().formatRelativeTime(createdAt, nowMs);
+  const formatAge = useAgeFormatter();
+  const time = formatAge(createdAt, nowMs);
   const label = [!isRead && t('alerts.recent.new'), title, body, time].filter(Boolean).join(', ');
   return (
     <Touchable accessibilityLabel={label} onPress={onPress} style={styles.row}>

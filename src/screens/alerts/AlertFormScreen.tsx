@@ -19,11 +19,11 @@ import {
   StickyFooter,
 } from '../../components/common';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
-import { createPresetCondition } from '../../domain/alertTargets';
+import { calculatePresetTarget } from '../../domain/alertTargets';
 import { useDecimalInput } from '../../i18n/useDecimalInput';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useCoin, useLiveQuotes } from '../../store/market';
+import { useLiveQuotes } from '../../store/market';
 import { spacing } from '../../theme';
 import { useAlertForm } from './useAlertForm';
 
@@ -38,27 +38,22 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
   const { data: alertList } = alertsApi.endpoints.listAlerts.useQueryState();
   // Read once: the form must not change when the alert fires or is deleted while it is open.
   const [editedAlert] = useState(() => alertList?.items.find(({ id }) => id === params?.alertId));
-  const { form, readTarget, submit, deleteEditedAlert, hasUnsavedChanges } = useAlertForm(
-    editedAlert,
-    params,
-  );
+  const { form, coin, direction, target, readTarget, submitForm, deleteEditedAlert, hasUnsavedChanges } =
+    useAlertForm(editedAlert, params);
   const { control } = form;
   const coinId = useController({ control, name: 'coinId', rules: { required: true } });
-  const direction = useController({ control, name: 'direction' }).field;
+  const chosenDirection = useController({ control, name: 'chosenDirection' }).field;
   const targetText = useController({
     control,
     name: 'targetText',
     rules: { validate: (text) => readTarget(text) !== undefined },
   });
-  const coin = useCoin(coinId.field.value);
-  const target = readTarget(targetText.field.value);
   useLiveQuotes();
 
   function applyPreset(changePct: number) {
     if (!coin) return;
-    const preset = createPresetCondition(coin.priceUsd, changePct);
-    direction.onChange(preset.direction);
-    targetText.field.onChange(formatInput(preset.target));
+    chosenDirection.onChange(null);
+    targetText.field.onChange(formatInput(calculatePresetTarget(coin.priceUsd, changePct)));
   }
 
   const editLabel = editedAlert?.active ? t('common.save') : t('alerts.form.saveAndEnable');
@@ -89,12 +84,13 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
             { value: 'above', label: t('alerts.form.above'), color: 'positive' },
             { value: 'below', label: t('alerts.form.below'), color: 'negative' },
           ]}
-          value={direction.value}
-          onChange={direction.onChange}
+          value={direction}
+          onChange={chosenDirection.onChange}
         />
         <AmountField
           label={t('alerts.form.target')}
           unit="USD"
+          hint={t('alerts.form.targetHint')}
           value={targetText.field.value}
           onChangeText={targetText.field.onChange}
           error={targetText.fieldState.error && t('alerts.form.targetInvalid')}
@@ -110,13 +106,13 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
             />
           ))}
         </View>
-        {coin && target && <AlertSummary coin={coin} direction={direction.value} target={target} />}
+        {coin && target && <AlertSummary coin={coin} direction={direction} target={target} />}
       </ScreenScroll>
       <StickyFooter>
         <Button
           label={editedAlert ? editLabel : t('alerts.form.create')}
           isLoading={form.formState.isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       </StickyFooter>
       <DiscardChangesDialog hasUnsavedChanges={hasUnsavedChanges} />

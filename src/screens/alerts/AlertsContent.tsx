@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useListAlertsQuery, useListNotificationsQuery, useSaveAlertMutation } from '../../api/alertsApi';
+import {
+  useListAlertsQuery,
+  useListNotificationsInfiniteQuery,
+  useSaveAlertMutation,
+} from '../../api/alertsApi';
 import { translateError } from '../../api/apiError';
 import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
 import { BreakingNewsCard } from '../../components/alerts/BreakingNewsCard';
@@ -29,7 +33,7 @@ export function AlertsContent() {
   const navigation = useNavigation();
   const refreshQuotes = useLiveQuotes();
   const alerts = useListAlertsQuery();
-  const notifications = useListNotificationsQuery();
+  const notifications = useListNotificationsInfiniteQuery();
   const newsPreferences = useGetNewsPreferencesQuery();
   const [saveAlert] = useSaveAlertMutation();
   const [updateNewsPreferences] = useUpdateNewsPreferencesMutation();
@@ -43,7 +47,8 @@ export function AlertsContent() {
   }
 
   if (!alerts.data || !newsPreferences.data) {
-    const error = alerts.error ?? newsPreferences.error;
+    const isFetching = alerts.isFetching || newsPreferences.isFetching;
+    const error = isFetching ? undefined : (alerts.error ?? newsPreferences.error);
     return (
       <ScreenScroll>
         {error ? (
@@ -62,11 +67,11 @@ export function AlertsContent() {
   return (
     <>
       <ScreenScroll onRefresh={refreshAll}>
+        <StalePricesBanner />
         <PermissionBanner
           {...permissionState}
           hasActiveAlerts={isNewsEnabled || alerts.data.items.some(({ active }) => active)}
         />
-        <StalePricesBanner />
         <BreakingNewsCard
           isEnabled={isNewsEnabled}
           onToggle={(alertsEnabled) =>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createPriceAlert } from '../../../test/alertFactories';
+import { createNotification, createPriceAlert } from '../../../test/alertFactories';
 import { createUser } from '../../../test/factories';
 import { createErrorResponse, failWithTimeout, FakeResponse } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
@@ -12,13 +12,20 @@ import { AlertsScreen } from './AlertsScreen';
 const SAVE_ROUTE = 'PUT /v1/alerts/:id';
 const NEWS_PREFERENCES_ROUTE = 'PATCH /v1/news/preferences';
 
-function renderWithAlerts(Screen, { alerts = [], params = undefined, permission = 'undetermined' } = {}) {
+function renderWithAlerts(
+  Screen,
+  { alerts = [], notificationPages = [[]], params = undefined, permission = 'undetermined' } = {},
+) {
   const device = createFakeDevice();
   device.notificationPermission = permission;
   device.api.on('GET /v1/coins', createCoinList([{ id: 'bitcoin', symbol: 'BTC', priceUsd: '56000' }]));
   device.api.on('GET /v1/alerts', { items: alerts, maxActiveCount: 20 });
   device.api.on('GET /v1/news/preferences', { alertsEnabled: false, languages: null });
-  device.api.on('GET /v1/notifications', { items: [], nextCursor: null, unreadCount: 0 });
+  device.api.on('GET /v1/notifications', ({ query }) => {
+    const pageIndex = Number(query.cursor ?? 0);
+    const nextCursor = pageIndex + 1 < notificationPages.length ? String(pageIndex + 1) : null;
+    return { items: notificationPages[pageIndex], nextCursor, unreadCount: 0 };
+  });
   device.api.on('POST /v1/notifications/reads', new FakeResponse(204));
   device.api.on(SAVE_ROUTE, ({ body, params: { id } }) => createPriceAlert({ ...body, id }));
   return renderScreen(Screen, { device, params, user: createUser() });
@@ -81,6 +88,15 @@ describe('Alerts', () => {
     expect(device.services.notifications.requestPermission).not.toHaveBeenCalled();
   });
 
+  it('adds the next page of notifications on Show earlier', async () => {
+    await renderWithAlerts(AlertsScreen, {
+      notificationPages: [[createNotification(2)], [createNotification(1)]],
+    });
+    await pressButton('Show earlier');
+    expect(screen.getAllByText(/^Notification \d/)).toHaveLength(2);
+    expect(screen.queryByRole('button', { name: 'Show earlier' })).toBeNull();
+  });
+
   it('links to system settings while permission is denied, and drops the banner on return', async () => {
     const { device } = await renderWithAlerts(AlertsScreen, { permission: 'denied' });
     await pressButton('Open settings');
@@ -97,6 +113,7 @@ describe('the alert form', () => {
 
   it('sets the direction and the target from a chip', async () => {
     const { device } = await renderForm();
+    fireEvent.press(screen.getByRole('tab', { name: 'Above' }));
     await pressButton('−10%');
     await pressButton('Create alert');
     expect(device.api.getRequests(SAVE_ROUTE)[0].body).toEqual({
@@ -115,10 +132,21 @@ describe('the alert form', () => {
     expect(device.services.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  it('says when the price is already past the target', async () => {
+  it('keeps a chosen direction, and says when the price is already past the target', async () => {
     await renderForm();
+    fireEvent.press(screen.getByRole('tab', { name: 'Above' }));
     typeText('Target price', '50000');
     expect(screen.getByText(/BTC is already at or above/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['50000', 'below'],
+    ['70000', 'above'],
+  ])('saves the typed target %s with the direction %s when none is chosen', async (target, direction) => {
+    const { device } = await renderForm();
+    typeText('Target price', target);
+    await pressButton('Create alert');
+    expect(device.api.getRequests(SAVE_ROUTE)[0].body).toMatchObject({ target, direction });
   });
 
   it.each(['', '0', '1e5', '1'.repeat(21)])('does not send the target %j', async (text) => {

@@ -1,17 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { useDeleteAlertMutation, useSaveAlertMutation } from '../../api/alertsApi';
-import type { PriceAlert } from '../../api/generated';
+import type { AlertDirection, PriceAlert } from '../../api/generated';
 import { zPriceAlertInput } from '../../api/generated/zod.gen';
 import { showToast } from '../../components/common';
+import { inferDirection } from '../../domain/alertTargets';
 import { useDecimalInput } from '../../i18n/useDecimalInput';
 import type { RootRouteParams } from '../../navigation/routes';
 import { useRequireAccount } from '../../navigation/useRequireAccount';
 import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
+import { useCoin } from '../../store/market';
 import { useAlertWrite } from './useAlertWrite';
+
+type AlertFormValues = {
+  coinId: string;
+  /** Null while the direction follows the target. */
+  chosenDirection: AlertDirection | null;
+  targetText: string;
+};
 
 /** The alert form's state and its two writes. The screen closes when either succeeds. */
 export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootRouteParams['AlertForm']) {
@@ -25,10 +34,21 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
   const [deleteAlert, deletion] = useDeleteAlertMutation();
   // One id for the form's lifetime, so that a retry after a lost response creates no second alert.
   const [id] = useState(() => editedAlert?.id ?? uuid.v4());
-  const { coinId = '', direction = 'above', target } = editedAlert ?? prefill ?? {};
-  const form = useForm({
-    defaultValues: { coinId, direction, targetText: target ? formatInput(target) : '' },
+  const initialAlert = editedAlert ?? prefill;
+  const form = useForm<AlertFormValues>({
+    defaultValues: {
+      coinId: initialAlert?.coinId ?? '',
+      chosenDirection: initialAlert?.direction ?? null,
+      targetText: initialAlert?.target ? formatInput(initialAlert.target) : '',
+    },
   });
+  const [coinId, chosenDirection, targetText] = useWatch({
+    control: form.control,
+    name: ['coinId', 'chosenDirection', 'targetText'],
+  });
+  const coin = useCoin(coinId);
+  const target = readTarget(targetText);
+  const direction = chosenDirection ?? (coin && target ? inferDirection(target, coin.priceUsd) : 'above');
   const isFinished = saving.isSuccess || deletion.isSuccess;
 
   // In an effect, so that DiscardChangesDialog is disarmed first.
@@ -41,9 +61,9 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
     return input.status === 'valid' ? zPriceAlertInput.shape.target.safeParse(input.value).data : undefined;
   }
 
-  const save = form.handleSubmit(async ({ targetText, ...values }) => {
-    const alert = { ...values, id, target: readTarget(targetText) ?? '', active: true };
-    if (!(await writeAlert(() => saveAlert(alert)))) return;
+  const saveForm = form.handleSubmit(async () => {
+    if (!target || !(await writeAlert(() => saveAlert({ id, coinId, direction, target, active: true }))))
+      return;
     showToast({ tone: 'success', message: t('alerts.form.saved') });
     await requestPermissionOnce();
   });
@@ -59,8 +79,11 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
 
   return {
     form,
+    coin,
+    direction,
+    target,
     readTarget,
-    submit: () => requireAccount(t('alerts.guest.reason'), () => void save()),
+    submitForm: () => requireAccount(t('alerts.guest.reason'), () => void saveForm()),
     deleteEditedAlert: () => void (editedAlert && deleteWithUndo(editedAlert)),
     hasUnsavedChanges: form.formState.isDirty && !isFinished,
   };

@@ -1,6 +1,7 @@
 import { createUser } from '../../../test/factories';
 import { createErrorResponse, failWithNetworkError, FakeResponse } from '../../../test/fakeApi';
-import { createFakeDevice } from '../../../test/fakeDevice';
+import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { serveMarket } from '../../../test/fakeMarket';
 import { registerBackgroundTask } from '../../app/registerBackgroundTask';
 import { resolveDeepLink } from '../../navigation/deepLinks';
 import { signOut } from '../accounts/signOut';
@@ -56,6 +57,22 @@ it('gives each notification a URL that opens its coin or article', async () => {
     { name: 'CoinDetail', params: { coinId: 'bitcoin' } },
     { name: 'Article', params: { newsItemId: 'item-1' } },
   ]);
+});
+
+it('refreshes the prices when a price alert arrives in the foreground', async () => {
+  const { device, store, collect } = await createSignedInDevice();
+  serveMarket(device.api, [{ priceUsd: '70100' }]);
+  await collect();
+  await flushPromises();
+  expect(store.getState().marketData.coinsById.bitcoin.priceUsd).toBe('70100');
+});
+
+it('requests no prices in the background', async () => {
+  const { device, collect } = await createSignedInDevice();
+  device.setAppState('background');
+  await collect();
+  await flushPromises();
+  expect(device.api.getRequests('GET /v1/coins')).toEqual([]);
 });
 
 it('delivers in the headless task, refreshing an expired access token', async () => {

@@ -5,6 +5,7 @@ import type { PushMessage } from '../../api/generated';
 import { zPushMessageList } from '../../api/generated/zod.gen';
 import { createI18n } from '../../i18n/createI18n';
 import type { AppThunk } from '../createStore';
+import { refreshMarket } from '../market';
 import { deviceTokenCreated, notificationDisplayed } from './notificationDeliverySlice';
 import { getTargetUrl } from './notificationTargets';
 
@@ -66,6 +67,9 @@ export function collectNotifications(waitSeconds: number, signal?: AbortSignal):
     if (messages.length === 0) return true;
 
     dispatch(alertsApi.util.invalidateTags(['Alerts', 'Notifications']));
+    // The price on screen can be 30 s older than the one that fired the alert.
+    const hasPriceAlert = messages.some(({ target }) => target.type === 'coin');
+    if (hasPriceAlert && getState().device.isForeground) void dispatch(refreshMarket());
     try {
       await dispatch(displayMessages(messages, generation));
     } catch (displayError) {
