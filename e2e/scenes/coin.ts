@@ -8,7 +8,7 @@ async function openCoin(app: AppDriver, coinId = 'bitcoin') {
 
 async function openLoadedCoin(app: AppDriver, coinId?: string) {
   await openCoin(app, coinId);
-  await app.page.getByText('Statistics', { exact: true }).waitFor();
+  await app.page.getByText('Records', { exact: true }).waitFor();
 }
 
 async function openChart(app: AppDriver, rangeName: string, coinId?: string) {
@@ -67,6 +67,7 @@ export const scenes: Scenes = {
     await app.signInAsDemo();
     await openChart(app, 'Past month');
     await app.page.getByTestId('coin-holding-card').waitFor();
+    await app.page.getByText('Price alerts').waitFor();
   },
   async news(app) {
     await openLoadedCoin(app);
@@ -87,6 +88,19 @@ export const scenes: Scenes = {
     await app.failRequests('/v1/coins/unknown-coin');
     await openCoin(app, 'unknown-coin');
     await app.page.getByRole('button', { name: 'Retry' }).waitFor();
+  },
+  async sectionErrors(app) {
+    for (const path of ['/v1/coins/bitcoin', '/v1/coins/bitcoin/chart', '/v1/news'])
+      await app.failRequests(path);
+    await openCoin(app);
+    await app.page.getByTestId('coin-detail').getByRole('button', { name: 'Retry' }).nth(2).waitFor();
+  },
+  async offlineUncached(app) {
+    await app.start();
+    await app.page.getByTestId('coin-row-bitcoin').waitFor();
+    await app.setOnline(false);
+    await app.navigate('CoinDetail', { coinId: 'bitcoin' });
+    await app.page.getByText('More statistics will load').waitFor();
   },
   async offline(app) {
     await openChart(app, 'Past day');

@@ -16,13 +16,13 @@ import type { Scrub } from './useScrub';
 
 const RSI_LEGEND_HEIGHT = 20;
 const RSI_MARGIN = 5;
-const RSI_PANE_HEIGHT = 96;
+export const RSI_PANE_HEIGHT = 88;
 
 type CandleChartProps = {
   /** At least one, in ascending time order. */
   candles: readonly ChartCandle[];
   intervalMs: number;
-  /** Without the RSI pane, which adds its own height. */
+  /** Includes the RSI pane and the time axis. */
   height: number;
   overlays: readonly IndicatorLine[];
   rsi?: IndicatorLine;
@@ -45,8 +45,8 @@ export function CandleChart({
 }: CandleChartProps) {
   const { formatAxisPrice, formatPlainPrice, formatUsdPrice, formatNumber } = useFormatters();
   const { fontScale } = useWindowDimensions();
-  const pricePaneHeight = height - TIME_AXIS_HEIGHT;
-  const plotHeight = pricePaneHeight + (rsi ? RSI_PANE_HEIGHT : 0);
+  const plotHeight = height - TIME_AXIS_HEIGHT;
+  const pricePaneHeight = plotHeight - (rsi ? RSI_PANE_HEIGHT : 0);
   const rsiValues = rsi?.series.filter((value) => value !== null) ?? [];
   const rsiDomain = getValueDomain([
     ...rsiValues,
@@ -84,7 +84,7 @@ export function CandleChart({
           rsi={rsi}
           scaleRsi={scaleRsi}
         />
-        <ExtremeLabels geometry={geometry} formatValue={formatUsdPrice} plotWidth={width} />
+        <ExtremeLabels geometry={geometry} formatValue={formatUsdPrice} plotWidth={width} hasBackground />
         <PriceAxis
           ticks={[...priceTicks, ...rsiTicks]}
           lastPrice={{ text: lastPriceText, y: yPositions.at(-1) ?? 0 }}
@@ -114,7 +114,7 @@ export function CandleChart({
   }
 
   return (
-    <ChartFrame height={plotHeight + TIME_AXIS_HEIGHT} {...frameProps}>
+    <ChartFrame height={height} {...frameProps}>
       {renderChart}
     </ChartFrame>
   );

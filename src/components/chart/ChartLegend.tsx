@@ -39,7 +39,7 @@ export function ChartLegend({ items, formatValue, scrub }: ChartLegendProps) {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   // The padding is also room for a longer value under the cursor.
   entry: { paddingRight: spacing.md },
 });

@@ -10,9 +10,11 @@ type ExtremeLabelsProps = {
   geometry: { highPoint?: ChartPoint; lowPoint?: ChartPoint; scaleX: Scale; scaleY: Scale };
   formatValue: (value: number) => string;
   plotWidth: number;
+  /** Keeps the labels readable where indicator lines cross them. */
+  hasBackground?: boolean;
 };
 
-export function ExtremeLabels({ geometry, formatValue, plotWidth }: ExtremeLabelsProps) {
+export function ExtremeLabels({ geometry, formatValue, plotWidth, hasBackground }: ExtremeLabelsProps) {
   const { highPoint, lowPoint, scaleX, scaleY } = geometry;
   const renderLabel = ({ timeMs, value }: ChartPoint, offsetY: number) => (
     <PlotLabel
@@ -20,6 +22,7 @@ export function ExtremeLabels({ geometry, formatValue, plotWidth }: ExtremeLabel
       centerX={scaleX(timeMs)}
       top={scaleY(value) + offsetY}
       plotWidth={plotWidth}
+      hasBackground={hasBackground}
     />
   );
   return (

@@ -20,6 +20,8 @@ type LineChartProps = {
   accessibilityLabel: string;
   /** Adds the time axis, the high and low labels and the opening line. */
   hasAxes?: boolean;
+  /** Where the opening line is drawn, by default at the first point. */
+  openingValue?: number;
   /** The line is interrupted between points that are further apart. */
   maxGapMs?: number;
   referenceLines?: readonly ReferenceLine[];
@@ -45,6 +47,7 @@ export function LineChart(props: LineChartProps) {
       maxGapMs,
     });
     const { scaleY, xPositions, yPositions } = geometry;
+    const openingY = props.openingValue === undefined ? yPositions[0] : scaleY(props.openingValue);
 
     return (
       <>
@@ -53,7 +56,7 @@ export function LineChart(props: LineChartProps) {
           width={width}
           height={plotHeight}
           color={color}
-          hasOpeningLine={hasAxes}
+          openingY={hasAxes ? openingY : undefined}
         />
         {hasAxes && <ExtremeLabels geometry={geometry} formatValue={formatValue} plotWidth={width} />}
         {hasAxes && <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />}

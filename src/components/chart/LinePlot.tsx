@@ -10,10 +10,10 @@ type LinePlotProps = {
   width: number;
   height: number;
   color: string;
-  hasOpeningLine: boolean;
+  openingY: number | undefined;
 };
 
-export function LinePlot({ geometry, width, height, color, hasOpeningLine }: LinePlotProps) {
+export function LinePlot({ geometry, width, height, color, openingY }: LinePlotProps) {
   const { linePath, areaPath, xPositions, yPositions } = geometry;
   return (
     <Canvas style={{ width, height }}>
@@ -24,8 +24,8 @@ export function LinePlot({ geometry, width, height, color, hasOpeningLine }: Lin
           colors={[withOpacity(color, 0.26), withOpacity(color, 0)]}
         />
       </Path>
-      {hasOpeningLine && (
-        <DashedLine y={yPositions[0] ?? 0} width={width} color={withOpacity(colors.textTertiary, 0.5)} />
+      {openingY !== undefined && (
+        <DashedLine y={openingY} width={width} color={withOpacity(colors.textTertiary, 0.5)} />
       )}
       <Path
         path={linePath}

@@ -1,15 +1,28 @@
 import { StyleSheet, View } from 'react-native';
+import { colors, withOpacity } from '../../theme';
 import { AppText } from '../common';
 
-type PlotLabelProps = { text: string; centerX: number; top: number; plotWidth: number };
+type PlotLabelProps = {
+  text: string;
+  centerX: number;
+  top: number;
+  plotWidth: number;
+  hasBackground?: boolean;
+};
 
 /** A label near `centerX` that stays inside the plot: the two spacers share the free width in proportion. */
-export function PlotLabel({ text, centerX, top, plotWidth }: PlotLabelProps) {
+export function PlotLabel({ text, centerX, top, plotWidth, hasBackground }: PlotLabelProps) {
   const fraction = Math.min(1, Math.max(0, centerX / plotWidth));
   return (
     <View style={[styles.row, { top, width: plotWidth }]}>
       <View style={{ flexGrow: fraction }} />
-      <AppText variant="labelSmall" weight="regular" color="textTertiary" isNumeric>
+      <AppText
+        variant="labelSmall"
+        weight="regular"
+        color="textTertiary"
+        isNumeric
+        style={hasBackground && styles.background}
+      >
         {text}
       </AppText>
       <View style={{ flexGrow: 1 - fraction }} />
@@ -19,4 +32,5 @@ export function PlotLabel({ text, centerX, top, plotWidth }: PlotLabelProps) {
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, flexDirection: 'row', pointerEvents: 'none' },
+  background: { paddingHorizontal: 2, backgroundColor: withOpacity(colors.background, 0.8) },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CoinStatistics } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { NARROW_WINDOW_WIDTH, spacing } from '../../theme';
-import { AppText, Card, getChangeColor } from '../common';
+import { spacing } from '../../theme';
+import { AppText, Card, getChangeColor, useIsNarrowLayout } from '../common';
 import type { ExplainStatistic } from './statisticNames';
 
 type ChangeCardProps = {
@@ -15,7 +15,7 @@ type ChangeCardProps = {
 export function ChangeCard({ change24hPct, statistics, onExplain }: ChangeCardProps) {
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
-  const decimals = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 1 : 2;
+  const decimals = useIsNarrowLayout() ? 1 : 2;
   const changes = [
     { label: t('coin.period.hour'), changePct: statistics.change1hPct },
     { label: t('coin.period.day'), changePct: change24hPct },

@@ -1,8 +1,8 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { translateError } from '../../api/apiError';
-import { EmptyNotice, ErrorState, Skeleton, SkeletonGroup } from '../common';
+import { EmptyNotice, Skeleton, SkeletonGroup } from '../common';
+import { SectionError } from './SectionError';
 import type { useCoinChart } from './useCoinChart';
 
 type ChartPlaceholderProps = { chart: ReturnType<typeof useCoinChart>; height: number };
@@ -10,7 +10,8 @@ type ChartPlaceholderProps = { chart: ReturnType<typeof useCoinChart>; height: n
 /** Takes the place of a price chart that has no points: loading, failed, or without history. */
 export function ChartPlaceholder({ chart: { series, error, refetch }, height }: ChartPlaceholderProps) {
   const { t } = useTranslation();
-  if (!error && (!series || series.isHistoryPending)) {
+  if (error) return <SectionError section="chart" error={error} onRetry={refetch} height={height} />;
+  if (!series || series.isHistoryPending) {
     return (
       <SkeletonGroup>
         <Skeleton height={height} />
@@ -19,16 +20,12 @@ export function ChartPlaceholder({ chart: { series, error, refetch }, height }: 
   }
   return (
     <View style={[styles.container, { minHeight: height }]}>
-      {error ? (
-        <ErrorState message={translateError(error, t)} onRetry={refetch} isCompact />
-      ) : (
-        <EmptyNotice
-          icon={ChartLine}
-          title={t('coin.chart.emptyTitle')}
-          message={t('coin.chart.emptyMessage')}
-          isCompact
-        />
-      )}
+      <EmptyNotice
+        icon={ChartLine}
+        title={t('coin.chart.emptyTitle')}
+        message={t('coin.chart.emptyMessage')}
+        isCompact
+      />
     </View>
   );
 }

@@ -1,22 +1,27 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateIndicators, INDICATOR_PERIODS } from '../../domain/chart/indicators';
 import type { ReferenceLine } from '../../domain/chart/referenceLines';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ChartSettings } from '../../store/coin/chartSettingsSlice';
-import { spacing } from '../../theme';
+import { spacing, typography } from '../../theme';
 import { CandleChart } from '../chart/CandleChart';
 import type { IndicatorLine } from '../chart/CandlePlot';
 import { ChartLegend } from '../chart/ChartLegend';
 import type { Scrub } from '../chart/useScrub';
+import { useIsNarrowLayout } from '../common';
 import type { CoinSeries } from './useCoinChart';
 
 const CANDLE_FIELDS = ['open', 'high', 'low', 'close'] as const;
+// The header shows the close too, and without it the prices fit one row.
+const NARROW_CANDLE_FIELDS = ['open', 'high', 'low'] as const;
+const ESTIMATED_LEGEND_HEIGHT = 2 * (typography.labelSmall.lineHeight + spacing.xs);
 
 type CoinCandleChartProps = {
   series: CoinSeries;
   indicators: ChartSettings['indicators'];
+  /** Includes the legend. */
   height: number;
   referenceLines: readonly ReferenceLine[];
   scrub: Scrub;
@@ -26,9 +31,11 @@ type CoinCandleChartProps = {
 };
 
 /** The candle chart with the user's indicators, under a legend of the candle's prices and the indicators' values. */
-export function CoinCandleChart({ series, indicators, ...chartProps }: CoinCandleChartProps) {
+export function CoinCandleChart({ series, indicators, height, ...chartProps }: CoinCandleChartProps) {
   const { t } = useTranslation();
   const { formatPlainPrice } = useFormatters();
+  const candleFields = useIsNarrowLayout() ? NARROW_CANDLE_FIELDS : CANDLE_FIELDS;
+  const [legendHeight, setLegendHeight] = useState(ESTIMATED_LEGEND_HEIGHT);
   const { candles, warmupCloses, candleIntervalMs } = series;
   const values = useMemo(
     () =>
@@ -64,17 +71,24 @@ export function CoinCandleChart({ series, indicators, ...chartProps }: CoinCandl
     ...(indicators.movingAverages ? averageLines : []),
     ...(indicators.bollingerBands ? bandLines : []),
   ];
-  const candleItems = CANDLE_FIELDS.map((field): IndicatorLine => ({
+  const candleItems = candleFields.map((field): IndicatorLine => ({
     label: t(`coin.chart.candle.${field}`),
     series: candles.map((candle) => candle[field]),
     color: 'textSecondary',
   }));
 
   return (
-    <View style={styles.container}>
-      <ChartLegend items={candleItems} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
-      <ChartLegend items={overlays} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+    <View style={{ height }}>
+      <View
+        onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
+        style={styles.legend}
+        testID="candle-legend"
+      >
+        <ChartLegend items={candleItems} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+        <ChartLegend items={overlays} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+      </View>
       <CandleChart
+        height={height - legendHeight}
         candles={candles}
         intervalMs={candleIntervalMs}
         overlays={overlays}
@@ -86,5 +100,5 @@ export function CoinCandleChart({ series, indicators, ...chartProps }: CoinCandl
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs },
+  legend: { gap: spacing.xs, paddingBottom: spacing.xs },
 });

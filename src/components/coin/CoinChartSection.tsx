@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChartRange, Coin } from '../../api/generated';
+import type { ChartRange, Coin, CoinStatistics } from '../../api/generated';
+import { findRangeOpening } from '../../domain/chart/rangeOpening';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { LineChart } from '../chart/LineChart';
@@ -9,62 +10,67 @@ import { ChartPlaceholder } from './ChartPlaceholder';
 import { ChartToolbar } from './ChartToolbar';
 import { CoinCandleChart } from './CoinCandleChart';
 import { PriceHeader } from './PriceHeader';
+import { useChartHeight } from './useChartHeight';
 import { useCoinChart, type CoinSeries } from './useCoinChart';
 import { useReferenceLines } from './useReferenceLines';
 
-const LINE_CHART_HEIGHT = 256;
-// Leaves room for two rows of legend, so that the toolbar stays in place when the mode changes.
-const CANDLE_CHART_HEIGHT = 224;
-
 type CoinChartSectionProps = {
-  coin: Pick<Coin, 'id' | 'name' | 'priceUsd' | 'updatedAt'>;
-  initialRange?: ChartRange;
+  coin: Pick<Coin, 'id' | 'name' | 'priceUsd' | 'change24hPct' | 'updatedAt'>;
+  /** The header shows their changes, so that it agrees with the rest of the screen. */
+  statistics?: CoinStatistics;
+  initialRange: ChartRange;
+  onRangeChange?: (range: ChartRange) => void;
 };
 
-export function CoinChartSection({ coin, initialRange = '1D' }: CoinChartSectionProps) {
+export function CoinChartSection({ coin, statistics, initialRange, onRangeChange }: CoinChartSectionProps) {
   const { t } = useTranslation();
   const { formatUsdPrice } = useFormatters();
   const { mode, indicators } = useAppSelector((state) => state.chartSettings);
   const [range, setRange] = useState(initialRange);
+  const height = useChartHeight();
   const referenceLines = useReferenceLines(coin.id);
   const scrub = useScrub();
   const chart = useCoinChart(coin, range);
   const { points = [], candles = [] } = chart.series ?? {};
   const isCandleMode = mode === 'candles' && candles.length > 0;
   const cursorPoints = isCandleMode ? candles.map(({ timeMs, close }) => ({ timeMs, value: close })) : points;
-  const [openingPoint] = points;
+  const changesPct = {
+    '1D': coin.change24hPct,
+    '7D': statistics?.change7dPct,
+    '1M': statistics?.change30dPct,
+    '1Y': statistics?.change1yPct,
+  };
+  const opening = findRangeOpening(coin, range, changesPct[range], points[0]);
+
+  function selectRange(nextRange: ChartRange) {
+    setRange(nextRange);
+    onRangeChange?.(nextRange);
+  }
 
   function renderChart(series: CoinSeries, openingPrice: number) {
     const prices = points.map((point) => point.value);
     const accessibilityLabel = t('coin.chart.summary', {
       name: coin.name,
       range: t(`chart.range.${range}`),
-      first: formatUsdPrice(openingPrice),
+      first: formatUsdPrice(prices[0]),
       last: formatUsdPrice(prices.at(-1)),
       high: formatUsdPrice(Math.max(...prices)),
       low: formatUsdPrice(Math.min(...prices)),
     });
     const chartProps = {
+      height,
       scrub,
       referenceLines,
       accessibilityLabel,
       transitionKey: range,
       testID: 'coin-chart',
     };
-    if (isCandleMode)
-      return (
-        <CoinCandleChart
-          series={series}
-          indicators={indicators}
-          height={CANDLE_CHART_HEIGHT}
-          {...chartProps}
-        />
-      );
+    if (isCandleMode) return <CoinCandleChart series={series} indicators={indicators} {...chartProps} />;
     return (
       <LineChart
         points={points}
+        openingValue={openingPrice}
         color={Number(coin.priceUsd) >= openingPrice ? 'positive' : 'negative'}
-        height={LINE_CHART_HEIGHT}
         formatValue={formatUsdPrice}
         maxGapMs={series.maxPointGapMs}
         hasAxes
@@ -75,19 +81,13 @@ export function CoinChartSection({ coin, initialRange = '1D' }: CoinChartSection
 
   return (
     <>
-      <PriceHeader
-        coin={coin}
-        range={range}
-        openingPoint={openingPoint}
-        cursorPoints={cursorPoints}
-        scrub={scrub}
-      />
-      {chart.series && openingPoint ? (
-        renderChart(chart.series, openingPoint.value)
+      <PriceHeader coin={coin} range={range} opening={opening} cursorPoints={cursorPoints} scrub={scrub} />
+      {chart.series && opening && points.length > 0 ? (
+        renderChart(chart.series, opening.price)
       ) : (
-        <ChartPlaceholder chart={chart} height={LINE_CHART_HEIGHT} />
+        <ChartPlaceholder chart={chart} height={height} />
       )}
-      <ChartToolbar range={range} onRangeChange={setRange} />
+      <ChartToolbar range={range} onRangeChange={selectRange} />
     </>
   );
 }

@@ -1,13 +1,23 @@
 import { radii, sizes } from '../../theme';
 import { Skeleton, SkeletonGroup } from '../common';
+import { useChartHeight } from './useChartHeight';
 
 export function CoinSkeleton() {
+  const chartHeight = useChartHeight();
   return (
     <SkeletonGroup>
       <Skeleton width="55%" height={34} radius={radii.badge} />
       <Skeleton width="40%" height={14} radius={radii.badge} />
-      <Skeleton height={256} />
+      <Skeleton height={chartHeight} />
       <Skeleton height={sizes.touchTarget} />
+      <Skeleton height={sizes.listRow} />
+    </SkeletonGroup>
+  );
+}
+
+export function ChangeSkeleton() {
+  return (
+    <SkeletonGroup>
       <Skeleton height={sizes.listRow} />
     </SkeletonGroup>
   );
@@ -17,7 +27,6 @@ export function StatisticsSkeleton() {
   return (
     <SkeletonGroup>
       <Skeleton height={sizes.listRow} />
-      <Skeleton width="35%" height={18} radius={radii.badge} />
       <Skeleton height={6 * sizes.touchTarget} />
     </SkeletonGroup>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { INDICATOR_NAMES } from '../../domain/chart/indicators';
 import { indicatorToggled } from '../../store/coin/chartSettingsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -22,7 +22,7 @@ export function IndicatorSheet({ isOpen, onClose }: IndicatorSheetProps) {
             title={t(`coin.indicators.${name}.name`)}
             subtitle={t(`coin.indicators.${name}.description`)}
             hasDivider
-            style={{ paddingVertical: spacing.xs }}
+            style={styles.row}
             trailing={
               <Switch
                 value={indicators[name]}
@@ -39,3 +39,7 @@ export function IndicatorSheet({ isOpen, onClose }: IndicatorSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
+});

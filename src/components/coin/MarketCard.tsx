@@ -9,7 +9,8 @@ const MIN_DISPLAYED_PCT = 0.01;
 
 type MarketCardProps = {
   coin: Pick<Coin, 'rank' | 'marketCapUsd' | 'volume24hUsd'>;
-  statistics: CoinStatistics;
+  /** Without them, the card has only the figures of the coin list. */
+  statistics?: CoinStatistics;
   onExplain: ExplainStatistic;
 };
 
@@ -19,12 +20,17 @@ export function MarketCard({ coin, statistics, onExplain }: MarketCardProps) {
     sharePct && sharePct < MIN_DISPLAYED_PCT
       ? `<\u00a0${formatPercent(MIN_DISPLAYED_PCT)}`
       : formatPercent(sharePct);
+  const statisticRows: StatisticRow[] = statistics
+    ? [
+        { name: 'volumeToMarketCap', value: formatShare(statistics.volumeToMarketCapPct) },
+        { name: 'fullyDilutedValue', value: formatCompactUsd(statistics.fullyDilutedValueUsd) },
+        { name: 'dominance', value: formatShare(statistics.dominancePct) },
+      ]
+    : [];
   const rows: StatisticRow[] = [
     { name: 'marketCap', value: formatCompactUsd(coin.marketCapUsd) },
     { name: 'volume', value: formatCompactUsd(coin.volume24hUsd) },
-    { name: 'volumeToMarketCap', value: formatShare(statistics.volumeToMarketCapPct) },
-    { name: 'fullyDilutedValue', value: formatCompactUsd(statistics.fullyDilutedValueUsd) },
-    { name: 'dominance', value: formatShare(statistics.dominancePct) },
+    ...statisticRows,
     { name: 'rank', value: coin.rank === null ? MISSING_VALUE : `#${formatNumber(coin.rank)}` },
   ];
   return (

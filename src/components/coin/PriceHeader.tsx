@@ -1,8 +1,8 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ChartRange, Coin } from '../../api/generated';
 import type { ChartPoint } from '../../domain/chart/lineGeometry';
+import type { RangeOpening } from '../../domain/chart/rangeOpening';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, typography } from '../../theme';
 import { ScrubOverlay } from '../chart/ScrubOverlay';
@@ -11,43 +11,36 @@ import { usePointTimeFormatter } from '../chart/usePointTimeFormatter';
 import type { Scrub } from '../chart/useScrub';
 import { AppText, getChangeColor, PriceText } from '../common';
 
-const RANGE_DAY_COUNTS = { '1D': 1, '7D': 7, '1M': 30, '1Y': 365 };
-// History that covers less of the range is labelled with its real start.
-const MIN_RANGE_COVERAGE = 0.9;
-
 type PriceHeaderProps = {
-  coin: Pick<Coin, 'id' | 'priceUsd' | 'updatedAt'>;
+  coin: Pick<Coin, 'id' | 'priceUsd'>;
   range: ChartRange;
-  /** The first price of the range, which changes are measured from. */
-  openingPoint: ChartPoint | undefined;
+  opening: RangeOpening | undefined;
   /** The price of each chart element that the cursor can select. */
   cursorPoints: readonly ChartPoint[];
   scrub: Scrub;
 };
 
 /** The live price and its change over the range; while scrubbing, those under the cursor. */
-export function PriceHeader({ coin, range, openingPoint, cursorPoints, scrub }: PriceHeaderProps) {
+export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: PriceHeaderProps) {
   const { t } = useTranslation();
   const { formatUsdPrice, formatSignedUsdPrice, formatSignedPercent, formatDateTime } = useFormatters();
   const formatPointTime = usePointTimeFormatter(cursorPoints);
 
-  function describeChange(price: number, opening: ChartPoint) {
-    const changePct = (price / opening.value - 1) * 100;
-    const text = `${formatSignedUsdPrice(price - opening.value)} (${formatSignedPercent(changePct)})`;
+  function describeChange(price: number, openingPrice: number) {
+    const changePct = (price / openingPrice - 1) * 100;
+    const text = `${formatSignedUsdPrice(price - openingPrice)} (${formatSignedPercent(changePct)})`;
     return { text, color: getChangeColor(changePct) };
   }
 
-  function describePeriod(opening: ChartPoint) {
-    const coverage =
-      (Date.parse(coin.updatedAt) - opening.timeMs) / (RANGE_DAY_COUNTS[range] * millisecondsInDay);
-    return coverage >= MIN_RANGE_COVERAGE
+  function describePeriod({ sinceMs }: RangeOpening) {
+    return sinceMs === undefined
       ? t(`chart.range.${range}`)
-      : t('coin.chart.since', { time: formatDateTime(opening.timeMs) });
+      : t('coin.chart.since', { time: formatDateTime(sinceMs) });
   }
 
-  function renderReadout(opening: ChartPoint) {
+  function renderReadout(openingPrice: number) {
     const { activeIndex } = scrub;
-    const changes = cursorPoints.map((point) => describeChange(point.value, opening));
+    const changes = cursorPoints.map((point) => describeChange(point.value, openingPrice));
     return (
       <>
         <ScrubText
@@ -76,10 +69,10 @@ export function PriceHeader({ coin, range, openingPoint, cursorPoints, scrub }: 
     );
   }
 
-  const change = openingPoint && describeChange(Number(coin.priceUsd), openingPoint);
+  const change = opening && describeChange(Number(coin.priceUsd), opening.price);
   return (
     <ScrubOverlay
-      readout={scrub.isScrubbing && openingPoint && renderReadout(openingPoint)}
+      readout={scrub.isScrubbing && opening && renderReadout(opening.price)}
       style={styles.header}
     >
       <PriceText coinId={coin.id} priceUsd={coin.priceUsd} variant="display" testID="coin-price" />
@@ -89,7 +82,7 @@ export function PriceHeader({ coin, range, openingPoint, cursorPoints, scrub }: 
             {change.text}
           </AppText>
         )}
-        {openingPoint && <AppText color="textTertiary">{describePeriod(openingPoint)}</AppText>}
+        {opening && <AppText color="textTertiary">{describePeriod(opening)}</AppText>}
       </View>
     </ScrubOverlay>
   );

@@ -5,12 +5,13 @@ import { Card, Tag } from '../common';
 import type { ExplainStatistic, StatisticName } from './statisticNames';
 import { StatisticRows, type StatisticRow } from './StatisticRows';
 
+const BITCOIN_ID = 'bitcoin';
 const VOLATILITY_COLORS = { low: 'positive', medium: 'accent', high: 'negative' } as const;
 
-type RiskCardProps = { statistics: CoinStatistics; onExplain: ExplainStatistic };
+type RiskCardProps = { coinId: string; statistics: CoinStatistics; onExplain: ExplainStatistic };
 
 /** The statistics that are computed from price history. */
-export function RiskCard({ statistics, onExplain }: RiskCardProps) {
+export function RiskCard({ coinId, statistics, onExplain }: RiskCardProps) {
   const { t } = useTranslation();
   const { formatPercent, formatNumber } = useFormatters();
   const { volatility30dPct, volatilityLevel, maxDrawdown1yPct, bitcoinCorrelation30d } = statistics;
@@ -19,7 +20,7 @@ export function RiskCard({ statistics, onExplain }: RiskCardProps) {
       ? { name, value: t('coin.tooLittleHistory'), color: 'textTertiary' }
       : { name, value: text };
 
-  const rows = [
+  const rows: StatisticRow[] = [
     {
       ...createRow('volatility', volatility30dPct, formatPercent(volatility30dPct, 1)),
       accessory: volatilityLevel && (
@@ -30,8 +31,9 @@ export function RiskCard({ statistics, onExplain }: RiskCardProps) {
       ),
     },
     createRow('maxDrawdown', maxDrawdown1yPct, formatPercent(maxDrawdown1yPct, 1)),
-    createRow('bitcoinCorrelation', bitcoinCorrelation30d, formatNumber(bitcoinCorrelation30d, 2)),
   ];
+  if (coinId !== BITCOIN_ID)
+    rows.push(createRow('bitcoinCorrelation', bitcoinCorrelation30d, formatNumber(bitcoinCorrelation30d, 2)));
   return (
     <Card variant="list">
       <StatisticRows rows={rows} onExplain={onExplain} />

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { translateError } from '../../api/apiError';
 import { useGetLatestNewsQuery } from '../../api/newsApi';
 import { useServerMinute } from '../../store/useServerMinute';
-import { EmptyNotice, ErrorState, SectionHeader, TextButton } from '../common';
+import { SectionError } from '../coin/SectionError';
+import { EmptyNotice, SectionHeader, TextButton } from '../common';
 import { StoryRow } from './StoryRow';
 import { StorySkeleton } from './StorySkeleton';
 import { useNewsLanguages } from './useNewsLanguages';
@@ -43,7 +43,7 @@ export function CoinNewsSection({ coinId }: { coinId: string }) {
         {page?.items.length === 0 && <EmptyNotice icon={Newspaper} title={t('news.empty.coin')} isCompact />}
         {!page &&
           (error && !isFetching ? (
-            <ErrorState message={translateError(error, t)} onRetry={refetch} isCompact />
+            <SectionError section="news" error={error} onRetry={refetch} />
           ) : (
             <StorySkeleton rowCount={STORY_COUNT} />
           ))}

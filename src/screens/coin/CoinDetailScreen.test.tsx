@@ -1,11 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { createPriceAlert } from '../../../test/alertFactories';
 import { createCoinChart, createCoinDetail } from '../../../test/coinFactories';
 import { createUser } from '../../../test/factories';
 import { failWithNetworkError } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { pressButton, pullToRefresh, runAndFlush, typeText } from '../../../test/interactions';
 import { createCoinList } from '../../../test/marketFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { CoinDetailScreen } from './CoinDetailScreen';
@@ -16,9 +18,9 @@ const EIGHT_HOURS_MS = 8 * 3_600_000;
 
 function createDevice({ statistics = {}, prices = DAY_PRICES } = {}) {
   const device = createFakeDevice();
-  const coinList = createCoinList();
+  const coinList = createCoinList([{ change24hPct: 25 }]);
   device.api.on('GET /v1/coins', coinList);
-  device.api.on('GET /v1/coins/bitcoin', createCoinDetail({}, statistics));
+  device.api.on('GET /v1/coins/bitcoin', createCoinDetail({ updatedAt: coinList.quotedAt }, statistics));
   device.api.on(CHART_ROUTE, createCoinChart(prices, coinList.quotedAt, EIGHT_HOURS_MS));
   return device;
 }
@@ -29,7 +31,7 @@ async function openCoin({ Screen = CoinDetailScreen, device = createDevice(), ..
   return result;
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const selectRange = (name) => runAndFlush(() => fireEvent.press(screen.getByRole('tab', { name })));
 
 async function layOutChart() {
   fireEvent(await screen.findByTestId('coin-chart'), 'layout', { nativeEvent: { layout: { width: 360 } } });
@@ -54,9 +56,9 @@ it('offers the coin list instead of Retry for an unknown coin', async () => {
 });
 
 describe('the chart', () => {
-  it("shows the change since the range's first price", async () => {
+  it('shows the same 24-hour change as the coin list', async () => {
     await openCoin();
-    expect(await screen.findByText('+$10,000.00 (+20.00%)')).toBeOnTheScreen();
+    expect(await screen.findByText('+$12,000.00 (+25.00%)')).toBeOnTheScreen();
   });
 
   it('has a text summary', async () => {
@@ -73,9 +75,32 @@ describe('the chart', () => {
 
   it('requests the selected range', async () => {
     const { device } = await openCoin();
-    fireEvent.press(screen.getByRole('tab', { name: 'Past year' }));
-    await act(flushPromises);
+    await selectRange('Past year');
     expect(device.api.getRequests(CHART_ROUTE).at(-1).query).toEqual({ range: '1Y' });
+  });
+
+  it('reloads the selected range on pull-to-refresh', async () => {
+    const { device } = await openCoin();
+    await selectRange('Past year');
+    await pullToRefresh();
+    expect(device.api.getRequests(CHART_ROUTE).map(({ query }) => query.range)).toEqual(['1D', '1Y', '1Y']);
+  });
+
+  it('opens on the last selected range after a restart', async () => {
+    const { device } = await openCoin();
+    await selectRange('Past month');
+    screen.unmount();
+    await device.restart();
+    await openCoin({ device });
+    expect(screen.getByRole('tab', { name: 'Past month' })).toBeSelected();
+  });
+
+  it("fits the candles and a wrapped legend in the line chart's height", async () => {
+    await openCoin();
+    const { height } = StyleSheet.flatten(screen.getByTestId('coin-chart').props.style);
+    await pressButton('Show candles');
+    fireEvent(screen.getByTestId('candle-legend'), 'layout', { nativeEvent: { layout: { height: 70 } } });
+    expect(screen.getByTestId('coin-chart')).toHaveStyle({ height: height - 70 });
   });
 
   it('shows an empty state for a coin without history', async () => {
@@ -95,7 +120,7 @@ describe('the chart', () => {
 
   it('remembers the mode and the indicators after a restart', async () => {
     const { device } = await openCoin();
-    pressButton('Indicators');
+    await pressButton('Indicators');
     fireEvent.press(await screen.findByRole('switch', { name: /Relative strength/ }));
     screen.unmount();
     await device.restart();
@@ -112,6 +137,17 @@ describe('the chart', () => {
     await layOutChart();
     expect(await screen.findByText('Alert $70,000.00')).toBeOnTheScreen();
   });
+});
+
+it('opens the form of an active alert', async () => {
+  const device = createDevice();
+  const alert = createPriceAlert();
+  device.api.on('GET /v1/alerts', { items: [alert], maxActiveCount: 20 });
+  const { onNavigate } = await openCoin({ device, user: createUser() });
+  await pressButton(/^BTC above/);
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'AlertForm', params: { alertId: alert.id } }),
+  );
 });
 
 describe('scrubbing', () => {
@@ -131,7 +167,7 @@ describe('scrubbing', () => {
 
   it('gives one haptic tick per candle', async () => {
     const { device } = await openCoin();
-    pressButton('Show candles');
+    await pressButton('Show candles');
     const gesture = await startScrub();
     for (let x = 0; x <= 360; x += 6) act(() => gesture.update({ x }));
     await act(flushPromises);
@@ -142,8 +178,15 @@ describe('scrubbing', () => {
 describe('the statistics', () => {
   it('explain a statistic that is pressed', async () => {
     await openCoin();
-    pressButton('Dominance, 56.00%');
+    await pressButton('Dominance, 56.00%');
     expect(await screen.findByText(/share of the market cap of all listed coins/)).toBeOnTheScreen();
+  });
+
+  it("fall back to the coin list's figures when they fail to load", async () => {
+    const device = createDevice();
+    device.api.on('GET /v1/coins/bitcoin', failWithNetworkError);
+    await openCoin({ device });
+    expect(screen.getByRole('button', { name: 'Market cap, $1.20T' })).toBeOnTheScreen();
   });
 
   it('show a dash for a missing value', async () => {
@@ -172,13 +215,13 @@ describe('the statistics', () => {
 describe('the converter', () => {
   it('converts a quantity to USD', async () => {
     await openCoin();
-    fireEvent.changeText(screen.getByLabelText('Amount in BTC'), '0,5');
+    typeText('Amount in BTC', '0,5');
     expect(screen.getByLabelText('Value in USD')).toHaveDisplayValue('30000');
   });
 
   it('converts USD to a quantity', async () => {
     await openCoin();
-    fireEvent.changeText(screen.getByLabelText('Value in USD'), '100');
+    typeText('Value in USD', '100');
     expect(screen.getByLabelText('Amount in BTC')).toHaveDisplayValue('0.00166667');
   });
 });
@@ -190,13 +233,13 @@ describe('the actions', () => {
     ['Mock trade', { name: 'Tabs', params: { screen: 'Trade', params: { coinId: 'bitcoin', side: 'buy' } } }],
   ])('%s opens its form with the coin filled in', async (label, route) => {
     const { onNavigate } = await openCoin({ user: createUser() });
-    pressButton(label);
+    await pressButton(label);
     expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining(route));
   });
 
   it('ask a guest to sign in first', async () => {
     const { onNavigate } = await openCoin();
-    pressButton('Set alert');
+    await pressButton('Set alert');
     expect(onNavigate).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'SignIn', params: { reason: 'Sign in to set an alert for Bitcoin.' } }),
     );

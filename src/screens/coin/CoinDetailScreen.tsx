@@ -1,13 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { translateError, isRefusalError } from '../../api/apiError';
-import { useGetCoinQuery } from '../../api/coinApi';
+import { coinApi, useGetCoinQuery } from '../../api/coinApi';
+import { CoinAlertsCard } from '../../components/alerts/CoinAlertsCard';
 import { CoinActionsFooter } from '../../components/coin/CoinActionsFooter';
 import { CoinChartSection } from '../../components/coin/CoinChartSection';
 import { CoinConverter } from '../../components/coin/CoinConverter';
 import { CoinFootnote } from '../../components/coin/CoinFootnote';
 import { CoinHeader } from '../../components/coin/CoinHeader';
-import { CoinSkeleton, StatisticsSkeleton } from '../../components/coin/CoinSkeleton';
+import { CoinSkeleton } from '../../components/coin/CoinSkeleton';
 import { CoinStatisticsSection } from '../../components/coin/CoinStatisticsSection';
 import { useHistoryPolling } from '../../components/coin/useHistoryPolling';
 import {
@@ -22,12 +23,17 @@ import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { CoinNewsSection } from '../../components/news/CoinNewsSection';
 import { CoinHoldingCard } from '../../components/portfolio/CoinHoldingCard';
 import { CoinPositionCard } from '../../components/trading/CoinPositionCard';
+import { updateStatistics } from '../../domain/markets/liveStatistics';
 import type { RootScreenProps } from '../../navigation/routes';
+import { chartRangeChanged } from '../../store/coin/chartSettingsSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useCoin, useLiveQuotes, useQuotedAt } from '../../store/market';
 
 export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDetail'>) {
   const { coinId } = route.params;
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const range = useAppSelector((state) => state.chartSettings.range);
   const refreshQuotes = useLiveQuotes();
   const liveCoin = useCoin(coinId);
   const quotedAt = useQuotedAt(coinId);
@@ -35,11 +41,12 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
   useHistoryPolling(detailQuery);
   const { currentData: detail, error, isFetching, refetch } = detailQuery;
   const coin = liveCoin && quotedAt ? { ...liveCoin, updatedAt: quotedAt } : detail;
-  const errorMessage = error && !isFetching ? translateError(error, t) : undefined;
+  const loadError = isFetching ? undefined : error;
 
   function renderPlaceholder() {
-    if (!errorMessage) return <CoinSkeleton />;
-    if (!isRefusalError(error)) return <ErrorState message={errorMessage} onRetry={refetch} />;
+    if (!loadError) return <CoinSkeleton />;
+    const errorMessage = translateError(loadError, t);
+    if (!isRefusalError(loadError)) return <ErrorState message={errorMessage} onRetry={refetch} />;
     const openMarketsTab = () => navigation.popTo('Tabs', { screen: 'Markets' });
     return (
       <EmptyNotice
@@ -59,32 +66,28 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
     );
   }
 
-  const userCards = (
-    <>
-      <CoinHoldingCard coinId={coinId} />
-      <CoinPositionCard coinId={coinId} />
-    </>
-  );
+  function refreshAll() {
+    void dispatch(coinApi.util.prefetch('getCoinChart', { coinId, range }, { force: true }));
+    return Promise.all([refreshQuotes(), refetch()]);
+  }
+
+  const statistics = detail && updateStatistics(detail, coin);
   return (
     <ScreenContainer testID="coin-detail">
       <CoinHeader coin={coin} />
-      <ScreenScroll onRefresh={() => Promise.all([refreshQuotes(), refetch()])}>
+      <ScreenScroll onRefresh={refreshAll}>
         <StalePricesBanner coinId={coinId} />
-        <CoinChartSection coin={coin} />
-        {detail ? (
-          <CoinStatisticsSection coin={coin} statistics={detail.statistics}>
-            {userCards}
-          </CoinStatisticsSection>
-        ) : (
-          <>
-            {userCards}
-            {errorMessage ? (
-              <ErrorState message={errorMessage} onRetry={refetch} isCompact />
-            ) : (
-              <StatisticsSkeleton />
-            )}
-          </>
-        )}
+        <CoinChartSection
+          coin={coin}
+          statistics={statistics}
+          initialRange={range}
+          onRangeChange={(nextRange) => dispatch(chartRangeChanged(nextRange))}
+        />
+        <CoinStatisticsSection coin={coin} statistics={statistics} error={loadError} onRetry={refetch}>
+          <CoinHoldingCard coinId={coinId} />
+          <CoinPositionCard coinId={coinId} />
+          <CoinAlertsCard coinId={coinId} />
+        </CoinStatisticsSection>
         <SectionHeader title={t('coin.sections.converter')} />
         <CoinConverter symbol={coin.symbol} priceUsd={coin.priceUsd} />
         <CoinNewsSection coinId={coinId} />

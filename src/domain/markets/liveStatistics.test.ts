@@ -1,0 +1,26 @@
+import { createCoinDetail } from '../../../test/coinFactories';
+import { updateStatistics } from './liveStatistics';
+
+const DETAIL = createCoinDetail(
+  { priceUsd: '60000', updatedAt: '2027-01-10T12:00:00.000Z' },
+  { change7dPct: 20, change1yPct: null },
+);
+const QUOTE = { priceUsd: '66000', updatedAt: '2027-01-10T12:01:00.000Z' };
+
+it('measures a change from the same past price to the newer quote', () => {
+  expect(updateStatistics(DETAIL, QUOTE).change7dPct).toBeCloseTo(32);
+});
+
+it('measures the distance from a record to the newer quote', () => {
+  expect(updateStatistics(DETAIL, QUOTE).allTimeHigh.distancePct).toBeCloseTo(-45);
+});
+
+it('leaves an unknown change unknown', () => {
+  expect(updateStatistics(DETAIL, QUOTE).change1yPct).toBeNull();
+});
+
+it('leaves statistics that are over 5 minutes older than the quote unchanged', () => {
+  expect(updateStatistics(DETAIL, { ...QUOTE, updatedAt: '2027-01-10T12:05:01.000Z' })).toBe(
+    DETAIL.statistics,
+  );
+});
