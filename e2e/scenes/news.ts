@@ -71,6 +71,11 @@ export const scenes: Scenes = {
     await app.navigate('News', { coinId: 'bitcoin' });
     await app.page.getByTestId('lead-story').waitFor();
   },
+  async coinPicker(app) {
+    await openFeed(app);
+    await pressButton(app, 'Filter by coin');
+    await app.page.getByTestId('coin-option-bitcoin').waitFor();
+  },
   async languages(app) {
     await openFeed(app);
     await pressButton(app, /^News languages/);
@@ -103,7 +108,7 @@ export const scenes: Scenes = {
   async offline(app) {
     await openFeed(app);
     await app.setOnline(false);
-    await app.page.getByText('Stories and prices may be stale.').waitFor();
+    await app.page.getByTestId('stale-news-banner').waitFor();
   },
   async article(app) {
     await openGroupedStory(app);
@@ -113,6 +118,13 @@ export const scenes: Scenes = {
     await openGroupedStory(app);
     await app.setOnline(false);
     await app.page.getByText('The page didn’t load').waitFor();
+  },
+  async articleLoading(app) {
+    const newsItemId = crypto.randomUUID();
+    await app.hangRequests(`/v1/news/${newsItemId}`);
+    await app.start();
+    await app.navigate('Article', { newsItemId });
+    await app.page.getByTestId('article-screen').getByLabel('Loading').waitFor();
   },
   async articleUnavailable(app) {
     await app.start();
@@ -137,6 +149,11 @@ export const scenes: Scenes = {
   async savedEmpty(app) {
     await app.signUp();
     await openSavedNews(app, 'See the latest news');
+  },
+  async savedError(app) {
+    await app.signUp();
+    await app.failRequests('/v1/saved-news');
+    await openSavedNews(app, 'reach the server');
   },
   savedGuest: (app) => openSavedNews(app, 'Keep articles for later'),
 };

@@ -14,22 +14,23 @@ const INITIAL_PROGRESS = 0.1;
 
 type ArticlePageProps = { article: NewsItem; onUrlChange: (url: string) => void };
 
-/** The publisher's page with its load progress. When it fails, the stored summary stands in. */
+/** The publisher's page with its load progress. When it fails, the stored summary stands in until a retry or a reconnect. */
 export function ArticlePage({ article, onUrlChange }: ArticlePageProps) {
   const { t } = useTranslation();
   const { WebView } = useServices();
   const isOnline = useIsOnline();
   const { bottom } = useSafeAreaInsets();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
-  const [hasFailed, setHasFailed] = useState(false);
-  const handleError = useCallback(() => setHasFailed(true), []);
+  const [failure, setFailure] = useState<'offline' | 'publisher' | null>(null);
+  const handleError = useCallback(() => setFailure(isOnline ? 'publisher' : 'offline'), [isOnline]);
 
   function retryLoading() {
     setProgress(INITIAL_PROGRESS);
-    setHasFailed(false);
+    setFailure(null);
   }
+  if (failure === 'offline' && isOnline) retryLoading();
 
-  if (hasFailed) {
+  if (failure) {
     return (
       <ScreenScroll>
         <Card>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { translateError } from '../../api/apiError';
 import type { NewsItem } from '../../api/generated';
-import type { NewsFilter } from '../../api/newsApi';
 import { useIsOnline } from '../../store/hooks';
 import { useServerMinute } from '../../store/useServerMinute';
 import { spacing } from '../../theme';
@@ -21,48 +20,45 @@ import { LeadStoryCard } from './LeadStoryCard';
 import { NewStoriesPill } from './NewStoriesPill';
 import { StoryRow } from './StoryRow';
 import { StorySkeleton } from './StorySkeleton';
-import { useNewsFeed } from './useNewsFeed';
+import type { useNewsFeed } from './useNewsFeed';
 
-type NewsFeedProps = { filter: NewsFilter; emptyState: ReactElement };
+type NewsFeedProps = {
+  feed: ReturnType<typeof useNewsFeed>;
+  hasLeadCard?: boolean;
+  emptyState: ReactElement;
+};
 
-/** An endless list of the stories that match `filter`. Give it a `key` per filter to start at the top. */
-export function NewsFeed({ filter, emptyState }: NewsFeedProps) {
+/** An endless list of stories. Give it a `key` per filter to start at the top. */
+export function NewsFeed({ feed, hasLeadCard = false, emptyState }: NewsFeedProps) {
   const { t } = useTranslation();
   const nowMs = useServerMinute();
   const isOnline = useIsOnline();
   const paddingBottom = useBottomPadding();
-  const { feed, stories, isOutdated, requestNextPage } = useNewsFeed(filter);
+  const { query, stories, isOutdated, pageError } = feed;
   const listRef = useRef<FlashListRef<NewsItem>>(null);
   useScrollToTop(listRef);
-  const hasLeadCard = filter.search === undefined;
 
   async function refreshFeed() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    const { error } = await feed.refetch();
+    const { error } = await query.refetch();
     if (error && stories) showErrorToast(error, t);
   }
 
   function renderFooter() {
-    const hasFailed = feed.isError && !feed.isFetching;
-    const errorMessage = translateError(feed.error, t);
-    if (!stories) {
-      return hasFailed ? (
-        <ErrorState message={errorMessage} onRetry={feed.refetch} />
-      ) : (
-        <StorySkeleton rowCount={4} hasLeadCard={hasLeadCard} />
+    if (pageError && (isOnline || !stories))
+      return (
+        <ErrorState
+          message={translateError(pageError, t)}
+          onRetry={feed.retry}
+          isCompact={stories !== undefined}
+        />
       );
-    }
+    if (!stories) return <StorySkeleton rowCount={4} hasLeadCard={hasLeadCard} />;
     if (stories.length === 0) return emptyState;
-    if (feed.hasNextPage && isOnline) {
-      return hasFailed ? (
-        <ErrorState message={errorMessage} onRetry={feed.fetchNextPage} isCompact />
-      ) : (
-        <StorySkeleton rowCount={1} />
-      );
-    }
+    if (query.hasNextPage && isOnline) return <StorySkeleton rowCount={1} />;
     return (
       <AppText variant="bodySmall" color="textTertiary" align="center" style={styles.endNote}>
-        {feed.hasNextPage ? t('news.olderStoriesOffline') : t('news.endOfList')}
+        {query.hasNextPage ? t('news.olderStoriesOffline') : t('news.endOfList')}
       </AppText>
     );
   }
@@ -82,7 +78,7 @@ export function NewsFeed({ filter, emptyState }: NewsFeedProps) {
           )
         }
         ListFooterComponent={renderFooter()}
-        onEndReached={requestNextPage}
+        onEndReached={feed.loadNextPage}
         onEndReachedThreshold={1}
         refreshControl={<PullToRefresh onRefresh={refreshFeed} />}
         contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}

@@ -33,6 +33,8 @@ export function StoryImage({ story, logoSize, style }: StoryImageProps) {
             <Glow color={pickSeriesColor(story.source)} opacity={0.3} />
           )}
           <Glow color={colors.surfaceRaised} opacity={1} centerX="100%" centerY="100%" radius="150%" />
+          {/* Lifts a black logo off its own dark tint. */}
+          <Glow color={colors.textPrimary} opacity={0.14} centerX="50%" centerY="50%" radius="55%" />
           {coin ? (
             <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} size={logoSize} />
           ) : (

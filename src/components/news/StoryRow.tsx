@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { NewsItem } from '../../api/generated';
-import { colors, NARROW_WINDOW_WIDTH, sizes, spacing } from '../../theme';
-import { AppText, Touchable } from '../common';
+import { colors, sizes, spacing } from '../../theme';
+import { AppText, Touchable, useIsNarrowLayout } from '../common';
 import { CoinTags } from './CoinTags';
 import { StoryByline } from './StoryByline';
 import { StoryImage } from './StoryImage';
@@ -21,13 +21,20 @@ type StoryRowProps = {
 
 export const StoryRow = memo(function StoryRow({ story, nowMs, omittedCoinId, action }: StoryRowProps) {
   const { isRead, isBreaking, byline, linkProps } = useStoryLink(story, nowMs);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const coinIds = story.coinTags
     .filter((coinId) => coinId !== omittedCoinId)
     .slice(0, isNarrow || action ? 1 : 2);
 
   return (
-    <View style={styles.row} testID="story-row">
+    // The headline is the link for screen readers and keyboards; the row extends it to a touch beside it.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={linkProps.onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.dimmed]}
+      testID="story-row"
+    >
       <View style={styles.content}>
         <Touchable {...linkProps} role="link" style={styles.link}>
           <StoryByline byline={byline} isBreaking={isBreaking} />
@@ -47,16 +54,8 @@ export const StoryRow = memo(function StoryRow({ story, nowMs, omittedCoinId, ac
           {action}
         </View>
       </View>
-      {/* A second target for the same link, so screen readers and keyboards skip it. */}
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={linkProps.onPress}
-        style={({ pressed }) => (isRead || pressed) && styles.dimmed}
-      >
-        <StoryImage story={story} logoSize={36} style={styles.thumbnail} />
-      </Pressable>
-    </View>
+      <StoryImage story={story} logoSize={36} style={[styles.thumbnail, isRead && styles.dimmed]} />
+    </Pressable>
   );
 });
 

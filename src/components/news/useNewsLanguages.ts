@@ -24,6 +24,6 @@ export function useNewsLanguages() {
     if (error) showErrorToast(error, t);
   }
 
-  const chosenLanguages = isGuest ? guestLanguages : preferences?.languages;
+  const chosenLanguages = preferences?.languages ?? guestLanguages;
   return { languages: chosenLanguages ?? [...new Set<Language>([appLanguage, 'en'])], setLanguages };
 }

@@ -1,26 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import type { NewsItem } from '../../api/generated';
 import { newsApi } from '../../api/newsApi';
 import { getReadKey, isStillBreaking } from '../../domain/news/stories';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAgeFormatter } from './useAgeFormatter';
 
 /** What a card or row shows about `story`, and the props of the control that opens it. */
 export function useStoryLink(story: NewsItem, nowMs: number) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
+  const formatAge = useAgeFormatter();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isRead = useAppSelector((state) => state.news.readKeys.includes(getReadKey(story)));
   const isBreaking = isStillBreaking(story, nowMs);
-  const isUnderMinuteOld = nowMs - Date.parse(story.publishedAt) < millisecondsInMinute;
 
   const details = [
     story.source,
-    // `nowMs` advances once a minute, so a count of seconds would stand still.
-    isUnderMinuteOld ? t('format.justNow') : formatRelativeTime(story.publishedAt, nowMs),
+    formatAge(story.publishedAt, nowMs),
     story.analysis && t('news.analysis'),
     story.relatedItems.length > 0 && t('news.sourceCount', { count: story.relatedItems.length + 1 }),
   ].filter(Boolean);

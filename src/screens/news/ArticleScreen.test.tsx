@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createUser } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { pressButton, runAndFlush } from '../../../test/interactions';
 import { createStory } from '../../../test/newsFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { ArticleScreen } from './ArticleScreen';
@@ -25,11 +26,6 @@ async function renderArticle(options = {}) {
 
 const getWebView = () => screen.getByTestId('web-view');
 
-async function pressByLabel(label: string) {
-  fireEvent.press(screen.getByLabelText(label));
-  await act(flushPromises);
-}
-
 it('shows the load progress until the page has loaded', async () => {
   await renderArticle();
   fireEvent(getWebView(), 'progress', 0.6);
@@ -48,10 +44,10 @@ it("replaces the publisher's name with the domain of a followed link", async () 
 
 it("shares and opens the chosen publisher's article", async () => {
   const { device } = await renderArticle();
-  await pressByLabel('Ledger');
+  await pressButton('Ledger');
   fireEvent(getWebView(), 'urlChange', 'about:blank');
-  await pressByLabel('Share');
-  await pressByLabel('Open in browser');
+  await pressButton('Share');
+  await pressButton('Open in browser');
   expect(getWebView().props.url).toBe(RELATED_ITEM.url);
   expect(device.services.sharing.shareLink).toHaveBeenCalledWith({ title: 'Story 2', url: RELATED_ITEM.url });
   expect(device.services.links.openExternalUrl).toHaveBeenCalledWith(RELATED_ITEM.url);
@@ -61,7 +57,15 @@ it('shows the summary when the page fails, and loads it again on Retry', async (
   await renderArticle();
   fireEvent(getWebView(), 'error');
   expect(screen.getByText('Summary 1')).toBeOnTheScreen();
-  await pressByLabel('Retry');
+  await pressButton('Retry');
+  expect(getWebView()).toBeOnTheScreen();
+});
+
+it('loads a page that failed offline again on reconnect', async () => {
+  const { device } = await renderArticle();
+  await runAndFlush(() => device.setOnline(false));
+  fireEvent(getWebView(), 'error');
+  await runAndFlush(() => device.setOnline(true));
   expect(getWebView()).toBeOnTheScreen();
 });
 
@@ -73,7 +77,7 @@ it('reports the opened article for a user', async () => {
 
 it('sends a guest to Sign in before saving', async () => {
   const { onNavigate } = await renderArticle();
-  await pressByLabel('Save article');
+  await pressButton('Save article');
   expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'SignIn' }));
 });
 
@@ -83,7 +87,7 @@ it("shows the server's reason and stays unsaved when saving is refused", async (
     'PUT /v1/saved-news/:id',
     createErrorResponse(409, 'saved_news_limit_reached', 'Remove one first.'),
   );
-  await pressByLabel('Save article');
+  await pressButton('Save article');
   expect(await screen.findByText('Remove one first.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Save article')).toBeOnTheScreen();
 });

@@ -7,8 +7,10 @@ import { serveMarket } from '../../../test/fakeMarket';
 import { pullToRefresh, runAndFlush } from '../../../test/interactions';
 import { createStory } from '../../../test/newsFactories';
 import { renderScreen } from '../../../test/renderScreen';
+import { guestLanguagesChanged } from '../../store/news/newsSlice';
 import { NewsScreen } from './NewsScreen';
 
+const PREFERENCES_ROUTE = 'PATCH /v1/news/preferences';
 const FIRST_PAGE = {
   items: [createStory(2, { coinTags: ['bitcoin'] }), createStory(3)],
   nextCursor: 'second',
@@ -43,6 +45,36 @@ it("asks a user's feed for the languages stored on the server", async () => {
   const { device } = await renderNews({ user: createUser() });
   await runAndFlush(() => undefined);
   expect(getLastQuery(device).language).toBe('fr');
+});
+
+describe('the languages that a guest chose', () => {
+  async function signInWithLanguages(accountLanguages) {
+    const { device, store } = await renderNews();
+    await runAndFlush(() => store.dispatch(guestLanguagesChanged(['de'])));
+    screen.unmount();
+    await device.restart();
+    device.api.on('GET /v1/news/preferences', { alertsEnabled: false, languages: accountLanguages });
+    device.api.on(PREFERENCES_ROUTE, ({ body }) => ({ alertsEnabled: false, ...body }));
+    await renderScreen(NewsScreen, { device, user: createUser() });
+    return device;
+  }
+
+  it('move to an account that has none', async () => {
+    const device = await signInWithLanguages(null);
+    expect(device.api.getRequests(PREFERENCES_ROUTE)).toMatchObject([{ body: { languages: ['de'] } }]);
+  });
+
+  it("do not replace an account's own", async () => {
+    const device = await signInWithLanguages(['fr']);
+    expect(device.api.getRequests(PREFERENCES_ROUTE)).toEqual([]);
+    expect(getLastQuery(device).language).toBe('fr');
+  });
+});
+
+it('opens a story from a press beside its headline', async () => {
+  const { onNavigate } = await renderNews();
+  await runAndFlush(() => fireEvent.press(screen.getAllByTestId('story-row')[0]));
+  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'Article' }));
 });
 
 it('opens the coin of a tag that shows its live change', async () => {
@@ -90,5 +122,5 @@ it('shows the loaded pages after an offline restart', async () => {
   device.setOnline(false);
   await renderScreen(NewsScreen, { device });
   expect(getTitles()).toEqual(['Story 2', 'Story 3', 'Story 4']);
-  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.getByTestId('stale-news-banner')).toBeOnTheScreen();
 });

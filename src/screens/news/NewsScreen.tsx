@@ -9,7 +9,9 @@ import { MyCoinsPrompt } from '../../components/news/MyCoinsPrompt';
 import { NewsFeed } from '../../components/news/NewsFeed';
 import { NewsFilterBar, type NewsSection } from '../../components/news/NewsFilterBar';
 import { NewsLanguageSheet } from '../../components/news/NewsLanguageSheet';
-import { NewsOfflineBanner } from '../../components/news/NewsOfflineBanner';
+import { StaleNewsBanner } from '../../components/news/StaleNewsBanner';
+import { useGuestLanguageTransfer } from '../../components/news/useGuestLanguageTransfer';
+import { useNewsFeed } from '../../components/news/useNewsFeed';
 import { useNewsLanguages } from '../../components/news/useNewsLanguages';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useLiveQuotes } from '../../store/market';
@@ -25,6 +27,7 @@ export function NewsScreen({ route, navigation }: TabScreenProps<'News'>) {
   const [chosenSection, setChosenSection] = useState<NewsSection>('latest');
   const [openSheet, setOpenSheet] = useState<'coin' | 'languages' | null>(null);
   useLiveQuotes();
+  useGuestLanguageTransfer();
 
   const coinId = route.params?.coinId;
   // One coin replaces My coins, and narrows the other sections.
@@ -34,6 +37,8 @@ export function NewsScreen({ route, navigation }: TabScreenProps<'News'>) {
     coinId: section === 'myCoins' ? myCoinIds.slice(0, MAX_FILTER_COIN_COUNT).sort().join(',') : coinId,
     analysis: section === 'analysis' ? 'true' : undefined,
   };
+  const isMyCoinsEmpty = section === 'myCoins' && myCoinIds.length === 0;
+  const feed = useNewsFeed(isMyCoinsEmpty ? undefined : filter);
 
   function applyFilter(nextSection: NewsSection, nextCoinId?: string) {
     setChosenSection(nextSection);
@@ -76,7 +81,7 @@ export function NewsScreen({ route, navigation }: TabScreenProps<'News'>) {
           </>
         }
       />
-      <NewsOfflineBanner />
+      <StaleNewsBanner query={feed.query} />
       <NewsFilterBar
         section={section}
         coinId={coinId}
@@ -88,10 +93,10 @@ export function NewsScreen({ route, navigation }: TabScreenProps<'News'>) {
         onCoinClear={() => applyFilter(section)}
         onLanguagesPress={() => setOpenSheet('languages')}
       />
-      {section === 'myCoins' && myCoinIds.length === 0 ? (
+      {isMyCoinsEmpty ? (
         <MyCoinsPrompt />
       ) : (
-        <NewsFeed key={JSON.stringify(filter)} filter={filter} emptyState={emptyState} />
+        <NewsFeed key={JSON.stringify(filter)} feed={feed} hasLeadCard emptyState={emptyState} />
       )}
       <CoinPickerSheet
         isOpen={openSheet === 'coin'}

@@ -12,6 +12,7 @@ import {
 } from '../../components/common';
 import { NewsFeed } from '../../components/news/NewsFeed';
 import { SearchSuggestions } from '../../components/news/SearchSuggestions';
+import { useNewsFeed } from '../../components/news/useNewsFeed';
 import { useNewsLanguages } from '../../components/news/useNewsLanguages';
 import { useLiveQuotes } from '../../store/market';
 import { spacing } from '../../theme';
@@ -25,6 +26,8 @@ export function NewsSearchScreen() {
   const { languages } = useNewsLanguages();
   const [text, setText] = useState('');
   const [search, setSearch] = useState('');
+  const isSearchable = search.length >= MIN_SEARCH_LENGTH;
+  const feed = useNewsFeed(isSearchable ? { language: languages.join(','), search } : undefined);
   useLiveQuotes();
 
   useEffect(() => {
@@ -55,8 +58,8 @@ export function NewsSearchScreen() {
           />
         </View>
       </StackHeader>
-      {search.length >= MIN_SEARCH_LENGTH ? (
-        <NewsFeed key={search} filter={{ language: languages.join(','), search }} emptyState={emptyState} />
+      {isSearchable ? (
+        <NewsFeed key={search} feed={feed} emptyState={emptyState} />
       ) : (
         <ScreenScroll>
           <EmptyNotice icon={Search} title={t('news.search.hint')} isCompact />

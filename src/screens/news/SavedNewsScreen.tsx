@@ -6,6 +6,7 @@ import { useGetSavedNewsQuery } from '../../api/newsApi';
 import {
   EmptyNotice,
   ErrorState,
+  GuestState,
   HeaderAction,
   PullToRefresh,
   RecyclingList,
@@ -13,7 +14,7 @@ import {
   StackHeader,
   useBottomPadding,
 } from '../../components/common';
-import { NewsOfflineBanner } from '../../components/news/NewsOfflineBanner';
+import { StaleNewsBanner } from '../../components/news/StaleNewsBanner';
 import { StoryRow } from '../../components/news/StoryRow';
 import { StorySkeleton } from '../../components/news/StorySkeleton';
 import { useSaveArticle } from '../../components/news/useSaveArticle';
@@ -31,28 +32,28 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
   const requireAccount = useRequireAccount();
   const saveArticle = useSaveArticle();
   const isGuest = useCurrentUser() === null;
-  const {
-    currentData: savedNews,
-    error,
-    isFetching,
-    refetch,
-  } = useGetSavedNewsQuery(undefined, { skip: isGuest });
+  const query = useGetSavedNewsQuery(undefined, { skip: isGuest });
+  const { currentData: savedNews, error, isFetching, refetch } = query;
   useLiveQuotes();
 
+  const header = <StackHeader title={t('news.saved.title')} />;
+  const introduction = {
+    icon: Bookmark,
+    title: t('news.saved.emptyTitle'),
+    message: t('news.saved.emptyMessage'),
+  };
+  if (isGuest) {
+    return (
+      <ScreenContainer>
+        {header}
+        <GuestState {...introduction} onSignIn={() => requireAccount(t('news.saved.signInReason'))} />
+      </ScreenContainer>
+    );
+  }
+
   function renderPlaceholder() {
-    const action = isGuest
-      ? { label: t('common.signIn'), onPress: () => requireAccount(t('news.saved.signInReason')) }
-      : { label: t('news.showLatest'), onPress: () => navigation.goBack() };
-    if (isGuest || savedNews) {
-      return (
-        <EmptyNotice
-          icon={Bookmark}
-          title={t('news.saved.emptyTitle')}
-          message={t('news.saved.emptyMessage')}
-          action={action}
-        />
-      );
-    }
+    const action = { label: t('news.showLatest'), onPress: () => navigation.goBack() };
+    if (savedNews) return <EmptyNotice {...introduction} action={action} />;
     return error && !isFetching ? (
       <ErrorState message={translateError(error, t)} onRetry={refetch} />
     ) : (
@@ -62,8 +63,8 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
 
   return (
     <ScreenContainer testID="saved-news-screen">
-      <StackHeader title={t('news.saved.title')} />
-      {!isGuest && <NewsOfflineBanner />}
+      {header}
+      <StaleNewsBanner query={query} />
       <RecyclingList
         data={savedNews?.items}
         keyExtractor={(item) => item.id}
@@ -84,7 +85,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
           />
         )}
         ListEmptyComponent={renderPlaceholder()}
-        refreshControl={isGuest ? undefined : <PullToRefresh onRefresh={refetch} />}
+        refreshControl={<PullToRefresh onRefresh={refetch} />}
         contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
       />
     </ScreenContainer>

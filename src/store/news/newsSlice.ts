@@ -22,7 +22,7 @@ export const newsSlice = createSlice({
     storyRead(state, { payload: story }: PayloadAction<NewsItem>) {
       state.readKeys = [...new Set([getReadKey(story), ...state.readKeys])].slice(0, MAX_READ_STORY_COUNT);
     },
-    guestLanguagesChanged(state, { payload: languages }: PayloadAction<Language[]>) {
+    guestLanguagesChanged(state, { payload: languages }: PayloadAction<Language[] | null>) {
       state.guestLanguages = languages;
     },
   },
