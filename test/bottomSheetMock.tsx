@@ -1,6 +1,7 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 
-/** Unlike the library's mock, it shows its content only between `present` and `dismiss`. */
+/** Unlike the library's mock, it shows its content only between `present` and `dismiss`, and outside the screen. */
 function BottomSheetModal({ ref, onDismiss, children }) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
@@ -10,10 +11,11 @@ function BottomSheetModal({ ref, onDismiss, children }) {
       onDismiss?.();
     },
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
 
 export const bottomSheetMock = {
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
 };

@@ -1,6 +1,5 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
-import { ToastHost } from '../components/common';
+import { SheetProvider, ToastHost } from '../components/common';
 import { CelebrationHost } from '../components/progress/CelebrationHost';
 import { navigationTheme } from '../navigation/navigationTheme';
 import { RootNavigator } from '../navigation/RootNavigator';
@@ -15,10 +14,10 @@ export function NavigationRoot() {
   return (
     <>
       <NavigationContainer key={generation} ref={navigationRef} theme={navigationTheme}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootNavigator />
           {user && <SignedInEffects />}
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </NavigationContainer>
       {user && <CelebrationHost />}
       <ToastHost />

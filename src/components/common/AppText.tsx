@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { expandSubscriptZeros } from '../../i18n/digits';
 import {
@@ -11,6 +12,7 @@ import {
 } from '../../theme';
 
 export type AppTextProps = TextProps & {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;

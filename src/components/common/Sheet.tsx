@@ -1,18 +1,15 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View, type Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { HeaderAction } from './HeaderAction';
+import { useHideScreensFromReader } from './SheetProvider';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetSurfaces';
 import { useBackButton } from './useBackButton';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -29,17 +26,14 @@ type SheetProps = {
 
 /** A bottom sheet as tall as its content. It renders at the app's root, outside the screen's own contexts. */
 export function Sheet(props: SheetProps) {
-  // Stays true after `isOpen` turns false, until the closing animation ends.
-  const [isMounted, setIsMounted] = useState(props.isOpen);
-  if (props.isOpen && !isMounted) setIsMounted(true);
+  // The library ignores `present` during a dismissal, so each opening mounts a new modal once the last has gone.
+  const [openingCount, setOpeningCount] = useState(0);
+  const [dismissalCount, setDismissalCount] = useState(0);
+  const isMounted = openingCount > dismissalCount;
+  if (props.isOpen && !isMounted) setOpeningCount(openingCount + 1);
   if (!isMounted) return null;
 
-  function handleDismiss() {
-    setIsMounted(false);
-    if (props.isOpen) props.onClose();
-  }
-
-  return <SheetModal {...props} onDismiss={handleDismiss} />;
+  return <SheetModal key={openingCount} {...props} onDismiss={() => setDismissalCount(openingCount)} />;
 }
 
 function SheetModal({
@@ -52,9 +46,12 @@ function SheetModal({
 }: SheetProps & { onDismiss: () => void }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
   const navigation = useNavigation();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<Text>(null);
+  const phaseRef = useRef<'opening' | 'open' | 'closing'>('opening');
   useBackButton(isOpen, onClose);
+  useHideScreensFromReader(isOpen);
 
   // A sheet renders above the navigator, so it would cover a screen that a link or notification opens.
   useEffect(
@@ -62,15 +59,37 @@ function SheetModal({
     [isOpen, navigation, onClose],
   );
 
+  const dismissModal = useEffectEvent(() => {
+    const hasOpened = phaseRef.current === 'open';
+    phaseRef.current = 'closing';
+    modalRef.current?.dismiss();
+    // The library never reports the dismissal of a sheet that it has yet to lay out.
+    if (!hasOpened) onDismiss();
+  });
+
   useEffect(() => {
+    if (phaseRef.current === 'closing') return;
     Keyboard.dismiss();
     if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    else dismissModal();
   }, [isOpen]);
+
+  function handleIndexChange(index: number) {
+    if (index < 0 || phaseRef.current !== 'opening') return;
+    phaseRef.current = 'open';
+    if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
+  function handleDismiss() {
+    const isDismissedByUser = phaseRef.current !== 'closing';
+    phaseRef.current = 'closing';
+    if (isDismissedByUser) onClose();
+    onDismiss();
+  }
 
   const header = (
     <View style={styles.header}>
-      <AppText variant="heading" role="heading" style={styles.title}>
+      <AppText ref={titleRef} variant="heading" role="heading" style={styles.title}>
         {title}
       </AppText>
       <HeaderAction icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
@@ -80,7 +99,8 @@ function SheetModal({
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={onDismiss}
+      onChange={handleIndexChange}
+      onDismiss={handleDismiss}
       // The default groups the whole sheet into one accessibility element, hiding its controls.
       accessible={false}
       accessibilityLabel={null}
@@ -91,7 +111,6 @@ function SheetModal({
       topInset={insets.top + spacing.md}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
-      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -99,7 +118,6 @@ function SheetModal({
       {isFullHeight ? (
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={styles.fullHeightContent}
@@ -109,7 +127,7 @@ function SheetModal({
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
+          <View role="dialog" aria-label={title} onAccessibilityEscape={onClose}>
             {header}
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>{children}</View>
           </View>
@@ -119,56 +137,7 @@ function SheetModal({
   );
 }
 
-/** VoiceOver skips only the siblings of a modal view, and this is the navigator's sibling. */
-function SheetContainer({ children }: { children?: ReactNode }) {
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
-}
-
-// The library's own backdrop, background and handle carry English accessibility text.
-function SheetBackdrop(props: BottomSheetBackdropProps) {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[props.style, styles.backdrop]}
-      accessibilityRole={null}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint={t('common.close')}
-      accessible={false}
-    />
-  );
-}
-
-function SheetBackground() {
-  return <View style={[StyleSheet.absoluteFill, styles.background]} />;
-}
-
-function SheetHandle() {
-  return (
-    <View style={styles.handle}>
-      <View style={styles.handleBar} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
-  backdrop: { backgroundColor: colors.backdrop },
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-    pointerEvents: 'none',
-  },
-  handle: { alignItems: 'center', paddingTop: spacing.sm },
-  handleBar: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.controlTrack },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
