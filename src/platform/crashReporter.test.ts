@@ -31,6 +31,10 @@ it('records no breadcrumbs or default personal data', () => {
   expect(getSentryOptions()).toMatchObject({ dsn: DSN, maxBreadcrumbs: 0, sendDefaultPii: false });
 });
 
+it('keeps no backlog of reports while Sentry is unreachable', () => {
+  expect(getSentryOptions().maxCacheItems).toBe(1);
+});
+
 it.each(['ada@example.com', 'eyJhbGciOiJIUzI1NiJ9.eyJzaWQiOiJhIn0.c2lnbmF0dXJl', '1,234.5678'])(
   'removes %s from every free-text field of an event',
   (secret) => {

@@ -25,6 +25,8 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
     sendDefaultPii: false,
     // Breadcrumbs hold request URLs, and a native crash report does not pass through beforeSend.
     maxBreadcrumbs: 0,
+    // A report is sent from disk, so one must fit; 0 throws on Android. An unsent one is replaced by the next.
+    maxCacheItems: 1,
     enableAutoSessionTracking: false,
     beforeSend: redactEvent,
   });
