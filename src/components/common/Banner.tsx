@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, getTint, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 type BannerProps = {
   icon: LucideIcon;
@@ -15,20 +16,29 @@ type BannerProps = {
 };
 
 export function Banner({ icon: Icon, title, message, action, color = 'accent', style, testID }: BannerProps) {
+  const isActionBelow = useIsNarrowLayout();
   return (
     <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }, style]} testID={testID}>
       <Icon color={colors[color]} size={18} />
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
-        {title !== undefined && (
-          <AppText variant="bodySmall" weight="semibold" color={color}>
-            {title}
+      <View style={[styles.content, !isActionBelow && styles.row]}>
+        <View accessible role="alert" aria-live="polite" style={styles.texts}>
+          {title !== undefined && (
+            <AppText variant="bodySmall" weight="semibold" color={color}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="bodySmall" color={color}>
+            {message}
           </AppText>
+        </View>
+        {action && (
+          <TextButton
+            {...action}
+            color={color}
+            style={isActionBelow ? styles.actionBelow : styles.actionBeside}
+          />
         )}
-        <AppText variant="bodySmall" color={color}>
-          {message}
-        </AppText>
       </View>
-      {action && <TextButton {...action} color={color} style={styles.action} />}
     </View>
   );
 }
@@ -42,6 +52,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
-  action: { maxWidth: '42%' },
+  content: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: spacing.md },
+  actionBeside: { flexShrink: 0, maxWidth: '45%' },
+  // The touch target overlaps the text's padding, which keeps the banner short.
+  actionBelow: { alignSelf: 'flex-end', justifyContent: 'flex-end', marginTop: -spacing.xl },
 });
