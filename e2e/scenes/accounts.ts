@@ -29,12 +29,33 @@ async function openFromSettings(app: AppDriver, buttonName: string, text: string
   await waitForText(app, text);
 }
 
+async function submitSignIn(app: AppDriver) {
+  await openScreen(app, 'SignIn', 'Welcome back', { email: `ada-${randomUUID().slice(0, 6)}@example.com` });
+  await app.page.getByLabel('Password', { exact: true }).fill('wrong password');
+  await app.page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
 export const scenes: Scenes = {
   async onboarding(app) {
     await app.start({ isOnboardingComplete: false });
     await waitForText(app, 'Choose your language');
   },
   signIn: (app) => openScreen(app, 'SignIn', 'Welcome back'),
+  async signInRefused(app) {
+    await submitSignIn(app);
+    await waitForText(app, 'don’t match');
+  },
+  async signInUnreachable(app) {
+    await app.failRequests('/v1/auth/sign-in');
+    await submitSignIn(app);
+    await waitForText(app, 'reach the server');
+  },
+  async sessionExpired(app) {
+    await app.signUp();
+    await app.request('POST', '/v1/auth/sign-out', { refreshToken: app.session?.refreshToken });
+    await app.start();
+    await waitForText(app, 'Your session has ended');
+  },
   signUp: (app) => openScreen(app, 'SignUp', 'Create your account'),
   async signUpInvalid(app) {
     await openScreen(app, 'SignUp', 'Create your account');
@@ -45,6 +66,10 @@ export const scenes: Scenes = {
     await openScreen(app, 'SignIn', 'Welcome back', { email: `ada-${randomUUID().slice(0, 6)}@example.com` });
     await pressButton(app, 'Email me a sign-in link');
     await waitForText(app, 'Check your email');
+  },
+  async linkLoading(app) {
+    await app.hangRequests(REDEEM_PATH);
+    await openScreen(app, 'RedeemLink', 'Checking your link', { code: 'code' });
   },
   async linkUnreachable(app) {
     await app.failRequests(REDEEM_PATH);
@@ -62,7 +87,19 @@ export const scenes: Scenes = {
   disclaimer: (app) => openFromSettings(app, 'Risk disclaimer', 'financial advice'),
   signOut: (app) => openFromSettings(app, 'Sign out', 'Sign out?'),
   deleteAccount: (app) => openFromSettings(app, 'Delete account', 'Delete your account?'),
+  async deleteAccountFailed(app) {
+    await openFromSettings(app, 'Delete account', 'Delete your account?');
+    await app.failRequests('/v1/me');
+    await pressButton(app, 'Delete permanently');
+    await waitForText(app, 'reach the server');
+  },
   displayName: (app) => openSignedIn(app, 'DisplayName', 'Other traders'),
+  async discardChanges(app) {
+    await openSignedIn(app, 'DisplayName', 'Other traders');
+    await app.page.getByRole('textbox', { name: 'Display name' }).fill('Ada');
+    await pressButton(app, 'Back');
+    await waitForText(app, 'Discard your changes?');
+  },
   password: (app) => openSignedIn(app, 'Password', 'Current password'),
   passwordRevoked: (app) => openSignedIn(app, 'Password', 'Not now', { prompt: 'revoked' }),
   licenses: (app) => openScreen(app, 'Licenses', 'built with these projects'),
@@ -71,4 +108,6 @@ export const scenes: Scenes = {
     await pressButton(app, '@gorhom/bottom-sheet');
     await waitForText(app, 'Permission is hereby granted');
   },
+  // LinkSent throws while rendering without its required params.
+  crash: (app) => openScreen(app, 'LinkSent', 'Something went wrong'),
 };

@@ -1,7 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createUser } from '../../test/factories';
 import { createFakeDevice } from '../../test/fakeDevice';
+import { pressButton } from '../../test/interactions';
 import { getCurrentRoute, navigate, renderApp } from '../../test/renderApp';
+import { showToast } from '../components/common';
 import { navigationRef } from '../navigation/routes';
 import { onboardingCompleted } from '../store/preferencesSlice';
 import { endSession, startSession } from '../store/session/sessionThunks';
@@ -106,4 +108,23 @@ it('returns to Sign in, with the reason, when the session expires', async () => 
   await act(() => store.dispatch(endSession('expired')));
 
   expect(await screen.findByText('Your session has ended. Sign in again to carry on.')).toBeOnTheScreen();
+});
+
+it('fills in the email of an expired session', async () => {
+  const { store } = await renderApp({ user: createUser({ email: 'ada@example.com' }) });
+
+  await act(() => store.dispatch(endSession('expired')));
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('ada@example.com');
+});
+
+it('offers screen readers only the sheet and the toast while a sheet is open', async () => {
+  await renderApp();
+  await navigate('Settings');
+  await pressButton('Risk disclaimer');
+
+  act(() => showToast({ message: 'Removed', action: { label: 'Undo', onPress: jest.fn() } }));
+
+  const labels = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+  expect(labels).toEqual(['Close', 'Undo']);
 });

@@ -8,11 +8,11 @@ export function useSignInAfterExpiry(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const hasExpired = useAppSelector((state) => state.session.hasExpired);
+  const email = useAppSelector((state) => state.session.expiredEmail);
 
   useEffect(() => {
-    if (!hasExpired) return;
+    if (email === null) return;
     dispatch(expiryAcknowledged());
-    navigation.navigate('SignIn', { reason: t('app.sessionExpired') });
-  }, [hasExpired, dispatch, navigation, t]);
+    navigation.navigate('SignIn', { reason: t('app.sessionExpired'), email });
+  }, [email, dispatch, navigation, t]);
 }

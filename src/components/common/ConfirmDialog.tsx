@@ -15,6 +15,7 @@ type ConfirmDialogProps = {
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
+  /** The confirmed request is in flight, so it can no longer be canceled. */
   isLoading?: boolean;
   /** Shown under the message, such as an error; a toast would be hidden behind the dialog. */
   children?: ReactNode;
@@ -30,7 +31,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={props.onCancel}
+      onRequestClose={() => !props.isLoading && props.onCancel()}
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -53,6 +54,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
             <Button
               label={props.cancelLabel ?? t('common.cancel')}
               variant="secondary"
+              disabled={props.isLoading}
               onPress={props.onCancel}
             />
           </View>

@@ -36,7 +36,10 @@ it('leads from a link that expires on the display name form to Sign in', async (
   typeText('Display name', 'Ada');
   await pressButton('Create account');
   await pressButton('Send a new link');
-  expect(getCurrentRoute().name).toBe('SignIn');
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'SignIn',
+    params: { reason: 'Enter your email to get a new link.' },
+  });
 });
 
 it('redeems the same code again after a network failure', async () => {

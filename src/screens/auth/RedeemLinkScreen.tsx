@@ -23,12 +23,13 @@ import { useSendLink } from './useSendLink';
 
 /** A second link replaces the route's params; the key restarts the redemption. */
 export function RedeemLinkScreen({ navigation, route }: RootScreenProps<'RedeemLink'>) {
+  const { t } = useTranslation();
   const code = route.params?.code ?? '';
   return (
     <LinkRedemption
       key={code}
       code={code}
-      onSignIn={() => navigation.popTo('SignIn', undefined, { merge: true })}
+      onSignIn={() => navigation.popTo('SignIn', { reason: t('auth.link.enterEmail') }, { merge: true })}
     />
   );
 }
@@ -39,7 +40,7 @@ function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void
   const user = useCurrentUser();
   const { sendLink } = useSendLink();
   const displayNameForm = useDisplayNameForm('');
-  const { failure, retry, redeemWithDisplayName } = useLinkRedemption(code);
+  const { failure, retryCheck, redeemWithDisplayName } = useLinkRedemption(code);
   const failureCode = parseApiError(failure)?.code;
 
   function requestNewLink() {
@@ -74,7 +75,7 @@ function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void
         />
       );
     }
-    if (failure) return <ErrorState message={translateError(failure, t)} onRetry={retry} />;
+    if (failure) return <ErrorState message={translateError(failure, t)} onRetry={retryCheck} />;
     return (
       <View style={styles.progress}>
         <ActivityIndicator color={colors.accent} size="large" />

@@ -9,7 +9,7 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { DISPLAY_NAME_ERROR_FIELDS } from '../../components/auth/DisplayNameForm';
 import { displayNameFieldSchema, emailFieldSchema } from '../../components/auth/fieldSchemas';
 import { useSubmitErrorHandler } from '../../components/auth/useSubmitErrorHandler';
-import { AppText, Button } from '../../components/common';
+import { AppText, Button, showToast } from '../../components/common';
 import { INITIAL_CASH_USDT } from '../../domain/initialCash';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -45,6 +45,7 @@ export function SignUpScreen({ navigation, route: { params } }: RootScreenProps<
       const { data: session, error } = await signUp({ ...fields, ...deviceLocale });
       if (!session) return handleError(error, submitForm);
       await dispatch(startSession(session));
+      showToast({ tone: 'success', message: t('auth.signUp.done') });
       leaveAuthFlow();
     })();
   }

@@ -24,6 +24,13 @@ async function submitSignIn(password: string) {
   await pressButton('Sign in');
 }
 
+async function submitSignUp() {
+  typeText('Display name', 'Ada');
+  typeText('Email', 'ada@example.com');
+  typeText('Password', 'correct horse');
+  await pressButton('Create account');
+}
+
 describe('Onboarding', () => {
   it("starts in the device's language, switches at once, and leads to Markets", async () => {
     await renderApp({
@@ -65,6 +72,13 @@ describe('Sign in', () => {
     ]);
   });
 
+  it('is blocked with a toast while the server is unreachable', async () => {
+    const { device } = await renderScreen(SignInScreen, { device: createDeviceWithAccount() });
+    act(() => device.setOnline(false));
+    await submitSignIn('correct horse');
+    expect(screen.getByTestId('toast')).toHaveTextContent(/reach the server/);
+  });
+
   it('shows a rate limit in a toast without Retry', async () => {
     const { device } = await renderScreen(SignInScreen);
     device.api.on(
@@ -99,14 +113,18 @@ describe('Sign up', () => {
     expect(device.api.getRequests('POST /v1/auth/sign-up')).toEqual([]);
   });
 
+  it('tells the new user to confirm the email', async () => {
+    const { device } = await renderScreen(SignUpScreen);
+    device.api.on('POST /v1/auth/sign-up', device.accounts.createSession(user));
+    await submitSignUp();
+    expect(screen.getByTestId('toast')).toHaveTextContent(/Confirm your email/);
+  });
+
   it('sends UTC for a device time zone that is not an IANA name', async () => {
     const device = createFakeDevice();
     device.services.locale.getTimeZone = () => 'GMT+03:00';
     await renderScreen(SignUpScreen, { device });
-    typeText('Display name', 'Ada');
-    typeText('Email', 'ada@example.com');
-    typeText('Password', 'correct horse');
-    await pressButton('Create account');
+    await submitSignUp();
     expect(device.api.getRequests('POST /v1/auth/sign-up')[0].body).toMatchObject({ timeZone: 'UTC' });
   });
 });

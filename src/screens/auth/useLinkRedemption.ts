@@ -30,24 +30,24 @@ export function useLinkRedemption(code: string) {
     leaveAuthFlow();
   }
 
-  async function redeem(displayName?: string): Promise<{ error?: unknown }> {
+  async function redeemCode(displayName?: string): Promise<{ error?: unknown }> {
     const { data: redemption, error } = await redeemLink({ code, displayName, ...deviceLocale });
     if (redemption) await completeRedemption(redemption);
     return { error };
   }
 
   function checkCode() {
-    void redeem().then(({ error }) => setFailure(error));
+    void redeemCode().then(({ error }) => setFailure(error));
   }
 
-  function retry() {
+  function retryCheck() {
     setFailure(undefined);
     checkCode();
   }
 
   /** The display name form reports the returned error, unless the link expired while the form was open. */
   async function redeemWithDisplayName(displayName: string): Promise<{ error?: unknown }> {
-    const { error } = await redeem(displayName);
+    const { error } = await redeemCode(displayName);
     if (parseApiError(error)?.code !== 'link_expired') return { error };
     setFailure(error);
     return {};
@@ -56,5 +56,5 @@ export function useLinkRedemption(code: string) {
   const checkCodeOnMount = useEffectEvent(checkCode);
   useEffect(() => checkCodeOnMount(), []);
 
-  return { failure, retry, redeemWithDisplayName };
+  return { failure, retryCheck, redeemWithDisplayName };
 }

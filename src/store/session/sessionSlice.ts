@@ -10,11 +10,11 @@ interface SessionState {
   tokens: SessionTokens | null;
   /** The count of sessions that have ended in this process. */
   generation: number;
-  /** True from an expiry until the app has opened Sign in. */
-  hasExpired: boolean;
+  /** The user's email from an expiry until the app has opened Sign in; otherwise null. */
+  expiredEmail: string | null;
 }
 
-const initialState: SessionState = { user: null, tokens: null, generation: 0, hasExpired: false };
+const initialState: SessionState = { user: null, tokens: null, generation: 0, expiredEmail: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -33,10 +33,10 @@ export const sessionSlice = createSlice({
     sessionEnded: (state, { payload }: PayloadAction<{ userId: string; reason: SessionEndReason }>) => ({
       ...initialState,
       generation: state.generation + 1,
-      hasExpired: payload.reason === 'expired',
+      expiredEmail: payload.reason === 'expired' && state.user ? state.user.email : null,
     }),
     expiryAcknowledged(state) {
-      state.hasExpired = false;
+      state.expiredEmail = null;
     },
   },
 });

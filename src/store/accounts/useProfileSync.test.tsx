@@ -1,0 +1,39 @@
+import { act } from '@testing-library/react-native';
+import { createUser } from '../../../test/factories';
+import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { renderScreen } from '../../../test/renderScreen';
+import { languageChanged } from '../preferencesSlice';
+import { useProfileSync } from './useProfileSync';
+
+function ProfileSync() {
+  useProfileSync();
+  return null;
+}
+
+async function renderProfileSync(timeZone: string) {
+  const device = createFakeDevice();
+  const user = createUser({ language: 'en', timeZone: 'Europe/London' });
+  device.services.locale.getTimeZone = () => timeZone;
+  device.api.on('GET /v1/me', () => user);
+  device.api.on('PATCH /v1/me', ({ body }) => Object.assign(user, body));
+  const { store } = await renderScreen(ProfileSync, { device, user: { ...user } });
+  return {
+    device,
+    store,
+    getUpdates: () => device.api.getRequests('PATCH /v1/me').map(({ body }) => body),
+  };
+}
+
+it("sends the phone's time zone when the account has another", async () => {
+  const { getUpdates } = await renderProfileSync('Asia/Tokyo');
+  expect(getUpdates()).toEqual([{ timeZone: 'Asia/Tokyo' }]);
+});
+
+it('sends a language chosen offline after reconnecting', async () => {
+  const { device, store, getUpdates } = await renderProfileSync('Europe/London');
+  act(() => device.setOnline(false));
+  act(() => void store.dispatch(languageChanged('de')));
+  act(() => device.setOnline(true));
+  await act(flushPromises);
+  expect(getUpdates()).toEqual([{ language: 'de' }]);
+});
