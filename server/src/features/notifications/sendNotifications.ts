@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, not, or } from 'drizzle-orm';
+import { and, eq, isNull, lte, not, or, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { users } from '../accounts/tables.js';
@@ -6,6 +6,8 @@ import { renderNotification } from './renderNotification.js';
 import { notifications } from './tables.js';
 
 const BATCH_SIZE = 200;
+// While PostgreSQL stores one batch, the next ones are rendered.
+const CONCURRENT_BATCH_COUNT = 4;
 const LEASE_DURATION_MS = 30_000;
 
 /** A lease, unlike a row lock, keeps no SQL transaction open while the gateway is called. */
@@ -47,13 +49,25 @@ async function sendNotification(
   }
 }
 
-export async function sendNotifications(dependencies: Dependencies): Promise<void> {
+/** Returns true when the batch was full, so that more rows may be waiting. */
+async function sendNextBatch(dependencies: Dependencies): Promise<boolean> {
   const { database, clock } = dependencies;
-  let batch: LeasedNotification[];
-  do {
-    batch = await leaseUnsentNotifications(database, clock.now());
-    const outcomes = await Promise.all(batch.map((row) => sendNotification(dependencies, row)));
-    const sentIds = batch.filter((_row, index) => outcomes[index]).map(({ id }) => id);
-    await database.update(notifications).set({ isSent: true }).where(inArray(notifications.id, sentIds));
-  } while (batch.length === BATCH_SIZE);
+  const batch = await leaseUnsentNotifications(database, clock.now());
+  const outcomes = await Promise.all(batch.map((row) => sendNotification(dependencies, row)));
+  const sentIds = batch.filter((_row, index) => outcomes[index]).map(({ id }) => id);
+  // One array parameter, since building a parameter per id takes longer than the statement.
+  await database
+    .update(notifications)
+    .set({ isSent: true })
+    .where(sql`${notifications.id} = ANY(${sql.param(sentIds)})`);
+  return batch.length === BATCH_SIZE;
+}
+
+async function sendRemainingBatches(dependencies: Dependencies): Promise<void> {
+  while (await sendNextBatch(dependencies));
+}
+
+export async function sendNotifications(dependencies: Dependencies): Promise<void> {
+  if (!(await sendNextBatch(dependencies))) return;
+  await Promise.all(Array.from({ length: CONCURRENT_BATCH_COUNT }, () => sendRemainingBatches(dependencies)));
 }
