@@ -1,3 +1,4 @@
+import type { TransactionInput } from '../../src/api/generated';
 import type { AppDriver } from '../support/AppDriver';
 import { chooseCsvFile, pressButton, putTransaction, submitTransactionForm } from '../support/portfolio';
 import type { Scenes } from '../support/scenes';
@@ -33,9 +34,15 @@ async function openImport(app: AppDriver) {
   await app.page.getByTestId('import-screen').waitFor();
 }
 
-async function openNewPortfolio(app: AppDriver) {
+/** Acknowledges the first transaction's achievement, whose celebration would cover the scene. */
+async function signUpWithHolding(app: AppDriver, fields?: Partial<TransactionInput>) {
   await app.signUp();
-  await putTransaction(app);
+  await putTransaction(app, fields);
+  await app.request('POST', '/v1/progress/acknowledgements', { throughId: 1000 });
+}
+
+async function openNewPortfolio(app: AppDriver) {
+  await signUpWithHolding(app);
   await openPortfolio(app);
   await app.page.getByTestId('allocation-card').waitFor();
 }
@@ -59,8 +66,7 @@ export const scenes: Scenes = {
     await app.page.getByText('Export CSV').click({ trial: true });
   },
   async extremes(app) {
-    await app.signUp();
-    await putTransaction(app, { coinId: 'bitcoin', quantity: '123456789.12345678' });
+    await signUpWithHolding(app, { coinId: 'bitcoin', quantity: '123456789.12345678' });
     for (const coinId of ['pha', 'dimitra', 'ox-fun', 'solana'])
       await putTransaction(app, { coinId, quantity: '1000000', priceUsd: '0' });
     await putTransaction(app, { coinId: 'solana', side: 'sell', quantity: '1000000' });
@@ -92,7 +98,7 @@ export const scenes: Scenes = {
     await openNewPortfolio(app);
     await app.page.getByRole('button', { name: 'Retry' }).waitFor();
     await app.setOnline(false);
-    await app.page.getByTestId('stale-prices-banner').waitFor();
+    await app.page.getByTestId('portfolio-screen').getByTestId('stale-prices-banner').waitFor();
   },
   async error(app) {
     await app.signUp();
@@ -121,8 +127,7 @@ export const scenes: Scenes = {
     await app.page.getByTestId('average-cost').waitFor();
   },
   async holdingSoldOut(app) {
-    await app.signUp();
-    await putTransaction(app);
+    await signUpWithHolding(app);
     await putTransaction(app, { side: 'sell', priceUsd: '3400', date: '2024-06-12' });
     await app.start();
     await app.navigate('Holding', { coinId: 'ethereum' });

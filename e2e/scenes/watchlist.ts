@@ -7,6 +7,13 @@ async function openWatchlist(app: AppDriver) {
   await app.navigate('Watchlist');
 }
 
+/** Completes and acknowledges the watchlist's daily task, whose celebration would cover the scene. */
+async function signUpAsVisitor(app: AppDriver) {
+  await app.signUp();
+  await app.request('POST', '/v1/watchlist/visits');
+  await app.request('POST', '/v1/progress/acknowledgements', { throughId: 1000 });
+}
+
 async function openDemoWatchlist(app: AppDriver) {
   await app.signInAsDemo();
   await openWatchlist(app);
@@ -25,7 +32,7 @@ export const scenes: Scenes = {
     await app.page.getByTestId('watchlist-row-bitcoin').waitFor();
   },
   async empty(app) {
-    await app.signUp();
+    await signUpAsVisitor(app);
     await openWatchlist(app);
     await app.page.getByText('Well-known coins').waitFor();
   },
@@ -35,7 +42,7 @@ export const scenes: Scenes = {
     await app.page.getByTestId('coin-option-bitcoin').click({ trial: true });
   },
   async loading(app) {
-    await app.signUp();
+    await signUpAsVisitor(app);
     await app.hangRequests('/v1/watchlist');
     await openWatchlist(app);
     await app.page.getByTestId('watchlist-screen').waitFor();
@@ -45,7 +52,7 @@ export const scenes: Scenes = {
     await app.page.getByText('Well-known coins').waitFor();
   },
   async offline(app) {
-    await app.signUp();
+    await signUpAsVisitor(app);
     for (const coinId of ['pha', 'xana', 'ox-fun']) await app.request('PUT', `/v1/watchlist/items/${coinId}`);
     await openWatchlist(app);
     await app.page.getByTestId('watchlist-row-pha').getByText('$').waitFor();
@@ -57,7 +64,7 @@ export const scenes: Scenes = {
     await app.page.getByTestId('toast').waitFor({ state: 'hidden' });
   },
   async error(app) {
-    await app.signUp();
+    await signUpAsVisitor(app);
     await app.failRequests('/v1/watchlist');
     await openWatchlist(app);
     await app.page.getByRole('button', { name: 'Retry' }).waitFor();

@@ -5,7 +5,7 @@ import { useServices } from '../../app/useServices';
 import { calculateAllocation } from '../../domain/portfolio/allocation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { colors, radii, seriesColors, spacing } from '../../theme';
-import { AppText, Card } from '../common';
+import { AppText, Card, useIsNarrowLayout } from '../common';
 import { AllocationDonut } from './AllocationDonut';
 import { usePrivateFormatters } from './usePrivateFormatters';
 import type { HoldingWithCoin } from './useValuedHoldings';
@@ -13,7 +13,8 @@ import type { HoldingWithCoin } from './useValuedHoldings';
 export function AllocationCard({ holdings }: { holdings: HoldingWithCoin[] }) {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatters();
-  const { formatUsdAmount } = usePrivateFormatters();
+  const { formatCompactUsd, formatUsdAmount } = usePrivateFormatters();
+  const formatSliceValue = useIsNarrowLayout() ? formatCompactUsd : formatUsdAmount;
   const { haptics } = useServices();
   // By coin rather than by index, because a price change can reorder the slices.
   const [selection, setSelection] = useState<{ coinId: string | null }>();
@@ -70,7 +71,7 @@ export function AllocationCard({ holdings }: { holdings: HoldingWithCoin[] }) {
                 isNumeric
                 style={styles.value}
               >
-                {slice === selectedSlice ? formatUsdAmount(slice.valueUsd) : slice.share}
+                {slice === selectedSlice ? formatSliceValue(slice.valueUsd) : slice.share}
               </AppText>
             </View>
           </View>

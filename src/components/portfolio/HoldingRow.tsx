@@ -12,19 +12,21 @@ import { usePrivateFormatters } from './usePrivateFormatters';
 import type { HoldingWithCoin } from './useValuedHoldings';
 
 const SIGNIFICANT_DIGIT_COUNT = 8;
+const MIN_COMPACT_VALUE_USD = '10000000';
 
 /** Drops only decimals. The holding screen shows the exact quantity. */
 const shortenQuantity = (quantity: Big) =>
   quantity.round(Math.max(0, SIGNIFICANT_DIGIT_COUNT - 1 - quantity.e));
 
-/** A narrow row has no room for the average cost, and has room for only one form of the P/L. */
+/** A narrow row omits the average cost, shows one form of the P/L, and abbreviates a large value. */
 function useHoldingFigures(holding: HoldingWithCoin) {
   const { t } = useTranslation();
   const { formatSignedPercent, formatUsdPrice } = useFormatters();
-  const { formatPnl, formatQuantity, formatSignedUsdAmount, formatUsdAmount } = usePrivateFormatters();
+  const { formatCompactUsd, formatPnl, formatQuantity, formatSignedUsdAmount, formatUsdAmount } =
+    usePrivateFormatters();
   const isNarrow = useIsNarrowLayout();
   const sortKey = useAppSelector((state) => state.portfolioDisplay.sortKey);
-  const { coin, averageCostUsd, pnlUsd, pnlPct, realizedPnlUsd } = holding;
+  const { coin, averageCostUsd, valueUsd, pnlUsd, pnlPct, realizedPnlUsd } = holding;
 
   // The figure that the list is sorted by has to be visible.
   function formatChange() {
@@ -50,7 +52,10 @@ function useHoldingFigures(holding: HoldingWithCoin) {
           quantity: formatQuantity(quantity),
           average: formatUsdPrice(averageCostUsd),
         }),
-    value: formatUsdAmount(holding.valueUsd),
+    value:
+      isNarrow && valueUsd?.gte(MIN_COMPACT_VALUE_USD)
+        ? formatCompactUsd(valueUsd)
+        : formatUsdAmount(valueUsd),
     detail: formatChange(),
     detailColor: getChangeColor(sortKey === 'change24h' ? coin?.change24hPct : pnlUsd),
   };

@@ -17,6 +17,7 @@ export function usePrivateFormatters() {
     return {
       formatSignedUsdAmount,
       formatUsdAmount: (value: OptionalNumeric) => maskAmount(formatters.formatUsdAmount(value)),
+      formatCompactUsd: (value: OptionalNumeric) => maskAmount(formatters.formatCompactUsd(value)),
       formatQuantity: (value: OptionalNumeric, symbol?: string) =>
         maskAmount(formatters.formatQuantity(value, symbol)),
       /** `+$4,701.31 (+35.79%)` */

@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import { DAY_MS } from '../../../durations.js';
 import { LANGUAGES } from '../../../i18n/languages.js';
 import { MIN_TRANSACTION_DATE } from '../limits.js';
