@@ -108,6 +108,11 @@ export const scenes: Scenes = {
     await pressButton(app, '@gorhom/bottom-sheet');
     await waitForText(app, 'Permission is hereby granted');
   },
-  // LinkSent throws while rendering without its required params.
-  crash: (app) => openScreen(app, 'LinkSent', 'Something went wrong'),
+  async crash(app) {
+    await app.start();
+    // LinkSent throws without its required params, and the preview reports a crash as an uncaught error.
+    await app.page.removeAllListeners('pageerror');
+    await app.navigate('LinkSent');
+    await waitForText(app, 'Something went wrong');
+  },
 };

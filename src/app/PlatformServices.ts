@@ -84,7 +84,7 @@ export interface BackgroundFetch {
   register(task: () => Promise<void>): void;
 }
 
-export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
+type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
 
 export interface Haptics {
   trigger(effect: HapticEffect): void;
@@ -122,7 +122,7 @@ export interface Sharing {
   shareCsvFile(file: { baseName: string; text: string }): Promise<void>;
 }
 
-export interface SplashScreen {
+interface SplashScreen {
   hide(): void;
 }
 

@@ -31,7 +31,7 @@ export function createNumberFormatters(language: Language, t: TFunction) {
     return fraction === undefined ? grouped : grouped + decimalSeparator + fraction;
   }
 
-  function format(
+  function formatValue(
     value: OptionalNumeric,
     render: (magnitude: Big) => string,
     style: NumberStyle = {},
@@ -66,47 +66,49 @@ export function createNumberFormatters(language: Language, t: TFunction) {
 
   return {
     /** `$96,412.50`, `$0.3342`, `$0.0₆64` */
-    formatUsdPrice: (value: OptionalNumeric) => format(value, renderPrice, usd),
+    formatUsdPrice: (value: OptionalNumeric) => formatValue(value, renderPrice, usd),
     /** `+$3,215.90`, `−$0.0₆12`: a difference between two prices. */
-    formatSignedUsdPrice: (value: OptionalNumeric) => format(value, renderPrice, { ...usd, isSigned: true }),
+    formatSignedUsdPrice: (value: OptionalNumeric) =>
+      formatValue(value, renderPrice, { ...usd, isSigned: true }),
     /** `191.36 USDT` */
-    formatUsdtPrice: (value: OptionalNumeric) => format(value, renderPrice, usdt),
+    formatUsdtPrice: (value: OptionalNumeric) => formatValue(value, renderPrice, usdt),
     /** `92,000.00`: a price without its currency. */
-    formatPlainPrice: (value: OptionalNumeric) => format(value, renderPrice),
+    formatPlainPrice: (value: OptionalNumeric) => formatValue(value, renderPrice),
     /** `104,000`, `0.0₆64`: a price without currency or trailing zeros. */
     formatAxisPrice: (value: OptionalNumeric) =>
-      format(value, (magnitude) => localizeDigits(toPriceDigits(magnitude, 0))),
+      formatValue(value, (magnitude) => localizeDigits(toPriceDigits(magnitude, 0))),
     /** `$17,836.31` */
-    formatUsdAmount: (value: OptionalNumeric) => format(value, renderMoney, usd),
+    formatUsdAmount: (value: OptionalNumeric) => formatValue(value, renderMoney, usd),
     /** `+$4,701.31` */
-    formatSignedUsdAmount: (value: OptionalNumeric) => format(value, renderMoney, { ...usd, isSigned: true }),
+    formatSignedUsdAmount: (value: OptionalNumeric) =>
+      formatValue(value, renderMoney, { ...usd, isSigned: true }),
     /** `50,000.00 USDT` */
-    formatUsdtAmount: (value: OptionalNumeric) => format(value, renderMoney, usdt),
+    formatUsdtAmount: (value: OptionalNumeric) => formatValue(value, renderMoney, usdt),
     /** `+3,000.00 USDT` */
     formatSignedUsdtAmount: (value: OptionalNumeric) =>
-      format(value, renderMoney, { ...usdt, isSigned: true }),
+      formatValue(value, renderMoney, { ...usdt, isSigned: true }),
     /** `1,240`; with `decimals` 2, `32,400.00` */
-    formatNumber: (value: OptionalNumeric, decimals = 0) => format(value, renderFixed(decimals)),
+    formatNumber: (value: OptionalNumeric, decimals = 0) => formatValue(value, renderFixed(decimals)),
     /** `+784.20` */
     formatSignedNumber: (value: OptionalNumeric, decimals = 2) =>
-      format(value, renderFixed(decimals), { isSigned: true }),
+      formatValue(value, renderFixed(decimals), { isSigned: true }),
     /** `0.185`; with `symbol`, `0.185 BTC`. Exact to 18 decimals. */
     formatQuantity: (value: OptionalNumeric, symbol?: string) => {
-      const quantity = format(value, (magnitude) =>
+      const quantity = formatValue(value, (magnitude) =>
         localizeDigits(toDigits(magnitude, 0, MAX_QUANTITY_DECIMALS)),
       );
       return symbol && quantity !== MISSING_VALUE ? `${quantity}\u00a0${symbol}` : quantity;
     },
     /** `54.70%` for 54.7 */
     formatPercent: (percent: OptionalNumeric, decimals = 2) =>
-      format(percent, renderFixed(decimals), { pattern: percentPattern }),
+      formatValue(percent, renderFixed(decimals), { pattern: percentPattern }),
     /** `+2.34%` for 2.34 */
     formatSignedPercent: (percent: OptionalNumeric, decimals = 2) =>
-      format(percent, renderFixed(decimals), { pattern: percentPattern, isSigned: true }),
+      formatValue(percent, renderFixed(decimals), { pattern: percentPattern, isSigned: true }),
     /** `$1.20B` */
-    formatCompactUsd: (value: OptionalNumeric) => format(value, renderCompact, usd),
+    formatCompactUsd: (value: OptionalNumeric) => formatValue(value, renderCompact, usd),
     /** `19.8M` */
-    formatCompactNumber: (value: OptionalNumeric) => format(value, renderCompact),
+    formatCompactNumber: (value: OptionalNumeric) => formatValue(value, renderCompact),
     /** `3rd` */
     formatOrdinal: (position: number) => {
       const category = ordinalRules.select(position);

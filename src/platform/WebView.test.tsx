@@ -7,9 +7,9 @@ function renderWebView() {
   const handlers = { onProgress: jest.fn(), onUrlChange: jest.fn(), onError: jest.fn() };
   render(<WebView url="https://example.com/story" {...handlers} />);
   const { props: nativeProps } = screen.UNSAFE_getByType('RNCWebView');
-  const emit = (propName: string, nativeEvent: object) =>
+  const emitEvent = (propName: string, nativeEvent: object) =>
     act(() => nativeProps[propName]({ nativeEvent, persist: jest.fn(), isDefaultPrevented: () => false }));
-  return { handlers, nativeProps, emit };
+  return { handlers, nativeProps, emitEvent };
 }
 
 it.each([
@@ -20,9 +20,9 @@ it.each([
   ['javascript:void(0)', false],
   ['file:///data', false],
 ])('answers a load of %s with %j, and hands nothing to the system', (url, expectedIsAllowed) => {
-  const { emit } = renderWebView();
+  const { emitEvent } = renderWebView();
 
-  emit('onShouldStartLoadWithRequest', { url, lockIdentifier: 1 });
+  emitEvent('onShouldStartLoadWithRequest', { url, lockIdentifier: 1 });
 
   expect(nativeModules.RNCWebViewModule.shouldStartLoadWithLockIdentifier).toHaveBeenCalledWith(
     expectedIsAllowed,
@@ -36,25 +36,25 @@ it('exposes no bridge to the page', () => {
 });
 
 it('reports the load progress', () => {
-  const { handlers, emit } = renderWebView();
+  const { handlers, emitEvent } = renderWebView();
 
-  emit('onLoadingProgress', { progress: 0.4 });
+  emitEvent('onLoadingProgress', { progress: 0.4 });
 
   expect(handlers.onProgress).toHaveBeenCalledWith(0.4);
 });
 
 it('reports the URL after a redirect', () => {
-  const { handlers, emit } = renderWebView();
+  const { handlers, emitEvent } = renderWebView();
 
-  emit('onLoadingFinish', { url: 'https://example.org/story' });
+  emitEvent('onLoadingFinish', { url: 'https://example.org/story' });
 
   expect(handlers.onUrlChange).toHaveBeenCalledWith('https://example.org/story');
 });
 
 it("reports an error without showing the library's English text", () => {
-  const { handlers, emit } = renderWebView();
+  const { handlers, emitEvent } = renderWebView();
 
-  emit('onLoadingError', { code: -2, description: 'Host not found' });
+  emitEvent('onLoadingError', { code: -2, description: 'Host not found' });
 
   expect(handlers.onError).toHaveBeenCalled();
   expect(screen.queryByText(/Error/)).toBeNull();

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -10,6 +11,7 @@ import { TextButton } from './TextButton';
 
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 7000;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TONES = {
   info: { Icon: Info, color: colors.accent },
@@ -64,7 +66,8 @@ const TOAST_CONFIG: ToastConfig = { message: ToastCard };
 /** Renders the toasts of `showToast`. Mount it once, after everything it must cover. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + sizes.header} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return <Toast config={TOAST_CONFIG} topOffset={top + sizes.header} animationConfig={animationConfig} />;
 }
 
 const styles = StyleSheet.create({

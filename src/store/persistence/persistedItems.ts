@@ -42,7 +42,7 @@ export const persistedItems: PersistedItem[] = [
   persistQuery(coinApi.endpoints.getCoinChart, 8),
   persistSlice('notificationDelivery', { version: 1, schema: notificationDeliverySchema, isCache: false }),
   persistQuery(alertsApi.endpoints.listAlerts),
-  persistQuery(alertsApi.endpoints.listNotifications),
+  persistFirstPage(alertsApi.endpoints.listNotifications),
   persistQuery(sentimentApi.endpoints.getSentiment),
   ...persistedNewsItems,
   persistSlice('watchlist', { version: 1, schema: watchlistStateSchema, isCache: true }),

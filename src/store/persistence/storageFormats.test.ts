@@ -3,7 +3,7 @@ import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createNotifications } from '../../platform/notifications';
-import { synchronize } from '../writeQueue/synchronize';
+import { synchronizeUserData } from '../writeQueue/synchronize';
 import { isCacheKey } from './cacheItems';
 import { persistedItems } from './persistedItems';
 
@@ -42,7 +42,7 @@ async function openRecords(records = VERSION_1_RECORDS) {
   device.services.appVersion = '99.0.0';
   device.setOnline(false);
   const store = await device.openStore({ isOnboardingComplete: false });
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeUserData());
   return { device, state: store.getState() };
 }
 
