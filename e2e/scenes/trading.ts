@@ -97,7 +97,7 @@ export const scenes: Scenes = {
     await app.signUp();
     await buyCoin(app, 'ethereum', { amountUsdt: '500' });
     await buyCoin(app, 'ethereum', { amountUsdt: '500' });
-    await openMockTrading(app, { coinId: 'ethereum', side: 'sell' });
+    await openRoute(app, 'Trade', { coinId: 'ethereum', side: 'sell' });
     await pressButton(app, 'Sell all ETH');
     await app.page.getByText('Daily task').first().waitFor();
   },

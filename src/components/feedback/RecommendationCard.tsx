@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Finding, MockTrade } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { colors, getTint, radii, spacing } from '../../theme';
-import { AppText, Card, Tag, TextButton } from '../common';
+import { AppText, Card, Tag, TextButton, useIsNarrowLayout } from '../common';
 import { TradeListItem } from '../trading/TradeListItem';
 import { useTradeNavigation } from '../trading/useTradeNavigation';
+
+const RANK_SIZE = 26;
 
 type RecommendationCardProps = { rank: number; finding: Finding; reviewedTrades: MockTrade[] };
 
@@ -16,6 +18,7 @@ export function RecommendationCard({ rank, finding, reviewedTrades }: Recommenda
   const { t } = useTranslation();
   const { formatUsdtAmount } = useFormatters();
   const openTrade = useTradeNavigation();
+  const isNarrow = useIsNarrowLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const trades = reviewedTrades.filter(({ id }) => finding.tradeIds.includes(id));
   // The summary card of a single trade's review already shows that trade and its result.
@@ -23,37 +26,34 @@ export function RecommendationCard({ rank, finding, reviewedTrades }: Recommenda
   const impactKey = finding.code === 'low_profit_capture' ? 'feedback.givenBack' : 'feedback.losses';
 
   return (
-    <Card style={hasTradeList && styles.cardWithFooter} testID="recommendation">
+    <Card style={[styles.card, hasTradeList && styles.cardWithFooter]} testID="recommendation">
       <View style={styles.row}>
         <View style={styles.rank}>
           <AppText variant="bodySmall" weight="semibold" color="accent">
             {rank}
           </AppText>
         </View>
-        <View style={styles.texts}>
-          <AppText weight="semibold" role="heading">
-            {finding.title}
-          </AppText>
-          <AppText>{finding.evidence}</AppText>
-          <AppText color="textSecondary">{finding.advice}</AppText>
-          {hasTradeList && (
-            <View style={styles.footer}>
-              <TextButton
-                label={
-                  isExpanded ? t('feedback.hideTrades') : t('feedback.showTrades', { count: trades.length })
-                }
-                icon={isExpanded ? ChevronUp : ChevronDown}
-                onPress={() => setIsExpanded(!isExpanded)}
-              />
-              {Number(finding.impactUsdt) > 0 && (
-                <Tag
-                  color="negative"
-                  label={t(impactKey, { amount: formatUsdtAmount(finding.impactUsdt) })}
-                />
-              )}
-            </View>
-          )}
-        </View>
+        <AppText weight="semibold" role="heading" style={styles.title}>
+          {finding.title}
+        </AppText>
+      </View>
+      <View style={[styles.texts, !isNarrow && styles.indentedTexts]}>
+        <AppText>{finding.evidence}</AppText>
+        <AppText color="textSecondary">{finding.advice}</AppText>
+        {hasTradeList && (
+          <View style={styles.footer}>
+            <TextButton
+              label={
+                isExpanded ? t('feedback.hideTrades') : t('feedback.showTrades', { count: trades.length })
+              }
+              icon={isExpanded ? ChevronUp : ChevronDown}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+            {Number(finding.impactUsdt) > 0 && (
+              <Tag color="negative" label={t(impactKey, { amount: formatUsdtAmount(finding.impactUsdt) })} />
+            )}
+          </View>
+        )}
       </View>
       {isExpanded &&
         trades.map((trade, index) => (
@@ -69,17 +69,20 @@ export function RecommendationCard({ rank, finding, reviewedTrades }: Recommenda
 }
 
 const styles = StyleSheet.create({
-  cardWithFooter: { gap: 0, paddingBottom: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  card: { gap: 0 },
+  cardWithFooter: { paddingBottom: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rank: {
-    minWidth: 26,
-    minHeight: 26,
+    minWidth: RANK_SIZE,
+    minHeight: RANK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: getTint(colors.accent),
   },
-  texts: { flex: 1, gap: spacing.xs },
+  title: { flex: 1 },
+  texts: { gap: spacing.xs, marginTop: spacing.sm },
+  indentedTexts: { marginTop: 0, marginLeft: RANK_SIZE + spacing.md },
   footer: {
     flexDirection: 'row',
     // Without room beside the toggle, the tag wraps above it.

@@ -87,7 +87,7 @@ function StatisticsGrid({ statistics, bestTrade }: StatisticsGridProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: spacing.lg },
   cell: { width: '50%', paddingRight: spacing.sm },
   rows: { marginTop: spacing.xs, marginBottom: -spacing.md },
 });

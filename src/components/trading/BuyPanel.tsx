@@ -6,7 +6,7 @@ import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQ
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MarketCoin } from '../../store/market';
 import { colors, radii, sizes, spacing } from '../../theme';
-import { AmountField, AppText, Touchable, ValueRow } from '../common';
+import { AmountField, AppText, Touchable } from '../common';
 import { BuyCautionLine } from './BuyCautionLine';
 import { CashShareControls } from './CashShareControls';
 import { OrderSubmitButton } from './OrderSubmitButton';
@@ -15,10 +15,12 @@ import { useBuyForm } from './useBuyForm';
 type BuyPanelProps = {
   account: MockAccount;
   coin: MarketCoin;
+  /** A hidden panel keeps its amount. */
+  isHidden: boolean;
   onFilled: (receipt: MockOrderReceipt) => void;
 };
 
-export function BuyPanel({ account, coin, onFilled }: BuyPanelProps) {
+export function BuyPanel({ account, coin, isHidden, onFilled }: BuyPanelProps) {
   const { t } = useTranslation();
   const { formatQuantity, formatUsdtAmount } = useFormatters();
   const form = useBuyForm(account, coin, onFilled);
@@ -48,7 +50,7 @@ export function BuyPanel({ account, coin, onFilled }: BuyPanelProps) {
   );
 
   return (
-    <View>
+    <View style={isHidden && styles.hidden}>
       <AmountField
         label={t('trading.order.amount')}
         value={form.text}
@@ -65,15 +67,15 @@ export function BuyPanel({ account, coin, onFilled }: BuyPanelProps) {
         amountUsdt={estimate?.amountUsdt}
         onChange={form.setAmountUsdt}
       />
-      <View style={styles.estimate}>
-        <ValueRow
-          label={isUsdt ? t('trading.order.youGet') : t('trading.order.youPay')}
-          value={
-            isUsdt
-              ? formatQuantity(estimate && shortenQuantity(estimate.quantity, FORM_DIGIT_COUNT), coin.symbol)
-              : formatUsdtAmount(estimate?.amountUsdt)
-          }
-        />
+      <View accessible style={styles.estimate}>
+        <AppText color="textSecondary">
+          {isUsdt ? t('trading.order.youGet') : t('trading.order.youPay')}
+        </AppText>
+        <AppText weight="medium" align="right" isNumeric style={styles.estimateValue}>
+          {isUsdt
+            ? formatQuantity(estimate && shortenQuantity(estimate.quantity, FORM_DIGIT_COUNT), coin.symbol)
+            : formatUsdtAmount(estimate?.amountUsdt)}
+        </AppText>
       </View>
       {estimate && <BuyCautionLine account={account} amountUsdt={estimate.amountUsdt} />}
       <OrderSubmitButton coin={coin} side="buy" isLoading={form.isPlacing} onPress={form.submitOrder} />
@@ -82,6 +84,7 @@ export function BuyPanel({ account, coin, onFilled }: BuyPanelProps) {
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   unitTarget: { minHeight: sizes.touchTarget, maxWidth: '40%', justifyContent: 'center' },
   unit: {
     flexDirection: 'row',
@@ -93,6 +96,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   unitLabel: { flexShrink: 1 },
-  // The row is not a control, so it needs less than a touch target's height. Touches reach the chips under it.
-  estimate: { marginTop: -spacing.sm, marginBottom: -spacing.xs, pointerEvents: 'none' },
+  estimate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  estimateValue: { flexGrow: 1, flexShrink: 1 },
 });

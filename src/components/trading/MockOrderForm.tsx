@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MockAccount, MockOrderReceipt } from '../../api/generated';
+import { progressApi } from '../../api/progressApi';
 import type { OrderSide } from '../../domain/trading/orderSize';
+import { useAppDispatch } from '../../store/hooks';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
 import { Card, SegmentedControl } from '../common';
@@ -23,6 +25,7 @@ type MockOrderFormProps = {
 
 export function MockOrderForm({ account, selection, onSelectionChange, onFilled }: MockOrderFormProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { coinId, side } = selection;
   const coin = useCoin(coinId);
   const [receipt, setReceipt] = useState<MockOrderReceipt>();
@@ -42,6 +45,12 @@ export function MockOrderForm({ account, selection, onSelectionChange, onFilled 
     onFilled(nextReceipt.order.side);
   }
 
+  function closeReceipt() {
+    setIsReceiptOpen(false);
+    // Loads the order's celebrations only now, since they would cover the receipt.
+    dispatch(progressApi.util.invalidateTags(['Progress']));
+  }
+
   return (
     <Card style={styles.card} testID="order-form">
       <SegmentedControl
@@ -59,13 +68,11 @@ export function MockOrderForm({ account, selection, onSelectionChange, onFilled 
         onSelect={(nextCoinId) => onSelectionChange({ coinId: nextCoinId, side })}
       />
       {!coin && <CoinListPlaceholder />}
-      {coin && side === 'buy' && <BuyPanel account={account} coin={coin} onFilled={showReceipt} />}
+      {coin && <BuyPanel account={account} coin={coin} isHidden={side !== 'buy'} onFilled={showReceipt} />}
       {coin && side === 'sell' && (
         <SellPanel key={position?.id} position={position} coin={coin} onFilled={showReceipt} />
       )}
-      {receipt && (
-        <ReceiptSheet receipt={receipt} isOpen={isReceiptOpen} onClose={() => setIsReceiptOpen(false)} />
-      )}
+      {receipt && <ReceiptSheet receipt={receipt} isOpen={isReceiptOpen} onClose={closeReceipt} />}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { createUser } from '../../../test/factories';
 import { createErrorResponse, failWithTimeout } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
 import { createCoinList, createQuoteList } from '../../../test/marketFactories';
+import { createProgress } from '../../../test/progressFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import {
   createClosedTrade,
@@ -11,6 +12,8 @@ import {
   createReceipt,
   createUuid,
 } from '../../../test/tradingFactories';
+import { CelebrationHost } from '../../components/progress/CelebrationHost';
+import type { TabScreenProps } from '../../navigation/routes';
 import { MockTradingScreen } from './MockTradingScreen';
 
 const ETHEREUM = { id: 'ethereum', symbol: 'ETH', name: 'Ethereum', priceUsd: '3000' };
@@ -32,6 +35,15 @@ async function renderTrading(device = createTradingDevice(), params?: object) {
   await screen.findByTestId('order-form');
   const getOrders = () => device.api.getRequests('POST /v1/mock/orders').map(({ body }) => body);
   return { device, onNavigate, getOrders };
+}
+
+function TradingWithCelebrations(props: TabScreenProps<'Trade'>) {
+  return (
+    <>
+      <MockTradingScreen {...props} />
+      <CelebrationHost />
+    </>
+  );
 }
 
 async function pressButton(name: string) {
@@ -85,6 +97,15 @@ describe('the order form', () => {
     await renderTrading();
     fireEvent.changeText(screen.getByLabelText('Amount'), '1500');
     await selectEthereum();
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1500');
+  });
+
+  it('keeps the amount while the Sell side is shown', async () => {
+    await renderTrading();
+    fireEvent.changeText(screen.getByLabelText('Amount'), '1500');
+    await pressButton('Sell');
+    expect(screen.queryByLabelText('Amount')).toBeNull();
+    await pressButton('Buy');
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1500');
   });
 
@@ -165,6 +186,20 @@ describe('a filled order', () => {
     device.api.on('POST /v1/mock/orders', createReceipt({ priceUsd }));
     await submitBuy('100');
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('is celebrated only after its receipt has closed', async () => {
+    const device = createTradingDevice();
+    device.api.on('GET /v1/progress', createProgress());
+    await renderScreen(TradingWithCelebrations, { device, user: createUser() });
+    await screen.findByTestId('order-form');
+    const celebration = { id: 1, kind: 'achievement', code: 'first_trade' } as const;
+    device.api.on('GET /v1/progress', createProgress({ celebrations: [celebration] }));
+    await submitBuy('100');
+    await act(flushPromises);
+    expect(screen.queryByTestId('celebration')).toBeNull();
+    await pressButton('Done');
+    expect(await screen.findByTestId('celebration')).toHaveTextContent(/First trade/);
   });
 
   it('triggers the success haptic', async () => {

@@ -10,9 +10,9 @@ import {
   ListRow,
   PagedListView,
   ScreenContainer,
-  StackHeader,
   StaleQueryBanner,
 } from '../../components/common';
+import { ReviewHeader } from '../../components/feedback/ReviewHeader';
 import { useStartReview } from '../../components/feedback/useStartReview';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
@@ -30,7 +30,7 @@ export function PastReviewsScreen({ navigation }: RootScreenProps<'PastReviews'>
 
   return (
     <ScreenContainer>
-      <StackHeader title={t('feedback.past.title')} caption={quota && t('feedback.remaining', quota)} />
+      <ReviewHeader title={t('feedback.past.title')} quota={quota} />
       <StaleQueryBanner subject="data" query={query} style={styles.banner} />
       <PagedListView
         list={reviews}

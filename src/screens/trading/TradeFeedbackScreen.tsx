@@ -1,14 +1,9 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useTranslation } from 'react-i18next';
 import { useGetFeedbackQuotaQuery } from '../../api/feedbackApi';
-import {
-  Button,
-  ScreenContainer,
-  ScreenScroll,
-  StackHeader,
-  StaleQueryBanner,
-} from '../../components/common';
+import { Button, ScreenContainer, ScreenScroll, StaleQueryBanner } from '../../components/common';
 import { ReviewErrorState } from '../../components/feedback/ReviewErrorState';
+import { ReviewHeader } from '../../components/feedback/ReviewHeader';
 import { ReviewReport } from '../../components/feedback/ReviewReport';
 import { ReviewSkeleton } from '../../components/feedback/ReviewSkeleton';
 import { useReview } from '../../components/feedback/useReview';
@@ -24,7 +19,7 @@ export function TradeFeedbackScreen({ route, navigation }: RootScreenProps<'Trad
 
   return (
     <ScreenContainer>
-      <StackHeader title={t('feedback.title')} caption={quota && t('feedback.remaining', quota)} />
+      <ReviewHeader title={t('feedback.title')} quota={quota} />
       <ScreenScroll>
         {isLoading && <ReviewSkeleton />}
         {feedback && (
@@ -43,7 +38,7 @@ export function TradeFeedbackScreen({ route, navigation }: RootScreenProps<'Trad
           <ReviewErrorState
             error={error}
             onRetry={retryReview}
-            onBack={navigation.goBack}
+            onBack={() => navigation.popToTop()}
             onOpenPastReviews={openPastReviews}
           />
         )}
