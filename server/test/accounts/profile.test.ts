@@ -84,6 +84,13 @@ describe('PUT /v1/me/password', () => {
     expect([response.status, response.body]).toMatchObject([403, { code }]);
   });
 
+  it('refuses a wrong currentPassword although a recent link would make it unnecessary', async () => {
+    const { accessToken } = await client.createSession();
+    await client.redeem({ code: await client.receiveLinkCode() }, accessToken).expect(200);
+    const response = await client.setPassword(accessToken, { currentPassword: 'wrong', newPassword });
+    expect([response.status, response.body.code]).toEqual([403, 'current_password_incorrect']);
+  });
+
   it('sets a first password without a current one', async () => {
     const user = await server.createUser();
     expect((await user.put('/v1/me/password', { newPassword })).body).toMatchObject({ hasPassword: true });

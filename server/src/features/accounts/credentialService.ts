@@ -68,7 +68,7 @@ export async function setPassword(
   const { passwordHash: currentHash } = await getUser(database, caller.id);
   const { linkRedeemedAt } = await getSession(database, caller);
   const hasRecentLink = linkRedeemedAt && clock.now().getTime() - linkRedeemedAt.getTime() < LINK_LIFETIME_MS;
-  if (currentHash && !hasRecentLink) {
+  if (currentHash && (currentPassword !== undefined || !hasRecentLink)) {
     if (currentPassword === undefined) throw new ApiError(403, 'current_password_required');
     if (!(await verifyPassword(currentHash, currentPassword)))
       throw new ApiError(403, 'current_password_incorrect');
