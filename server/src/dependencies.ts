@@ -32,6 +32,8 @@ export interface InjectedDependencies {
   pushGateway: PushGateway;
   tradeAnalyzer: TradeAnalyzer;
   rateLimits?: Partial<RateLimits>;
+  /** How long a request waits for price history that is not stored yet. */
+  historyWaitMs?: number;
 }
 
 export interface Dependencies extends InjectedDependencies {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/durations.js';
 import { calculateHistoryRateLimit } from '../../src/features/markets/historyBackfill.js';
 import { findPricePoints, insertPricePoints } from '../../src/features/markets/historyRepository.js';
@@ -6,6 +6,7 @@ import { backfillListedCoins, thinPriceHistory } from '../../src/features/market
 import { calculateSparkline, updateSparklines } from '../../src/features/markets/sparklines.js';
 import type { PriceSample } from '../../src/gateways/priceSource.js';
 import { createHistory, publishPrices } from '../support/prices.js';
+import { startTestInstance } from '../support/testInstance.js';
 import { HISTORY_BUDGET, useHistoryServer } from './useHistoryServer.js';
 
 const { server, getChart, setFeedHistory } = useHistoryServer();
@@ -37,6 +38,16 @@ describe('backfill', () => {
     setFeedHistory(365, DAY_MS);
     server.clock.advance(30_000);
     expect([(await getChart('1Y')).isHistoryPending, getRequests().length]).toEqual([false, 2]);
+  });
+
+  it('serves what is stored when the feed takes longer than historyWaitMs', async () => {
+    const instance = await startTestInstance(server.dependencies.config.DATABASE_URL, {
+      historyWaitMs: 1,
+      priceSource: { ...server.priceSource, fetchHistory: () => new Promise(() => undefined) },
+    });
+    onTestFinished(instance.stop);
+    const response = await instance.guest.get('/v1/coins/bitcoin/chart?range=1Y');
+    expect(response.body).toMatchObject({ points: [{ priceUsd: '60000' }], isHistoryPending: true });
   });
 
   it('sends no more requests than the budget allows', async () => {

@@ -5,7 +5,6 @@ import { createPriceRouter } from '../../dev/prices/createPriceRouter.js';
 import { getSimulatedPrice } from '../../dev/prices/simulatedPrices.js';
 import { createSimulatedPriceSource } from '../../dev/prices/simulatedPriceSource.js';
 import { seedMarkets } from '../../dev/seed/seedMarkets.js';
-import { systemClock } from '../../src/clock.js';
 import { DAY_MS } from '../../src/durations.js';
 import { coinListSchema } from '../../src/features/markets/schemas.js';
 import { createFakeClock } from '../support/fakeClock.js';
@@ -50,8 +49,16 @@ describe('the simulated price source', () => {
 });
 
 describe('the dev server', () => {
-  const priceSource = createSimulatedPriceSource(systemClock, 'http://127.0.0.1');
-  const server = useTestServer(() => ({ clock: systemClock, priceSource }));
+  const fakeClock = createFakeClock();
+  // A large move is confirmed only by a later row, so each reading advances the clock.
+  const clock = {
+    now() {
+      fakeClock.advance(1);
+      return fakeClock.now();
+    },
+  };
+  const priceSource = createSimulatedPriceSource(clock, 'http://127.0.0.1');
+  const server = useTestServer(() => ({ clock, priceSource }));
   const createDevClient = () => supertest(express().use(createPriceRouter(server.dependencies, priceSource)));
   const getCoins = async () => coinListSchema.parse((await server.guest.get('/v1/coins')).body).coins;
   const getBitcoinPrice = async () => (await getCoins()).find(({ id }) => id === 'bitcoin')?.priceUsd;

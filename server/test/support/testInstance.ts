@@ -17,6 +17,9 @@ import { createFakeNewsSource } from './fakeNewsSource.js';
 import { createFixturePriceSource } from './fixturePriceSource.js';
 import { createTestUser, type TestUserFields } from './testUser.js';
 
+// Long enough that a slow machine never turns a backfill into pending history.
+const HISTORY_WAIT_MS = 50_000;
+
 function createFakes() {
   const clock = createFakeClock();
   return {
@@ -40,7 +43,14 @@ export async function startTestInstance(databaseUrl: string, overrides: Partial<
   const logger = createLogger(process.env.LOG_LEVEL ?? 'silent');
   const pool = createPool(databaseUrl, logger);
   const fakes = createFakes();
-  const dependencies = await createDependencies({ config, logger, pool, ...fakes, ...overrides });
+  const dependencies = await createDependencies({
+    config,
+    logger,
+    pool,
+    historyWaitMs: HISTORY_WAIT_MS,
+    ...fakes,
+    ...overrides,
+  });
   const httpServer = createHttpServer(createApp(dependencies));
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;

@@ -18,11 +18,11 @@ const HISTORY_WINDOWS = {
   daily: { dayCount: 365, intervalMinutes: 1440 },
 };
 const RETRY_DELAY_MS = 30_000;
-const MAX_WAIT_MS = 4000;
+const DEFAULT_WAIT_MS = 4000;
 
 type BackfillDependencies = Pick<
   Dependencies,
-  'database' | 'priceSource' | 'clock' | 'logger' | 'rateLimiter'
+  'database' | 'priceSource' | 'clock' | 'logger' | 'rateLimiter' | 'historyWaitMs'
 >;
 
 export interface HistoryBackfill {
@@ -48,6 +48,7 @@ export function createHistoryBackfill({
   clock,
   logger,
   rateLimiter,
+  historyWaitMs = DEFAULT_WAIT_MS,
 }: BackfillDependencies): HistoryBackfill {
   const runningRequests = new Map<string, Promise<boolean>>();
 
@@ -113,7 +114,7 @@ export function createHistoryBackfill({
         return false;
       return fetchWindow(coinId, resolution);
     });
-    return (await raceTimeout(Promise.all(results), MAX_WAIT_MS))?.every(Boolean) ?? false;
+    return (await raceTimeout(Promise.all(results), historyWaitMs))?.every(Boolean) ?? false;
   }
 
   return { fetchWindow, ensureWindows };
