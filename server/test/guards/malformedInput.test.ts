@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { encodeCursor } from '../../src/http/cursor.js';
 import { DEFAULT_RATE_LIMITS } from '../../src/http/rateLimits.js';
+import { routes } from '../../src/routes.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { createExampleRequests } from './exampleRequests.js';
 import { operations, sendOperation } from './operations.js';
@@ -110,8 +111,9 @@ describe('every operation', () => {
     expect(await findUnexpectedResponses(replaceEachBody(body), isClearRefusal)).toEqual([]);
   });
 
-  it('refuses a body of 16 MB as too large', async () => {
-    const cases = replaceEachBody(JSON.stringify({ padding: 'x'.repeat(16 * 1024 * 1024) }));
+  it('refuses a body above the largest limit as too large', async () => {
+    const maxBodyBytes = Math.max(...routes.map((route) => route.maxBodyBytes ?? 0));
+    const cases = replaceEachBody(JSON.stringify({ padding: 'x'.repeat(maxBodyBytes) }));
     expect(
       await findUnexpectedResponses(cases, (response) => response.status === 413 && isClearRefusal(response)),
     ).toEqual([]);
