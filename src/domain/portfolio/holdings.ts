@@ -50,7 +50,7 @@ export function calculateHolding(transactions: readonly HoldingChange[]): Holdin
       continue;
     }
     if (changedQuantity > quantity) return null;
-    const soldCostUsd = (costBasisUsd * changedQuantity) / quantity;
+    const soldCostUsd = quantity > 0n ? (costBasisUsd * changedQuantity) / quantity : 0n;
     quantity -= changedQuantity;
     costBasisUsd -= soldCostUsd;
     realizedPnlUsd += totalUsd - soldCostUsd;
