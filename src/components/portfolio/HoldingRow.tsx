@@ -44,12 +44,12 @@ function useHoldingFigures(holding: HoldingWithCoin) {
       detail: t('portfolio.realized'),
     };
   }
-  const quantity = shortenQuantity(holding.quantity);
+  const quantity = formatQuantity(shortenQuantity(holding.quantity));
   return {
     subtitle: isNarrow
-      ? formatQuantity(quantity, coin?.symbol)
+      ? `${quantity} ${coin?.symbol ?? ''}`
       : t('portfolio.row.quantityAndAverage', {
-          quantity: formatQuantity(quantity),
+          quantity,
           average: formatUsdPrice(averageCostUsd),
         }),
     value:

@@ -2,19 +2,22 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { amountVisibilityToggled } from '../../store/portfolio/portfolioDisplaySlice';
-import { colors, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
+import { colors, MAX_FONT_SCALE, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
 import { AppText, Card, Touchable } from '../common';
 
-// The longest amounts that fit one line of a 320-point screen in each text variant.
+// The longest amounts that fit one line in each text variant, at REFERENCE_WINDOW_WIDTH and a fontScale of 1.
+const REFERENCE_WINDOW_WIDTH = 320;
 const MAX_DISPLAY_LENGTH = 13;
 const MAX_TITLE_LENGTH = 19;
 
-function getAmountVariant({ length }: string): TextVariant {
-  if (length > MAX_TITLE_LENGTH) return 'heading';
-  return length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
+function useAmountVariant(amount: string): TextVariant {
+  const { width, fontScale } = useWindowDimensions();
+  const scaledLength = (amount.length * Math.min(fontScale, MAX_FONT_SCALE) * REFERENCE_WINDOW_WIDTH) / width;
+  if (scaledLength > MAX_TITLE_LENGTH) return 'heading';
+  return scaledLength > MAX_DISPLAY_LENGTH ? 'title' : 'display';
 }
 
 type TotalCardProps = {
@@ -31,6 +34,7 @@ export function TotalCard({ label, value, valueColor, caption, children }: Total
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const areAmountsHidden = useAppSelector((state) => state.portfolioDisplay.areAmountsHidden);
+  const amountVariant = useAmountVariant(value);
   const EyeIcon = areAmountsHidden ? EyeOff : Eye;
 
   return (
@@ -47,7 +51,7 @@ export function TotalCard({ label, value, valueColor, caption, children }: Total
           <EyeIcon color={colors.textSecondary} size={sizes.iconSmall} />
         </Touchable>
         <AppText
-          variant={getAmountVariant(value)}
+          variant={amountVariant}
           accessibilityLabel={`${label}, ${value}`}
           color={valueColor}
           isNumeric

@@ -91,7 +91,7 @@ export const WatchlistRow = memo(function WatchlistRow({
                 coin={coin}
                 isWaiting={isWaiting}
                 isStale={isStale}
-                isCompact={isReordering}
+                isReordering={isReordering}
               />
             </Touchable>
             {isReordering && (

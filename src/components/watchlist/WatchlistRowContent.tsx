@@ -18,8 +18,8 @@ type WatchlistRowContentProps = {
   coin: MarketCoin | undefined;
   isWaiting: boolean;
   isStale: boolean;
-  /** Leaves room for the reorder controls. */
-  isCompact: boolean;
+  /** The reorder controls replace the quote. */
+  isReordering: boolean;
 };
 
 export function WatchlistRowContent({
@@ -27,17 +27,17 @@ export function WatchlistRowContent({
   coin,
   isWaiting,
   isStale,
-  isCompact,
+  isReordering,
 }: WatchlistRowContentProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
-  const hasSparkline = !isCompact && !isWaiting && !isNarrow;
+  const hasSparkline = !isReordering && !isWaiting && !isNarrow;
   const symbol = coin?.symbol ?? coinId;
 
   return (
     <>
       <CoinLogo symbol={symbol} imageUrl={coin?.logoUrl} />
-      <View style={styles.names}>
+      <View style={isWaiting ? styles.taggedNames : styles.names}>
         <AppText weight="semibold" numberOfLines={1}>
           {symbol}
         </AppText>
@@ -54,27 +54,42 @@ export function WatchlistRowContent({
       {hasSparkline && (
         <Sparkline values={coin?.sparkline} color={getChangeColor(coin?.change24hPct)} width={56} />
       )}
-      <View style={hasSparkline && styles.alignedPrice}>
-        <PriceText
-          coinId={coinId}
-          priceUsd={coin?.priceUsd}
-          weight="semibold"
-          align="right"
-          color={isStale ? 'textTertiary' : 'textPrimary'}
-        />
-        {isStale && (
-          <AppText variant="bodySmall" color="accent" align="right">
-            {t('markets.row.stale')}
-          </AppText>
-        )}
-      </View>
-      {!isCompact && <ChangeBadge changePct={coin?.change24hPct} />}
+      {!isReordering && (
+        <View style={styles.quote}>
+          <View style={hasSparkline && styles.alignedPrice}>
+            <PriceText
+              coinId={coinId}
+              priceUsd={coin?.priceUsd}
+              weight="semibold"
+              align="right"
+              color={isStale ? 'textTertiary' : 'textPrimary'}
+            />
+            {isStale && (
+              <AppText variant="bodySmall" color="accent" align="right">
+                {t('markets.row.stale')}
+              </AppText>
+            )}
+          </View>
+          <ChangeBadge changePct={coin?.change24hPct} />
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  names: { flex: 1, gap: 2 },
+  names: { flex: 1, minWidth: 44, gap: 2 },
+  taggedNames: { flexGrow: 1, gap: 2 },
+  // The badge wraps under the price when large text leaves no room beside the symbol.
+  quote: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+    rowGap: 2,
+  },
   tagLine: { flexDirection: 'row' },
   alignedPrice: { minWidth: 92 },
 });
