@@ -35,11 +35,11 @@ test('an account is created, confirmed, renamed and deleted in the app', async (
   await page.getByRole('textbox', { name: 'Email' }).fill(credentials.email);
   await page.getByLabel('Password', { exact: true }).fill(credentials.password);
   await page.getByRole('button', { name: 'Create account' }).click();
-  await expect(page.getByText('Confirm your email')).toBeVisible();
+  await expect(page.getByText('Confirm your email', { exact: true })).toBeVisible();
 
   await app.openLink(await waitForEmailLink(app, credentials.email));
   await expect(page.getByTestId('toast')).toHaveText('Your email is confirmed.');
-  await expect(page.getByText('Confirm your email')).toHaveCount(0);
+  await expect(page.getByText('Confirm your email', { exact: true })).toHaveCount(0);
 
   await page.getByRole('button', { name: 'Display name' }).click();
   await page.getByRole('textbox', { name: 'Display name' }).fill(`Eve ${suffix}`);

@@ -77,9 +77,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  stacked: { flexDirection: 'column', gap: 2, paddingHorizontal: spacing.sm },
+  stacked: { flexDirection: 'column', gap: 2, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   label: { flexShrink: 1 },
 });
