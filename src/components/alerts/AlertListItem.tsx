@@ -47,8 +47,11 @@ export function AlertListItem({ alert, onPress, onToggle, hasDivider }: AlertLis
       onPress={onPress}
       hasDivider={hasDivider}
       hasChevron={!onToggle}
+      // With the key, a recycled row does not animate its switch from the previous alert's value.
       trailing={
-        onToggle && <Switch value={alert.active} onValueChange={onToggle} accessibilityLabel={title} />
+        onToggle && (
+          <Switch key={alert.id} value={alert.active} onValueChange={onToggle} accessibilityLabel={title} />
+        )
       }
     />
   );

@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import {
-  useListAlertsQuery,
-  useListNotificationsInfiniteQuery,
-  useSaveAlertMutation,
-} from '../../api/alertsApi';
+import { useListAlertsQuery, useSaveAlertMutation } from '../../api/alertsApi';
 import { translateError } from '../../api/apiError';
 import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
 import { BreakingNewsCard } from '../../components/alerts/BreakingNewsCard';
 import { PermissionBanner } from '../../components/alerts/PermissionBanner';
 import {
-  AppText,
   Button,
   ErrorState,
   ScreenScroll,
@@ -24,8 +19,7 @@ import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
 import { useLiveQuotes } from '../../store/market';
 import { sizes } from '../../theme';
-import { PriceAlertSection } from './PriceAlertSection';
-import { RecentNotifications } from './RecentNotifications';
+import { AlertList } from './AlertList';
 import { useAlertWrite } from './useAlertWrite';
 
 export function AlertsContent() {
@@ -33,14 +27,12 @@ export function AlertsContent() {
   const navigation = useNavigation();
   const refreshQuotes = useLiveQuotes();
   const alerts = useListAlertsQuery();
-  const notifications = useListNotificationsInfiniteQuery();
   const newsPreferences = useGetNewsPreferencesQuery();
   const [saveAlert] = useSaveAlertMutation();
   const [updateNewsPreferences] = useUpdateNewsPreferencesMutation();
   const writeAlert = useAlertWrite();
   const permissionState = useNotificationPermission();
-  const refreshAll = () =>
-    Promise.all([alerts.refetch(), notifications.refetch(), newsPreferences.refetch(), refreshQuotes()]);
+  const refreshAll = () => Promise.all([alerts.refetch(), newsPreferences.refetch(), refreshQuotes()]);
 
   async function sendToggle(isEnabled: boolean, sendChange: () => Promise<{ error?: unknown }>) {
     if ((await writeAlert(sendChange)) && isEnabled) await permissionState.requestPermissionOnce();
@@ -64,29 +56,29 @@ export function AlertsContent() {
   }
 
   const isNewsEnabled = newsPreferences.data.alertsEnabled;
+  const header = (
+    <>
+      <StalePricesBanner />
+      <PermissionBanner
+        {...permissionState}
+        hasActiveAlerts={isNewsEnabled || alerts.data.items.some(({ active }) => active)}
+      />
+      <BreakingNewsCard
+        isEnabled={isNewsEnabled}
+        onToggle={(alertsEnabled) =>
+          void sendToggle(alertsEnabled, () => updateNewsPreferences({ alertsEnabled }))
+        }
+      />
+    </>
+  );
   return (
     <>
-      <ScreenScroll onRefresh={refreshAll}>
-        <StalePricesBanner />
-        <PermissionBanner
-          {...permissionState}
-          hasActiveAlerts={isNewsEnabled || alerts.data.items.some(({ active }) => active)}
-        />
-        <BreakingNewsCard
-          isEnabled={isNewsEnabled}
-          onToggle={(alertsEnabled) =>
-            void sendToggle(alertsEnabled, () => updateNewsPreferences({ alertsEnabled }))
-          }
-        />
-        <PriceAlertSection
-          alertList={alerts.data}
-          onToggle={(alert, active) => void sendToggle(active, () => saveAlert({ ...alert, active }))}
-        />
-        <RecentNotifications />
-        <AppText variant="bodySmall" color="textTertiary">
-          {t('alerts.deliveryLimit')}
-        </AppText>
-      </ScreenScroll>
+      <AlertList
+        alertList={alerts.data}
+        header={header}
+        onToggle={(alert, active) => void sendToggle(active, () => saveAlert({ ...alert, active }))}
+        onRefresh={refreshAll}
+      />
       <StickyFooter>
         <Button
           icon={Plus}

@@ -52,6 +52,13 @@ describe('Alerts', () => {
     expect(screen.getByText('1 of 20 active')).toBeOnTheScreen();
   });
 
+  it('mounts only the first rows of 100 alerts', async () => {
+    await renderWithAlerts(AlertsScreen, {
+      alerts: Array.from({ length: 100 }, () => createPriceAlert({ active: false })),
+    });
+    expect(screen.getAllByRole('switch', { name: /BTC/ }).length).toBeLessThanOrEqual(35);
+  });
+
   it('switches an alert back off and says why when the server refuses it', async () => {
     const { device } = await renderWithAlerts(AlertsScreen, {
       alerts: [createPriceAlert({ active: false })],
