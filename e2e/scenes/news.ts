@@ -106,6 +106,9 @@ export const scenes: Scenes = {
     await app.page.getByTestId('news-feed').getByRole('button', { name: 'Retry' }).waitFor();
   },
   async offline(app) {
+    await app.signUp();
+    // With chosen languages, the cached feed stays on screen when the app's language changes.
+    await app.request('PATCH', '/v1/news/preferences', { languages: ['en'] });
     await openFeed(app);
     await app.setOnline(false);
     await app.page.getByTestId('stale-news-banner').waitFor();

@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 2,
+    columnGap: 2,
+    rowGap: spacing.md,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },

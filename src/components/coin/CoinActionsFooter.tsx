@@ -4,6 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { spacing } from '../../theme';
 import { Button, StickyFooter } from '../common';
 
 type CoinActionsFooterProps = { coinId: string; name: string };
@@ -46,6 +47,7 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row' },
-  secondaryAction: { flexShrink: 1, minWidth: 72 },
-  primaryAction: { flexGrow: 1 },
+  // The secondary labels wrap first; the primary one only once they are at their minimum width.
+  secondaryAction: { flexShrink: 100, minWidth: 72 },
+  primaryAction: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -9,7 +9,7 @@ import { ScrubOverlay } from '../chart/ScrubOverlay';
 import { ScrubText } from '../chart/ScrubText';
 import { usePointTimeFormatter } from '../chart/usePointTimeFormatter';
 import type { Scrub } from '../chart/useScrub';
-import { AppText, getChangeColor, PriceText } from '../common';
+import { AppText, getChangeColor, PriceText, useIsNarrowLayout } from '../common';
 
 type PriceHeaderProps = {
   coin: Pick<Coin, 'id' | 'priceUsd'>;
@@ -24,12 +24,15 @@ type PriceHeaderProps = {
 export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: PriceHeaderProps) {
   const { t } = useTranslation();
   const { formatUsdPrice, formatSignedUsdPrice, formatSignedPercent, formatDateTime } = useFormatters();
+  // A narrow readout has no room for the change in USD beside the time.
+  const isNarrow = useIsNarrowLayout();
   const formatPointTime = usePointTimeFormatter(cursorPoints);
 
   function describeChange(price: number, openingPrice: number) {
     const changePct = (price / openingPrice - 1) * 100;
-    const text = `${formatSignedUsdPrice(price - openingPrice)} (${formatSignedPercent(changePct)})`;
-    return { text, color: getChangeColor(changePct) };
+    const percentText = formatSignedPercent(changePct);
+    const text = `${formatSignedUsdPrice(price - openingPrice)} (${percentText})`;
+    return { text, percentText, color: getChangeColor(changePct) };
   }
 
   function describePeriod({ sinceMs }: RangeOpening) {
@@ -53,9 +56,9 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
           <ScrubText
             activeIndex={activeIndex}
             weight="medium"
-            texts={changes.map((change) => change.text)}
+            texts={changes.map((change) => (isNarrow ? change.percentText : change.text))}
             color={changes.map((change) => change.color)}
-            style={styles.readoutChange}
+            style={isNarrow ? styles.narrowReadoutChange : styles.readoutChange}
           />
           <ScrubText
             activeIndex={activeIndex}
@@ -98,5 +101,6 @@ const styles = StyleSheet.create({
   },
   readoutRow: { flexDirection: 'row', alignItems: 'center' },
   readoutChange: { flex: 3 },
+  narrowReadoutChange: { flex: 1.4 },
   readoutTime: { flex: 2, textAlign: 'right' },
 });

@@ -51,14 +51,12 @@ export const CoinListItem = memo(function CoinListItem({ coinId, onPress }: Coin
     >
       <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText color="textTertiary" numberOfLines={1} style={styles.grow}>
-            <AppText weight="semibold">{coin.symbol}</AppText>{' '}
-            {coin.name !== coin.symbol && (
-              <AppText variant="bodySmall" color="textTertiary">
-                {coin.name}
-              </AppText>
-            )}
+        <View style={[styles.line, isNarrow && styles.wrappingLine]}>
+          <AppText weight="semibold" numberOfLines={1} style={styles.symbol}>
+            {coin.symbol}
+          </AppText>
+          <AppText variant="bodySmall" color="textTertiary" numberOfLines={1} style={styles.name}>
+            {coin.name !== coin.symbol && coin.name}
           </AppText>
           {!isNarrow && (
             <View style={styles.sparkline}>
@@ -108,6 +106,10 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // With large text, the badge moves down rather than truncating the symbol.
+  wrappingLine: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2 },
+  symbol: { flexShrink: 1 },
+  name: { flex: 1, marginLeft: -2, marginTop: 2 },
   grow: { flex: 1 },
   sparkline: { top: 3, marginVertical: -2 },
   price: { minWidth: 82 },

@@ -9,7 +9,7 @@ import { AppText, Touchable } from '../common';
 const COLUMNS: { column: SortColumn; layout?: ViewStyle }[] = [
   { column: 'rank' },
   { column: 'marketCapUsd', layout: { flexGrow: 1 } },
-  { column: 'volume24hUsd', layout: { justifyContent: 'flex-end' } },
+  { column: 'volume24hUsd', layout: { justifyContent: 'flex-end', paddingLeft: spacing.sm } },
   { column: 'priceUsd', layout: { justifyContent: 'flex-end', paddingLeft: spacing.sm } },
   {
     column: 'change24hPct',
