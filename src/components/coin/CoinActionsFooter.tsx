@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRequireAccount } from '../../navigation/useRequireAccount';
 import { spacing } from '../../theme';
-import { Button, StickyFooter } from '../common';
+import { Button, StickyFooter, useIsNarrowLayout } from '../common';
 
 type CoinActionsFooterProps = { coinId: string; name: string };
 
@@ -13,6 +14,9 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireAccount = useRequireAccount();
+  // Three equal buttons with small labels fit any language at large text sizes.
+  const isNarrow = useIsNarrowLayout();
+  const secondaryStyle = isNarrow ? styles.equalAction : styles.secondaryAction;
   const openAlertForm = () => navigation.navigate('AlertForm', { coinId });
   const openTransactionForm = () => navigation.navigate('TransactionForm', { coinId });
   const openOrderForm = () =>
@@ -26,7 +30,7 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
         icon={BellPlus}
         label={t('coin.actions.setAlert')}
         onPress={() => requireAccount(t('coin.actions.signInForAlert', { name }), openAlertForm)}
-        style={styles.secondaryAction}
+        style={secondaryStyle}
       />
       <Button
         variant="secondary"
@@ -34,12 +38,14 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
         icon={Wallet}
         label={t('coin.actions.addToPortfolio')}
         onPress={() => requireAccount(t('coin.actions.signInForPortfolio', { name }), openTransactionForm)}
-        style={styles.secondaryAction}
+        style={secondaryStyle}
       />
       <Button
+        isStacked={isNarrow}
+        icon={isNarrow ? ArrowRightLeft : undefined}
         label={t('coin.actions.mockTrade')}
         onPress={() => requireAccount(t('coin.actions.signInForTrade', { name }), openOrderForm)}
-        style={styles.primaryAction}
+        style={isNarrow ? styles.equalAction : styles.primaryAction}
       />
     </StickyFooter>
   );
@@ -47,7 +53,7 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row' },
-  // The secondary labels wrap first; the primary one only once they are at their minimum width.
-  secondaryAction: { flexShrink: 100, minWidth: 72 },
-  primaryAction: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  secondaryAction: { flexShrink: 1, minWidth: 72 },
+  primaryAction: { flexGrow: 1 },
+  equalAction: { flex: 1, paddingHorizontal: spacing.xs },
 });

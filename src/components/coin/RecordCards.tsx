@@ -55,8 +55,9 @@ export function RecordCards({ statistics, onExplain }: RecordCardsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  card: { flex: 1, gap: 2, padding: spacing.md },
+  // The cards stack when a price needs more than half the width.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexGrow: 1, minWidth: '48%', gap: 2, padding: spacing.md },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MarketOverview } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { AppText, Card, Divider, ProgressBar, SectionHeader, SignedText, ValueRow } from '../common';
+import { AppText, Card, Divider, getChangeColor, ProgressBar, SectionHeader, ValueRow } from '../common';
 import { BreadthBar } from './BreadthBar';
 import { IndicatorBlock } from './IndicatorBlock';
 
@@ -26,11 +26,12 @@ export function MarketIndicators({ market }: { market: MarketOverview }) {
         <ValueRow
           label={t('sentiment.indicators.totalMarketCap')}
           value={formatCompactUsd(market.totalMarketCapUsd)}
-          accessory={
-            <SignedText value={totalMarketCapChange24hPct} variant="bodySmall">
-              {formatSignedPercent(totalMarketCapChange24hPct)}
-            </SignedText>
-          }
+          hasDivider
+        />
+        <ValueRow
+          label={t('sentiment.indicators.marketCapChange')}
+          value={formatSignedPercent(totalMarketCapChange24hPct)}
+          color={getChangeColor(totalMarketCapChange24hPct)}
           hasDivider
         />
         <ValueRow
