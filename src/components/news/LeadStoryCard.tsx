@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { NewsItem } from '../../api/generated';
 import { spacing } from '../../theme';
 import { AppText, Card, Touchable } from '../common';
@@ -39,9 +39,10 @@ export const LeadStoryCard = memo(function LeadStoryCard({
           </AppText>
         </View>
       </Touchable>
-      <View style={styles.tags}>
+      {/* Extends the link to a touch beside the tags; screen readers and keyboards skip it. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={linkProps.onPress} style={styles.tags}>
         <CoinTags coinIds={story.coinTags.slice(0, MAX_TAG_COUNT)} />
-      </View>
+      </Pressable>
     </Card>
   );
 });

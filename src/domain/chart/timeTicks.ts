@@ -13,17 +13,29 @@ const TICK_UNITS = [
     unit: 'minute',
     unitMs: millisecondsInMinute,
     steps: [1, 2, 5, 15, 30],
-    floor: startOfHour,
-    add: addMinutes,
+    floorTime: startOfHour,
+    addUnits: addMinutes,
   },
-  { unit: 'hour', unitMs: millisecondsInHour, steps: [1, 2, 3, 6, 8, 12], floor: startOfDay, add: addHours },
-  { unit: 'day', unitMs: millisecondsInDay, steps: [1, 2, 3, 7, 10, 15], floor: startOfDay, add: addDays },
+  {
+    unit: 'hour',
+    unitMs: millisecondsInHour,
+    steps: [1, 2, 3, 6, 8, 12],
+    floorTime: startOfDay,
+    addUnits: addHours,
+  },
+  {
+    unit: 'day',
+    unitMs: millisecondsInDay,
+    steps: [1, 2, 3, 7, 10, 15],
+    floorTime: startOfDay,
+    addUnits: addDays,
+  },
   {
     unit: 'month',
     unitMs: 30 * millisecondsInDay,
     steps: [1, 2, 3, 4, 6],
-    floor: startOfYear,
-    add: addMonths,
+    floorTime: startOfYear,
+    addUnits: addMonths,
   },
 ] as const;
 
@@ -31,11 +43,11 @@ type TimeTick = { timeMs: number; unit: (typeof TICK_UNITS)[number]['unit'] };
 
 /** Round local times within the domain, at least `minStepMs` apart. */
 export function calculateTimeTicks([startMs, endMs]: Interval, minStepMs: number): TimeTick[] {
-  for (const { unit, unitMs, steps, floor, add } of TICK_UNITS) {
+  for (const { unit, unitMs, steps, floorTime, addUnits } of TICK_UNITS) {
     const step = steps.find((candidate) => candidate * unitMs >= minStepMs);
     if (!step) continue;
     const ticks: TimeTick[] = [];
-    for (let time = floor(startMs); time.getTime() <= endMs; time = add(time, step)) {
+    for (let time = floorTime(startMs); time.getTime() <= endMs; time = addUnits(time, step)) {
       if (time.getTime() >= startMs) ticks.push({ timeMs: time.getTime(), unit });
     }
     return ticks;

@@ -27,7 +27,7 @@ async function createSignedInDevice() {
   device.api.on(ACKNOWLEDGEMENTS_ROUTE, new FakeResponse(204));
   device.api.on('PUT /v1/push/device', new FakeResponse(204));
   const store = await device.openStore({ user: createUser() });
-  return { device, store, collect: () => store.dispatch(collectNotifications(0)) };
+  return { device, store, collectOnce: () => store.dispatch(collectNotifications(0)) };
 }
 
 const getDisplayed = (device) =>
@@ -41,9 +41,9 @@ async function runHeadlessTask(device) {
 }
 
 it("displays each kind on its own channel, named in the app's language", async () => {
-  const { device, store, collect } = await createSignedInDevice();
+  const { device, store, collectOnce } = await createSignedInDevice();
   store.dispatch(languageChanged('de'));
-  await collect();
+  await collectOnce();
   expect(getDisplayed(device).map(({ channel }) => channel)).toEqual([
     { id: 'price_alerts', name: 'Kursalarme' },
     { id: 'breaking_news', name: 'Eilmeldungen' },
@@ -51,8 +51,8 @@ it("displays each kind on its own channel, named in the app's language", async (
 });
 
 it('gives each notification a URL that opens its coin or article', async () => {
-  const { device, collect } = await createSignedInDevice();
-  await collect();
+  const { device, collectOnce } = await createSignedInDevice();
+  await collectOnce();
   expect(getDisplayed(device).map(({ url }) => resolveDeepLink(url))).toEqual([
     { name: 'CoinDetail', params: { coinId: 'bitcoin' } },
     { name: 'Article', params: { newsItemId: 'item-1' } },
@@ -60,17 +60,17 @@ it('gives each notification a URL that opens its coin or article', async () => {
 });
 
 it('refreshes the prices when a price alert arrives in the foreground', async () => {
-  const { device, store, collect } = await createSignedInDevice();
+  const { device, store, collectOnce } = await createSignedInDevice();
   serveMarket(device.api, [{ priceUsd: '70100' }]);
-  await collect();
+  await collectOnce();
   await flushPromises();
   expect(store.getState().marketData.coinsById.bitcoin.priceUsd).toBe('70100');
 });
 
 it('requests no prices in the background', async () => {
-  const { device, collect } = await createSignedInDevice();
+  const { device, collectOnce } = await createSignedInDevice();
   device.setAppState('background');
-  await collect();
+  await collectOnce();
   await flushPromises();
   expect(device.api.getRequests('GET /v1/coins')).toEqual([]);
 });
@@ -84,35 +84,35 @@ it('delivers in the headless task, refreshing an expired access token', async ()
 });
 
 it('displays nothing twice after a lost acknowledgement and a restart', async () => {
-  const { device, collect } = await createSignedInDevice();
+  const { device, collectOnce } = await createSignedInDevice();
   device.api.on(ACKNOWLEDGEMENTS_ROUTE, failWithNetworkError);
-  await collect();
+  await collectOnce();
   await runHeadlessTask(device);
   expect(getDisplayed(device)).toEqual([]);
   expect(device.api.getRequests(ACKNOWLEDGEMENTS_ROUTE)).toHaveLength(2);
 });
 
 it('leaves a message unacknowledged when displaying it fails', async () => {
-  const { device, collect } = await createSignedInDevice();
+  const { device, collectOnce } = await createSignedInDevice();
   device.services.notifications.display.mockRejectedValueOnce(new Error('display failed'));
-  expect(await collect()).toBe(false);
+  expect(await collectOnce()).toBe(false);
   expect(device.api.getRequests(ACKNOWLEDGEMENTS_ROUTE)).toEqual([]);
 });
 
 it('stops displaying when the user signs out between two messages', async () => {
-  const { device, store, collect } = await createSignedInDevice();
+  const { device, store, collectOnce } = await createSignedInDevice();
   device.services.notifications.display.mockImplementationOnce(() => store.dispatch(signOut()));
-  await collect();
+  await collectOnce();
   expect(getDisplayed(device)).toHaveLength(1);
   expect(device.api.getRequests(ACKNOWLEDGEMENTS_ROUTE)).toEqual([]);
 });
 
 it("registers the next user with the same device token, which replaces the first user's registration", async () => {
-  const { device, collect } = await createSignedInDevice();
+  const { device, collectOnce } = await createSignedInDevice();
   device.api.on(MESSAGES_ROUTE, createErrorResponse(409, 'device_not_registered'));
-  await collect();
+  await collectOnce();
   await device.openStore({ user: createUser() });
-  await collect();
+  await collectOnce();
   const [first, second] = device.api.getRequests('PUT /v1/push/device');
   expect(second.body).toEqual(first.body);
 });
