@@ -46,6 +46,13 @@ it('samples a portfolio that started today every 15 minutes, also for range 1Y',
   ]);
 });
 
+it('requests finer history for a coin whose stored prices are sparse', async () => {
+  const user = await server.createUser();
+  await addTransaction(user);
+  await getHistory(user, '1D');
+  expect(server.priceSource.state.historyRequests).toEqual([{ coinId: 'ethereum', dayCount: 1 }]);
+});
+
 it('excludes and names a coin without price history', async () => {
   const user = await server.createUser();
   await addTransaction(user);

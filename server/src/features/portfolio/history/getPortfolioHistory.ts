@@ -28,6 +28,11 @@ function listPastTimes(now: Date, durationMs: number, intervalMs: number): Date[
   );
 }
 
+/** True when a price is missing, or when the stored ones are so far apart that most samples repeat one. */
+function isSparse(prices: (number | null)[] = []): boolean {
+  return prices.includes(null) || new Set(prices).size < prices.length / 2;
+}
+
 export async function getPortfolioHistory(
   { database, clock, historyBackfill }: Dependencies,
   user: { id: string; timeZone: string },
@@ -51,10 +56,10 @@ export async function getPortfolioHistory(
   const coinIds = steps.map(({ coinId }) => coinId);
   const prices = await findPriceSeries(database, coinIds, pastTimes);
 
-  const unpricedCoinIds = coinIds
-    .filter((coinId) => prices.get(coinId)?.includes(null))
+  const sparseCoinIds = coinIds
+    .filter((coinId) => isSparse(prices.get(coinId)))
     .slice(0, MAX_BACKFILLED_COIN_COUNT);
-  await Promise.all(unpricedCoinIds.map((coinId) => historyBackfill.ensureWindows(coinId, [resolution])));
-  const backfilledPrices = await findPriceSeries(database, unpricedCoinIds, pastTimes);
+  await Promise.all(sparseCoinIds.map((coinId) => historyBackfill.ensureWindows(coinId, [resolution])));
+  const backfilledPrices = await findPriceSeries(database, sparseCoinIds, pastTimes);
   return calculateValueSeries(steps, samples, new Map([...prices, ...backfilledPrices]));
 }
