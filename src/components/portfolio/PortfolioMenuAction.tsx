@@ -9,7 +9,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useExportPortfolioMutation } from '../../api/portfolioApi';
 import { useServices } from '../../app/useServices';
 import { useAppDispatch } from '../../store/hooks';
-import { synchronize } from '../../store/writeQueue/synchronize';
+import { synchronizeWrites } from '../../store/writeQueue/synchronize';
 import { colors } from '../../theme';
 import { HeaderAction, IconTile, ListRow, Sheet, showErrorToast, useOnlineGuard } from '../common';
 
@@ -26,7 +26,7 @@ export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
     if (!checkOnline(t('portfolio.menu.needsConnection'))) return;
     try {
       // The server writes the file, so it has to receive the waiting writes first.
-      await dispatch(synchronize());
+      await dispatch(synchronizeWrites());
       const { csv } = await requestExport().unwrap();
       setIsOpen(false);
       await sharing.shareCsvFile({

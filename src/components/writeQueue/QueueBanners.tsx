@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../store/hooks';
 import { isTransactionOperation } from '../../store/writeQueue/queuedWrite';
 import { selectSyncError, selectWrites } from '../../store/writeQueue/selectors';
-import { synchronize } from '../../store/writeQueue/synchronize';
+import { synchronizeWrites } from '../../store/writeQueue/synchronize';
 import { Banner } from '../common';
 import { RefusedWriteCard } from './RefusedWriteCard';
 
@@ -26,7 +26,9 @@ export function QueueBanners({ area }: { area: 'watchlist' | 'portfolio' }) {
           icon={CloudUpload}
           message={t('queue.waitingCount', { count: waitingCount })}
           action={
-            isOnline ? { label: t('common.retry'), onPress: () => void dispatch(synchronize()) } : undefined
+            isOnline
+              ? { label: t('common.retry'), onPress: () => void dispatch(synchronizeWrites()) }
+              : undefined
           }
           testID="waiting-writes-banner"
         />

@@ -10,7 +10,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { refreshMarket } from '../../store/market';
 import { selectWrites } from '../../store/writeQueue/selectors';
 import { submitWrite } from '../../store/writeQueue/submitWrite';
-import { synchronize } from '../../store/writeQueue/synchronize';
+import { synchronizeWrites } from '../../store/writeQueue/synchronize';
 import { HoldingScreen } from './HoldingScreen';
 import { PortfolioImportScreen } from './PortfolioImportScreen';
 import { PortfolioScreen } from './PortfolioScreen';
@@ -20,7 +20,7 @@ async function setUpDevice(transactions = [createTransaction()]) {
   const device = createFakeDevice();
   const server = installFakePortfolio(device, { transactions });
   const store = await device.openStore({ user: createUser() });
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeWrites());
   await store.dispatch(refreshMarket());
   return { device, server, store };
 }
@@ -44,7 +44,7 @@ async function queueRefusedSell({ device, store }) {
     createErrorResponse(409, 'sell_exceeds_holding', 'You hold less.'),
   );
   device.setOnline(true);
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeWrites());
   return selectWrites(store.getState())[0].id;
 }
 

@@ -3,7 +3,7 @@ import type { ApiError } from '../../api/apiError';
 import type { AppThunk } from '../createStore';
 import type { QueuedWrite, WriteOperation } from './queuedWrite';
 import { selectWrites } from './selectors';
-import { synchronize } from './synchronize';
+import { synchronizeWrites } from './synchronize';
 import { writeDiscarded, writeQueued } from './writeQueueSlice';
 import { removeStoredWrite, storeWrite } from './writeStorage';
 
@@ -48,7 +48,7 @@ export function submitWrite(operation: WriteOperation): AppThunk<Promise<WriteOu
       return { status: 'notStored' };
     }
 
-    await dispatch(synchronize());
+    await dispatch(synchronizeWrites());
     const queuedWrite = selectWrites(getState()).find(({ id }) => id === write.id);
     if (!queuedWrite && getState().session.generation === generation) return { status: 'accepted' };
     if (!queuedWrite?.refusal) return { status: 'waiting', writeId: write.id };

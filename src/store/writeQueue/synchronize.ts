@@ -46,7 +46,7 @@ function runSteps(): AppThunk<Promise<void>> {
  * Sends the waiting writes in order, then fetches what is due, until nothing is left or a request fails. One request
  * is in flight at a time, so an older response never overwrites a newer one. A call during a run joins it.
  */
-export function synchronize(): AppThunk<Promise<void>> {
+export function synchronizeWrites(): AppThunk<Promise<void>> {
   return (dispatch, _getState, dependencies) => {
     // The run starts in a microtask, so that it is registered before it can end.
     const run = runsByStore.get(dependencies) ?? Promise.resolve().then(() => dispatch(runSteps()));
@@ -58,6 +58,6 @@ export function synchronize(): AppThunk<Promise<void>> {
 export function synchronizeUserData(): AppThunk<Promise<void>> {
   return (dispatch) => {
     dispatch(refreshRequested());
-    return dispatch(synchronize());
+    return dispatch(synchronizeWrites());
   };
 }

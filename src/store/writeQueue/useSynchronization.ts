@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector, useCurrentUser, useIsForeground, useIsOnline } from '../hooks';
-import { synchronize, synchronizeUserData } from './synchronize';
+import { synchronizeWrites, synchronizeUserData } from './synchronize';
 
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -20,7 +20,7 @@ export function useSynchronization(): void {
   useEffect(() => {
     if (failureCount === 0 || !isForeground) return;
     const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-    const timer = setTimeout(() => void dispatch(synchronize()), delayMs);
+    const timer = setTimeout(() => void dispatch(synchronizeWrites()), delayMs);
     return () => clearTimeout(timer);
   }, [dispatch, failureCount, isForeground]);
 }

@@ -14,7 +14,7 @@ import { endSession, startSession } from '../session/sessionThunks';
 import { selectWatchedCoinIds } from '../watchlist/selectors';
 import { selectWrites } from './selectors';
 import { submitWrite } from './submitWrite';
-import { synchronize, synchronizeUserData } from './synchronize';
+import { synchronizeWrites, synchronizeUserData } from './synchronize';
 
 const PUT_TRANSACTION = 'PUT /v1/transactions/:id';
 
@@ -23,7 +23,7 @@ async function setUpStore(serverState = {}) {
   const server = installFakePortfolio(device, serverState);
   const user = createUser();
   const store = await device.openStore({ user });
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeWrites());
   const saveTransaction = (fields = {}) =>
     store.dispatch(
       submitTransactionWrite({ type: 'saveTransaction', transaction: createTransaction(fields) }),
@@ -35,7 +35,7 @@ async function setUpStore(serverState = {}) {
 async function restartStore(device) {
   await device.restart();
   const store = await device.openStore();
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeWrites());
   return store;
 }
 
@@ -48,7 +48,7 @@ describe('the write queue', () => {
     expect(selectTransactions(store.getState())).toMatchObject([{ quantity: '7' }]);
 
     device.setOnline(true);
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeWrites());
     expect(server.transactions).toMatchObject([{ quantity: '7' }]);
     expect(selectWrites((await restartStore(device)).getState())).toEqual([]);
   });
@@ -76,7 +76,7 @@ describe('the write queue', () => {
     await store.dispatch(submitWrite({ type: 'addWatchItem', coinId: 'bitcoin' }));
     device.api.on(PUT_TRANSACTION, createErrorResponse(409, 'sell_exceeds_holding', 'Too much'));
     device.setOnline(true);
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeWrites());
 
     expect([getQuantity(), server.coinIds]).toEqual(['2', ['bitcoin']]);
     expect(selectWrites((await restartStore(device)).getState())).toMatchObject([
@@ -94,7 +94,7 @@ describe('the write queue', () => {
 
     const restoredServer = installFakePortfolio(device);
     await store.dispatch(startSession(device.accounts.createSession(user)));
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeWrites());
     expect(restoredServer.coinIds).toEqual(['bitcoin']);
   });
 
@@ -107,11 +107,11 @@ describe('the write queue', () => {
     await saveTransaction();
     await store.dispatch(endSession('signedOut'));
     await store.dispatch(startSession(device.accounts.createSession(createUser())));
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeWrites());
     expect([selectTransactions(store.getState()), selectWatchedCoinIds(store.getState())]).toEqual([[], []]);
 
     device.setOnline(true);
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeWrites());
     expect(device.api.getRequests(PUT_TRANSACTION)).toEqual([]);
   });
 

@@ -5,7 +5,7 @@ import type { ImportAnswers, ImportPreview } from '../../../api/generated';
 import { useCommitImportMutation, usePreviewImportMutation } from '../../../api/portfolioApi';
 import { useServices } from '../../../app/useServices';
 import { useAppDispatch } from '../../../store/hooks';
-import { synchronize, synchronizeUserData } from '../../../store/writeQueue/synchronize';
+import { synchronizeWrites, synchronizeUserData } from '../../../store/writeQueue/synchronize';
 import { useOnlineGuard } from '../../common';
 
 /** The server's limit, checked here too so that a large file is refused before it is read. */
@@ -41,7 +41,7 @@ export function useCsvImport(onImported: (addedCount: number) => void) {
 
   async function loadPreview({ fileName, fileBase64, answers }: Omit<ImportDraft, 'preview'>) {
     // The preview compares the file with the server's transactions, so the waiting writes go first.
-    await dispatch(synchronize());
+    await dispatch(synchronizeWrites());
     setDraft({
       fileName,
       fileBase64,
