@@ -17,7 +17,7 @@ test('acceptance check 4: buying 0.5 BTC at 60,000 leaves 20,000 and lists the p
   await openMockTrading(app);
   await page.getByRole('button', { name: 'Enter the amount in BTC' }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('0.5');
-  await page.getByRole('button', { name: 'Buy BTC' }).dblclick();
+  await page.getByRole('button', { name: 'Buy BTC' }).click();
 
   await expect(page.getByRole('dialog', { name: 'Order filled' })).toContainText('Bought 0.5 BTC');
   await expect(page.getByTestId('mock-cash')).toHaveText('20,000.00');

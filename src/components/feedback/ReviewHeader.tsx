@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TradeFeedbackQuota } from '../../api/generated';
+import { spacing } from '../../theme';
 import { AppText, StackHeader, useIsNarrowLayout } from '../common';
 
 /** Shows the reviews left today beside `title`, or under it in a narrow layout. */
@@ -26,5 +27,5 @@ export function ReviewHeader({ title, quota }: { title: string; quota: TradeFeed
 }
 
 const styles = StyleSheet.create({
-  texts: { flexShrink: 1 },
+  texts: { flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -17,11 +17,13 @@ export function ReviewSummaryCard({ feedback }: { feedback: TradeFeedback }) {
   const singleTrade = tradeCount === 1 ? feedback.trades[0] : undefined;
   return (
     <Card variant="gold">
-      <View style={styles.caption}>
-        <Sparkles color={colors.accent} size={sizes.iconSmall} />
-        <AppText variant="bodySmall" weight="semibold" color="accent" style={styles.captionText}>
-          {`${t('feedback.scope', { count: tradeCount })} · ${formatDayMonth(feedback.createdAt)}`}
-        </AppText>
+      <View style={styles.header}>
+        <View style={styles.caption}>
+          <Sparkles color={colors.accent} size={sizes.iconSmall} />
+          <AppText variant="bodySmall" weight="semibold" color="accent" style={styles.captionText}>
+            {`${t('feedback.scope', { count: tradeCount })} · ${formatDayMonth(feedback.createdAt)}`}
+          </AppText>
+        </View>
         {feedback.isEarlySign && <Tag label={t('feedback.earlySign')} />}
       </View>
       <AppText variant="heading" weight="regular" testID="feedback-summary">
@@ -52,7 +54,14 @@ export function ReviewSummaryCard({ feedback }: { feedback: TradeFeedback }) {
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  captionText: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  caption: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  captionText: { flexShrink: 1 },
   trade: { marginVertical: -spacing.sm },
 });

@@ -33,7 +33,7 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
   return (
     <Card variant="gold" style={styles.card}>
       <View style={styles.row}>
-        <AppText variant="bodySmall" color="textSecondary" style={styles.label}>
+        <AppText variant="bodySmall" color="textSecondary" style={styles.title}>
           {t('trading.balance.title')}
         </AppText>
         <TextButton
@@ -45,27 +45,31 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
           style={styles.label}
         />
       </View>
-      <View style={[styles.row, styles.totalRow]}>
-        <AppText variant="display" isNumeric testID="mock-balance" style={styles.label}>
+      <View style={[styles.row, styles.totalRow]} testID="mock-balance">
+        <AppText variant="display" isNumeric style={styles.label}>
           {formatNumber(valuation?.equityUsdt, 2)}
-          <AppText color="textSecondary">{' USDT'}</AppText>
         </AppText>
-        {hasMoved && (
-          <Touchable
-            accessibilityLabel={t('trading.performance.open', {
-              change: formatSignedPercent(valuation?.returnPct),
-            })}
-            onPress={() => setOpenSheet('performance')}
-            style={styles.curve}
-          >
-            <Sparkline
-              values={points.map(({ value }) => value)}
-              color={getChangeColor(valuation?.returnPct)}
-              width={isNarrow ? 40 : 84}
-              height={32}
-            />
-          </Touchable>
-        )}
+        <View style={[styles.row, styles.unitRow]}>
+          <AppText color="textSecondary" style={styles.unit}>
+            {' USDT'}
+          </AppText>
+          {hasMoved && (
+            <Touchable
+              accessibilityLabel={t('trading.performance.open', {
+                change: formatSignedPercent(valuation?.returnPct),
+              })}
+              onPress={() => setOpenSheet('performance')}
+              style={styles.curve}
+            >
+              <Sparkline
+                values={points.map(({ value }) => value)}
+                color={getChangeColor(valuation?.returnPct)}
+                width={isNarrow ? 40 : 84}
+                height={32}
+              />
+            </Touchable>
+          )}
+        </View>
       </View>
       <StatGroup>
         <StatCell
@@ -100,10 +104,14 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.xs },
   totalRow: {
     flexWrap: 'wrap',
-    minHeight: sizes.touchTarget,
+    columnGap: 0,
     marginTop: -spacing.sm,
     marginBottom: spacing.xs,
   },
+  // With large text, the unit and the curve wrap together.
+  unitRow: { flexGrow: 1, minHeight: sizes.touchTarget },
+  unit: { paddingTop: spacing.md },
+  title: { flexShrink: 1, paddingVertical: spacing.sm },
   label: { flexShrink: 1 },
   curve: {
     minHeight: sizes.touchTarget,

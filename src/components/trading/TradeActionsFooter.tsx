@@ -6,13 +6,14 @@ import { StyleSheet } from 'react-native';
 import type { MockTradeDetail } from '../../api/generated';
 import { suggestExitPrice } from '../../domain/trading/exitAlert';
 import { useCoin } from '../../store/market';
-import { Button, StickyFooter } from '../common';
+import { Button, StickyFooter, useIsNarrowLayout } from '../common';
 import { useStartReview } from '../feedback/useStartReview';
 
 export function TradeActionsFooter({ detail: { trade, feedbackId } }: { detail: MockTradeDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startReview = useStartReview();
+  const isNarrow = useIsNarrowLayout();
   const { coinId } = trade;
   const coin = useCoin(coinId);
 
@@ -22,7 +23,7 @@ export function TradeActionsFooter({ detail: { trade, feedbackId } }: { detail: 
       <StickyFooter style={styles.row}>
         <Button
           label={t('trading.position.exitAlert')}
-          icon={BellPlus}
+          icon={isNarrow ? undefined : BellPlus}
           variant="secondary"
           onPress={() => navigation.navigate('AlertForm', { coinId, direction: 'below', target })}
           style={styles.action}

@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  texts: { flexShrink: 1 },
+  texts: { flexShrink: 1, paddingVertical: spacing.xs },
 });

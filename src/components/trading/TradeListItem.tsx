@@ -41,7 +41,11 @@ export const TradeListItem = memo(function TradeListItem({ trade, onPress, hasDi
           isNarrow ? `${quantity} · ${duration}` : t('trading.list.position', { quantity, price, duration })
         }
         value={format.formatNumber(valuation?.valueUsdt, 2)}
-        detail={formatPnl(valuation?.pnlUsdt, trade.costUsdt)}
+        detail={
+          isNarrow
+            ? format.formatSignedNumber(valuation?.pnlUsdt)
+            : formatPnl(valuation?.pnlUsdt, trade.costUsdt)
+        }
         detailColor={getChangeColor(valuation?.pnlUsdt)}
       />
     );

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { MockTradeDetail } from '../../api/generated';
 import { LIST_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { useFormatters } from '../../i18n/useFormatters';
-import { Card, getChangeColor, IconTile, ListRow } from '../common';
+import { Card, getChangeColor, IconTile, ListRow, useIsNarrowLayout } from '../common';
 import { usePnlFormatter } from './usePnlFormatter';
 
 const MIN_EXCURSION_USDT = 0.005;
@@ -14,8 +14,9 @@ const MIN_EXCURSION_USDT = 0.005;
 /** A trade's orders in time order, with its best and worst moment unless that P/L rounds to 0. */
 export function TradeTimeline({ detail: { trade, orders } }: { detail: MockTradeDetail }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatPlainPrice, formatQuantity } = useFormatters();
+  const { formatDateTime, formatPlainPrice, formatQuantity, formatSignedNumber } = useFormatters();
   const formatPnl = usePnlFormatter();
+  const isNarrow = useIsNarrowLayout();
 
   const excursions = [
     { icon: TrendingUp, title: t('trading.trade.best'), ...trade.maxFavorableExcursion },
@@ -25,7 +26,7 @@ export function TradeTimeline({ detail: { trade, orders } }: { detail: MockTrade
     .map(({ pnlUsdt, ...event }) => ({
       ...event,
       color: getChangeColor(pnlUsdt),
-      detail: formatPnl(pnlUsdt, trade.costUsdt),
+      detail: isNarrow ? formatSignedNumber(pnlUsdt) : formatPnl(pnlUsdt, trade.costUsdt),
     }));
   const fills = orders.map((order) => ({
     icon: order.side === 'buy' ? LogIn : LogOut,
@@ -47,7 +48,7 @@ export function TradeTimeline({ detail: { trade, orders } }: { detail: MockTrade
       {events.map(({ icon, title, time, priceUsd, color, detail }, index) => (
         <ListRow
           key={index}
-          leading={<IconTile icon={icon} color={color} size={32} />}
+          leading={!isNarrow && <IconTile icon={icon} color={color} size={32} />}
           title={title}
           subtitle={formatDateTime(time)}
           value={formatPlainPrice(priceUsd)}

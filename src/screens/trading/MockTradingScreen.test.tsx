@@ -126,6 +126,14 @@ describe('the order form', () => {
     expect(screen.queryByText('Refused.')).toBeNull();
   });
 
+  it('sends one order id for a double tap', async () => {
+    const { getOrders } = await renderTrading();
+    fireEvent.changeText(screen.getByLabelText('Amount'), '100');
+    fireEvent.press(screen.getByLabelText('Buy BTC'));
+    await pressButton('Buy BTC');
+    expect(new Set(getOrders().map(({ id }) => id)).size).toBe(1);
+  });
+
   it('repeats the order id after a timeout, and takes a new one after an answer', async () => {
     const { device, getOrders } = await renderTrading();
     device.api.on('POST /v1/mock/orders', failWithTimeout);
