@@ -17,7 +17,7 @@ type ValueRowProps = {
   testID?: string;
 };
 
-/** A label on the left and its value on the right. */
+/** A label on the left and its value on the right, or on the next line when both do not fit. */
 export function ValueRow({
   label,
   value,
@@ -36,10 +36,12 @@ export function ValueRow({
         </AppText>
         {onExplain && <Info color={colors.textTertiary} size={14} />}
       </View>
-      {accessory}
-      <AppText weight="medium" color={color} align="right" isNumeric style={styles.value} testID={testID}>
-        {value}
-      </AppText>
+      <View style={styles.valueGroup}>
+        {accessory}
+        <AppText weight="medium" color={color} align="right" isNumeric style={styles.value} testID={testID}>
+          {value}
+        </AppText>
+      </View>
     </>
   );
   return onExplain ? (
@@ -57,12 +59,22 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingVertical: spacing.xs,
   },
   divided: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  labelGroup: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  labelGroup: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
-  value: { maxWidth: '62%' },
+  valueGroup: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  value: { flexShrink: 1 },
 });
