@@ -12,6 +12,9 @@ const BITCOIN_URL = 'paperwick://coins/bitcoin';
 
 const waitForRoute = (route: object) => waitFor(() => expect(getCurrentRoute()).toMatchObject(route));
 
+// The tab navigator updates its state on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 it('opens the tab that is pressed', async () => {
   await renderApp();
 
