@@ -12,6 +12,7 @@ test('acceptance check 8: crossing 70,000 sends one push and deactivates the ale
   await page.getByRole('button', { name: 'New alert' }).click();
   await page.getByRole('button', { name: 'Choose a coin' }).click();
   await page.getByTestId('coin-option-bitcoin').click();
+  await page.getByRole('tab', { name: 'Above' }).click();
   await page.getByRole('textbox', { name: 'Target price' }).fill('70,000');
   await page.getByRole('button', { name: 'Create alert' }).click();
   const alertSwitch = page.getByRole('switch', { name: 'BTC above $70,000' });
