@@ -14,7 +14,11 @@ async function restoreItems(services: PlatformServices, items: PersistedItem[], 
     items.map(async (item) => {
       try {
         const text = await services.storage.getItem(item.key);
-        if (text !== null) state = restoreItem(item, text, state, services.appVersion);
+        if (text === null) return;
+        const restoredState = restoreItem(item, text, state, services.appVersion);
+        // `select` can throw on a record of the wrong shape, which outside this block would stop the start.
+        item.select(restoredState);
+        state = restoredState;
       } catch {
         // A parser's message could quote the user's data, so the cause is not reported.
         services.crashReporter.reportError(new Error(`Failed to restore the storage key "${item.key}"`));

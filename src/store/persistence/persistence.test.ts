@@ -78,6 +78,16 @@ it.each(['', '{"version":1,', 'null', '{"version":1,"appVersion":"1.0.0","userId
   },
 );
 
+it.each(['listNotifications', 'getNewsFeed'])('drops a cached %s result that has no pages', async (name) => {
+  const { device } = await setUpUsedDevice();
+  const text = device.storedItems.get(CACHE_KEY).replaceAll('getSentiment', name);
+  device.storedItems.set(`cache/query/${name}`, text);
+
+  const store = await restartStore(device);
+
+  expect(Object.keys(store.getState().api.queries)).toEqual(['getSentiment(undefined)']);
+});
+
 it('starts when storage and the keychain cannot be read, and overwrites neither', async () => {
   const { device, user } = await setUpUsedDevice();
 
