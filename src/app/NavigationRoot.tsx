@@ -17,9 +17,9 @@ export function NavigationRoot() {
         <SheetProvider>
           <RootNavigator />
           {user && <SignedInEffects />}
+          {user && <CelebrationHost />}
         </SheetProvider>
       </NavigationContainer>
-      {user && <CelebrationHost />}
       <ToastHost />
     </>
   );

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+const IsSheetOpenContext = createContext(false);
 const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /**
@@ -28,12 +29,14 @@ export function SheetProvider({ children }: PropsWithChildren) {
           collapsable={false}
           style={styles.screens}
         >
-          {children}
+          <IsSheetOpenContext value={openCount > 0}>{children}</IsSheetOpenContext>
         </View>
       </BottomSheetModalProvider>
     </SetOpenCountContext>
   );
 }
+
+export const useIsSheetOpen = () => useContext(IsSheetOpenContext);
 
 export function useHideScreensFromReader(isSheetOpen: boolean): void {
   const setOpenCount = useContext(SetOpenCountContext);

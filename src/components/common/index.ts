@@ -33,7 +33,7 @@ export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';
-export { SheetProvider } from './SheetProvider';
+export { SheetProvider, useIsSheetOpen } from './SheetProvider';
 export * from './SignedText';
 export * from './Skeleton';
 export * from './Sparkline';
