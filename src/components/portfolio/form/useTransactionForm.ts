@@ -51,12 +51,16 @@ export function useTransactionForm(draft: Transaction | undefined, initialCoinId
   });
 
   // A refusal describes the values that were submitted, so the user's next change removes it.
-  useEffect(() => {
-    const subscription = form.watch(({ isPricePrefilled }, { name }) => {
-      if (name !== 'priceUsd' || !isPricePrefilled) form.clearErrors('root');
-    });
-    return () => subscription.unsubscribe();
-  }, [form]);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name, values }) {
+          if (name !== 'priceUsd' || !values.isPricePrefilled) form.clearErrors('root');
+        },
+      }),
+    [form],
+  );
 
   // On a new transaction, a chosen coin and its prefilled price are not worth a question before leaving.
   const { isDirty, dirtyFields } = form.formState;
