@@ -16,7 +16,7 @@ import {
 } from './generated/zod.gen';
 
 // A failed write can still have taken effect, so it refreshes the same data as a successful one.
-const ACCOUNT_WRITE_TAGS = ['MockAccount', 'MockTrade', 'Me'] as const;
+const ACCOUNT_WRITE_TAGS = ['MockAccount', 'MockTrade', 'Progress', 'Me'] as const;
 
 export const tradingApi = api
   .enhanceEndpoints({ addTagTypes: ['MockAccount', 'MockTrade'] })
@@ -54,8 +54,7 @@ export const tradingApi = api
       placeOrder: build.mutation<MockOrderReceipt, MockOrderRequest>({
         query: (data) => ({ url: '/v1/mock/orders', method: 'POST', data }),
         responseSchema: zMockOrderReceipt,
-        // After a fill, the order form invalidates Progress when its receipt closes.
-        invalidatesTags: (receipt) => (receipt ? ACCOUNT_WRITE_TAGS : [...ACCOUNT_WRITE_TAGS, 'Progress']),
+        invalidatesTags: ACCOUNT_WRITE_TAGS,
       }),
       resetMockAccount: build.mutation<MockAccount, void>({
         query: () => ({ url: '/v1/mock/reset', method: 'POST' }),

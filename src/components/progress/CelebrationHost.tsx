@@ -12,13 +12,13 @@ import { useAppDispatch, useIsForeground } from '../../store/hooks';
 import { celebrationShown } from '../../store/progress/shownProgressSlice';
 import { useNextCelebration } from '../../store/progress/useNextCelebration';
 import { colors, radii, sizes, spacing, withOpacity } from '../../theme';
-import { AppText, Glow } from '../common';
+import { AppText, Glow, useIsSheetOpen } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { HexEmblem } from './HexEmblem';
 
 const VISIBLE_MS = 2800;
 const EMBLEM_SIZE = 38;
-// Clears the tab bar, a sticky footer and a sheet's last button. The header and toasts are at the top.
+// Clears the tab bar and a sticky footer. The header and toasts are at the top.
 const BOTTOM_OFFSET = sizes.button + spacing.xxxl + spacing.xs;
 
 function describeCelebration(celebration: Celebration, t: TFunction) {
@@ -42,11 +42,12 @@ function describeCelebration(celebration: Celebration, t: TFunction) {
   }
 }
 
-/** Shows the signed-in user's celebrations one at a time, above any screen. */
+/** Shows the signed-in user's celebrations one at a time, above any screen. They wait while a sheet is open. */
 export function CelebrationHost() {
   const celebration = useNextCelebration();
   const isForeground = useIsForeground();
-  return celebration && isForeground ? (
+  const isSheetOpen = useIsSheetOpen();
+  return celebration && isForeground && !isSheetOpen ? (
     <CelebrationBanner key={celebration.id} celebration={celebration} />
   ) : null;
 }

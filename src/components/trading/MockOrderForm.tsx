@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MockAccount, MockOrderReceipt } from '../../api/generated';
-import { progressApi } from '../../api/progressApi';
 import type { OrderSide } from '../../domain/trading/orderSize';
-import { useAppDispatch } from '../../store/hooks';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
 import { Card, SegmentedControl } from '../common';
@@ -25,7 +23,6 @@ type MockOrderFormProps = {
 
 export function MockOrderForm({ account, selection, onSelectionChange, onFilled }: MockOrderFormProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { coinId, side } = selection;
   const coin = useCoin(coinId);
   const [receipt, setReceipt] = useState<MockOrderReceipt>();
@@ -43,12 +40,6 @@ export function MockOrderForm({ account, selection, onSelectionChange, onFilled 
     setIsReceiptOpen(true);
     onSelectionChange({ coinId, side: 'buy' });
     onFilled(nextReceipt.order.side);
-  }
-
-  function closeReceipt() {
-    setIsReceiptOpen(false);
-    // Loads the order's celebrations only now, since they would cover the receipt.
-    dispatch(progressApi.util.invalidateTags(['Progress']));
   }
 
   return (
@@ -72,7 +63,9 @@ export function MockOrderForm({ account, selection, onSelectionChange, onFilled 
       {coin && side === 'sell' && (
         <SellPanel key={position?.id} position={position} coin={coin} onFilled={showReceipt} />
       )}
-      {receipt && <ReceiptSheet receipt={receipt} isOpen={isReceiptOpen} onClose={closeReceipt} />}
+      {receipt && (
+        <ReceiptSheet receipt={receipt} isOpen={isReceiptOpen} onClose={() => setIsReceiptOpen(false)} />
+      )}
     </Card>
   );
 }

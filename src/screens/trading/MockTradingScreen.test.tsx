@@ -12,6 +12,7 @@ import {
   createReceipt,
   createUuid,
 } from '../../../test/tradingFactories';
+import { SheetProvider } from '../../components/common';
 import { CelebrationHost } from '../../components/progress/CelebrationHost';
 import type { TabScreenProps } from '../../navigation/routes';
 import { MockTradingScreen } from './MockTradingScreen';
@@ -39,10 +40,10 @@ async function renderTrading(device = createTradingDevice(), params?: object) {
 
 function TradingWithCelebrations(props: TabScreenProps<'Trade'>) {
   return (
-    <>
+    <SheetProvider>
       <MockTradingScreen {...props} />
       <CelebrationHost />
-    </>
+    </SheetProvider>
   );
 }
 
@@ -205,7 +206,7 @@ describe('a filled order', () => {
     device.api.on('GET /v1/progress', createProgress({ celebrations: [celebration] }));
     await submitBuy('100');
     await act(flushPromises);
-    expect(screen.queryByTestId('celebration')).toBeNull();
+    expect(screen.queryByTestId('celebration', { includeHiddenElements: true })).toBeNull();
     await pressButton('Done');
     expect(await screen.findByTestId('celebration')).toHaveTextContent(/First trade/);
   });

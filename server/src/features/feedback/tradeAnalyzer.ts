@@ -53,7 +53,7 @@ export interface ReviewedTrade {
 }
 
 /** A rule with several outcomes has one sentence for each. */
-export type EvidenceKey = WithoutPluralSuffix<keyof typeof translations.en.feedback.evidence>;
+type EvidenceKey = WithoutPluralSuffix<keyof typeof translations.en.feedback.evidence>;
 
 export interface Finding<Code = HabitCode | BaselineCode> {
   code: Code;

@@ -27,7 +27,7 @@ export interface ProgressState {
   lastCelebrationId: number;
 }
 
-export type ProgressUser = Pick<
+type ProgressUser = Pick<
   UserRow,
   'id' | 'timeZone' | 'xp' | 'league' | 'leagueGroupId' | 'streakDays' | 'lastTaskDate'
 >;
