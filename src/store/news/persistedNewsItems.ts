@@ -22,6 +22,8 @@ function persistFeeds(): PersistedItem {
   const allFeeds = persistQuery(newsApi.endpoints.getNewsFeed, Infinity);
   return {
     ...allFeeds,
+    // `select` throws on an entry without pages, so such a record must not reach the state.
+    restore: (state, value) => allFeeds.restore(state, feedEntriesSchema.parse(value)),
     select: createSelector(allFeeds.select, (entries) =>
       feedEntriesSchema
         .parse(entries)
