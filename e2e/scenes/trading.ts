@@ -135,6 +135,7 @@ export const scenes: Scenes = {
     await app.page.getByRole('button', { name: 'Back' }).waitFor();
   },
   async positionError(app) {
+    await app.failRequests(`/v1/mock/trades/${UNKNOWN_ID}`);
     await openDemoRoute(app, 'Position', { tradeId: UNKNOWN_ID });
     await waitForText(app, 'Retry');
   },

@@ -42,7 +42,7 @@ export function PositionScreen({ route }: RootScreenProps<'Position'>) {
 
   return (
     <ScreenContainer>
-      {detail ? <TradeHeader trade={detail.trade} /> : <StackHeader />}
+      {detail ? <TradeHeader trade={detail.trade} /> : <StackHeader title={t('trading.title')} />}
       <ScreenScroll onRefresh={() => Promise.all([refetch(), refreshQuotes()])}>
         {detail ? (
           <TradeSections detail={detail} />
