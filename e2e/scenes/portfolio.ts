@@ -38,7 +38,7 @@ async function openImport(app: AppDriver) {
 async function signUpWithHolding(app: AppDriver, fields?: Partial<TransactionInput>) {
   await app.signUp();
   await putTransaction(app, fields);
-  await app.request('POST', '/v1/progress/acknowledgements', { throughId: 1000 });
+  await app.acknowledgeCelebrations();
 }
 
 async function openNewPortfolio(app: AppDriver) {

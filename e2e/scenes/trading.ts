@@ -27,7 +27,7 @@ async function openDemoClosedTrades(app: AppDriver) {
 
 /** Opens the app without the celebrations that the scene's own requests have earned. */
 async function openRoute(app: AppDriver, name: string, params?: object) {
-  await app.request('POST', '/v1/progress/acknowledgements', { throughId: 1000 });
+  await app.acknowledgeCelebrations();
   await app.start();
   await app.navigate(name, params);
 }

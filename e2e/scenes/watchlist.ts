@@ -11,7 +11,7 @@ async function openWatchlist(app: AppDriver) {
 async function signUpAsVisitor(app: AppDriver) {
   await app.signUp();
   await app.request('POST', '/v1/watchlist/visits');
-  await app.request('POST', '/v1/progress/acknowledgements', { throughId: 1000 });
+  await app.acknowledgeCelebrations();
 }
 
 async function openDemoWatchlist(app: AppDriver) {

@@ -35,6 +35,11 @@ export class AppDriver {
     this.session = await this.request('POST', '/v1/auth/sign-in', DEMO_LOGIN);
   }
 
+  /** Keeps the app from celebrating what the test's own requests have earned. */
+  acknowledgeCelebrations() {
+    return this.request('POST', '/v1/progress/acknowledgements', { throughId: 1000 });
+  }
+
   /** Opens a new installation in English, past onboarding unless told otherwise. */
   async start({ isOnboardingComplete = true } = {}) {
     await this.page.goto('/app.html');

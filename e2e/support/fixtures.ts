@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { test as baseTest, expect, type TestInfo } from '@playwright/test';
 import { millisecondsInDay } from 'date-fns/constants';
 import { AppDriver } from './AppDriver';
+import { getPreviewUrl } from './previewUrls';
 
 /** Tasks, daily limits and the league week change at 00:00 UTC, so a test that could cross it starts after it. */
 async function waitForImminentMidnight(testInfo: TestInfo) {
@@ -12,6 +13,8 @@ async function waitForImminentMidnight(testInfo: TestInfo) {
 }
 
 export const test = baseTest.extend<{ app: AppDriver }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  baseURL: ({}, runTest, { project }) => runTest(getPreviewUrl(project.name)),
   app: async ({ page }, runTest, testInfo) => {
     await waitForImminentMidnight(testInfo);
     const pageErrors: string[] = [];

@@ -1,17 +1,37 @@
+import type { FullConfig } from '@playwright/test';
 import { startApiServer } from './apiServer';
-import { startPreviewServer } from './previewServer';
+import { buildPreview } from './previewServer';
+import { setPreviewUrl } from './previewUrls';
 
-/** E2E_PREVIEW_URL reuses a running preview and the API behind it; E2E_API_URL reuses a running API only. */
-export default async function setUpServers() {
+/**
+ * Starts a server for each project, so that the prices that one pins never reach another.
+ * E2E_PREVIEW_URL reuses a running preview and the API behind it; E2E_API_URL reuses a running API only.
+ */
+export default async function setUpServers({ projects }: FullConfig) {
   if (process.env.E2E_PREVIEW_URL) return undefined;
 
-  const apiServer = process.env.E2E_API_URL ? { url: process.env.E2E_API_URL } : await startApiServer();
-  try {
-    const previewServer = await startPreviewServer(apiServer.url);
-    process.env.E2E_PREVIEW_URL = previewServer.url;
-    return () => Promise.all([previewServer.stop(), apiServer.stop?.()]);
-  } catch (error) {
-    await apiServer.stop?.();
-    throw error;
+  const previewBuild = await buildPreview();
+  const stopFunctions = [previewBuild.remove];
+  async function tearDown() {
+    for (const stop of stopFunctions.reverse()) await stop();
   }
+
+  async function startApi() {
+    const apiServer = await startApiServer();
+    stopFunctions.push(apiServer.stop);
+    return apiServer.url;
+  }
+
+  const results = await Promise.allSettled(
+    projects.map(async ({ name }) => {
+      const apiUrl = process.env.E2E_API_URL || (await startApi());
+      const previewServer = await previewBuild.startServer(apiUrl);
+      stopFunctions.push(previewServer.stop);
+      setPreviewUrl(name, previewServer.url);
+    }),
+  );
+  const failure = results.find((result) => result.status === 'rejected');
+  if (!failure) return tearDown;
+  await tearDown();
+  throw failure.reason;
 }

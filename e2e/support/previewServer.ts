@@ -2,8 +2,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-/** Serves a production build of the preview on a free port. It loads many times faster than Vite's dev server. */
-export async function startPreviewServer(apiUrl: string) {
+/** Makes a production build of the preview. It loads many times faster than Vite's dev server. */
+export async function buildPreview() {
   const { build, preview } = await import('vite');
   const outDir = await mkdtemp(path.join(tmpdir(), 'paperwick-preview-'));
   const config = {
@@ -11,17 +11,16 @@ export async function startPreviewServer(apiUrl: string) {
     logLevel: 'error',
     build: { outDir },
   } as const;
-
   await build(config);
-  const server = await preview({
-    ...config,
-    preview: { port: 0, proxy: { '/v1/': apiUrl, '/dev/': apiUrl } },
-  });
-  return {
-    url: server.resolvedUrls.local[0],
-    async stop() {
-      await server.close();
-      await rm(outDir, { recursive: true });
-    },
-  };
+
+  /** Serves the build on a free port. */
+  async function startServer(apiUrl: string) {
+    const server = await preview({
+      ...config,
+      preview: { port: 0, proxy: { '/v1/': apiUrl, '/dev/': apiUrl } },
+    });
+    return { url: server.resolvedUrls.local[0], stop: () => server.close() };
+  }
+
+  return { startServer, remove: () => rm(outDir, { recursive: true }) };
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 import { test } from './fixtures';
+import { getPreviewUrl } from './previewUrls';
 
 const SCENES_DIRECTORY = path.join(__dirname, '../scenes');
 
@@ -26,10 +27,10 @@ export const sceneTest = test.extend<object, { sceneScale: number; sharedPage: P
   sceneScale: [1, { scope: 'worker', option: true }],
   sharedPage: [
     async ({ browser, sceneScale }, runTests, { project }) => {
-      const { baseURL, locale, timezoneId, contextOptions, actionTimeout } = project.use;
+      const { locale, timezoneId, contextOptions, actionTimeout } = project.use;
       const page = await browser.newPage({
         ...contextOptions,
-        baseURL,
+        baseURL: getPreviewUrl(project.name),
         locale,
         timezoneId,
         deviceScaleFactor: sceneScale,

@@ -23,8 +23,6 @@ export const sharedConfig: PlaywrightTestConfig = {
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    // globalSetup sets the variable before the workers load this file.
-    baseURL: process.env.E2E_PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'UTC',
