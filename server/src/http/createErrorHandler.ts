@@ -2,8 +2,6 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { isDatabaseUnavailable } from '../db/errors.js';
-import { createFileTooLargeError } from '../features/portfolio/csv/readCsvTable.js';
-import { MAX_IMPORT_BYTES } from '../features/portfolio/limits.js';
 import { getTranslator } from '../i18n/translator.js';
 import { ApiError } from './ApiError.js';
 import { getRequestLanguage } from './getRequestLanguage.js';
@@ -19,8 +17,6 @@ function toApiError(error: unknown): ApiError {
   if (!clientError) return new ApiError(500, 'internal_error');
   const { status, limit } = clientError;
   if (!limit) return new ApiError(status, 'malformed_request');
-  // Only an import may be this large, and the user needs the limit of the file, not that of its Base64 form.
-  if (limit > MAX_IMPORT_BYTES) return createFileTooLargeError();
   return new ApiError(413, 'request_too_large', { limitKb: Math.floor(limit / 1024) });
 }
 

@@ -60,6 +60,12 @@ describe('file layout', () => {
   });
 });
 
+it('reads a file whose every line ends with thousands of empty cells', () => {
+  const padding = ','.repeat(16_000);
+  const { trades } = parseText(`${HEADER}${padding}\n2024-01-16,buy,BTC,1,1,${padding}`);
+  expect(trades).toMatchObject([{ quantity: '1' }]);
+});
+
 describe('dates', () => {
   it.each([
     '2024-01-16T23:59:59.123Z',

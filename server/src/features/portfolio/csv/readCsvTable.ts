@@ -8,6 +8,8 @@ import { unescapeFormula } from './formulaEscaping.js';
 
 // Leaves room for an empty row after every row, and bounds the work on a file of empty rows.
 const MAX_RECORD_COUNT = 2 * MAX_IMPORT_ROW_COUNT + 100;
+// The rest of a longer row becomes its last cell, which bounds the memory for a file of delimiters.
+const MAX_CELL_COUNT = 100;
 const LINE_BREAK_PATTERN = /\r\n|\n|\r/g;
 
 interface CsvRow {
@@ -17,9 +19,6 @@ interface CsvRow {
   isMisaligned: boolean;
   getCell: GetCell;
 }
-
-export const createFileTooLargeError = () =>
-  new ApiError(413, 'import_file_too_large', { limitMb: MAX_IMPORT_MEGABYTES });
 
 function parseRecords(text: string, delimiter: string, firstLine: number) {
   const records: { line: number; cells: string[] }[] = [];
@@ -32,6 +31,7 @@ function parseRecords(text: string, delimiter: string, firstLine: number) {
       relax_quotes: true,
       ltrim: true,
       to: MAX_RECORD_COUNT,
+      ignore_last_delimiters: MAX_CELL_COUNT,
       on_record(cells) {
         records.push({ line, cells: cells.map((cell) => cell.trim()) });
         line += 1 + (cells.join(' ').match(LINE_BREAK_PATTERN)?.length ?? 0);
@@ -50,7 +50,8 @@ function parseRecords(text: string, delimiter: string, firstLine: number) {
 
 /** Finds the header of a supported format, and returns the non-empty rows below it. */
 export function readCsvTable(bytes: Buffer): { format: CsvFormat; rows: CsvRow[] } {
-  if (bytes.length > MAX_IMPORT_BYTES) throw createFileTooLargeError();
+  if (bytes.length > MAX_IMPORT_BYTES)
+    throw new ApiError(413, 'import_file_too_large', { limitMb: MAX_IMPORT_MEGABYTES });
   if (!isUtf8(bytes) || bytes.includes(0)) throw new ApiError(422, 'import_encoding_unsupported');
   const text = new TextDecoder().decode(bytes);
   const { format, delimiter, line, offset } = findHeader(text);
