@@ -56,7 +56,12 @@ export function PortfolioImportScreen({ navigation }: RootScreenProps<'Portfolio
     <ScreenContainer testID="import-screen">
       <StackHeader title={t('portfolio.menu.import')} />
       {draft ? (
-        <ImportPreviewList draft={draft} onAnswer={changeAnswers} onChangeFile={chooseFile} />
+        <ImportPreviewList
+          draft={draft}
+          errorMessage={errorMessage}
+          onAnswer={changeAnswers}
+          onChangeFile={chooseFile}
+        />
       ) : (
         <ImportIntroduction />
       )}

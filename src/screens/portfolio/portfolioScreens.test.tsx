@@ -266,9 +266,10 @@ describe('Import CSV', () => {
     expect(readBase64).not.toHaveBeenCalled();
   });
 
-  it('previews the file again with a price that the user enters', async () => {
+  const missingPrice = { coinId: 'ethereum', date: '2021-03-10' };
+
+  async function typeMissingPrice() {
     const { device } = await setUpDevice();
-    const missingPrice = { coinId: 'ethereum', date: '2021-03-10' };
     device.api.on('POST /v1/portfolio/import-previews', {
       format: 'binance',
       dateQuestion: null,
@@ -287,6 +288,18 @@ describe('Import CSV', () => {
     await pressButton('Choose file');
     await pressButton(/Enter price/);
     fireEvent.changeText(screen.getByTestId('price-field'), '1,800.50');
+    return device;
+  }
+
+  it('keeps a typed price when its preview fails', async () => {
+    const device = await typeMissingPrice();
+    device.api.on('POST /v1/portfolio/import-previews', createErrorResponse(503, 'service_unavailable'));
+    await pressButton('Use this price');
+    expect(screen.getByTestId('price-field')).toHaveDisplayValue('1,800.50');
+  });
+
+  it('previews the file again with a price that the user enters', async () => {
+    const device = await typeMissingPrice();
     await pressButton('Use this price');
     expect(device.api.getRequests('POST /v1/portfolio/import-previews')[1].body.answers).toEqual({
       prices: [{ ...missingPrice, priceUsd: '1800.5' }],

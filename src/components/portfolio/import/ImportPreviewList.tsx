@@ -27,11 +27,13 @@ const TABS = ['addedRows', 'skippedRows', 'existingRows'] as const;
 
 type ImportPreviewListProps = {
   draft: ImportDraft;
-  onAnswer: (changes: ImportAnswers) => void;
+  errorMessage: string | undefined;
+  /** Resolves to true once the preview includes `changes`. */
+  onAnswer: (changes: ImportAnswers) => Promise<boolean>;
   onChangeFile: () => void;
 };
 
-export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPreviewListProps) {
+export function ImportPreviewList({ draft, errorMessage, onAnswer, onChangeFile }: ImportPreviewListProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { preview, answers } = draft;
@@ -51,10 +53,10 @@ export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPrevi
     setIsPriceSheetOpen(true);
   }
 
-  function submitPrice(priceUsd: string) {
-    setIsPriceSheetOpen(false);
-    if (unpricedRow?.missingPrice)
-      onAnswer({ prices: [...(answers.prices ?? []), { ...unpricedRow.missingPrice, priceUsd }] });
+  async function submitPrice(priceUsd: string) {
+    if (!unpricedRow?.missingPrice) return;
+    const prices = [...(answers.prices ?? []), { ...unpricedRow.missingPrice, priceUsd }];
+    if (await onAnswer({ prices })) setIsPriceSheetOpen(false);
   }
 
   const header = (
@@ -76,7 +78,7 @@ export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPrevi
               <Switch
                 accessibilityLabel={t('portfolio.import.includeEstimates')}
                 value={!answers.skipEstimated}
-                onValueChange={(value) => onAnswer({ skipEstimated: !value })}
+                onValueChange={(value) => void onAnswer({ skipEstimated: !value })}
               />
             }
             hasDivider={false}
@@ -128,6 +130,7 @@ export function ImportPreviewList({ draft, onAnswer, onChangeFile }: ImportPrevi
           isOpen={isPriceSheetOpen}
           symbol={unpricedRow.text}
           date={unpricedRow.missingPrice.date}
+          submitError={errorMessage}
           onSubmit={submitPrice}
           onClose={() => setIsPriceSheetOpen(false)}
         />

@@ -11,26 +11,27 @@ type MissingPriceSheetProps = {
   isOpen: boolean;
   symbol: string;
   date: string;
-  onSubmit: (priceUsd: string) => void;
+  submitError: string | undefined;
+  onSubmit: (priceUsd: string) => Promise<void>;
   onClose: () => void;
 };
 
 /** Asks for a coin's USD price on a date for which the server has none. */
-export function MissingPriceSheet({ isOpen, symbol, date, onSubmit, onClose }: MissingPriceSheetProps) {
+export function MissingPriceSheet({ isOpen, symbol, date, onClose, ...formProps }: MissingPriceSheetProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={`${symbol} · ${formatDate(date)}`}>
       <AppText color="textSecondary">{t('portfolio.import.priceExplanation', { symbol })}</AppText>
-      <PriceForm onSubmit={onSubmit} />
+      <PriceForm {...formProps} />
     </Sheet>
   );
 }
 
-function PriceForm({ onSubmit }: Pick<MissingPriceSheetProps, 'onSubmit'>) {
+function PriceForm({ submitError, onSubmit }: Pick<MissingPriceSheetProps, 'submitError' | 'onSubmit'>) {
   const { t } = useTranslation();
   const { parseInput } = useDecimalInput();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ priceUsd: createAmountSchema(parseInput) })),
     defaultValues: { priceUsd: '' },
   });
@@ -44,10 +45,14 @@ function PriceForm({ onSubmit }: Pick<MissingPriceSheetProps, 'onSubmit'>) {
         unit="USD"
         value={field.value}
         onChangeText={field.onChange}
-        error={getAmountError(fieldState.error, t)}
+        error={getAmountError(fieldState.error, t) ?? (formState.isSubmitted ? submitError : undefined)}
         testID="price-field"
       />
-      <Button label={t('portfolio.import.usePrice')} onPress={() => void submitPrice()} />
+      <Button
+        label={t('portfolio.import.usePrice')}
+        isLoading={formState.isSubmitting}
+        onPress={() => void submitPrice()}
+      />
     </>
   );
 }

@@ -30,13 +30,20 @@ export function useCsvImport(onImported: (addedCount: number) => void) {
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
 
-  async function runStep(executeStep: () => Promise<void>) {
-    if (isBusy) return;
-    if (!checkOnline(t('portfolio.menu.needsConnection'))) return;
+  /** Resolves to true when the step has run and succeeded. */
+  async function runStep(executeStep: () => Promise<void>): Promise<boolean> {
+    if (isBusy || !checkOnline(t('portfolio.menu.needsConnection'))) return false;
     setIsBusy(true);
     setErrorMessage(undefined);
-    await executeStep().catch((error: unknown) => setErrorMessage(translateError(error, t)));
-    setIsBusy(false);
+    try {
+      await executeStep();
+      return true;
+    } catch (error) {
+      setErrorMessage(translateError(error, t));
+      return false;
+    } finally {
+      setIsBusy(false);
+    }
   }
 
   async function loadPreview({ fileName, fileBase64, answers }: Omit<ImportDraft, 'preview'>) {
@@ -77,8 +84,9 @@ export function useCsvImport(onImported: (addedCount: number) => void) {
     errorMessage,
     isBusy,
     chooseFile: () => void runStep(chooseFile),
-    changeAnswers: (changes: ImportAnswers) =>
-      draft && void runStep(() => loadPreview({ ...draft, answers: { ...draft.answers, ...changes } })),
+    changeAnswers: async (changes: ImportAnswers) =>
+      draft !== undefined &&
+      runStep(() => loadPreview({ ...draft, answers: { ...draft.answers, ...changes } })),
     commitImport: () => draft && void runStep(() => commitDraft(draft)),
   };
 }
