@@ -77,5 +77,6 @@ export const {
   useGetSavedNewsQuery,
   useSetArticleSavedMutation,
   useGetNewsPreferencesQuery,
+  useLazyGetNewsPreferencesQuery,
   useUpdateNewsPreferencesMutation,
 } = newsApi;

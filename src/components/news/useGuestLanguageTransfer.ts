@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
+import { useLazyGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
 import { useAppDispatch, useAppSelector, useCurrentUser, useIsOnline } from '../../store/hooks';
 import { guestLanguagesChanged } from '../../store/news/newsSlice';
 
@@ -9,12 +9,16 @@ export function useGuestLanguageTransfer(): void {
   const isOnline = useIsOnline();
   const isGuest = useCurrentUser() === null;
   const guestLanguages = useAppSelector((state) => state.news.guestLanguages);
-  const { currentData: preferences } = useGetNewsPreferencesQuery(undefined, { skip: isGuest });
+  const [fetchPreferences] = useLazyGetNewsPreferencesQuery();
   const [updatePreferences] = useUpdateNewsPreferencesMutation();
 
   useEffect(() => {
-    if (!preferences || !guestLanguages || !isOnline) return;
-    if (preferences.languages === null) void updatePreferences({ languages: guestLanguages });
-    dispatch(guestLanguagesChanged(null));
-  }, [preferences, guestLanguages, isOnline, updatePreferences, dispatch]);
+    async function transferLanguages() {
+      const preferences = await fetchPreferences().unwrap();
+      if (preferences.languages === null) await updatePreferences({ languages: guestLanguages }).unwrap();
+      dispatch(guestLanguagesChanged(null));
+    }
+    // After a failure the guest's languages stay in effect, and the next connection or start tries again.
+    if (!isGuest && guestLanguages && isOnline) transferLanguages().catch(() => undefined);
+  }, [isGuest, guestLanguages, isOnline, fetchPreferences, updatePreferences, dispatch]);
 }

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createUser } from '../../../test/factories';
-import { failWithTimeout } from '../../../test/fakeApi';
+import { createErrorResponse, failWithTimeout } from '../../../test/fakeApi';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { serveMarket } from '../../../test/fakeMarket';
 import { pullToRefresh, runAndFlush } from '../../../test/interactions';
@@ -48,20 +48,29 @@ it("asks a user's feed for the languages stored on the server", async () => {
 });
 
 describe('the languages that a guest chose', () => {
-  async function signInWithLanguages(accountLanguages) {
+  async function signInWithLanguages(
+    accountLanguages,
+    updateResponse = { alertsEnabled: false, languages: ['de'] },
+  ) {
     const { device, store } = await renderNews();
     await runAndFlush(() => store.dispatch(guestLanguagesChanged(['de'])));
     screen.unmount();
     await device.restart();
     device.api.on('GET /v1/news/preferences', { alertsEnabled: false, languages: accountLanguages });
-    device.api.on(PREFERENCES_ROUTE, ({ body }) => ({ alertsEnabled: false, ...body }));
+    device.api.on(PREFERENCES_ROUTE, updateResponse);
     await renderScreen(NewsScreen, { device, user: createUser() });
+    await runAndFlush(() => undefined);
     return device;
   }
 
   it('move to an account that has none', async () => {
     const device = await signInWithLanguages(null);
     expect(device.api.getRequests(PREFERENCES_ROUTE)).toMatchObject([{ body: { languages: ['de'] } }]);
+  });
+
+  it('stay in effect when the server fails to store them', async () => {
+    const device = await signInWithLanguages(null, createErrorResponse(503, 'service_unavailable'));
+    expect(getLastQuery(device).language).toBe('de');
   });
 
   it("do not replace an account's own", async () => {
