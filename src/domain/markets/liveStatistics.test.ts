@@ -15,6 +15,14 @@ it('measures the distance from a record to the newer quote', () => {
   expect(updateStatistics(DETAIL, QUOTE).allTimeHigh.distancePct).toBeCloseTo(-45);
 });
 
+it.each([
+  ['allTimeHigh', '900000'],
+  ['allTimeLow', '0.01'],
+])('makes a quote beyond %s the new record', (recordName, priceUsd) => {
+  const record = updateStatistics(DETAIL, { ...QUOTE, priceUsd })[recordName];
+  expect(record).toEqual({ priceUsd, time: QUOTE.updatedAt, distancePct: 0 });
+});
+
 it('leaves an unknown change unknown', () => {
   expect(updateStatistics(DETAIL, QUOTE).change1yPct).toBeNull();
 });

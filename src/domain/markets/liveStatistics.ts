@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import type { Coin, CoinDetail, CoinStatistics } from '../../api/generated';
+import type { Coin, CoinDetail, CoinStatistics, PriceRecord } from '../../api/generated';
 
 // The periods of older statistics no longer end near the quote.
 const MAX_STATISTICS_AGE_MS = 5 * millisecondsInMinute;
@@ -15,15 +15,19 @@ export function updateStatistics(
   const rebaseChange = (changePct: number) =>
     ((100 + changePct) * Number(quote.priceUsd)) / Number(priceUsd) - 100;
   const updateChange = (changePct: number | null) => (changePct === null ? null : rebaseChange(changePct));
-  const updateRecord = (record: CoinStatistics['allTimeHigh']) =>
-    record && { ...record, distancePct: rebaseChange(record.distancePct) };
+  function updateRecord(record: PriceRecord | null, direction: 1 | -1): PriceRecord | null {
+    if (!record) return null;
+    const isBroken = direction * (Number(quote.priceUsd) - Number(record.priceUsd)) > 0;
+    if (isBroken) return { priceUsd: quote.priceUsd, time: quote.updatedAt, distancePct: 0 };
+    return { ...record, distancePct: rebaseChange(record.distancePct) };
+  }
   return {
     ...statistics,
     change1hPct: updateChange(statistics.change1hPct),
     change7dPct: updateChange(statistics.change7dPct),
     change30dPct: updateChange(statistics.change30dPct),
     change1yPct: updateChange(statistics.change1yPct),
-    allTimeHigh: updateRecord(statistics.allTimeHigh),
-    allTimeLow: updateRecord(statistics.allTimeLow),
+    allTimeHigh: updateRecord(statistics.allTimeHigh, 1),
+    allTimeLow: updateRecord(statistics.allTimeLow, -1),
   };
 }
