@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChartRange, Coin, CoinStatistics } from '../../api/generated';
 import { findRangeOpening } from '../../domain/chart/rangeOpening';
@@ -18,15 +17,14 @@ type CoinChartSectionProps = {
   coin: Pick<Coin, 'id' | 'name' | 'priceUsd' | 'change24hPct' | 'updatedAt'>;
   /** The header shows their changes, so that it agrees with the rest of the screen. */
   statistics?: CoinStatistics;
-  initialRange: ChartRange;
-  onRangeChange?: (range: ChartRange) => void;
+  range: ChartRange;
+  onRangeChange: (range: ChartRange) => void;
 };
 
-export function CoinChartSection({ coin, statistics, initialRange, onRangeChange }: CoinChartSectionProps) {
+export function CoinChartSection({ coin, statistics, range, onRangeChange }: CoinChartSectionProps) {
   const { t } = useTranslation();
   const { formatUsdPrice } = useFormatters();
   const { mode, indicators } = useAppSelector((state) => state.chartSettings);
-  const [range, setRange] = useState(initialRange);
   const height = useChartHeight();
   const referenceLines = useReferenceLines(coin.id);
   const scrub = useScrub();
@@ -41,11 +39,6 @@ export function CoinChartSection({ coin, statistics, initialRange, onRangeChange
     '1Y': statistics?.change1yPct,
   };
   const opening = findRangeOpening(coin, range, changesPct[range], points[0]);
-
-  function selectRange(nextRange: ChartRange) {
-    setRange(nextRange);
-    onRangeChange?.(nextRange);
-  }
 
   function renderChart(series: CoinSeries, openingPrice: number) {
     const prices = points.map((point) => point.value);
@@ -87,7 +80,7 @@ export function CoinChartSection({ coin, statistics, initialRange, onRangeChange
       ) : (
         <ChartPlaceholder chart={chart} height={height} />
       )}
-      <ChartToolbar range={range} onRangeChange={selectRange} />
+      <ChartToolbar range={range} onRangeChange={onRangeChange} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ChartRange, MockTrade } from '../../api/generated';
 import { getHoldMs } from '../../domain/trading/valuation';
@@ -17,7 +18,7 @@ export function PositionChart({ position }: { position: MockTrade }) {
   const getServerTimeMs = useServerClock();
   const coin = useCoin(position.coinId);
   const updatedAt = useQuotedAt(position.coinId);
+  const [range, setRange] = useState(() => selectCoveringRange(getHoldMs(position, getServerTimeMs())));
   if (!coin || updatedAt === null) return null;
-  const initialRange = selectCoveringRange(getHoldMs(position, getServerTimeMs()));
-  return <CoinChartSection coin={{ ...coin, updatedAt }} initialRange={initialRange} />;
+  return <CoinChartSection coin={{ ...coin, updatedAt }} range={range} onRangeChange={setRange} />;
 }

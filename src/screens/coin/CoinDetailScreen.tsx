@@ -80,7 +80,7 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
         <CoinChartSection
           coin={coin}
           statistics={statistics}
-          initialRange={range}
+          range={range}
           onRangeChange={(nextRange) => dispatch(chartRangeChanged(nextRange))}
         />
         <CoinStatisticsSection coin={coin} statistics={statistics} error={loadError} onRetry={refetch}>
