@@ -29,6 +29,12 @@ it('reports a failed refresh', async () => {
   expect(screen.getByText('We couldn’t refresh. Last updated 5 Mar, 14:02.')).toBeOnTheScreen();
 });
 
+it('leaves a failed next page to the list', async () => {
+  await renderBanner({ fulfilledTimeStamp, error: new Error(), isFetchNextPageError: true });
+
+  expect(screen.queryByText('Stale news')).toBeNull();
+});
+
 it('renders nothing without a cached result', async () => {
   await renderBanner({ error: new Error() });
 

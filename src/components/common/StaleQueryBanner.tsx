@@ -3,7 +3,12 @@ import { showErrorToast } from './showErrorToast';
 import { StaleBanner, type StaleBannerProps } from './StaleBanner';
 
 type StaleQueryBannerProps = Pick<StaleBannerProps, 'subject' | 'style'> & {
-  query: { error?: unknown; fulfilledTimeStamp?: number; refetch: () => PromiseLike<{ error?: unknown }> };
+  query: {
+    error?: unknown;
+    isFetchNextPageError?: boolean;
+    fulfilledTimeStamp?: number;
+    refetch: () => PromiseLike<{ error?: unknown }>;
+  };
 };
 
 /** Shows while the cached result of `query` is on screen offline, or after its refresh has failed. */
@@ -19,7 +24,7 @@ export function StaleQueryBanner({ query, ...bannerProps }: StaleQueryBannerProp
   return (
     <StaleBanner
       {...bannerProps}
-      onlineReason={query.error ? 'failed' : null}
+      onlineReason={query.error && !query.isFetchNextPageError ? 'failed' : null}
       updatedAt={query.fulfilledTimeStamp}
       onRetry={retryQuery}
     />
