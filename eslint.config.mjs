@@ -37,6 +37,10 @@ const hermesRules = {
       // Iterator helpers, such as map.values().filter(…).
       'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
     ].map((selector) => ({ selector, message: HERMES_MESSAGE })),
+    {
+      selector: "JSXExpressionContainer > Literal[value=' ']",
+      message: 'A phone renders no text outside a Text component, although the preview does.',
+    },
   ],
 };
 

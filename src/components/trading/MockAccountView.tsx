@@ -74,7 +74,7 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
               onSelectionChange={(next) => setEdit({ selection: next, requestedOrder })}
               onFilled={selectTabAfterFill}
             />
-          </View>{' '}
+          </View>
           <TradeListTabs account={account} value={tab} onChange={setTab} />
         </>
       }

@@ -26,7 +26,6 @@ export function SuggestedCoins({ style }: { style?: StyleProp<ViewStyle> }) {
     <View style={[styles.section, style]}>
       <SectionHeader title={t('watchlist.empty.suggestions')} />
       <View>
-        {' '}
         {coins.map((coin) => (
           <ListRow
             key={coin.id}
