@@ -84,9 +84,6 @@ export function createNumberFormatters(language: Language, t: TFunction) {
       formatValue(value, renderMoney, { ...usd, isSigned: true }),
     /** `50,000.00 USDT` */
     formatUsdtAmount: (value: OptionalNumeric) => formatValue(value, renderMoney, usdt),
-    /** `+3,000.00 USDT` */
-    formatSignedUsdtAmount: (value: OptionalNumeric) =>
-      formatValue(value, renderMoney, { ...usdt, isSigned: true }),
     /** `1,240`; with `decimals` 2, `32,400.00` */
     formatNumber: (value: OptionalNumeric, decimals = 0) => formatValue(value, renderFixed(decimals)),
     /** `+784.20` */
