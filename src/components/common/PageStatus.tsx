@@ -12,7 +12,7 @@ export function PageStatus({ list }: { list: PagedList<unknown> }) {
   if (!list.isLoadingPage) return null;
   return (
     <SkeletonGroup>
-      <SkeletonRows rowCount={list.items ? 2 : 6} />
+      <SkeletonRows rowCount={list.items ? 2 : 6} shape="value" />
     </SkeletonGroup>
   );
 }

@@ -31,8 +31,32 @@ export function SkeletonGroup({ children, style }: { children: ReactNode; style?
   );
 }
 
+const ROW_TRAILING_BLOCKS = {
+  quote: () => (
+    <>
+      <Skeleton width={64} height={12} />
+      <Skeleton width={sizes.changeBadgeWidth} height={sizes.changeBadgeHeight} radius={radii.badge} />
+    </>
+  ),
+  values: () => (
+    <View style={styles.values}>
+      <Skeleton width={72} height={12} />
+      <Skeleton width={48} height={10} />
+    </View>
+  ),
+  value: () => <Skeleton width={56} height={12} />,
+  switch: () => <Skeleton width={48} height={28} radius={radii.pill} />,
+};
+
+type SkeletonRowsProps = {
+  rowCount?: number;
+  /** What ends each row: a price and its change badge, two lines of figures, one figure, or a switch. */
+  shape?: keyof typeof ROW_TRAILING_BLOCKS;
+};
+
 /** List rows that fade towards the bottom. Put them in a `SkeletonGroup`. */
-export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
+export function SkeletonRows({ rowCount = 6, shape = 'quote' }: SkeletonRowsProps) {
+  const TrailingBlocks = ROW_TRAILING_BLOCKS[shape];
   return (
     <View>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -42,8 +66,7 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
             <Skeleton width="70%" height={12} />
             <Skeleton width="45%" height={10} />
           </View>
-          <Skeleton width={64} height={12} />
-          <Skeleton width={sizes.changeBadgeWidth} height={sizes.changeBadgeHeight} radius={radii.badge} />
+          <TrailingBlocks />
         </View>
       ))}
     </View>
@@ -62,4 +85,5 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   texts: { flex: 1, gap: spacing.sm },
+  values: { alignItems: 'flex-end', gap: spacing.sm },
 });

@@ -48,7 +48,7 @@ export function AlertsContent() {
         ) : (
           <SkeletonGroup>
             <Skeleton height={sizes.listRow} />
-            <SkeletonRows rowCount={4} />
+            <SkeletonRows rowCount={4} shape="switch" />
           </SkeletonGroup>
         )}
       </ScreenScroll>
