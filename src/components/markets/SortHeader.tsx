@@ -1,31 +1,26 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { toggleSort, type CoinSort, type SortColumn } from '../../domain/markets/sortCoins';
 import { colors, sizes, spacing } from '../../theme';
-import { AppText, Touchable } from '../common';
+import { AppText, Touchable, useIsNarrowLayout } from '../common';
 
-const COLUMNS: { column: SortColumn; layout?: ViewStyle }[] = [
-  { column: 'rank' },
-  { column: 'marketCapUsd', layout: { flexGrow: 1 } },
-  { column: 'volume24hUsd', layout: { justifyContent: 'flex-end', paddingLeft: spacing.sm } },
-  { column: 'priceUsd', layout: { justifyContent: 'flex-end', paddingLeft: spacing.sm } },
-  {
-    column: 'change24hPct',
-    layout: { justifyContent: 'flex-end', flexBasis: sizes.changeBadgeWidth + 10, flexShrink: 1 },
-  },
-];
+const COLUMNS: SortColumn[] = ['rank', 'marketCapUsd', 'volume24hUsd', 'priceUsd', 'change24hPct'];
+// A narrow row has its volume to the right of its price.
+const NARROW_COLUMNS: SortColumn[] = ['rank', 'marketCapUsd', 'priceUsd', 'volume24hUsd', 'change24hPct'];
 
 type SortHeaderProps = { sort: CoinSort; onChange: (sort: CoinSort) => void };
 
 export function SortHeader({ sort, onChange }: SortHeaderProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  const columns = isNarrow ? NARROW_COLUMNS : COLUMNS;
   const Arrow = sort.isDescending ? ArrowDown : ArrowUp;
   const direction = sort.isDescending ? t('markets.sortedDescending') : t('markets.sortedAscending');
   return (
     <View style={styles.header}>
-      {COLUMNS.map(({ column, layout }) => {
+      {columns.map((column) => {
         const isSorted = column === sort.column;
         return (
           <Touchable
@@ -34,7 +29,7 @@ export function SortHeader({ sort, onChange }: SortHeaderProps) {
             aria-selected={isSorted}
             aria-valuetext={isSorted ? direction : undefined}
             onPress={() => onChange(toggleSort(sort, column))}
-            style={[styles.column, layout]}
+            style={[styles.column, styles[column]]}
           >
             <AppText
               variant="labelSmall"
@@ -60,4 +55,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
   },
+  rank: {},
+  marketCapUsd: { flexGrow: 1 },
+  volume24hUsd: { justifyContent: 'flex-end', paddingLeft: spacing.sm },
+  priceUsd: { justifyContent: 'flex-end', paddingLeft: spacing.sm },
+  change24hPct: { justifyContent: 'flex-end', flexBasis: sizes.changeBadgeWidth + 10, flexShrink: 1 },
 });

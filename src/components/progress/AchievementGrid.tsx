@@ -18,10 +18,14 @@ export function AchievementGrid({ achievements }: { achievements: Achievement[] 
   const [sheet, setSheet] = useState<{ code: AchievementCode; isOpen: boolean }>();
 
   const columnCount = isNarrow ? 3 : 4;
+  const unlockedAchievements = achievements.filter(({ unlockedAt }) => unlockedAt);
+  const sortedAchievements = [
+    ...unlockedAchievements,
+    ...achievements.filter(({ unlockedAt }) => !unlockedAt),
+  ];
   const visibleAchievements = isExpanded
-    ? achievements
-    : achievements.slice(0, columnCount * COLLAPSED_ROW_COUNT);
-  const unlockedCount = achievements.filter(({ unlockedAt }) => unlockedAt).length;
+    ? sortedAchievements
+    : sortedAchievements.slice(0, columnCount * COLLAPSED_ROW_COUNT);
   const selectedAchievement = achievements.find(({ code }) => code === sheet?.code);
 
   return (
@@ -30,7 +34,7 @@ export function AchievementGrid({ achievements }: { achievements: Achievement[] 
         title={t('progress.achievements.title')}
         action={
           <AppText variant="bodySmall" weight="medium" color="accent">
-            {t('progress.countOfTotal', { value: unlockedCount, total: achievements.length })}
+            {t('progress.countOfTotal', { value: unlockedAchievements.length, total: achievements.length })}
           </AppText>
         }
       />

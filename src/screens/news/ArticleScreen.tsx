@@ -4,7 +4,7 @@ import { translateError, isRefusalError } from '../../api/apiError';
 import { useGetNewsItemQuery } from '../../api/newsApi';
 import { EmptyNotice, ErrorState, ScreenContainer, ScreenScroll, StackHeader } from '../../components/common';
 import { ArticleBrowser } from '../../components/news/ArticleBrowser';
-import { StorySkeleton } from '../../components/news/StorySkeleton';
+import { ArticleSkeleton } from '../../components/news/ArticleSkeleton';
 import type { RootScreenProps } from '../../navigation/routes';
 
 /** The route carries an id and no URL, so a deep link cannot open an arbitrary page inside the app. */
@@ -18,7 +18,7 @@ export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>)
   } = useGetNewsItemQuery(route.params.newsItemId, { refetchOnMountOrArgChange: false });
 
   function renderPlaceholder() {
-    if (!error || isFetching) return <StorySkeleton rowCount={2} hasLeadCard />;
+    if (!error || isFetching) return <ArticleSkeleton />;
     if (!isRefusalError(error)) return <ErrorState message={translateError(error, t)} onRetry={refetch} />;
     const openNewsTab = () => navigation.popTo('Tabs', { screen: 'News' });
     return (

@@ -51,6 +51,16 @@ it('opens the best trade', async () => {
   });
 });
 
+it('lists unlocked achievements before locked ones', async () => {
+  const progress = createProgress();
+  await renderProgress({ ...progress, achievements: [...progress.achievements].reverse() });
+  const tiles = await screen.findAllByTestId(/^achievement-/);
+  expect(tiles.map(({ props }) => props.testID)).toEqual([
+    'achievement-first_trade',
+    'achievement-league_gold',
+  ]);
+});
+
 it("shows a locked achievement's goal and progress", async () => {
   await renderProgress();
   fireEvent.press(await screen.findByTestId('achievement-league_gold'));
