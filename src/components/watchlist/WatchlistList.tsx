@@ -15,6 +15,7 @@ import { WatchlistSummary } from './WatchlistSummary';
 
 // The list's pan must activate just after the row's long press, which it would otherwise cancel.
 const PAN_DELAY_MS = DRAG_DELAY_MS + 50;
+const WINDOW_SCREEN_COUNT = 5;
 
 export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRefresh: () => unknown }) {
   const { t } = useTranslation();
@@ -84,6 +85,8 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
       onDragEnd={handleDragEnd}
       // Outside reorder mode, the delay leaves quick movements to the swipe and to pull-to-refresh.
       panActivateAfterLongPress={isReordering ? 0 : PAN_DELAY_MS}
+      // A dragged row must stay mounted however far the list scrolls, so a drag gets the default window.
+      windowSize={isReordering || isDragging ? undefined : WINDOW_SCREEN_COUNT}
       ListHeaderComponent={header}
       ListFooterComponent={isReordering ? null : <SuggestedCoins style={styles.footer} />}
       refreshControl={<PullToRefresh enabled={!isReordering && !isDragging} onRefresh={onRefresh} />}
