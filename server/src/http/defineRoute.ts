@@ -38,6 +38,8 @@ export interface RouteDescription {
   query?: z.ZodObject;
   body?: z.ZodType;
   maxBodyBytes?: number;
+  /** Replaces the general refusal of a body over `maxBodyBytes`, such as to name the limit of the file in it. */
+  createTooLargeError?: () => Error;
   /** Without it the route answers 204. */
   response?: z.ZodType;
   responseContentType?: string;
@@ -108,13 +110,19 @@ export function defineRoute<
   const { handle, ...description } = definition;
   const parseJson = express.json({ limit: definition.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES });
 
+  const readBody = (request: Request, response: Response) =>
+    runMiddleware(parseJson, request, response).catch((error: Error) => {
+      const isTooLarge = 'limit' in error;
+      throw isTooLarge && definition.createTooLargeError ? definition.createTooLargeError() : error;
+    });
+
   const createHandler =
     (dependencies: Dependencies): RequestHandler =>
     async (request, response) => {
       // Authenticate first, so that a guest cannot make the server read a large body.
       const user = await userResolvers[definition.access](request, dependencies);
       if (user && definition.method !== 'get') await dependencies.rateLimiter.consume('write', user.id);
-      if (definition.body) await runMiddleware(parseJson, request, response);
+      if (definition.body) await readBody(request, response);
 
       const result = await handle(
         {

@@ -5,6 +5,7 @@ import type { Language } from '../../i18n/languages.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import { chartRangeSchema } from '../markets/schemas.js';
 import { writeQuerySchema } from '../writeQueue/applyWriteOnce.js';
+import { createFileTooLargeError } from './csv/readCsvTable.js';
 import { writeTransactionsCsv } from './csv/writeTransactionsCsv.js';
 import { getPortfolioHistory } from './history/getPortfolioHistory.js';
 import { commitImport, previewImport } from './import/importService.js';
@@ -27,7 +28,10 @@ import {
 } from './transactionService.js';
 
 // Base64 adds a third to the file; the rest is room for the answers.
-const MAX_IMPORT_BODY_BYTES = 1.4 * MAX_IMPORT_BYTES;
+const IMPORT_BODY_LIMIT = {
+  maxBodyBytes: 1.4 * MAX_IMPORT_BYTES,
+  createTooLargeError: createFileTooLargeError,
+};
 
 function createContext(user: AuthenticatedUser, language: Language, writeId?: string): PortfolioWriteContext {
   return { userId: user.id, timeZone: user.timeZone, language, writeId };
@@ -107,7 +111,7 @@ export const portfolioRoutes = [
     summary: 'What an import of a CSV file would add and skip, with the questions that the file raises',
     access: 'user',
     body: importPreviewRequestSchema,
-    maxBodyBytes: MAX_IMPORT_BODY_BYTES,
+    ...IMPORT_BODY_LIMIT,
     response: importPreviewSchema,
     async handle({ user, language, body }, dependencies) {
       await dependencies.rateLimiter.consume('portfolioFile', user.id);
@@ -121,7 +125,7 @@ export const portfolioRoutes = [
     summary: "Adds a preview's accepted rows in one SQL transaction",
     access: 'user',
     body: importRequestSchema,
-    maxBodyBytes: MAX_IMPORT_BODY_BYTES,
+    ...IMPORT_BODY_LIMIT,
     response: transactionWriteResultSchema,
     async handle({ user, language, body }, dependencies) {
       await dependencies.rateLimiter.consume('portfolioFile', user.id);

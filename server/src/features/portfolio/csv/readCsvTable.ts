@@ -20,6 +20,9 @@ interface CsvRow {
   getCell: GetCell;
 }
 
+export const createFileTooLargeError = () =>
+  new ApiError(413, 'import_file_too_large', { limitMb: MAX_IMPORT_MEGABYTES });
+
 function parseRecords(text: string, delimiter: string, firstLine: number) {
   const records: { line: number; cells: string[] }[] = [];
   let line = firstLine;
@@ -50,8 +53,7 @@ function parseRecords(text: string, delimiter: string, firstLine: number) {
 
 /** Finds the header of a supported format, and returns the non-empty rows below it. */
 export function readCsvTable(bytes: Buffer): { format: CsvFormat; rows: CsvRow[] } {
-  if (bytes.length > MAX_IMPORT_BYTES)
-    throw new ApiError(413, 'import_file_too_large', { limitMb: MAX_IMPORT_MEGABYTES });
+  if (bytes.length > MAX_IMPORT_BYTES) throw createFileTooLargeError();
   if (!isUtf8(bytes) || bytes.includes(0)) throw new ApiError(422, 'import_encoding_unsupported');
   const text = new TextDecoder().decode(bytes);
   const { format, delimiter, line, offset } = findHeader(text);
