@@ -11,7 +11,7 @@ export function LeaderboardSkeleton() {
         <Skeleton width="40%" height={22} />
         <Skeleton width="70%" height={12} />
       </View>
-      <SkeletonRows rowCount={7} />
+      <SkeletonRows rowCount={7} shape="value" />
     </>
   );
 }

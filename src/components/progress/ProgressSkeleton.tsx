@@ -22,7 +22,7 @@ export function ProgressSkeleton() {
       </Card>
       <Skeleton width="35%" height={16} />
       <Card variant="list">
-        <SkeletonRows rowCount={3} />
+        <SkeletonRows rowCount={3} shape="value" />
       </Card>
     </>
   );
