@@ -12,6 +12,13 @@ import { useTradeNavigation } from '../trading/useTradeNavigation';
 
 const RANK_SIZE = 26;
 
+function getImpactKey({ code }: Finding) {
+  if (code === 'benchmark_return') return 'feedback.behindBitcoin';
+  return code === 'low_profit_capture' || code === 'exit_efficiency'
+    ? 'feedback.givenBack'
+    : 'feedback.losses';
+}
+
 type RecommendationCardProps = { rank: number; finding: Finding; reviewedTrades: MockTrade[] };
 
 export function RecommendationCard({ rank, finding, reviewedTrades }: RecommendationCardProps) {
@@ -23,7 +30,6 @@ export function RecommendationCard({ rank, finding, reviewedTrades }: Recommenda
   const trades = reviewedTrades.filter(({ id }) => finding.tradeIds.includes(id));
   // The summary card of a single trade's review already shows that trade and its result.
   const hasTradeList = reviewedTrades.length > 1;
-  const impactKey = finding.code === 'low_profit_capture' ? 'feedback.givenBack' : 'feedback.losses';
 
   return (
     <Card style={[styles.card, hasTradeList && styles.cardWithFooter]} testID="recommendation">
@@ -50,7 +56,10 @@ export function RecommendationCard({ rank, finding, reviewedTrades }: Recommenda
               onPress={() => setIsExpanded(!isExpanded)}
             />
             {Number(finding.impactUsdt) > 0 && (
-              <Tag color="negative" label={t(impactKey, { amount: formatUsdtAmount(finding.impactUsdt) })} />
+              <Tag
+                color="negative"
+                label={t(getImpactKey(finding), { amount: formatUsdtAmount(finding.impactUsdt) })}
+              />
             )}
           </View>
         )}

@@ -42,6 +42,19 @@ it('links a recommendation to only the trades behind it', async () => {
   );
 });
 
+it.each([
+  ['large_loss', 'Losses: 500.00 USDT'],
+  ['exit_efficiency', 'Given back: 500.00 USDT'],
+  ['benchmark_return', 'Behind BTC: 500.00 USDT'],
+] as const)('labels the impact of %s as "%s"', async (code, expectedText) => {
+  const findings = createFeedback()
+    .findings.slice(0, 1)
+    .map((finding) => ({ ...finding, code }));
+  const feedback = createFeedback({ findings });
+  await renderFeedback({}, feedback, feedback);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('shows the trade once, and no win rate, in the review of a single trade', async () => {
   const statistics = { ...createFeedback().statistics, tradeCount: 1 };
   const feedback = createFeedback({ statistics, trades: [createClosedTrade({ id: createUuid(3) })] });

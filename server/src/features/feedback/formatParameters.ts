@@ -1,12 +1,28 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../durations.js';
 import type { Language } from '../../i18n/languages.js';
+import { getTranslator } from '../../i18n/translator.js';
 
 const DURATION_UNITS = [
-  { unit: 'day', unitMs: DAY_MS, minDurationMs: 2 * DAY_MS, maximumFractionDigits: 1 },
-  { unit: 'hour', unitMs: HOUR_MS, minDurationMs: HOUR_MS, maximumFractionDigits: 1 },
-  { unit: 'minute', unitMs: MINUTE_MS, minDurationMs: MINUTE_MS, maximumFractionDigits: 0 },
-];
-const SECOND_UNIT = { unit: 'second', unitMs: SECOND_MS, maximumFractionDigits: 0 };
+  { unitMs: DAY_MS, key: 'feedback.duration.days' },
+  { unitMs: HOUR_MS, key: 'feedback.duration.hours' },
+  { unitMs: MINUTE_MS, key: 'feedback.duration.minutes' },
+  { unitMs: SECOND_MS, key: 'feedback.duration.seconds' },
+] as const;
+
+/** The two largest units, truncated (`10 h 25 min`), as the app formats the same durations beside this text. */
+function formatDuration(durationMs: number, language: Language): string {
+  const translate = getTranslator(language);
+  const largestIndex = DURATION_UNITS.findIndex(({ unitMs }) => durationMs >= unitMs);
+  if (largestIndex === -1) return translate('feedback.duration.seconds', { value: 0 });
+  let remainingMs = durationMs;
+  return DURATION_UNITS.slice(largestIndex, largestIndex + 2)
+    .flatMap(({ unitMs, key }) => {
+      const value = Math.floor(remainingMs / unitMs);
+      remainingMs %= unitMs;
+      return value > 0 ? [translate(key, { value })] : [];
+    })
+    .join('\u00a0');
+}
 
 function formatParameter(name: string, value: number, language: Language): string {
   const formatNumber = (number: number, options: Intl.NumberFormatOptions) =>
@@ -21,11 +37,7 @@ function formatParameter(name: string, value: number, language: Language): strin
     const maximumFractionDigits = Math.abs(value) < 1 ? 3 : 1;
     return formatNumber(value / 100, { style: 'percent', maximumFractionDigits });
   }
-  if (name.endsWith('Ms')) {
-    const { unit, unitMs, maximumFractionDigits } =
-      DURATION_UNITS.find(({ minDurationMs }) => value >= minDurationMs) ?? SECOND_UNIT;
-    return formatNumber(value / unitMs, { style: 'unit', unit, unitDisplay: 'short', maximumFractionDigits });
-  }
+  if (name.endsWith('Ms')) return formatDuration(value, language);
   return formatNumber(value, { maximumFractionDigits: 1 });
 }
 

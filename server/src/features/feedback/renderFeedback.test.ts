@@ -35,7 +35,7 @@ describe('renderFeedback', () => {
   it("quotes the user's own numbers", () => {
     const trades = [{}, {}, {}, ...[300, 480, 900].map((holdMinutes) => ({ pnlUsdt: -5, holdMinutes }))];
     expect(renderHistory(trades, 'en').findings[0]?.evidence).toBe(
-      'You typically held a loss for 8 hr and a win for 2 hr, a ratio of 4 to 1.',
+      'You typically held a loss for 8\u00a0h and a win for 2\u00a0h, a ratio of 4 to 1.',
     );
   });
 });
@@ -53,8 +53,17 @@ describe('formatParameters', () => {
       netUsdt: '−3.140\u00a0USDT',
       smallUsdt: '0,00\u00a0USDT',
       keptPct: '%41,3',
-      holdMs: '1,5 sa.',
+      holdMs: '1\u00a0sa\u00a030\u00a0dk',
       count: 1200,
     });
+  });
+
+  it.each([
+    [999, '0 s'],
+    [37_559_000, '10 h 25 min'],
+    [86_460_000, '1 d'],
+    [216_000_000, '2 d 12 h'],
+  ])('formats a duration of %d ms as %s', (holdMs, expectedText) => {
+    expect(formatParameters({ holdMs }, 'en')).toEqual({ holdMs: expectedText.replaceAll(' ', '\u00a0') });
   });
 });

@@ -55,6 +55,20 @@ describe('recommendations', () => {
       });
     },
   );
+
+  it.each([
+    ['benchmark_return', 'the shortfall against Bitcoin', { pnlUsdt: -20, exitBitcoinPriceUsd: 59_100 }, 5],
+    [
+      'exit_efficiency',
+      'the gain given back',
+      { pnlUsdt: -20, bestPnlUsdt: 15, exitBitcoinPriceUsd: null },
+      15,
+    ],
+    ['exit_efficiency', '0 without a gain', { pnlUsdt: -20, exitBitcoinPriceUsd: null }, 0],
+  ])('sets impactUsdt of %s to %s', (code, _description, trade, expectedImpactUsdt) => {
+    const finding = analyzeHistory([trade]).recommendations.find((candidate) => candidate.code === code);
+    expect(finding?.impactUsdt).toBeCloseTo(expectedImpactUsdt);
+  });
 });
 
 describe('overview', () => {

@@ -5,6 +5,7 @@ import {
   getHoldMs,
   getMaxEquitySharePct,
   getMedianHoldMs,
+  getTradeIds,
   sumCostUsdt,
   summarizeFlaggedTrades,
   sumPnlUsdt,
@@ -40,8 +41,10 @@ export const evaluateBenchmarkReturn: BaselineRule = (trades) => {
 
   const comparedTrades = comparisons.map(({ trade }) => trade);
   const costUsdt = sumCostUsdt(comparedTrades);
-  const returnPct = toPercent(sumPnlUsdt(comparedTrades), costUsdt);
-  const bitcoinReturnPct = toPercent(sum(comparisons.map(({ bitcoinPnlUsdt }) => bitcoinPnlUsdt)), costUsdt);
+  const totalPnlUsdt = sumPnlUsdt(comparedTrades);
+  const totalBitcoinPnlUsdt = sum(comparisons.map(({ bitcoinPnlUsdt }) => bitcoinPnlUsdt));
+  const returnPct = toPercent(totalPnlUsdt, costUsdt);
+  const bitcoinReturnPct = toPercent(totalBitcoinPnlUsdt, costUsdt);
   const parameters = { returnPct, bitcoinReturnPct };
 
   if (returnPct - bitcoinReturnPct <= -LEVEL_MARGIN_PCT) {
@@ -49,11 +52,12 @@ export const evaluateBenchmarkReturn: BaselineRule = (trades) => {
     return {
       evidenceKey: 'behindBitcoin',
       parameters,
-      ...summarizeFlaggedTrades(trailing.map(({ trade }) => trade)),
+      tradeIds: trailing.map(({ trade }) => trade.id),
+      impactUsdt: totalBitcoinPnlUsdt - totalPnlUsdt,
     };
   }
   const evidenceKey = returnPct - bitcoinReturnPct < LEVEL_MARGIN_PCT ? 'levelWithBitcoin' : 'aheadOfBitcoin';
-  return { evidenceKey, parameters, ...summarizeFlaggedTrades(comparedTrades), impactUsdt: 0 };
+  return { evidenceKey, parameters, tradeIds: getTradeIds(comparedTrades), impactUsdt: 0 };
 };
 
 export const evaluatePositionSize: BaselineRule = (trades) => {
@@ -81,14 +85,15 @@ export const evaluateExitEfficiency: BaselineRule = (trades): BaselineResult => 
     return {
       evidenceKey: 'neverInProfit',
       parameters: { netPnlUsdt: sumPnlUsdt(trades) },
-      ...summarizeFlaggedTrades(trades),
+      tradeIds: getTradeIds(trades),
+      impactUsdt: 0,
     };
   }
-  const { bestGainUsdt, keptPct } = calculateProfitCapture(gainingTrades);
-  const weakExits = gainingTrades.filter((trade) => trade.pnlUsdt < trade.maxFavorableExcursionUsdt / 2);
+  const { bestGainUsdt, keptPct, givenBackUsdt } = calculateProfitCapture(gainingTrades);
   return {
     evidenceKey: 'bestGainKept',
     parameters: { bestGainUsdt, keptPct },
-    ...summarizeFlaggedTrades(weakExits.length > 0 ? weakExits : gainingTrades),
+    tradeIds: getTradeIds(gainingTrades),
+    impactUsdt: givenBackUsdt,
   };
 };
