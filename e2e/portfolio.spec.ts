@@ -34,7 +34,10 @@ test('acceptance check 7: a sell of 3 ETH after a buy of 2 is rejected, and the 
   await expect(page.getByTestId('average-cost')).toHaveText('$3,000.00');
   await pressButton(app, 'Add transaction');
   await submitTransactionForm(app, { side: 'Sell', quantity: '3' });
-  await expect(page.getByTestId('transaction-error')).toContainText(/can.t sell more ETH than you hold/);
+  await expect(page.getByTestId('transaction-form').getByRole('alert')).toContainText(
+    /can.t sell more ETH than you hold/,
+  );
+  await expect(page.getByTestId('quantity-field')).toBeFocused();
 
   await pressButton(app, 'Close');
   await pressButton(app, 'Discard');

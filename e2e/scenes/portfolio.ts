@@ -158,7 +158,7 @@ export const scenes: Scenes = {
     await openNewPortfolio(app);
     await app.navigate('TransactionForm', { coinId: 'ethereum' });
     await submitTransactionForm(app, { side: 'Sell', quantity: '3', priceUsd: '3100' });
-    await app.page.getByTestId('transaction-error').waitFor();
+    await app.page.getByText('sell more ETH than you hold').waitFor();
   },
   async formDelete(app) {
     await openDemoTransaction(app);

@@ -41,6 +41,10 @@ function findEditTarget(
   return { id, recorded, draft: refused ?? recorded };
 }
 
+const isSellAboveHolding = (outcome: TransactionOutcome) =>
+  outcome.status === 'exceedsHolding' ||
+  (outcome.status === 'refused' && outcome.error.code === 'sell_exceeds_holding');
+
 export function TransactionFormScreen({ navigation, route: { params } }: RootScreenProps<'TransactionForm'>) {
   const { t } = useTranslation();
   const { haptics } = useServices();
@@ -77,7 +81,9 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
     const message = getOutcomeError(outcome, t);
     if (!message) return finishEditing(outcome, t('portfolio.form.saved'));
     haptics.trigger('error');
-    form.setError('root', { message });
+    // Under `root`, because a change of the side, coin or date also resolves the refusal.
+    form.setError(isSellAboveHolding(outcome) ? 'root.quantity' : 'root', { message });
+    if (isSellAboveHolding(outcome)) form.setFocus('quantity');
   });
 
   return (

@@ -195,16 +195,35 @@ describe('the transaction form', () => {
     expect(screen.getByTestId('coin-option-bitcoin')).toBeOnTheScreen();
   });
 
-  it('removes a refusal when the quantity changes', async () => {
-    const context = await setUpDevice();
-    context.device.setOnline(false);
+  async function submitSell(context) {
     await renderForm(context);
     fireEvent.press(screen.getByRole('tab', { name: 'Sell' }));
     fireEvent.changeText(screen.getByTestId('quantity-field'), '3');
     await pressButton('Save');
-    expect(screen.getByTestId('transaction-error')).toBeOnTheScreen();
-    await pressButton('Max');
-    expect(screen.queryByTestId('transaction-error')).toBeNull();
+  }
+
+  it.each([
+    ['sell_exceeds_holding', 'in place of the echo of the quantity', true],
+    ['transaction_date_in_future', 'in the footer', false],
+  ])('shows the refusal %s %s', async (code, _description, isFieldError) => {
+    const context = await setUpDevice();
+    context.device.api.on('PUT /v1/transactions/:id', createErrorResponse(409, code, 'Refused.'));
+    await submitSell(context);
+    expect(screen.getByText('Refused.')).toBeOnTheScreen();
+    expect(screen.queryAllByText('Read as 3 ETH')).toHaveLength(isFieldError ? 0 : 1);
+    expect(screen.queryAllByTestId('transaction-error')).toHaveLength(isFieldError ? 0 : 1);
+  });
+
+  it.each([
+    ['quantity', () => pressButton('Max')],
+    ['date', () => pickDate('2024-05-01')],
+  ])('removes an offline refusal when the %s changes', async (_fieldName, changeField) => {
+    const context = await setUpDevice();
+    context.device.setOnline(false);
+    await submitSell(context);
+    expect(screen.getByText(/can’t sell more/)).toBeOnTheScreen();
+    await changeField();
+    expect(screen.queryByText(/can’t sell more/)).toBeNull();
   });
 
   it('keeps a typed price when the date changes', async () => {
@@ -268,18 +287,20 @@ describe('Import CSV', () => {
 
   const missingPrice = { coinId: 'ethereum', date: '2021-03-10' };
 
+  const preview = {
+    format: 'binance',
+    dateQuestion: null,
+    numberQuestion: null,
+    coinQuestions: [],
+    addedRows: [],
+    existingRows: [],
+    skippedRows: [{ line: 2, reason: 'no_stored_price', text: 'ETH', missingPrice }],
+    shortenedNoteCount: 0,
+  };
+
   async function typeMissingPrice() {
     const { device } = await setUpDevice();
-    device.api.on('POST /v1/portfolio/import-previews', {
-      format: 'binance',
-      dateQuestion: null,
-      numberQuestion: null,
-      coinQuestions: [],
-      addedRows: [],
-      existingRows: [],
-      skippedRows: [{ line: 2, reason: 'no_stored_price', text: 'ETH', missingPrice }],
-      shortenedNoteCount: 0,
-    });
+    device.api.on('POST /v1/portfolio/import-previews', preview);
     device.services.documentPicker.pickCsvDocument.mockResolvedValue({
       name: 'trades.csv',
       readBase64: async () => '',
@@ -296,6 +317,15 @@ describe('Import CSV', () => {
     device.api.on('POST /v1/portfolio/import-previews', createErrorResponse(503, 'service_unavailable'));
     await pressButton('Use this price');
     expect(screen.getByTestId('price-field')).toHaveDisplayValue('1,800.50');
+  });
+
+  it('shows only the tabs with rows, and leaves a tab whose last row was priced', async () => {
+    const device = await typeMissingPrice();
+    const addedRows = [{ ...createTransaction(), line: 2, symbol: 'ETH' }];
+    device.api.on('POST /v1/portfolio/import-previews', { ...preview, addedRows, skippedRows: [] });
+    await pressButton('Use this price');
+    expect(await screen.findByRole('tab', { name: 'To add (1)' })).toBeSelected();
+    expect(screen.getAllByRole('tab')).toHaveLength(1);
   });
 
   it('previews the file again with a price that the user enters', async () => {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calculateSellableQuantity } from '../../../domain/portfolio/holdings';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useAppSelector } from '../../../store/hooks';
@@ -18,7 +18,11 @@ export function QuantityField({ transactionId }: { transactionId: string }) {
   const { formatInput } = useDecimalInput();
   const { formatQuantity } = usePrivateFormatters();
   const { control } = useFormContext<TransactionFormValues>();
-  const { field, fieldState } = useController({ control, name: 'quantity' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'quantity' });
+  const { errors } = useFormState({ control });
   const [side, coinId, date] = useWatch({ control, name: ['side', 'coinId', 'date'] });
   const symbol = useCoin(coinId || undefined)?.symbol ?? '';
   const transactions = useAppSelector((state) => selectTransactionsByCoinId(state).get(coinId));
@@ -29,18 +33,20 @@ export function QuantityField({ transactionId }: { transactionId: string }) {
   }, [side, coinId, transactions, transactionId, date]);
 
   return (
-    <View style={{ gap: spacing.xs }}>
+    <View style={styles.field}>
       <AmountField
         label={t('portfolio.quantity')}
         unit={symbol}
-        value={field.value}
-        onChangeText={field.onChange}
-        error={getAmountError(fieldState.error, t)}
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        error={getAmountError(fieldState.error, t) ?? errors.root?.quantity?.message}
         trailing={
           sellableQuantity && (
             <TextButton
               label={t('portfolio.form.max')}
-              onPress={() => field.onChange(formatInput(sellableQuantity))}
+              onPress={() => onChange(formatInput(sellableQuantity))}
+              style={styles.maxButton}
             />
           )
         }
@@ -54,3 +60,8 @@ export function QuantityField({ transactionId }: { transactionId: string }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  maxButton: { justifyContent: 'flex-end' },
+});

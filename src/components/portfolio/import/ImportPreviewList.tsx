@@ -38,7 +38,8 @@ export function ImportPreviewList({ draft, errorMessage, onAnswer, onChangeFile 
   const { formatNumber } = useFormatters();
   const { preview, answers } = draft;
   const [chosenTab, setChosenTab] = useState<(typeof TABS)[number]>();
-  const tab = chosenTab ?? TABS.find((name) => preview[name].length > 0) ?? 'addedRows';
+  const tabs = TABS.filter((name) => preview[name].length > 0);
+  const tab = tabs.find((name) => name === chosenTab) ?? tabs[0] ?? 'addedRows';
   const hasEstimates =
     answers.skipEstimated || preview.addedRows.some(({ isPriceEstimated }) => isPriceEstimated);
 
@@ -96,7 +97,7 @@ export function ImportPreviewList({ draft, errorMessage, onAnswer, onChangeFile 
         />
       )}
       <TextTabs
-        options={TABS.map((value) => ({
+        options={tabs.map((value) => ({
           value,
           label: t(`portfolio.import.tabs.${value}`, { total: formatNumber(preview[value].length) }),
         }))}
