@@ -18,12 +18,12 @@ export function MockAccountSkeleton() {
         <Skeleton height={sizes.chip} />
         <Skeleton height={sizes.button} />
       </Card>
-      <SkeletonRows rowCount={2} />
+      <SkeletonRows rowCount={2} shape="values" />
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-  form: { gap: spacing.lg, padding: spacing.md },
+  form: { gap: spacing.lg, paddingVertical: spacing.md },
 });

@@ -25,7 +25,7 @@ export function SyncPlaceholder({ area, cardHeights }: SyncPlaceholderProps) {
           {cardHeights.map((height) => (
             <Skeleton key={height} height={height} />
           ))}
-          <SkeletonRows />
+          <SkeletonRows shape={area === 'portfolio' ? 'values' : 'quote'} />
         </SkeletonGroup>
       )}
     </ScreenScroll>

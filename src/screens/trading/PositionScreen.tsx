@@ -51,7 +51,7 @@ export function PositionScreen({ route }: RootScreenProps<'Position'>) {
         ) : (
           <SkeletonGroup>
             <Skeleton height={320} />
-            <SkeletonRows rowCount={4} />
+            <SkeletonRows rowCount={4} shape="values" />
           </SkeletonGroup>
         )}
       </ScreenScroll>
