@@ -206,6 +206,7 @@ export const scenes: Scenes = {
   },
   async pastReviewsEmpty(app) {
     await app.signUp();
+    await closeTrade(app, 'bitcoin');
     await openRoute(app, 'PastReviews');
     await waitForText(app, 'No reviews yet');
   },

@@ -3,19 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
 import { findBuyCaution } from '../../domain/trading/orderSize';
+import { valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServerClock } from '../../store/hooks';
+import type { MarketCoin } from '../../store/market';
 import { colors, sizes, spacing } from '../../theme';
 import { AppText } from '../common';
 import { useAccountValuation } from './useAccountValuation';
 
+type BuyCautionLineProps = { account: MockAccount; coin: MarketCoin; amountUsdt: string };
+
 /** Informs about a risky size; it never blocks the order. */
-export function BuyCautionLine({ account, amountUsdt }: { account: MockAccount; amountUsdt: string }) {
+export function BuyCautionLine({ account, coin, amountUsdt }: BuyCautionLineProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const getServerTimeMs = useServerClock();
   const valuation = useAccountValuation(account);
-  const caution = findBuyCaution(amountUsdt, account, valuation?.equityUsdt, getServerTimeMs());
+  const position = account.positions.find(({ coinId }) => coinId === coin.id);
+  const heldValueUsdt = position ? valuePosition(position, coin.priceUsd).valueUsdt : '0';
+  const caution = findBuyCaution(
+    { amountUsdt, heldValueUsdt },
+    account,
+    valuation?.equityUsdt,
+    getServerTimeMs(),
+  );
   if (!caution) return null;
 
   return (

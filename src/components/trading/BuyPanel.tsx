@@ -77,7 +77,7 @@ export function BuyPanel({ account, coin, isHidden, onFilled }: BuyPanelProps) {
             : formatUsdtAmount(estimate?.amountUsdt)}
         </AppText>
       </View>
-      {estimate && <BuyCautionLine account={account} amountUsdt={estimate.amountUsdt} />}
+      {estimate && <BuyCautionLine account={account} coin={coin} amountUsdt={estimate.amountUsdt} />}
       <OrderSubmitButton coin={coin} side="buy" isLoading={form.isPlacing} onPress={form.submitOrder} />
     </View>
   );
@@ -100,7 +100,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
   estimateValue: { flexGrow: 1, flexShrink: 1 },

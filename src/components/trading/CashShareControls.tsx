@@ -54,7 +54,7 @@ export function CashShareControls({ cashUsdt, amountUsdt = '0', onChange }: Cash
 
 const styles = StyleSheet.create({
   // The slider's touch target reaches over the field's hint.
-  controls: { marginTop: -spacing.sm },
+  controls: { marginTop: -spacing.xs },
   slider: { height: sizes.touchTarget },
   chips: { flexDirection: 'row', gap: spacing.sm },
 });

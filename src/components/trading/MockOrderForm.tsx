@@ -71,5 +71,5 @@ export function MockOrderForm({ account, selection, onSelectionChange, onFilled 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.md },
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCoin } from '../../store/market';
 import { colors, sizes, spacing } from '../../theme';
-import { AppText, PriceText, Touchable } from '../common';
+import { AppText, PriceText, Touchable, useIsNarrowLayout } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
 import { CoinPickerSheet } from '../markets/CoinPickerSheet';
 import { QuoteAge } from './QuoteAge';
@@ -14,15 +14,16 @@ type OrderCoinRowProps = { coinId: string; heldCoinIds: string[]; onSelect: (coi
 export function OrderCoinRow({ coinId, heldCoinIds, onSelect }: OrderCoinRowProps) {
   const { t } = useTranslation();
   const coin = useCoin(coinId);
+  const isNarrow = useIsNarrowLayout();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <View style={styles.row}>
       <Touchable
         accessibilityLabel={t('trading.order.changeCoin', { name: coin?.name ?? coinId })}
         onPress={() => setIsPickerOpen(true)}
-        style={styles.coin}
+        style={[styles.coin, isNarrow && styles.narrowCoin]}
       >
-        <CoinIcon coinId={coinId} size={28} />
+        <CoinIcon coinId={coinId} size={isNarrow ? 24 : 28} />
         <AppText variant="heading" numberOfLines={1} style={styles.symbol}>
           {coin?.symbol}
         </AppText>
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  narrowCoin: { gap: spacing.xs },
   symbol: { flexShrink: 1 },
   quote: { alignItems: 'flex-end' },
 });

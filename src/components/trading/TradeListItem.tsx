@@ -11,6 +11,9 @@ import { getChangeColor, ListRow, useIsNarrowLayout } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
 import { usePnlFormatter } from './usePnlFormatter';
 
+// A longer whole part would wrap inside the number in a narrow row.
+const MIN_COMPACT_QUANTITY = 1e6;
+
 type TradeListItemProps = { trade: MockTrade; onPress: (tradeId: string) => void; hasDivider?: boolean };
 
 /** An open position with its live P/L, or a closed trade with its result. */
@@ -32,7 +35,10 @@ export const TradeListItem = memo(function TradeListItem({ trade, onPress, hasDi
 
   if (trade.exitAt === null) {
     const valuation = coin && valuePosition(trade, coin.priceUsd);
-    const quantity = format.formatQuantity(shortenQuantity(trade.quantity, LIST_DIGIT_COUNT));
+    const quantity =
+      isNarrow && Number(trade.quantity) >= MIN_COMPACT_QUANTITY
+        ? format.formatCompactNumber(trade.quantity)
+        : format.formatQuantity(shortenQuantity(trade.quantity, LIST_DIGIT_COUNT));
     const price = format.formatPlainPrice(trade.entryPrice);
     return (
       <ListRow

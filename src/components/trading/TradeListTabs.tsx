@@ -5,6 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
+import { useGetProgressQuery } from '../../api/progressApi';
 import { spacing } from '../../theme';
 import { Chip, TextButton, TextTabs } from '../common';
 import { useStartReview } from '../feedback/useStartReview';
@@ -21,6 +22,8 @@ export function TradeListTabs({ account, value, onChange }: TradeListTabsProps) 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startReview = useStartReview();
+  // closedTradeCount covers the trades that a review can: sold ones, archived or not. While unknown, the server decides.
+  const canReview = useGetProgressQuery().data?.statistics.closedTradeCount !== 0;
   return (
     <View>
       <View style={[styles.row, styles.spread]}>
@@ -32,15 +35,19 @@ export function TradeListTabs({ account, value, onChange }: TradeListTabsProps) 
           value={value}
           onChange={onChange}
         />
-        <TextButton label={t('feedback.reviewLatest')} icon={Sparkles} onPress={() => startReview()} />
+        {canReview && (
+          <TextButton label={t('feedback.reviewLatest')} icon={Sparkles} onPress={() => startReview()} />
+        )}
       </View>
       {value === 'closed' && (
         <View style={styles.row}>
-          <Chip
-            label={t('feedback.past.title')}
-            icon={NotebookText}
-            onPress={() => navigation.navigate('PastReviews')}
-          />
+          {canReview && (
+            <Chip
+              label={t('feedback.past.title')}
+              icon={NotebookText}
+              onPress={() => navigation.navigate('PastReviews')}
+            />
+          )}
           {account.resetCount > 0 && (
             <Chip
               label={t('trading.archive.title')}

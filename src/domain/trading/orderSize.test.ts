@@ -30,6 +30,8 @@ describe('findBuyCaution', () => {
     ['20000.01', expiryMs + 1, 'concentration'],
     ['50000.01', expiryMs, undefined],
   ])('for a buy of %s at %d gives %s', (amountUsdt, nowMs, expectedCode) => {
-    expect(findBuyCaution(amountUsdt, account, '50000', nowMs)?.code).toBe(expectedCode);
+    expect(findBuyCaution({ amountUsdt, heldValueUsdt: '0' }, account, '50000', nowMs)?.code).toBe(
+      expectedCode,
+    );
   });
 });

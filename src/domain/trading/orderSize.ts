@@ -21,9 +21,9 @@ export function estimateBuy(amount: string, unit: AmountUnit, priceUsd: string) 
 
 type BuyCaution = { code: 'postLoss' } | { code: 'concentration'; sharePct: number };
 
-/** At most one caution, and none for a buy that the cash cannot pay for. */
+/** At most one caution, and none for a buy that the cash cannot pay for. `heldValueUsdt` is the coin's open position. */
 export function findBuyCaution(
-  amountUsdt: string,
+  { amountUsdt, heldValueUsdt }: { amountUsdt: string; heldValueUsdt: string },
   { cashUsdt, postLossCaution, concentrationLimitPct }: MockAccount,
   equityUsdt: string | undefined,
   nowMs: number,
@@ -37,6 +37,6 @@ export function findBuyCaution(
     return { code: 'postLoss' };
   }
   if (equityUsdt === undefined) return null;
-  const sharePct = (100 * Number(amountUsdt)) / Number(equityUsdt);
+  const sharePct = (100 * (Number(heldValueUsdt) + Number(amountUsdt))) / Number(equityUsdt);
   return sharePct > concentrationLimitPct ? { code: 'concentration', sharePct } : null;
 }

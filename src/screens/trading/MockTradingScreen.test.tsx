@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createUser } from '../../../test/factories';
 import { createErrorResponse, failWithTimeout } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
@@ -28,6 +29,7 @@ function createTradingDevice({ account = {}, coinList = createCoinList([{}, ETHE
   device.api.on('GET /v1/mock/equity', { points: [], bitcoinStartPriceUsd: null });
   device.api.on('GET /v1/mock/trades', { items: [], nextCursor: null });
   device.api.on('POST /v1/mock/orders', createReceipt());
+  device.api.on('GET /v1/progress', createProgress());
   return device;
 }
 
@@ -161,9 +163,17 @@ describe('the order form', () => {
   it('cautions about a buy over 40% of equity without blocking it', async () => {
     const { getOrders } = await renderTrading();
     await pressButton('50%');
-    expect(screen.getByText('This order puts 50% of your balance in one coin.')).toBeOnTheScreen();
+    expect(screen.getByText('You would have 50% of your balance in one coin.')).toBeOnTheScreen();
     await pressButton('Buy BTC');
     expect(getOrders()).toHaveLength(1);
+  });
+
+  it("counts the coin's open position in the caution", async () => {
+    await renderTrading(
+      createTradingDevice({ account: { cashUsdt: '20000', positions: [createPosition()] } }),
+    );
+    await pressButton('25%');
+    expect(screen.getByText('You would have 70% of your balance in one coin.')).toBeOnTheScreen();
   });
 
   it('stops on a quote over 60 s old until it is refreshed', async () => {
@@ -199,7 +209,6 @@ describe('a filled order', () => {
 
   it('is celebrated only after its receipt has closed', async () => {
     const device = createTradingDevice();
-    device.api.on('GET /v1/progress', createProgress());
     await renderScreen(TradingWithCelebrations, { device, user: createUser() });
     await screen.findByTestId('order-form');
     const celebration = { id: 1, kind: 'achievement', code: 'first_trade' } as const;
@@ -268,6 +277,30 @@ describe('the account', () => {
     await renderTrading(createTradingDevice({ account: { nextResetAt: getTimeAgo(-3_600_000) } }));
     await pressButton('Reset account');
     expect(await screen.findByLabelText('Reset now')).toBeDisabled();
+  });
+
+  it('offers reviews only after the first sell', async () => {
+    const device = createTradingDevice({ account: { positions: [createPosition()] } });
+    const statistics = { ...createProgress().statistics, closedTradeCount: 0 };
+    device.api.on('GET /v1/progress', createProgress({ statistics }));
+    await renderTrading(device, { side: 'sell' });
+    await pressButton('Closed');
+    await waitFor(() => expect(screen.queryAllByLabelText(/Review my last|Past reviews/)).toHaveLength(0));
+
+    device.api.on('GET /v1/progress', createProgress());
+    await pressButton('Sell all BTC');
+    expect(await screen.findByText('Review my last 20 trades', { hidden: true })).toBeOnTheScreen();
+  });
+
+  it('abbreviates a quantity of a million or more in a narrow row', async () => {
+    const windowSize = Dimensions.get('window');
+    Dimensions.set({ window: { ...windowSize, width: 320, fontScale: 1 } });
+    await renderTrading(
+      createTradingDevice({ account: { positions: [createPosition({ quantity: '134643866' })] } }),
+    );
+    const subtitles = screen.queryAllByText(/^135M · /);
+    act(() => Dimensions.set({ window: windowSize }));
+    expect(subtitles).toHaveLength(1);
   });
 
   it('loads the next page of closed trades at the end of the list', async () => {
