@@ -61,7 +61,7 @@ export const mockAccountSchema = z
     nextResetAt: timestampSchema.nullable().meta({ description: 'Null before the first reset' }),
     concentrationLimitPct: z
       .number()
-      .meta({ description: 'A buy above this share of equity gets a caution' }),
+      .meta({ description: 'A buy that takes a position above this share of equity gets a caution' }),
     postLossCaution: z
       .object({ minAmountUsdt: z.number(), expiresAt: timestampSchema })
       .nullable()
