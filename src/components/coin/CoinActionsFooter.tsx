@@ -8,15 +8,17 @@ import { useRequireAccount } from '../../navigation/useRequireAccount';
 import { spacing } from '../../theme';
 import { Button, StickyFooter, useIsNarrowLayout } from '../common';
 
+const MIN_ACTION_WIDTH = 72;
+
 type CoinActionsFooterProps = { coinId: string; name: string };
 
 export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireAccount = useRequireAccount();
-  // Three equal buttons with small labels fit any language at large text sizes.
+  // Three stacked buttons with small labels fit any language at large text sizes.
   const isNarrow = useIsNarrowLayout();
-  const secondaryStyle = isNarrow ? styles.equalAction : styles.secondaryAction;
+  const secondaryStyle = [styles.secondaryAction, isNarrow && styles.narrowAction];
   const openAlertForm = () => navigation.navigate('AlertForm', { coinId });
   const openTransactionForm = () => navigation.navigate('TransactionForm', { coinId });
   const openOrderForm = () =>
@@ -45,7 +47,7 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
         icon={isNarrow ? ArrowRightLeft : undefined}
         label={t('coin.actions.mockTrade')}
         onPress={() => requireAccount(t('coin.actions.signInForTrade', { name }), openOrderForm)}
-        style={isNarrow ? styles.equalAction : styles.primaryAction}
+        style={[styles.primaryAction, isNarrow && styles.narrowAction]}
       />
     </StickyFooter>
   );
@@ -53,7 +55,7 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row' },
-  secondaryAction: { flexShrink: 1, minWidth: 72 },
-  primaryAction: { flexGrow: 1 },
-  equalAction: { flex: 1, paddingHorizontal: spacing.xs },
+  secondaryAction: { flexShrink: 1, minWidth: MIN_ACTION_WIDTH },
+  primaryAction: { flexGrow: 1, minWidth: MIN_ACTION_WIDTH },
+  narrowAction: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -78,7 +78,14 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
       readout={scrub.isScrubbing && opening && renderReadout(opening.price)}
       style={styles.header}
     >
-      <PriceText coinId={coin.id} priceUsd={coin.priceUsd} variant="display" testID="coin-price" />
+      <PriceText
+        coinId={coin.id}
+        priceUsd={coin.priceUsd}
+        variant="display"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        testID="coin-price"
+      />
       <View style={styles.changeRow}>
         {change && (
           <AppText weight="medium" color={change.color} isNumeric>

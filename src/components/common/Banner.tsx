@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, getTint, radii, sizes, spacing } from '../../theme';
+import { colors, getTint, radii, sizes, spacing, typography } from '../../theme';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+
+const ICON_SIZE = 18;
+const MIN_TEXT_WIDTH = 132;
+const VERTICAL_PADDING = (sizes.touchTarget - typography.bodySmall.lineHeight) / 2;
 
 type BannerProps = {
   icon: LucideIcon;
@@ -15,12 +18,14 @@ type BannerProps = {
   testID?: string;
 };
 
+/** The action sits beside the text, and below it only when it would leave the text less than `MIN_TEXT_WIDTH`. */
 export function Banner({ icon: Icon, title, message, action, color = 'accent', style, testID }: BannerProps) {
-  const isActionBelow = useIsNarrowLayout();
   return (
     <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }, style]} testID={testID}>
-      <Icon color={colors[color]} size={18} />
-      <View style={[styles.content, !isActionBelow && styles.row]}>
+      <View style={styles.icon}>
+        <Icon color={colors[color]} size={ICON_SIZE} />
+      </View>
+      <View style={styles.content}>
         <View accessible role="alert" aria-live="polite" style={styles.texts}>
           {title !== undefined && (
             <AppText variant="bodySmall" weight="semibold" color={color}>
@@ -31,13 +36,7 @@ export function Banner({ icon: Icon, title, message, action, color = 'accent', s
             {message}
           </AppText>
         </View>
-        {action && (
-          <TextButton
-            {...action}
-            color={color}
-            style={isActionBelow ? styles.actionBelow : styles.actionBeside}
-          />
-        )}
+        {action && <TextButton {...action} color={color} style={styles.action} />}
       </View>
     </View>
   );
@@ -45,17 +44,22 @@ export function Banner({ icon: Icon, title, message, action, color = 'accent', s
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  content: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: spacing.md },
-  actionBeside: { flexShrink: 0, maxWidth: '45%' },
-  // The touch target overlaps the text's padding, which keeps the banner short.
-  actionBelow: { alignSelf: 'flex-end', justifyContent: 'flex-end', marginTop: -spacing.xl },
+  icon: { height: sizes.touchTarget, justifyContent: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingVertical: VERTICAL_PADDING,
+  },
+  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, gap: 2 },
+  // The touch target overlaps the padding, which keeps the banner short.
+  action: { marginVertical: -VERTICAL_PADDING },
 });

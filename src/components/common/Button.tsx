@@ -80,6 +80,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  stacked: { flexDirection: 'column', gap: 2, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  // Top alignment and one border width keep the icons of a row level when a label wraps.
+  stacked: {
+    flexDirection: 'column',
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 7,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   label: { flexShrink: 1 },
 });

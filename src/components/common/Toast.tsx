@@ -8,6 +8,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 7000;
@@ -40,12 +41,13 @@ function ToastCard({
   hide,
 }: ToastConfigParams<ToastContent>) {
   const { Icon, color } = TONES[tone];
+  const isNarrow = useIsNarrowLayout();
   // The library keeps a hidden toast mounted off screen, where screen readers would still find it.
   if (!isVisible) return null;
   return (
     <View style={styles.toast} testID="toast">
       <Icon color={color} size={sizes.icon} />
-      <AppText weight="medium" style={styles.message}>
+      <AppText variant={isNarrow ? 'bodySmall' : 'bodyMedium'} weight="medium" style={styles.message}>
         {message}
       </AppText>
       {action && (
@@ -75,14 +77,14 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     marginHorizontal: spacing.screen,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.controlTrack,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
-    boxShadow: `0 8px 24px ${colors.backdrop}`,
+    boxShadow: `0 4px 12px ${colors.backdrop}`,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  message: { flex: 1, paddingVertical: spacing.md },
 });

@@ -5,6 +5,9 @@ import { colors, sizes, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+// About half of a row on the narrowest phone.
+const MIN_WRAPPING_LABEL_LENGTH = 17;
+
 type ValueRowProps = {
   label: string;
   value: string;
@@ -17,7 +20,7 @@ type ValueRowProps = {
   testID?: string;
 };
 
-/** A label on the left and its value on the right, or on the next line when both do not fit. */
+/** A label on the left and its value on the right. A long label wraps; a value that still does not fit moves below. */
 export function ValueRow({
   label,
   value,
@@ -28,13 +31,14 @@ export function ValueRow({
   testID,
 }: ValueRowProps) {
   const style = [styles.row, hasDivider && styles.divided];
+  const canLabelWrap = label.length >= MIN_WRAPPING_LABEL_LENGTH && label.includes(' ');
   const content = (
     <>
-      <View style={styles.labelGroup}>
+      <View style={[styles.labelGroup, canLabelWrap && styles.wrappingLabelGroup]}>
         <AppText color="textSecondary" style={styles.label}>
           {label}
         </AppText>
-        {onExplain && <Info color={colors.textTertiary} size={14} />}
+        {onExplain && <Info color={colors.textTertiary} size={14} style={styles.icon} />}
       </View>
       <View style={styles.valueGroup}>
         {accessory}
@@ -67,9 +71,11 @@ const styles = StyleSheet.create({
   },
   divided: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   labelGroup: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  wrappingLabelGroup: { flexGrow: 1, flexBasis: '50%' },
   label: { flexShrink: 1 },
+  icon: { flexShrink: 0 },
   valueGroup: {
-    flexGrow: 1,
+    marginLeft: 'auto',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ZERO } from '../../domain/portfolio/holdings';
 import { useCoin } from '../../store/market';
-import { Card, getChangeColor, StatCell, StatGroup } from '../common';
+import { Card, getChangeColor, StatCell, StatGroup, useIsNarrowLayout, ValueRow } from '../common';
 import { usePrivateFormatters } from './usePrivateFormatters';
 import { useValuedHolding } from './useValuedHoldings';
 
@@ -11,6 +12,7 @@ export function CoinHoldingCard({ coinId }: { coinId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatSignedUsdAmount, formatQuantity, formatUsdAmount } = usePrivateFormatters();
+  const isNarrow = useIsNarrowLayout();
   const coin = useCoin(coinId);
   const holding = useValuedHolding(coinId);
   if (!holding?.quantity.gt(ZERO)) return null;
@@ -29,13 +31,24 @@ export function CoinHoldingCard({ coinId }: { coinId: string }) {
       variant="gold"
       accessibilityLabel={cells.map(({ label, value }) => `${label} ${value}`).join(', ')}
       onPress={() => navigation.navigate('Holding', { coinId })}
+      style={isNarrow && styles.rows}
       testID="coin-holding-card"
     >
-      <StatGroup>
-        {cells.map((cell) => (
-          <StatCell key={cell.label} {...cell} />
-        ))}
-      </StatGroup>
+      {isNarrow ? (
+        cells.map((cell, index) => (
+          <ValueRow key={cell.label} {...cell} hasDivider={index < cells.length - 1} />
+        ))
+      ) : (
+        <StatGroup>
+          {cells.map((cell) => (
+            <StatCell key={cell.label} {...cell} />
+          ))}
+        </StatGroup>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: 0, paddingVertical: 0 },
+});
