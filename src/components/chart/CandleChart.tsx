@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { calculateCandleGeometry, type ChartCandle } from '../../domain/chart/candleGeometry';
-import type { ReferenceLine } from '../../domain/chart/referenceLines';
+import { calculateCandleGeometry, getPriceDomain, type ChartCandle } from '../../domain/chart/candleGeometry';
+import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
+import { groupReferenceLines, reserveLabelRows, type ReferenceLine } from '../../domain/chart/referenceLines';
 import { createLinearScale, getValueDomain } from '../../domain/chart/scales';
 import { useFormatters } from '../../i18n/useFormatters';
 import { colors, spacing } from '../../theme';
@@ -26,6 +27,7 @@ type CandleChartProps = {
   height: number;
   overlays: readonly IndicatorLine[];
   rsi?: IndicatorLine;
+  extremes: RangeExtremes;
   referenceLines: readonly ReferenceLine[];
   scrub: Scrub;
   accessibilityLabel: string;
@@ -39,6 +41,7 @@ export function CandleChart({
   height,
   overlays,
   rsi,
+  extremes,
   referenceLines,
   scrub,
   ...frameProps
@@ -55,15 +58,20 @@ export function CandleChart({
   ]);
   const scaleRsi = createLinearScale(rsiDomain, [plotHeight, pricePaneHeight + RSI_LEGEND_HEIGHT]);
   const lastPriceText = formatPlainPrice(candles.at(-1)?.close);
+  const overlaySeries = overlays.map((overlay) => overlay.series);
+  const lineGroups = groupReferenceLines(referenceLines, getPriceDomain(candles, overlaySeries));
+  const [top, bottom] = reserveLabelRows(lineGroups, [
+    EXTREME_LABEL_HEIGHT,
+    pricePaneHeight - EXTREME_LABEL_HEIGHT,
+  ]);
 
   function renderChart(frameWidth: number) {
     const width = frameWidth - calculatePriceAxisWidth(lastPriceText, fontScale);
-    const yRange = [pricePaneHeight - EXTREME_LABEL_HEIGHT, EXTREME_LABEL_HEIGHT] as const;
     const geometry = calculateCandleGeometry(candles, {
       width,
-      yRange,
+      yRange: [bottom, top],
       intervalMs,
-      overlays: overlays.map((overlay) => overlay.series),
+      overlays: overlaySeries,
     });
     const { scaleY, xPositions, yPositions } = geometry;
     const priceTicks = geometry.priceTicks.map((price) => ({
@@ -84,7 +92,13 @@ export function CandleChart({
           rsi={rsi}
           scaleRsi={scaleRsi}
         />
-        <ExtremeLabels geometry={geometry} formatValue={formatUsdPrice} plotWidth={width} hasBackground />
+        <ExtremeLabels
+          geometry={geometry}
+          extremes={extremes}
+          formatValue={formatUsdPrice}
+          plotWidth={width}
+          hasBackground
+        />
         <PriceAxis
           ticks={[...priceTicks, ...rsiTicks]}
           lastPrice={{ text: lastPriceText, y: yPositions.at(-1) ?? 0 }}
@@ -96,9 +110,10 @@ export function CandleChart({
           </View>
         )}
         <ReferenceLineOverlay
-          lines={referenceLines}
-          scaleY={scaleY}
-          yBounds={[yRange[1], yRange[0]]}
+          lines={lineGroups}
+          geometry={geometry}
+          yBounds={[top, bottom]}
+          height={pricePaneHeight}
           width={width}
         />
         <ScrubArea

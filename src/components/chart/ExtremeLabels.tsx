@@ -1,4 +1,5 @@
 import type { ChartPoint } from '../../domain/chart/lineGeometry';
+import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
 import type { Scale } from '../../domain/chart/scales';
 import { spacing } from '../../theme';
 import { PlotLabel } from './PlotLabel';
@@ -7,28 +8,39 @@ import { PlotLabel } from './PlotLabel';
 export const EXTREME_LABEL_HEIGHT = 20;
 
 type ExtremeLabelsProps = {
-  geometry: { highPoint?: ChartPoint; lowPoint?: ChartPoint; scaleX: Scale; scaleY: Scale };
+  geometry: RangeExtremes & { scaleX: Scale; scaleY: Scale };
+  /** The values and times to label, by default those of the drawn high and low. */
+  extremes?: RangeExtremes;
   formatValue: (value: number) => string;
   plotWidth: number;
   /** Keeps the labels readable where indicator lines cross them. */
   hasBackground?: boolean;
 };
 
-export function ExtremeLabels({ geometry, formatValue, plotWidth, hasBackground }: ExtremeLabelsProps) {
+export function ExtremeLabels({
+  geometry,
+  extremes = geometry,
+  formatValue,
+  plotWidth,
+  hasBackground,
+}: ExtremeLabelsProps) {
   const { highPoint, lowPoint, scaleX, scaleY } = geometry;
-  const renderLabel = ({ timeMs, value }: ChartPoint, offsetY: number) => (
+  const renderLabel = ({ timeMs, value }: ChartPoint, top: number) => (
     <PlotLabel
       text={formatValue(value)}
       centerX={scaleX(timeMs)}
-      top={scaleY(value) + offsetY}
+      top={top}
       plotWidth={plotWidth}
       hasBackground={hasBackground}
     />
   );
   return (
     <>
-      {highPoint && renderLabel(highPoint, -EXTREME_LABEL_HEIGHT)}
-      {lowPoint && lowPoint.value !== highPoint?.value && renderLabel(lowPoint, spacing.xs)}
+      {highPoint &&
+        renderLabel(extremes.highPoint ?? highPoint, scaleY(highPoint.value) - EXTREME_LABEL_HEIGHT)}
+      {lowPoint &&
+        lowPoint.value !== highPoint?.value &&
+        renderLabel(extremes.lowPoint ?? lowPoint, scaleY(lowPoint.value) + spacing.xs)}
     </>
   );
 }

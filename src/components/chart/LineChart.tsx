@@ -1,5 +1,7 @@
 import { calculateLineGeometry, type ChartPoint } from '../../domain/chart/lineGeometry';
-import type { ReferenceLine } from '../../domain/chart/referenceLines';
+import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
+import { groupReferenceLines, reserveLabelRows, type ReferenceLine } from '../../domain/chart/referenceLines';
+import { getValueDomain } from '../../domain/chart/scales';
 import { colors, type ColorName } from '../../theme';
 import { ChartFrame } from './ChartFrame';
 import { EXTREME_LABEL_HEIGHT, ExtremeLabels } from './ExtremeLabels';
@@ -20,6 +22,8 @@ type LineChartProps = {
   accessibilityLabel: string;
   /** Adds the time axis, the high and low labels and the opening line. */
   hasAxes?: boolean;
+  /** What the high and low labels show, by default the extremes of `points`. */
+  extremes?: RangeExtremes;
   /** Where the opening line is drawn, by default at the first point. */
   openingValue?: number;
   /** The line is interrupted between points that are further apart. */
@@ -38,11 +42,13 @@ export function LineChart(props: LineChartProps) {
   const color = colors[props.color];
   const plotHeight = hasAxes ? height - TIME_AXIS_HEIGHT : height;
   const inset = hasAxes ? EXTREME_LABEL_HEIGHT : END_DOT_RADIUS;
+  const lineGroups = groupReferenceLines(referenceLines, getValueDomain(points.map((point) => point.value)));
+  const [top, bottom] = reserveLabelRows(lineGroups, [inset, plotHeight - inset]);
 
   function renderChart(width: number) {
     const geometry = calculateLineGeometry(points, {
       xRange: [1, width - END_DOT_RADIUS],
-      yRange: [plotHeight - inset, inset],
+      yRange: [bottom, top],
       baselineY: plotHeight,
       maxGapMs,
     });
@@ -58,12 +64,20 @@ export function LineChart(props: LineChartProps) {
           color={color}
           openingY={hasAxes ? openingY : undefined}
         />
-        {hasAxes && <ExtremeLabels geometry={geometry} formatValue={formatValue} plotWidth={width} />}
+        {hasAxes && (
+          <ExtremeLabels
+            geometry={geometry}
+            extremes={props.extremes}
+            formatValue={formatValue}
+            plotWidth={width}
+          />
+        )}
         {hasAxes && <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />}
         <ReferenceLineOverlay
-          lines={referenceLines}
-          scaleY={scaleY}
-          yBounds={[inset, plotHeight - inset]}
+          lines={lineGroups}
+          geometry={geometry}
+          yBounds={[top, bottom]}
+          height={plotHeight}
           width={width}
         />
         <ScrubArea

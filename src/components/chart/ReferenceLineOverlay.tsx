@@ -2,51 +2,59 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { positionReferenceLines, type ReferenceLine } from '../../domain/chart/referenceLines';
+import {
+  positionReferenceLines,
+  type PlotMark,
+  type ReferenceLineGroups,
+} from '../../domain/chart/referenceLines';
 import type { Interval, Scale } from '../../domain/chart/scales';
 import { colors, radii } from '../../theme';
 import { Tag } from '../common';
 
-const LOCATION_ICONS = { above: ArrowUp, inside: undefined, below: ArrowDown };
-
 type ReferenceLineOverlayProps = {
-  lines: readonly ReferenceLine[];
-  scaleY: Scale;
+  lines: ReferenceLineGroups;
+  geometry: { scaleY: Scale; marks: readonly PlotMark[] };
   yBounds: Interval;
   width: number;
+  /** Includes the rows of `reserveLabelRows`. */
+  height: number;
 };
 
 /** Labelled horizontal lines over a plot, such as an entry price or an alert's target. */
-export function ReferenceLineOverlay({ lines, scaleY, yBounds, width }: ReferenceLineOverlayProps) {
-  const positionedLines = positionReferenceLines(lines, scaleY, yBounds);
+export function ReferenceLineOverlay({ lines, geometry, yBounds, width, height }: ReferenceLineOverlayProps) {
+  const { inside, above, below } = lines;
+  const positionedLines = positionReferenceLines(inside, { ...geometry, yBounds, width });
   return (
-    <View style={styles.overlay}>
-      <Svg width={width} height={yBounds[1]}>
-        {positionedLines.map(
-          ({ y, color, location }, index) =>
-            location === 'inside' && (
-              <Line
-                key={index}
-                x1={0}
-                x2={width}
-                y1={y}
-                y2={y}
-                stroke={colors[color]}
-                strokeDasharray="3 4"
-              />
-            ),
-        )}
+    <View style={[styles.overlay, { width, height }]}>
+      <Svg width={width} height={height}>
+        {positionedLines.map(({ y, color }, index) => (
+          <Line key={index} x1={0} x2={width} y1={y} y2={y} stroke={colors[color]} strokeDasharray="3 4" />
+        ))}
       </Svg>
-      {positionedLines.map(({ label, labelTop, color, location }, index) => (
-        <View key={index} style={[styles.label, { top: labelTop }]}>
-          <Tag label={label} color={color} icon={LOCATION_ICONS[location]} />
+      {positionedLines.map(({ label, labelTop, labelSide, color }, index) => (
+        <View key={index} style={[styles.label, styles[labelSide], { top: labelTop }]}>
+          <Tag label={label} color={color} />
         </View>
       ))}
+      {above && (
+        <View style={[styles.label, styles.above]}>
+          <Tag label={above.label} color={above.color} icon={ArrowUp} />
+        </View>
+      )}
+      {below && (
+        <View style={[styles.label, styles.below]}>
+          <Tag label={below.label} color={below.color} icon={ArrowDown} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  label: { position: 'absolute', left: 0, borderRadius: radii.badge, backgroundColor: colors.background },
+  overlay: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  label: { position: 'absolute', borderRadius: radii.badge, backgroundColor: colors.background },
+  left: { left: 0 },
+  right: { right: 0 },
+  above: { top: 0, right: 0 },
+  below: { bottom: 0, right: 0 },
 });

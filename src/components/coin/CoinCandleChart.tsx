@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateIndicators, INDICATOR_PERIODS } from '../../domain/chart/indicators';
+import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
 import type { ReferenceLine } from '../../domain/chart/referenceLines';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { ChartSettings } from '../../store/coin/chartSettingsSlice';
@@ -16,13 +17,15 @@ import type { CoinSeries } from './useCoinChart';
 const CANDLE_FIELDS = ['open', 'high', 'low', 'close'] as const;
 // The header shows the close too, and without it the prices fit one row.
 const NARROW_CANDLE_FIELDS = ['open', 'high', 'low'] as const;
-const ESTIMATED_LEGEND_HEIGHT = 2 * (typography.labelSmall.lineHeight + spacing.xs);
+export const LEGEND_ROW_HEIGHT = typography.labelSmall.lineHeight + spacing.xs;
+const ESTIMATED_LEGEND_HEIGHT = 2 * LEGEND_ROW_HEIGHT;
 
 type CoinCandleChartProps = {
   series: CoinSeries;
   indicators: ChartSettings['indicators'];
   /** Includes the legend. */
   height: number;
+  extremes: RangeExtremes;
   referenceLines: readonly ReferenceLine[];
   scrub: Scrub;
   accessibilityLabel: string;
@@ -85,7 +88,12 @@ export function CoinCandleChart({ series, indicators, height, ...chartProps }: C
         testID="candle-legend"
       >
         <ChartLegend items={candleItems} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
-        <ChartLegend items={overlays} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+        {indicators.movingAverages && (
+          <ChartLegend items={averageLines} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+        )}
+        {indicators.bollingerBands && (
+          <ChartLegend items={bandLines} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+        )}
       </View>
       <CandleChart
         height={height - legendHeight}

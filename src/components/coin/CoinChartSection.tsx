@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ChartRange, Coin, CoinStatistics } from '../../api/generated';
+import { findRangeExtremes } from '../../domain/chart/rangeExtremes';
 import { findRangeOpening } from '../../domain/chart/rangeOpening';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
@@ -15,7 +16,7 @@ import { useReferenceLines } from './useReferenceLines';
 
 type CoinChartSectionProps = {
   coin: Pick<Coin, 'id' | 'name' | 'priceUsd' | 'change24hPct' | 'updatedAt'>;
-  /** The header shows their changes, so that it agrees with the rest of the screen. */
+  /** The header shows their changes and the labels include their 24-hour range, to agree with the rest of the screen. */
   statistics?: CoinStatistics;
   range: ChartRange;
   onRangeChange: (range: ChartRange) => void;
@@ -41,18 +42,19 @@ export function CoinChartSection({ coin, statistics, range, onRangeChange }: Coi
   const opening = findRangeOpening(coin, range, changesPct[range], points[0]);
 
   function renderChart(series: CoinSeries, openingPrice: number) {
-    const prices = points.map((point) => point.value);
+    const extremes = findRangeExtremes(series, range, statistics);
     const accessibilityLabel = t('coin.chart.summary', {
       name: coin.name,
       range: t(`chart.range.${range}`),
-      first: formatUsdPrice(prices[0]),
-      last: formatUsdPrice(prices.at(-1)),
-      high: formatUsdPrice(Math.max(...prices)),
-      low: formatUsdPrice(Math.min(...prices)),
+      first: formatUsdPrice(points[0]?.value),
+      last: formatUsdPrice(points.at(-1)?.value),
+      high: formatUsdPrice(extremes.highPoint?.value),
+      low: formatUsdPrice(extremes.lowPoint?.value),
     });
     const chartProps = {
       height,
       scrub,
+      extremes,
       referenceLines,
       accessibilityLabel,
       transitionKey: range,

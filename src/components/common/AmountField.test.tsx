@@ -22,6 +22,11 @@ it('echoes the value as it was read', async () => {
   expect(screen.getByText('Read as 0.024 USDT')).toBeOnTheScreen();
 });
 
+it('echoes text that needs no interpretation as a plain amount', async () => {
+  await typeOnGermanPhone('6');
+  expect(screen.getByText('6 USDT')).toBeOnTheScreen();
+});
+
 it('reports unreadable text', async () => {
   await typeOnGermanPhone('1e5');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number, such as 1234.56.');

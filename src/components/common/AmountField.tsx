@@ -35,6 +35,13 @@ export function AmountField({
   // A lone separator is the start of ".5", not yet an error.
   const isIncomplete = /^\s*[.,]?$/.test(fieldProps.value);
 
+  // Only text that differs from its formatted value needs the echo to say how it was read.
+  function formatEcho(value: string): string {
+    const amount = formatQuantity(value, unit);
+    const isVerbatim = fieldProps.value.trim() === formatQuantity(value);
+    return isVerbatim ? amount : t('common.amount.readAs', { value: amount });
+  }
+
   return (
     <View>
       <TextField
@@ -53,11 +60,7 @@ export function AmountField({
           )
         }
         error={(isIncomplete ? undefined : getInputError(input)) ?? error}
-        hint={
-          input.status === 'valid'
-            ? t('common.amount.readAs', { value: formatQuantity(input.value, unit) })
-            : hint
-        }
+        hint={input.status === 'valid' ? formatEcho(input.value) : hint}
         style={[styles.input, isInline && styles.inlineInput]}
       />
       {input.status === 'ambiguous' && (

@@ -19,7 +19,7 @@ const BODY_WIDTH_RATIO = 0.68;
 const MAX_BODY_WIDTH = 12;
 const MIN_BODY_HEIGHT = 1;
 const WICK_WIDTH = 1;
-const PRICE_TICK_COUNT = 4;
+const PRICE_TICK_COUNT = 5;
 
 const createRectanglePath = (centerX: number, width: number, top: number, height: number) =>
   `M${centerX - width / 2},${top}h${width}v${height}h${-width}Z`;
@@ -34,17 +34,21 @@ function createCandlePath(candle: ChartCandle, centerX: number, bodyWidth: numbe
   );
 }
 
+export function getPriceDomain(
+  candles: readonly ChartCandle[],
+  overlays: readonly IndicatorSeries[],
+): Interval {
+  const overlayValues = overlays.flat().filter((value) => value !== null);
+  return getValueDomain([...candles.flatMap((candle) => [candle.low, candle.high]), ...overlayValues]);
+}
+
 /** Candles are positioned by time, so a missing interval leaves a hole. `candles` must be non-empty and ascending. */
 export function calculateCandleGeometry(candles: readonly ChartCandle[], options: CandleGeometryOptions) {
   const { width, yRange, intervalMs, overlays } = options;
   const times = candles.map((candle) => candle.timeMs);
   const timeDomain: Interval = [Math.min(...times) - intervalMs / 2, Math.max(...times) + intervalMs / 2];
   const scaleX = createLinearScale(timeDomain, [0, width]);
-  const overlayValues = overlays.flat().filter((value) => value !== null);
-  const priceDomain = getValueDomain([
-    ...candles.flatMap((candle) => [candle.low, candle.high]),
-    ...overlayValues,
-  ]);
+  const priceDomain = getPriceDomain(candles, overlays);
   const scaleY = createLinearScale(priceDomain, yRange);
   const bodyWidth = Math.min(MAX_BODY_WIDTH, (scaleX(intervalMs) - scaleX(0)) * BODY_WIDTH_RATIO);
   const createPath = (selectedCandles: readonly ChartCandle[]) =>
@@ -58,6 +62,11 @@ export function calculateCandleGeometry(candles: readonly ChartCandle[], options
     timeDomain,
     xPositions: times.map(scaleX),
     yPositions: candles.map((candle) => scaleY(candle.close)),
+    marks: candles.map(({ timeMs, high, low }) => ({
+      x: scaleX(timeMs),
+      top: scaleY(high),
+      bottom: scaleY(low),
+    })),
     highPoint: greatest(
       candles.map(({ timeMs, high }) => ({ timeMs, value: high })),
       (point) => point.value,

@@ -38,6 +38,10 @@ export function calculateLineGeometry(points: readonly ChartPoint[], options: Li
     timeDomain,
     xPositions: points.map(getX),
     yPositions: points.map(getY),
+    marks: points.map((point, index) => {
+      const segmentEnds = [getY(points[index - 1] ?? point), getY(point)];
+      return { x: getX(point), top: Math.min(...segmentEnds), bottom: Math.max(...segmentEnds) };
+    }),
     linePath: segments.map((segment) => line(getX, getY)(segment)).join(''),
     areaPath: segments.map((segment) => area(getX, () => options.baselineY, getY)(segment)).join(''),
     highPoint: points[maxIndex(values)],

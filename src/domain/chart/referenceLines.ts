@@ -1,39 +1,76 @@
+import { greatest, least } from 'd3-array';
 import type { ColorName } from '../../theme';
 import type { Interval, Scale } from './scales';
 
 export type ReferenceLine = { value: number; label: string; color: ColorName };
 
-type PositionedReferenceLine = ReferenceLine & {
-  y: number;
-  labelTop: number;
-  location: 'above' | 'inside' | 'below';
-};
+export type ReferenceLineGroups = { inside: ReferenceLine[]; above?: ReferenceLine; below?: ReferenceLine };
 
-const REFERENCE_LABEL_HEIGHT = 20;
-const MAX_LABEL_COUNT = 4;
+/** The vertical extent of the drawn price at `x`. */
+export type PlotMark = { x: number; top: number; bottom: number };
 
-/**
- * A reference line never rescales the chart: one outside `[top, bottom]` keeps only its label, at that edge.
- * The lines nearest to the plot's middle are kept, and their labels are moved apart so that none overlap.
- */
+type PlotLayout = { scaleY: Scale; yBounds: Interval; width: number; marks: readonly PlotMark[] };
+
+type LabelSide = 'left' | 'right';
+
+type PositionedReferenceLine = ReferenceLine & { y: number; labelTop: number; labelSide: LabelSide };
+
+export const REFERENCE_LABEL_HEIGHT = 20;
+const ESTIMATED_LABEL_WIDTH = 120;
+const MAX_INSIDE_COUNT = 4;
+
+/** A line never rescales the chart. Of the lines outside `[min, max]`, only the nearest on each side is kept. */
+export function groupReferenceLines(
+  lines: readonly ReferenceLine[],
+  [min, max]: Interval,
+): ReferenceLineGroups {
+  const getDistance = (line: ReferenceLine) => Math.abs(line.value - (min + max) / 2);
+  return {
+    inside: lines
+      .filter(({ value }) => value >= min && value <= max)
+      .sort((first, second) => getDistance(first) - getDistance(second))
+      .slice(0, MAX_INSIDE_COUNT),
+    above: least(
+      lines.filter(({ value }) => value > max),
+      (line) => line.value,
+    ),
+    below: greatest(
+      lines.filter(({ value }) => value < min),
+      (line) => line.value,
+    ),
+  };
+}
+
+/** Shrinks `[top, bottom]` by one label row at each edge that has a line beyond it. */
+export function reserveLabelRows({ above, below }: ReferenceLineGroups, [top, bottom]: Interval): Interval {
+  return [top + (above ? REFERENCE_LABEL_HEIGHT : 0), bottom - (below ? REFERENCE_LABEL_HEIGHT : 0)];
+}
+
+/** The side on which a label at `labelTop` covers fewer marks. It never covers the last one, the live price. */
+function chooseLabelSide(labelTop: number, { marks, width }: PlotLayout): LabelSide {
+  const rowMarks = marks.filter(
+    ({ top, bottom }) => bottom >= labelTop && top <= labelTop + REFERENCE_LABEL_HEIGHT,
+  );
+  if (rowMarks.at(-1) === marks.at(-1)) return 'left';
+  const leftCount = rowMarks.filter(({ x }) => x <= ESTIMATED_LABEL_WIDTH).length;
+  const rightCount = rowMarks.filter(({ x }) => x >= width - ESTIMATED_LABEL_WIDTH).length;
+  return rightCount < leftCount ? 'right' : 'left';
+}
+
+/** Positions lines that are inside the plot, and moves their labels apart so that none overlap. */
 export function positionReferenceLines(
   lines: readonly ReferenceLine[],
-  scaleY: Scale,
-  [top, bottom]: Interval,
+  layout: PlotLayout,
 ): PositionedReferenceLine[] {
-  const middleY = (top + bottom) / 2;
-  const nearestLines = lines
-    .map((line) => ({ ...line, y: scaleY(line.value) }))
-    .sort((first, second) => Math.abs(first.y - middleY) - Math.abs(second.y - middleY))
-    .slice(0, MAX_LABEL_COUNT)
-    .sort((first, second) => first.y - second.y);
-
+  const [top, bottom] = layout.yBounds;
   let minLabelTop = top;
-  return nearestLines.map((line, index) => {
-    const maxLabelTop = bottom - (nearestLines.length - index) * REFERENCE_LABEL_HEIGHT;
-    const labelTop = Math.min(maxLabelTop, Math.max(minLabelTop, line.y - REFERENCE_LABEL_HEIGHT / 2));
-    minLabelTop = labelTop + REFERENCE_LABEL_HEIGHT;
-    if (line.y < top) return { ...line, labelTop, location: 'above' };
-    return { ...line, labelTop, location: line.y > bottom ? 'below' : 'inside' };
-  });
+  return lines
+    .map((line) => ({ ...line, y: layout.scaleY(line.value) }))
+    .sort((first, second) => first.y - second.y)
+    .map((line, index) => {
+      const maxLabelTop = bottom - (lines.length - index) * REFERENCE_LABEL_HEIGHT;
+      const labelTop = Math.min(maxLabelTop, Math.max(minLabelTop, line.y - REFERENCE_LABEL_HEIGHT / 2));
+      minLabelTop = labelTop + REFERENCE_LABEL_HEIGHT;
+      return { ...line, labelTop, labelSide: chooseLabelSide(labelTop, layout) };
+    });
 }

@@ -51,7 +51,8 @@ async function startScrub() {
 
 it('offers the coin list instead of Retry for an unknown coin', async () => {
   await renderScreen(CoinDetailScreen, { device: createDevice(), params: { coinId: 'unknown-coin' } });
-  await screen.findByRole('button', { name: 'Show all coins' });
+  await screen.findByText('Coin not found');
+  expect(screen.getByRole('button', { name: 'Show all coins' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
@@ -62,10 +63,20 @@ describe('the chart', () => {
   });
 
   it('has a text summary', async () => {
-    await openCoin();
+    await openCoin({ device: createDevice({ statistics: { low24hUsd: '45000', high24hUsd: '65000' } }) });
     expect(await screen.findByTestId('coin-chart')).toHaveAccessibleName(
       'Bitcoin price chart. Past day: from $50,000.00 to $60,000.00, high $65,000.00, low $45,000.00.',
     );
+  });
+
+  it('labels the same low as a line, as candles and in the 24-hour range', async () => {
+    await openCoin({ device: createDevice({ statistics: { low24hUsd: '44000' } }) });
+    await selectRange('Past month');
+    await layOutChart();
+    expect(screen.getAllByText('$44,000.00')).toHaveLength(2);
+    await pressButton('Show candles');
+    await layOutChart();
+    expect(screen.getAllByText('$44,000.00')).toHaveLength(2);
   });
 
   it('names the start of a history that is shorter than the range', async () => {
@@ -216,7 +227,14 @@ describe('the converter', () => {
   it('converts a quantity to USD', async () => {
     await openCoin();
     typeText('Amount in BTC', '0,5');
-    expect(screen.getByLabelText('Value in USD')).toHaveDisplayValue('30000');
+    expect(screen.getByLabelText('Value in USD')).toHaveDisplayValue('30,000');
+  });
+
+  it('leaves a result ungrouped when the phone would read the grouped text differently', async () => {
+    const device = createDevice();
+    device.services.locale.getNumberSeparators = () => ({ decimalSeparator: ',', groupingSeparator: '.' });
+    await openCoin({ device });
+    expect(screen.getByLabelText('Value in USD')).toHaveDisplayValue('60000');
   });
 
   it('converts USD to a quantity', async () => {

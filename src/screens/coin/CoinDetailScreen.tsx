@@ -45,13 +45,14 @@ export function CoinDetailScreen({ route, navigation }: RootScreenProps<'CoinDet
 
   function renderPlaceholder() {
     if (!loadError) return <CoinSkeleton />;
-    const errorMessage = translateError(loadError, t);
-    if (!isRefusalError(loadError)) return <ErrorState message={errorMessage} onRetry={refetch} />;
+    if (!isRefusalError(loadError))
+      return <ErrorState message={translateError(loadError, t)} onRetry={refetch} />;
     const openMarketsTab = () => navigation.popTo('Tabs', { screen: 'Markets' });
     return (
       <EmptyNotice
         icon={SearchX}
-        title={errorMessage}
+        title={t('coin.notFound.title')}
+        message={t('coin.notFound.message')}
         action={{ label: t('markets.emptyTab.action'), onPress: openMarketsTab }}
       />
     );
