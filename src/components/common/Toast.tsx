@@ -63,7 +63,10 @@ function ToastCard({
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { message: ToastCard };
+// The library calls each entry as a plain function, so the card's hooks need an element of their own.
+const TOAST_CONFIG: ToastConfig = {
+  message: (params: ToastConfigParams<ToastContent>) => <ToastCard {...params} />,
+};
 
 /** Renders the toasts of `showToast`. Mount it once, after everything it must cover. */
 export function ToastHost() {
