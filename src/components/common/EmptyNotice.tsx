@@ -41,7 +41,7 @@ export function EmptyNotice({
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText color="textSecondary" align="center" style={styles.text}>
+        <AppText color="textSecondary" align="center" style={styles.message}>
           {message}
         </AppText>
       )}
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   disc: { padding: spacing.xl, borderRadius: radii.pill },
   compactDisc: { padding: spacing.md },
   text: { maxWidth: '100%' },
+  message: { width: '100%', maxWidth: 280 },
   action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });

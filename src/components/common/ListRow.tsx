@@ -22,7 +22,7 @@ type ListRowProps = {
   /** Rendered outside the pressable area, so it can be a control such as a `Switch`. */
   trailing?: ReactNode;
   hasChevron?: boolean;
-  /** Shows a check mark. */
+  /** Shows a check mark. `false` keeps its space beside a `value`, so that the values of a list align. */
   isSelected?: boolean;
   hasDivider?: boolean;
   onPress?: () => void;
@@ -62,6 +62,7 @@ export function ListRow(props: ListRowProps) {
         </View>
       )}
       {props.isSelected && <Check color={colors.accent} size={sizes.icon} />}
+      {props.isSelected === false && value !== undefined && <View style={styles.checkSpacer} />}
       {props.hasChevron && <ChevronRight color={colors.textTertiary} size={sizes.icon} />}
     </>
   );
@@ -98,5 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
+  checkSpacer: { width: sizes.icon },
   values: { maxWidth: '55%', gap: 2 },
 });

@@ -1,4 +1,12 @@
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -10,16 +18,28 @@ type TextTabsProps<Value extends string> = {
   contentStyle?: StyleProp<ViewStyle>;
 };
 
-/** Underlined text tabs, which scroll sideways when their labels do not fit. */
+/** Underlined text tabs, which scroll sideways when their labels do not fit and keep the selected one in view. */
 export function TextTabs<Value extends string>({
   options,
   value,
   onChange,
   contentStyle,
 }: TextTabsProps<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const [tabCenters, setTabCenters] = useState<Partial<Record<Value, number>>>({});
+  const selectedCenter = tabCenters[value];
+  const scrollToSelectedTab = useCallback(() => {
+    if (selectedCenter !== undefined)
+      scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2), animated: false });
+  }, [selectedCenter, width]);
+  useEffect(scrollToSelectedTab, [scrollToSelectedTab]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
+      onContentSizeChange={scrollToSelectedTab}
       role="tablist"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -35,6 +55,9 @@ export function TextTabs<Value extends string>({
             accessibilityLabel={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setTabCenters((centers) => ({ ...centers, [option.value]: layout.x + layout.width / 2 }))
+            }
             style={styles.tab}
           >
             <View style={styles.labelBox}>
