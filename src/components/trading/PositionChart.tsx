@@ -1,6 +1,8 @@
-import { useState } from 'react';
 import { millisecondsInDay } from 'date-fns/constants';
+import { useState } from 'react';
+import { useGetCoinQuery } from '../../api/coinApi';
 import type { ChartRange, MockTrade } from '../../api/generated';
+import { updateStatistics } from '../../domain/markets/liveStatistics';
 import { getHoldMs } from '../../domain/trading/valuation';
 import { useServerClock } from '../../store/hooks';
 import { useCoin, useQuotedAt } from '../../store/market';
@@ -18,7 +20,10 @@ export function PositionChart({ position }: { position: MockTrade }) {
   const getServerTimeMs = useServerClock();
   const coin = useCoin(position.coinId);
   const updatedAt = useQuotedAt(position.coinId);
+  const { currentData: detail } = useGetCoinQuery(position.coinId);
   const [range, setRange] = useState(() => selectCoveringRange(getHoldMs(position, getServerTimeMs())));
   if (!coin || updatedAt === null) return null;
-  return <CoinChartSection coin={{ ...coin, updatedAt }} range={range} onRangeChange={setRange} />;
+  const quote = { ...coin, updatedAt };
+  const statistics = detail && updateStatistics(detail, quote);
+  return <CoinChartSection coin={quote} statistics={statistics} range={range} onRangeChange={setRange} />;
 }
