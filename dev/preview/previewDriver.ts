@@ -11,11 +11,26 @@ import { openLink } from '../services/links';
 import { updateSimulatedDevice } from '../services/simulatedDevice';
 import { findTextDefects } from './textAudit/findTextDefects';
 
+const MAX_AUDIT_COUNT = 10;
+const AUDIT_INTERVAL_MS = 200;
+
 /** An onLayout handler needs one frame to run and another to render its result. */
 async function waitForLayout() {
   await document.fonts.ready;
   await new Promise(requestAnimationFrame);
   await new Promise(requestAnimationFrame);
+}
+
+/** A layout can take further passes after a resize, so only the defects that outlast MAX_AUDIT_COUNT audits count. */
+async function findLastingTextDefects(language: Language) {
+  await waitForLayout();
+  let defects = findTextDefects(language);
+  for (let auditCount = 1; auditCount < MAX_AUDIT_COUNT && defects.length > 0; auditCount += 1) {
+    await new Promise((resolve) => setTimeout(resolve, AUDIT_INTERVAL_MS));
+    await waitForLayout();
+    defects = findTextDefects(language);
+  }
+  return defects;
 }
 
 /** A tab with a new key is unmounted until its next visit. */
@@ -49,10 +64,9 @@ export function createPreviewDriver(store: AppStore) {
     openLink,
     unmountCoveredScreens,
     updateSimulatedDevice,
-    async auditText(language: Language) {
+    auditText(language: Language) {
       store.dispatch(languageChanged(language));
-      await waitForLayout();
-      return findTextDefects(language);
+      return findLastingTextDefects(language);
     },
     async waitForImages() {
       await Promise.allSettled([...document.images].map((image) => image.decode()));
