@@ -68,7 +68,7 @@ export const scenes: Scenes = {
   overview: (app) => openDemoAccount(app),
   async buy(app) {
     await openDemoAccount(app, { coinId: 'solana' });
-    await pressButton(app, '25%');
+    await pressButton(app, /^25%$/);
   },
   async insufficientBalance(app) {
     await openNewAccount(app);
