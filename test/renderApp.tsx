@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { act, render, waitFor } from '@testing-library/react-native';
 import { PaperwickApp } from '../src/app/PaperwickApp';
-import { navigationRef } from '../src/navigation/routes';
+import { navigationRef } from '../src/routes/routes';
 import { createFakeDevice, flushPromises } from './fakeDevice';
 
 export async function navigate(name: string, params?: object) {

@@ -5,7 +5,7 @@ import { act, render } from '@testing-library/react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LanguageProvider } from '../src/app/LanguageProvider';
-import { ServicesContext } from '../src/app/useServices';
+import { ServicesContext } from '../src/services/useServices';
 import { ToastHost } from '../src/components/common';
 import { createFakeDevice, flushPromises } from './fakeDevice';
 

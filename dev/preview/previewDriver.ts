@@ -1,8 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
-import { api } from '../../src/api/api';
+import { api } from '../../src/store/api/api';
 import type { Session } from '../../src/api/generated';
 import type { Language } from '../../src/i18n/languages';
-import { navigationRef } from '../../src/navigation/routes';
+import { navigationRef } from '../../src/routes/routes';
 import type { AppStore } from '../../src/store/createStore';
 import { refreshMarket } from '../../src/store/market';
 import { languageChanged, onboardingCompleted } from '../../src/store/preferencesSlice';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
-import type { DatePickerProps } from '../../src/app/PlatformServices';
+import type { DatePickerProps } from '../../src/services/PlatformServices';
 
 const showAsModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
 

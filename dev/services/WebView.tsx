@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { WebViewProps } from '../../src/app/PlatformServices';
+import type { WebViewProps } from '../../src/services/PlatformServices';
 import { readSimulatedDevice } from './simulatedDevice';
 
 /** Unlike a phone's web view, a frame stays blank for a site that forbids framing. */

@@ -1,5 +1,5 @@
 import { version } from '../../package.json';
-import type { DeviceLocale, PlatformServices } from '../../src/app/PlatformServices';
+import type { DeviceLocale, PlatformServices } from '../../src/services/PlatformServices';
 import { DatePicker } from './DatePicker';
 import { documentPicker, sharing } from './files';
 import { links } from './links';

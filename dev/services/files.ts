@@ -1,5 +1,5 @@
-import type { DocumentPicker, PickedDocument, Sharing } from '../../src/app/PlatformServices';
-import { readBlobAsBase64 } from '../../src/app/readBlobAsBase64';
+import type { DocumentPicker, PickedDocument, Sharing } from '../../src/services/PlatformServices';
+import { readBlobAsBase64 } from '../../src/services/readBlobAsBase64';
 
 function toPickedDocument(file: File): PickedDocument {
   return { name: file.name, sizeBytes: file.size, readBase64: () => readBlobAsBase64(file) };

@@ -1,4 +1,4 @@
-import type { Links } from '../../src/app/PlatformServices';
+import type { Links } from '../../src/services/PlatformServices';
 import { updateSimulatedDevice } from './simulatedDevice';
 
 const CHANNEL_NAME = 'deepLinks';

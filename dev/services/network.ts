@@ -1,5 +1,5 @@
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
-import type { Connectivity } from '../../src/app/PlatformServices';
+import type { Connectivity } from '../../src/services/PlatformServices';
 import { readSimulatedDevice, subscribeToSimulatedDevice } from './simulatedDevice';
 
 const xhrAdapter = axios.getAdapter('xhr');

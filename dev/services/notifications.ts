@@ -1,4 +1,4 @@
-import type { LocalNotification, Notifications } from '../../src/app/PlatformServices';
+import type { LocalNotification, Notifications } from '../../src/services/PlatformServices';
 import { openLink } from './links';
 import { readSimulatedDevice, updateSimulatedDevice } from './simulatedDevice';
 

@@ -1,4 +1,4 @@
-import type { NotificationPermission, Unsubscribe } from '../../src/app/PlatformServices';
+import type { NotificationPermission, Unsubscribe } from '../../src/services/PlatformServices';
 
 const STORAGE_KEY = 'simulatedDevice';
 

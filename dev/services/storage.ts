@@ -1,4 +1,4 @@
-import type { Keychain, KeyValueStorage } from '../../src/app/PlatformServices';
+import type { Keychain, KeyValueStorage } from '../../src/services/PlatformServices';
 
 const KEYCHAIN_KEY = 'keychain';
 const APP_KEY_PREFIX = 'app:';

@@ -1,8 +1,6 @@
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
-import type { PlatformServices } from '../app/PlatformServices';
-import type { AppStore } from '../store/createStore';
-import { serverTimeReceived } from '../store/deviceSlice';
+import type { PlatformServices } from '../services/PlatformServices';
 import { createClientError, type ApiError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -24,8 +22,17 @@ function toTransportError(error: unknown): ApiError {
   return createClientError(isTimeout ? 'timeout' : 'network_error');
 }
 
+interface HttpClientOptions {
+  getLanguage(): string;
+  /** Receives the `Date` header of each response. */
+  onServerTime(serverTimeMs: number): void;
+}
+
 /** The client sends one request and never rejects. */
-export function createHttpClient(services: PlatformServices, store: AppStore): HttpClient {
+export function createHttpClient(
+  services: PlatformServices,
+  { getLanguage, onServerTime }: HttpClientOptions,
+): HttpClient {
   const client = axios.create({
     baseURL: services.apiUrl,
     adapter: services.httpAdapter,
@@ -40,13 +47,12 @@ export function createHttpClient(services: PlatformServices, store: AppStore): H
         ...request,
         headers: {
           ...request.headers,
-          'Accept-Language': store.getState().preferences.language,
+          'Accept-Language': getLanguage(),
           Authorization: accessToken && `Bearer ${accessToken}`,
         },
       });
       const serverTimeMs = Date.parse(String(headers.date));
-      if (!Number.isNaN(serverTimeMs))
-        store.dispatch(serverTimeReceived({ serverTimeMs, deviceTimeMs: Date.now() }));
+      if (!Number.isNaN(serverTimeMs)) onServerTime(serverTimeMs);
       if (status < 300) return { data };
       const errorBody = errorBodySchema.safeParse(data).data;
       // Another body comes from a proxy or a captive portal, so its status says nothing about the request.

@@ -3,10 +3,10 @@ import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { api } from '../api/api';
+import { api } from '../store/api/api';
 import { EmptyNotice, ScreenContainer } from '../components/common';
 import { useAppDispatch } from '../store/hooks';
-import { useServices } from './useServices';
+import { useServices } from '../services/useServices';
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { SheetProvider, ToastHost } from '../components/common';
 import { CelebrationHost } from '../components/progress/CelebrationHost';
 import { navigationTheme } from '../navigation/navigationTheme';
 import { RootNavigator } from '../navigation/RootNavigator';
-import { navigationRef } from '../navigation/routes';
+import { navigationRef } from '../routes/routes';
 import { useAppSelector } from '../store/hooks';
 import { SignedInEffects } from './SignedInEffects';
 

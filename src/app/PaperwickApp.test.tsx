@@ -4,7 +4,7 @@ import { createFakeDevice } from '../../test/fakeDevice';
 import { pressButton } from '../../test/interactions';
 import { getCurrentRoute, navigate, renderApp } from '../../test/renderApp';
 import { showToast } from '../components/common';
-import { navigationRef } from '../navigation/routes';
+import { navigationRef } from '../routes/routes';
 import { onboardingCompleted } from '../store/preferencesSlice';
 import { endSession, startSession } from '../store/session/sessionThunks';
 

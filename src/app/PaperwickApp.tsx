@@ -9,8 +9,8 @@ import { colors } from '../theme';
 import { CrashBoundary } from './CrashBoundary';
 import { LanguageProvider } from './LanguageProvider';
 import { NavigationRoot } from './NavigationRoot';
-import type { DeepLinkSource, PlatformServices } from './PlatformServices';
-import { ServicesContext } from './useServices';
+import type { DeepLinkSource, PlatformServices } from '../services/PlatformServices';
+import { ServicesContext } from '../services/useServices';
 
 async function loadStoreWithLaunchUrl(services: PlatformServices): Promise<AppStore> {
   // A rejection must not keep the app on its splash screen.

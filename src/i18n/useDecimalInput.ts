@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../app/useServices';
+import { useServices } from '../services/useServices';
 import { CONVENTIONS } from './conventions';
 import { formatDecimalInput, parseDecimalInput, type DecimalInput } from './decimalInput';
 import type { Numeric } from './digits';

@@ -24,7 +24,7 @@ import { PastReviewsScreen } from '../screens/trading/PastReviewsScreen';
 import { PositionScreen } from '../screens/trading/PositionScreen';
 import { TradeFeedbackScreen } from '../screens/trading/TradeFeedbackScreen';
 import { useAppSelector } from '../store/hooks';
-import type { RootRouteParams } from './routes';
+import type { RootRouteParams } from '../routes/routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRouteParams>();

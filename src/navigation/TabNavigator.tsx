@@ -5,7 +5,7 @@ import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
 import { MockTradingScreen } from '../screens/trading/MockTradingScreen';
 import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
-import type { TabRouteParams } from './routes';
+import type { TabRouteParams } from '../routes/routes';
 import { TabBar } from './TabBar';
 import { useDeepLinks } from './useDeepLinks';
 import { useSignInAfterExpiry } from './useSignInAfterExpiry';

@@ -1,5 +1,5 @@
 import { getStateFromPath, type PathConfigMap } from '@react-navigation/native';
-import type { RootRouteParams } from './routes';
+import type { RootRouteParams } from '../routes/routes';
 
 const URL_PREFIX = 'paperwick://';
 

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import type { DatePickerProps } from '../app/PlatformServices';
+import type { DatePickerProps } from '../services/PlatformServices';
 import { Button, Sheet } from '../components/common';
 import { colors } from '../theme';
 

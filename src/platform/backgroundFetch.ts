@@ -1,5 +1,5 @@
 import NativeBackgroundFetch from 'react-native-background-fetch';
-import type { BackgroundFetch, CrashReporter } from '../app/PlatformServices';
+import type { BackgroundFetch, CrashReporter } from '../services/PlatformServices';
 
 const MINIMUM_INTERVAL_MINUTES = 15;
 

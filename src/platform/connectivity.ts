@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import type { Connectivity } from '../app/PlatformServices';
+import type { Connectivity } from '../services/PlatformServices';
 
 export function createConnectivity(): Connectivity {
   // NetInfo's reachability test would poll a third party's URL. A failed API request already reveals the same.

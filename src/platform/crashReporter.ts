@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/react-native';
-import type { CrashReporter } from '../app/PlatformServices';
+import type { CrashReporter } from '../services/PlatformServices';
 
 /** An email, a token or link code, or a number, which could be a holding. */
 const SENSITIVE_TEXT = /\S+@\S+|[\w.-]{32,}|\d[\d.,]*/g;

@@ -1,6 +1,6 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
-import type { DocumentPicker } from '../app/PlatformServices';
-import { readBlobAsBase64 } from '../app/readBlobAsBase64';
+import type { DocumentPicker } from '../services/PlatformServices';
+import { readBlobAsBase64 } from '../services/readBlobAsBase64';
 
 /** React Native's fetch reads both file:// (iOS) and content:// (Android) URIs. */
 async function readUriAsBase64(uri: string): Promise<string> {

@@ -1,5 +1,5 @@
 import { trigger } from 'react-native-haptic-feedback';
-import type { Haptics } from '../app/PlatformServices';
+import type { Haptics } from '../services/PlatformServices';
 
 const NATIVE_EFFECTS = {
   selection: 'selection',

@@ -5,7 +5,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { Keychain } from '../app/PlatformServices';
+import type { Keychain } from '../services/PlatformServices';
 
 const SERVICE = 'app.paperwick.session';
 

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import type { Links } from '../app/PlatformServices';
+import type { Links } from '../services/PlatformServices';
 
 export const links: Links = {
   getInitialUrl: () => Linking.getInitialURL(),

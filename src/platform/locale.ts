@@ -1,5 +1,5 @@
 import { getLocales, getNumberFormatSettings, getTimeZone } from 'react-native-localize';
-import type { DeviceLocale } from '../app/PlatformServices';
+import type { DeviceLocale } from '../services/PlatformServices';
 
 export const locale: DeviceLocale = {
   getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),

@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import BootSplash from 'react-native-bootsplash';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import type { PlatformServices } from '../app/PlatformServices';
+import type { PlatformServices } from '../services/PlatformServices';
 import { createBackgroundFetch } from './backgroundFetch';
 import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';

@@ -14,7 +14,7 @@ import type {
   LocalNotification,
   NotificationPermission,
   Notifications,
-} from '../app/PlatformServices';
+} from '../services/PlatformServices';
 import { colors } from '../theme';
 
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
-import type { Sharing } from '../app/PlatformServices';
-import { readBlobAsBase64 } from '../app/readBlobAsBase64';
+import type { Sharing } from '../services/PlatformServices';
+import { readBlobAsBase64 } from '../services/readBlobAsBase64';
 
 const CSV_TYPE = 'text/csv';
 

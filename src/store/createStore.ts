@@ -5,10 +5,11 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { api } from '../api/api';
+import { api } from './api/api';
 import { createHttpClient } from '../api/httpClient';
-import { createSessionClient, type SessionClient } from '../api/sessionClient';
-import type { PlatformServices } from '../app/PlatformServices';
+import { createSessionClient, type SessionClient } from './api/sessionClient';
+import type { PlatformServices } from '../services/PlatformServices';
+import { serverTimeReceived } from './deviceSlice';
 import { loadState } from './persistence/loadState';
 import { persistChanges } from './persistence/persistChanges';
 import { rootReducer, type RootState } from './rootReducer';
@@ -40,7 +41,12 @@ async function createStore(services: PlatformServices): Promise<AppStore> {
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
-  const sessionClient = createSessionClient(createHttpClient(services, store), store);
+  const httpClient = createHttpClient(services, {
+    getLanguage: () => store.getState().preferences.language,
+    onServerTime: (serverTimeMs) =>
+      store.dispatch(serverTimeReceived({ serverTimeMs, deviceTimeMs: Date.now() })),
+  });
+  const sessionClient = createSessionClient(httpClient, store);
   persistChanges(store, services);
   subscribeToDevice(store, services);
   return store;

@@ -1,5 +1,5 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
-import { api } from '../api/api';
+import { api } from './api/api';
 import { notificationDeliverySlice } from './alerts/notificationDeliverySlice';
 import { chartSettingsSlice } from './coin/chartSettingsSlice';
 import { deviceSlice } from './deviceSlice';

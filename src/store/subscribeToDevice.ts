@@ -1,6 +1,6 @@
 import { AppState, type AppStateStatus } from 'react-native';
-import { api } from '../api/api';
-import type { PlatformServices } from '../app/PlatformServices';
+import { api } from './api/api';
+import type { PlatformServices } from '../services/PlatformServices';
 import type { AppStore } from './createStore';
 import { connectivityChanged, foregroundChanged, pendingUrlChanged } from './deviceSlice';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
-import { useListNotificationsInfiniteQuery } from '../../api/alertsApi';
+import { useListNotificationsInfiniteQuery } from '../../store/api/alertsApi';
 import { useCurrentUser } from '../../store/hooks';
 import { HeaderAction } from '../common';
 

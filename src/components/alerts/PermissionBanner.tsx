@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../app/useServices';
+import { useServices } from '../../services/useServices';
 import type { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
 import { Banner } from '../common';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useServices } from '../../app/useServices';
+import { useServices } from '../../services/useServices';
 import { findNearestIndex } from '../../domain/chart/scales';
 import { colors, withOpacity } from '../../theme';
 import type { Scrub } from './useScrub';

@@ -4,7 +4,7 @@ import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useRequireAccount } from '../auth/useRequireAccount';
 import { spacing } from '../../theme';
 import { Button, StickyFooter, useIsNarrowLayout } from '../common';
 

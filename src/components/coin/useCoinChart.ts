@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useGetCoinChartQuery } from '../../api/coinApi';
+import { useGetCoinChartQuery } from '../../store/api/coinApi';
 import type { Candle, ChartRange, Coin, CoinChart } from '../../api/generated';
 import type { ChartCandle } from '../../domain/chart/candleGeometry';
 import { appendLivePoint, applyLiveQuote } from '../../domain/chart/liveSeries';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useIsScreenLive } from '../../navigation/useIsScreenLive';
+import { useIsScreenLive } from '../../store/useIsScreenLive';
 
 const PENDING_HISTORY_INTERVAL_MS = 10_000;
 const REFRESH_INTERVAL_MS = 120_000;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/apiError';
-import type { PagedList } from '../../api/usePagedList';
+import type { PagedList } from '../../store/api/usePagedList';
 import { ErrorState } from './ErrorState';
 import { SkeletonGroup, SkeletonRows } from './Skeleton';
 

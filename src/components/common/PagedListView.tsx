@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { PagedList } from '../../api/usePagedList';
+import type { PagedList } from '../../store/api/usePagedList';
 import { spacing } from '../../theme';
 import { PageStatus } from './PageStatus';
 import { PullToRefresh } from './PullToRefresh';

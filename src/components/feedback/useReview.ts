@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetFeedbackQuery, useRequestFeedbackMutation } from '../../api/feedbackApi';
+import { useGetFeedbackQuery, useRequestFeedbackMutation } from '../../store/api/feedbackApi';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
-import type { RootRouteParams } from '../../navigation/routes';
+import type { RootRouteParams } from '../../routes/routes';
 import { useOnlineGuard } from '../common';
 
 /** Loads the past review `feedbackId`, or without one requests a new review of `tradeIds`. */

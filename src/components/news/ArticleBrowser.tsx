@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NewsItem } from '../../api/generated';
-import { useRecordArticleOpenedMutation } from '../../api/newsApi';
+import { useRecordArticleOpenedMutation } from '../../store/api/newsApi';
 import { getDomain } from '../../domain/news/getDomain';
 import { listStoryArticles } from '../../domain/news/stories';
 import { useAppDispatch, useCurrentUser, useIsOnline } from '../../store/hooks';

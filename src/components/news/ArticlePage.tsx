@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NewsItem } from '../../api/generated';
-import { useServices } from '../../app/useServices';
+import { useServices } from '../../services/useServices';
 import { useIsOnline } from '../../store/hooks';
 import { colors } from '../../theme';
 import { AppText, Card, EmptyNotice, ScreenScroll } from '../common';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useGetLatestNewsQuery } from '../../api/newsApi';
+import { useGetLatestNewsQuery } from '../../store/api/newsApi';
 import { useServerMinute } from '../../store/useServerMinute';
 import { SectionError } from '../coin/SectionError';
 import { EmptyNotice, SectionHeader, TextButton } from '../common';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useRequireAccount } from '../auth/useRequireAccount';
 import { useCurrentUser } from '../../store/hooks';
 import { EmptyNotice, GuestState, ScreenScroll } from '../common';
 

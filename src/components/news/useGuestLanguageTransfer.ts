@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useLazyGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
+import { useLazyGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../store/api/newsApi';
 import { useAppDispatch, useAppSelector, useCurrentUser, useIsOnline } from '../../store/hooks';
 import { guestLanguagesChanged } from '../../store/news/newsSlice';
 

@@ -5,10 +5,10 @@ import {
   useGetLatestNewsQuery,
   useGetNewsFeedInfiniteQuery,
   type NewsFilter,
-} from '../../api/newsApi';
-import { usePagedList } from '../../api/usePagedList';
+} from '../../store/api/newsApi';
+import { usePagedList } from '../../store/api/usePagedList';
 import { hasNewStories, orderStories } from '../../domain/news/stories';
-import { useIsScreenLive } from '../../navigation/useIsScreenLive';
+import { useIsScreenLive } from '../../store/useIsScreenLive';
 import { useIsOnline } from '../../store/hooks';
 
 const NEW_STORY_CHECK_INTERVAL_MS = 60_000;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
+import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../store/api/newsApi';
 import type { Language } from '../../i18n/languages';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
 import { useAppDispatch, useAppSelector, useCurrentUser } from '../../store/hooks';

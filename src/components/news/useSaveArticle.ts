@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { NewsItem } from '../../api/generated';
-import { useSetArticleSavedMutation } from '../../api/newsApi';
-import { useServices } from '../../app/useServices';
-import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useSetArticleSavedMutation } from '../../store/api/newsApi';
+import { useServices } from '../../services/useServices';
+import { useRequireAccount } from '../auth/useRequireAccount';
 import { showErrorToast, showToast, useOnlineGuard } from '../common';
 
 /** Returns a function that saves an article or removes it from the saved ones, with Undo. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { NewsItem } from '../../api/generated';
-import { newsApi } from '../../api/newsApi';
+import { newsApi } from '../../store/api/newsApi';
 import { getReadKey, isStillBreaking } from '../../domain/news/stories';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useAgeFormatter } from './useAgeFormatter';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../app/useServices';
+import { useServices } from '../../services/useServices';
 import { calculateAllocation } from '../../domain/portfolio/allocation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { colors, radii, seriesColors, spacing } from '../../theme';

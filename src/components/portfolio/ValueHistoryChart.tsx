@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { translateError } from '../../api/apiError';
 import type { ChartRange } from '../../api/generated';
-import { useGetPortfolioHistoryQuery } from '../../api/portfolioApi';
+import { useGetPortfolioHistoryQuery } from '../../store/api/portfolioApi';
 import { useIsForeground } from '../../store/hooks';
 import { useCoins } from '../../store/market';
 import { spacing } from '../../theme';

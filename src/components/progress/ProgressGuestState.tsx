@@ -2,7 +2,7 @@ import Award from 'lucide-react-native/icons/award';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useRequireAccount } from '../auth/useRequireAccount';
 import { GuestState } from '../common';
 
 export function ProgressGuestState() {

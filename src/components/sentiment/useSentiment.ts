@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useGetSentimentQuery } from '../../api/sentimentApi';
+import { useGetSentimentQuery } from '../../store/api/sentimentApi';
 
 // The index changes hourly, but the market totals beside it follow every snapshot.
 const POLLING_INTERVAL_MS = 120_000;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { MockAccount, MockTrade } from '../../api/generated';
-import { usePagedList } from '../../api/usePagedList';
+import { usePagedList } from '../../store/api/usePagedList';
 import type { OrderSide } from '../../domain/trading/orderSize';
 import { spacing } from '../../theme';
 import { AppText, EmptyNotice, PageStatus, PullToRefresh, RecyclingList, useBottomPadding } from '../common';

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { useState } from 'react';
-import { useGetCoinQuery } from '../../api/coinApi';
+import { useGetCoinQuery } from '../../store/api/coinApi';
 import type { ChartRange, MockTrade } from '../../api/generated';
 import { updateStatistics } from '../../domain/markets/liveStatistics';
 import { getHoldMs } from '../../domain/trading/valuation';

@@ -6,7 +6,7 @@ import { addHours } from 'date-fns/addHours';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
-import { useResetMockAccountMutation } from '../../api/tradingApi';
+import { useResetMockAccountMutation } from '../../store/api/tradingApi';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServerClock } from '../../store/hooks';
 import {

@@ -5,7 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
-import { useGetProgressQuery } from '../../api/progressApi';
+import { useGetProgressQuery } from '../../store/api/progressApi';
 import { spacing } from '../../theme';
 import { Chip, TextButton, TextTabs } from '../common';
 import { useStartReview } from '../feedback/useStartReview';

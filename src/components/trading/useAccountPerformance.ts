@@ -1,5 +1,5 @@
 import type { MockAccount } from '../../api/generated';
-import { useGetEquityCurveQuery } from '../../api/tradingApi';
+import { useGetEquityCurveQuery } from '../../store/api/tradingApi';
 import { appendLivePoint } from '../../domain/chart/liveSeries';
 import { compareWithBitcoin } from '../../domain/trading/valuation';
 import { useServerClock } from '../../store/hooks';

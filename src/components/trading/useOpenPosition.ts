@@ -1,5 +1,5 @@
 import type { MockTrade } from '../../api/generated';
-import { useGetMockAccountQuery } from '../../api/tradingApi';
+import { useGetMockAccountQuery } from '../../store/api/tradingApi';
 import { useCurrentUser } from '../../store/hooks';
 
 /** The user's open mock position in a coin; undefined for a guest. */

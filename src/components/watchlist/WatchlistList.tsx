@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useServices } from '../../app/useServices';
+import { useServices } from '../../services/useServices';
 import { sizes, spacing } from '../../theme';
 import { AppText, PullToRefresh, TextButton, useBottomPadding } from '../common';
 import { StalePricesBanner } from '../markets/StalePricesBanner';

@@ -1,6 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useRequireAccount } from '../auth/useRequireAccount';
 import { useAppSelector } from '../../store/hooks';
 import { useCoin } from '../../store/market';
 import { selectIsCoinWatched } from '../../store/watchlist/selectors';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../app/useServices';
+import { useServices } from '../../services/useServices';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
 import { selectIsCoinWatched, selectWatchedCoinIds } from '../../store/watchlist/selectors';
 import type { WatchlistOperation } from '../../store/writeQueue/queuedWrite';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { alertsApi } from '../../api/alertsApi';
+import { alertsApi } from '../../store/api/alertsApi';
 import { AlertCoinField } from '../../components/alerts/AlertCoinField';
 import { AlertSummary } from '../../components/alerts/AlertSummary';
 import {
@@ -22,7 +22,7 @@ import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { calculatePresetTarget } from '../../domain/alertTargets';
 import { useDecimalInput } from '../../i18n/useDecimalInput';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { useLiveQuotes } from '../../store/market';
 import { spacing } from '../../theme';
 import { useAlertForm } from './useAlertForm';

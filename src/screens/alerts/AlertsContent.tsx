@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useListAlertsQuery, useSaveAlertMutation } from '../../api/alertsApi';
+import { useListAlertsQuery, useSaveAlertMutation } from '../../store/api/alertsApi';
 import { translateError } from '../../api/apiError';
-import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../api/newsApi';
+import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../store/api/newsApi';
 import { BreakingNewsCard } from '../../components/alerts/BreakingNewsCard';
 import { PermissionBanner } from '../../components/alerts/PermissionBanner';
 import {

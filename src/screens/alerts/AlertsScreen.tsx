@@ -3,7 +3,7 @@ import Target from 'lucide-react-native/icons/target';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { GuestState, ScreenContainer, StackHeader } from '../../components/common';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { useCurrentUser } from '../../store/hooks';
 import { AlertsContent } from './AlertsContent';
 

@@ -1,7 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useListNotificationsInfiniteQuery, useMarkNotificationsReadMutation } from '../../api/alertsApi';
-import { usePagedList } from '../../api/usePagedList';
+import {
+  useListNotificationsInfiniteQuery,
+  useMarkNotificationsReadMutation,
+} from '../../store/api/alertsApi';
+import { usePagedList } from '../../store/api/usePagedList';
 import { useIsForeground } from '../../store/hooks';
 
 /** The user's notifications, newest first. They are marked as read while the calling screen is in view. */

@@ -10,7 +10,7 @@ import {
   showToast,
   StackHeader,
 } from '../../components/common';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { useCurrentUser } from '../../store/hooks';
 import { useSendLink } from './useSendLink';
 

@@ -13,7 +13,7 @@ import {
   ScreenScroll,
   StackHeader,
 } from '../../components/common';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { signOut } from '../../store/accounts/signOut';
 import { pendingUrlChanged } from '../../store/deviceSlice';
 import { useAppDispatch, useCurrentUser } from '../../store/hooks';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useSignUpMutation } from '../../api/accountsApi';
+import { useSignUpMutation } from '../../store/api/accountsApi';
 import { zNewPassword } from '../../api/generated/zod.gen';
 import { DisplayNameField, EmailField, NewPasswordField } from '../../components/auth/AccountFields';
 import { AuthLayout } from '../../components/auth/AuthLayout';
@@ -12,7 +12,7 @@ import { useSubmitErrorHandler } from '../../components/auth/useSubmitErrorHandl
 import { AppText, Button, showToast } from '../../components/common';
 import { INITIAL_CASH_USDT } from '../../domain/initialCash';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { useDeviceLocale } from '../../store/accounts/useDeviceLocale';
 import { useAppDispatch } from '../../store/hooks';
 import { startSession } from '../../store/session/sessionThunks';

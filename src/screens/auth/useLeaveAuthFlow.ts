@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import type { RootRouteParams } from '../../navigation/routes';
+import type { RootRouteParams } from '../../routes/routes';
 
 const AUTH_ROUTE_NAMES: (keyof RootRouteParams)[] = [
   'SignIn',

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRedeemLinkMutation } from '../../api/accountsApi';
+import { useRedeemLinkMutation } from '../../store/api/accountsApi';
 import { parseApiError } from '../../api/apiError';
 import type { LinkRedemption } from '../../api/generated';
 import { showToast } from '../../components/common';

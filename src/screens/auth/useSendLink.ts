@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useRequestLinkMutation } from '../../api/accountsApi';
+import { useRequestLinkMutation } from '../../store/api/accountsApi';
 import type { LinkRequest } from '../../api/generated';
 import { showErrorToast } from '../../components/common';
 

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { translateError, isRefusalError } from '../../api/apiError';
-import { coinApi, useGetCoinQuery } from '../../api/coinApi';
+import { coinApi, useGetCoinQuery } from '../../store/api/coinApi';
 import { CoinAlertsCard } from '../../components/alerts/CoinAlertsCard';
 import { CoinActionsFooter } from '../../components/coin/CoinActionsFooter';
 import { CoinChartSection } from '../../components/coin/CoinChartSection';
@@ -24,7 +24,7 @@ import { CoinNewsSection } from '../../components/news/CoinNewsSection';
 import { CoinHoldingCard } from '../../components/portfolio/CoinHoldingCard';
 import { CoinPositionCard } from '../../components/trading/CoinPositionCard';
 import { updateStatistics } from '../../domain/markets/liveStatistics';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { chartRangeChanged } from '../../store/coin/chartSettingsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useCoin, useLiveQuotes, useQuotedAt } from '../../store/market';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { sentimentApi } from '../../api/sentimentApi';
+import { sentimentApi } from '../../store/api/sentimentApi';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import {
   ScreenContainer,
@@ -16,7 +16,7 @@ import { CoinSearchResults } from '../../components/markets/CoinSearchResults';
 import { MarketList } from '../../components/markets/MarketList';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { TabScreenProps } from '../../routes/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { refreshMarket, useLiveQuotes } from '../../store/market';
 import { coinChosen } from '../../store/market/recentCoinsSlice';

@@ -1,11 +1,11 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
 import { translateError, isRefusalError } from '../../api/apiError';
-import { useGetNewsItemQuery } from '../../api/newsApi';
+import { useGetNewsItemQuery } from '../../store/api/newsApi';
 import { EmptyNotice, ErrorState, ScreenContainer, ScreenScroll, StackHeader } from '../../components/common';
 import { ArticleBrowser } from '../../components/news/ArticleBrowser';
 import { ArticleSkeleton } from '../../components/news/ArticleSkeleton';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 
 /** The route carries an id and no URL, so a deep link cannot open an arbitrary page inside the app. */
 export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>) {

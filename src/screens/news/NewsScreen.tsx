@@ -13,7 +13,7 @@ import { StaleNewsBanner } from '../../components/news/StaleNewsBanner';
 import { useGuestLanguageTransfer } from '../../components/news/useGuestLanguageTransfer';
 import { useNewsFeed } from '../../components/news/useNewsFeed';
 import { useNewsLanguages } from '../../components/news/useNewsLanguages';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { TabScreenProps } from '../../routes/routes';
 import { useLiveQuotes } from '../../store/market';
 import { useMyCoinIds } from '../../store/portfolio/useMyCoinIds';
 

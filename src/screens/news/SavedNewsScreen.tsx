@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { translateError } from '../../api/apiError';
-import { useGetSavedNewsQuery } from '../../api/newsApi';
+import { useGetSavedNewsQuery } from '../../store/api/newsApi';
 import {
   EmptyNotice,
   ErrorState,
@@ -18,8 +18,8 @@ import { StaleNewsBanner } from '../../components/news/StaleNewsBanner';
 import { StoryRow } from '../../components/news/StoryRow';
 import { StorySkeleton } from '../../components/news/StorySkeleton';
 import { useSaveArticle } from '../../components/news/useSaveArticle';
-import type { RootScreenProps } from '../../navigation/routes';
-import { useRequireAccount } from '../../navigation/useRequireAccount';
+import type { RootScreenProps } from '../../routes/routes';
+import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { useCurrentUser } from '../../store/hooks';
 import { useLiveQuotes } from '../../store/market';
 import { useServerMinute } from '../../store/useServerMinute';

@@ -14,7 +14,7 @@ import { ImportIntroduction } from '../../components/portfolio/import/ImportIntr
 import { ImportPreviewList } from '../../components/portfolio/import/ImportPreviewList';
 import { useCsvImport } from '../../components/portfolio/import/useCsvImport';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 
 export function PortfolioImportScreen({ navigation }: RootScreenProps<'PortfolioImport'>) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { portfolioApi } from '../../api/portfolioApi';
+import { portfolioApi } from '../../store/api/portfolioApi';
 import {
   Card,
   EmptyNotice,
@@ -21,8 +21,8 @@ import { PortfolioOverview } from '../../components/portfolio/PortfolioOverview'
 import { QueueBanners } from '../../components/writeQueue/QueueBanners';
 import { SyncPlaceholder } from '../../components/writeQueue/SyncPlaceholder';
 import { useUserDataRefresh } from '../../components/writeQueue/useUserDataRefresh';
-import type { TabScreenProps } from '../../navigation/routes';
-import { useRequireAccount } from '../../navigation/useRequireAccount';
+import type { TabScreenProps } from '../../routes/routes';
+import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { useAppDispatch, useAppSelector, useCurrentUser } from '../../store/hooks';
 import { selectIsPortfolioLoaded, selectTransactions } from '../../store/portfolio/selectors';
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { useServices } from '../../app/useServices';
+import { useServices } from '../../services/useServices';
 import {
   Banner,
   Button,
@@ -18,7 +18,7 @@ import { DeleteTransactionAction } from '../../components/portfolio/form/DeleteT
 import { TransactionFields } from '../../components/portfolio/form/TransactionFields';
 import { useTransactionForm } from '../../components/portfolio/form/useTransactionForm';
 import { getOutcomeError } from '../../components/writeQueue/getOutcomeError';
-import type { RootRouteParams, RootScreenProps } from '../../navigation/routes';
+import type { RootRouteParams, RootScreenProps } from '../../routes/routes';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
 import { selectTransactions } from '../../store/portfolio/selectors';
 import {

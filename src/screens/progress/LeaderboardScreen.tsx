@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetLeaderboardQuery } from '../../api/progressApi';
+import { useGetLeaderboardQuery } from '../../store/api/progressApi';
 import {
   EmptyNotice,
   HeaderAction,
@@ -16,7 +16,7 @@ import { LeaderboardList } from '../../components/progress/LeaderboardList';
 import { LeaderboardSkeleton } from '../../components/progress/LeaderboardSkeleton';
 import { LeagueRulesSheet } from '../../components/progress/LeagueRulesSheet';
 import { ProgressGuestState } from '../../components/progress/ProgressGuestState';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { useCurrentUser } from '../../store/hooks';
 import { QueryBody } from './QueryBody';
 import { useRefreshWhileVisible } from './useRefreshWhileVisible';

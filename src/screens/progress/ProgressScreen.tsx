@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { ProgressOverview, TaskType } from '../../api/generated';
-import { useGetProgressQuery } from '../../api/progressApi';
+import { useGetProgressQuery } from '../../store/api/progressApi';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import { ScreenContainer, TabHeader } from '../../components/common';
 import { AchievementGrid } from '../../components/progress/AchievementGrid';
@@ -13,7 +13,7 @@ import { StatisticsSection } from '../../components/progress/StatisticsSection';
 import { StreakCard } from '../../components/progress/StreakCard';
 import { TaskList } from '../../components/progress/TaskList';
 import { WelcomeCard } from '../../components/progress/WelcomeCard';
-import type { TabRouteParams } from '../../navigation/routes';
+import type { TabRouteParams } from '../../routes/routes';
 import { useCurrentUser } from '../../store/hooks';
 import { QueryBody } from './QueryBody';
 import { useRefreshWhileVisible } from './useRefreshWhileVisible';

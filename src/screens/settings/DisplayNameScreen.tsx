@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUpdateProfileMutation } from '../../api/accountsApi';
+import { useUpdateProfileMutation } from '../../store/api/accountsApi';
 import { DisplayNameForm, useDisplayNameForm } from '../../components/auth/DisplayNameForm';
 import { DiscardChangesDialog, ScreenContainer, ScreenScroll, StackHeader } from '../../components/common';
 import { useCurrentUser } from '../../store/hooks';

@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDeleteAccountMutation } from '../../api/accountsApi';
+import { useDeleteAccountMutation } from '../../store/api/accountsApi';
 import { translateError } from '../../api/apiError';
 import { AppText, Banner, Button, ConfirmDialog, showToast } from '../../components/common';
 import { removeDeletedAccount } from '../../store/accounts/removeDeletedAccount';

@@ -8,7 +8,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../app/useServices';
+import { useServices } from '../../services/useServices';
 import { AppText, ScreenContainer, ScreenScroll, Sheet, StackHeader } from '../../components/common';
 import { DisclaimerCard } from '../../components/settings/DisclaimerCard';
 import { LanguageGrid } from '../../components/settings/LanguageGrid';
@@ -16,7 +16,7 @@ import { GuestProfileCard, ProfileCard } from '../../components/settings/Profile
 import { SettingsSection } from '../../components/settings/SettingsSection';
 import { LANGUAGE_NAMES, type Language } from '../../i18n/languages';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { useAppDispatch, useCurrentUser } from '../../store/hooks';
 import { languageChanged } from '../../store/preferencesSlice';
 import { SessionActions } from './SessionActions';

@@ -1,6 +1,6 @@
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import { useTranslation } from 'react-i18next';
-import { useResendConfirmationLinkMutation } from '../../api/accountsApi';
+import { useResendConfirmationLinkMutation } from '../../store/api/accountsApi';
 import { Banner, showErrorToast, showToast } from '../../components/common';
 
 export function UnconfirmedEmailBanner() {

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePagedList } from '../../api/usePagedList';
+import { usePagedList } from '../../store/api/usePagedList';
 import {
   EmptyNotice,
   PagedListView,

@@ -15,7 +15,7 @@ import {
 } from '../../../test/tradingFactories';
 import { SheetProvider } from '../../components/common';
 import { CelebrationHost } from '../../components/progress/CelebrationHost';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { TabScreenProps } from '../../routes/routes';
 import { MockTradingScreen } from './MockTradingScreen';
 
 const ETHEREUM = { id: 'ethereum', symbol: 'ETH', name: 'Ethereum', priceUsd: '3000' };

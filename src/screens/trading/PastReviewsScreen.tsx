@@ -2,8 +2,8 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useGetFeedbackQuotaQuery, useGetPastReviewsInfiniteQuery } from '../../api/feedbackApi';
-import { usePagedList } from '../../api/usePagedList';
+import { useGetFeedbackQuotaQuery, useGetPastReviewsInfiniteQuery } from '../../store/api/feedbackApi';
+import { usePagedList } from '../../store/api/usePagedList';
 import {
   EmptyNotice,
   IconTile,
@@ -16,7 +16,7 @@ import { ReviewHeader } from '../../components/feedback/ReviewHeader';
 import { useStartReview } from '../../components/feedback/useStartReview';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { spacing } from '../../theme';
 
 export function PastReviewsScreen({ navigation }: RootScreenProps<'PastReviews'>) {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/apiError';
 import type { MockTradeDetail } from '../../api/generated';
-import { useGetMockTradeQuery } from '../../api/tradingApi';
+import { useGetMockTradeQuery } from '../../store/api/tradingApi';
 import {
   ErrorState,
   ScreenContainer,
@@ -20,7 +20,7 @@ import { TradeActionsFooter } from '../../components/trading/TradeActionsFooter'
 import { TradeHeader } from '../../components/trading/TradeHeader';
 import { TradeResultCard } from '../../components/trading/TradeResultCard';
 import { TradeTimeline } from '../../components/trading/TradeTimeline';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 import { useLiveQuotes } from '../../store/market';
 
 const REFRESH_INTERVAL_MS = 30_000;

@@ -1,13 +1,13 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useTranslation } from 'react-i18next';
-import { useGetFeedbackQuotaQuery } from '../../api/feedbackApi';
+import { useGetFeedbackQuotaQuery } from '../../store/api/feedbackApi';
 import { Button, ScreenContainer, ScreenScroll, StaleQueryBanner } from '../../components/common';
 import { ReviewErrorState } from '../../components/feedback/ReviewErrorState';
 import { ReviewHeader } from '../../components/feedback/ReviewHeader';
 import { ReviewReport } from '../../components/feedback/ReviewReport';
 import { ReviewSkeleton } from '../../components/feedback/ReviewSkeleton';
 import { useReview } from '../../components/feedback/useReview';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../../routes/routes';
 
 export function TradeFeedbackScreen({ route, navigation }: RootScreenProps<'TradeFeedback'>) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecordWatchlistVisitMutation } from '../../api/watchlistApi';
+import { useRecordWatchlistVisitMutation } from '../../store/api/watchlistApi';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import { HeaderAction, ScreenContainer, TabHeader } from '../../components/common';
 import { CoinPickerSheet } from '../../components/markets/CoinPickerSheet';
@@ -10,8 +10,8 @@ import { useWatchlistActions } from '../../components/watchlist/useWatchlistActi
 import { WatchlistList } from '../../components/watchlist/WatchlistList';
 import { SyncPlaceholder } from '../../components/writeQueue/SyncPlaceholder';
 import { useUserDataRefresh } from '../../components/writeQueue/useUserDataRefresh';
-import { useIsScreenLive } from '../../navigation/useIsScreenLive';
-import { useRequireAccount } from '../../navigation/useRequireAccount';
+import { useIsScreenLive } from '../../store/useIsScreenLive';
+import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { useAppSelector, useCurrentUser } from '../../store/hooks';
 import { selectIsWatchlistLoaded, selectWatchedCoinIds } from '../../store/watchlist/selectors';
 

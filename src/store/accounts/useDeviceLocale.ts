@@ -1,6 +1,6 @@
 import type { Language } from '../../i18n/languages';
 import { zTimeZone } from '../../api/generated/zod.gen';
-import { useServices } from '../../app/useServices';
+import { useServices } from '../../services/useServices';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
 
 /** The account fields that follow the phone. */

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useGetProfileQuery, useUpdateProfileMutation } from '../../api/accountsApi';
+import { useGetProfileQuery, useUpdateProfileMutation } from '../api/accountsApi';
 import { useCurrentUser, useIsForeground, useIsOnline } from '../hooks';
 import { useDeviceLocale } from './useDeviceLocale';
 

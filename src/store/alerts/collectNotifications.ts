@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import uuid from 'react-native-uuid';
-import { alertsApi } from '../../api/alertsApi';
+import { alertsApi } from '../api/alertsApi';
 import type { PushMessage } from '../../api/generated';
 import { zPushMessageList } from '../../api/generated/zod.gen';
 import { createI18n } from '../../i18n/createI18n';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useListAlertsQuery } from '../../api/alertsApi';
+import { useListAlertsQuery } from '../api/alertsApi';
 import type { PriceAlert } from '../../api/generated';
 import { useCurrentUser } from '../hooks';
 

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
-import type { NotificationPermission } from '../../app/PlatformServices';
-import { useServices } from '../../app/useServices';
+import type { NotificationPermission } from '../../services/PlatformServices';
+import { useServices } from '../../services/useServices';
 
 /** `permission` is read again on every return to the screen, including from the system's settings. */
 export function useNotificationPermission() {

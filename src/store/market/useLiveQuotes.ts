@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import type { ApiError } from '../../api/apiError';
-import { useIsScreenLive } from '../../navigation/useIsScreenLive';
+import { useIsScreenLive } from '../useIsScreenLive';
 import { useAppDispatch } from '../hooks';
 import { refreshMarket, refreshMarketIfDue } from './marketThunks';
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { newsApi } from '../../api/newsApi';
+import { newsApi } from '../api/newsApi';
 import { persistSlice, type PersistedItem } from '../persistence/persistedItem';
 import { persistQuery } from '../persistence/persistQuery';
 import { newsStateSchema } from './newsSlice';

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../app/PlatformServices';
+import type { KeyValueStorage } from '../../services/PlatformServices';
 
 /** Marks data that the server can send again. It is removed on sign-out, and when storage is full. */
 export const CACHE_KEY_PREFIX = 'cache/';

@@ -1,4 +1,4 @@
-import type { PlatformServices } from '../../app/PlatformServices';
+import type { PlatformServices } from '../../services/PlatformServices';
 import { resolveLanguage } from '../../i18n/languages';
 import { languageChanged } from '../preferencesSlice';
 import { rootReducer, type RootState } from '../rootReducer';

@@ -1,4 +1,4 @@
-import type { PlatformServices } from '../../app/PlatformServices';
+import type { PlatformServices } from '../../services/PlatformServices';
 import type { AppStore } from '../createStore';
 import { isCacheKey, setDurableItem } from './cacheItems';
 import { serializeItem } from './envelope';

@@ -1,10 +1,10 @@
-import { alertsApi } from '../../api/alertsApi';
-import { coinApi } from '../../api/coinApi';
-import { feedbackApi } from '../../api/feedbackApi';
-import { portfolioApi } from '../../api/portfolioApi';
-import { progressApi } from '../../api/progressApi';
-import { sentimentApi } from '../../api/sentimentApi';
-import { tradingApi } from '../../api/tradingApi';
+import { alertsApi } from '../api/alertsApi';
+import { coinApi } from '../api/coinApi';
+import { feedbackApi } from '../api/feedbackApi';
+import { portfolioApi } from '../api/portfolioApi';
+import { progressApi } from '../api/progressApi';
+import { sentimentApi } from '../api/sentimentApi';
+import { tradingApi } from '../api/tradingApi';
 import { notificationDeliverySchema } from '../alerts/notificationDeliverySlice';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { marketDataSchema } from '../market/marketSchemas';

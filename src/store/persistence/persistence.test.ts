@@ -1,7 +1,7 @@
 import { createUser } from '../../../test/factories';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
-import { api } from '../../api/api';
-import { sentimentApi } from '../../api/sentimentApi';
+import { api } from '../api/api';
+import { sentimentApi } from '../api/sentimentApi';
 import { languageChanged } from '../preferencesSlice';
 import { endSession } from '../session/sessionThunks';
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAcknowledgeCelebrationsMutation, useGetProgressQuery } from '../../api/progressApi';
+import { useAcknowledgeCelebrationsMutation, useGetProgressQuery } from '../api/progressApi';
 import { useAppSelector } from '../hooks';
 
 /** The oldest celebration not yet shown. Those that were are acknowledged whenever the server still lists them. */

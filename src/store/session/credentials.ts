@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { SessionTokens } from '../../api/generated';
-import type { PlatformServices } from '../../app/PlatformServices';
+import type { PlatformServices } from '../../services/PlatformServices';
 
 export const CURRENT_USER_KEY = 'currentUser';
 

@@ -1,4 +1,4 @@
-import { api } from '../../api/api';
+import { api } from '../api/api';
 import type { Session, SessionTokens } from '../../api/generated';
 import type { AppThunk } from '../createStore';
 import { removeCacheItems } from '../persistence/cacheItems';

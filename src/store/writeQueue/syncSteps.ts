@@ -1,7 +1,7 @@
 import { isRefusalError } from '../../api/apiError';
 import type { Transaction } from '../../api/generated';
-import { portfolioApi } from '../../api/portfolioApi';
-import { createSyncClient, SyncError, type SyncClient } from '../../api/syncClient';
+import { portfolioApi } from '../api/portfolioApi';
+import { createSyncClient, SyncError, type SyncClient } from '../api/syncClient';
 import type { AppThunk } from '../createStore';
 import { getStoredRevision, transactionsDownloaded } from '../portfolio/transactionsSlice';
 import { watchlistDownloaded } from '../watchlist/watchlistSlice';

@@ -1,5 +1,5 @@
 import { createClientError } from '../../api/apiError';
-import { SyncError } from '../../api/syncClient';
+import { SyncError } from '../api/syncClient';
 import type { AppThunk, ThunkDependencies } from '../createStore';
 import type { RootState } from '../rootReducer';
 import { loadWrites, refreshUserData, sendWrite } from './syncSteps';

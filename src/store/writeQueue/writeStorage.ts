@@ -1,4 +1,4 @@
-import type { KeyValueStorage, PlatformServices } from '../../app/PlatformServices';
+import type { KeyValueStorage, PlatformServices } from '../../services/PlatformServices';
 import { setDurableItem } from '../persistence/cacheItems';
 import { parseStoredWrite, serializeWrite, type QueuedWrite } from './queuedWrite';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useServices } from '../../../app/useServices';
+import { useServices } from '../../../services/useServices';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useCoin } from '../../../store/market';

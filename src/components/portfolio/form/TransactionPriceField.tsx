@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useGetCoinPriceOnDateQuery } from '../../../api/portfolioApi';
+import { useGetCoinPriceOnDateQuery } from '../../../store/api/portfolioApi';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useCoin, useIsQuoteStale } from '../../../store/market';
 import { AmountField, TextButton } from '../../common';

@@ -1,6 +1,6 @@
 import { api } from './api';
-import type { ChartRange, CoinChart, CoinDetail } from './generated';
-import { zCoinChart, zCoinDetail } from './generated/zod.gen';
+import type { ChartRange, CoinChart, CoinDetail } from '../../api/generated';
+import { zCoinChart, zCoinDetail } from '../../api/generated/zod.gen';
 
 const getCoinUrl = (coinId: string) => `/v1/coins/${encodeURIComponent(coinId)}`;
 

@@ -1,8 +1,8 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { secondsInDay } from 'date-fns/constants';
-import type { ThunkDependencies } from '../store/createStore';
-import { createClientError, type ApiError } from './apiError';
-import type { ApiRequest } from './httpClient';
+import type { ThunkDependencies } from '../createStore';
+import { createClientError, type ApiError } from '../../api/apiError';
+import type { ApiRequest } from '../../api/httpClient';
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, { extra, signal }) =>
   // RTK Query types the thunk middleware's extra argument as unknown.

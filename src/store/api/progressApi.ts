@@ -1,6 +1,6 @@
 import { api } from './api';
-import type { Leaderboard, ProgressOverview } from './generated';
-import { zLeaderboard, zProgressOverview } from './generated/zod.gen';
+import type { Leaderboard, ProgressOverview } from '../../api/generated';
+import { zLeaderboard, zProgressOverview } from '../../api/generated/zod.gen';
 
 export const progressApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,6 +1,6 @@
 import { api } from './api';
-import type { ListNewsData, NewsItem, NewsPage, NewsPreferences, SavedNews } from './generated';
-import { zNewsItem, zNewsPage, zNewsPreferences, zSavedNews } from './generated/zod.gen';
+import type { ListNewsData, NewsItem, NewsPage, NewsPreferences, SavedNews } from '../../api/generated';
+import { zNewsItem, zNewsPage, zNewsPreferences, zSavedNews } from '../../api/generated/zod.gen';
 
 export type NewsFilter = Omit<NonNullable<ListNewsData['query']>, 'cursor'>;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useAppStore } from '../store/hooks';
+import { useAppStore } from '../../store/hooks';
 
 /**
  * The returned function runs `action` at once for a signed-in user. For a guest it opens Sign in with the

@@ -6,14 +6,14 @@ import type {
   MockOrderRequest,
   MockTradeDetail,
   MockTradePage,
-} from './generated';
+} from '../../api/generated';
 import {
   zEquityCurve,
   zMockAccount,
   zMockOrderReceipt,
   zMockTradeDetail,
   zMockTradePage,
-} from './generated/zod.gen';
+} from '../../api/generated/zod.gen';
 
 // A failed write can still have taken effect, so it refreshes the same data as a successful one.
 const ACCOUNT_WRITE_TAGS = ['MockAccount', 'MockTrade', 'Progress', 'Me'] as const;

@@ -2,9 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { createUser } from '../../test/factories';
-import { createFakeDevice } from '../../test/fakeDevice';
-import { navigationRef } from './routes';
+import { createUser } from '../../../test/factories';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { navigationRef } from '../../routes/routes';
 import { useRequireAccount } from './useRequireAccount';
 
 const Stack = createNativeStackNavigator();

@@ -1,5 +1,5 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import { userUpdated } from '../store/session/sessionSlice';
+import { userUpdated } from '../session/sessionSlice';
 import { api } from './api';
 import type {
   LinkRedemption,
@@ -11,8 +11,8 @@ import type {
   SignInRequest,
   SignUpRequest,
   User,
-} from './generated';
-import { zLinkRedemption, zSession, zUser } from './generated/zod.gen';
+} from '../../api/generated';
+import { zLinkRedemption, zSession, zUser } from '../../api/generated/zod.gen';
 
 interface UserRequestLifecycle {
   dispatch: ThunkDispatch<unknown, unknown, UnknownAction>;

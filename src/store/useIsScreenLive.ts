@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsForeground, useIsOnline } from '../store/hooks';
+import { useIsForeground, useIsOnline } from './hooks';
 
 /** True while the calling screen is focused, the app is in the foreground and the phone is online. */
 export function useIsScreenLive(): boolean {

@@ -1,7 +1,7 @@
-import { createUser } from '../../test/factories';
-import { createErrorResponse, failWithNetworkError, FakeResponse } from '../../test/fakeApi';
-import { createFakeDevice, flushPromises } from '../../test/fakeDevice';
-import { endSession, startSession } from '../store/session/sessionThunks';
+import { createUser } from '../../../test/factories';
+import { createErrorResponse, failWithNetworkError, FakeResponse } from '../../../test/fakeApi';
+import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { endSession, startSession } from '../session/sessionThunks';
 
 const REFRESH_ROUTE = 'POST /v1/auth/refresh';
 

@@ -1,13 +1,13 @@
 import type { z } from 'zod';
-import type { TransactionOperation, WatchlistOperation } from '../store/writeQueue/queuedWrite';
-import { createClientError, type ApiError } from './apiError';
+import type { TransactionOperation, WatchlistOperation } from '../writeQueue/queuedWrite';
+import { createClientError, type ApiError } from '../../api/apiError';
 import {
   zPortfolioRevision,
   zTransactionPage,
   zTransactionWriteResult,
   zWatchlist,
-} from './generated/zod.gen';
-import type { ApiRequest } from './httpClient';
+} from '../../api/generated/zod.gen';
+import type { ApiRequest } from '../../api/httpClient';
 import type { SessionClient } from './sessionClient';
 
 export class SyncError extends Error {

@@ -8,14 +8,14 @@ import type {
   PortfolioHistory,
   PreviewImportData,
   TransactionWriteResult,
-} from './generated';
+} from '../../api/generated';
 import {
   zGetCoinPriceOnDateResponse,
   zImportPreview,
   zPortfolioExport,
   zPortfolioHistory,
   zTransactionWriteResult,
-} from './generated/zod.gen';
+} from '../../api/generated/zod.gen';
 
 // A file of 25 MB takes far longer than the usual 15 s on a mobile connection.
 const FILE_TIMEOUT_MS = 120_000;

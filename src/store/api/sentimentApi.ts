@@ -1,6 +1,6 @@
 import { api } from './api';
-import type { Sentiment } from './generated';
-import { zSentiment } from './generated/zod.gen';
+import type { Sentiment } from '../../api/generated';
+import { zSentiment } from '../../api/generated/zod.gen';
 
 export const sentimentApi = api.injectEndpoints({
   endpoints: (build) => ({

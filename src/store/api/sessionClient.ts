@@ -1,9 +1,9 @@
-import type { AppStore } from '../store/createStore';
-import { endSession, saveTokens } from '../store/session/sessionThunks';
-import { createClientError, type ApiError } from './apiError';
-import type { SessionTokens } from './generated';
-import { zSessionTokens } from './generated/zod.gen';
-import type { ApiRequest, ApiResult, HttpClient } from './httpClient';
+import type { AppStore } from '../createStore';
+import { endSession, saveTokens } from '../session/sessionThunks';
+import { createClientError, type ApiError } from '../../api/apiError';
+import type { SessionTokens } from '../../api/generated';
+import { zSessionTokens } from '../../api/generated/zod.gen';
+import type { ApiRequest, ApiResult, HttpClient } from '../../api/httpClient';
 
 export type SessionClient = (request: ApiRequest) => Promise<ApiResult>;
 

@@ -1,5 +1,10 @@
-import type { TradeFeedback, TradeFeedbackPage, TradeFeedbackQuota, TradeFeedbackRequest } from './generated';
-import { zTradeFeedback, zTradeFeedbackPage, zTradeFeedbackQuota } from './generated/zod.gen';
+import type {
+  TradeFeedback,
+  TradeFeedbackPage,
+  TradeFeedbackQuota,
+  TradeFeedbackRequest,
+} from '../../api/generated';
+import { zTradeFeedback, zTradeFeedbackPage, zTradeFeedbackQuota } from '../../api/generated/zod.gen';
 import { tradingApi } from './tradingApi';
 
 /** The server writes a review in the request's language, so `language` is part of each cache key. */

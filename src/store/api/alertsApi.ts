@@ -1,6 +1,6 @@
 import { api } from './api';
-import type { NotificationPage, PriceAlert, PriceAlertInput, PriceAlertList } from './generated';
-import { zNotificationPage, zPriceAlert, zPriceAlertList } from './generated/zod.gen';
+import type { NotificationPage, PriceAlert, PriceAlertInput, PriceAlertList } from '../../api/generated';
+import { zNotificationPage, zPriceAlert, zPriceAlertList } from '../../api/generated/zod.gen';
 
 export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notifications'] }).injectEndpoints({
   endpoints: (build) => ({
