@@ -1,4 +1,4 @@
 import { timestamp } from 'drizzle-orm/pg-core';
 
 /** A `timestamptz` column, read as a `Date`. */
-export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+export const timestampColumn = () => timestamp({ withTimezone: true, precision: 3 });

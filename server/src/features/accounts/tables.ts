@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import { LANGUAGES } from '../../i18n/languages.js';
 
 export const LEAGUES = [
@@ -25,12 +25,12 @@ export const users = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     email: text().notNull(),
-    emailConfirmedAt: instant(),
+    emailConfirmedAt: timestampColumn(),
     passwordHash: text(),
     displayName: text().notNull(),
     language: text({ enum: LANGUAGES }).notNull(),
     timeZone: text().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: timestampColumn().notNull(),
     xp: integer().notNull().default(0),
     league: text({ enum: LEAGUES }).notNull().default('iron'),
     leagueGroupId: uuid(),
@@ -51,9 +51,9 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
+    createdAt: timestampColumn().notNull(),
     /** When this session last proved access to the mailbox, which stands in for the current password. */
-    linkRedeemedAt: instant(),
+    linkRedeemedAt: timestampColumn(),
   },
   (table) => [index('sessions_user_id_index').on(table.userId)],
 );
@@ -66,8 +66,8 @@ export const refreshTokens = pgTable(
     sessionId: uuid()
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
-    rotatedAt: instant(),
+    createdAt: timestampColumn().notNull(),
+    rotatedAt: timestampColumn(),
   },
   (table) => [index('refresh_tokens_session_id_index').on(table.sessionId)],
 );
@@ -81,8 +81,8 @@ export const signInLinks = pgTable(
     language: text({ enum: LANGUAGES }).notNull(),
     purpose: text({ enum: LINK_PURPOSES }).notNull(),
     codeHash: text().unique(),
-    expiresAt: instant().notNull(),
-    sentAt: instant(),
+    expiresAt: timestampColumn().notNull(),
+    sentAt: timestampColumn(),
   },
   (table) => [index('sign_in_links_email_index').on(table.email)],
 );

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, numeric, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import { userReference } from '../accounts/userReference.js';
 
 export const ALERT_DIRECTIONS = ['above', 'below'] as const;
@@ -15,9 +15,9 @@ export const priceAlerts = pgTable(
     direction: text({ enum: ALERT_DIRECTIONS }).notNull(),
     target: numeric().notNull(),
     active: boolean().notNull(),
-    firedAt: instant(),
+    firedAt: timestampColumn(),
     firedPriceUsd: numeric(),
-    createdAt: instant().notNull(),
+    createdAt: timestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

@@ -1,5 +1,5 @@
 import { date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import { userReference } from '../accounts/userReference.js';
 import type { TradeAnalysis } from './tradeAnalyzer.js';
 
@@ -14,7 +14,7 @@ export const tradeFeedback = pgTable(
     status: text({ enum: FEEDBACK_STATUSES }).notNull(),
     /** Set when the status becomes `ready`. */
     analysis: jsonb().$type<TradeAnalysis>(),
-    createdAt: instant().notNull(),
+    createdAt: timestampColumn().notNull(),
     /** The user's local date at `createdAt`: the day whose limit the request counts toward. */
     localDate: date().notNull(),
   },

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import { LEAGUES } from '../accounts/tables.js';
 import { userReference } from '../accounts/userReference.js';
 import { MOVEMENTS } from './leagueRules.js';
@@ -33,7 +33,7 @@ export const leagueWeeks = pgTable(
       .references(() => leagueGroups.id),
     league: text({ enum: LEAGUES }).notNull(),
     weekXp: integer().notNull(),
-    reachedAt: instant().notNull(),
+    reachedAt: timestampColumn().notNull(),
     rank: integer(),
     movement: text({ enum: MOVEMENTS }),
     nextLeague: text({ enum: LEAGUES }),

@@ -10,7 +10,7 @@ import {
   smallint,
   text,
 } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import type { FeedStatistics } from '../../gateways/priceSource.js';
 
 /** Rows are never deleted. No column that a poll changes has an index, so that PostgreSQL updates rows in place. */
@@ -29,13 +29,13 @@ export const coins = pgTable('coins', {
   change24hPct: doublePrecision(),
   statistics: jsonb().$type<FeedStatistics>().notNull(),
   /** When the server received `priceUsd`. */
-  quotedAt: instant().notNull(),
+  quotedAt: timestampColumn().notNull(),
   /** The start of the current unbroken run of quotes; history before it comes from a backfill. */
-  quotedSince: instant().notNull(),
-  feedUpdatedAt: instant().notNull(),
+  quotedSince: timestampColumn().notNull(),
+  feedUpdatedAt: timestampColumn().notNull(),
   /** A move of more than 50% that waits for confirmation. */
   pendingPriceUsd: numeric(),
-  pendingFeedUpdatedAt: instant(),
+  pendingFeedUpdatedAt: timestampColumn(),
 });
 
 /** `coinId` has no foreign key: coins are never deleted, and the check would double the cost of a backfill. */
@@ -43,7 +43,7 @@ export const pricePoints = pgTable(
   'price_points',
   {
     coinId: text().notNull(),
-    time: instant().notNull(),
+    time: timestampColumn().notNull(),
     priceUsd: numeric().notNull(),
     /** The sample interval of the backfill that wrote the row; 0 for a poll. */
     sourceIntervalMinutes: smallint().notNull().default(0),
@@ -66,7 +66,7 @@ export const historyBackfills = pgTable(
   {
     coinId: text().notNull(),
     resolution: text({ enum: ['fiveMinute', 'hourly', 'daily'] }).notNull(),
-    attemptedAt: instant().notNull(),
+    attemptedAt: timestampColumn().notNull(),
     isSuccessful: boolean().notNull(),
   },
   (table) => [primaryKey({ columns: [table.coinId, table.resolution] })],

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, customType, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import { LANGUAGES } from '../../i18n/languages.js';
 import { userReference } from '../accounts/userReference.js';
 
@@ -12,7 +12,7 @@ export const newsFeedStates = pgTable('news_feed_states', {
   etag: text(),
   lastModified: text(),
   failureCount: integer().notNull().default(0),
-  nextPollAt: instant().notNull(),
+  nextPollAt: timestampColumn().notNull(),
   isImported: boolean().notNull().default(false),
 });
 
@@ -23,7 +23,7 @@ export const newsClusters = pgTable(
     id: uuid().primaryKey(),
     language: text({ enum: LANGUAGES }).notNull(),
     /** The first item's time. Later items do not move the story, which keeps cursors stable. */
-    publishedAt: instant().notNull(),
+    publishedAt: timestampColumn().notNull(),
     coinTags: text().array().notNull(),
     isAnalysis: boolean().notNull(),
     searchVector: tsvector().notNull(),
@@ -55,11 +55,11 @@ export const newsItems = pgTable(
     source: text().notNull(),
     language: text({ enum: LANGUAGES }).notNull(),
     /** The feed's date, or the time first seen when `hasValidDate` is false. */
-    publishedAt: instant().notNull(),
+    publishedAt: timestampColumn().notNull(),
     /** The date as the feed gave it, which identifies the version of the article. */
-    feedDate: instant(),
+    feedDate: timestampColumn(),
     hasValidDate: boolean().notNull(),
-    storedAt: instant().notNull(),
+    storedAt: timestampColumn().notNull(),
     coinTags: text().array().notNull(),
     isAnalysis: boolean().notNull(),
     isMarkedBreaking: boolean().notNull(),
@@ -82,7 +82,7 @@ export const savedNewsItems = pgTable(
     newsItemId: uuid()
       .notNull()
       .references(() => newsItems.id),
-    savedAt: instant().notNull(),
+    savedAt: timestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.newsItemId] }),
@@ -106,7 +106,7 @@ export const breakingNewsPushes = pgTable(
     language: text({ enum: LANGUAGES }).notNull(),
     /** Identifies the same event in another language. Null when the story names no coin. */
     topicKey: text(),
-    pushedAt: instant().notNull(),
+    pushedAt: timestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.clusterId] })],
 );

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, jsonb, pgTable } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import { userReference } from '../accounts/userReference.js';
 
 export interface PriceAlertParameters {
@@ -23,9 +23,9 @@ export const notifications = pgTable(
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     userId: userReference(),
     content: jsonb().$type<NotificationContent>().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: timestampColumn().notNull(),
     /** Until then one run of the send job owns the row. */
-    leaseExpiresAt: instant(),
+    leaseExpiresAt: timestampColumn(),
     isSent: boolean().notNull().default(false),
     isRead: boolean().notNull().default(false),
   },

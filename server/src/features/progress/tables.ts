@@ -1,5 +1,5 @@
 import { integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import { userReference } from '../accounts/userReference.js';
 import type { ProgressState } from './progressState.js';
 
@@ -16,7 +16,7 @@ export const xpAwards = pgTable(
     userId: userReference(),
     source: text().notNull(),
     xp: integer().notNull(),
-    awardedAt: instant().notNull(),
+    awardedAt: timestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.source] })],
 );

@@ -13,7 +13,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import type { XpLine } from '../progress/schemas.js';
 import { userReference } from '../accounts/userReference.js';
 
@@ -27,7 +27,7 @@ export const mockAccounts = pgTable(
     userId: userReference().primaryKey(),
     cashUsdt: numeric().notNull(),
     resetCount: integer().notNull().default(0),
-    resetAt: instant(),
+    resetAt: timestampColumn(),
     /** Orders since the last reset. */
     orderCount: integer().notNull().default(0),
   },
@@ -46,17 +46,17 @@ export const mockTrades = pgTable(
     status: text({ enum: TRADE_STATUSES }).notNull(),
     quantity: numeric().notNull(),
     costUsdt: numeric().notNull(),
-    entryAt: instant().notNull(),
+    entryAt: timestampColumn().notNull(),
     exitPrice: numeric(),
-    exitAt: instant(),
+    exitAt: timestampColumn(),
     pnlUsdt: numeric(),
     // Excursions are tracked as P/L, because a later buy changes what an earlier high or low was worth.
     maxFavorableExcursionUsdt: numeric().notNull().default('0'),
     maxFavorablePrice: numeric().notNull(),
-    maxFavorableAt: instant().notNull(),
+    maxFavorableAt: timestampColumn().notNull(),
     maxAdverseExcursionUsdt: numeric().notNull().default('0'),
     maxAdversePrice: numeric().notNull(),
-    maxAdverseAt: instant().notNull(),
+    maxAdverseAt: timestampColumn().notNull(),
   },
   (table) => [
     uniqueIndex('mock_trades_position_unique')
@@ -94,7 +94,7 @@ export const mockOrders = pgTable(
     quantity: numeric().notNull(),
     priceUsd: numeric().notNull(),
     amountUsdt: numeric().notNull(),
-    filledAt: instant().notNull(),
+    filledAt: timestampColumn().notNull(),
     /** A sell at the last known quote of a coin that the feed stopped updating. */
     isAtLastQuote: boolean().notNull(),
     equityUsdt: numeric().notNull(),

@@ -1,5 +1,5 @@
 import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.js';
+import { timestampColumn } from '../../db/columns.js';
 import { userReference } from '../accounts/userReference.js';
 import { coins } from '../markets/tables.js';
 
@@ -11,7 +11,7 @@ export const watchItems = pgTable(
       .notNull()
       .references(() => coins.id),
     position: integer().notNull(),
-    addedAt: instant().notNull(),
+    addedAt: timestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.coinId] }),
