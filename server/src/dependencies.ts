@@ -11,6 +11,7 @@ import {
   type HistoryBackfill,
 } from './features/markets/historyBackfill.js';
 import { createMarketCache, type MarketCache } from './features/markets/marketCache.js';
+import type { MarketConsumers } from './features/markets/marketConsumers.js';
 import { createSentimentCache, type SentimentCache } from './features/sentiment/sentimentCache.js';
 import type { Mailer } from './gateways/mailer.js';
 import type { NewsSource } from './gateways/news/newsSource.js';
@@ -18,6 +19,7 @@ import type { PriceSource } from './gateways/priceSource.js';
 import type { PushGateway } from './gateways/pushGateway.js';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
+import { marketConsumers } from './marketConsumers.js';
 import { createMetrics, type Metrics } from './metrics/metrics.js';
 
 /** What an entry point supplies: the real gateways in production, stand-ins in dev and tests. */
@@ -43,6 +45,7 @@ export interface Dependencies extends InjectedDependencies {
   accessTokens: AccessTokens;
   metrics: Metrics;
   marketCache: MarketCache;
+  marketConsumers: MarketConsumers;
   sentimentCache: SentimentCache;
   historyBackfill: HistoryBackfill;
 }
@@ -62,6 +65,7 @@ export async function createDependencies(injected: InjectedDependencies): Promis
     ...core,
     metrics: createMetrics(),
     marketCache: createMarketCache(core),
+    marketConsumers,
     sentimentCache: createSentimentCache(core),
     historyBackfill: createHistoryBackfill(core),
     accessTokens: await createAccessTokens(config.JWT_SECRET, clock),

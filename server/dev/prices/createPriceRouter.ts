@@ -21,7 +21,7 @@ function getSimulatedCoin(coinId: string) {
 /** A move of more than 50% needs a later row to confirm it, which the simulator has a moment later. */
 async function publishAtOnce(dependencies: Dependencies): Promise<void> {
   const { coins } = await dependencies.priceSource.fetchTopCoins();
-  const { pendingCoinIds } = await publishSnapshot(dependencies.database, coins, dependencies.clock.now());
+  const { pendingCoinIds } = await publishSnapshot(dependencies, coins, dependencies.clock.now());
   if (pendingCoinIds.length === 0) return void (await dependencies.marketCache.refresh());
   await setTimeout(2);
   await publishAtOnce(dependencies);

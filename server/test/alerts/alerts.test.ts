@@ -72,7 +72,7 @@ describe('alert routes', () => {
   it('keep a coin outside the list tracked', async () => {
     await server.database.update(coins).set({ rank: null });
     await putAlert(user);
-    expect(await findTrackedCoinIds(server.database)).toEqual(['bitcoin']);
+    expect(await findTrackedCoinIds(server.dependencies)).toEqual(['bitcoin']);
   });
 });
 
@@ -149,7 +149,11 @@ describe('alert evaluation', () => {
     await putAlert(user);
     server.clock.advance(15_000);
     const now = server.clock.now();
-    await publishSnapshot(server.database, [createFeedCoin('bitcoin', now, { priceUsd: '6000000' })], now);
+    await publishSnapshot(
+      server.dependencies,
+      [createFeedCoin('bitcoin', now, { priceUsd: '6000000' })],
+      now,
+    );
     await publishBitcoinPrices(server, ['69910']);
     expect(await collectSends()).toEqual([]);
   });

@@ -166,5 +166,5 @@ it('keeps polling held and watched coins after they leave the list', async () =>
   await addTransaction(user);
   await user.put('/v1/watchlist/items/solana');
   await server.database.update(coins).set({ rank: null });
-  expect((await findTrackedCoinIds(server.database)).sort()).toEqual(['ethereum', 'solana']);
+  expect((await findTrackedCoinIds(server.dependencies)).sort()).toEqual(['ethereum', 'solana']);
 });

@@ -38,16 +38,16 @@ export async function publishPrices(
   { dependencies }: { dependencies: Dependencies },
   prices: Record<string, string | FeedCoinFields>,
 ): Promise<void> {
-  const { database, clock, marketCache } = dependencies;
+  const { clock, marketCache } = dependencies;
   const now = clock.now();
   const rows = Object.entries(prices).map(([id, fields]) =>
     createFeedCoin(id, now, typeof fields === 'string' ? { priceUsd: fields } : fields),
   );
-  const { pendingCoinIds } = await publishSnapshot(database, rows, now);
+  const { pendingCoinIds } = await publishSnapshot(dependencies, rows, now);
   const confirmingRows = rows
     .filter(({ id }) => pendingCoinIds.includes(id))
     .map((row) => ({ ...row, feedUpdatedAt: new Date(Number(row.feedUpdatedAt) + 1) }));
-  if (confirmingRows.length > 0) await publishSnapshot(database, confirmingRows, now);
+  if (confirmingRows.length > 0) await publishSnapshot(dependencies, confirmingRows, now);
   await marketCache.refresh();
 }
 

@@ -64,11 +64,17 @@ describe('fill price', () => {
     expect((await trader.buy('ethereum', { quantity: '1', quotedAt })).body.order.priceUsd).toBe('104');
   });
 
-  it('ignores an unconfirmed spike', async () => {
+  it('ignores a spike that the next poll takes back', async () => {
     await trader.buy('bitcoin', { quantity: '0.1' });
     server.clock.advance(15_000);
     const now = server.clock.now();
-    await publishSnapshot(server.database, [createFeedCoin('bitcoin', now, { priceUsd: '6000000' })], now);
+    await publishSnapshot(
+      server.dependencies,
+      [createFeedCoin('bitcoin', now, { priceUsd: '6000000' })],
+      now,
+    );
+    server.clock.advance(15_000);
+    await publishPrices(server, { bitcoin: '60000' });
     expect((await trader.sell('bitcoin')).body.trade).toMatchObject({
       pnlUsdt: '0',
       maxFavorableExcursion: { pnlUsdt: '0' },
@@ -86,12 +92,12 @@ describe('fill price', () => {
       bitcoin: { priceUsd: '60000', marketCapUsd: 3000 },
       ethereum: { priceUsd: '90', marketCapUsd: 1000 },
     });
-    expect(await findTrackedCoinIds(server.database)).toEqual(['ethereum']);
+    expect(await findTrackedCoinIds(server.dependencies)).toEqual(['ethereum']);
     expect((await trader.sell('ethereum')).body).toMatchObject({
       trade: { pnlUsdt: '-10' },
       order: { coinRank: null },
     });
-    expect(await findTrackedCoinIds(server.database)).toEqual([]);
+    expect(await findTrackedCoinIds(server.dependencies)).toEqual([]);
   });
 });
 

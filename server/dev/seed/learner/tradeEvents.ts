@@ -39,6 +39,7 @@ function createMarketLoader(time: Date): OrderMarketLoader {
       change24hPct: (getPrice(id, time.getTime()) / getPrice(id, time.getTime() - DAY_MS) - 1) * 100,
       quotedAt: time,
       feedUpdatedAt: time,
+      pendingFeedUpdatedAt: null,
     }));
     return { quotes, fearGreedValue: reading?.value ?? null };
   };

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import type { Snapshot } from '../markets/snapshotSteps.js';
+import type { Snapshot } from '../markets/marketConsumers.js';
 import { sendNotificationsJob } from '../notifications/jobs.js';
 
 /**
@@ -9,7 +9,7 @@ import { sendNotificationsJob } from '../notifications/jobs.js';
  */
 export async function evaluateAlerts(
   transaction: Database,
-  { quotedAt, priceChanges }: Snapshot,
+  { quotedAt, priceChanges }: Pick<Snapshot, 'quotedAt' | 'priceChanges'>,
 ): Promise<void> {
   const { rowCount } = await transaction.execute(sql`
     WITH crossed AS (

@@ -12,11 +12,8 @@ async function findListedCoinIds(database: Database): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-export async function pollPrices({
-  database,
-  priceSource,
-  clock,
-}: Pick<Dependencies, 'database' | 'priceSource' | 'clock'>): Promise<PollOutcome> {
+export async function pollPrices(dependencies: Dependencies): Promise<PollOutcome> {
+  const { database, priceSource, clock } = dependencies;
   const topCoins = await priceSource.fetchTopCoins();
   const quotedAt = clock.now();
   if (topCoins.coins.length === 0) return 'failed';
@@ -24,12 +21,12 @@ export async function pollPrices({
   // A listed coin that complete pages lack has fallen in rank, or slipped between two pages: its own row tells which.
   const listedIds = topCoins.isComplete ? await findListedCoinIds(database) : [];
   const receivedIds = new Set(topCoins.coins.map(({ id }) => id));
-  const missingIds = [...listedIds, ...(await findTrackedCoinIds(database))].filter(
+  const missingIds = [...listedIds, ...(await findTrackedCoinIds(dependencies))].filter(
     (id) => !receivedIds.has(id),
   );
   const otherCoins =
     missingIds.length > 0 ? await priceSource.fetchCoins(missingIds) : { coins: [], isComplete: true };
 
-  await publishSnapshot(database, [...topCoins.coins, ...otherCoins.coins], quotedAt);
+  await publishSnapshot(dependencies, [...topCoins.coins, ...otherCoins.coins], quotedAt);
   return topCoins.isComplete && otherCoins.isComplete ? 'complete' : 'partial';
 }

@@ -1,11 +1,19 @@
 import { splitIntoChunks } from '../../arrays.js';
 import type { Database } from '../../db/database.js';
 import { publishEvents } from '../../db/eventBus.js';
+import type { Dependencies } from '../../dependencies.js';
 import type { FeedCoin } from '../../gateways/priceSource.js';
 import { insertPricePoints } from './historyRepository.js';
 import { getSampleTimeMs } from './historyRules.js';
 import { SNAPSHOT_TOPIC } from './marketCache.js';
-import { decideQuote, isStaleOnArrival, removeDuplicateCoins, type QuoteState } from './quoteRules.js';
+import type { PriceChange } from './marketConsumers.js';
+import {
+  decideQuote,
+  isRowOutdated,
+  isStaleOnArrival,
+  removeDuplicateCoins,
+  type QuoteState,
+} from './quoteRules.js';
 import {
   lockQuoteStates,
   updatePendingQuotes,
@@ -14,7 +22,6 @@ import {
   type AcceptedQuote,
   type PendingQuote,
 } from './snapshotRepository.js';
-import { snapshotSteps, type PriceChange } from './snapshotSteps.js';
 
 // Requests are served between two batches, so a poll never stalls the event loop for long.
 const QUOTE_BATCH_SIZE = 250;
@@ -24,8 +31,7 @@ function partitionRows(rows: FeedCoin[], storedStates: Map<string, QuoteState>, 
   const pending: PendingQuote[] = [];
   for (const row of rows) {
     const stored = storedStates.get(row.id);
-    // A slow poll must not overwrite the quotes of a later one.
-    if (stored && stored.quotedAt > quotedAt) continue;
+    if (stored && isRowOutdated(stored, row, quotedAt)) continue;
     const decision = decideQuote(stored, row, quotedAt);
     // V8 merges two spread objects with different keys several times slower than Object.assign.
     if (decision.isAccepted) accepted.push(Object.assign({}, row, decision.state));
@@ -58,7 +64,7 @@ function findPriceChanges(quotes: AcceptedQuote[]): PriceChange[] {
 
 /** Stores the rows of one poll, runs the snapshot steps and notifies every instance, all in one SQL transaction. */
 export function publishSnapshot(
-  database: Database,
+  { database, marketConsumers }: Pick<Dependencies, 'database' | 'marketConsumers'>,
   rows: FeedCoin[],
   quotedAt: Date,
 ): Promise<{ pendingCoinIds: string[] }> {
@@ -67,14 +73,15 @@ export function publishSnapshot(
     await updateRanks(transaction, quotedAt);
 
     const freshQuotes = accepted.filter((quote) => !isStaleOnArrival(quote));
+    const tradableQuotes = freshQuotes.map(({ id, priceUsd }) => ({ coinId: id, priceUsd }));
     const timeMs = getSampleTimeMs(quotedAt.getTime());
     await insertPricePoints(
       transaction,
-      freshQuotes.map(({ id, priceUsd }) => ({ coinId: id, timeMs, priceUsd })),
+      tradableQuotes.map((quote) => ({ ...quote, timeMs })),
     );
 
-    const snapshot = { quotedAt, priceChanges: findPriceChanges(freshQuotes) };
-    for (const runStep of snapshotSteps) await runStep(transaction, snapshot);
+    const snapshot = { quotedAt, tradableQuotes, priceChanges: findPriceChanges(freshQuotes) };
+    for (const runStep of marketConsumers.snapshotSteps) await runStep(transaction, snapshot);
     await publishEvents(transaction, [SNAPSHOT_TOPIC]);
     return { pendingCoinIds: pending.map(({ id }) => id) };
   });

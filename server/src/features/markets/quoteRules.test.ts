@@ -45,6 +45,10 @@ describe('decideQuote', () => {
     expect(replayPrices(['100', 0], ['900', second], ['900', second], ['900', second]).at(-1)).toBe('100');
   });
 
+  it('confirms a move whose first row was dated in the future', () => {
+    expect(replayPrices(['100', 0], ['900', 86_400], ['900', 30], ['900', 45]).at(-1)).toBe('900');
+  });
+
   it('does not let a different outlier confirm a spike', () => {
     expect(replayPrices(['100', 0], ['900', 15], ['1', 30]).at(-1)).toBe('100');
   });
@@ -83,9 +87,9 @@ describe('decideQuote', () => {
 
 describe('staleness', () => {
   it.each([
-    [60, 900, false],
+    [60, 300, false],
     [61, 61, true],
-    [0, 901, true],
+    [0, 301, true],
   ])('a quote %i s old from a feed row %i s old has isStale %s', (quoteAge, feedAge, expected) => {
     expect(
       isQuoteStale(
@@ -101,7 +105,11 @@ describe('staleness', () => {
   ])('a feed row %i s old has isExpired %s', (feedAge, expected) => {
     expect(
       isQuoteExpired(
-        { quotedAt: createTimestamp(0), feedUpdatedAt: createTimestamp(-feedAge) },
+        {
+          quotedAt: createTimestamp(0),
+          feedUpdatedAt: createTimestamp(-feedAge),
+          pendingFeedUpdatedAt: null,
+        },
         createTimestamp(0),
       ),
     ).toBe(expected);

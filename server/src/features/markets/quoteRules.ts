@@ -3,10 +3,15 @@ import type { FeedCoin } from '../../gateways/priceSource.js';
 import type { CoinRow } from './tables.js';
 
 export const MAX_QUOTE_AGE_MS = MINUTE_MS;
-export const MAX_FEED_AGE_MS = 15 * MINUTE_MS;
+export const MAX_FEED_AGE_MS = 5 * MINUTE_MS;
+// After a longer interval without a sample, the coin's history is backfilled again.
+const MAX_SAMPLE_GAP_MS = 15 * MINUTE_MS;
 const MAX_UNCONFIRMED_MOVE = 0.5;
 
 type QuoteTimes = Pick<CoinRow, 'quotedAt' | 'feedUpdatedAt'>;
+
+/** The columns of a coin that decide whether an order can fill. */
+export type QuoteStatus = QuoteTimes & Pick<CoinRow, 'pendingFeedUpdatedAt'>;
 
 /** The columns of a coin that a poll's rules read and write. */
 export type QuoteState = QuoteTimes &
@@ -28,9 +33,24 @@ export const getQuoteTime = (times: QuoteTimes) =>
 export const isQuoteStale = (times: QuoteTimes, now: Date) =>
   getAgeMs(times.quotedAt, now) > MAX_QUOTE_AGE_MS || getAgeMs(times.feedUpdatedAt, now) > MAX_FEED_AGE_MS;
 
-/** After 24 hours without an update, a position can be sold at the last quote. */
-export const isQuoteExpired = ({ feedUpdatedAt }: QuoteTimes, now: Date) =>
-  getAgeMs(feedUpdatedAt, now) > DAY_MS;
+/** False for a stale quote, and while a move of more than 50% waits for confirmation. */
+export const isQuoteTradable = (status: QuoteStatus, now: Date) =>
+  !isQuoteStale(status, now) && status.pendingFeedUpdatedAt === null;
+
+/** The time of the newest row received, confirmed or not. A pending time after `now` is a feed's clock error. */
+function getNewestRowTime({ feedUpdatedAt, pendingFeedUpdatedAt }: QuoteStatus, now: Date): Date {
+  return pendingFeedUpdatedAt && pendingFeedUpdatedAt <= now ? pendingFeedUpdatedAt : feedUpdatedAt;
+}
+
+/** After 24 hours without a new row, a position can be sold at the last quote. */
+export const isQuoteExpired = (status: QuoteStatus, now: Date) =>
+  getAgeMs(getNewestRowTime(status, now), now) > DAY_MS;
+
+/** True for a row of a slow poll that a later poll has overtaken, and for a row older than the stored one. */
+export function isRowOutdated(stored: QuoteStatus, row: FeedCoin, quotedAt: Date): boolean {
+  if (stored.quotedAt > quotedAt) return true;
+  return row.feedUpdatedAt !== null && row.feedUpdatedAt < getNewestRowTime(stored, quotedAt);
+}
 
 function isLargeMove(fromPriceUsd: string, toPriceUsd: string): boolean {
   return Math.abs(Number(toPriceUsd) / Number(fromPriceUsd) - 1) > MAX_UNCONFIRMED_MOVE;
@@ -49,8 +69,7 @@ function createAcceptedState(
 ): QuoteState {
   const continuesRun =
     stored &&
-    (isStaleOnArrival(times) ||
-      (!isStaleOnArrival(stored) && getAgeMs(stored.quotedAt, times.quotedAt) <= MAX_FEED_AGE_MS));
+    (isStaleOnArrival(times) || getAgeMs(getQuoteTime(stored), times.quotedAt) <= MAX_SAMPLE_GAP_MS);
   // Skipping stale prices lets an alert see a crossing that happened while the coin was stale.
   const previousPriceUsd = stored && isStaleOnArrival(stored) ? stored.previousPriceUsd : stored?.priceUsd;
   return {
@@ -75,9 +94,8 @@ export function decideQuote(stored: QuoteState | undefined, row: FeedCoin, quote
       pendingPriceUsd !== null &&
       pendingFeedUpdatedAt !== null &&
       !isLargeMove(pendingPriceUsd, row.priceUsd);
-    if (!matchesPending)
+    if (!matchesPending || rowTime <= pendingFeedUpdatedAt)
       return { isAccepted: false, pendingPriceUsd: row.priceUsd, pendingFeedUpdatedAt: rowTime };
-    if (rowTime <= pendingFeedUpdatedAt) return { isAccepted: false, pendingPriceUsd, pendingFeedUpdatedAt };
   }
   return { isAccepted: true, state: createAcceptedState(stored, row.priceUsd, { quotedAt, feedUpdatedAt }) };
 }

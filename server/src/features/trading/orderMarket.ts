@@ -7,7 +7,7 @@ import { sentimentReadings } from '../sentiment/tables.js';
 
 export type OrderQuote = Pick<
   CoinRow,
-  'id' | 'priceUsd' | 'rank' | 'change24hPct' | 'quotedAt' | 'feedUpdatedAt'
+  'id' | 'priceUsd' | 'rank' | 'change24hPct' | 'quotedAt' | 'feedUpdatedAt' | 'pendingFeedUpdatedAt'
 >;
 
 export interface OrderMarket {
@@ -32,6 +32,7 @@ const getMarketQuery = prepareOnce((database) => {
       change24hPct: coins.change24hPct,
       quotedAt: coins.quotedAt,
       feedUpdatedAt: coins.feedUpdatedAt,
+      pendingFeedUpdatedAt: coins.pendingFeedUpdatedAt,
       fearGreedValue: sql<number | null>`${latestReading}`,
     })
     .from(coins)

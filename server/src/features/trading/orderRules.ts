@@ -1,5 +1,5 @@
 import { ApiError } from '../../http/ApiError.js';
-import { isQuoteExpired, isQuoteStale, MAX_QUOTE_AGE_MS } from '../markets/quoteRules.js';
+import { isQuoteExpired, isQuoteTradable, MAX_QUOTE_AGE_MS } from '../markets/quoteRules.js';
 import { MAX_ORDER_COUNT, MAX_POSITION_COUNT } from './limits.js';
 import type { OrderQuote } from './orderMarket.js';
 import type { OrderRequest } from './schemas.js';
@@ -8,7 +8,7 @@ import type { MockAccountRow, MockTradeRow } from './tables.js';
 /** Throws an ApiError unless `request` may fill at `quote`. */
 export function checkQuote(request: OrderRequest, quote: OrderQuote, now: Date): { isAtLastQuote: boolean } {
   if (request.side === 'sell' && isQuoteExpired(quote, now)) return { isAtLastQuote: true };
-  if (isQuoteStale(quote, now)) throw new ApiError(409, 'coin_not_tradable');
+  if (!isQuoteTradable(quote, now)) throw new ApiError(409, 'coin_not_tradable');
   if (now.getTime() - Date.parse(request.quotedAt) > MAX_QUOTE_AGE_MS) {
     throw new ApiError(409, 'order_quote_expired');
   }
