@@ -72,6 +72,7 @@ export function createFakeServices(device) {
     documentPicker: { pickCsvDocument: jest.fn(async () => null) },
     sharing: { shareLink: jest.fn(async () => undefined), shareCsvFile: jest.fn(async () => undefined) },
     splashScreen: { hide: jest.fn() },
+    appearance: { setColorScheme: jest.fn() },
     // fireEvent(screen.getByTestId('date-picker'), 'confirm', '2026-03-10') calls onConfirm; likewise for the web view.
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     WebView: (props) => <View testID="web-view" {...props} />,

@@ -6,7 +6,10 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
-  background: #07080a;
+  background: light-dark(#f7f8fa, #07080a);
+}
+
+html {
   color-scheme: dark;
 }
 
@@ -49,7 +52,7 @@ textarea {
   border: 0;
   border-radius: 20px;
   padding: 20px;
-  background: #1c1f26;
+  background: light-dark(#fff, #1c1f26);
   font: 16px 'Inter-Regular';
 }
 
@@ -72,7 +75,7 @@ textarea {
   padding: 0 12px;
   border: 0;
   border-radius: 10px;
-  background: #343a44;
+  background: light-dark(#eceef2, #343a44);
   font: inherit;
 }
 

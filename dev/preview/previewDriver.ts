@@ -3,6 +3,7 @@ import { api } from '../../src/store/api/api';
 import type { Session } from '../../src/api/generated';
 import type { Language } from '../../src/i18n/languages';
 import { navigationRef } from '../../src/routes/routes';
+import { themeChanged, type ThemePreference } from '../../src/store/appearanceSlice';
 import type { AppStore } from '../../src/store/createStore';
 import { refreshMarket } from '../../src/store/market';
 import { languageChanged, onboardingCompleted } from '../../src/store/preferencesSlice';
@@ -21,8 +22,8 @@ async function waitForLayout() {
   await new Promise(requestAnimationFrame);
 }
 
-/** A layout can take further passes after a resize, so only the defects that outlast MAX_AUDIT_COUNT audits count. */
-async function findLastingTextDefects(language: Language) {
+/** A layout can take further passes after a resize, so only the defects that remain after MAX_AUDIT_COUNT audits are reported. */
+async function findPersistentTextDefects(language: Language) {
   await waitForLayout();
   let defects = findTextDefects(language);
   for (let auditCount = 1; auditCount < MAX_AUDIT_COUNT && defects.length > 0; auditCount += 1) {
@@ -53,6 +54,7 @@ export function createPreviewDriver(store: AppStore) {
   return {
     completeOnboarding: () => store.dispatch(onboardingCompleted()),
     setLanguage: (language: Language) => store.dispatch(languageChanged(language)),
+    setTheme: (theme: ThemePreference) => store.dispatch(themeChanged(theme)),
     startSession: (session: Session) => store.dispatch(startSession(session)),
     getRouteNames: () => (navigationRef.isReady() ? navigationRef.getRootState()?.routeNames : undefined),
     navigate: (name: string, params?: object) =>
@@ -66,7 +68,7 @@ export function createPreviewDriver(store: AppStore) {
     updateSimulatedDevice,
     auditText(language: Language) {
       store.dispatch(languageChanged(language));
-      return findLastingTextDefects(language);
+      return findPersistentTextDefects(language);
     },
     async waitForImages() {
       await Promise.allSettled([...document.images].map((image) => image.decode()));

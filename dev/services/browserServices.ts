@@ -38,6 +38,11 @@ export const browserServices: PlatformServices = {
   documentPicker,
   sharing,
   splashScreen: { hide: doNothing },
+  appearance: {
+    setColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+    },
+  },
   DatePicker,
   SafeAreaProvider,
   WebView,

@@ -1,6 +1,6 @@
 import { loadScenes, sceneTest as test } from '../support/scenes';
 
-const { languages, widths, height, scale, fontScale } = JSON.parse(process.env.SCREENSHOT_OPTIONS);
+const { languages, themes, widths, height, scale, fontScale } = JSON.parse(process.env.SCREENSHOT_OPTIONS);
 const fileSuffix = fontScale === 1 ? '' : `.x${fontScale}`;
 
 test.use({ viewport: { width: widths[0], height }, sceneScale: scale });
@@ -13,10 +13,13 @@ for (const scene of loadScenes()) {
       await page.setViewportSize({ width, height });
       for (const language of languages) {
         const defects = await page.evaluate((language) => window.preview.auditText(language), language);
-        await page.evaluate(() => window.preview.waitForImages());
-        const path = `screenshots/${scene.name}.${language}.${width}${fileSuffix}.png`;
-        await page.screenshot({ path });
-        console.log([path, ...defects].join('\n  '));
+        for (const theme of themes) {
+          await page.evaluate((theme) => window.preview.setTheme(theme), theme);
+          await page.evaluate(() => window.preview.waitForImages());
+          const path = `screenshots/${scene.name}.${language}.${width}.${theme}${fileSuffix}.png`;
+          await page.screenshot({ path });
+          console.log([path, ...defects].join('\n  '));
+        }
       }
     }
   });

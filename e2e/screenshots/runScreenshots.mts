@@ -6,6 +6,7 @@ const { values, positionals: namePatterns } = parseArgs({
   allowPositionals: true,
   options: {
     language: { type: 'string', default: 'en' },
+    theme: { type: 'string', default: 'dark' },
     width: { type: 'string', default: '390' },
     height: { type: 'string', default: '844' },
     scale: { type: 'string', default: '1' },
@@ -15,6 +16,7 @@ const { values, positionals: namePatterns } = parseArgs({
 
 const options = {
   languages: values.language === 'all' ? LANGUAGES : values.language.split(','),
+  themes: values.theme.split(','),
   widths: values.width.split(',').map(Number),
   height: Number(values.height),
   scale: Number(values.scale),

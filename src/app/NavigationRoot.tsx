@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { SheetProvider, ToastHost } from '../components/common';
 import { CelebrationHost } from '../components/progress/CelebrationHost';
-import { navigationTheme } from '../navigation/navigationTheme';
+import { useNavigationTheme } from '../navigation/useNavigationTheme';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { navigationRef } from '../routes/routes';
 import { useAppSelector } from '../store/hooks';
@@ -9,6 +9,7 @@ import { SignedInEffects } from './SignedInEffects';
 
 export function NavigationRoot() {
   const { user, generation } = useAppSelector((state) => state.session);
+  const navigationTheme = useNavigationTheme();
 
   // The tree remounts when a session ends, so no screen state reaches the next user. A guest who signs in keeps it.
   return (

@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 import { getSharedStore, type AppStore } from '../store/createStore';
 import { pendingUrlChanged } from '../store/deviceSlice';
-import { colors } from '../theme';
 import { CrashBoundary } from './CrashBoundary';
 import { LanguageProvider } from './LanguageProvider';
 import { NavigationRoot } from './NavigationRoot';
+import { ThemeProvider } from './ThemeProvider';
 import type { DeepLinkSource, PlatformServices } from '../services/PlatformServices';
 import { ServicesContext } from '../services/useServices';
 
@@ -41,18 +40,19 @@ export function PaperwickApp({ services }: { services: PlatformServices }) {
   }, [store, services]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <StatusBar barStyle="light-content" />
+    <GestureHandlerRootView>
       {store && (
         <ServicesContext value={services}>
           <StoreProvider store={store}>
             <services.SafeAreaProvider>
               <KeyboardProvider>
-                <LanguageProvider>
-                  <CrashBoundary>
-                    <NavigationRoot />
-                  </CrashBoundary>
-                </LanguageProvider>
+                <ThemeProvider>
+                  <LanguageProvider>
+                    <CrashBoundary>
+                      <NavigationRoot />
+                    </CrashBoundary>
+                  </LanguageProvider>
+                </ThemeProvider>
               </KeyboardProvider>
             </services.SafeAreaProvider>
           </StoreProvider>
@@ -61,5 +61,3 @@ export function PaperwickApp({ services }: { services: PlatformServices }) {
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.background } });

@@ -6,8 +6,8 @@ import Star from 'lucide-react-native/icons/star';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { colors, sizes, spacing, typography } from '../theme';
+import { Pressable, Text, View } from 'react-native';
+import { createStyles, sizes, spacing, typography, useColors } from '../theme';
 
 const TABS = [
   { name: 'Markets', textKey: 'markets', Icon: ChartLine },
@@ -20,6 +20,8 @@ const TABS = [
 
 /** Unlike the default bar, it sizes each tab by its label, so that six labels fit at 320 points. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
 
   function openTab(name: string) {
@@ -34,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, textKey, Icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
-        const color = isSelected ? colors.accent : colors.textTertiary;
+        const color = isSelected ? colors.accentText : colors.textTertiary;
         return (
           <Pressable
             key={name}
@@ -57,7 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     backgroundColor: colors.background,
@@ -73,4 +75,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   pressedTab: { opacity: 0.6 },
-});
+}));

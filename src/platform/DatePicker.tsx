@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import type { DatePickerProps } from '../services/PlatformServices';
 import { Button, Sheet } from '../components/common';
-import { colors } from '../theme';
+import { useAppColorScheme, useColors } from '../theme';
 
 // The native pickers work in the device's time zone.
 const toLocalTime = (date: string, time: string) => new Date(`${date}T${time}`);
@@ -42,6 +42,8 @@ function AndroidDatePicker(props: DatePickerProps) {
 }
 
 function IosDatePicker(props: DatePickerProps) {
+  const colors = useColors();
+  const colorScheme = useAppColorScheme();
   const { t, i18n } = useTranslation();
   const [value, setValue] = useState(props.value);
 
@@ -51,8 +53,8 @@ function IosDatePicker(props: DatePickerProps) {
         {...getNativeDates({ ...props, value })}
         mode="date"
         display="inline"
-        themeVariant="dark"
-        accentColor={colors.accent}
+        themeVariant={colorScheme}
+        accentColor={colors.accentText}
         locale={i18n.language}
         onValueChange={(_event, date) => setValue(toCalendarDate(date))}
         style={styles.calendar}

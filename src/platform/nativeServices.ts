@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { PlatformServices } from '../services/PlatformServices';
@@ -41,6 +42,7 @@ export function createNativeServices({ apiUrl, appVersion, sentryDsn }: BuildCon
     documentPicker,
     sharing,
     splashScreen: { hide: () => void BootSplash.hide({ fade: true }) },
+    appearance: Appearance,
     DatePicker,
     SafeAreaProvider,
     WebView,

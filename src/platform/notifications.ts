@@ -15,7 +15,7 @@ import type {
   NotificationPermission,
   Notifications,
 } from '../services/PlatformServices';
-import { colors } from '../theme';
+import { fillColors } from '../theme';
 
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
 
@@ -67,7 +67,7 @@ async function displayNotification({ id, channel, title, body, url }: LocalNotif
     android: {
       channelId: channel.id,
       smallIcon: 'ic_notification',
-      color: colors.accent,
+      color: fillColors.accent,
       onlyAlertOnce: true,
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: escapeForPlatform(body) },

@@ -21,6 +21,7 @@ export interface PlatformServices {
   documentPicker: DocumentPicker;
   sharing: Sharing;
   splashScreen: SplashScreen;
+  appearance: Appearance;
   DatePicker: ComponentType<DatePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   WebView: ComponentType<WebViewProps>;
@@ -120,6 +121,11 @@ export interface Sharing {
   shareLink(link: { title: string; url: string }): Promise<void>;
   /** `baseName` is the file name without its extension. */
   shareCsvFile(file: { baseName: string; text: string }): Promise<void>;
+}
+
+interface Appearance {
+  /** Sets the theme of native views, such as the keyboard and the date picker. `unspecified` follows the system. */
+  setColorScheme(colorScheme: 'dark' | 'light' | 'unspecified'): void;
 }
 
 interface SplashScreen {

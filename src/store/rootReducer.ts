@@ -2,6 +2,7 @@ import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { notificationDeliverySlice } from './alerts/notificationDeliverySlice';
 import { chartSettingsSlice } from './coin/chartSettingsSlice';
+import { appearanceSlice } from './appearanceSlice';
 import { deviceSlice } from './deviceSlice';
 import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
@@ -30,6 +31,7 @@ export const rootReducer = combineSlices({
   portfolioDisplay: portfolioDisplaySlice.reducer,
   news: scopeToUser(newsSlice.reducer),
   preferences: preferencesSlice.reducer,
+  appearance: appearanceSlice.reducer,
   recentCoins: scopeToUser(recentCoinsSlice.reducer),
   session: sessionSlice.reducer,
   shownProgress: scopeToUser(shownProgressSlice.reducer),

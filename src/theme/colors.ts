@@ -1,16 +1,5 @@
-export const colors = {
-  background: '#07080A',
-  surface: '#13151A',
-  surfaceRaised: '#1C1F26',
-  border: '#262A32',
-  divider: 'rgba(255, 255, 255, 0.06)',
-  backdrop: 'rgba(0, 0, 0, 0.64)',
-  controlTrack: '#343A44',
-  controlThumb: '#FFFFFF',
-  textPrimary: '#F4F6F8',
-  textSecondary: '#A1AAB3',
-  textTertiary: '#838D97',
-  textOnFill: '#0A0B0D',
+/** The same in both themes. Text on one of them is `textOnFill`. */
+export const fillColors = {
   accent: '#E2B43F',
   positive: '#22C784',
   negative: '#F7655F',
@@ -20,11 +9,84 @@ export const colors = {
   orange: '#F59A4A',
   yellow: '#E8CF55',
   lime: '#9BD45F',
-} as const;
+};
 
-export type ColorName = keyof typeof colors;
+type FillColorName = keyof typeof fillColors;
 
-export const seriesColors = [colors.accent, colors.blue, colors.violet, colors.teal, colors.orange] as const;
+const darkColors = {
+  ...fillColors,
+  background: '#07080A',
+  surface: '#13151A',
+  surfaceRaised: '#1C1F26',
+  /** Dialogs, toasts and other surfaces that float above a screen. */
+  surfaceFloating: '#1C1F26',
+  border: '#262A32',
+  divider: 'rgba(255, 255, 255, 0.06)',
+  backdrop: 'rgba(0, 0, 0, 0.64)',
+  shadow: 'rgba(0, 0, 0, 0.64)',
+  controlTrack: '#343A44',
+  controlThumb: '#FFFFFF',
+  segmentTrack: '#13151A',
+  segmentSelected: '#262A32',
+  textPrimary: '#F4F6F8',
+  textSecondary: '#A1AAB3',
+  textTertiary: '#838D97',
+  textOnFill: '#0A0B0D',
+  accentText: fillColors.accent,
+  positiveText: fillColors.positive,
+  negativeText: fillColors.negative,
+  blueText: fillColors.blue,
+  violetText: fillColors.violet,
+  tealText: fillColors.teal,
+  orangeText: fillColors.orange,
+  yellowText: fillColors.yellow,
+  limeText: fillColors.lime,
+};
+
+export type Colors = Readonly<typeof darkColors>;
+export type ColorName = keyof Colors;
+
+const lightColors: Colors = {
+  ...fillColors,
+  background: '#F7F8FA',
+  surface: '#FFFFFF',
+  surfaceRaised: '#ECEEF2',
+  surfaceFloating: '#FFFFFF',
+  border: '#DDE1E7',
+  divider: 'rgba(0, 0, 0, 0.07)',
+  backdrop: 'rgba(18, 21, 26, 0.4)',
+  shadow: 'rgba(18, 21, 26, 0.16)',
+  controlTrack: '#C4CAD3',
+  controlThumb: '#FFFFFF',
+  segmentTrack: '#ECEEF2',
+  segmentSelected: '#FFFFFF',
+  textPrimary: '#12151A',
+  textSecondary: '#4A535F',
+  textTertiary: '#606975',
+  textOnFill: '#0A0B0D',
+  accentText: '#85600A',
+  positiveText: '#087347',
+  negativeText: '#C02B26',
+  blueText: '#1763B8',
+  violetText: '#6A45CC',
+  tealText: '#0A716C',
+  orangeText: '#A14C06',
+  yellowText: '#756400',
+  limeText: '#44710F',
+};
+
+export const colorsByScheme = { dark: darkColors, light: lightColors } satisfies Record<string, Colors>;
+
+export type ColorScheme = keyof typeof colorsByScheme;
+
+const isFillColorName = (name: ColorName): name is FillColorName => name in fillColors;
+
+/** The variant of `name` for text, icons and thin lines. It is darker than the fill in the light theme. */
+export function getTextColor(colors: Colors, name: ColorName): string {
+  return colors[isFillColorName(name) ? (`${name}Text` as const) : name];
+}
+
+export const SERIES_COLOR_NAMES = ['accent', 'blue', 'violet', 'teal', 'orange'] as const;
 
 const TINT_OPACITY = 0.14;
 
@@ -39,7 +101,7 @@ export function getTint(hexColor: string): string {
 }
 
 /** Maps `seed` to a series color; the same seed always gives the same color. */
-export function pickSeriesColor(seed: string): string {
+export function pickSeriesColorName(seed: string): ColorName {
   const hash = [...seed].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return seriesColors[hash % seriesColors.length] ?? colors.accent;
+  return SERIES_COLOR_NAMES[hash % SERIES_COLOR_NAMES.length] ?? 'accent';
 }

@@ -1,8 +1,8 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { RecentNotification } from '../../api/generated';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyles, sizes, spacing } from '../../theme';
 import { AppText, IconTile, Tag, Touchable } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
 import { useAgeFormatter } from '../news/useAgeFormatter';
@@ -10,6 +10,7 @@ import { useAgeFormatter } from '../news/useAgeFormatter';
 type NotificationListItemProps = { notification: RecentNotification; nowMs: number; onPress: () => void };
 
 export function NotificationListItem({ notification, nowMs, onPress }: NotificationListItemProps) {
+  const styles = useStyles();
   const { title, body, target, createdAt, isRead } = notification;
   const { t } = useTranslation();
   const formatAge = useAgeFormatter();
@@ -36,7 +37,7 @@ export function NotificationListItem({ notification, nowMs, onPress }: Notificat
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   texts: { flex: 1, gap: 2 },
-});
+}));

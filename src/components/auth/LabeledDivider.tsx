@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../theme';
+import { View } from 'react-native';
+import { createStyles, spacing } from '../../theme';
 import { AppText } from '../common';
 
 export function LabeledDivider({ label }: { label: string }) {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
       <View style={styles.line} />
@@ -14,7 +15,7 @@ export function LabeledDivider({ label }: { label: string }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
-});
+}));

@@ -4,7 +4,7 @@ import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
 import { groupReferenceLines, reserveLabelRows, type ReferenceLine } from '../../domain/chart/referenceLines';
 import { createLinearScale, getValueDomain } from '../../domain/chart/scales';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, spacing } from '../../theme';
+import { spacing, useColors } from '../../theme';
 import { CandlePlot, RSI_LEVELS, type IndicatorLine } from './CandlePlot';
 import { ChartFrame } from './ChartFrame';
 import { ChartLegend } from './ChartLegend';
@@ -46,6 +46,7 @@ export function CandleChart({
   scrub,
   ...frameProps
 }: CandleChartProps) {
+  const colors = useColors();
   const { formatAxisPrice, formatPlainPrice, formatUsdPrice, formatNumber } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const plotHeight = height - TIME_AXIS_HEIGHT;

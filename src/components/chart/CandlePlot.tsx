@@ -1,7 +1,7 @@
 import { Canvas, Path, Rect } from '@shopify/react-native-skia';
 import type { CandleGeometry, IndicatorSeries } from '../../domain/chart/candleGeometry';
 import type { Scale } from '../../domain/chart/scales';
-import { colors, withOpacity, type ColorName } from '../../theme';
+import { getTextColor, useColors, withOpacity, type ColorName } from '../../theme';
 import { DashedLine } from './DashedLine';
 
 export const RSI_LEVELS = { overbought: 70, oversold: 30 };
@@ -18,6 +18,7 @@ type CandlePlotProps = {
 };
 
 export function CandlePlot({ geometry, width, height, overlays, rsi, scaleRsi }: CandlePlotProps) {
+  const colors = useColors();
   const { priceTicks, scaleY, yPositions, risingPath, fallingPath } = geometry;
   const rsiBandTop = scaleRsi(RSI_LEVELS.overbought);
   const renderLine = ({ label, series, color }: IndicatorLine, scaleValue: Scale) => (
@@ -27,7 +28,7 @@ export function CandlePlot({ geometry, width, height, overlays, rsi, scaleRsi }:
       style="stroke"
       strokeWidth={1.25}
       strokeJoin="round"
-      color={colors[color]}
+      color={getTextColor(colors, color)}
     />
   );
 

@@ -2,7 +2,7 @@ import { calculateLineGeometry, type ChartPoint } from '../../domain/chart/lineG
 import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
 import { groupReferenceLines, reserveLabelRows, type ReferenceLine } from '../../domain/chart/referenceLines';
 import { getValueDomain } from '../../domain/chart/scales';
-import { colors, type ColorName } from '../../theme';
+import { getTextColor, useColors, type ColorName } from '../../theme';
 import { ChartFrame } from './ChartFrame';
 import { EXTREME_LABEL_HEIGHT, ExtremeLabels } from './ExtremeLabels';
 import { END_DOT_RADIUS, LinePlot } from './LinePlot';
@@ -37,9 +37,10 @@ type LineChartProps = {
 };
 
 export function LineChart(props: LineChartProps) {
+  const colors = useColors();
   const { points, height, formatValue, hasAxes = false, maxGapMs = Infinity, referenceLines = [] } = props;
   const ownScrub = useScrub();
-  const color = colors[props.color];
+  const color = getTextColor(colors, props.color);
   const plotHeight = hasAxes ? height - TIME_AXIS_HEIGHT : height;
   const inset = hasAxes ? EXTREME_LABEL_HEIGHT : END_DOT_RADIUS;
   const lineGroups = groupReferenceLines(referenceLines, getValueDomain(points.map((point) => point.value)));

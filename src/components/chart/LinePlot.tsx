@@ -1,6 +1,6 @@
 import { Canvas, Circle, LinearGradient, Path } from '@shopify/react-native-skia';
 import type { LineGeometry } from '../../domain/chart/lineGeometry';
-import { colors, withOpacity } from '../../theme';
+import { useColors, withOpacity } from '../../theme';
 import { DashedLine } from './DashedLine';
 
 export const END_DOT_RADIUS = 3.5;
@@ -14,6 +14,7 @@ type LinePlotProps = {
 };
 
 export function LinePlot({ geometry, width, height, color, openingY }: LinePlotProps) {
+  const colors = useColors();
   const { linePath, areaPath, xPositions, yPositions } = geometry;
   return (
     <Canvas style={{ width, height }}>

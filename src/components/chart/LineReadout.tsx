@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ChartPoint } from '../../domain/chart/lineGeometry';
-import { colors, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { ScrubText } from './ScrubText';
 import type { Scrub } from './useScrub';
 import { usePointTimeFormatter } from './usePointTimeFormatter';
@@ -13,6 +13,7 @@ type LineReadoutProps = {
 
 /** The value and time under the cursor, in a strip over the top of a line chart. */
 export function LineReadout({ scrub, points, formatValue }: LineReadoutProps) {
+  const styles = useStyles();
   const formatPointTime = usePointTimeFormatter(points);
   const textProps = { activeIndex: scrub.activeIndex, variant: 'bodySmall' } as const;
   return (
@@ -33,7 +34,7 @@ export function LineReadout({ scrub, points, formatValue }: LineReadoutProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   strip: {
     position: 'absolute',
     top: -spacing.md,
@@ -48,4 +49,4 @@ const styles = StyleSheet.create({
   },
   value: { flex: 1 },
   time: { flex: 1, textAlign: 'right' },
-});
+}));

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, withOpacity } from '../../theme';
+import { View } from 'react-native';
+import { createStyles, withOpacity } from '../../theme';
 import { AppText } from '../common';
 
 type PlotLabelProps = {
@@ -12,6 +12,7 @@ type PlotLabelProps = {
 
 /** A label near `centerX` that stays inside the plot: the two spacers share the free width in proportion. */
 export function PlotLabel({ text, centerX, top, plotWidth, hasBackground }: PlotLabelProps) {
+  const styles = useStyles();
   const fraction = Math.min(1, Math.max(0, centerX / plotWidth));
   return (
     <View style={[styles.row, { top, width: plotWidth }]}>
@@ -30,7 +31,7 @@ export function PlotLabel({ text, centerX, top, plotWidth, hasBackground }: Plot
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { position: 'absolute', left: 0, flexDirection: 'row', pointerEvents: 'none' },
   background: { paddingHorizontal: 2, backgroundColor: withOpacity(colors.background, 0.8) },
-});
+}));

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, MAX_FONT_SCALE, radii, spacing } from '../../theme';
+import { View } from 'react-native';
+import { createStyles, MAX_FONT_SCALE, radii, spacing } from '../../theme';
 import { AppText } from '../common';
 
 const LABEL_HEIGHT = 20;
@@ -16,6 +16,7 @@ type PriceAxisProps = { ticks: AxisLabel[]; lastPrice: AxisLabel };
 
 /** The labels at the right edge of a candle chart. A tick that the last price would cover is left out. */
 export function PriceAxis({ ticks, lastPrice }: PriceAxisProps) {
+  const styles = useStyles();
   return (
     <>
       {ticks
@@ -36,7 +37,7 @@ export function PriceAxis({ ticks, lastPrice }: PriceAxisProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   label: { position: 'absolute', right: 0, height: LABEL_HEIGHT, justifyContent: 'center' },
   lastPrice: { paddingHorizontal: spacing.xs, borderRadius: radii.badge - 2, backgroundColor: colors.accent },
-});
+}));

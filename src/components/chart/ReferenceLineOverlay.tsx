@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import {
   positionReferenceLines,
@@ -8,7 +8,7 @@ import {
   type ReferenceLineGroups,
 } from '../../domain/chart/referenceLines';
 import type { Interval, Scale } from '../../domain/chart/scales';
-import { colors, radii } from '../../theme';
+import { createStyles, getTextColor, radii, useColors } from '../../theme';
 import { Tag } from '../common';
 
 type ReferenceLineOverlayProps = {
@@ -22,13 +22,23 @@ type ReferenceLineOverlayProps = {
 
 /** Labelled horizontal lines over a plot, such as an entry price or an alert's target. */
 export function ReferenceLineOverlay({ lines, geometry, yBounds, width, height }: ReferenceLineOverlayProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const { inside, above, below } = lines;
   const positionedLines = positionReferenceLines(inside, { ...geometry, yBounds, width });
   return (
     <View style={[styles.overlay, { width, height }]}>
       <Svg width={width} height={height}>
         {positionedLines.map(({ y, color }, index) => (
-          <Line key={index} x1={0} x2={width} y1={y} y2={y} stroke={colors[color]} strokeDasharray="3 4" />
+          <Line
+            key={index}
+            x1={0}
+            x2={width}
+            y1={y}
+            y2={y}
+            stroke={getTextColor(colors, color)}
+            strokeDasharray="3 4"
+          />
         ))}
       </Svg>
       {positionedLines.map(({ label, labelTop, labelSide, color }, index) => (
@@ -50,11 +60,11 @@ export function ReferenceLineOverlay({ lines, geometry, yBounds, width, height }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   overlay: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   label: { position: 'absolute', borderRadius: radii.badge, backgroundColor: colors.background },
   left: { left: 0 },
   right: { right: 0 },
   above: { top: 0, right: 0 },
   below: { bottom: 0, right: 0 },
-});
+}));

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../services/useServices';
 import { findNearestIndex } from '../../domain/chart/scales';
-import { colors, withOpacity } from '../../theme';
+import { createStyles, withOpacity } from '../../theme';
 import type { Scrub } from './useScrub';
 
 const HORIZONTAL_ACTIVATION_OFFSET = 6;
@@ -34,6 +34,7 @@ export function ScrubArea({
   color,
   hasHapticTicks = false,
 }: ScrubAreaProps) {
+  const styles = useStyles();
   const { haptics } = useServices();
   const { activeIndex, isScrubbing, setIsScrubbing } = scrub;
   const playTick = () => haptics.trigger('selection');
@@ -97,7 +98,7 @@ export function ScrubArea({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   container: { position: 'absolute', top: 0, left: 0, right: 0 },
   area: { flex: 1 },
   cursor: { width: 1, height: '100%', backgroundColor: colors.textSecondary, pointerEvents: 'none' },
@@ -118,4 +119,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.background,
   },
-});
+}));

@@ -1,10 +1,11 @@
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import {
-  colors,
   fontFamilies,
+  getTextColor,
   MAX_FONT_SCALE,
   typography,
+  useColors,
   type ColorName,
   type FontWeight,
   type TextVariant,
@@ -36,7 +37,8 @@ export function ScrubText({
   style,
   testID,
 }: ScrubTextProps) {
-  const textColors = [color].flat().map((colorName) => colors[colorName]);
+  const colors = useColors();
+  const textColors = [color].flat().map((colorName) => getTextColor(colors, colorName));
   const textProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
     const text = texts[activeIndex.get()] ?? '';
     return { text, defaultValue: text };

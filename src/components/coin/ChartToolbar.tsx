@@ -3,11 +3,11 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ChartRange } from '../../api/generated';
 import { chartModeChanged } from '../../store/coin/chartSettingsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { colors, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { RangeSelector } from '../chart/RangeSelector';
 import { HeaderAction } from '../common';
 import { IndicatorSheet } from './IndicatorSheet';
@@ -15,6 +15,7 @@ import { IndicatorSheet } from './IndicatorSheet';
 type ChartToolbarProps = { range: ChartRange; onRangeChange: (range: ChartRange) => void };
 
 export function ChartToolbar({ range, onRangeChange }: ChartToolbarProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isLineMode = useAppSelector((state) => state.chartSettings.mode === 'line');
@@ -40,8 +41,8 @@ export function ChartToolbar({ range, onRangeChange }: ChartToolbarProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   toolbar: { flexDirection: 'row', gap: spacing.sm },
   ranges: { flex: 1 },
   action: { borderRadius: radii.control, backgroundColor: colors.surface },
-});
+}));

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { CoinStatistics } from '../../api/generated';
 import { createLinearScale } from '../../domain/chart/scales';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing, useColors } from '../../theme';
 import { AppText, Touchable } from '../common';
 import type { ExplainStatistic } from './statisticNames';
 
@@ -18,6 +18,7 @@ export function DayRangeBar({
   statistics: { low24hUsd, high24hUsd },
   onExplain,
 }: DayRangeBarProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatUsdPrice } = useFormatters();
   const price = Number(priceUsd);
@@ -58,6 +59,8 @@ export function DayRangeBar({
 }
 
 function RangeGradient({ positionPct }: { positionPct: number }) {
+  const colors = useColors();
+  const styles = useStyles();
   return (
     <>
       <Svg width="100%" height={BAR_HEIGHT}>
@@ -77,7 +80,7 @@ function RangeGradient({ positionPct }: { positionPct: number }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   container: { gap: spacing.sm },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
   track: { height: BAR_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.border },
@@ -91,4 +94,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.textPrimary,
   },
-});
+}));

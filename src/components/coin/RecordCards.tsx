@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CoinStatistics } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, spacing } from '../../theme';
+import { spacing, useColors } from '../../theme';
 import { AppText, Card, SignedText } from '../common';
 import type { ExplainStatistic } from './statisticNames';
 
@@ -12,6 +12,7 @@ const RECORD_NAMES = ['allTimeHigh', 'allTimeLow'] as const;
 type RecordCardsProps = { statistics: CoinStatistics; onExplain: ExplainStatistic };
 
 export function RecordCards({ statistics, onExplain }: RecordCardsProps) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { formatUsdPrice, formatSignedPercent, formatDate } = useFormatters();
 

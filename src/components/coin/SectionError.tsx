@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { translateError } from '../../api/apiError';
 import { useIsOnline } from '../../store/hooks';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, TextButton } from '../common';
 
 type SectionErrorProps = {
@@ -17,6 +17,7 @@ type SectionErrorProps = {
 
 /** Stands in for a section that failed to load. Offline it has no Retry, since a query refetches on reconnect. */
 export function SectionError({ section, error, onRetry, height }: SectionErrorProps) {
+  const colors = useColors();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const Icon = isOnline ? CloudAlert : WifiOff;

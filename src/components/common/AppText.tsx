@@ -2,10 +2,11 @@ import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { expandSubscriptZeros } from '../../i18n/digits';
 import {
-  colors,
   fontFamilies,
+  getTextColor,
   MAX_FONT_SCALE,
   typography,
+  useColors,
   type ColorName,
   type FontWeight,
   type TextVariant,
@@ -31,6 +32,7 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps) {
+  const colors = useColors();
   const spokenText = isNumeric && typeof children === 'string' ? expandSubscriptZeros(children) : undefined;
   return (
     <Text
@@ -39,7 +41,7 @@ export function AppText({
       {...textProps}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align },
+        { color: getTextColor(colors, color), textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
         isNumeric && styles.numeric,
         style,

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, getTint, radii, sizes, spacing, typography } from '../../theme';
+import { getTextColor, getTint, radii, sizes, spacing, typography, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
 
@@ -20,10 +20,11 @@ type BannerProps = {
 
 /** The action sits beside the text, and below it only when it would leave the text less than `MIN_TEXT_WIDTH`. */
 export function Banner({ icon: Icon, title, message, action, color = 'accent', style, testID }: BannerProps) {
+  const colors = useColors();
   return (
     <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }, style]} testID={testID}>
       <View style={styles.icon}>
-        <Icon color={colors[color]} size={ICON_SIZE} />
+        <Icon color={getTextColor(colors, color)} size={ICON_SIZE} />
       </View>
       <View style={styles.content}>
         <View accessible role="alert" aria-live="polite" style={styles.texts}>

@@ -1,25 +1,22 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, getTint, radii, sizes, spacing, type ColorName } from '../../theme';
+import { createStyles, getTint, radii, sizes, spacing, useColors, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-const VARIANTS = {
-  primary: { contentColor: 'textOnFill', surface: { backgroundColor: colors.accent } },
-  positive: { contentColor: 'textOnFill', surface: { backgroundColor: colors.positive } },
-  negative: { contentColor: 'textOnFill', surface: { backgroundColor: colors.negative } },
-  secondary: {
-    contentColor: 'textPrimary',
-    surface: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
-  },
-  destructive: { contentColor: 'negative', surface: { backgroundColor: getTint(colors.negative) } },
-  plain: { contentColor: 'accent', surface: {} },
-} satisfies Record<string, { contentColor: ColorName; surface: ViewStyle }>;
+const CONTENT_COLORS = {
+  primary: 'textOnFill',
+  positive: 'textOnFill',
+  negative: 'textOnFill',
+  secondary: 'textPrimary',
+  destructive: 'negativeText',
+  plain: 'accentText',
+} satisfies Record<string, ColorName>;
 
 type ButtonProps = {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof CONTENT_COLORS;
   icon?: LucideIcon;
   /** Puts the icon above a small label, for a row of actions in a footer. */
   isStacked?: boolean;
@@ -43,7 +40,9 @@ export function Button({
   style,
   testID,
 }: ButtonProps) {
-  const { contentColor, surface } = VARIANTS[variant];
+  const colors = useColors();
+  const surface = useSurfaceStyles()[variant];
+  const contentColor = CONTENT_COLORS[variant];
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -68,6 +67,15 @@ export function Button({
     </Touchable>
   );
 }
+
+const useSurfaceStyles = createStyles((colors) => ({
+  primary: { backgroundColor: colors.accent },
+  positive: { backgroundColor: colors.positive },
+  negative: { backgroundColor: colors.negative },
+  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  destructive: { backgroundColor: getTint(colors.negative) },
+  plain: {},
+}));
 
 const styles = StyleSheet.create({
   button: {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing, withOpacity } from '../../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles, radii, spacing, withOpacity } from '../../theme';
 import { Glow } from './Glow';
 import { Touchable } from './Touchable';
 
@@ -16,6 +16,7 @@ type CardProps = {
 );
 
 export function Card({ children, variant = 'plain', style, testID, onPress, accessibilityLabel }: CardProps) {
+  const styles = useStyles();
   const content = (
     <>
       {variant === 'gold' && <Glow />}
@@ -32,7 +33,7 @@ export function Card({ children, variant = 'plain', style, testID, onPress, acce
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   card: {
     gap: spacing.md,
     padding: spacing.lg,
@@ -44,4 +45,4 @@ const styles = StyleSheet.create({
   },
   gold: { borderColor: withOpacity(colors.accent, 0.32) },
   list: { gap: 0, paddingVertical: 0 },
-});
+}));

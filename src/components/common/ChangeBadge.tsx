@@ -1,17 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import type { OptionalNumeric } from '../../i18n/digits';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { radii, sizes, spacing, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { getChangeColor } from './SignedText';
 
 export function ChangeBadge({ changePct }: { changePct: OptionalNumeric }) {
+  const colors = useColors();
   const { formatSignedPercent } = useFormatters();
   const color = getChangeColor(changePct);
   const isNeutral = color === 'textSecondary';
   const decimals = Math.abs(Number(changePct)) >= 100 ? 0 : 2;
   return (
-    <View style={[styles.badge, { backgroundColor: colors[isNeutral ? 'border' : color] }]}>
+    <View style={[styles.badge, { backgroundColor: colors[isNeutral ? 'surfaceRaised' : color] }]}>
       <AppText
         variant="bodySmall"
         weight="semibold"

@@ -1,7 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, getTint, radii, sizes, spacing, withOpacity } from '../../theme';
+import { ScrollView, View } from 'react-native';
+import {
+  createStyles,
+  getTextColor,
+  getTint,
+  radii,
+  sizes,
+  spacing,
+  useColors,
+  withOpacity,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -28,6 +37,8 @@ export function Chip({
   disabled,
   accessibilityLabel = label,
 }: ChipProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const color = isSelected ? 'accent' : 'textSecondary';
   const isBlock = variant === 'block';
   return (
@@ -40,7 +51,7 @@ export function Chip({
     >
       <View style={[styles.chip, isBlock && styles.block, isSelected && styles.selected]}>
         {leading}
-        {Icon && <Icon color={colors[color]} size={14} />}
+        {Icon && <Icon color={getTextColor(colors, color)} size={14} />}
         <AppText weight="medium" color={color}>
           {label}
         </AppText>
@@ -51,6 +62,7 @@ export function Chip({
 
 /** A horizontally scrolling row of chips; it spans the screen and includes the screen margin. */
 export function ChipRow({ children }: { children: ReactNode }) {
+  const styles = useStyles();
   return (
     <ScrollView
       horizontal
@@ -64,7 +76,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   blockTarget: { flex: 1 },
   chip: {
@@ -88,4 +100,4 @@ const styles = StyleSheet.create({
   selected: { borderColor: withOpacity(colors.accent, 0.6), backgroundColor: getTint(colors.accent) },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-});
+}));

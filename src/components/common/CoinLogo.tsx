@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
-import { colors, sizes } from '../../theme';
+import { Image } from 'react-native';
+import { createStyles, sizes } from '../../theme';
 import { Monogram } from './Monogram';
 
 type CoinLogoProps = { symbol: string; imageUrl: string | null | undefined; size?: number };
 
 /** Falls back to a monogram when `imageUrl` is missing or fails to load. */
 export function CoinLogo({ symbol, imageUrl, size = sizes.logo }: CoinLogoProps) {
+  const styles = useStyles();
   // A recycled list row keeps its state, so the failure is stored with the URL it belongs to.
   const [failedUrl, setFailedUrl] = useState<string>();
   if (!imageUrl || imageUrl === failedUrl) return <Monogram text={symbol} size={size} />;
@@ -22,6 +23,6 @@ export function CoinLogo({ symbol, imageUrl, size = sizes.logo }: CoinLogoProps)
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   logo: { backgroundColor: colors.surfaceRaised },
-});
+}));

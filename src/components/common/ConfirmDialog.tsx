@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { colors, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -22,6 +22,7 @@ type ConfirmDialogProps = {
 };
 
 export function ConfirmDialog(props: ConfirmDialogProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   return (
@@ -64,7 +65,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
   centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   dialog: {
@@ -75,7 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.sheet,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.surfaceFloating,
   },
   actions: { gap: spacing.sm, marginTop: spacing.md },
-});
+}));

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme';
+import { View } from 'react-native';
+import { createStyles } from '../../theme';
 
 export function Divider() {
+  const styles = useStyles();
   return <View style={styles.divider} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   divider: { height: 1, backgroundColor: colors.divider },
-});
+}));

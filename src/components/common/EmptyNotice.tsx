@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { colors, getTint, radii, spacing, withOpacity, type ColorName } from '../../theme';
+import { getTextColor, getTint, radii, spacing, useColors, withOpacity, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -22,6 +22,7 @@ export function EmptyNotice({
   color = 'accent',
   isCompact = false,
 }: EmptyNoticeProps) {
+  const colors = useColors();
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View
@@ -34,7 +35,7 @@ export function EmptyNotice({
         <View
           style={[styles.disc, isCompact && styles.compactDisc, { backgroundColor: getTint(colors[color]) }]}
         >
-          <Icon color={colors[color]} size={isCompact ? 22 : 34} strokeWidth={1.8} />
+          <Icon color={getTextColor(colors, color)} size={isCompact ? 22 : 34} strokeWidth={1.8} />
         </View>
       </View>
       <AppText variant={isCompact ? 'heading' : 'title'} role="heading" align="center" style={styles.text}>

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing, withOpacity } from '../../theme';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { createStyles, radii, sizes, spacing, withOpacity } from '../../theme';
 import { AppText } from './AppText';
 
 type FieldFrameProps = {
@@ -14,6 +14,7 @@ type FieldFrameProps = {
 
 /** The label, box and message that all form fields share. */
 export function FieldFrame({ label, error, hint, isFocused = false, children }: FieldFrameProps) {
+  const styles = useStyles();
   // iOS has no live regions.
   useEffect(() => {
     if (error && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(error);
@@ -42,7 +43,7 @@ export function FieldFrame({ label, error, hint, isFocused = false, children }: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   field: { gap: 6 },
   box: {
     minHeight: sizes.field,
@@ -55,6 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: withOpacity(colors.accent, 0.7) },
-  invalid: { borderColor: colors.negative },
-});
+  focused: { borderColor: withOpacity(colors.accentText, 0.7) },
+  invalid: { borderColor: colors.negativeText },
+}));

@@ -1,13 +1,13 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { colors } from '../../theme';
+import { fillColors } from '../../theme';
 
 type GlowProps = { color?: string; opacity?: number; centerX?: string; centerY?: string; radius?: string };
 
 /** A radial wash that fills its parent, behind later siblings. Positions are percentages of the parent. */
 export function Glow({
-  color = colors.accent,
+  color = fillColors.accent,
   opacity = 0.14,
   centerX = '0%',
   centerY = '0%',

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes, type ColorName } from '../../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles, getTextColor, radii, sizes, useColors, type ColorName } from '../../theme';
 import { Touchable } from './Touchable';
 
 type HeaderActionProps = {
@@ -25,6 +25,8 @@ export function HeaderAction({
   disabled,
   style,
 }: HeaderActionProps) {
+  const colors = useColors();
+  const styles = useStyles();
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -33,8 +35,8 @@ export function HeaderAction({
       style={[styles.action, style]}
     >
       <Icon
-        color={colors[color]}
-        fill={isFilled ? colors[color] : 'none'}
+        color={getTextColor(colors, color)}
+        fill={isFilled ? getTextColor(colors, color) : 'none'}
         size={sizes.iconLarge}
         strokeWidth={1.8}
       />
@@ -43,7 +45,7 @@ export function HeaderAction({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   action: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -61,4 +63,4 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
     backgroundColor: colors.accent,
   },
-});
+}));

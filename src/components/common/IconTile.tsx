@@ -1,14 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { colors, getTint, radii, type ColorName } from '../../theme';
+import { getTextColor, getTint, radii, useColors, type ColorName } from '../../theme';
 
 type IconTileProps = { icon: LucideIcon; color?: ColorName; size?: number };
 
 /** An icon on a tinted rounded square. */
 export function IconTile({ icon: Icon, color = 'accent', size = 36 }: IconTileProps) {
+  const colors = useColors();
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: getTint(colors[color]) }]}>
-      <Icon color={colors[color]} size={size / 2} />
+      <Icon color={getTextColor(colors, color)} size={size / 2} />
     </View>
   );
 }

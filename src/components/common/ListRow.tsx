@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, sizes, spacing, type ColorName } from '../../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles, sizes, spacing, useColors, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -33,6 +33,8 @@ type ListRowProps = {
 };
 
 export function ListRow(props: ListRowProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const { title, subtitle, value, detail, onPress, hasDivider = true } = props;
   const numberOfLines = props.isTruncated ? 1 : undefined;
   const label = props.accessibilityLabel ?? [title, subtitle, value, detail].filter(Boolean).join(', ');
@@ -61,7 +63,7 @@ export function ListRow(props: ListRowProps) {
           )}
         </View>
       )}
-      {props.isSelected && <Check color={colors.accent} size={sizes.icon} />}
+      {props.isSelected && <Check color={colors.accentText} size={sizes.icon} />}
       {props.isSelected === false && value !== undefined && <View style={styles.checkSpacer} />}
       {props.hasChevron && <ChevronRight color={colors.textTertiary} size={sizes.icon} />}
     </>
@@ -87,7 +89,7 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   divided: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   main: {
@@ -101,4 +103,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   checkSpacer: { width: sizes.icon },
   values: { maxWidth: '55%', gap: 2 },
-});
+}));

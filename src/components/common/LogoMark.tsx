@@ -1,11 +1,12 @@
 import Svg, { Path, Rect } from 'react-native-svg';
-import { colors } from '../../theme';
+import { useColors } from '../../theme';
 
 const VIEW_BOX_WIDTH = 30;
 const VIEW_BOX_HEIGHT = 60;
 
 /** A candlestick whose body is a sheet of paper with one folded corner. */
 export function LogoMark({ height }: { height: number }) {
+  const colors = useColors();
   return (
     <Svg
       width={(height * VIEW_BOX_WIDTH) / VIEW_BOX_HEIGHT}

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, type ColorName } from '../../theme';
+import { View } from 'react-native';
+import { createStyles, radii, useColors, type ColorName } from '../../theme';
 
 type ProgressBarProps = {
   /** Clamped to 0–1. */
@@ -9,6 +9,8 @@ type ProgressBarProps = {
 };
 
 export function ProgressBar({ fraction, accessibilityLabel, color = 'accent' }: ProgressBarProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const percent = Math.round(100 * Math.min(1, Math.max(0, fraction || 0)));
   return (
     <View
@@ -25,7 +27,7 @@ export function ProgressBar({ fraction, accessibilityLabel, color = 'accent' }: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.border, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: radii.pill },
-});
+}));

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { colors } from '../../theme';
+import { useColors } from '../../theme';
 
 type PullToRefreshProps = Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> & {
   /** The spinner shows until the returned promise settles. */
@@ -9,6 +9,7 @@ type PullToRefreshProps = Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> 
 
 /** For a scroll view's `refreshControl` prop. */
 export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps) {
+  const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function runRefresh() {
@@ -23,7 +24,7 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
       {...controlProps}
       refreshing={isRefreshing}
       onRefresh={() => void runRefresh()}
-      tintColor={colors.accent}
+      tintColor={colors.accentText}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surfaceRaised}
     />

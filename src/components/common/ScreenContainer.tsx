@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '../../theme';
+import { createStyles } from '../../theme';
 
 type ScreenContainerProps = { children: ReactNode; testID?: string };
 
 /** The root of every screen. The bottom inset belongs to the tab bar, `ScreenScroll` or `StickyFooter`. */
 export function ScreenContainer({ children, testID }: ScreenContainerProps) {
+  const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
@@ -18,6 +19,6 @@ export function ScreenContainer({ children, testID }: ScreenContainerProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-});
+}));

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../theme';
+import { spacing, useColors } from '../../theme';
 import { HeaderAction } from './HeaderAction';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -16,6 +16,7 @@ type SearchFieldProps = Omit<TextFieldProps, 'label'> & {
 };
 
 export function SearchField(fieldProps: SearchFieldProps) {
+  const colors = useColors();
   const { t } = useTranslation();
   return (
     <TextField

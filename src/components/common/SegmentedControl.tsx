@@ -1,5 +1,5 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles, radii, sizes, spacing, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -25,6 +25,8 @@ export function SegmentedControl<Value extends string>({
   isOnCard = false,
   style,
 }: SegmentedControlProps<Value>) {
+  const colors = useColors();
+  const styles = useStyles();
   return (
     <View role="tablist" style={[styles.track, isOnCard && styles.trackOnCard, style]}>
       {options.map((option) => {
@@ -40,7 +42,10 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View
-              style={[styles.segment, isSelected && { backgroundColor: colors[option.color ?? 'border'] }]}
+              style={[
+                styles.segment,
+                isSelected && { backgroundColor: colors[option.color ?? 'segmentSelected'] },
+              ]}
             >
               <AppText
                 weight="semibold"
@@ -57,9 +62,9 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.surface },
+const useStyles = createStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.segmentTrack },
   trackOnCard: { backgroundColor: colors.background },
   target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.badge + 1 },
-});
+}));

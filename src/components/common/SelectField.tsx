@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
 import { Touchable } from './Touchable';
@@ -31,6 +31,7 @@ export function SelectField({
   hint,
   disabled,
 }: SelectFieldProps) {
+  const colors = useColors();
   const text = value ?? placeholder;
   return (
     <FieldFrame label={label} error={error} hint={hint}>

@@ -1,10 +1,11 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 
 // The library's own backdrop, background and handle carry English accessibility text.
 export function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
@@ -22,10 +23,12 @@ export function SheetBackdrop(props: BottomSheetBackdropProps) {
 }
 
 export function SheetBackground() {
+  const styles = useStyles();
   return <View style={[StyleSheet.absoluteFill, styles.background]} />;
 }
 
 export function SheetHandle() {
+  const styles = useStyles();
   return (
     <View style={styles.handle}>
       <View style={styles.handleBar} />
@@ -33,7 +36,7 @@ export function SheetHandle() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.sheet,
@@ -43,4 +46,4 @@ const styles = StyleSheet.create({
   },
   handle: { alignItems: 'center', paddingTop: spacing.sm },
   handleBar: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.controlTrack },
-});
+}));

@@ -2,17 +2,19 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { colors, durationsMs, radii, sizes, spacing } from '../../theme';
+import { createStyles, durationsMs, radii, sizes, spacing } from '../../theme';
 
 type SkeletonProps = { width?: DimensionValue; height: number; radius?: number };
 
 /** One placeholder block. Put blocks in a `SkeletonGroup`. */
 export function Skeleton({ width = '100%', height, radius = radii.card }: SkeletonProps) {
+  const styles = useStyles();
   return <View style={[styles.block, { width, height, borderRadius: radius }]} />;
 }
 
 /** Pulses its blocks together and announces them once as loading. */
 export function SkeletonGroup({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -39,7 +41,7 @@ const ROW_TRAILING_BLOCKS = {
     </>
   ),
   values: () => (
-    <View style={styles.values}>
+    <View style={trailingStyles.values}>
       <Skeleton width={72} height={12} />
       <Skeleton width={48} height={10} />
     </View>
@@ -56,6 +58,7 @@ type SkeletonRowsProps = {
 
 /** List rows that fade towards the bottom. Put them in a `SkeletonGroup`. */
 export function SkeletonRows({ rowCount = 6, shape = 'quote' }: SkeletonRowsProps) {
+  const styles = useStyles();
   const TrailingBlocks = ROW_TRAILING_BLOCKS[shape];
   return (
     <View>
@@ -73,7 +76,7 @@ export function SkeletonRows({ rowCount = 6, shape = 'quote' }: SkeletonRowsProp
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   block: { backgroundColor: colors.surfaceRaised },
   group: { gap: spacing.md },
   row: {
@@ -85,5 +88,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   texts: { flex: 1, gap: spacing.sm },
-  values: { alignItems: 'flex-end', gap: spacing.sm },
-});
+}));
+
+const trailingStyles = StyleSheet.create({ values: { alignItems: 'flex-end', gap: spacing.sm } });

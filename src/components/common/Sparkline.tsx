@@ -1,7 +1,7 @@
 import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { colors, type ColorName } from '../../theme';
+import { getTextColor, useColors, type ColorName } from '../../theme';
 
 const STROKE_WIDTH = 1.4;
 
@@ -26,6 +26,7 @@ function buildLinePath(values: readonly number[], width: number, height: number)
 }
 
 export const Sparkline = memo(function Sparkline({ values, color, width = 48, height = 24 }: SparklineProps) {
+  const colors = useColors();
   const gradientId = useId();
   if (!values || values.length < 2) return <View style={{ width, height }} />;
   const linePath = buildLinePath(values, width, height);
@@ -41,7 +42,7 @@ export const Sparkline = memo(function Sparkline({ values, color, width = 48, he
       <Path
         d={linePath}
         fill="none"
-        stroke={colors[color]}
+        stroke={getTextColor(colors, color)}
         strokeWidth={STROKE_WIDTH}
         strokeLinejoin="round"
       />

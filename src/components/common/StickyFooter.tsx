@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 
 type StickyFooterProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
 /** The last child of a stack screen; it stays above the home indicator and rides on the keyboard. */
 export function StickyFooter({ children, style }: StickyFooterProps) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
@@ -16,7 +17,7 @@ export function StickyFooter({ children, style }: StickyFooterProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.md,
@@ -25,4 +26,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.divider,
     backgroundColor: colors.background,
   },
-});
+}));

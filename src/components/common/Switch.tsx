@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { colors, durationsMs, radii, sizes } from '../../theme';
+import { createStyles, durationsMs, radii, sizes } from '../../theme';
 import { Touchable } from './Touchable';
 
 const TRACK_WIDTH = 48;
@@ -16,6 +16,7 @@ type SwitchProps = {
 };
 
 export function Switch({ value, onValueChange, accessibilityLabel, disabled }: SwitchProps) {
+  const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.transition }) }],
   }));
@@ -35,7 +36,7 @@ export function Switch({ value, onValueChange, accessibilityLabel, disabled }: S
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   track: {
     width: TRACK_WIDTH,
@@ -50,4 +51,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.controlThumb,
   },
-});
+}));

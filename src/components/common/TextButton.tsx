@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, sizes, spacing, type ColorName } from '../../theme';
+import { getTextColor, sizes, spacing, useColors, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -24,6 +24,7 @@ export function TextButton({
   accessibilityLabel = label,
   style,
 }: TextButtonProps) {
+  const colors = useColors();
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -31,7 +32,7 @@ export function TextButton({
       onPress={() => onPress()}
       style={[styles.button, style]}
     >
-      {Icon && <Icon color={colors[color]} size={sizes.iconSmall} />}
+      {Icon && <Icon color={getTextColor(colors, color)} size={sizes.iconSmall} />}
       <AppText variant="bodySmall" weight="semibold" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -1,11 +1,21 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, MAX_FONT_SCALE, sizes, spacing, typography, withOpacity } from '../../theme';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import {
+  createStyles,
+  fillColors,
+  MAX_FONT_SCALE,
+  sizes,
+  spacing,
+  typography,
+  useAppColorScheme,
+  useColors,
+  withOpacity,
+} from '../../theme';
 import { FieldFrame } from './FieldFrame';
 
 // iOS derives its caret and a translucent highlight from this color; Android paints it behind the text as it is.
-const SELECTION_COLOR = Platform.OS === 'android' ? withOpacity(colors.accent, 0.35) : colors.accent;
+const SELECTION_COLOR = Platform.OS === 'android' ? withOpacity(fillColors.accent, 0.35) : fillColors.accent;
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -31,6 +41,9 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps) {
+  const colors = useColors();
+  const colorScheme = useAppColorScheme();
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useBottomSheetInternal(true)
@@ -41,11 +54,11 @@ export function TextField({
       {leading}
       <Input
         accessibilityLabel={label}
-        keyboardAppearance="dark"
+        keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textTertiary}
         selectionColor={SELECTION_COLOR}
-        cursorColor={colors.accent}
+        cursorColor={colors.accentText}
         selectionHandleColor={colors.accent}
         {...inputProps}
         onFocus={(event) => {
@@ -63,7 +76,7 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
@@ -72,9 +85,6 @@ const styles = StyleSheet.create({
     color: colors.textPrimary,
     fontFamily: typography.bodyMedium.fontFamily,
     fontSize: typography.bodyMedium.fontSize,
-    // The frame's border shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 2 * sizes.touchTarget, paddingVertical: spacing.md, textAlignVertical: 'top' },
-});
+}));

@@ -1,13 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { ScrollView, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -25,6 +18,7 @@ export function TextTabs<Value extends string>({
   onChange,
   contentStyle,
 }: TextTabsProps<Value>) {
+  const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
   const [tabCenters, setTabCenters] = useState<Partial<Record<Value, number>>>({});
@@ -76,7 +70,7 @@ export function TextTabs<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   tabs: { flexGrow: 0 },
   tab: {
     minHeight: sizes.touchTarget,
@@ -92,6 +86,6 @@ const styles = StyleSheet.create({
     width: 18,
     height: 2,
     borderRadius: radii.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.accentText,
   },
-});
+}));

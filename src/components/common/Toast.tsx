@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { createStyles, radii, sizes, spacing, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
@@ -15,10 +15,10 @@ const VISIBLE_WITH_ACTION_MS = 7000;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TONES = {
-  info: { Icon: Info, color: colors.accent },
-  success: { Icon: CircleCheck, color: colors.positive },
-  error: { Icon: CircleAlert, color: colors.negative },
-};
+  info: { Icon: Info, color: 'accentText' },
+  success: { Icon: CircleCheck, color: 'positiveText' },
+  error: { Icon: CircleAlert, color: 'negativeText' },
+} as const;
 
 type ToastContent = {
   message: string;
@@ -40,13 +40,15 @@ function ToastCard({
   isVisible,
   hide,
 }: ToastConfigParams<ToastContent>) {
+  const colors = useColors();
+  const styles = useStyles();
   const { Icon, color } = TONES[tone];
   const isNarrow = useIsNarrowLayout();
   // The library keeps a hidden toast mounted off screen, where screen readers would still find it.
   if (!isVisible) return null;
   return (
     <View style={styles.toast} testID="toast">
-      <Icon color={color} size={sizes.icon} />
+      <Icon color={colors[color]} size={sizes.icon} />
       <AppText variant={isNarrow ? 'bodySmall' : 'bodyMedium'} weight="medium" style={styles.message}>
         {message}
       </AppText>
@@ -75,7 +77,7 @@ export function ToastHost() {
   return <Toast config={TOAST_CONFIG} topOffset={top + sizes.header} animationConfig={animationConfig} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -86,8 +88,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.controlTrack,
     borderRadius: radii.card,
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: `0 4px 12px ${colors.backdrop}`,
+    backgroundColor: colors.surfaceFloating,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
   },
   message: { flex: 1, paddingVertical: spacing.md },
-});
+}));

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing, type ColorName } from '../../theme';
+import { View } from 'react-native';
+import { createStyles, sizes, spacing, useColors, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -30,6 +30,8 @@ export function ValueRow({
   hasDivider = false,
   testID,
 }: ValueRowProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const style = [styles.row, hasDivider && styles.divided];
   const canLabelWrap = label.length >= MIN_WRAPPING_LABEL_LENGTH && label.includes(' ');
   const content = (
@@ -59,7 +61,7 @@ export function ValueRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -83,4 +85,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   value: { flexShrink: 1 },
-});
+}));

@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Finding, MockTrade } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, getTint, radii, spacing } from '../../theme';
+import { createStyles, getTint, radii, spacing } from '../../theme';
 import { AppText, Card, Tag, TextButton, useIsNarrowLayout } from '../common';
 import { TradeListItem } from '../trading/TradeListItem';
 import { useTradeNavigation } from '../trading/useTradeNavigation';
@@ -22,6 +22,7 @@ function getImpactKey({ code }: Finding) {
 type RecommendationCardProps = { rank: number; finding: Finding; reviewedTrades: MockTrade[] };
 
 export function RecommendationCard({ rank, finding, reviewedTrades }: RecommendationCardProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatUsdtAmount } = useFormatters();
   const openTrade = useTradeNavigation();
@@ -77,7 +78,7 @@ export function RecommendationCard({ rank, finding, reviewedTrades }: Recommenda
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   card: { gap: 0 },
   cardWithFooter: { paddingBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
@@ -100,4 +101,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-});
+}));

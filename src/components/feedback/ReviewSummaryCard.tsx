@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TradeFeedback } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, getChangeColor, StatCell, StatGroup, Tag } from '../common';
 import { TradeListItem } from '../trading/TradeListItem';
 import { useTradeNavigation } from '../trading/useTradeNavigation';
 
 export function ReviewSummaryCard({ feedback }: { feedback: TradeFeedback }) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { formatDayMonth, formatNumber, formatPercent, formatSignedNumber } = useFormatters();
   const { tradeCount, winCount, netPnlUsdt, profitFactor } = feedback.statistics;
@@ -19,7 +20,7 @@ export function ReviewSummaryCard({ feedback }: { feedback: TradeFeedback }) {
     <Card variant="gold">
       <View style={styles.header}>
         <View style={styles.caption}>
-          <Sparkles color={colors.accent} size={sizes.iconSmall} />
+          <Sparkles color={colors.accentText} size={sizes.iconSmall} />
           <AppText variant="bodySmall" weight="semibold" color="accent" style={styles.captionText}>
             {`${t('feedback.scope', { count: tradeCount })} · ${formatDayMonth(feedback.createdAt)}`}
           </AppText>

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { useCoin } from '../../store/market';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyles, sizes, spacing } from '../../theme';
 import {
   AppText,
   ChangeBadge,
@@ -21,6 +21,7 @@ import {
 type CoinListItemProps = { coinId: string; onPress: (coinId: string) => void };
 
 export const CoinListItem = memo(function CoinListItem({ coinId, onPress }: CoinListItemProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatCompactUsd, formatNumber, formatSignedPercent, formatUsdPrice } = useFormatters();
   // A narrow row drops the sparkline and gives its second line the width under the badge.
@@ -93,7 +94,7 @@ export const CoinListItem = memo(function CoinListItem({ coinId, onPress }: Coin
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: {
     minHeight: sizes.listRow,
     flexDirection: 'row',
@@ -113,4 +114,4 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   sparkline: { top: 3, marginVertical: -2 },
   price: { minWidth: 82 },
-});
+}));

@@ -5,13 +5,13 @@ import { layOutHeatmap, type HeatmapTile } from '../../domain/markets/layOutHeat
 import { getTabCoins } from '../../domain/markets/marketTabs';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
-import { colors, radii, spacing, withOpacity } from '../../theme';
+import { radii, spacing, useColors, withOpacity, type Colors } from '../../theme';
 import { AppText, CoinLogo, getChangeColor, Touchable } from '../common';
 
 const FULL_INTENSITY_CHANGE_PCT = 6;
 const LEGEND_CHANGES_PCT = [-6, -3, -1, 0, 1, 3, 6];
 
-function getTileColor(changePct: number | null): string {
+function getTileColor(colors: Colors, changePct: number | null): string {
   const color = getChangeColor(changePct, 1);
   if (color === 'textSecondary') return colors.surfaceRaised;
   // The strongest tint still keeps a contrast of 4.5 with the primary text color.
@@ -22,6 +22,7 @@ function getTileColor(changePct: number | null): string {
 }
 
 export function Heatmap({ onCoinPress }: { onCoinPress: (coinId: string) => void }) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
   const marketData = useAppSelector((state) => state.marketData);
@@ -35,7 +36,10 @@ export function Heatmap({ onCoinPress }: { onCoinPress: (coinId: string) => void
     <View style={styles.heatmap}>
       <View style={styles.legend} aria-hidden>
         {LEGEND_CHANGES_PCT.map((changePct) => (
-          <View key={changePct} style={[styles.legendStep, { backgroundColor: getTileColor(changePct) }]}>
+          <View
+            key={changePct}
+            style={[styles.legendStep, { backgroundColor: getTileColor(colors, changePct) }]}
+          >
             <AppText variant="labelSmall" allowFontScaling={false}>
               {formatSignedPercent(changePct, 0)}
             </AppText>
@@ -61,6 +65,7 @@ function Tile({
   tile: HeatmapTile;
   onPress: (coinId: string) => void;
 }) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { formatSignedPercent, formatCompactUsd } = useFormatters();
   const isLarge = Math.min(frame.width, frame.height) >= 100;
@@ -72,7 +77,7 @@ function Tile({
         marketCap: formatCompactUsd(coin.marketCapUsd),
       })}
       onPress={() => onPress(coin.id)}
-      style={[styles.tile, frame, { backgroundColor: getTileColor(coin.change24hPct) }]}
+      style={[styles.tile, frame, { backgroundColor: getTileColor(colors, coin.change24hPct) }]}
     >
       {frame.height >= 76 && (
         <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} size={isLarge ? 32 : 20} />

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   DEFAULT_SORTS,
   COIN_LIST_TABS,
@@ -13,7 +13,7 @@ import {
 import type { CoinSort } from '../../domain/markets/sortCoins';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
-import { colors, spacing } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 import { AppText, EmptyNotice, PullToRefresh, RecyclingList, ScreenScroll, TextTabs } from '../common';
 import { SentimentCard } from '../sentiment/SentimentCard';
 import { CoinListItem } from './CoinListItem';
@@ -39,6 +39,7 @@ export const MarketList = memo(function MarketList({
   onSentimentPress,
   onRefresh,
 }: MarketListProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatCompactUsd } = useFormatters();
   const listRef = useRef<FlashListRef<string>>(null);
@@ -130,9 +131,9 @@ export const MarketList = memo(function MarketList({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   controls: { backgroundColor: colors.background },
   tabs: { paddingLeft: spacing.screen },
   note: { padding: spacing.screen },
   inset: { paddingHorizontal: spacing.screen },
-});
+}));

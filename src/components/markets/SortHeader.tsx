@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toggleSort, type CoinSort, type SortColumn } from '../../domain/markets/sortCoins';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Touchable, useIsNarrowLayout } from '../common';
 
 const COLUMNS: SortColumn[] = ['rank', 'marketCapUsd', 'volume24hUsd', 'priceUsd', 'change24hPct'];
@@ -13,6 +13,7 @@ const NARROW_COLUMNS: SortColumn[] = ['rank', 'marketCapUsd', 'priceUsd', 'volum
 type SortHeaderProps = { sort: CoinSort; onChange: (sort: CoinSort) => void };
 
 export function SortHeader({ sort, onChange }: SortHeaderProps) {
+  const colors = useColors();
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const columns = isNarrow ? NARROW_COLUMNS : COLUMNS;
@@ -38,7 +39,7 @@ export function SortHeader({ sort, onChange }: SortHeaderProps) {
             >
               {t(`markets.columnLabels.${column}`)}
             </AppText>
-            {isSorted && <Arrow color={colors.accent} size={12} />}
+            {isSorted && <Arrow color={colors.accentText} size={12} />}
           </Touchable>
         );
       })}

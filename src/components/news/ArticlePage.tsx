@@ -1,12 +1,12 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NewsItem } from '../../api/generated';
 import { useServices } from '../../services/useServices';
 import { useIsOnline } from '../../store/hooks';
-import { colors } from '../../theme';
+import { createStyles } from '../../theme';
 import { AppText, Card, EmptyNotice, ScreenScroll } from '../common';
 
 /** The bar shows at once, before the web view reports anything. */
@@ -16,6 +16,7 @@ type ArticlePageProps = { article: NewsItem; onUrlChange: (url: string) => void 
 
 /** The publisher's page with its load progress. When it fails, the stored summary stands in until a retry or a reconnect. */
 export function ArticlePage({ article, onUrlChange }: ArticlePageProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { WebView } = useServices();
   const isOnline = useIsOnline();
@@ -68,7 +69,7 @@ export function ArticlePage({ article, onUrlChange }: ArticlePageProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   page: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
   progress: { position: 'absolute', top: 0, left: 0, height: 3, backgroundColor: colors.accent },
-});
+}));

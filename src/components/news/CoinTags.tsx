@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { createStyles, radii, sizes, spacing } from '../../theme';
 import { AppText, CoinLogo, SignedText, Touchable } from '../common';
 
 const TAG_HEIGHT = 24;
 const TARGET_OVERHANG = (sizes.touchTarget - TAG_HEIGHT) / 2;
 
 function CoinTag({ coinId }: { coinId: string }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { formatSignedPercent } = useFormatters();
   const coin = useCoin(coinId);
@@ -36,6 +37,7 @@ function CoinTag({ coinId }: { coinId: string }) {
 
 /** Each coin with its live 24-hour change. A tag opens its coin. */
 export function CoinTags({ coinIds }: { coinIds: string[] }) {
+  const styles = useStyles();
   if (coinIds.length === 0) return null;
   return (
     <View style={styles.tags}>
@@ -46,7 +48,7 @@ export function CoinTags({ coinIds }: { coinIds: string[] }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginBottom: -TARGET_OVERHANG },
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   tag: {
@@ -59,4 +61,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   symbol: { flexShrink: 1 },
-});
+}));

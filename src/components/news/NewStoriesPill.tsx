@@ -1,11 +1,13 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { View } from 'react-native';
+import { createStyles, radii, sizes, spacing, useColors } from '../../theme';
 import { AppText, Touchable } from '../common';
 
 /** Floats over the top of its parent. */
 export function NewStoriesPill({ onPress }: { onPress: () => void }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <Touchable
@@ -24,7 +26,7 @@ export function NewStoriesPill({ onPress }: { onPress: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   target: {
     position: 'absolute',
     top: spacing.sm,
@@ -40,6 +42,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
-    boxShadow: `0 4px 16px ${colors.backdrop}`,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-});
+}));

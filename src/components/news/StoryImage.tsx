@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { NewsItem } from '../../api/generated';
 import { useCoin } from '../../store/market';
-import { colors, pickSeriesColor, radii } from '../../theme';
+import { createStyles, pickSeriesColorName, radii, useColors } from '../../theme';
 import { CoinLogo, Glow } from '../common';
 
 const LOGO_BLUR_RADIUS = 30;
@@ -12,6 +12,8 @@ type StoryImageProps = { story: NewsItem; logoSize: number; style: StyleProp<Vie
 
 /** The publisher's image. Until it loads, or without one, the first coin's logo shows on a ground of its own colors. */
 export function StoryImage({ story, logoSize, style }: StoryImageProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const coin = useCoin(story.coinTags[0]);
   // A recycled list row keeps its state, so the load is stored with the URL it belongs to.
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
@@ -30,7 +32,7 @@ export function StoryImage({ story, logoSize, style }: StoryImageProps) {
               style={styles.tint}
             />
           ) : (
-            <Glow color={pickSeriesColor(story.source)} opacity={0.3} />
+            <Glow color={colors[pickSeriesColorName(story.source)]} opacity={0.3} />
           )}
           <Glow color={colors.surfaceRaised} opacity={1} centerX="100%" centerY="100%" radius="150%" />
           {/* Lifts a black logo off its own dark tint. */}
@@ -57,7 +59,7 @@ export function StoryImage({ story, logoSize, style }: StoryImageProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -67,4 +69,4 @@ const styles = StyleSheet.create({
   },
   // Shows only the logo's left rim, because its center is often a white glyph that would gray the tint.
   tint: { position: 'absolute', top: '-25%', left: '-40%', width: '500%', height: '150%', opacity: 0.5 },
-});
+}));

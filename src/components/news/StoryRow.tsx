@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { NewsItem } from '../../api/generated';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyles, sizes, spacing } from '../../theme';
 import { AppText, Touchable, useIsNarrowLayout } from '../common';
 import { CoinTags } from './CoinTags';
 import { StoryByline } from './StoryByline';
@@ -20,6 +20,7 @@ type StoryRowProps = {
 };
 
 export const StoryRow = memo(function StoryRow({ story, nowMs, omittedCoinId, action }: StoryRowProps) {
+  const styles = useStyles();
   const { isRead, isBreaking, byline, linkProps } = useStoryLink(story, nowMs);
   const isNarrow = useIsNarrowLayout();
   const coinIds = story.coinTags
@@ -59,7 +60,7 @@ export const StoryRow = memo(function StoryRow({ story, nowMs, omittedCoinId, ac
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: {
     flexDirection: 'row',
     gap: spacing.md,
@@ -72,4 +73,4 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row' },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
   dimmed: { opacity: 0.55 },
-});
+}));

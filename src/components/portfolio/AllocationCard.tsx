@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/useServices';
 import { calculateAllocation } from '../../domain/portfolio/allocation';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, radii, seriesColors, spacing } from '../../theme';
+import { radii, SERIES_COLOR_NAMES, spacing, useColors } from '../../theme';
 import { AppText, Card, useIsNarrowLayout } from '../common';
 import { AllocationDonut } from './AllocationDonut';
 import { usePrivateFormatters } from './usePrivateFormatters';
 import type { HoldingWithCoin } from './useValuedHoldings';
 
 export function AllocationCard({ holdings }: { holdings: HoldingWithCoin[] }) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatters();
   const { formatCompactUsd, formatUsdAmount } = usePrivateFormatters();
@@ -24,7 +25,7 @@ export function AllocationCard({ holdings }: { holdings: HoldingWithCoin[] }) {
     label:
       holdings.find(({ coinId }) => coinId === slice.coinId)?.coin?.symbol ?? t('portfolio.allocation.other'),
     share: formatPercent(slice.sharePct, 1),
-    color: (slice.coinId && seriesColors[index]) || colors.textTertiary,
+    color: colors[(slice.coinId && SERIES_COLOR_NAMES[index]) || 'textTertiary'],
   }));
   if (slices.length === 0) return null;
   const selectedSlice = slices.find(({ coinId }) => coinId === selection?.coinId);

@@ -10,10 +10,11 @@ import { useExportPortfolioMutation } from '../../store/api/portfolioApi';
 import { useServices } from '../../services/useServices';
 import { useAppDispatch } from '../../store/hooks';
 import { synchronizeWrites } from '../../store/writeQueue/synchronize';
-import { colors } from '../../theme';
+import { useColors } from '../../theme';
 import { HeaderAction, IconTile, ListRow, Sheet, showErrorToast, useOnlineGuard } from '../common';
 
 export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { sharing } = useServices();
   const navigation = useNavigation();
@@ -66,7 +67,7 @@ export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
               title={t('portfolio.menu.export')}
               subtitle={t('portfolio.menu.exportDescription')}
               hasDivider={false}
-              trailing={isLoading && <ActivityIndicator color={colors.accent} />}
+              trailing={isLoading && <ActivityIndicator color={colors.accentText} />}
               onPress={isLoading ? undefined : () => void exportCsv()}
             />
           )}

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme';
+import { View } from 'react-native';
+import { createStyles, sizes, spacing } from '../../theme';
 import { AppText, ListRow, Tag, Touchable } from '../common';
 
 type RowTag = ComponentProps<typeof Tag>;
@@ -16,6 +16,7 @@ type PortfolioRowProps = Pick<
 
 /** A `ListRow` with a third line for tags and a note. */
 export function PortfolioRow({ tags = [], note, onPress, testID, ...rowProps }: PortfolioRowProps) {
+  const styles = useStyles();
   const shownTags = tags.filter((tag) => tag !== false);
   const { title, subtitle, value, detail } = rowProps;
   const accessibilityLabel = [title, subtitle, value, detail, ...shownTags.map(({ label }) => label), note]
@@ -51,7 +52,7 @@ export function PortfolioRow({ tags = [], note, onPress, testID, ...rowProps }: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { marginHorizontal: spacing.screen, borderBottomWidth: 1, borderBottomColor: colors.divider },
   footer: {
     flexDirection: 'row',
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   note: { flexShrink: 1 },
-});
+}));

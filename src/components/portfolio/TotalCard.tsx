@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { amountVisibilityToggled } from '../../store/portfolio/portfolioDisplaySlice';
-import { colors, MAX_FONT_SCALE, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
+import { MAX_FONT_SCALE, sizes, spacing, useColors, type ColorName, type TextVariant } from '../../theme';
 import { AppText, Card, Touchable } from '../common';
 
 // The longest amounts that fit one line in each text variant, at REFERENCE_WINDOW_WIDTH and a fontScale of 1.
@@ -31,6 +31,7 @@ type TotalCardProps = {
 
 /** A large amount, under a label that hides and shows all amounts. */
 export function TotalCard({ label, value, valueColor, caption, children }: TotalCardProps) {
+  const colors = useColors();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const areAmountsHidden = useAppSelector((state) => state.portfolioDisplay.areAmountsHidden);

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Celebration } from '../../api/generated';
@@ -11,7 +11,7 @@ import { useServices } from '../../services/useServices';
 import { useAppDispatch, useIsForeground } from '../../store/hooks';
 import { celebrationShown } from '../../store/progress/shownProgressSlice';
 import { useNextCelebration } from '../../store/progress/useNextCelebration';
-import { colors, radii, sizes, spacing, withOpacity } from '../../theme';
+import { createStyles, radii, sizes, spacing, withOpacity } from '../../theme';
 import { AppText, Glow, useIsSheetOpen } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { HexEmblem } from './HexEmblem';
@@ -53,6 +53,7 @@ export function CelebrationHost() {
 }
 
 function CelebrationBanner({ celebration }: { celebration: Celebration }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { haptics } = useServices();
@@ -92,7 +93,7 @@ function CelebrationBanner({ celebration }: { celebration: Celebration }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   banner: {
     position: 'absolute',
     left: spacing.screen,
@@ -105,10 +106,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: withOpacity(colors.accent, 0.4),
     borderRadius: radii.card,
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: `0 8px 24px ${colors.backdrop}`,
+    backgroundColor: colors.surfaceFloating,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
   texts: { flex: 1 },
-});
+}));

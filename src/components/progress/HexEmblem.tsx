@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
-import { colors } from '../../theme';
+import { useColors } from '../../theme';
 import { emblemColors, type EmblemColorName } from '../../theme/emblemColors';
 
 // Paths are in a 100 × 100 box centred on the origin.
@@ -25,6 +25,7 @@ type HexEmblemProps = {
 
 /** A decorative hexagonal medal; the caller supplies its text. */
 export function HexEmblem({ icon: Icon, color, size, featherCount = 0 }: HexEmblemProps) {
+  const colors = useColors();
   const gradientId = useId();
   const [highlight, shade] = emblemColors[color];
   const rimPaint = `url(#${gradientId})`;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { LeaderboardRow } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, getTint, radii, spacing } from '../../theme';
+import { createStyles, getTint, radii, spacing } from '../../theme';
 import { AppText, Monogram } from '../common';
 import { MOVEMENT_COLORS } from './movementColors';
 
@@ -18,6 +18,7 @@ export function LeaderboardItem({
   isOwn,
   testID,
 }: LeaderboardItemProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatNumber, formatOrdinal } = useFormatters();
   const name = isOwn ? t('progress.leaderboard.you') : displayName;
@@ -43,7 +44,7 @@ export function LeaderboardItem({
       >
         {formatNumber(rank)}
       </AppText>
-      <Monogram text={displayName} size={34} color={isOwn ? colors.accent : undefined} />
+      <Monogram text={displayName} size={34} color={isOwn ? 'accent' : undefined} />
       <View style={styles.texts}>
         <AppText weight="medium" numberOfLines={1}>
           {name}
@@ -66,7 +67,7 @@ export function LeaderboardItem({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: {
     minHeight: 52,
     flexDirection: 'row',
@@ -80,4 +81,4 @@ const styles = StyleSheet.create({
   rank: { minWidth: spacing.xxl },
   texts: { flex: 1 },
   score: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-});
+}));

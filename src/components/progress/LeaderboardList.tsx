@@ -2,9 +2,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Leaderboard } from '../../api/generated';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyles, getTextColor, sizes, spacing, useColors } from '../../theme';
 import { AppText } from '../common';
 import { LeaderboardItem } from './LeaderboardItem';
 import { MOVEMENT_COLORS } from './movementColors';
@@ -25,13 +25,15 @@ export function LeaderboardList({ leaderboard: { rows, standing } }: { leaderboa
 }
 
 function ZoneDivider({ movement }: { movement: 'up' | 'down' }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const Icon = movement === 'up' ? ArrowUp : ArrowDown;
   const color = MOVEMENT_COLORS[movement];
   return (
     <View style={styles.divider}>
       <View style={styles.line} />
-      <Icon color={colors[color]} size={sizes.iconSmall} />
+      <Icon color={getTextColor(colors, color)} size={sizes.iconSmall} />
       <AppText variant="bodySmall" weight="semibold" color={color}>
         {t(`progress.leaderboard.zone.${movement}`)}
       </AppText>
@@ -40,7 +42,7 @@ function ZoneDivider({ movement }: { movement: 'up' | 'down' }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   divider: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   line: { flex: 1, height: 1, backgroundColor: colors.divider },
-});
+}));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ProgressOverview } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, ProgressBar, useIsNarrowLayout } from '../common';
 import { LeagueEmblem } from './LeagueEmblem';
 import { MOVEMENT_COLORS } from './movementColors';
@@ -12,6 +12,7 @@ import { useRemainingTime } from './useRemainingTime';
 type LeagueCardProps = { progress: ProgressOverview; variant: 'gold' | 'plain'; onPress: () => void };
 
 export function LeagueCard({ progress, variant, onPress }: LeagueCardProps) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { formatNumber, formatOrdinal } = useFormatters();
   const { xp, level, levelStartXp, nextLevelXp, standing } = progress;

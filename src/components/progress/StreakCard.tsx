@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ProgressOverview, StreakDay } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, getTint, radii, spacing } from '../../theme';
+import { createStyles, getTint, radii, spacing, useColors } from '../../theme';
 import { AppText, Card } from '../common';
 
 export function StreakCard({
@@ -12,6 +12,8 @@ export function StreakCard({
 }: {
   progress: ProgressOverview;
 }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const hasStreak = streakDays > 0;
@@ -19,7 +21,7 @@ export function StreakCard({
   return (
     <Card style={styles.card} testID="streak-card">
       <View accessible style={styles.summary}>
-        <Flame color={colors.orange} fill={isTodayDone ? colors.orange : 'none'} size={26} />
+        <Flame color={colors.orangeText} fill={isTodayDone ? colors.orangeText : 'none'} size={26} />
         <View style={styles.texts}>
           <AppText variant={hasStreak ? 'heading' : 'bodyMedium'} weight="semibold">
             {hasStreak ? formatNumber(streakDays) : t('progress.streak.start')}
@@ -39,6 +41,8 @@ export function StreakCard({
 }
 
 function DayMarker({ day: { date, done }, isToday }: { day: StreakDay; isToday: boolean }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatWeekday, formatWeekdayInitial } = useFormatters();
   const weekday = formatWeekday(date);
@@ -51,7 +55,7 @@ function DayMarker({ day: { date, done }, isToday }: { day: StreakDay; isToday: 
       style={styles.day}
     >
       <View style={[styles.disc, done && styles.doneDisc, isToday && styles.todayDisc]}>
-        {done && <Check color={colors.orange} size={13} strokeWidth={2.5} />}
+        {done && <Check color={colors.orangeText} size={13} strokeWidth={2.5} />}
       </View>
       <AppText variant="labelSmall" color={isToday ? 'textPrimary' : 'textTertiary'}>
         {formatWeekdayInitial(date)}
@@ -60,7 +64,7 @@ function DayMarker({ day: { date, done }, isToday }: { day: StreakDay; isToday: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.md },
   // The summary takes the free space of a shared line; on its own line the week spreads out instead.
   summary: { flexGrow: 100, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
@@ -77,4 +81,4 @@ const styles = StyleSheet.create({
   },
   doneDisc: { backgroundColor: getTint(colors.orange) },
   todayDisc: { borderWidth: 1, borderColor: colors.orange },
-});
+}));

@@ -1,10 +1,11 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii } from '../../theme';
+import { radii, useColors } from '../../theme';
 
 type BreadthBarProps = { risingCount: number; fallingCount: number; style?: StyleProp<ViewStyle> };
 
 /** Rising against falling coins. The text beside it carries the numbers. */
 export function BreadthBar({ risingCount, fallingCount, style }: BreadthBarProps) {
+  const colors = useColors();
   return (
     <View aria-hidden style={[styles.bar, style]}>
       <View style={[styles.part, { flexGrow: risingCount, backgroundColor: colors.positive }]} />

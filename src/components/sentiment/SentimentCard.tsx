@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MarketOverview } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyles, sizes, spacing, useColors } from '../../theme';
 import { AppText, Banner, Card, SignedText, Skeleton, SkeletonGroup, useIsNarrowLayout } from '../common';
 import { BreadthBar } from './BreadthBar';
 import { SENTIMENT_BANDS } from './sentimentBands';
@@ -14,6 +14,8 @@ import { useSentiment } from './useSentiment';
 const CARD_HEIGHT = 88;
 
 export function SentimentCard({ onPress }: { onPress: () => void }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const { data: sentiment, isError, isFetching, refetch } = useSentiment();
@@ -59,6 +61,7 @@ export function SentimentCard({ onPress }: { onPress: () => void }) {
 }
 
 function MarketSummary({ market }: { market: MarketOverview }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatCompactUsd, formatPercent, formatSignedPercent } = useFormatters();
   const coinCount = market.risingCount + market.fallingCount + market.unchangedCount;
@@ -90,10 +93,10 @@ function MarketSummary({ market }: { market: MarketOverview }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   card: { minHeight: CARD_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
   column: { flex: 1, gap: 1 },
   summary: { width: 126, paddingLeft: spacing.md, borderLeftWidth: 1, borderLeftColor: colors.border },
   breadth: { height: 4, marginVertical: 3 },
   marketCap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
-});
+}));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, type TextVariant } from '../../theme';
+import { useColors, type TextVariant } from '../../theme';
 import { AppText } from '../common';
 import { SENTIMENT_BANDS } from './sentimentBands';
 
@@ -27,6 +27,7 @@ const ARCS = Object.values(SENTIMENT_BANDS).map(({ from, to, color }) => {
 type SentimentGaugeProps = { value: number | null; width: number; textVariant: TextVariant };
 
 export function SentimentGauge({ value, width, textVariant }: SentimentGaugeProps) {
+  const colors = useColors();
   const { formatNumber } = useFormatters();
   const marker = value === null ? null : getPoint(value);
   return (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { SentimentReading } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, spacing } from '../../theme';
+import { createStyles, spacing, useColors } from '../../theme';
 import { AppText, Card, SectionHeader } from '../common';
 import { SENTIMENT_BANDS } from './sentimentBands';
 
@@ -13,6 +13,8 @@ const BAR_WIDTH_PCT = 2.2;
 
 /** A bar for each day, placed by its time so that a missing day leaves a gap. Renders nothing for a single reading. */
 export function SentimentHistory({ history }: { history: SentimentReading[] }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatDayMonth } = useFormatters();
   const first = history[0];
@@ -73,10 +75,10 @@ export function SentimentHistory({ history }: { history: SentimentReading[] }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   plot: { height: PLOT_HEIGHT, marginTop: spacing.xs, marginRight: AXIS_WIDTH },
   gridLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.divider },
   axisLabel: { position: 'absolute', top: -7, right: -AXIS_WIDTH, width: AXIS_WIDTH },
   bar: { position: 'absolute', bottom: 0, width: `${BAR_WIDTH_PCT}%`, borderRadius: 2 },
   dates: { flexDirection: 'row', justifyContent: 'space-between', marginRight: AXIS_WIDTH },
-});
+}));

@@ -1,14 +1,15 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card } from '../common';
 
 export function DisclaimerCard() {
+  const colors = useColors();
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <ShieldAlert color={colors.accent} size={sizes.icon} />
+      <ShieldAlert color={colors.accentText} size={sizes.icon} />
       <View accessible style={styles.texts}>
         <AppText variant="bodySmall" weight="semibold">
           {t('disclaimer.lead')}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../i18n/languages';
-import { colors, getTint, radii, sizes, spacing } from '../../theme';
+import { createStyles, getTint, radii, sizes, spacing, useColors } from '../../theme';
 import { AppText, Touchable } from '../common';
 
 type LanguageGridProps = {
@@ -11,6 +11,8 @@ type LanguageGridProps = {
 };
 
 export function LanguageGrid({ selectedLanguages, onSelect, isMultiSelect = false }: LanguageGridProps) {
+  const colors = useColors();
+  const styles = useStyles();
   return (
     <View role={isMultiSelect ? 'group' : 'radiogroup'} style={styles.grid}>
       {LANGUAGES.map((language) => {
@@ -28,7 +30,7 @@ export function LanguageGrid({ selectedLanguages, onSelect, isMultiSelect = fals
             <AppText weight="medium" color={isSelected ? 'accent' : 'textPrimary'}>
               {LANGUAGE_NAMES[language]}
             </AppText>
-            {isSelected && <Check color={colors.accent} size={sizes.iconSmall} />}
+            {isSelected && <Check color={colors.accentText} size={sizes.iconSmall} />}
           </Touchable>
         );
       })}
@@ -36,7 +38,7 @@ export function LanguageGrid({ selectedLanguages, onSelect, isMultiSelect = fals
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexGrow: 1,
@@ -53,4 +55,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selectedOption: { borderColor: colors.accent, backgroundColor: getTint(colors.accent) },
-});
+}));

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, ListRow } from '../common';
 
 type SettingsRow = { icon: LucideIcon; title: string; subtitle?: string; onPress?: () => void };
 
 export function SettingsSection({ title, rows }: { title: string; rows: SettingsRow[] }) {
+  const colors = useColors();
   return (
     <View style={styles.section}>
       <AppText variant="bodySmall" weight="medium" color="textTertiary" role="heading">

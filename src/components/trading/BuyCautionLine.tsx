@@ -7,7 +7,7 @@ import { valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServerClock } from '../../store/hooks';
 import type { MarketCoin } from '../../store/market';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { AppText } from '../common';
 import { useAccountValuation } from './useAccountValuation';
 
@@ -15,6 +15,7 @@ type BuyCautionLineProps = { account: MockAccount; coin: MarketCoin; amountUsdt:
 
 /** Informs about a risky size; it never blocks the order. */
 export function BuyCautionLine({ account, coin, amountUsdt }: BuyCautionLineProps) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const getServerTimeMs = useServerClock();
@@ -31,7 +32,7 @@ export function BuyCautionLine({ account, coin, amountUsdt }: BuyCautionLineProp
 
   return (
     <View style={styles.line}>
-      <Info color={colors.accent} size={sizes.iconSmall} />
+      <Info color={colors.accentText} size={sizes.iconSmall} />
       <AppText variant="bodySmall" color="textSecondary" aria-live="polite" style={styles.text}>
         {caution.code === 'postLoss'
           ? t('trading.order.postLossCaution')

@@ -1,11 +1,11 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MockAccount, MockOrderReceipt } from '../../api/generated';
 import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MarketCoin } from '../../store/market';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { createStyles, radii, sizes, spacing, useColors } from '../../theme';
 import { AmountField, AppText, Touchable } from '../common';
 import { BuyCautionLine } from './BuyCautionLine';
 import { CashShareControls } from './CashShareControls';
@@ -21,6 +21,8 @@ type BuyPanelProps = {
 };
 
 export function BuyPanel({ account, coin, isHidden, onFilled }: BuyPanelProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatQuantity, formatUsdtAmount } = useFormatters();
   const form = useBuyForm(account, coin, onFilled);
@@ -83,7 +85,7 @@ export function BuyPanel({ account, coin, isHidden, onFilled }: BuyPanelProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   hidden: { display: 'none' },
   unitTarget: { minHeight: sizes.touchTarget, maxWidth: '40%', justifyContent: 'center' },
   unit: {
@@ -103,4 +105,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   estimateValue: { flexGrow: 1, flexShrink: 1 },
-});
+}));

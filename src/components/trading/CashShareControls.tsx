@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateCashShare } from '../../domain/trading/orderSize';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { Chip } from '../common';
 
 const CHIP_PERCENTS = [10, 25, 50, 100];
@@ -16,6 +16,7 @@ type CashShareControlsProps = {
 
 /** A slider and chips that set the amount to a share of the cash. */
 export function CashShareControls({ cashUsdt, amountUsdt = '0', onChange }: CashShareControlsProps) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const sharePct = Math.min(100, Math.round((100 * Number(amountUsdt)) / Number(cashUsdt)) || 0);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCoin } from '../../store/market';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing, useColors } from '../../theme';
 import { AppText, PriceText, Touchable, useIsNarrowLayout } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
 import { CoinPickerSheet } from '../markets/CoinPickerSheet';
@@ -12,6 +12,7 @@ import { QuoteAge } from './QuoteAge';
 type OrderCoinRowProps = { coinId: string; heldCoinIds: string[]; onSelect: (coinId: string) => void };
 
 export function OrderCoinRow({ coinId, heldCoinIds, onSelect }: OrderCoinRowProps) {
+  const colors = useColors();
   const { t } = useTranslation();
   const coin = useCoin(coinId);
   const isNarrow = useIsNarrowLayout();

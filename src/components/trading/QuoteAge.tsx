@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsOnline } from '../../store/hooks';
 import { useIsQuoteStale, useQuoteAgeMs } from '../../store/market';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing, useColors } from '../../theme';
 import { AppText } from '../common';
 
 export function QuoteAge({ coinId }: { coinId: string }) {
+  const colors = useColors();
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const ageMs = useQuoteAgeMs(coinId);

@@ -1,9 +1,9 @@
 import StarOff from 'lucide-react-native/icons/star-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyles, sizes, spacing, useColors } from '../../theme';
 import { AppText } from '../common';
 
 const REMOVAL_DISTANCE = 96;
@@ -16,6 +16,8 @@ type SwipeToRemoveProps = {
 };
 
 export function SwipeToRemove({ isEnabled, onRemove, children }: SwipeToRemoveProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const [isSwiping, setIsSwiping] = useState(false);
   // Reset by the next touch: onSwipeableClose can precede the release, and is not called for a canceled swipe.
@@ -59,8 +61,8 @@ export function SwipeToRemove({ isEnabled, onRemove, children }: SwipeToRemovePr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   backdrop: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingRight: spacing.screen },
   visibleBackdrop: { backgroundColor: colors.negative },
   label: { alignItems: 'center', gap: 2 },
-});
+}));

@@ -3,7 +3,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import StarOff from 'lucide-react-native/icons/star-off';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useServices } from '../../services/useServices';
 import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
@@ -11,7 +11,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { useCoin } from '../../store/market';
 import { selectIsWatchItemWaiting } from '../../store/watchlist/selectors';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyles, sizes, spacing, useColors } from '../../theme';
 import { HeaderAction, Touchable } from '../common';
 import { SwipeToRemove } from './SwipeToRemove';
 import { WatchlistRowContent } from './WatchlistRowContent';
@@ -33,6 +33,8 @@ export const WatchlistRow = memo(function WatchlistRow({
   onRemove,
   onMove,
 }: WatchlistRowProps) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatSignedPercent, formatUsdPrice } = useFormatters();
   const { haptics } = useServices();
@@ -119,7 +121,7 @@ export const WatchlistRow = memo(function WatchlistRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   surface: { paddingHorizontal: spacing.screen, backgroundColor: colors.background },
   row: {
     flexDirection: 'row',
@@ -141,4 +143,4 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-});
+}));

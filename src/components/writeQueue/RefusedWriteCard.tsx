@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { translateError } from '../../api/apiError';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppDispatch } from '../../store/hooks';
@@ -13,7 +13,7 @@ import {
   type WriteOperation,
 } from '../../store/writeQueue/queuedWrite';
 import { discardWrite } from '../../store/writeQueue/submitWrite';
-import { colors, getTint, radii, spacing } from '../../theme';
+import { createStyles, getTint, radii, spacing, useColors } from '../../theme';
 import { AppText, ConfirmDialog, TextButton } from '../common';
 import { usePrivateFormatters } from '../portfolio/usePrivateFormatters';
 
@@ -23,6 +23,8 @@ function getCoinId(operation: WriteOperation): string | undefined {
 }
 
 export function RefusedWriteCard({ write: { id, operation, refusal } }: { write: QueuedWrite }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatQuantity } = usePrivateFormatters();
@@ -43,7 +45,7 @@ export function RefusedWriteCard({ write: { id, operation, refusal } }: { write:
 
   return (
     <View style={styles.card} testID="refused-write">
-      <CircleAlert color={colors.negative} size={18} />
+      <CircleAlert color={colors.negativeText} size={18} />
       <View style={styles.content}>
         <View accessible role="alert" style={styles.texts}>
           <AppText weight="semibold">{t('queue.refusedTitle', { change })}</AppText>
@@ -78,7 +80,7 @@ export function RefusedWriteCard({ write: { id, operation, refusal } }: { write:
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   card: {
     flexDirection: 'row',
     gap: spacing.md,
@@ -90,4 +92,4 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   texts: { gap: 2 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.xl },
-});
+}));

@@ -17,7 +17,7 @@ import type { RootScreenProps } from '../../routes/routes';
 import { signOut } from '../../store/accounts/signOut';
 import { pendingUrlChanged } from '../../store/deviceSlice';
 import { useAppDispatch, useCurrentUser } from '../../store/hooks';
-import { colors, spacing } from '../../theme';
+import { spacing, useColors } from '../../theme';
 import { useLinkRedemption } from './useLinkRedemption';
 import { useSendLink } from './useSendLink';
 
@@ -35,6 +35,7 @@ export function RedeemLinkScreen({ navigation, route }: RootScreenProps<'RedeemL
 }
 
 function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void }) {
+  const colors = useColors();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
@@ -78,7 +79,7 @@ function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void
     if (failure) return <ErrorState message={translateError(failure, t)} onRetry={retryCheck} />;
     return (
       <View style={styles.progress}>
-        <ActivityIndicator color={colors.accent} size="large" />
+        <ActivityIndicator color={colors.accentText} size="large" />
         <AppText color="textSecondary">{t('auth.link.checking')}</AppText>
       </View>
     );

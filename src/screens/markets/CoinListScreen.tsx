@@ -20,9 +20,10 @@ import type { TabScreenProps } from '../../routes/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { refreshMarket, useLiveQuotes } from '../../store/market';
 import { coinChosen } from '../../store/market/recentCoinsSlice';
-import { colors, spacing } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 
 export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const dispatch = useAppDispatch();
@@ -95,7 +96,7 @@ export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   covered: { opacity: 0 },
   banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
@@ -107,4 +108,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   results: { backgroundColor: colors.background },
-});
+}));

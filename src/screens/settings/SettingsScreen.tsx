@@ -5,6 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +15,11 @@ import { DisclaimerCard } from '../../components/settings/DisclaimerCard';
 import { LanguageGrid } from '../../components/settings/LanguageGrid';
 import { GuestProfileCard, ProfileCard } from '../../components/settings/ProfileCard';
 import { SettingsSection } from '../../components/settings/SettingsSection';
+import { ThemeSheet } from '../../components/settings/ThemeSheet';
 import { LANGUAGE_NAMES, type Language } from '../../i18n/languages';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
 import type { RootScreenProps } from '../../routes/routes';
-import { useAppDispatch, useCurrentUser } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useCurrentUser } from '../../store/hooks';
 import { languageChanged } from '../../store/preferencesSlice';
 import { SessionActions } from './SessionActions';
 import { UnconfirmedEmailBanner } from './UnconfirmedEmailBanner';
@@ -28,7 +30,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const language = useAppLanguage();
-  const [openSheet, setOpenSheet] = useState<'language' | 'disclaimer'>();
+  const theme = useAppSelector((state) => state.appearance.theme);
+  const [openSheet, setOpenSheet] = useState<'language' | 'theme' | 'disclaimer'>();
   const closeSheet = () => setOpenSheet(undefined);
 
   function selectLanguage(selectedLanguage: Language) {
@@ -61,6 +64,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
               title: t('settings.language'),
               subtitle: LANGUAGE_NAMES[language],
               onPress: () => setOpenSheet('language'),
+            },
+            {
+              icon: SunMoon,
+              title: t('settings.theme.title'),
+              subtitle: t(`settings.theme.${theme}`),
+              onPress: () => setOpenSheet('theme'),
             },
             ...(user ? [notificationsRow] : []),
             { icon: DollarSign, title: t('settings.currency'), subtitle: t('settings.currencyValue') },
@@ -101,6 +110,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <Sheet isOpen={openSheet === 'language'} onClose={closeSheet} title={t('settings.language')}>
         <LanguageGrid selectedLanguages={[language]} onSelect={selectLanguage} />
       </Sheet>
+      <ThemeSheet isOpen={openSheet === 'theme'} onClose={closeSheet} />
       <Sheet isOpen={openSheet === 'disclaimer'} onClose={closeSheet} title={t('disclaimer.title')}>
         <DisclaimerCard />
         <AppText color="textSecondary">{t('disclaimer.advice')}</AppText>

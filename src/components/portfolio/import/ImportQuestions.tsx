@@ -2,11 +2,10 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { ImportAnswers } from '../../../api/generated';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { colors, sizes, spacing, withOpacity } from '../../../theme';
+import { createStyles, sizes, spacing, useColors, withOpacity } from '../../../theme';
 import { AppText, Card, ListRow } from '../../common';
 import { CoinIcon } from '../../markets/CoinIcon';
 import type { ImportDraft } from './useCsvImport';
@@ -21,9 +20,10 @@ type Choice = {
 };
 
 function ChoiceRow({ leading, ...rowProps }: Omit<Choice, 'key'> & { hasDivider: boolean }) {
+  const colors = useColors();
   const RadioIcon = rowProps.isSelected ? CircleDot : Circle;
   const radio = (
-    <RadioIcon color={rowProps.isSelected ? colors.accent : colors.textTertiary} size={sizes.icon} />
+    <RadioIcon color={rowProps.isSelected ? colors.accentText : colors.textTertiary} size={sizes.icon} />
   );
   return (
     <ListRow
@@ -39,6 +39,7 @@ function ChoiceRow({ leading, ...rowProps }: Omit<Choice, 'key'> & { hasDivider:
 }
 
 function QuestionCard({ question, choices }: { question: string; choices: Choice[] }) {
+  const styles = useStyles();
   const isAnswered = choices.some(({ isSelected }) => isSelected);
   return (
     <Card variant="list" style={!isAnswered && styles.openCard} testID="import-question">
@@ -127,7 +128,7 @@ export function ImportQuestions({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   openCard: { borderColor: withOpacity(colors.accent, 0.32) },
   question: { paddingTop: spacing.lg },
-});
+}));
