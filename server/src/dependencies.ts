@@ -1,3 +1,4 @@
+import AsyncLock from 'async-lock';
 import type { Logger } from 'pino';
 import type { Clock } from './clock.js';
 import type { Config } from './config.js';
@@ -42,6 +43,8 @@ export interface Dependencies extends InjectedDependencies {
   database: Database;
   eventBus: EventBus;
   rateLimiter: RateLimiter;
+  /** Keyed by user id; only `runInUserTransaction` acquires it. */
+  userMutex: AsyncLock;
   accessTokens: AccessTokens;
   metrics: Metrics;
   marketCache: MarketCache;
@@ -63,6 +66,7 @@ export async function createDependencies(injected: InjectedDependencies): Promis
   const core = { ...injected, database, eventBus, rateLimiter: createRateLimiter(rateLimits, pool) };
   return {
     ...core,
+    userMutex: new AsyncLock({ maxPending: Infinity }),
     metrics: createMetrics(),
     marketCache: createMarketCache(core),
     marketConsumers,

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import type { Router } from 'express';
 import { createApp } from './app.js';
 import type { Dependencies } from './dependencies.js';
-import { createHttpServer } from './http/createHttpServer.js';
 import { backgroundServices, type StopService } from './jobs/backgroundServices.js';
 
 const SHUTDOWN_GRACE_PERIOD_MS = 3000;
@@ -13,7 +13,7 @@ export async function startServer(dependencies: Dependencies, additionalRouters?
   const stopFunctions: StopService[] = [];
   for (const startService of backgroundServices) stopFunctions.unshift(await startService(dependencies));
 
-  const server = createHttpServer(createApp(dependencies, additionalRouters));
+  const server = createServer(createApp(dependencies, additionalRouters));
   await once(server.listen(config.PORT, config.HOST), 'listening');
   logger.info({ address: server.address() }, 'Server listening');
 

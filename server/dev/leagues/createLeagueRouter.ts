@@ -3,6 +3,7 @@ import express, { Router } from 'express';
 import { z } from 'zod';
 import type { Database } from '../../src/db/database.js';
 import { getSingleRow } from '../../src/db/rows.js';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { users } from '../../src/features/accounts/tables.js';
 import { rollOverLeaguesJob } from '../../src/features/leagues/jobs.js';
@@ -53,13 +54,13 @@ async function createSilverGroup(transaction: Database, userId: string, now: Dat
 }
 
 export function createLeagueRouter(dependencies: Dependencies): Router {
-  const { database, clock } = dependencies;
+  const { pool, clock } = dependencies;
   const router = Router();
 
   // Ends the week for everyone, or only for `groupId`, so that a test leaves other tests' users alone.
   router.post('/dev/leagues/end-week', express.json(), async (request, response) => {
     const { groupId } = parseInput(z.object({ groupId: z.uuid().optional() }), request.body ?? {}, 'body');
-    await database.transaction((transaction) => moveWeeksBack(transaction, groupId));
+    await runInTransaction(pool, (transaction) => moveWeeksBack(transaction, groupId));
     await rollOverLeaguesJob.run(dependencies, {});
     response.status(204).end();
   });
@@ -68,7 +69,7 @@ export function createLeagueRouter(dependencies: Dependencies): Router {
   router.post('/dev/leagues/silver-group', express.json(), async (request, response) => {
     const { userId } = parseInput(z.object({ userId: z.uuid() }), request.body, 'body');
     response.json({
-      groupId: await database.transaction((transaction) =>
+      groupId: await runInTransaction(pool, (transaction) =>
         createSilverGroup(transaction, userId, clock.now()),
       ),
     });

@@ -1,5 +1,6 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { pushBreakingNews } from '../../src/features/news/breaking/pushBreakingNews.js';
 import { loadCoinIndex } from '../../src/features/news/coinRepository.js';
@@ -21,7 +22,7 @@ const breakingStorySchema = z.object({ language: languageSchema.default('en') })
 
 /** Serves the simulated articles, and publishes a breaking story on request. */
 export function createNewsRouter(dependencies: Dependencies, newsSource: SimulatedNewsSource): Router {
-  const { database, clock } = dependencies;
+  const { database, pool, clock } = dependencies;
   const router = Router();
 
   router.get('/dev/news/:language/:kind/:timeMs/:articleIndex', (request, response) => {
@@ -40,7 +41,7 @@ export function createNewsRouter(dependencies: Dependencies, newsSource: Simulat
     const coinIndex = await loadCoinIndex(database);
     for (const feed of newsSource.feeds.filter((candidate) => candidate.language === language)) {
       const { entries } = await newsSource.fetchFeed(feed, { etag: null, lastModified: null });
-      await database.transaction((transaction) =>
+      await runInTransaction(pool, (transaction) =>
         storeEntries(transaction, entries, { feed, coinIndex, isFirstImport: false, now: clock.now() }),
       );
     }

@@ -18,7 +18,7 @@ it.each([
   await server.createUser({ id: DEMO_USER_ID, timeZone });
   await seedLearner(server.dependencies);
 
-  const { user, state } = await refreshProgress(server.dependencies.pool, DEMO_USER_ID, server.clock.now());
+  const { user, state } = await refreshProgress(server.dependencies, DEMO_USER_ID, server.clock.now());
   const { standing } = await getLeaderboard(server.database, user, server.clock.now());
   expect(standing).toMatchObject({ league: 'silver', rank: 3, rankedCount: 30 });
   expect(user.streakDays).toBeGreaterThanOrEqual(11);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { runInTransaction } from '../../src/db/runInTransaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { DAY_MS, HOUR_MS } from '../../src/durations.js';
 import { users, type UserRow } from '../../src/features/accounts/tables.js';
 import { getUser } from '../../src/features/accounts/userRepository.js';
+import { runInUserTransaction } from '../../src/features/accounts/userTransaction.js';
 import { requestFeedback } from '../../src/features/feedback/requestFeedback.js';
 import { getLeagueWeekStart } from '../../src/features/leagues/leagueRules.js';
 import { leagueWeeks } from '../../src/features/leagues/tables.js';
@@ -34,10 +34,10 @@ function createVisitEvent(timeMs: number, articleCount: number, otherActivities:
   const activities: Activity[] = [{ type: 'watchlist_visited' }, ...articles, ...otherActivities];
   return {
     timeMs,
-    run: ({ pool, clock }) =>
-      runInTransaction(pool, async (transaction) => {
+    run: (dependencies) =>
+      runInUserTransaction(dependencies, DEMO_USER_ID, async (transaction) => {
         for (const activity of activities)
-          await recordActivity(transaction, DEMO_USER_ID, activity, clock.now());
+          await recordActivity(transaction, DEMO_USER_ID, activity, dependencies.clock.now());
       }),
   };
 }
@@ -66,7 +66,7 @@ function createLeagueResetEvents(now: Date): PastEvent[] {
 export async function seedLearner(dependencies: Dependencies): Promise<void> {
   // Trades at simulated prices would contradict a real feed's history.
   if (readDevConfig().PRICE_FEED_URL) return;
-  const { database, pool, clock } = dependencies;
+  const { database, clock } = dependencies;
   const now = clock.now();
   const nowMs = now.getTime();
   const learner = await getUser(database, DEMO_USER_ID);
@@ -92,8 +92,8 @@ export async function seedLearner(dependencies: Dependencies): Promise<void> {
     },
   ]);
 
-  const { user, state } = await refreshProgress(pool, DEMO_USER_ID, now);
-  await acknowledgeCelebrations(pool, DEMO_USER_ID, state.lastCelebrationId, now);
+  const { user, state } = await refreshProgress(dependencies, DEMO_USER_ID, now);
+  await acknowledgeCelebrations(dependencies, DEMO_USER_ID, state.lastCelebrationId, now);
   await database
     .update(leagueWeeks)
     .set({ isResultAcknowledged: true })

@@ -27,8 +27,8 @@ export interface DatabasePool extends pg.Pool {
   destroyConnections(): void;
 }
 
-/** The pool or an open SQL transaction: repositories accept either. */
-export type Database = PgDatabase<NodePgQueryResultHKT>;
+/** The pool or an open SQL transaction: repositories accept either. Only `runInTransaction` opens one. */
+export type Database = Omit<PgDatabase<NodePgQueryResultHKT>, 'transaction'>;
 
 export function createPool(databaseUrl: string, logger: Logger): DatabasePool {
   const pool = new pg.Pool({
@@ -53,29 +53,4 @@ export function createPool(databaseUrl: string, logger: Logger): DatabasePool {
   });
 }
 
-const wrapClient = (client: pg.Pool | pg.PoolClient): Database => drizzle({ client, casing: 'snake_case' });
-
-const databasesByConnection = new WeakMap<pg.PoolClient, Database>();
-
-/** Lends one connection of the pool. `connection` is the same object for that connection's whole life. */
-export async function runOnConnection<Result>(
-  pool: pg.Pool,
-  run: (connection: Database) => Promise<Result>,
-): Promise<Result> {
-  const client = await pool.connect();
-  try {
-    const connection = databasesByConnection.get(client) ?? wrapClient(client);
-    databasesByConnection.set(client, connection);
-    return await run(connection);
-  } finally {
-    client.release();
-  }
-}
-
-export function createDatabase(pool: pg.Pool): Database {
-  const database = wrapClient(pool);
-  // Drizzle's own method never releases a connection whose BEGIN fails, so each outage would shrink the pool.
-  database.transaction = (run, config) =>
-    runOnConnection(pool, (connection) => connection.transaction(run, config));
-  return database;
-}
+export const createDatabase = (client: pg.Pool | pg.PoolClient) => drizzle({ client, casing: 'snake_case' });

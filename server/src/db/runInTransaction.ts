@@ -1,13 +1,20 @@
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
-import { runOnConnection, type Database } from './database.js';
+import { createDatabase, type Database } from './database.js';
 
 /**
- * Like `database.transaction()`, but `transaction` is one object for the connection's whole life,
- * so `prepareOnce` builds a query once per connection instead of once per SQL transaction.
+ * Commits when `run` resolves and rolls back when it rejects. For a user's records, use `runInUserTransaction`.
+ * The connection is acquired here because Drizzle never releases one whose BEGIN fails.
  */
-export function runInTransaction<Result>(
+export async function runInTransaction<Result>(
   pool: pg.Pool,
   run: (transaction: Database) => Promise<Result>,
+  config?: PgTransactionConfig,
 ): Promise<Result> {
-  return runOnConnection(pool, (connection) => connection.transaction(() => run(connection)));
+  const client = await pool.connect();
+  try {
+    return await createDatabase(client).transaction(run, config);
+  } finally {
+    client.release();
+  }
 }

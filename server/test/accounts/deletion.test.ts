@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { sessionSchema } from '../../src/features/accounts/schemas.js';
 import { evaluateAlerts } from '../../src/features/alerts/evaluateAlerts.js';
 import { priceAlerts } from '../../src/features/alerts/tables.js';
@@ -93,7 +94,7 @@ describe('DELETE /v1/me', () => {
         "SELECT query AS name FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
       );
 
-    const { deletion } = await server.database.transaction(async (transaction) => {
+    const { deletion } = await runInTransaction(server.dependencies.pool, async (transaction) => {
       await lockQuoteStates(transaction);
       await transaction.select().from(priceAlerts).for('no key update');
       const deletion = user.delete('/v1/me');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { MINUTE_MS } from '../../src/durations.js';
 import { evaluateAlerts } from '../../src/features/alerts/evaluateAlerts.js';
 import { priceAlerts } from '../../src/features/alerts/tables.js';
@@ -179,7 +180,7 @@ describe('alert evaluation', () => {
   it('neither deactivates nor notifies when the snapshot rolls back', async () => {
     await putAlert(user);
     const priceChanges = [{ coinId: 'bitcoin', previousPriceUsd: '69900', priceUsd: '70100' }];
-    const attempt = server.database.transaction(async (transaction) => {
+    const attempt = runInTransaction(server.dependencies.pool, async (transaction) => {
       await evaluateAlerts(transaction, { quotedAt: server.clock.now(), priceChanges });
       transaction.rollback();
     });

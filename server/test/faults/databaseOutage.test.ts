@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createLeaderLock } from '../../src/db/leaderLock.js';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { startJobRunner } from '../../src/jobs/startJobRunner.js';
 import { publishPrices } from '../support/prices.js';
 import { startTcpProxy, type TcpProxy } from '../support/tcpProxy.js';
@@ -69,10 +70,10 @@ describe('after PostgreSQL returns', () => {
   });
 
   it('has lost no pool connection to a BEGIN that failed', async () => {
-    const { database, pool } = instance.dependencies;
+    const { pool } = instance.dependencies;
     await pool.query('SELECT');
     proxy.dropConnections();
-    await expect(database.transaction(() => Promise.resolve())).rejects.toThrow();
+    await expect(runInTransaction(pool, () => Promise.resolve())).rejects.toThrow();
     expect(pool.totalCount - pool.idleCount).toBe(0);
   });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { runInTransaction } from '../../src/db/runInTransaction.js';
+import { runInUserTransaction } from '../../src/features/accounts/userTransaction.js';
 import type { Activity, ClosedTradeActivity } from '../../src/features/progress/activity.js';
 import { recordActivity } from '../../src/features/progress/recordActivity.js';
 import type { TestInstance } from '../support/testInstance.js';
@@ -35,7 +35,7 @@ export const createTaskActivities = (): Activity[] => [
 ];
 
 export function submitActivity({ dependencies }: TestInstance, user: { id: string }, activity: Activity) {
-  return runInTransaction(dependencies.pool, (transaction) =>
+  return runInUserTransaction(dependencies, user.id, (transaction) =>
     recordActivity(transaction, user.id, activity, dependencies.clock.now()),
   );
 }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { DAY_MS } from '../../src/durations.js';
 import { users } from '../../src/features/accounts/tables.js';
 import { rollOverLeaguesJob } from '../../src/features/leagues/jobs.js';
@@ -22,7 +23,7 @@ async function createGroup(league: League, memberCount: number): Promise<TestUse
   const members = [];
   for (let index = 0; index < memberCount; index++) {
     const user = await server.createUser({ league });
-    await server.database.transaction((transaction) =>
+    await runInTransaction(server.dependencies.pool, (transaction) =>
       addWeekXp(transaction, user, 1000 - index, server.clock.now()),
     );
     members.push(user);
@@ -145,9 +146,9 @@ describe('roll_over_leagues', () => {
     [
       'again after stopping between its two phases',
       () =>
-        server.database
-          .transaction((transaction) => settleGroups(transaction, server.clock.now()))
-          .then(runRollover),
+        runInTransaction(server.dependencies.pool, (transaction) =>
+          settleGroups(transaction, server.clock.now()),
+        ).then(runRollover),
     ],
   ])('gives the on-time result when it runs %s', async (_description, runSchedule) => {
     const members = await createGroup('silver', 6);

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { DAY_MS } from '../../src/durations.js';
 import { generateDailyTasksJob } from '../../src/features/progress/jobs.js';
 import { recordActivity } from '../../src/features/progress/recordActivity.js';
@@ -100,7 +101,7 @@ describe('recordActivity', () => {
 
   it('awards nothing when the SQL transaction of the cause rolls back', async () => {
     const user = await server.createUser();
-    const attempt = server.database.transaction(async (transaction) => {
+    const attempt = runInTransaction(server.dependencies.pool, async (transaction) => {
       await recordActivity(transaction, user.id, createClosedTrade(), server.clock.now());
       transaction.rollback();
     });

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
@@ -7,7 +8,6 @@ import { createApp } from '../../src/app.js';
 import { coreConfigSchema, parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/db/database.js';
 import { createDependencies, type InjectedDependencies } from '../../src/dependencies.js';
-import { createHttpServer } from '../../src/http/createHttpServer.js';
 import { createRunnerOptions } from '../../src/jobs/startJobRunner.js';
 import { createLogger } from '../../src/logger.js';
 import { createFakeTradeAnalyzer } from '../trading/fakeTradeAnalyzer.js';
@@ -51,7 +51,7 @@ export async function startTestInstance(databaseUrl: string, overrides: Partial<
     ...fakes,
     ...overrides,
   });
-  const httpServer = createHttpServer(createApp(dependencies));
+  const httpServer = createServer(createApp(dependencies));
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
 

@@ -15,7 +15,7 @@ function createAlertEvent(coinId: string, timeMs: number, target: string): PastE
   const key = { userId: DEMO_USER_ID, id: randomUUID() };
   return {
     timeMs,
-    run: ({ database }) => saveAlert(database, key, { coinId, direction, target, active: true }, time),
+    run: (dependencies) => saveAlert(dependencies, key, { coinId, direction, target, active: true }, time),
   };
 }
 

@@ -1,6 +1,6 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Request } from 'express';
-import { prepareOnce } from '../../db/prepareOnce.js';
+import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { Language } from '../../i18n/languages.js';
@@ -13,14 +13,12 @@ export interface AuthenticatedUser {
   timeZone: string;
 }
 
-const getSessionUserQuery = prepareOnce((database) =>
+const selectSessionUser = (database: Database, sessionId: string) =>
   database
     .select({ id: users.id, sessionId: sessions.id, language: users.language, timeZone: users.timeZone })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('select_session_user'),
-);
+    .where(eq(sessions.id, sessionId));
 
 export async function authenticateRequest(
   request: Request,
@@ -28,7 +26,7 @@ export async function authenticateRequest(
 ): Promise<AuthenticatedUser> {
   const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const sessionId = token && (await accessTokens.verify(token));
-  const [user] = sessionId ? await getSessionUserQuery(database).execute({ sessionId }) : [];
+  const [user] = sessionId ? await selectSessionUser(database, sessionId) : [];
   if (!user) throw new ApiError(401, 'unauthorized');
   return user;
 }

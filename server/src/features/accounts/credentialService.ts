@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { AuthenticatedUser } from './authenticateRequest.js';
@@ -11,14 +12,15 @@ import { serializeUser } from './serializeUser.js';
 import { endUserSessions, startSession } from './sessionService.js';
 import { sessions } from './tables.js';
 import { findUserByEmail, getUser, insertUser, lockUserByEmail, updateUser } from './userRepository.js';
+import { runInUserTransaction } from './userTransaction.js';
 
 export async function signUp(
   dependencies: Dependencies,
   { password, ...fields }: SignUpRequest,
 ): Promise<Session> {
-  const { clock, database } = dependencies;
+  const { clock, pool } = dependencies;
   const passwordHash = await hashPassword(password);
-  return database.transaction(async (transaction) => {
+  return runInTransaction(pool, async (transaction) => {
     const user = await insertUser(transaction, { ...fields, passwordHash, createdAt: clock.now() });
     await queueLink(
       transaction,
@@ -36,10 +38,10 @@ export async function signIn(
   dependencies: Dependencies,
   { email, password }: SignInRequest,
 ): Promise<Session> {
-  const { database } = dependencies;
+  const { database, pool } = dependencies;
   const passwordHash = (await findUserByEmail(database, email))?.passwordHash ?? null;
   if (!(await verifyPassword(passwordHash, password))) throw new ApiError(401, 'invalid_credentials');
-  return database.transaction(async (transaction) => {
+  return runInTransaction(pool, async (transaction) => {
     // The password may have been changed or revoked while it was being verified.
     const user = await lockUserByEmail(transaction, email);
     if (user?.passwordHash !== passwordHash) throw new ApiError(401, 'invalid_credentials');
@@ -61,10 +63,11 @@ async function getSession(database: Database, { id, sessionId }: AuthenticatedUs
 
 /** Requires the current password, unless there is none or the session has just redeemed an email link. */
 export async function setPassword(
-  { clock, database }: Dependencies,
+  dependencies: Dependencies,
   caller: AuthenticatedUser,
   { currentPassword, newPassword }: PasswordUpdate,
 ): Promise<User> {
+  const { clock, database } = dependencies;
   const { passwordHash: currentHash } = await getUser(database, caller.id);
   const { linkRedeemedAt } = await getSession(database, caller);
   const hasRecentLink = linkRedeemedAt && clock.now().getTime() - linkRedeemedAt.getTime() < LINK_LIFETIME_MS;
@@ -75,7 +78,7 @@ export async function setPassword(
   }
 
   const passwordHash = await hashPassword(newPassword);
-  return database.transaction(async (transaction) => {
+  return runInUserTransaction(dependencies, caller.id, async (transaction) => {
     const user = await updateUser(transaction, caller.id, { passwordHash });
     // Read again under the user's row lock: a session revoked during hashing rolls the update back.
     await getSession(transaction, caller);

@@ -1,6 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { AuthenticatedUser } from './authenticateRequest.js';
@@ -28,11 +29,11 @@ export async function queueLink(transaction: Database, fields: LinkFields, now: 
 
 /** Never reads `users`, so neither the response nor its duration reveals whether the email has an account. */
 export async function requestLink(
-  { clock, database, rateLimiter }: Dependencies,
+  { clock, pool, rateLimiter }: Dependencies,
   fields: LinkFields,
 ): Promise<void> {
   await rateLimiter.consume('linkPerEmail', fields.email);
-  await database.transaction((transaction) => queueLink(transaction, fields, clock.now()));
+  await runInTransaction(pool, (transaction) => queueLink(transaction, fields, clock.now()));
 }
 
 async function consumeLink(transaction: Database, code: string, now: Date) {
@@ -51,7 +52,7 @@ export function redeemLink(
   { code, displayName, language, timeZone }: RedeemLinkRequest,
 ): Promise<LinkRedemption> {
   const now = dependencies.clock.now();
-  return dependencies.database.transaction(async (transaction) => {
+  return runInTransaction(dependencies.pool, async (transaction) => {
     const { email, purpose } = await consumeLink(transaction, code, now);
     const existingUser = await lockUserByEmail(transaction, email);
     if (caller && caller.id !== existingUser?.id) throw new ApiError(409, 'link_for_other_account');

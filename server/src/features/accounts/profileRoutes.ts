@@ -6,6 +6,7 @@ import { requestLink } from './linkService.js';
 import { passwordUpdateSchema, profileUpdateSchema, userSchema } from './schemas.js';
 import { serializeUser } from './serializeUser.js';
 import { getUser, updateUser } from './userRepository.js';
+import { runInUserTransaction } from './userTransaction.js';
 
 export const profileRoutes = [
   defineRoute({
@@ -15,9 +16,9 @@ export const profileRoutes = [
     summary: 'The signed-in user',
     access: 'user',
     response: userSchema,
-    async handle({ user }, { clock, database, pool }) {
-      await refreshProgress(pool, user.id, clock.now());
-      return serializeUser(await getUser(database, user.id));
+    async handle({ user }, dependencies) {
+      await refreshProgress(dependencies, user.id, dependencies.clock.now());
+      return serializeUser(await getUser(dependencies.database, user.id));
     },
   }),
   defineRoute({
@@ -28,7 +29,10 @@ export const profileRoutes = [
     access: 'user',
     body: profileUpdateSchema,
     response: userSchema,
-    handle: async ({ body, user }, { database }) => serializeUser(await updateUser(database, user.id, body)),
+    handle: ({ body, user }, dependencies) =>
+      runInUserTransaction(dependencies, user.id, async (transaction) =>
+        serializeUser(await updateUser(transaction, user.id, body)),
+      ),
   }),
   defineRoute({
     method: 'delete',
@@ -36,7 +40,7 @@ export const profileRoutes = [
     operationId: 'deleteAccount',
     summary: 'Deletes the account with all its records and sessions',
     access: 'user',
-    handle: ({ user }, { database }) => deleteAccount(database, user.id),
+    handle: ({ user }, dependencies) => deleteAccount(dependencies, user.id),
   }),
   defineRoute({
     method: 'put',

@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, max, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { DAY_MS, MINUTE_MS } from '../../durations.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -97,9 +98,9 @@ export async function rotateSessionTokens(
   dependencies: Dependencies,
   refreshToken: string,
 ): Promise<SessionTokens> {
-  const { accessTokens, config, database } = dependencies;
+  const { accessTokens, config, pool } = dependencies;
   const nextToken = deriveNextRefreshToken(refreshToken, config.JWT_SECRET);
-  const sessionId = await database.transaction((transaction) =>
+  const sessionId = await runInTransaction(pool, (transaction) =>
     rotateRefreshToken(dependencies, transaction, refreshToken, nextToken),
   );
   // Thrown after the commit, so that a session ended for reuse stays ended.

@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.js';
 import { getSingleRow } from '../../db/rows.js';
 import { Big } from '../../decimal.js';
 import { ApiError } from '../../http/ApiError.js';
-import { users } from '../accounts/tables.js';
+import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { getCoin } from '../markets/coinRepository.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import type { PriceAlert, PriceAlertInput } from './schemas.js';
@@ -49,18 +49,12 @@ function hasSameCondition(alert: PriceAlert, input: PriceAlertInput): boolean {
 }
 
 export function saveAlert(
-  database: Database,
+  dependencies: UserTransactionDependencies,
   key: AlertKey,
   input: PriceAlertInput,
   now: Date,
 ): Promise<PriceAlert> {
-  return database.transaction(async (transaction) => {
-    // The row lock makes concurrent requests count each other's alerts.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, key.userId))
-      .for('no key update');
+  return runInUserTransaction(dependencies, key.userId, async (transaction) => {
     // Refuses an unknown coin.
     await getCoin(transaction, input.coinId);
     const alerts = await listAlerts(transaction, key.userId);

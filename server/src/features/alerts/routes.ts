@@ -25,8 +25,8 @@ export const alertRoutes = [
     params: idParamsSchema,
     body: alertInputSchema,
     response: alertSchema,
-    handle: ({ params, body, user }, { database, clock }) =>
-      saveAlert(database, { userId: user.id, id: params.id }, body, clock.now()),
+    handle: ({ params, body, user }, dependencies) =>
+      saveAlert(dependencies, { userId: user.id, id: params.id }, body, dependencies.clock.now()),
   }),
   defineRoute({
     method: 'delete',

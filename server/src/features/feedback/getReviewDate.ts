@@ -1,7 +1,11 @@
-import type pg from 'pg';
+import { type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { refreshProgress } from '../progress/progressService.js';
 
 /** The date whose limit a review counts toward. It is that of the daily tasks, which a change of time zone never restarts. */
-export async function getReviewDate(pool: pg.Pool, userId: string, now: Date): Promise<string> {
-  return (await refreshProgress(pool, userId, now)).state.day.date;
+export async function getReviewDate(
+  dependencies: UserTransactionDependencies,
+  userId: string,
+  now: Date,
+): Promise<string> {
+  return (await refreshProgress(dependencies, userId, now)).state.day.date;
 }

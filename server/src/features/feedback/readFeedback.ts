@@ -34,12 +34,15 @@ export async function listFeedback(
   };
 }
 
-export async function getFeedbackQuota(
-  { database, clock, pool }: Pick<Dependencies, 'database' | 'clock' | 'pool'>,
-  user: AuthenticatedUser,
-) {
+export async function getFeedbackQuota(dependencies: Dependencies, user: AuthenticatedUser) {
+  const { database, clock } = dependencies;
   const now = clock.now();
-  const usedSlotCount = await countUsedSlots(database, user.id, await getReviewDate(pool, user.id, now), now);
+  const usedSlotCount = await countUsedSlots(
+    database,
+    user.id,
+    await getReviewDate(dependencies, user.id, now),
+    now,
+  );
   return {
     dailyLimit: DAILY_REVIEW_LIMIT,
     remainingCount: Math.max(0, DAILY_REVIEW_LIMIT - usedSlotCount),

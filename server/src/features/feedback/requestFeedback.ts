@@ -3,8 +3,8 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { Language } from '../../i18n/languages.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
+import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { recordActivity } from '../progress/recordActivity.js';
-import { lockAccount } from '../trading/accountRepository.js';
 import type { MockTradeRow } from '../trading/tables.js';
 import { findSoldTrades, findTradesByIds } from '../trading/tradeRepository.js';
 import { getReviewDate } from './getReviewDate.js';
@@ -17,7 +17,8 @@ import type { TradeFeedbackRow } from './tables.js';
 import type { TradeAnalysis } from './tradeAnalyzer.js';
 
 type FeedbackUser = Pick<AuthenticatedUser, 'id'>;
-type FeedbackDependencies = Pick<Dependencies, 'database' | 'pool' | 'clock' | 'logger' | 'tradeAnalyzer'>;
+type FeedbackDependencies = UserTransactionDependencies &
+  Pick<Dependencies, 'database' | 'clock' | 'logger' | 'tradeAnalyzer'>;
 
 async function findTradesToReview(database: Database, userId: string, tradeIds: string[] | undefined) {
   const trades = tradeIds
@@ -31,15 +32,10 @@ async function findTradesToReview(database: Database, userId: string, tradeIds: 
 }
 
 /** Commits a pending row before the analysis starts, so that concurrent requests count each other. */
-async function reserveSlot(
-  { database, pool, clock }: FeedbackDependencies,
-  user: FeedbackUser,
-  trades: MockTradeRow[],
-) {
-  const now = clock.now();
-  const localDate = await getReviewDate(pool, user.id, now);
-  return database.transaction(async (transaction) => {
-    await lockAccount(transaction, user.id);
+async function reserveSlot(dependencies: FeedbackDependencies, user: FeedbackUser, trades: MockTradeRow[]) {
+  const now = dependencies.clock.now();
+  const localDate = await getReviewDate(dependencies, user.id, now);
+  return runInUserTransaction(dependencies, user.id, async (transaction) => {
     if ((await countUsedSlots(transaction, user.id, localDate, now)) >= DAILY_REVIEW_LIMIT) {
       throw new ApiError(429, 'feedback_limit_reached', { limit: DAILY_REVIEW_LIMIT });
     }
@@ -49,12 +45,12 @@ async function reserveSlot(
 }
 
 function saveAnalysis(
-  database: Database,
+  dependencies: FeedbackDependencies,
   { id, userId }: TradeFeedbackRow,
   analysis: TradeAnalysis,
   now: Date,
 ) {
-  return database.transaction(async (transaction) => {
+  return runInUserTransaction(dependencies, userId, async (transaction) => {
     await recordActivity(transaction, userId, { type: 'review_read', feedbackId: id }, now);
     for (const { code, trend } of analysis.habitChanges ?? []) {
       if (trend === 'improved')
@@ -79,9 +75,10 @@ export async function requestFeedback(
       await findPreviousAnalysis(database, user.id, trades.length === 1),
     );
     const feedback = renderFeedback({ ...pending, status: 'ready', analysis }, trades, language);
-    await saveAnalysis(database, pending, analysis, clock.now());
+    await saveAnalysis(dependencies, pending, analysis, clock.now());
     return feedback;
   } catch (error) {
+    if (error instanceof ApiError && error.status === 401) throw error;
     logger.error({ error, feedbackId: pending.id }, 'Trade analysis failed');
     await updateFeedback(database, pending.id, { status: 'failed' });
     throw new ApiError(503, 'feedback_failed');

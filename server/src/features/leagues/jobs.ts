@@ -1,5 +1,6 @@
 import { and, gt, inArray, isNotNull } from 'drizzle-orm';
-import type { Database } from '../../db/database.js';
+import type pg from 'pg';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Job } from '../../jobs/defineJob.js';
 import { users } from '../accounts/tables.js';
 import { applyResults, pendingLeague, settleGroups } from './settlement.js';
@@ -7,8 +8,8 @@ import { applyResults, pendingLeague, settleGroups } from './settlement.js';
 const USER_BATCH_SIZE = 2000;
 
 /** Returns the batch's last user id, or undefined when no user after `previousUserId` has a result to apply. */
-async function applyResultBatch(database: Database, previousUserId?: string): Promise<string | undefined> {
-  return database.transaction(async (transaction) => {
+async function applyResultBatch(pool: pg.Pool, previousUserId?: string): Promise<string | undefined> {
+  return runInTransaction(pool, async (transaction) => {
     const batch = await transaction
       .select({ id: users.id })
       .from(users)
@@ -34,13 +35,13 @@ export const rollOverLeaguesJob: Job = {
   name: 'roll_over_leagues',
   // Hourly rather than weekly, so that a run that was killed is completed without a restart.
   schedule: '0 * * * *',
-  async run({ clock, database }) {
+  async run({ clock, pool }) {
     let settledCount: number;
-    do settledCount = await database.transaction((transaction) => settleGroups(transaction, clock.now()));
+    do settledCount = await runInTransaction(pool, (transaction) => settleGroups(transaction, clock.now()));
     while (settledCount > 0);
 
     let lastUserId: string | undefined;
-    do lastUserId = await applyResultBatch(database, lastUserId);
+    do lastUserId = await applyResultBatch(pool, lastUserId);
     while (lastUserId);
   },
 };

@@ -1,6 +1,5 @@
 import { and, desc, eq, gte, isNull, lt, not, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { prepareOnce } from '../../db/prepareOnce.js';
 import { getSingleRow } from '../../db/rows.js';
 import { users, type UserRow } from '../accounts/tables.js';
 import { getLeagueWeekStart, getNextWeekStart, MAX_GROUP_SIZE, type League } from './leagueRules.js';
@@ -64,23 +63,6 @@ async function joinGroup(transaction: Database, user: LeagueUser, weekXp: number
   await transaction.update(users).set({ leagueGroupId: groupId }).where(eq(users.id, user.id));
 }
 
-const getIncrementQuery = prepareOnce((database) =>
-  database
-    .update(leagueWeeks)
-    .set({
-      weekXp: sql`${leagueWeeks.weekXp} + ${sql.placeholder('weekXp')}`,
-      reachedAt: sql`${sql.placeholder('now')}`,
-    })
-    .where(
-      and(
-        eq(leagueWeeks.userId, sql.placeholder('userId')),
-        gte(leagueWeeks.weekStart, sql.placeholder('weekStart')),
-        isNull(leagueWeeks.rank),
-      ),
-    )
-    .prepare('increment_week_xp'),
-);
-
 /** The first XP of a week joins the user to a group of their league. */
 export async function addWeekXp(
   transaction: Database,
@@ -88,11 +70,15 @@ export async function addWeekXp(
   weekXp: number,
   now: Date,
 ): Promise<void> {
-  const { rowCount } = await getIncrementQuery(transaction).execute({
-    userId: user.id,
-    weekStart: getLeagueWeekStart(now),
-    weekXp,
-    now,
-  });
+  const { rowCount } = await transaction
+    .update(leagueWeeks)
+    .set({ weekXp: sql`${leagueWeeks.weekXp} + ${weekXp}`, reachedAt: now })
+    .where(
+      and(
+        eq(leagueWeeks.userId, user.id),
+        gte(leagueWeeks.weekStart, getLeagueWeekStart(now)),
+        isNull(leagueWeeks.rank),
+      ),
+    );
   if (rowCount === 0) await joinGroup(transaction, user, weekXp, now);
 }

@@ -14,7 +14,7 @@ export const leagueRoutes = [
     response: leaderboardSchema,
     async handle({ user }, dependencies) {
       const now = dependencies.clock.now();
-      const progress = await refreshProgress(dependencies.pool, user.id, now);
+      const progress = await refreshProgress(dependencies, user.id, now);
       return getLeaderboard(dependencies.database, progress.user, now);
     },
   }),

@@ -1,6 +1,5 @@
 import { eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { prepareOnce } from '../../db/prepareOnce.js';
 import { ApiError } from '../../http/ApiError.js';
 import { coins, sparklines } from './tables.js';
 
@@ -40,18 +39,13 @@ export const findListedCoins = (database: Database): Promise<ListedCoin[]> =>
 export const findCoins = (database: Database, coinIds: string[]): Promise<ListedCoin[]> =>
   selectCoins(database, inArray(coins.id, coinIds));
 
-const getCoinQuery = prepareOnce((database) =>
-  database
+/** Throws a 404 for an unknown `coinId`. */
+export async function getCoin(database: Database, coinId: string) {
+  const [coin] = await database
     .select({ ...listColumns, statistics: coins.statistics })
     .from(coins)
     .leftJoin(sparklines, eq(sparklines.coinId, coins.id))
-    .where(eq(coins.id, sql.placeholder('coinId')))
-    .prepare('select_coin_with_statistics'),
-);
-
-/** Throws a 404 for an unknown `coinId`. */
-export async function getCoin(database: Database, coinId: string) {
-  const [coin] = await getCoinQuery(database).execute({ coinId });
+    .where(eq(coins.id, coinId));
   if (!coin) throw new ApiError(404, 'coin_not_found');
   return coin;
 }

@@ -1,11 +1,11 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import pTimeout from 'p-timeout';
 import type { Config } from '../../config.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HOUR_MS } from '../../durations.js';
 import { PAGE_COUNT } from '../../gateways/httpPriceSource.js';
 import { ApiError } from '../../http/ApiError.js';
 import { DEFAULT_RATE_LIMITS, type RateLimit } from '../../http/rateLimits.js';
-import { raceTimeout } from '../../raceTimeout.js';
 import { mergeBackfill } from './historyRepository.js';
 import { normalizeFeedSamples } from './historyRules.js';
 import { isQuoteStale } from './quoteRules.js';
@@ -22,7 +22,7 @@ const DEFAULT_WAIT_MS = 4000;
 
 type BackfillDependencies = Pick<
   Dependencies,
-  'database' | 'priceSource' | 'clock' | 'logger' | 'rateLimiter' | 'historyWaitMs'
+  'database' | 'pool' | 'priceSource' | 'clock' | 'logger' | 'rateLimiter' | 'historyWaitMs'
 >;
 
 export interface HistoryBackfill {
@@ -44,6 +44,7 @@ export function calculateHistoryRateLimit(config: Config): RateLimit {
 
 export function createHistoryBackfill({
   database,
+  pool,
   priceSource,
   clock,
   logger,
@@ -65,7 +66,7 @@ export function createHistoryBackfill({
       await rateLimiter.consume('priceHistory', 'feed');
       const { dayCount, intervalMinutes } = HISTORY_WINDOWS[resolution];
       const samples = await priceSource.fetchHistory(coinId, dayCount);
-      await mergeBackfill(database, coinId, normalizeFeedSamples(samples, clock.now()), intervalMinutes);
+      await mergeBackfill(pool, coinId, normalizeFeedSamples(samples, clock.now()), intervalMinutes);
       await updateSparklines(database, clock.now(), coinId);
       await recordAttempt(coinId, resolution, true);
       return true;
@@ -114,7 +115,8 @@ export function createHistoryBackfill({
         return false;
       return fetchWindow(coinId, resolution);
     });
-    return (await raceTimeout(Promise.all(results), historyWaitMs))?.every(Boolean) ?? false;
+    const outcomes = await pTimeout(Promise.all(results), { milliseconds: historyWaitMs, message: false });
+    return outcomes?.every(Boolean) ?? false;
   }
 
   return { fetchWindow, ensureWindows };

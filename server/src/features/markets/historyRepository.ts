@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
+import type pg from 'pg';
 import type { Database } from '../../db/database.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import { DAY_MS } from '../../durations.js';
 import type { PriceSample } from '../../gateways/priceSource.js';
 import { floorTimeMs } from './historyRules.js';
@@ -29,12 +31,12 @@ export async function insertPricePoints(database: Database, points: NewPricePoin
  * disagree slightly, and interleaved they would draw a comb.
  */
 export function mergeBackfill(
-  database: Database,
+  pool: pg.Pool,
   coinId: string,
   samples: PriceSample[],
   intervalMinutes: number,
 ): Promise<void> {
-  return database.transaction(async (transaction) => {
+  return runInTransaction(pool, async (transaction) => {
     await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${`backfill:${coinId}`}))`);
     await transaction.execute(sql`
       INSERT INTO price_points (coin_id, time, price_usd, source_interval_minutes)

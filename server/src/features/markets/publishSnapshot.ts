@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '../../arrays.js';
 import type { Database } from '../../db/database.js';
 import { publishEvents } from '../../db/eventBus.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { FeedCoin } from '../../gateways/priceSource.js';
 import { insertPricePoints } from './historyRepository.js';
@@ -64,11 +65,11 @@ function findPriceChanges(quotes: AcceptedQuote[]): PriceChange[] {
 
 /** Stores the rows of one poll, runs the snapshot steps and notifies every instance, all in one SQL transaction. */
 export function publishSnapshot(
-  { database, marketConsumers }: Pick<Dependencies, 'database' | 'marketConsumers'>,
+  { pool, marketConsumers }: Pick<Dependencies, 'pool' | 'marketConsumers'>,
   rows: FeedCoin[],
   quotedAt: Date,
 ): Promise<{ pendingCoinIds: string[] }> {
-  return database.transaction(async (transaction) => {
+  return runInTransaction(pool, async (transaction) => {
     const { accepted, pending } = await storeQuotes(transaction, rows, quotedAt);
     await updateRanks(transaction, quotedAt);
 

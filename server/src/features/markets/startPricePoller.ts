@@ -1,8 +1,8 @@
+import pTimeout from 'p-timeout';
 import { createLeaderLock } from '../../db/leaderLock.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { StopService } from '../../jobs/backgroundServices.js';
 import { startRepeatingTask } from '../../jobs/startRepeatingTask.js';
-import { raceTimeout } from '../../raceTimeout.js';
 import { pollPrices } from './pollPrices.js';
 
 const FIRST_POLL_WAIT_MS = 5000;
@@ -29,7 +29,7 @@ export async function startPricePoller(dependencies: Dependencies): Promise<Stop
 
   const task = startRepeatingTask(pollIfLeader, config.PRICE_POLL_INTERVAL_SECONDS * 1000);
   // The first request then finds prices, unless the feed is slow.
-  await raceTimeout(task.firstRun, FIRST_POLL_WAIT_MS);
+  await pTimeout(task.firstRun, { milliseconds: FIRST_POLL_WAIT_MS, message: false });
   await marketCache.refresh();
 
   return async () => {

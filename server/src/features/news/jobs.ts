@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { and, eq, gte, isNotNull, lt, notExists, or } from 'drizzle-orm';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Job } from '../../jobs/defineJob.js';
 import { breakingNewsPushes, newsClusters, newsItems, savedNewsItems } from './tables.js';
 import { lockNews } from './repository.js';
@@ -12,8 +13,8 @@ const PUSH_RETENTION_DAYS = 2;
 export const pruneNewsJob: Job = {
   name: 'prune_news',
   schedule: '40 3 * * *',
-  run: ({ database, clock }) =>
-    database.transaction(async (transaction) => {
+  run: ({ pool, clock }) =>
+    runInTransaction(pool, async (transaction) => {
       await lockNews(transaction);
       const cutoff = subDays(clock.now(), NEWS_RETENTION_DAYS);
       const retainedItems = transaction

@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { runInUserTransaction } from '../accounts/userTransaction.js';
 import { getNewsPreferences, updateNewsPreferences } from './preferences.js';
 import { listSavedNews, saveNewsItem, unsaveNewsItem } from './savedNews.js';
 import {
@@ -39,7 +40,10 @@ export const newsRoutes = [
     access: 'user',
     body: newsPreferencesSchema.partial(),
     response: newsPreferencesSchema,
-    handle: ({ user, body }, { database }) => updateNewsPreferences(database, user.id, body),
+    handle: ({ user, body }, dependencies) =>
+      runInUserTransaction(dependencies, user.id, (transaction) =>
+        updateNewsPreferences(transaction, user.id, body),
+      ),
   }),
   defineRoute({
     method: 'get',

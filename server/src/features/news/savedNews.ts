@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
-import { users } from '../accounts/tables.js';
+import { runInUserTransaction } from '../accounts/userTransaction.js';
 import { listClusterMembers } from './repository.js';
 import type { NewsItem } from './schemas.js';
 import { requireNewsItem } from './service.js';
@@ -27,18 +27,12 @@ export async function listSavedNews({ database, clock }: Dependencies, userId: s
   return items.map((item) => toNewsItem(item, clusters.get(item.clusterId) ?? [], clock.now()));
 }
 
-export function saveNewsItem(
-  { database, clock }: Dependencies,
-  userId: string,
-  newsItemId: string,
-): Promise<void> {
-  return database.transaction(async (transaction) => {
-    // The row lock makes the limit hold under concurrent requests.
-    await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+export function saveNewsItem(dependencies: Dependencies, userId: string, newsItemId: string): Promise<void> {
+  return runInUserTransaction(dependencies, userId, async (transaction) => {
     await requireNewsItem(transaction, newsItemId);
     await transaction
       .insert(savedNewsItems)
-      .values({ userId, newsItemId, savedAt: clock.now() })
+      .values({ userId, newsItemId, savedAt: dependencies.clock.now() })
       .onConflictDoNothing();
     if (
       (await transaction.$count(savedNewsItems, eq(savedNewsItems.userId, userId))) > MAX_SAVED_ITEM_COUNT

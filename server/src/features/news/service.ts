@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createNextCursor, cursorTimeSchema, decodeCursor } from '../../http/cursor.js';
+import { runInUserTransaction } from '../accounts/userTransaction.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import { findNewsItem, listClusterKeys, listClusterMembers } from './repository.js';
 import type { NewsItem, NewsQuery } from './schemas.js';
@@ -44,12 +45,17 @@ export async function getNewsItem({ database, clock }: Dependencies, id: string)
 }
 
 export function recordArticleOpened(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   newsItemId: string,
 ): Promise<void> {
-  return database.transaction(async (transaction) => {
+  return runInUserTransaction(dependencies, userId, async (transaction) => {
     const { id } = await requireNewsItem(transaction, newsItemId);
-    await recordActivity(transaction, userId, { type: 'article_opened', newsItemId: id }, clock.now());
+    await recordActivity(
+      transaction,
+      userId,
+      { type: 'article_opened', newsItemId: id },
+      dependencies.clock.now(),
+    );
   });
 }

@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/ApiError.js';
+import { type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { applyWriteOnce, type WriteIdentity } from '../writeQueue/applyWriteOnce.js';
 import { MAX_TRANSACTION_COUNT } from './limits.js';
 import { getPortfolioRevision, incrementRevision } from './repository.js';
@@ -11,12 +12,12 @@ export function assertWithinTransactionLimit(transactionCount: number): void {
 
 /** `change` resolves to whether it changed a row, which raises the revision. If it throws, nothing is committed. */
 export function applyPortfolioWrite(
-  database: Database,
+  dependencies: UserTransactionDependencies,
   write: WriteIdentity,
   change: (database: Database) => Promise<boolean>,
 ) {
   let isApplied = false;
-  return applyWriteOnce(database, write, {
+  return applyWriteOnce(dependencies, write, {
     async apply(sqlTransaction) {
       isApplied = await change(sqlTransaction);
       if (isApplied) await incrementRevision(sqlTransaction, write.userId);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Database } from '../../db/database.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createNextCursor, decodeCursor } from '../../http/cursor.js';
@@ -51,14 +52,14 @@ async function assertNeverNegative(
 }
 
 export function saveTransaction(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   context: PortfolioWriteContext,
   id: string,
   input: TransactionInput,
 ) {
   const { userId, timeZone, language } = context;
-  return applyPortfolioWrite(database, context, async (sqlTransaction) => {
-    if (input.date > getLocalDate(clock.now(), timeZone))
+  return applyPortfolioWrite(dependencies, context, async (sqlTransaction) => {
+    if (input.date > getLocalDate(dependencies.clock.now(), timeZone))
       throw new ApiError(422, 'transaction_date_in_future');
     if (input.date < MIN_TRANSACTION_DATE) {
       throw new ApiError(422, 'transaction_date_too_early', {
@@ -82,13 +83,18 @@ export function saveTransaction(
     if (previousCoinId && previousCoinId !== input.coinId)
       await assertNeverNegative(sqlTransaction, context, previousCoinId, 'buy_needed_by_sell');
     if (!previousCoinId)
-      await recordActivity(sqlTransaction, userId, { type: 'transaction_recorded' }, clock.now());
+      await recordActivity(
+        sqlTransaction,
+        userId,
+        { type: 'transaction_recorded' },
+        dependencies.clock.now(),
+      );
     return true;
   });
 }
 
-export function deleteTransaction({ database }: Dependencies, context: PortfolioWriteContext, id: string) {
-  return applyPortfolioWrite(database, context, async (sqlTransaction) => {
+export function deleteTransaction(dependencies: Dependencies, context: PortfolioWriteContext, id: string) {
+  return applyPortfolioWrite(dependencies, context, async (sqlTransaction) => {
     const coinId = await deleteTransactionRow(sqlTransaction, context.userId, id);
     if (coinId) await assertNeverNegative(sqlTransaction, context, coinId, 'buy_needed_by_sell');
     return coinId !== undefined;
@@ -97,12 +103,13 @@ export function deleteTransaction({ database }: Dependencies, context: Portfolio
 
 /** Pages are in id order. Pages with the same revision belong to the same state of the portfolio. */
 export function listTransactions(
-  { database }: Dependencies,
+  { pool }: Dependencies,
   userId: string,
   { cursor, limit }: { cursor?: string | undefined; limit: number },
 ) {
   const afterId = cursor === undefined ? undefined : decodeCursor(z.uuid(), cursor);
-  return database.transaction(
+  return runInTransaction(
+    pool,
     async (sqlTransaction) => {
       const rows = await findTransactionsAfter(sqlTransaction, userId, afterId, limit + 1);
       const items = rows.slice(0, limit);

@@ -2,6 +2,7 @@ import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Job } from '../../jobs/defineJob.js';
 import { addCalendarDays, getUtcDate } from '../../localDate.js';
 import { users } from '../accounts/tables.js';
+import { ignoreDeletedUser } from '../accounts/userTransaction.js';
 import { refreshProgress } from './progressService.js';
 import { progressStates } from './tables.js';
 
@@ -12,7 +13,8 @@ export const generateDailyTasksJob: Job = {
   name: 'generate_daily_tasks',
   // The offset of every time zone is a multiple of 15 minutes.
   schedule: '*/15 * * * *',
-  async run({ clock, database, pool }) {
+  async run(dependencies) {
+    const { clock, database } = dependencies;
     const now = clock.now();
     const dueUsers = await database
       .select({ id: users.id })
@@ -24,6 +26,7 @@ export const generateDailyTasksJob: Job = {
           sql`(${progressStates.state} #>> '{day,endsAtMs}')::bigint <= ${now.getTime()}`,
         ),
       );
-    for (const { id } of dueUsers) await refreshProgress(pool, id, clock.now());
+    for (const { id } of dueUsers)
+      await refreshProgress(dependencies, id, clock.now()).catch(ignoreDeletedUser);
   },
 };

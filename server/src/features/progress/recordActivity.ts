@@ -1,13 +1,13 @@
 import type { Database } from '../../db/database.js';
 import { addWeekXp } from '../leagues/leagueMembership.js';
 import { getDeduplicationKey, type Activity } from './activity.js';
-import { insertDeduplicationKey, lockProgress, saveProgress } from './progressRepository.js';
+import { insertDeduplicationKey, loadProgress, saveProgress } from './progressRepository.js';
 import { calculateProgress } from './progressRules.js';
 import type { XpLine } from './schemas.js';
 
 /**
  * Counts `activity` toward tasks, XP, streak, achievements and league, and returns the XP that it earned.
- * Call it inside the SQL transaction that stores the activity's cause, as late as possible: it locks the user's row.
+ * Call it inside the `runInUserTransaction` that stores the activity's cause.
  */
 export async function recordActivity(
   transaction: Database,
@@ -15,7 +15,7 @@ export async function recordActivity(
   activity: Activity,
   now: Date,
 ): Promise<XpLine[]> {
-  const previous = await lockProgress(transaction, userId, now);
+  const previous = await loadProgress(transaction, userId, now);
   const deduplicationKey = getDeduplicationKey(activity);
   if (deduplicationKey && !(await insertDeduplicationKey(transaction, userId, deduplicationKey))) return [];
 

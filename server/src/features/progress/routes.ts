@@ -13,9 +13,10 @@ export const progressRoutes = [
     summary: "Level, streak, today's tasks, achievements, statistics and league standing",
     access: 'user',
     response: progressOverviewSchema,
-    async handle({ user }, { clock, database, pool }) {
+    async handle({ user }, dependencies) {
+      const { clock, database } = dependencies;
       const now = clock.now();
-      const progress = await refreshProgress(pool, user.id, now);
+      const progress = await refreshProgress(dependencies, user.id, now);
       const { standing } = await getLeaderboard(database, progress.user, now);
       return {
         ...serializeProgress(progress),
@@ -31,7 +32,7 @@ export const progressRoutes = [
     summary: 'Confirms that the celebrations up to and including throughId were shown',
     access: 'user',
     body: z.object({ throughId: z.int().positive() }),
-    handle: ({ body, user }, { clock, pool }) =>
-      acknowledgeCelebrations(pool, user.id, body.throughId, clock.now()),
+    handle: ({ body, user }, dependencies) =>
+      acknowledgeCelebrations(dependencies, user.id, body.throughId, dependencies.clock.now()),
   }),
 ];

@@ -1,8 +1,8 @@
 import { and, eq, inArray, not } from 'drizzle-orm';
+import pTimeout from 'p-timeout';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
-import { raceTimeout } from '../../raceTimeout.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import type { PushMessage } from '../notifications/schemas.js';
 import { getPushTopic } from './outboxPushGateway.js';
@@ -36,7 +36,8 @@ export async function waitForMessages(
   });
   try {
     const messages = await findPendingMessages(database, user.sessionId);
-    if (messages.length > 0 || !(await raceTimeout(event, timeoutMs))) return messages;
+    if (messages.length > 0 || timeoutMs === 0) return messages;
+    if (!(await pTimeout(event, { milliseconds: timeoutMs, message: false }))) return messages;
     return await findPendingMessages(database, user.sessionId);
   } finally {
     unsubscribe?.();

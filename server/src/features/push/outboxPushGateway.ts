@@ -1,8 +1,8 @@
 import DataLoader from 'dataloader';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type pg from 'pg';
-import { createDatabase, type Database } from '../../db/database.js';
 import { publishEvents } from '../../db/eventBus.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { PushGateway, PushOptions } from '../../gateways/pushGateway.js';
 import { deviceTokens } from './tables.js';
 
@@ -10,8 +10,8 @@ export const getPushTopic = (userId: string) => `push:${userId}`;
 
 type Message = PushOptions & { userId: string; title: string; body: string };
 
-async function storeMessages(database: Database, messages: readonly Message[]): Promise<undefined[]> {
-  await database.transaction(async (transaction) => {
+async function storeMessages(pool: pg.Pool, messages: readonly Message[]): Promise<undefined[]> {
+  await runInTransaction(pool, async (transaction) => {
     const { rows } = await transaction.execute<{ user_id: string }>(sql`
       WITH addressed AS (
         SELECT message.*, device.session_id, device.user_id
@@ -36,14 +36,13 @@ async function storeMessages(database: Database, messages: readonly Message[]): 
 
 /** Stores each message for the user's registered devices, which collect it through GET /v1/push/messages. */
 export function createOutboxPushGateway(pool: pg.Pool): PushGateway {
-  const database = createDatabase(pool);
   // Concurrent sends share one statement and one commit.
-  const messageBatcher = new DataLoader((messages: readonly Message[]) => storeMessages(database, messages), {
+  const messageBatcher = new DataLoader((messages: readonly Message[]) => storeMessages(pool, messages), {
     cache: false,
   });
   return {
     registerDevice: (token, owner) =>
-      database.transaction(async (transaction) => {
+      runInTransaction(pool, async (transaction) => {
         await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${`device:${token}`}))`);
         // A sign-out without a connection leaves the previous session's registration behind.
         await transaction

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { publishEvents } from '../../db/eventBus.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HOUR_MS } from '../../durations.js';
 import type { StopService } from '../../jobs/backgroundServices.js';
@@ -17,7 +18,12 @@ import { sentimentReadings } from './tables.js';
 const HISTORY_DAY_COUNT = VOLATILITY_RETURN_COUNT + 2;
 
 /** Stores the current hour's reading, unless it exists or the data for it is stale or missing. */
-export async function recordSentiment({ database, clock, historyBackfill }: Dependencies): Promise<void> {
+export async function recordSentiment({
+  database,
+  pool,
+  clock,
+  historyBackfill,
+}: Dependencies): Promise<void> {
   const now = clock.now();
   const hour = new Date(floorTimeMs(now.getTime(), HOUR_MS));
   if (await database.$count(sentimentReadings, eq(sentimentReadings.hour, hour))) return;
@@ -37,7 +43,7 @@ export async function recordSentiment({ database, clock, historyBackfill }: Depe
   );
   if (!inputs) return;
 
-  await database.transaction(async (transaction) => {
+  await runInTransaction(pool, async (transaction) => {
     await transaction
       .insert(sentimentReadings)
       .values({ hour, value: calculateFearAndGreed(inputs), ...inputs })

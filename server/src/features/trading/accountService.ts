@@ -2,14 +2,16 @@ import { addHours } from 'date-fns/addHours';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { median } from 'simple-statistics';
 import type { Database } from '../../db/database.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
+import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import {
   CONCENTRATION_LIMIT_PCT,
   POST_LOSS_SIZE_RATIO,
   POST_LOSS_WINDOW_MS,
 } from '../feedback/rules/sizingRules.js';
-import { getAccount, lockAccount, restoreInitialCash } from './accountRepository.js';
+import { getAccount, saveAccount } from './accountRepository.js';
 import { INITIAL_CASH_USDT, MIN_BUY_USDT, RESET_INTERVAL_HOURS } from './limits.js';
 import { findRecentOrders } from './orderRepository.js';
 import { closePositionsWithoutPnl, findPositions } from './positionRepository.js';
@@ -20,7 +22,7 @@ import type { MockAccountRow } from './tables.js';
 /** About the orders of the 20 trades that a review covers. */
 const RECENT_ORDER_COUNT = 40;
 
-type AccountDependencies = Pick<Dependencies, 'database' | 'clock'>;
+type AccountDependencies = UserTransactionDependencies & Pick<Dependencies, 'clock'>;
 
 const getNextResetAt = ({ resetAt }: MockAccountRow) => resetAt && addHours(resetAt, RESET_INTERVAL_HOURS);
 
@@ -52,25 +54,28 @@ async function loadAccountState(transaction: Database, userId: string, now: Date
   };
 }
 
-export function getAccountState(
-  { database, clock }: AccountDependencies,
-  userId: string,
-): Promise<MockAccount> {
+export function getAccountState({ pool, clock }: AccountDependencies, userId: string): Promise<MockAccount> {
   // One database snapshot, so that a concurrent order cannot count in both cash and positions.
-  return database.transaction((transaction) => loadAccountState(transaction, userId, clock.now()), {
+  return runInTransaction(pool, (transaction) => loadAccountState(transaction, userId, clock.now()), {
     isolationLevel: 'repeatable read',
   });
 }
 
-export function resetAccount({ database, clock }: AccountDependencies, userId: string): Promise<MockAccount> {
-  return database.transaction(async (transaction) => {
-    const account = await lockAccount(transaction, userId);
-    const now = clock.now();
+export function resetAccount(dependencies: AccountDependencies, userId: string): Promise<MockAccount> {
+  return runInUserTransaction(dependencies, userId, async (transaction) => {
+    const account = await getAccount(transaction, userId);
+    const now = dependencies.clock.now();
     const nextResetAt = getNextResetAt(account);
     if (nextResetAt && now < nextResetAt) throw new ApiError(409, 'reset_not_available');
 
     await closePositionsWithoutPnl(transaction, userId, now);
-    await restoreInitialCash(transaction, account, now);
+    await saveAccount(transaction, {
+      ...account,
+      cashUsdt: INITIAL_CASH_USDT,
+      resetCount: account.resetCount + 1,
+      resetAt: now,
+      orderCount: 0,
+    });
     return loadAccountState(transaction, userId, now);
   });
 }

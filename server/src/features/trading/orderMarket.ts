@@ -1,6 +1,5 @@
-import { desc, sql } from 'drizzle-orm';
+import { desc, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { prepareOnce } from '../../db/prepareOnce.js';
 import { ApiError } from '../../http/ApiError.js';
 import { coins, type CoinRow } from '../markets/tables.js';
 import { sentimentReadings } from '../sentiment/tables.js';
@@ -18,13 +17,13 @@ export interface OrderMarket {
 
 export type OrderMarketLoader = (database: Database, coinIds: string[]) => Promise<OrderMarket>;
 
-const getMarketQuery = prepareOnce((database) => {
+export const loadStoredMarket: OrderMarketLoader = async (database, coinIds) => {
   const latestReading = database
     .select({ value: sentimentReadings.value })
     .from(sentimentReadings)
     .orderBy(desc(sentimentReadings.hour))
     .limit(1);
-  return database
+  const quotes = await database
     .select({
       id: coins.id,
       priceUsd: coins.priceUsd,
@@ -36,12 +35,7 @@ const getMarketQuery = prepareOnce((database) => {
       fearGreedValue: sql<number | null>`${latestReading}`,
     })
     .from(coins)
-    .where(sql`${coins.id} = ANY(${sql.placeholder('coinIds')})`)
-    .prepare('select_order_market');
-});
-
-export const loadStoredMarket: OrderMarketLoader = async (database, coinIds) => {
-  const quotes = await getMarketQuery(database).execute({ coinIds });
+    .where(inArray(coins.id, coinIds));
   return { quotes, fearGreedValue: quotes[0]?.fearGreedValue ?? null };
 };
 

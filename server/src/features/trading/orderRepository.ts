@@ -1,64 +1,18 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { prepareOnce } from '../../db/prepareOnce.js';
-import { mockAccounts, mockOrders, mockTrades, type MockAccountRow, type MockOrderRow } from './tables.js';
+import { mockOrders, mockTrades, type MockAccountRow, type MockOrderRow } from './tables.js';
 
-const { placeholder } = sql;
-
-const getOrderQuery = prepareOnce((database) =>
-  database
+export async function findOrderWithTrade(database: Database, userId: string, id: string) {
+  const [row] = await database
     .select({ order: mockOrders, trade: mockTrades })
     .from(mockOrders)
     .innerJoin(mockTrades, eq(mockTrades.id, mockOrders.tradeId))
-    .where(and(eq(mockOrders.userId, placeholder('userId')), eq(mockOrders.id, placeholder('id'))))
-    .prepare('select_mock_order'),
-);
-
-export async function findOrderWithTrade(database: Database, userId: string, id: string) {
-  const [row] = await getOrderQuery(database).execute({ userId, id });
+    .where(and(eq(mockOrders.userId, userId), eq(mockOrders.id, id)));
   return row;
 }
 
-const getInsertQuery = prepareOnce((database) => {
-  const accountUpdate = database.$with('account_update').as(
-    database
-      .update(mockAccounts)
-      .set({
-        cashUsdt: sql`${placeholder('cashAfterUsdt')}`,
-        orderCount: sql`${placeholder('sequenceNumber')}`,
-      })
-      .where(eq(mockAccounts.userId, placeholder('userId'))),
-  );
-  return database
-    .with(accountUpdate)
-    .insert(mockOrders)
-    .values({
-      userId: placeholder('userId'),
-      id: placeholder('id'),
-      tradeId: placeholder('tradeId'),
-      resetCount: placeholder('resetCount'),
-      sequenceNumber: placeholder('sequenceNumber'),
-      side: placeholder('side'),
-      quantity: placeholder('quantity'),
-      priceUsd: placeholder('priceUsd'),
-      amountUsdt: placeholder('amountUsdt'),
-      filledAt: placeholder('filledAt'),
-      isAtLastQuote: placeholder('isAtLastQuote'),
-      equityUsdt: placeholder('equityUsdt'),
-      change24hPct: placeholder('change24hPct'),
-      coinRank: placeholder('coinRank'),
-      bitcoinPriceUsd: placeholder('bitcoinPriceUsd'),
-      fearGreedValue: placeholder('fearGreedValue'),
-      cashAfterUsdt: placeholder('cashAfterUsdt'),
-      positionsAfter: placeholder('positionsAfter'),
-      xpLines: placeholder('xpLines'),
-    })
-    .prepare('insert_mock_order');
-});
-
-/** Also sets the account's cash and order count to the order's, in the same statement. */
 export async function insertOrder(transaction: Database, order: MockOrderRow): Promise<void> {
-  await getInsertQuery(transaction).execute(order);
+  await transaction.insert(mockOrders).values(order);
 }
 
 const isOrderSinceReset = ({ userId, resetCount }: MockAccountRow) =>

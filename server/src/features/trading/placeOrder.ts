@@ -1,9 +1,9 @@
-import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
+import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { BITCOIN_ID } from '../markets/marketOverview.js';
 import { recordActivity } from '../progress/recordActivity.js';
-import { lockAccount } from './accountRepository.js';
+import { getAccount, saveAccount } from './accountRepository.js';
 import { fillBuy, fillSell } from './fills.js';
 import { calculateEquity } from './orderArithmetic.js';
 import { getMarketQuote, loadStoredMarket, type OrderMarket, type OrderMarketLoader } from './orderMarket.js';
@@ -28,14 +28,14 @@ const pricePositions = (trades: MockTradeRow[], market: OrderMarket): PositionSn
 
 /** Fills an order, with its XP and task progress, in one SQL transaction. A repeated `request.id` changes nothing. */
 export function placeOrder(
-  { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
+  dependencies: UserTransactionDependencies & Pick<Dependencies, 'clock'>,
   userId: string,
   request: OrderRequest,
   loadMarket: OrderMarketLoader = loadStoredMarket,
 ): Promise<OrderReceipt> {
   const { id, coinId, side } = request;
-  return runInTransaction(pool, async (transaction) => {
-    const account = await lockAccount(transaction, userId);
+  return runInUserTransaction(dependencies, userId, async (transaction) => {
+    const account = await getAccount(transaction, userId);
     const earlier = await findOrderWithTrade(transaction, userId, id);
     if (earlier) {
       if (earlier.order.side !== side || earlier.trade.coinId !== coinId)
@@ -50,7 +50,7 @@ export function placeOrder(
       ...positions.map((trade) => trade.coinId),
     ]);
     const quote = getMarketQuote(market, coinId);
-    const filledAt = clock.now();
+    const filledAt = dependencies.clock.now();
     const { isAtLastQuote } = checkQuote(request, quote, filledAt);
     const equityUsdt = calculateEquity(account.cashUsdt, pricePositions(positions, market));
 
@@ -83,6 +83,11 @@ export function placeOrder(
       xpLines: await recordActivity(transaction, userId, activity, filledAt),
     };
     await insertOrder(transaction, order);
+    await saveAccount(transaction, {
+      ...account,
+      cashUsdt: order.cashAfterUsdt,
+      orderCount: order.sequenceNumber,
+    });
     return createReceipt(order, trade);
   });
 }

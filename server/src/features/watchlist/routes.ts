@@ -1,4 +1,5 @@
 import { defineRoute } from '../../http/defineRoute.js';
+import { runInUserTransaction } from '../accounts/userTransaction.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import { writeQuerySchema } from '../writeQueue/applyWriteOnce.js';
 import { watchItemParamsSchema, watchlistOrderSchema, watchlistSchema } from './schemas.js';
@@ -56,9 +57,9 @@ export const watchlistRoutes = [
     operationId: 'recordWatchlistVisit',
     summary: "Counts a visit to the watchlist toward today's tasks",
     access: 'user',
-    async handle({ user }, { database, clock }) {
-      await database.transaction((sqlTransaction) =>
-        recordActivity(sqlTransaction, user.id, { type: 'watchlist_visited' }, clock.now()),
+    async handle({ user }, dependencies) {
+      await runInUserTransaction(dependencies, user.id, (sqlTransaction) =>
+        recordActivity(sqlTransaction, user.id, { type: 'watchlist_visited' }, dependencies.clock.now()),
       );
     },
   }),

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
+import { type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { getCoin } from '../markets/coinRepository.js';
 import { applyWriteOnce, type WriteIdentity } from '../writeQueue/applyWriteOnce.js';
 import { MAX_WATCH_ITEM_COUNT } from './schemas.js';
@@ -24,24 +25,24 @@ export async function getWatchlist(database: Database, userId: string) {
 }
 
 function applyWatchlistWrite(
-  database: Database,
+  dependencies: UserTransactionDependencies,
   write: WriteIdentity,
   apply: (database: Database) => Promise<void>,
 ) {
-  return applyWriteOnce(database, write, {
+  return applyWriteOnce(dependencies, write, {
     apply,
     readResult: (sqlTransaction) => getWatchlist(sqlTransaction, write.userId),
   });
 }
 
-export function addWatchItem({ database, clock }: Dependencies, write: WriteIdentity, coinId: string) {
+export function addWatchItem(dependencies: Dependencies, write: WriteIdentity, coinId: string) {
   const { userId } = write;
-  return applyWatchlistWrite(database, write, async (sqlTransaction) => {
+  return applyWatchlistWrite(dependencies, write, async (sqlTransaction) => {
     await getCoin(sqlTransaction, coinId);
     const position = sql`(SELECT coalesce(max(position) + 1, 0) FROM ${watchItems} WHERE user_id = ${userId})`;
     await sqlTransaction
       .insert(watchItems)
-      .values({ userId, coinId, position, addedAt: clock.now() })
+      .values({ userId, coinId, position, addedAt: dependencies.clock.now() })
       .onConflictDoNothing();
     if ((await sqlTransaction.$count(watchItems, eq(watchItems.userId, userId))) > MAX_WATCH_ITEM_COUNT) {
       throw new ApiError(409, 'watchlist_full', { limit: MAX_WATCH_ITEM_COUNT });
@@ -49,8 +50,8 @@ export function addWatchItem({ database, clock }: Dependencies, write: WriteIden
   });
 }
 
-export function removeWatchItem({ database }: Dependencies, write: WriteIdentity, coinId: string) {
-  return applyWatchlistWrite(database, write, async (sqlTransaction) => {
+export function removeWatchItem(dependencies: Dependencies, write: WriteIdentity, coinId: string) {
+  return applyWatchlistWrite(dependencies, write, async (sqlTransaction) => {
     await sqlTransaction
       .delete(watchItems)
       .where(and(eq(watchItems.userId, write.userId), eq(watchItems.coinId, coinId)));
@@ -58,8 +59,8 @@ export function removeWatchItem({ database }: Dependencies, write: WriteIdentity
 }
 
 /** `coinIds` can be out of date: its ids that are not watched are ignored, and watched coins that it omits follow it. */
-export function reorderWatchlist({ database }: Dependencies, write: WriteIdentity, coinIds: string[]) {
-  return applyWatchlistWrite(database, write, async (sqlTransaction) => {
+export function reorderWatchlist(dependencies: Dependencies, write: WriteIdentity, coinIds: string[]) {
+  return applyWatchlistWrite(dependencies, write, async (sqlTransaction) => {
     const { items } = await getWatchlist(sqlTransaction, write.userId);
     const orderedCoinIds = [...coinIds, ...items.map(({ coinId }) => coinId)];
     await sqlTransaction

@@ -1,6 +1,7 @@
-import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/database.js';
+import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { appliedWrites } from './tables.js';
 
 const RETAINED_WRITE_ID_COUNT = 2_000;
@@ -39,21 +40,18 @@ async function recordWriteId(database: Database, userId: string, writeId: string
 }
 
 /**
- * Runs `apply` and then `readResult` in one SQL transaction, serialised with the user's other watchlist and
- * portfolio writes. `apply` is skipped for a known writeId: repeating even an idempotent PUT could undo a later write.
+ * Runs `apply` and then `readResult` in one user transaction.
+ * `apply` is skipped for a known writeId: repeating even an idempotent PUT could undo a later write.
  */
 export function applyWriteOnce<Result>(
-  database: Database,
+  dependencies: UserTransactionDependencies,
   { userId, writeId }: WriteIdentity,
   steps: {
     apply: (database: Database) => Promise<void>;
     readResult: (database: Database) => Promise<Result>;
   },
 ): Promise<Result> {
-  return database.transaction(async (sqlTransaction) => {
-    await sqlTransaction.execute(
-      sql`SELECT pg_advisory_xact_lock(hashtextextended(${`user-write:${userId}`}, 0))`,
-    );
+  return runInUserTransaction(dependencies, userId, async (sqlTransaction) => {
     if (!writeId || (await recordWriteId(sqlTransaction, userId, writeId))) await steps.apply(sqlTransaction);
     return steps.readResult(sqlTransaction);
   });

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
+import { runInTransaction } from '../../../db/runInTransaction.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { insertNotifications } from '../../notifications/insertNotifications.js';
 import { lockNews } from '../repository.js';
@@ -25,8 +26,8 @@ function listUnpushedItems(database: Database, now: Date): Promise<NewsItemRow[]
 }
 
 /** Marks the breaking items and queues their pushes in one SQL transaction, so each is queued once. */
-export function pushBreakingNews({ database, clock }: Dependencies): Promise<void> {
-  return database.transaction(async (transaction) => {
+export function pushBreakingNews({ pool, clock }: Dependencies): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
     await lockNews(transaction);
     const now = clock.now();
     await markBreakingItems(transaction, now);

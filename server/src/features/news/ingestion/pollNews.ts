@@ -1,4 +1,5 @@
 import { addSeconds } from 'date-fns/addSeconds';
+import { runInTransaction } from '../../../db/runInTransaction.js';
 import type { Dependencies } from '../../../dependencies.js';
 import type { FeedResponse, NewsFeed } from '../../../gateways/news/newsSource.js';
 import { pushBreakingNews } from '../breaking/pushBreakingNews.js';
@@ -8,11 +9,11 @@ import { calculateBackoffSeconds, claimDueFeeds, updateFeedState, type FeedState
 import { storeEntries } from './storeEntries.js';
 
 function storeResponse(
-  { database, clock, config }: Dependencies,
+  { pool, clock, config }: Dependencies,
   { feed, state, coinIndex }: { feed: NewsFeed; state: FeedState; coinIndex: CoinIndex },
   { entries, validators }: FeedResponse,
 ): Promise<void> {
-  return database.transaction(async (transaction) => {
+  return runInTransaction(pool, async (transaction) => {
     const now = clock.now();
     await storeEntries(transaction, entries, { feed, coinIndex, isFirstImport: !state.isImported, now });
     await updateFeedState(transaction, feed.url, {

@@ -44,7 +44,7 @@ export async function commitImport(
   const file = await readImportFile(dependencies, context.timeZone, request);
   if (file.skippedRows.some(({ reason }) => reason === 'needs_answer'))
     throw new ApiError(422, 'import_needs_answers');
-  return applyPortfolioWrite(dependencies.database, context, async (sqlTransaction) => {
+  return applyPortfolioWrite(dependencies, context, async (sqlTransaction) => {
     const { addedRows } = await planImport(sqlTransaction, context.userId, file);
     if (addedRows.length === 0) return false;
     if (addedRows.length !== request.expectedAddedCount) throw new ApiError(409, 'import_preview_outdated');
