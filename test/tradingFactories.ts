@@ -19,8 +19,30 @@ export function createPosition(fields: Partial<MockTrade> = {}): MockTrade {
     exitPrice: null,
     exitAt: null,
     pnlUsdt: null,
-    maxFavorableExcursion: { pnlUsdt: '4500', priceUsd: '69000', time: '2027-01-05T12:00:00.000Z' },
-    maxAdverseExcursion: { pnlUsdt: '-600', priceUsd: '58800', time: '2027-01-05T11:00:00.000Z' },
+    maxFavorableExcursion: {
+      pnlUsdt: '4500',
+      returnPct: 15,
+      priceUsd: '69000',
+      time: '2027-01-05T12:00:00.000Z',
+    },
+    maxAdverseExcursion: {
+      pnlUsdt: '-600',
+      returnPct: -2,
+      priceUsd: '58800',
+      time: '2027-01-05T11:00:00.000Z',
+    },
+    exitReason: null,
+    stopPriceUsd: null,
+    targetPriceUsd: null,
+    setupTag: null,
+    entryNote: null,
+    exitNote: null,
+    firstStopPriceUsd: null,
+    wasStopLowered: false,
+    wasStopRemoved: false,
+    isPlanFollowed: false,
+    plannedRiskUsdt: null,
+    rMultiple: null,
     ...fields,
   };
 }
@@ -28,6 +50,7 @@ export function createPosition(fields: Partial<MockTrade> = {}): MockTrade {
 export function createClosedTrade(fields: Partial<MockTrade> = {}): MockTrade {
   return createPosition({
     status: 'closed',
+    exitReason: 'manual',
     exitPrice: '66000',
     exitAt: EXIT_TIME,
     pnlUsdt: '3000',

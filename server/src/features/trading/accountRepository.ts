@@ -5,7 +5,17 @@ import { mockAccounts, type MockAccountRow } from './tables.js';
 
 export async function getAccount(database: Database, userId: string): Promise<MockAccountRow> {
   const [account] = await database.select().from(mockAccounts).where(eq(mockAccounts.userId, userId));
-  return account ?? { userId, cashUsdt: INITIAL_CASH_USDT, resetCount: 0, resetAt: null, orderCount: 0 };
+  return (
+    account ?? {
+      userId,
+      cashUsdt: INITIAL_CASH_USDT,
+      resetCount: 0,
+      resetAt: null,
+      resetRequestId: null,
+      lastOrderAt: null,
+      orderCount: 0,
+    }
+  );
 }
 
 export async function saveAccount(transaction: Database, account: MockAccountRow): Promise<void> {

@@ -10,7 +10,11 @@ export function createExcursionUpdate(priceUsd: SQLWrapper, time: SQL) {
   const pnlUsdt = getPnlUsdt(priceUsd);
   const isBest = sql`${pnlUsdt} > ${mockTrades.maxFavorableExcursionUsdt}`;
   const isWorst = sql`${pnlUsdt} < ${mockTrades.maxAdverseExcursionUsdt}`;
+  const returnPct = sql`100 * ${pnlUsdt} / ${mockTrades.costUsdt}`;
   return {
+    maxFavorableReturnPct: sql`CASE WHEN ${isBest} THEN ${returnPct} ELSE ${mockTrades.maxFavorableReturnPct} END`,
+    maxAdverseReturnPct: sql`CASE WHEN ${isWorst} THEN ${returnPct} ELSE ${mockTrades.maxAdverseReturnPct} END`,
+    worstReturnPct: sql`least(${returnPct}, ${mockTrades.worstReturnPct})`,
     maxFavorableExcursionUsdt: sql`greatest(${pnlUsdt}, ${mockTrades.maxFavorableExcursionUsdt})`,
     maxFavorablePrice: sql`CASE WHEN ${isBest} THEN ${priceUsd} ELSE ${mockTrades.maxFavorablePrice} END`,
     maxFavorableAt: sql`CASE WHEN ${isBest} THEN ${time} ELSE ${mockTrades.maxFavorableAt} END`,

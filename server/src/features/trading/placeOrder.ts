@@ -65,6 +65,8 @@ export function placeOrder(
       userId,
       id,
       side,
+      type: 'market',
+      triggerPriceUsd: null,
       tradeId: trade.id,
       resetCount: account.resetCount,
       sequenceNumber: account.orderCount + 1,

@@ -52,7 +52,7 @@ export async function closePosition(
   const rows = await transaction
     .update(mockTrades)
     .set({
-      status: 'closed',
+      status: 'closed', exitReason: 'manual',
       exitPrice: priceUsd,
       exitAt: filledAt,
       pnlUsdt,
@@ -66,6 +66,6 @@ export async function closePosition(
 export async function closePositionsWithoutPnl(transaction: Database, userId: string, exitAt: Date) {
   await transaction
     .update(mockTrades)
-    .set({ status: 'closed', exitAt })
+    .set({ status: 'closed', exitReason: 'reset', exitAt })
     .where(and(eq(mockTrades.userId, userId), isOpenTrade));
 }

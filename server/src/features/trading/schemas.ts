@@ -7,10 +7,27 @@ import {
   timestampSchema,
 } from '../../http/schemas.js';
 import { xpLineSchema } from '../progress/schemas.js';
-import { ORDER_SIDES, TRADE_STATUSES } from './tables.js';
+import { MAX_NOTE_LENGTH } from './limits.js';
+import { EXIT_REASONS, ORDER_SIDES, SETUP_TAGS, TRADE_STATUSES } from './tables.js';
+
+export const setupTagSchema = z.enum(SETUP_TAGS).meta({ id: 'SetupTag' });
+export const exitReasonSchema = z.enum(EXIT_REASONS).meta({ id: 'ExitReason' });
+export const tradeNoteSchema = z.string().max(MAX_NOTE_LENGTH).meta({ id: 'TradeNote' });
+
+const planFields = {
+  stopPriceUsd: decimalSchema.nullable(),
+  targetPriceUsd: decimalSchema.nullable(),
+  setupTag: setupTagSchema.nullable(),
+  entryNote: z.string().nullable(),
+};
 
 const excursionSchema = z
-  .object({ pnlUsdt: decimalSchema, priceUsd: decimalSchema, time: timestampSchema })
+  .object({
+    pnlUsdt: decimalSchema,
+    returnPct: z.number().meta({ description: 'Relative to the cost at that time' }),
+    priceUsd: decimalSchema,
+    time: timestampSchema,
+  })
   .meta({ id: 'Excursion' });
 
 export const mockTradeSchema = z
@@ -30,6 +47,17 @@ export const mockTradeSchema = z
       .meta({ description: 'Null while open, and when a reset closed the trade' }),
     maxFavorableExcursion: excursionSchema,
     maxAdverseExcursion: excursionSchema,
+    exitReason: exitReasonSchema.nullable(),
+    ...planFields,
+    exitNote: z.string().nullable(),
+    firstStopPriceUsd: decimalSchema.nullable(),
+    wasStopLowered: z.boolean(),
+    wasStopRemoved: z.boolean(),
+    isPlanFollowed: z.boolean().meta({ description: 'It had a stop that was never lowered or removed' }),
+    plannedRiskUsdt: decimalSchema
+      .nullable()
+      .meta({ description: 'The loss at the first stop; null without a stop below the entry price' }),
+    rMultiple: z.number().nullable().meta({ description: '`pnlUsdt` ÷ `plannedRiskUsdt`, to 2 decimals' }),
   })
   .meta({ id: 'MockTrade' });
 

@@ -1,4 +1,5 @@
 import { calculateEntryPrice } from './orderArithmetic.js';
+import { calculatePlannedRisk, calculateRMultiple, isPlanFollowed } from './planRules.js';
 import type { MockOrder, MockTrade } from './schemas.js';
 import type { MockOrderRow, MockTradeRow } from './tables.js';
 
@@ -17,14 +18,28 @@ export function serializeTrade(row: MockTradeRow): MockTrade {
     pnlUsdt: row.pnlUsdt,
     maxFavorableExcursion: {
       pnlUsdt: row.maxFavorableExcursionUsdt,
+      returnPct: row.maxFavorableReturnPct,
       priceUsd: row.maxFavorablePrice,
       time: row.maxFavorableAt.toISOString(),
     },
     maxAdverseExcursion: {
       pnlUsdt: row.maxAdverseExcursionUsdt,
+      returnPct: row.maxAdverseReturnPct,
       priceUsd: row.maxAdversePrice,
       time: row.maxAdverseAt.toISOString(),
     },
+    exitReason: row.exitReason,
+    stopPriceUsd: row.stopPriceUsd,
+    targetPriceUsd: row.targetPriceUsd,
+    setupTag: row.setupTag,
+    entryNote: row.entryNote,
+    exitNote: row.exitNote,
+    firstStopPriceUsd: row.firstStopPriceUsd,
+    wasStopLowered: row.wasStopLowered,
+    wasStopRemoved: row.wasStopRemoved,
+    isPlanFollowed: isPlanFollowed(row),
+    plannedRiskUsdt: calculatePlannedRisk(row),
+    rMultiple: calculateRMultiple(row),
   };
 }
 

@@ -18,7 +18,18 @@ import type { XpLine } from '../progress/schemas.js';
 import { userReference } from '../accounts/userReference.js';
 
 export const ORDER_SIDES = ['buy', 'sell'] as const;
+export const ORDER_TYPES = ['market', 'limit', 'stop', 'target'] as const;
 export const TRADE_STATUSES = ['open', 'closed'] as const;
+export const EXIT_REASONS = ['manual', 'stop', 'target', 'reset'] as const;
+export const SETUP_TAGS = ['breakout', 'dip', 'trend', 'news', 'other'] as const;
+
+/** The exit plan and the journal entry that a buy can carry. */
+const createPlanColumns = () => ({
+  stopPriceUsd: numeric(),
+  targetPriceUsd: numeric(),
+  setupTag: text({ enum: SETUP_TAGS }),
+  entryNote: text(),
+});
 
 /** Created by the user's first write. Its row lock serialises that user's orders, resets and review requests. */
 export const mockAccounts = pgTable(
@@ -28,6 +39,9 @@ export const mockAccounts = pgTable(
     cashUsdt: numeric().notNull(),
     resetCount: integer().notNull().default(0),
     resetAt: timestampColumn(),
+    /** The id of the request for the last reset, if it had one. */
+    resetRequestId: uuid(),
+    lastOrderAt: timestampColumn(),
     /** Orders since the last reset. */
     orderCount: integer().notNull().default(0),
   },
@@ -50,13 +64,25 @@ export const mockTrades = pgTable(
     exitPrice: numeric(),
     exitAt: timestampColumn(),
     pnlUsdt: numeric(),
-    // Excursions are tracked as P/L, because a later buy changes what an earlier high or low was worth.
+    exitReason: text({ enum: EXIT_REASONS }),
+    ...createPlanColumns(),
+    exitNote: text(),
+    firstStopPriceUsd: numeric(),
+    wasStopLowered: boolean().notNull().default(false),
+    wasStopRemoved: boolean().notNull().default(false),
+    // Each excursion stores its P/L and return, because a later buy changes the quantity and cost that they derive from.
     maxFavorableExcursionUsdt: numeric().notNull().default('0'),
+    maxFavorableReturnPct: doublePrecision().notNull().default(0),
     maxFavorablePrice: numeric().notNull(),
     maxFavorableAt: timestampColumn().notNull(),
     maxAdverseExcursionUsdt: numeric().notNull().default('0'),
+    maxAdverseReturnPct: doublePrecision().notNull().default(0),
     maxAdversePrice: numeric().notNull(),
     maxAdverseAt: timestampColumn().notNull(),
+    /** The lowest return. With several buys it can precede the lowest P/L. */
+    worstReturnPct: doublePrecision().notNull().default(0),
+    /** The quote time of the latest buy. The excursions of an open position omit later quotes: see `priceExtremes`. */
+    lastBuyQuotedAt: timestampColumn(),
   },
   (table) => [
     uniqueIndex('mock_trades_position_unique')
@@ -65,6 +91,12 @@ export const mockTrades = pgTable(
     index('mock_trades_position_coin_index')
       .on(table.coinId)
       .where(sql`${table.status} = 'open'`),
+    index('mock_trades_stop_index')
+      .on(table.coinId, table.stopPriceUsd)
+      .where(sql`${table.status} = 'open' AND ${table.stopPriceUsd} IS NOT NULL`),
+    index('mock_trades_target_index')
+      .on(table.coinId, table.targetPriceUsd)
+      .where(sql`${table.status} = 'open' AND ${table.targetPriceUsd} IS NOT NULL`),
     index('mock_trades_history_index').on(table.userId, table.resetCount, table.exitAt, table.id),
   ],
 );
@@ -91,6 +123,9 @@ export const mockOrders = pgTable(
     /** From 1 after each reset. */
     sequenceNumber: integer().notNull(),
     side: text({ enum: ORDER_SIDES }).notNull(),
+    type: text({ enum: ORDER_TYPES }).notNull().default('market'),
+    /** The limit, stop or target that triggered the order. */
+    triggerPriceUsd: numeric(),
     quantity: numeric().notNull(),
     priceUsd: numeric().notNull(),
     amountUsdt: numeric().notNull(),
@@ -120,6 +155,76 @@ export const mockOrders = pgTable(
   ],
 );
 
+export const mockLimitOrders = pgTable(
+  'mock_limit_orders',
+  {
+    userId: userReference(),
+    /** Created by the app, so it is unique per user only. */
+    id: uuid().notNull(),
+    coinId: text().notNull(),
+    status: text({ enum: ['waiting', 'filled', 'canceled', 'expired', 'rejected'] }).notNull(),
+    limitPriceUsd: numeric().notNull(),
+    amountUsdt: numeric().notNull(),
+    ...createPlanColumns(),
+    createdAt: timestampColumn().notNull(),
+    expiresAt: timestampColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('mock_limit_orders_user_index')
+      .on(table.userId)
+      .where(sql`${table.status} = 'waiting'`),
+    index('mock_limit_orders_limit_index')
+      .on(table.coinId, table.limitPriceUsd)
+      .where(sql`${table.status} = 'waiting'`),
+    index('mock_limit_orders_expiry_index')
+      .on(table.expiresAt)
+      .where(sql`${table.status} = 'waiting'`),
+  ],
+);
+
+/**
+ * An exit plan or limit order whose level a quote has reached. The snapshot inserts the row and the fill deletes it.
+ * It has no foreign key, whose row locks would make a snapshot wait for a user's transaction.
+ */
+export const mockOrderTriggers = pgTable(
+  'mock_order_triggers',
+  {
+    userId: uuid().notNull(),
+    kind: text({ enum: ['exit', 'limit'] }).notNull(),
+    /** The id of the position or the limit order. */
+    subjectId: uuid().notNull(),
+    coinId: text().notNull(),
+    priceUsd: numeric().notNull(),
+    quotedAt: timestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.kind, table.subjectId] })],
+);
+
+/**
+ * The quotes of held coins that are the highest or the lowest since some time. Excursions derive from them, so the
+ * cost of a snapshot does not grow with the number of positions.
+ */
+export const priceExtremes = pgTable(
+  'mock_price_extremes',
+  {
+    coinId: text().notNull(),
+    kind: text({ enum: ['high', 'low'] }).notNull(),
+    priceUsd: numeric().notNull(),
+    quotedAt: timestampColumn().notNull(),
+  },
+  (table) => [index('mock_price_extremes_price_index').on(table.coinId, table.kind, table.priceUsd)],
+);
+
+/** Requests that were settled as not executed. One that arrives afterwards is refused. */
+export const mockCanceledRequests = pgTable(
+  'mock_canceled_requests',
+  { userId: userReference(), id: uuid().notNull(), canceledAt: timestampColumn().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
+
+export type MockLimitOrderRow = typeof mockLimitOrders.$inferSelect;
+export type OrderTriggerRow = typeof mockOrderTriggers.$inferSelect;
 export type MockAccountRow = typeof mockAccounts.$inferSelect;
 export type MockTradeRow = typeof mockTrades.$inferSelect;
 export type MockOrderRow = typeof mockOrders.$inferSelect;
