@@ -6,7 +6,7 @@ import { createDependencies } from '../src/dependencies.js';
 import { ruleBasedAnalyzer } from '../src/features/feedback/ruleBasedAnalyzer.js';
 import { pollPrices } from '../src/features/markets/pollPrices.js';
 import { pollNews } from '../src/features/news/ingestion/pollNews.js';
-import { createOutboxPushGateway } from '../src/features/push/outboxPushGateway.js';
+import { createOutboxPushGateway } from '../src/features/notifications/outboxPushGateway.js';
 import { createHttpPriceSource } from '../src/gateways/httpPriceSource.js';
 import { createSmtpMailer } from '../src/gateways/mailer.js';
 import { readNewsFeedsFile } from '../src/gateways/news/readNewsFeedsFile.js';

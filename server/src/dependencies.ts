@@ -13,6 +13,7 @@ import {
 } from './features/markets/historyBackfill.js';
 import { createMarketCache, type MarketCache } from './features/markets/marketCache.js';
 import type { MarketConsumers } from './features/markets/marketConsumers.js';
+import type { NotificationKind } from './features/notifications/notificationKind.js';
 import { createSentimentCache, type SentimentCache } from './features/sentiment/sentimentCache.js';
 import type { Mailer } from './gateways/mailer.js';
 import type { NewsSource } from './gateways/news/newsSource.js';
@@ -22,6 +23,7 @@ import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
 import { marketConsumers } from './marketConsumers.js';
 import { createMetrics, type Metrics } from './metrics/metrics.js';
+import { notificationKinds } from './notificationKinds.js';
 
 /** What an entry point supplies: the real gateways in production, stand-ins in dev and tests. */
 export interface InjectedDependencies {
@@ -47,6 +49,7 @@ export interface Dependencies extends InjectedDependencies {
   userMutex: AsyncLock;
   accessTokens: AccessTokens;
   metrics: Metrics;
+  notificationKinds: NotificationKind[];
   marketCache: MarketCache;
   marketConsumers: MarketConsumers;
   sentimentCache: SentimentCache;
@@ -68,6 +71,7 @@ export async function createDependencies(injected: InjectedDependencies): Promis
     ...core,
     userMutex: new AsyncLock({ maxPending: Infinity }),
     metrics: createMetrics(),
+    notificationKinds,
     marketCache: createMarketCache(core),
     marketConsumers,
     sentimentCache: createSentimentCache(core),

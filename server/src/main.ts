@@ -4,7 +4,7 @@ import { applyMigrations } from './db/applyMigrations.js';
 import { createPool } from './db/database.js';
 import { createDependencies } from './dependencies.js';
 import { ruleBasedAnalyzer } from './features/feedback/ruleBasedAnalyzer.js';
-import { createOutboxPushGateway } from './features/push/outboxPushGateway.js';
+import { createOutboxPushGateway } from './features/notifications/outboxPushGateway.js';
 import { createHttpPriceSource } from './gateways/httpPriceSource.js';
 import { createSmtpMailer } from './gateways/mailer.js';
 import { readNewsFeedsFile } from './gateways/news/readNewsFeedsFile.js';

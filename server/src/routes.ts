@@ -8,7 +8,6 @@ import { newsRoutes } from './features/news/routes.js';
 import { notificationRoutes } from './features/notifications/routes.js';
 import { portfolioRoutes } from './features/portfolio/routes.js';
 import { progressRoutes } from './features/progress/routes.js';
-import { pushRoutes } from './features/push/routes.js';
 import { sentimentRoutes } from './features/sentiment/routes.js';
 import { watchlistRoutes } from './features/watchlist/routes.js';
 import { tradingRoutes } from './features/trading/routes.js';
@@ -27,7 +26,6 @@ export const routes: Route[] = [
   ...leagueRoutes,
   ...alertRoutes,
   ...notificationRoutes,
-  ...pushRoutes,
   ...tradingRoutes,
   ...feedbackRoutes,
 ];

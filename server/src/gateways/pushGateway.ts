@@ -22,11 +22,13 @@ export interface DeviceOwner {
 export interface PushOptions {
   notificationId: number;
   target: PushTarget;
+  /** The sessions whose language and time zone the text is in. One without a registered device is skipped. */
+  sessionIds: string[];
 }
 
 export interface PushGateway {
   /** Replaces any earlier registration of the token or of the session. */
   registerDevice(token: string, owner: DeviceOwner): Promise<void>;
-  /** A call is repeated after a failure or a crash, so it must be idempotent by `notificationId`. */
+  /** A call is repeated after a failure or a crash, so it must be idempotent by `notificationId` and session. */
   send(userId: string, title: string, body: string, options: PushOptions): Promise<void>;
 }

@@ -11,6 +11,7 @@ import { createAccountClient } from './accountHelpers.js';
 /** Tables without a row that belongs to one user. Every other table must be emptied by deleting `users`. */
 const SHARED_TABLES = [
   'coins',
+  'deleted_account_tokens',
   'history_backfills',
   'league_groups',
   'news_clusters',

@@ -14,7 +14,8 @@ import { createAccountClient } from './accountHelpers.js';
 const server = useTestServer();
 const client = createAccountClient(server);
 
-const startUserSession = (userId: string) => startSession(server.dependencies, server.database, { userId });
+const startUserSession = (userId: string) =>
+  startSession(server.dependencies, server.database, { id: userId, language: 'en', timeZone: 'UTC' });
 const createTokens = async () => startUserSession((await server.createUser()).id);
 const refreshTokenPair = async (refreshToken: string) =>
   sessionTokensSchema.parse((await client.refresh(refreshToken)).body);

@@ -2,8 +2,8 @@ import type pg from 'pg';
 import { expect, vi } from 'vitest';
 import type { WriteLog } from './writeStream.js';
 
-// An interrupted push waits for its lease to expire and for the next run of the job, each minute.
-const PUSH_WAIT_OPTIONS = { timeout: 150_000, interval: 500 };
+// An interrupted push stays locked for 2 minutes, and then waits for unlock_abandoned_jobs, which runs each minute.
+const PUSH_WAIT_OPTIONS = { timeout: 200_000, interval: 500 };
 
 /** Each query selects the rows that break one invariant. */
 const VIOLATION_QUERIES = {

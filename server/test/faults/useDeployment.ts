@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, expect, inject, vi } from 'vitest';
 import { systemClock } from '../../src/clock.js';
-import { createOutboxPushGateway } from '../../src/features/push/outboxPushGateway.js';
+import { createOutboxPushGateway } from '../../src/features/notifications/outboxPushGateway.js';
 import { startFeedServer } from '../support/feedServer.js';
 import { findFreePort, startProductionServer, type ProductionServer } from '../support/productionServer.js';
 import { startTcpProxy } from '../support/tcpProxy.js';

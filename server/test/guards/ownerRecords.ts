@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createOutboxPushGateway } from '../../src/features/push/outboxPushGateway.js';
+import { createOutboxPushGateway } from '../../src/features/notifications/outboxPushGateway.js';
 import { listStories, publishArticles } from '../news/publishArticles.js';
 import { publishPrices } from '../support/prices.js';
 import { createTrader } from '../trading/trader.js';

@@ -64,6 +64,13 @@ export async function startTestInstance(databaseUrl: string, overrides: Partial<
     createUser: (fields?: TestUserFields) => createTestUser(dependencies, url, fields),
     /** Runs every queued job that is due. */
     runJobs: () => runOnce(createRunnerOptions(dependencies)),
+    /** Also runs the jobs that wait for a retry or for their `runAt`. */
+    async runDelayedJobs() {
+      await pool.query(
+        'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())',
+      );
+      await runOnce(createRunnerOptions(dependencies));
+    },
     async stop() {
       httpServer.close().closeAllConnections();
       await dependencies.eventBus.close();

@@ -27,7 +27,10 @@ export async function createTestUser(
       .returning(),
   );
   const session = getSingleRow(
-    await database.insert(sessions).values({ userId: user.id, createdAt: clock.now() }).returning(),
+    await database
+      .insert(sessions)
+      .values({ userId: user.id, language: user.language, timeZone: user.timeZone, createdAt: clock.now() })
+      .returning(),
   );
   const getAccessToken = () => accessTokens.sign(session.id);
 

@@ -10,12 +10,20 @@ export interface AuthenticatedUser {
   id: string;
   sessionId: string;
   language: Language;
+  /** The account's, which defines the user's day. */
   timeZone: string;
+  deviceTimeZone: string;
 }
 
 const selectSessionUser = (database: Database, sessionId: string) =>
   database
-    .select({ id: users.id, sessionId: sessions.id, language: users.language, timeZone: users.timeZone })
+    .select({
+      id: users.id,
+      sessionId: sessions.id,
+      language: users.language,
+      timeZone: users.timeZone,
+      deviceTimeZone: sessions.timeZone,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, sessionId));

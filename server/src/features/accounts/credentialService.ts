@@ -28,7 +28,7 @@ export async function signUp(
       clock.now(),
     );
     return {
-      ...(await startSession(dependencies, transaction, { userId: user.id })),
+      ...(await startSession(dependencies, transaction, user)),
       user: serializeUser(user),
     };
   });
@@ -46,7 +46,7 @@ export async function signIn(
     const user = await lockUserByEmail(transaction, email);
     if (user?.passwordHash !== passwordHash) throw new ApiError(401, 'invalid_credentials');
     return {
-      ...(await startSession(dependencies, transaction, { userId: user.id })),
+      ...(await startSession(dependencies, transaction, user)),
       user: serializeUser(user),
     };
   });

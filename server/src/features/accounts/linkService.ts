@@ -56,8 +56,8 @@ export function redeemLink(
     const { email, purpose } = await consumeLink(transaction, code, now);
     const existingUser = await lockUserByEmail(transaction, email);
     if (caller && caller.id !== existingUser?.id) throw new ApiError(409, 'link_for_other_account');
-    const startLinkSession = (userId: string) =>
-      startSession(dependencies, transaction, { userId, linkRedeemedAt: now });
+    const startLinkSession = (id: string) =>
+      startSession(dependencies, transaction, { id, language, timeZone }, now);
 
     if (!existingUser) {
       if (displayName === undefined) throw new ApiError(422, 'display_name_required');

@@ -2,6 +2,7 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { refreshProgress } from '../progress/progressService.js';
 import { setPassword } from './credentialService.js';
 import { deleteAccount } from './deleteAccount.js';
+import { updateDeviceLocale } from './deviceLocales.js';
 import { requestLink } from './linkService.js';
 import { passwordUpdateSchema, profileUpdateSchema, userSchema } from './schemas.js';
 import { serializeUser } from './serializeUser.js';
@@ -25,14 +26,15 @@ export const profileRoutes = [
     method: 'patch',
     path: '/v1/me',
     operationId: 'updateProfile',
-    summary: 'Changes the display name, language or time zone',
+    summary: 'Changes the display name, or the language or time zone of the account and of this device',
     access: 'user',
     body: profileUpdateSchema,
     response: userSchema,
     handle: ({ body, user }, dependencies) =>
-      runInUserTransaction(dependencies, user.id, async (transaction) =>
-        serializeUser(await updateUser(transaction, user.id, body)),
-      ),
+      runInUserTransaction(dependencies, user.id, async (transaction) => {
+        await updateDeviceLocale(transaction, user.sessionId, body);
+        return serializeUser(await updateUser(transaction, user.id, body));
+      }),
   }),
   defineRoute({
     method: 'delete',

@@ -5,6 +5,7 @@ import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { DAY_MS, MINUTE_MS } from '../../durations.js';
 import { ApiError } from '../../http/ApiError.js';
+import type { DeviceLocale } from './deviceLocales.js';
 import type { SessionTokens } from './schemas.js';
 import { deriveNextRefreshToken, generateSecretToken, hashSecretToken } from './secretTokens.js';
 import { refreshTokens, sessions } from './tables.js';
@@ -13,7 +14,7 @@ export const MAX_SESSION_COUNT = 50;
 export const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 export const REFRESH_RETRY_GRACE_PERIOD_MS = 5 * MINUTE_MS;
 
-const isSessionOfToken = (database: Database, refreshToken: string) =>
+const matchSessionOfToken = (database: Database, refreshToken: string) =>
   inArray(
     sessions.id,
     database
@@ -27,7 +28,7 @@ async function findRefreshToken(database: Database, refreshToken: string) {
   return (await database.select().from(refreshTokens).where(eq(refreshTokens.tokenHash, tokenHash)))[0];
 }
 
-/** Leaves room for one more session by ending the least recently refreshed ones. */
+/** Ends the least recently refreshed sessions until MAX_SESSION_COUNT - 1 remain. */
 async function evictExcessSessions(transaction: Database, userId: string): Promise<void> {
   const excessSessionIds = transaction
     .select({ id: sessions.id })
@@ -43,14 +44,15 @@ async function evictExcessSessions(transaction: Database, userId: string): Promi
 export async function startSession(
   { accessTokens, clock }: Dependencies,
   transaction: Database,
-  fields: { userId: string; linkRedeemedAt?: Date },
+  { id: userId, language, timeZone }: DeviceLocale & { id: string },
+  linkRedeemedAt?: Date,
 ): Promise<SessionTokens> {
   const createdAt = clock.now();
-  await evictExcessSessions(transaction, fields.userId);
+  await evictExcessSessions(transaction, userId);
   const { id: sessionId } = getSingleRow(
     await transaction
       .insert(sessions)
-      .values({ ...fields, createdAt })
+      .values({ userId, language, timeZone, linkRedeemedAt, createdAt })
       .returning(),
   );
   const refreshToken = generateSecretToken();
@@ -69,7 +71,11 @@ async function rotateRefreshToken(
 ) {
   const now = clock.now();
   // The session's lock serializes concurrent refreshes; the token is read after it is held.
-  await transaction.select().from(sessions).where(isSessionOfToken(transaction, refreshToken)).for('update');
+  await transaction
+    .select()
+    .from(sessions)
+    .where(matchSessionOfToken(transaction, refreshToken))
+    .for('update');
   const token = await findRefreshToken(transaction, refreshToken);
   if (!token || now.getTime() - token.createdAt.getTime() >= REFRESH_TOKEN_LIFETIME_MS) return undefined;
   const { sessionId, tokenHash, rotatedAt } = token;
@@ -109,7 +115,7 @@ export async function rotateSessionTokens(
 }
 
 export async function endSession(database: Database, refreshToken: string): Promise<void> {
-  await database.delete(sessions).where(isSessionOfToken(database, refreshToken));
+  await database.delete(sessions).where(matchSessionOfToken(database, refreshToken));
 }
 
 export async function endUserSessions(

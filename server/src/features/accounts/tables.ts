@@ -52,7 +52,10 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: timestampColumn().notNull(),
-    /** When this session last proved access to the mailbox, which stands in for the current password. */
+    /** The device's own language and time zone. The account's are those of the device that sent them last. */
+    language: text({ enum: LANGUAGES }).notNull(),
+    timeZone: text().notNull(),
+    /** When this session last redeemed an email link, which replaces the current password for a while. */
     linkRedeemedAt: timestampColumn(),
   },
   (table) => [index('sessions_user_id_index').on(table.userId)],
@@ -72,6 +75,12 @@ export const refreshTokens = pgTable(
   (table) => [index('refresh_tokens_session_id_index').on(table.sessionId)],
 );
 
+/** The hashed refresh tokens of deleted accounts, so that their other devices learn of the deletion. */
+export const deletedAccountTokens = pgTable('deleted_account_tokens', {
+  tokenHash: text().primaryKey(),
+  createdAt: timestampColumn().notNull(),
+});
+
 /** Keyed by email, since a link can precede its account. `codeHash` and `sentAt` are set by the mail job. */
 export const signInLinks = pgTable(
   'sign_in_links',
@@ -80,11 +89,16 @@ export const signInLinks = pgTable(
     email: text().notNull(),
     language: text({ enum: LANGUAGES }).notNull(),
     purpose: text({ enum: LINK_PURPOSES }).notNull(),
+    /** For `change_email`: the account whose email becomes `email`. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     codeHash: text().unique(),
     expiresAt: timestampColumn().notNull(),
     sentAt: timestampColumn(),
   },
-  (table) => [index('sign_in_links_email_index').on(table.email)],
+  (table) => [
+    index('sign_in_links_email_index').on(table.email),
+    index('sign_in_links_user_id_index').on(table.userId),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;

@@ -1,17 +1,18 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import type { Snapshot } from '../markets/marketConsumers.js';
-import { sendNotificationsJob } from '../notifications/jobs.js';
+import { insertNotifications } from '../notifications/notificationService.js';
+import { priceAlertNotification, type PriceAlertParameters } from './priceAlertNotification.js';
 
 /**
- * Deactivates every alert whose target was crossed and inserts its notification, in one statement.
+ * Deactivates every alert whose target was crossed and inserts its notification.
  * A crossing starts strictly on one side of the target and ends on it or beyond.
  */
 export async function evaluateAlerts(
   transaction: Database,
   { quotedAt, priceChanges }: Pick<Snapshot, 'quotedAt' | 'priceChanges'>,
 ): Promise<void> {
-  const { rowCount } = await transaction.execute(sql`
+  const { rows } = await transaction.execute<{ userId: string; parameters: PriceAlertParameters }>(sql`
     WITH crossed AS (
       SELECT alert.user_id, alert.id, change."priceUsd" AS price_usd
       FROM json_to_recordset(${JSON.stringify(priceChanges)})
@@ -32,12 +33,9 @@ export async function evaluateAlerts(
       FROM crossed WHERE (alert.user_id, alert.id) = (crossed.user_id, crossed.id)
       RETURNING alert.*
     )
-    INSERT INTO notifications (user_id, created_at, content)
-    SELECT fired.user_id, fired.fired_at, jsonb_build_object(
-      'code', 'price_alert',
-      'parameters', jsonb_build_object(
-        'coinId', coins.id, 'symbol', coins.symbol, 'name', coins.name, 'direction', fired.direction,
-        'target', fired.target::text, 'priceUsd', fired.fired_price_usd::text))
+    SELECT fired.user_id AS "userId", json_build_object(
+      'coinId', coins.id, 'symbol', coins.symbol, 'name', coins.name, 'direction', fired.direction,
+      'target', fired.target::text, 'priceUsd', fired.fired_price_usd::text) AS parameters
     FROM fired JOIN coins ON coins.id = fired.coin_id`);
-  if (rowCount) await sendNotificationsJob.enqueue(transaction, {});
+  await insertNotifications(transaction, priceAlertNotification, rows, quotedAt);
 }

@@ -7,16 +7,13 @@ import { notifications } from './tables.js';
 
 const NOTIFICATION_RETENTION_MS = 30 * DAY_MS;
 
-/** Queued with each insert. The schedule retries the rows whose send failed or was interrupted. */
-export const sendNotificationsJob = {
-  ...defineQueuedJob({
-    name: 'send_notifications',
-    payload: z.object({}),
-    maxAttempts: 3,
-    run: sendNotifications,
-  }),
-  schedule: '* * * * *',
-};
+export const sendNotificationBatchJob = defineQueuedJob({
+  name: 'send_notification_batch',
+  payload: z.object({ ids: z.array(z.int()) }),
+  // Retries continue for about 4 days.
+  maxAttempts: 25,
+  run: (dependencies, { ids }) => sendNotifications(dependencies, ids),
+});
 
 export const deleteOldNotificationsJob: Job = {
   name: 'delete_old_notifications',
@@ -27,4 +24,4 @@ export const deleteOldNotificationsJob: Job = {
   },
 };
 
-export const notificationJobs: Job[] = [sendNotificationsJob, deleteOldNotificationsJob];
+export const notificationJobs: Job[] = [sendNotificationBatchJob, deleteOldNotificationsJob];

@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute.js';
 import { createPageLimitSchema } from '../../http/schemas.js';
 import { listNotifications, markNotificationsRead } from './notificationHistory.js';
+import { pushRoutes } from './pushRoutes.js';
 import { notificationIdSchema, notificationPageSchema } from './schemas.js';
 
 export const notificationRoutes = [
+  ...pushRoutes,
   defineRoute({
     method: 'get',
     path: '/v1/notifications',
@@ -13,8 +15,8 @@ export const notificationRoutes = [
     access: 'user',
     query: z.object({ cursor: z.string().optional(), limit: createPageLimitSchema(20, 100) }),
     response: notificationPageSchema,
-    handle: ({ query, user, language }, { database }) =>
-      listNotifications(database, { ...user, language }, query),
+    handle: ({ query, user, language }, dependencies) =>
+      listNotifications(dependencies, user.id, { language, timeZone: user.deviceTimeZone }, query),
   }),
   defineRoute({
     method: 'post',

@@ -1,20 +1,14 @@
-import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, jsonb, pgTable } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../db/columns.js';
+import { DEVICE_PLATFORMS, type PushTarget } from '../../gateways/pushGateway.js';
+import { sessions } from '../accounts/tables.js';
 import { userReference } from '../accounts/userReference.js';
 
-export interface PriceAlertParameters {
-  coinId: string;
-  symbol: string;
-  name: string;
-  direction: 'above' | 'below';
-  target: string;
-  priceUsd: string;
+export interface NotificationContent {
+  /** The `code` of a `NotificationKind`, whose schema `parameters` follows. */
+  code: string;
+  parameters: unknown;
 }
-
-export type NotificationContent =
-  | { code: 'price_alert'; parameters: PriceAlertParameters }
-  | { code: 'breaking_news'; parameters: { newsItemId: string; title: string; source: string } };
 
 /** Inserted in the SQL transaction of its cause, and rendered only when it is sent or listed. */
 export const notifications = pgTable(
@@ -24,17 +18,45 @@ export const notifications = pgTable(
     userId: userReference(),
     content: jsonb().$type<NotificationContent>().notNull(),
     createdAt: timestampColumn().notNull(),
-    /** Until then one run of the send job owns the row. */
-    leaseExpiresAt: timestampColumn(),
     isSent: boolean().notNull().default(false),
     isRead: boolean().notNull().default(false),
   },
-  (table) => [
-    index('notifications_history_index').on(table.userId, table.id),
-    index('notifications_unsent_index')
-      .on(table.id)
-      .where(sql`NOT ${table.isSent}`),
-  ],
+  (table) => [index('notifications_history_index').on(table.userId, table.id)],
 );
 
 export type NotificationRow = typeof notifications.$inferSelect;
+
+/** One device per session, so that ending the session in any way unregisters the device. */
+export const deviceTokens = pgTable(
+  'device_tokens',
+  {
+    sessionId: uuid()
+      .primaryKey()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    userId: userReference(),
+    token: text().notNull().unique(),
+    platform: text({ enum: DEVICE_PLATFORMS }).notNull(),
+  },
+  (table) => [index('device_tokens_user_id_index').on(table.userId)],
+);
+
+/** One row per device and notification. An acknowledged row stays, so that a repeated send finds it. */
+export const pushMessages = pgTable(
+  'push_messages',
+  {
+    sessionId: uuid()
+      .notNull()
+      .references(() => deviceTokens.sessionId, { onDelete: 'cascade' }),
+    notificationId: bigint({ mode: 'number' })
+      .notNull()
+      .references(() => notifications.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    body: text().notNull(),
+    target: jsonb().$type<PushTarget>().notNull(),
+    isAcknowledged: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.notificationId] }),
+    index('push_messages_notification_id_index').on(table.notificationId),
+  ],
+);

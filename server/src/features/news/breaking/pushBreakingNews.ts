@@ -2,9 +2,10 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
 import { runInTransaction } from '../../../db/runInTransaction.js';
 import type { Dependencies } from '../../../dependencies.js';
-import { insertNotifications } from '../../notifications/insertNotifications.js';
+import { insertNotifications } from '../../notifications/notificationService.js';
 import { lockNews } from '../repository.js';
 import { newsClusters, newsItems, type NewsItemRow } from '../tables.js';
+import { breakingNewsNotification } from './breakingNewsNotification.js';
 import { isRecentItem, markBreakingItems } from './markBreakingItems.js';
 import { claimRecipientIds } from './recipients.js';
 
@@ -40,7 +41,8 @@ export function pushBreakingNews({ pool, clock }: Dependencies): Promise<void> {
       const parameters = { newsItemId: item.id, title: item.title, source: item.source };
       await insertNotifications(
         transaction,
-        userIds.map((userId) => ({ userId, content: { code: 'breaking_news', parameters } })),
+        breakingNewsNotification,
+        userIds.map((userId) => ({ userId, parameters })),
         now,
       );
     }

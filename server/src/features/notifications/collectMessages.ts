@@ -4,7 +4,7 @@ import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
-import type { PushMessage } from '../notifications/schemas.js';
+import type { PushMessage } from './schemas.js';
 import { getPushTopic } from './outboxPushGateway.js';
 import { deviceTokens, pushMessages } from './tables.js';
 

@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { notifications } from '../../src/features/notifications/tables.js';
 import { sendNotifications } from '../../src/features/notifications/sendNotifications.js';
-import { createOutboxPushGateway } from '../../src/features/push/outboxPushGateway.js';
-import { deviceTokens, pushMessages } from '../../src/features/push/tables.js';
+import { createOutboxPushGateway } from '../../src/features/notifications/outboxPushGateway.js';
+import { deviceTokens, notifications, pushMessages } from '../../src/features/notifications/tables.js';
 import { publishPrices } from '../support/prices.js';
 import { startTestInstance, type TestInstance } from '../support/testInstance.js';
 import type { TestUser } from '../support/testUser.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { publishBitcoinPrices, putAlert } from './alertRequests.js';
+import { publishBitcoinPrices, putAlert } from '../alerts/alertRequests.js';
 
 const CREDENTIALS = { email: 'owner@example.com', password: 'a long password' };
 
@@ -47,6 +46,30 @@ async function openDeviceSession(path: string) {
   return { client, refreshToken: session.refreshToken };
 }
 
+async function fireAlertOf(client: supertest.Agent) {
+  await publishBitcoinPrices(server, ['69900']);
+  await client
+    .put(`/v1/alerts/${randomUUID()}`)
+    .send({ coinId: 'bitcoin', direction: 'above', target: '70000', active: true });
+  await publishBitcoinPrices(server, ['70100']);
+  await server.runJobs();
+}
+
+describe('two devices with different locales', () => {
+  it.each(['/v1/push/messages', '/v1/notifications'])('each read their own from %s', async (path) => {
+    const phone = await openDeviceSession('/v1/auth/sign-up');
+    const tablet = await openDeviceSession('/v1/auth/sign-in');
+    await tablet.client.patch('/v1/me').send({ language: 'de', timeZone: 'Asia/Tokyo' });
+    await fireAlertOf(phone.client);
+    expect((await phone.client.get(path)).body.items).toMatchObject([
+      { body: 'Bitcoin traded at $70,100.00 on 6 Jan, 12:00.' },
+    ]);
+    expect((await tablet.client.get(path).set('Accept-Language', 'de')).body.items).toMatchObject([
+      { body: 'Bitcoin stand bei 70.100,00\u00a0$ (6. Jan., 21:00).' },
+    ]);
+  });
+});
+
 describe('the production gateway', () => {
   it('acceptance check 8: keeps a push sent while the app is closed until it is acknowledged', async () => {
     const user = await createRegisteredUser();
@@ -64,8 +87,11 @@ describe('the production gateway', () => {
     const user = await createRegisteredUser();
     await fireAlert(user);
     await user.post('/v1/push/acknowledgements', { ids: [(await listMessages(user))[0].id] });
-    await server.database.update(notifications).set({ isSent: false, leaseExpiresAt: null });
-    await sendNotifications(server.dependencies);
+    const rows = await server.database.update(notifications).set({ isSent: false }).returning();
+    await sendNotifications(
+      server.dependencies,
+      rows.map(({ id }) => id),
+    );
     expect(await listMessages(user)).toEqual([]);
   });
 
@@ -97,12 +123,7 @@ describe('the production gateway', () => {
   it('delivers to each device of a user separately', async () => {
     const phone = await openDeviceSession('/v1/auth/sign-up');
     const tablet = await openDeviceSession('/v1/auth/sign-in');
-    await publishBitcoinPrices(server, ['69900']);
-    await phone.client
-      .put(`/v1/alerts/${randomUUID()}`)
-      .send({ coinId: 'bitcoin', direction: 'above', target: '70000', active: true });
-    await publishBitcoinPrices(server, ['70100']);
-    await server.runJobs();
+    await fireAlertOf(phone.client);
     const { items } = (await phone.client.get('/v1/push/messages')).body;
     await phone.client.post('/v1/push/acknowledgements').send({ ids: [items[0].id] });
     expect((await tablet.client.get('/v1/push/messages')).body.items).toEqual(items);
@@ -135,7 +156,7 @@ describe('the production gateway', () => {
     await Promise.all(
       [server, secondInstance].map((instance) => publishPrices(instance, { bitcoin: '70100' })),
     );
-    await Promise.all([server, secondInstance].map(({ dependencies }) => sendNotifications(dependencies)));
+    await Promise.all([server, secondInstance].map((instance) => instance.runJobs()));
 
     expect(await waitingRequest).toHaveLength(1);
     expect(await server.database.$count(pushMessages)).toBe(1);

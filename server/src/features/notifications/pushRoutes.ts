@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DEVICE_PLATFORMS } from '../../gateways/pushGateway.js';
 import { defineRoute } from '../../http/defineRoute.js';
-import { notificationIdSchema, pushMessageSchema } from '../notifications/schemas.js';
+import { notificationIdSchema, pushMessageSchema } from './schemas.js';
 import { acknowledgeMessages, MAX_MESSAGE_COUNT, waitForMessages } from './collectMessages.js';
 
 // Below the 30 s idle timeout of common proxies.

@@ -8,7 +8,7 @@ import { deviceTokens } from './tables.js';
 
 export const getPushTopic = (userId: string) => `push:${userId}`;
 
-type Message = PushOptions & { userId: string; title: string; body: string };
+type Message = PushOptions & { title: string; body: string };
 
 async function storeMessages(pool: pg.Pool, messages: readonly Message[]): Promise<undefined[]> {
   await runInTransaction(pool, async (transaction) => {
@@ -16,8 +16,8 @@ async function storeMessages(pool: pg.Pool, messages: readonly Message[]): Promi
       WITH addressed AS (
         SELECT message.*, device.session_id, device.user_id
         FROM json_to_recordset(${JSON.stringify(messages)})
-          AS message ("userId" uuid, "notificationId" bigint, title text, body text, target jsonb)
-        JOIN device_tokens AS device ON device.user_id = message."userId"
+          AS message ("sessionIds" uuid[], "notificationId" bigint, title text, body text, target jsonb)
+        JOIN device_tokens AS device ON device.session_id = ANY (message."sessionIds")
         -- The lock keeps a concurrent sign-out from failing the whole batch on the foreign key.
         FOR KEY SHARE OF device
       ), inserted AS (
@@ -34,7 +34,7 @@ async function storeMessages(pool: pg.Pool, messages: readonly Message[]): Promi
   return messages.map(() => undefined);
 }
 
-/** Stores each message for the user's registered devices, which collect it through GET /v1/push/messages. */
+/** Stores each message for the addressed devices, which collect it through GET /v1/push/messages. */
 export function createOutboxPushGateway(pool: pg.Pool): PushGateway {
   // Concurrent sends share one statement and one commit.
   const messageBatcher = new DataLoader((messages: readonly Message[]) => storeMessages(pool, messages), {
@@ -54,6 +54,6 @@ export function createOutboxPushGateway(pool: pg.Pool): PushGateway {
           .onConflictDoUpdate({ target: deviceTokens.sessionId, set: { token, platform: owner.platform } });
       }),
 
-    send: (userId, title, body, options) => messageBatcher.load({ userId, title, body, ...options }),
+    send: (_userId, title, body, options) => messageBatcher.load({ title, body, ...options }),
   };
 }

@@ -1,0 +1,5 @@
+import { priceAlertNotification } from './features/alerts/priceAlertNotification.js';
+import { breakingNewsNotification } from './features/news/breaking/breakingNewsNotification.js';
+import type { NotificationKind } from './features/notifications/notificationKind.js';
+
+export const notificationKinds: NotificationKind[] = [priceAlertNotification, breakingNewsNotification];
