@@ -88,7 +88,12 @@ describe('sessions', () => {
     const idleUser = await server.createUser();
     const { refreshToken } = await startUserSession(idleUser.id);
     server.clock.advance(1000);
-    const fillerSession = { userId: idleUser.id, createdAt: server.clock.now() };
+    const fillerSession = {
+      userId: idleUser.id,
+      language: idleUser.language,
+      timeZone: 'UTC',
+      createdAt: server.clock.now(),
+    };
     await server.database
       .insert(sessions)
       .values(Array.from({ length: MAX_SESSION_COUNT - 2 }, () => fillerSession));
