@@ -1,5 +1,7 @@
 import { useProfileSync } from '../store/accounts/useProfileSync';
 import { useNotificationDelivery } from '../store/alerts/useNotificationDelivery';
+import { requestKinds } from '../store/pendingRequests/requestKinds';
+import { useRequestSettlement } from '../store/pendingRequests/useRequestSettlement';
 import { useSynchronization } from '../store/writeQueue/useSynchronization';
 
 /** Calls the hooks that run on every screen while a user is signed in. */
@@ -7,5 +9,6 @@ export function SignedInEffects() {
   useProfileSync();
   useNotificationDelivery();
   useSynchronization();
+  useRequestSettlement(requestKinds);
   return null;
 }

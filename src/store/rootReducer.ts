@@ -8,6 +8,7 @@ import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
 import { recentCoinsSlice } from './market/recentCoinsSlice';
 import { newsSlice } from './news/newsSlice';
+import { pendingRequestsSlice } from './pendingRequests/pendingRequestsSlice';
 import { portfolioDisplaySlice } from './portfolio/portfolioDisplaySlice';
 import { transactionsSlice } from './portfolio/transactionsSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -30,6 +31,7 @@ export const rootReducer = combineSlices({
   notificationDelivery: notificationDeliverySlice.reducer,
   portfolioDisplay: portfolioDisplaySlice.reducer,
   news: scopeToUser(newsSlice.reducer),
+  pendingRequests: scopeToUser(pendingRequestsSlice.reducer),
   preferences: preferencesSlice.reducer,
   appearance: appearanceSlice.reducer,
   recentCoins: scopeToUser(recentCoinsSlice.reducer),

@@ -1,4 +1,5 @@
 import type { AppThunk } from '../createStore';
+import { removeStoredRequests } from '../pendingRequests/requestStorage';
 import { endSession } from '../session/sessionThunks';
 import { removeStoredWrites } from '../writeQueue/writeStorage';
 
@@ -7,5 +8,6 @@ export function removeDeletedAccount(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     await dispatch(endSession('signedOut'));
     await removeStoredWrites(services.storage, userId);
+    await removeStoredRequests(services.storage, userId);
   };
 }
