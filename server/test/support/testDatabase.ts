@@ -4,15 +4,20 @@ import { applyMigrations } from '../../src/db/applyMigrations.js';
 import { createPool } from '../../src/db/database.js';
 import { createLogger } from '../../src/logger.js';
 
+/** A database with a unique name, cloned from `templateName` if given. */
+export async function createUniqueDatabase(templateName?: string) {
+  const name = `paperwick_test_${randomBytes(6).toString('hex')}`;
+  await createDatabaseIfMissing(name, templateName);
+  return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
+}
+
 /** A migrated database with a unique name: cloned from `templateName` if given, else migrated from empty. */
 export async function createTestDatabase(templateName?: string) {
-  const name = `paperwick_test_${randomBytes(6).toString('hex')}`;
-  const url = getDatabaseUrl(name);
-  await createDatabaseIfMissing(name, templateName);
+  const database = await createUniqueDatabase(templateName);
   if (!templateName) {
-    const pool = createPool(url, createLogger('silent'));
+    const pool = createPool(database.url, createLogger('silent'));
     await applyMigrations(pool);
     await pool.end();
   }
-  return { name, url, drop: () => dropDatabase(name) };
+  return database;
 }

@@ -6,12 +6,32 @@ import { sessions, users } from '../../src/features/accounts/tables.js';
 
 export type TestUserFields = Partial<typeof users.$inferInsert>;
 
-/** A signed-in user. Its requests carry a token signed at send time, so a test can move the clock freely. */
-export async function createTestUser(
-  { database, clock, accessTokens }: Dependencies,
-  url: string,
-  fields: TestUserFields = {},
-) {
+/** Its requests carry a token signed at send time, so a test can move the clock freely. */
+export function createSessionClient({ accessTokens }: Dependencies, url: string, sessionId: string) {
+  const getAccessToken = () => accessTokens.sign(sessionId);
+  const client = supertest(url);
+  const createSender =
+    (method: 'get' | 'post' | 'put' | 'patch' | 'delete') =>
+    async (path: string, body?: object, headers: Record<string, string> = {}) =>
+      client[method](path)
+        .auth(await getAccessToken(), { type: 'bearer' })
+        .set(headers)
+        .send(body);
+
+  return {
+    sessionId,
+    getAccessToken,
+    get: createSender('get'),
+    post: createSender('post'),
+    put: createSender('put'),
+    patch: createSender('patch'),
+    delete: createSender('delete'),
+  };
+}
+
+/** A signed-in user. */
+export async function createTestUser(dependencies: Dependencies, url: string, fields: TestUserFields = {}) {
+  const { database, clock } = dependencies;
   const name = `user_${randomBytes(5).toString('hex')}`;
   const defaults = {
     email: `${name}@example.com`,
@@ -32,27 +52,7 @@ export async function createTestUser(
       .values({ userId: user.id, language: user.language, timeZone: user.timeZone, createdAt: clock.now() })
       .returning(),
   );
-  const getAccessToken = () => accessTokens.sign(session.id);
-
-  const client = supertest(url);
-  const createSender =
-    (method: 'get' | 'post' | 'put' | 'patch' | 'delete') =>
-    async (path: string, body?: object, headers: Record<string, string> = {}) =>
-      client[method](path)
-        .auth(await getAccessToken(), { type: 'bearer' })
-        .set(headers)
-        .send(body);
-
-  return {
-    ...user,
-    sessionId: session.id,
-    getAccessToken,
-    get: createSender('get'),
-    post: createSender('post'),
-    put: createSender('put'),
-    patch: createSender('patch'),
-    delete: createSender('delete'),
-  };
+  return { ...user, ...createSessionClient(dependencies, url, session.id) };
 }
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
