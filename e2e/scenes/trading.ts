@@ -201,13 +201,13 @@ export const scenes: Scenes = {
     await waitForText(app, 'Trade Feedback');
   },
   async pastReviews(app) {
-    await openDemoRoute(app, 'PastReviews');
+    await openDemoRoute(app, 'FeedbackHistory');
     await app.page.getByTestId('past-review').first().waitFor();
   },
   async pastReviewsEmpty(app) {
     await app.signUp();
     await closeTrade(app, 'bitcoin');
-    await openRoute(app, 'PastReviews');
+    await openRoute(app, 'FeedbackHistory');
     await waitForText(app, 'No reviews yet');
   },
   async loading(app) {

@@ -20,7 +20,7 @@ import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ArchivedTradesScreen } from '../screens/trading/ArchivedTradesScreen';
-import { PastReviewsScreen } from '../screens/trading/PastReviewsScreen';
+import { FeedbackHistoryScreen } from '../screens/trading/FeedbackHistoryScreen';
 import { PositionScreen } from '../screens/trading/PositionScreen';
 import { TradeFeedbackScreen } from '../screens/trading/TradeFeedbackScreen';
 import { useAppSelector } from '../store/hooks';
@@ -73,7 +73,7 @@ export function RootNavigator() {
       />
       <Stack.Screen name="ArchivedTrades" component={ArchivedTradesScreen} />
       <Stack.Screen name="TradeFeedback" component={TradeFeedbackScreen} />
-      <Stack.Screen name="PastReviews" component={PastReviewsScreen} />
+      <Stack.Screen name="FeedbackHistory" component={FeedbackHistoryScreen} />
       <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="NewsSearch" component={NewsSearchScreen} />
       <Stack.Screen name="SavedNews" component={SavedNewsScreen} />

@@ -51,7 +51,7 @@ export type RootRouteParams = {
   ArchivedTrades: undefined;
   /** Opens the past review `feedbackId`, or else requests one of `tradeIds`, by default the latest 20 trades. */
   TradeFeedback: { feedbackId?: string; tradeIds?: string[] };
-  PastReviews: undefined;
+  FeedbackHistory: undefined;
 
   Leaderboard: undefined;
 };

@@ -10,7 +10,7 @@ import { createPool } from '../../src/db/database.js';
 import { createDependencies, type InjectedDependencies } from '../../src/dependencies.js';
 import { createRunnerOptions } from '../../src/jobs/startJobRunner.js';
 import { createLogger } from '../../src/logger.js';
-import { createFakeTradeAnalyzer } from '../trading/fakeTradeAnalyzer.js';
+import { createFakeTradeAnalyzer } from '../feedback/fakeTradeAnalyzer.js';
 import { createFakeClock } from './fakeClock.js';
 import { createFakeMailer } from './fakeMailer.js';
 import { createFakeNewsSource } from './fakeNewsSource.js';

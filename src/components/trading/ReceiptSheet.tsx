@@ -6,7 +6,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
 import { AppText, Button, Sheet, ValueRow } from '../common';
-import { useStartReview } from '../feedback/useStartReview';
+import { useOpenFeedback } from '../feedback/useOpenFeedback';
 import { CoinIcon } from '../markets/CoinIcon';
 import { PnlRow } from './PnlRow';
 
@@ -20,7 +20,7 @@ export function ReceiptSheet({
   const { t } = useTranslation();
   const { formatDateTime, formatNumber, formatQuantity, formatUsdtAmount } = useFormatters();
   const coin = useCoin(trade.coinId);
-  const startReview = useStartReview();
+  const openFeedback = useOpenFeedback();
   // Every digit of the fill price, which the price formatters would round.
   const priceDecimalCount = Math.max(2, order.priceUsd.split('.')[1]?.length ?? 0);
 
@@ -71,7 +71,7 @@ export function ReceiptSheet({
           <Button
             label={t('feedback.reviewTrade')}
             variant="secondary"
-            onPress={() => startReview([trade.id])}
+            onPress={() => openFeedback([trade.id])}
             style={styles.reviewAction}
           />
         )}

@@ -7,12 +7,12 @@ import type { MockTradeDetail } from '../../api/generated';
 import { suggestExitPrice } from '../../domain/trading/exitAlert';
 import { useCoin } from '../../store/market';
 import { Button, StickyFooter, useIsNarrowLayout } from '../common';
-import { useStartReview } from '../feedback/useStartReview';
+import { useOpenFeedback } from '../feedback/useOpenFeedback';
 
 export function TradeActionsFooter({ detail: { trade, feedbackId } }: { detail: MockTradeDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const startReview = useStartReview();
+  const openFeedback = useOpenFeedback();
   const isNarrow = useIsNarrowLayout();
   const { coinId } = trade;
   const coin = useCoin(coinId);
@@ -49,7 +49,7 @@ export function TradeActionsFooter({ detail: { trade, feedbackId } }: { detail: 
         label={feedbackId ? t('feedback.openExisting') : t('feedback.reviewTrade')}
         icon={Sparkles}
         onPress={() =>
-          feedbackId ? navigation.navigate('TradeFeedback', { feedbackId }) : startReview([trade.id])
+          feedbackId ? navigation.navigate('TradeFeedback', { feedbackId }) : openFeedback([trade.id])
         }
       />
     </StickyFooter>

@@ -8,7 +8,7 @@ import type { MockAccount } from '../../api/generated';
 import { useGetProgressQuery } from '../../store/api/progressApi';
 import { spacing } from '../../theme';
 import { Chip, TextButton, TextTabs } from '../common';
-import { useStartReview } from '../feedback/useStartReview';
+import { useOpenFeedback } from '../feedback/useOpenFeedback';
 
 export type TradeListTab = 'open' | 'closed';
 
@@ -21,7 +21,7 @@ type TradeListTabsProps = {
 export function TradeListTabs({ account, value, onChange }: TradeListTabsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const startReview = useStartReview();
+  const openFeedback = useOpenFeedback();
   // closedTradeCount covers the trades that a review can: sold ones, archived or not. While unknown, the server decides.
   const canReview = useGetProgressQuery().data?.statistics.closedTradeCount !== 0;
   return (
@@ -36,7 +36,7 @@ export function TradeListTabs({ account, value, onChange }: TradeListTabsProps) 
           onChange={onChange}
         />
         {canReview && (
-          <TextButton label={t('feedback.reviewLatest')} icon={Sparkles} onPress={() => startReview()} />
+          <TextButton label={t('feedback.reviewLatest')} icon={Sparkles} onPress={() => openFeedback()} />
         )}
       </View>
       {value === 'closed' && (
@@ -45,7 +45,7 @@ export function TradeListTabs({ account, value, onChange }: TradeListTabsProps) 
             <Chip
               label={t('feedback.past.title')}
               icon={NotebookText}
-              onPress={() => navigation.navigate('PastReviews')}
+              onPress={() => navigation.navigate('FeedbackHistory')}
             />
           )}
           {account.resetCount > 0 && (

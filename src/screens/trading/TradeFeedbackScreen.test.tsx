@@ -67,7 +67,7 @@ it('shows the trade once, and no win rate, in the review of a single trade', asy
 it('offers the past reviews once the daily limit is reached', async () => {
   const { onNavigate } = await renderFeedback({}, createErrorResponse(429, 'feedback_limit_reached'));
   fireEvent.press(await screen.findByLabelText('Past reviews'));
-  expect(onNavigate.mock.lastCall[0]).toMatchObject({ name: 'PastReviews' });
+  expect(onNavigate.mock.lastCall[0]).toMatchObject({ name: 'FeedbackHistory' });
 });
 
 it('shows "Try again later" after a failure, and the review after Retry', async () => {

@@ -19,7 +19,7 @@ export const feedbackApi = tradingApi.enhanceEndpoints({ addTagTypes: ['Feedback
       query: ({ feedbackId }) => ({ url: `/v1/feedback/${feedbackId}` }),
       responseSchema: zTradeFeedback,
     }),
-    getPastReviews: build.infiniteQuery<TradeFeedbackPage, { language: string }, string | null>({
+    getFeedbackHistory: build.infiniteQuery<TradeFeedbackPage, { language: string }, string | null>({
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: (page) => page.nextCursor,
@@ -40,6 +40,6 @@ export const feedbackApi = tradingApi.enhanceEndpoints({ addTagTypes: ['Feedback
 export const {
   useGetFeedbackQuotaQuery,
   useGetFeedbackQuery,
-  useGetPastReviewsInfiniteQuery,
+  useGetFeedbackHistoryInfiniteQuery,
   useRequestFeedbackMutation,
 } = feedbackApi;

@@ -56,7 +56,7 @@ export const persistedItems: PersistedItem[] = [
   persistQuery(tradingApi.endpoints.getMockTrade, 20),
   persistFirstPage(tradingApi.endpoints.getClosedTrades, 2),
   persistQuery(feedbackApi.endpoints.getFeedback, 5),
-  persistFirstPage(feedbackApi.endpoints.getPastReviews),
+  persistFirstPage(feedbackApi.endpoints.getFeedbackHistory),
   persistQuery(progressApi.endpoints.getProgress),
   persistQuery(progressApi.endpoints.getLeaderboard),
   persistSlice('shownProgress', { version: 1, schema: shownProgressSchema, isCache: true }),

@@ -7,7 +7,7 @@ import type { Language } from '../../i18n/languages.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import { findTradesByIds } from '../trading/tradeRepository.js';
 import { getReviewDate } from './getReviewDate.js';
-import { DAILY_REVIEW_LIMIT } from './limits.js';
+import { DAILY_FEEDBACK_LIMIT } from './limits.js';
 import { renderFeedback, renderFeedbackSummary } from './renderFeedback.js';
 import { countUsedSlots, findFeedback, findFeedbackPage } from './repository.js';
 import type { FeedbackPageQuery } from './schemas.js';
@@ -44,7 +44,7 @@ export async function getFeedbackQuota(dependencies: Dependencies, user: Authent
     now,
   );
   return {
-    dailyLimit: DAILY_REVIEW_LIMIT,
-    remainingCount: Math.max(0, DAILY_REVIEW_LIMIT - usedSlotCount),
+    dailyLimit: DAILY_FEEDBACK_LIMIT,
+    remainingCount: Math.max(0, DAILY_FEEDBACK_LIMIT - usedSlotCount),
   };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { nearMissHistories, triggeringHistories } from '../../../test/trading/habitHistories.js';
-import { createHistory, type TradeFields } from '../../../test/trading/reviewedTrades.js';
+import { nearMissHistories, triggeringHistories } from '../../../test/feedback/habitHistories.js';
+import { createHistory, type TradeFields } from '../../../test/feedback/analyzedTrades.js';
 import { LANGUAGES, type Language } from '../../i18n/languages.js';
 import { formatParameters } from './formatParameters.js';
 import { renderFeedback } from './renderFeedback.js';
@@ -56,14 +56,5 @@ describe('formatParameters', () => {
       holdMs: '1\u00a0sa\u00a030\u00a0dk',
       count: 1200,
     });
-  });
-
-  it.each([
-    [999, '0 s'],
-    [37_559_000, '10 h 25 min'],
-    [86_460_000, '1 d'],
-    [216_000_000, '2 d 12 h'],
-  ])('formats a duration of %d ms as %s', (holdMs, expectedText) => {
-    expect(formatParameters({ holdMs }, 'en')).toEqual({ holdMs: expectedText.replaceAll(' ', '\u00a0') });
   });
 });

@@ -8,8 +8,8 @@ import { recordActivity } from '../progress/recordActivity.js';
 import type { MockTradeRow } from '../trading/tables.js';
 import { findSoldTrades, findTradesByIds } from '../trading/tradeRepository.js';
 import { getReviewDate } from './getReviewDate.js';
-import { DAILY_REVIEW_LIMIT, MAX_REVIEWED_TRADE_COUNT } from './limits.js';
-import { loadReviewedTrades } from './loadReviewedTrades.js';
+import { DAILY_FEEDBACK_LIMIT, MAX_ANALYZED_TRADE_COUNT } from './limits.js';
+import { loadAnalyzedTrades } from './loadAnalyzedTrades.js';
 import { renderFeedback } from './renderFeedback.js';
 import { countUsedSlots, findPreviousAnalysis, insertPendingFeedback, updateFeedback } from './repository.js';
 import type { TradeFeedback } from './schemas.js';
@@ -20,10 +20,10 @@ type FeedbackUser = Pick<AuthenticatedUser, 'id'>;
 type FeedbackDependencies = UserTransactionDependencies &
   Pick<Dependencies, 'database' | 'clock' | 'logger' | 'tradeAnalyzer'>;
 
-async function findTradesToReview(database: Database, userId: string, tradeIds: string[] | undefined) {
+async function findTradesToAnalyze(database: Database, userId: string, tradeIds: string[] | undefined) {
   const trades = tradeIds
     ? await findTradesByIds(database, userId, tradeIds)
-    : await findSoldTrades(database, userId, MAX_REVIEWED_TRADE_COUNT);
+    : await findSoldTrades(database, userId, MAX_ANALYZED_TRADE_COUNT);
   if (trades.length < new Set(tradeIds).size) throw new ApiError(404, 'not_found');
   if (trades.length === 0 || trades.some(({ pnlUsdt }) => pnlUsdt === null)) {
     throw new ApiError(422, 'feedback_needs_closed_trade');
@@ -36,8 +36,8 @@ async function reserveSlot(dependencies: FeedbackDependencies, user: FeedbackUse
   const now = dependencies.clock.now();
   const localDate = await getReviewDate(dependencies, user.id, now);
   return runInUserTransaction(dependencies, user.id, async (transaction) => {
-    if ((await countUsedSlots(transaction, user.id, localDate, now)) >= DAILY_REVIEW_LIMIT) {
-      throw new ApiError(429, 'feedback_limit_reached', { limit: DAILY_REVIEW_LIMIT });
+    if ((await countUsedSlots(transaction, user.id, localDate, now)) >= DAILY_FEEDBACK_LIMIT) {
+      throw new ApiError(429, 'feedback_limit_reached', { limit: DAILY_FEEDBACK_LIMIT });
     }
     const tradeIds = trades.map(({ id }) => id);
     return insertPendingFeedback(transaction, { userId: user.id, tradeIds, createdAt: now, localDate });
@@ -67,11 +67,11 @@ export async function requestFeedback(
   language: Language,
 ): Promise<TradeFeedback> {
   const { database, clock, logger, tradeAnalyzer } = dependencies;
-  const trades = await findTradesToReview(database, user.id, tradeIds);
+  const trades = await findTradesToAnalyze(database, user.id, tradeIds);
   const pending = await reserveSlot(dependencies, user, trades);
   try {
     const analysis = await tradeAnalyzer.analyzeTrades(
-      await loadReviewedTrades(database, trades),
+      await loadAnalyzedTrades(database, trades),
       await findPreviousAnalysis(database, user.id, trades.length === 1),
     );
     const feedback = renderFeedback({ ...pending, status: 'ready', analysis }, trades, language);

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { nearMissHistories, triggeringHistories } from '../../../test/trading/habitHistories.js';
-import { createHistory, repeatTrade, type TradeFields } from '../../../test/trading/reviewedTrades.js';
+import { nearMissHistories, triggeringHistories } from '../../../test/feedback/habitHistories.js';
+import { createHistory, repeatTrade, type TradeFields } from '../../../test/feedback/analyzedTrades.js';
 import { analyzeTradesByRules } from './ruleBasedAnalyzer.js';
 
 const analyzeHistory = (trades: TradeFields[]) => analyzeTradesByRules(createHistory(trades), null);

@@ -31,7 +31,7 @@ import {
   type Finding,
   type HabitCode,
   type HabitFinding,
-  type ReviewedTrade,
+  type AnalyzedTrade,
   type TradeAnalysis,
   type TradeAnalyzer,
   type TradingStyle,
@@ -75,7 +75,7 @@ const toHabitFinding = ({
 }: HabitResult & { code: HabitCode }): HabitFinding => finding;
 
 export function analyzeTradesByRules(
-  trades: ReviewedTrade[],
+  trades: AnalyzedTrade[],
   previousAnalysis: TradeAnalysis | null,
 ): TradeAnalysis {
   const results = HABIT_CODES.flatMap((code) => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageLimitSchema, decimalSchema, timestampSchema } from '../../http/schemas.js';
 import { mockTradeSchema } from '../trading/schemas.js';
-import { MAX_REVIEWED_TRADE_COUNT } from './limits.js';
+import { MAX_ANALYZED_TRADE_COUNT } from './limits.js';
 import { RECOMMENDATION_COUNT } from './ruleBasedAnalyzer.js';
 import { FEEDBACK_STATUSES } from './tables.js';
 import { BASELINE_CODES, HABIT_CODES, HABIT_TRENDS, TRADING_STYLES } from './tradeAnalyzer.js';
@@ -11,9 +11,9 @@ export const feedbackRequestSchema = z
     tradeIds: z
       .array(z.uuid().toLowerCase())
       .min(1)
-      .max(MAX_REVIEWED_TRADE_COUNT)
+      .max(MAX_ANALYZED_TRADE_COUNT)
       .optional()
-      .meta({ description: `Defaults to the last ${MAX_REVIEWED_TRADE_COUNT} closed trades` }),
+      .meta({ description: `Defaults to the last ${MAX_ANALYZED_TRADE_COUNT} closed trades` }),
   })
   .meta({ id: 'TradeFeedbackRequest' });
 
@@ -38,7 +38,7 @@ const statisticsSchema = z
     medianWinHoldMs: z.number().nullable(),
     medianLossHoldMs: z.number().nullable(),
   })
-  .meta({ id: 'ReviewStatistics' });
+  .meta({ id: 'FeedbackStatistics' });
 
 const findingSchema = z
   .object({

@@ -26,7 +26,7 @@ export type HabitCode = (typeof HABIT_CODES)[number];
 export type BaselineCode = (typeof BASELINE_CODES)[number];
 export type TradingStyle = (typeof TRADING_STYLES)[number];
 
-export interface ReviewedBuy {
+export interface AnalyzedBuy {
   filledAt: Date;
   amountUsdt: number;
   equityUsdt: number;
@@ -40,7 +40,7 @@ export interface ReviewedBuy {
 }
 
 /** A closed trade. Amounts are floats because the analysis yields statistics and never moves money. */
-export interface ReviewedTrade {
+export interface AnalyzedTrade {
   id: string;
   coinId: string;
   costUsdt: number;
@@ -49,7 +49,7 @@ export interface ReviewedTrade {
   exitAt: Date;
   exitBitcoinPriceUsd: number | null;
   maxFavorableExcursionUsdt: number;
-  buys: ReviewedBuy[];
+  buys: AnalyzedBuy[];
 }
 
 /** A rule with several outcomes has one sentence for each. */
@@ -103,5 +103,5 @@ export interface TradeAnalysis {
 
 export interface TradeAnalyzer {
   /** `trades` holds at least one trade. */
-  analyzeTrades(trades: ReviewedTrade[], previousAnalysis: TradeAnalysis | null): Promise<TradeAnalysis>;
+  analyzeTrades(trades: AnalyzedTrade[], previousAnalysis: TradeAnalysis | null): Promise<TradeAnalysis>;
 }

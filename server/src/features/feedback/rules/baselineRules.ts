@@ -1,5 +1,5 @@
 import { max, median, sum } from 'simple-statistics';
-import type { Finding, ReviewedTrade } from '../tradeAnalyzer.js';
+import type { Finding, AnalyzedTrade } from '../tradeAnalyzer.js';
 import {
   calculateProfitCapture,
   getHoldMs,
@@ -15,13 +15,13 @@ import {
 type BaselineResult = Omit<Finding, 'code'>;
 
 /** A measure that needs only one trade. Its finding always links to at least one. */
-export type BaselineRule = (trades: ReviewedTrade[]) => BaselineResult | null;
+export type BaselineRule = (trades: AnalyzedTrade[]) => BaselineResult | null;
 
 /** Differences that round to 0.0% are reported as level. */
 const LEVEL_MARGIN_PCT = 0.05;
 
 /** The P/L of putting each buy's amount into Bitcoin instead, until the trade's exit. */
-function calculateBitcoinPnlUsdt({ buys, exitBitcoinPriceUsd }: ReviewedTrade): number | null {
+function calculateBitcoinPnlUsdt({ buys, exitBitcoinPriceUsd }: AnalyzedTrade): number | null {
   if (exitBitcoinPriceUsd === null) return null;
   let pnlUsdt = 0;
   for (const { amountUsdt, bitcoinPriceUsd } of buys) {

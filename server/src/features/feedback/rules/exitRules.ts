@@ -1,5 +1,5 @@
 import { max, median } from 'simple-statistics';
-import type { ReviewedTrade } from '../tradeAnalyzer.js';
+import type { AnalyzedTrade } from '../tradeAnalyzer.js';
 import {
   calculateProfitCapture,
   getTradeIds,
@@ -37,7 +37,7 @@ export const evaluateLowProfitCapture: HabitRule = (trades) => {
 const LARGE_LOSS_PCT = 10;
 const OUTLIER_LOSS_RATIO = 3;
 
-const getLossPct = (trade: ReviewedTrade) => toPercent(-trade.pnlUsdt, trade.costUsdt);
+const getLossPct = (trade: AnalyzedTrade) => toPercent(-trade.pnlUsdt, trade.costUsdt);
 
 export const evaluateLargeLoss: HabitRule = (trades): HabitResult => {
   const losses = trades.filter(isLoss);

@@ -1,4 +1,4 @@
-import type { HabitFinding, ReviewedTrade } from '../tradeAnalyzer.js';
+import type { HabitFinding, AnalyzedTrade } from '../tradeAnalyzer.js';
 
 export interface HabitResult extends Omit<HabitFinding, 'code'> {
   isTriggered: boolean;
@@ -7,4 +7,4 @@ export interface HabitResult extends Omit<HabitFinding, 'code'> {
 }
 
 /** Returns null when the trades are too few to judge the habit. */
-export type HabitRule = (trades: ReviewedTrade[]) => HabitResult | null;
+export type HabitRule = (trades: AnalyzedTrade[]) => HabitResult | null;

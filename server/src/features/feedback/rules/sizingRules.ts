@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../../durations.js';
 import { max, median } from 'simple-statistics';
 import { STABLECOIN_IDS } from '../stablecoinIds.js';
-import type { ReviewedBuy } from '../tradeAnalyzer.js';
+import type { AnalyzedBuy } from '../tradeAnalyzer.js';
 import {
   getMaxEquitySharePct,
   isLoss,
@@ -21,7 +21,7 @@ export const evaluatePostLossSizeIncrease: HabitRule = (trades) => {
 
   const buys = trades.flatMap((trade) => trade.buys);
   const medianBuyUsdt = median(buys.map((buy) => buy.amountUsdt));
-  const isLargeAfterLoss = (buy: ReviewedBuy) =>
+  const isLargeAfterLoss = (buy: AnalyzedBuy) =>
     buy.amountUsdt >= POST_LOSS_SIZE_RATIO * medianBuyUsdt &&
     losses.some((loss) => {
       const delayMs = buy.filledAt.getTime() - loss.exitAt.getTime();

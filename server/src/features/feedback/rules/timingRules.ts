@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../durations.js';
 import { getHoldMs, getMedianHoldMs, isLoss, isWin, summarizeFlaggedTrades } from '../tradeMetrics.js';
-import type { ReviewedTrade } from '../tradeAnalyzer.js';
+import type { AnalyzedTrade } from '../tradeAnalyzer.js';
 import type { HabitRule } from './habitRule.js';
 
 const MIN_OUTCOME_COUNT = 3;
@@ -30,7 +30,7 @@ const MIN_OVERTRADING_TRADE_COUNT = 5;
 const DAILY_CLOSE_COUNT = 10;
 const SHORT_HOLD_MS = 15 * MINUTE_MS;
 
-function findBusiestDayTrades(trades: ReviewedTrade[]): ReviewedTrade[] {
+function findBusiestDayTrades(trades: AnalyzedTrade[]): AnalyzedTrade[] {
   const windows = trades.map((first) =>
     trades.filter((trade) => {
       const offsetMs = trade.exitAt.getTime() - first.exitAt.getTime();

@@ -1,7 +1,7 @@
 import { inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { mockOrders, type MockTradeRow } from '../trading/tables.js';
-import type { ReviewedBuy, ReviewedTrade } from './tradeAnalyzer.js';
+import type { AnalyzedBuy, AnalyzedTrade } from './tradeAnalyzer.js';
 
 const toNumberOrNull = (decimal: string | null) => (decimal === null ? null : Number(decimal));
 
@@ -18,7 +18,7 @@ function selectOrders(database: Database, tradeIds: string[]) {
 
 type Order = Awaited<ReturnType<typeof selectOrders>>[number];
 
-function toReviewedBuys(orders: Order[]): ReviewedBuy[] {
+function toAnalyzedBuys(orders: Order[]): AnalyzedBuy[] {
   let heldQuantity = 0;
   return orders.map((order) => {
     heldQuantity += Number(order.quantity);
@@ -36,10 +36,10 @@ function toReviewedBuys(orders: Order[]): ReviewedBuy[] {
 }
 
 /** Joins each sold trade with the market context of its orders. */
-export async function loadReviewedTrades(
+export async function loadAnalyzedTrades(
   database: Database,
   trades: MockTradeRow[],
-): Promise<ReviewedTrade[]> {
+): Promise<AnalyzedTrade[]> {
   const orders = await selectOrders(
     database,
     trades.map(({ id }) => id),
@@ -57,7 +57,7 @@ export async function loadReviewedTrades(
       exitAt: sell.filledAt,
       exitBitcoinPriceUsd: toNumberOrNull(sell.bitcoinPriceUsd),
       maxFavorableExcursionUsdt: Number(trade.maxFavorableExcursionUsdt),
-      buys: toReviewedBuys(tradeOrders.filter(({ side }) => side === 'buy')),
+      buys: toAnalyzedBuys(tradeOrders.filter(({ side }) => side === 'buy')),
     };
   });
 }

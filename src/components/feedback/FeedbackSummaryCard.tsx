@@ -8,7 +8,7 @@ import { AppText, Card, getChangeColor, StatCell, StatGroup, Tag } from '../comm
 import { TradeListItem } from '../trading/TradeListItem';
 import { useTradeNavigation } from '../trading/useTradeNavigation';
 
-export function ReviewSummaryCard({ feedback }: { feedback: TradeFeedback }) {
+export function FeedbackSummaryCard({ feedback }: { feedback: TradeFeedback }) {
   const colors = useColors();
   const { t } = useTranslation();
   const { formatDayMonth, formatNumber, formatPercent, formatSignedNumber } = useFormatters();

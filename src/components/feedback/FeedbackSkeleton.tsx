@@ -2,7 +2,7 @@ import { Card, Skeleton, SkeletonGroup } from '../common';
 
 const CARD_COUNT = 4;
 
-export function ReviewSkeleton() {
+export function FeedbackSkeleton() {
   return (
     <SkeletonGroup>
       {Array.from({ length: CARD_COUNT }, (_, index) => (

@@ -2,7 +2,7 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useGetFeedbackQuotaQuery, useGetPastReviewsInfiniteQuery } from '../../store/api/feedbackApi';
+import { useGetFeedbackQuotaQuery, useGetFeedbackHistoryInfiniteQuery } from '../../store/api/feedbackApi';
 import { usePagedList } from '../../store/api/usePagedList';
 import {
   EmptyNotice,
@@ -12,25 +12,25 @@ import {
   ScreenContainer,
   StaleQueryBanner,
 } from '../../components/common';
-import { ReviewHeader } from '../../components/feedback/ReviewHeader';
-import { useStartReview } from '../../components/feedback/useStartReview';
+import { FeedbackHeader } from '../../components/feedback/FeedbackHeader';
+import { useOpenFeedback } from '../../components/feedback/useOpenFeedback';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
 import type { RootScreenProps } from '../../routes/routes';
 import { spacing } from '../../theme';
 
-export function PastReviewsScreen({ navigation }: RootScreenProps<'PastReviews'>) {
+export function FeedbackHistoryScreen({ navigation }: RootScreenProps<'FeedbackHistory'>) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const language = useAppLanguage();
-  const startReview = useStartReview();
-  const query = useGetPastReviewsInfiniteQuery({ language });
+  const openFeedback = useOpenFeedback();
+  const query = useGetFeedbackHistoryInfiniteQuery({ language });
   const reviews = usePagedList(query);
   const { data: quota } = useGetFeedbackQuotaQuery();
 
   return (
     <ScreenContainer>
-      <ReviewHeader title={t('feedback.past.title')} quota={quota} />
+      <FeedbackHeader title={t('feedback.past.title')} quota={quota} />
       <StaleQueryBanner subject="data" query={query} style={styles.banner} />
       <PagedListView
         list={reviews}
@@ -49,7 +49,7 @@ export function PastReviewsScreen({ navigation }: RootScreenProps<'PastReviews'>
             icon={NotebookText}
             title={t('feedback.past.empty')}
             message={t('feedback.past.hint')}
-            action={{ label: t('feedback.reviewLatest'), onPress: () => startReview() }}
+            action={{ label: t('feedback.reviewLatest'), onPress: () => openFeedback() }}
           />
         }
       />

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/durations.js';
-import type { ReviewedBuy, ReviewedTrade } from '../../src/features/feedback/tradeAnalyzer.js';
+import type { AnalyzedBuy, AnalyzedTrade } from '../../src/features/feedback/tradeAnalyzer.js';
 
 const START_TIME_MS = Date.parse('2027-01-01T00:00:00Z');
 const EQUITY_USDT = 50_000;
@@ -13,11 +13,11 @@ export interface TradeFields {
   bestPnlUsdt?: number;
   coinId?: string;
   exitBitcoinPriceUsd?: number | null;
-  buy?: Partial<ReviewedBuy>;
+  buy?: Partial<AnalyzedBuy>;
 }
 
 /** Consecutive trades with ids `trade-0`, `trade-1` and so on. The defaults trigger no rule. */
-export function createHistory(tradeFields: TradeFields[]): ReviewedTrade[] {
+export function createHistory(tradeFields: TradeFields[]): AnalyzedTrade[] {
   let timeMs = START_TIME_MS;
   return tradeFields.map((fields, index) => {
     const { pnlUsdt = 10, costUsdt = 1000, holdMinutes = 120, exitBitcoinPriceUsd = 60_000 } = fields;

@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 import { AppText, StackHeader, useIsNarrowLayout } from '../common';
 
 /** Shows the reviews left today beside `title`, or under it in a narrow layout. */
-export function ReviewHeader({ title, quota }: { title: string; quota: TradeFeedbackQuota | undefined }) {
+export function FeedbackHeader({ title, quota }: { title: string; quota: TradeFeedbackQuota | undefined }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const caption = quota && t('feedback.remaining', quota);

@@ -7,7 +7,7 @@ import type { RootRouteParams } from '../../routes/routes';
 import { useOnlineGuard } from '../common';
 
 /** Loads the past review `feedbackId`, or without one requests a new review of `tradeIds`. */
-export function useReview({ feedbackId, tradeIds }: RootRouteParams['TradeFeedback']) {
+export function useFeedback({ feedbackId, tradeIds }: RootRouteParams['TradeFeedback']) {
   const { t } = useTranslation();
   const language = useAppLanguage();
   const checkOnline = useOnlineGuard();
@@ -24,7 +24,7 @@ export function useReview({ feedbackId, tradeIds }: RootRouteParams['TradeFeedba
     void requestFeedback({ tradeIds });
   }, [feedbackId, tradeIds, requestFeedback]);
 
-  function retryReview() {
+  function retryFeedback() {
     if (storedId) void storedQuery.refetch();
     else if (checkOnline(t('feedback.offline'))) void requestFeedback({ tradeIds });
   }
@@ -33,6 +33,6 @@ export function useReview({ feedbackId, tradeIds }: RootRouteParams['TradeFeedba
     feedback: storedQuery.currentData ?? request.data,
     error: request.error ?? (storedQuery.isFetching ? undefined : storedQuery.error),
     storedQuery,
-    retryReview,
+    retryFeedback,
   };
 }

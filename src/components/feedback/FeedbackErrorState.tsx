@@ -5,14 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { translateError, parseApiError } from '../../api/apiError';
 import { EmptyNotice } from '../common';
 
-type ReviewErrorStateProps = {
+type FeedbackErrorStateProps = {
   error: unknown;
   onRetry: () => void;
   onBack: () => void;
-  onOpenPastReviews: () => void;
+  onOpenFeedbackHistory: () => void;
 };
 
-export function ReviewErrorState({ error, onRetry, onBack, onOpenPastReviews }: ReviewErrorStateProps) {
+export function FeedbackErrorState({
+  error,
+  onRetry,
+  onBack,
+  onOpenFeedbackHistory,
+}: FeedbackErrorStateProps) {
   const { t } = useTranslation();
   const message = translateError(error, t);
   const code = parseApiError(error)?.code;
@@ -23,7 +28,7 @@ export function ReviewErrorState({ error, onRetry, onBack, onOpenPastReviews }: 
         icon={CalendarClock}
         title={t('feedback.limitReached')}
         message={message}
-        action={{ label: t('feedback.past.title'), onPress: onOpenPastReviews }}
+        action={{ label: t('feedback.past.title'), onPress: onOpenFeedbackHistory }}
       />
     );
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnlineGuard } from '../common';
 
 /** The returned function opens a new review of `tradeIds`, or of the latest trades without them. */
-export function useStartReview(): (tradeIds?: string[]) => void {
+export function useOpenFeedback(): (tradeIds?: string[]) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const checkOnline = useOnlineGuard();

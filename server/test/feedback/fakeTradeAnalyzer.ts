@@ -1,10 +1,10 @@
 import { analyzeTradesByRules } from '../../src/features/feedback/ruleBasedAnalyzer.js';
-import type { ReviewedTrade, TradeAnalyzer } from '../../src/features/feedback/tradeAnalyzer.js';
+import type { AnalyzedTrade, TradeAnalyzer } from '../../src/features/feedback/tradeAnalyzer.js';
 
 /** Records its input. A test replaces `state.beforeAnalysis` to make an analysis fail or wait. */
 export function createFakeTradeAnalyzer() {
   const state = {
-    receivedTrades: [] as ReviewedTrade[][],
+    receivedTrades: [] as AnalyzedTrade[][],
     beforeAnalysis: () => Promise.resolve(),
   };
   const analyzer: TradeAnalyzer = {

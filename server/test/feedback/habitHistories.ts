@@ -1,5 +1,5 @@
 import type { HabitCode } from '../../src/features/feedback/tradeAnalyzer.js';
-import { repeatTrade, type TradeFields } from './reviewedTrades.js';
+import { repeatTrade, type TradeFields } from './analyzedTrades.js';
 
 interface TriggeringHistory {
   code: HabitCode;

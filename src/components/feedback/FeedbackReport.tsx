@@ -5,14 +5,14 @@ import { AppText, Banner, SectionHeader } from '../common';
 import { HabitChangesCard } from './HabitChangesCard';
 import { HoldingTimeCard } from './HoldingTimeCard';
 import { RecommendationCard } from './RecommendationCard';
-import { ReviewSummaryCard } from './ReviewSummaryCard';
+import { FeedbackSummaryCard } from './FeedbackSummaryCard';
 
-export function ReviewReport({ feedback }: { feedback: TradeFeedback }) {
+export function FeedbackReport({ feedback }: { feedback: TradeFeedback }) {
   const { t } = useTranslation();
   const { strength, findings, trades, habitChanges } = feedback;
   return (
     <>
-      <ReviewSummaryCard feedback={feedback} />
+      <FeedbackSummaryCard feedback={feedback} />
       {strength !== null && (
         <Banner icon={ThumbsUp} color="positive" title={t('feedback.strength')} message={strength} />
       )}
@@ -23,7 +23,7 @@ export function ReviewReport({ feedback }: { feedback: TradeFeedback }) {
       <HoldingTimeCard feedback={feedback} />
       <SectionHeader title={t('feedback.recommendations')} />
       {findings.map((finding, index) => (
-        <RecommendationCard key={finding.code} rank={index + 1} finding={finding} reviewedTrades={trades} />
+        <RecommendationCard key={finding.code} rank={index + 1} finding={finding} analyzedTrades={trades} />
       ))}
       {habitChanges && (
         <>
