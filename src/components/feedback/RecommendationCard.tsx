@@ -19,18 +19,18 @@ function getImpactKey({ code }: Finding) {
     : 'feedback.losses';
 }
 
-type RecommendationCardProps = { rank: number; finding: Finding; reviewedTrades: MockTrade[] };
+type RecommendationCardProps = { rank: number; finding: Finding; analyzedTrades: MockTrade[] };
 
-export function RecommendationCard({ rank, finding, reviewedTrades }: RecommendationCardProps) {
+export function RecommendationCard({ rank, finding, analyzedTrades }: RecommendationCardProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatUsdtAmount } = useFormatters();
   const openTrade = useTradeNavigation();
   const isNarrow = useIsNarrowLayout();
   const [isExpanded, setIsExpanded] = useState(false);
-  const trades = reviewedTrades.filter(({ id }) => finding.tradeIds.includes(id));
+  const trades = analyzedTrades.filter(({ id }) => finding.tradeIds.includes(id));
   // The summary card of a single trade's review already shows that trade and its result.
-  const hasTradeList = reviewedTrades.length > 1;
+  const hasTradeList = analyzedTrades.length > 1;
 
   return (
     <Card style={[styles.card, hasTradeList && styles.cardWithFooter]} testID="recommendation">
