@@ -14,4 +14,6 @@ const services = createNativeServices({
 });
 
 registerBackgroundTask(services);
-AppRegistry.registerComponent(appName, () => () => createElement(PaperwickApp, { services }));
+// SceneDelegate.swift passes `launchUrl`.
+const Root = ({ launchUrl }) => createElement(PaperwickApp, { services, launchUrl });
+AppRegistry.registerComponent(appName, () => Root);

@@ -20,5 +20,6 @@ it("boots index.js to onboarding in the device's language, with background fetch
   expect(appName).toBe('Paperwick');
   expect(registerHeadlessTask).toHaveBeenCalledWith('BackgroundFetch', expect.any(Function));
   expect(await screen.findByRole('radio', { name: 'Deutsch' })).toBeChecked();
+  expect(nativeModules.RNBackgroundFetch.configure).toHaveBeenCalledTimes(1);
   expect(nativeModules.RNBootSplash.hide).toHaveBeenCalled();
 });

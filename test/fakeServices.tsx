@@ -61,7 +61,7 @@ export function createFakeServices(device) {
       display: jest.fn(async () => undefined),
       cancelAll: jest.fn(async () => undefined),
     },
-    backgroundFetch: { register: jest.fn() },
+    backgroundFetch: { register: jest.fn(), schedule: jest.fn() },
     haptics: { trigger: jest.fn() },
     crashReporter: { reportError: jest.fn() },
     locale: {

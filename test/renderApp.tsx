@@ -13,10 +13,10 @@ export async function navigate(name: string, params?: object) {
 
 export const getCurrentRoute = () => navigationRef.getCurrentRoute();
 
-/** Renders the whole app. Options: `device`, `user` (a guest without one) and `isOnboardingComplete`. */
-export async function renderApp({ device = createFakeDevice(), ...storeOptions } = {}) {
+/** Renders the whole app. Options: `device`, `user` (a guest without one), `launchUrl` and `isOnboardingComplete`. */
+export async function renderApp({ device = createFakeDevice(), launchUrl, ...storeOptions } = {}) {
   const store = await device.openStore(storeOptions);
-  render(<PaperwickApp services={device.services} />);
+  render(<PaperwickApp services={device.services} launchUrl={launchUrl} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await act(flushPromises);
   return { device, store };

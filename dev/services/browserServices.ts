@@ -31,7 +31,7 @@ export const browserServices: PlatformServices = {
   connectivity,
   links,
   notifications,
-  backgroundFetch: { register: doNothing },
+  backgroundFetch: { register: doNothing, schedule: doNothing },
   haptics: { trigger: doNothing },
   crashReporter: { reportError: (error) => window.reportError(error) },
   locale,

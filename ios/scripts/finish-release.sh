@@ -3,6 +3,9 @@ set -e
 
 [ "$CONFIGURATION" = Release ] || exit 0
 
+# Loads .xcode.env.local, which holds SENTRY_AUTH_TOKEN.
+source "$REACT_NATIVE_PATH/scripts/xcode/with-environment.sh" ""
+
 # Only a debug build may use cleartext HTTP on the local network, for Metro and the dev server.
 plutil -replace NSAppTransportSecurity.NSAllowsLocalNetworking -bool NO "$TARGET_BUILD_DIR/$INFOPLIST_PATH"
 

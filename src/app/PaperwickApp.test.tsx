@@ -77,10 +77,23 @@ it('goes back to a coin that is already open instead of reordering the stack', a
   expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'CoinDetail']);
 });
 
-it('holds a link until onboarding is complete', async () => {
+it('opens the link that started an iOS scene', async () => {
+  await renderApp({ launchUrl: BITCOIN_URL });
+
+  await waitForRoute({ name: 'CoinDetail', params: { coinId: 'bitcoin' } });
+});
+
+it('stays on onboarding when a link arrives', async () => {
+  const { device } = await renderApp({ isOnboardingComplete: false });
+
+  await act(async () => device.services.links.emit(BITCOIN_URL));
+
+  expect(getCurrentRoute().name).toBe('Onboarding');
+});
+
+it('opens an earlier link once onboarding is complete', async () => {
   const { device, store } = await renderApp({ isOnboardingComplete: false });
   await act(async () => device.services.links.emit(BITCOIN_URL));
-  expect(getCurrentRoute().name).toBe('Onboarding');
 
   await act(async () => store.dispatch(onboardingCompleted()));
 

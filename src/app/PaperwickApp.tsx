@@ -11,7 +11,13 @@ import { ThemeProvider } from './ThemeProvider';
 import type { DeepLinkSource, PlatformServices } from '../services/PlatformServices';
 import { ServicesContext } from '../services/useServices';
 
-async function loadStoreWithLaunchUrl(services: PlatformServices): Promise<AppStore> {
+type PaperwickAppProps = {
+  services: PlatformServices;
+  /** The link that opened the app's scene on iOS, where `links.getInitialUrl` does not report it. */
+  launchUrl?: string;
+};
+
+async function loadStoreWithLaunchUrl({ services, launchUrl }: PaperwickAppProps): Promise<AppStore> {
   // A rejection must not keep the app on its splash screen.
   const readInitialUrl = (source: DeepLinkSource) =>
     source.getInitialUrl().catch((error: unknown) => {
@@ -23,17 +29,19 @@ async function loadStoreWithLaunchUrl(services: PlatformServices): Promise<AppSt
     readInitialUrl(services.links),
     readInitialUrl(services.notifications),
   ]);
-  const launchUrl = linkUrl ?? notificationUrl;
-  if (launchUrl) store.dispatch(pendingUrlChanged(launchUrl));
+  const url = launchUrl ?? linkUrl ?? notificationUrl;
+  if (url) store.dispatch(pendingUrlChanged(url));
   return store;
 }
 
-export function PaperwickApp({ services }: { services: PlatformServices }) {
+export function PaperwickApp({ services, launchUrl }: PaperwickAppProps) {
   const [store, setStore] = useState<AppStore>();
 
   useEffect(() => {
-    void loadStoreWithLaunchUrl(services).then(setStore);
-  }, [services]);
+    void loadStoreWithLaunchUrl({ services, launchUrl }).then(setStore);
+  }, [services, launchUrl]);
+
+  useEffect(() => services.backgroundFetch.schedule(), [services]);
 
   useEffect(() => {
     if (store) services.splashScreen.hide();

@@ -1,5 +1,5 @@
 import { nativeModules } from '../../test/nativeModules';
-import { AppRegistry, DeviceEventEmitter } from 'react-native';
+import { AppRegistry, DeviceEventEmitter, Platform } from 'react-native';
 import { createBackgroundFetch } from './backgroundFetch';
 
 const { RNBackgroundFetch } = nativeModules;
@@ -7,7 +7,9 @@ const { RNBackgroundFetch } = nativeModules;
 function registerTask(task = jest.fn(async () => undefined)) {
   const registerSpy = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
   const reportError = jest.fn();
-  createBackgroundFetch({ reportError }).register(task);
+  const backgroundFetch = createBackgroundFetch({ reportError });
+  backgroundFetch.register(task);
+  backgroundFetch.schedule();
   const [, getHeadlessTask] = registerSpy.mock.lastCall;
   return { task, reportError, headlessTask: getHeadlessTask() };
 }
@@ -23,6 +25,14 @@ it('keeps running after the app is closed or the phone restarts', () => {
   expect(RNBackgroundFetch.configure).toHaveBeenCalledWith(
     expect.objectContaining({ stopOnTerminate: false, startOnBoot: true, enableHeadless: true }),
   );
+});
+
+it('configures the task in a start without UI on iOS only', () => {
+  jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+
+  createBackgroundFetch({ reportError: jest.fn() }).register(jest.fn());
+
+  expect(RNBackgroundFetch.configure).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 describe.each([

@@ -83,6 +83,8 @@ export interface Notifications extends DeepLinkSource {
 export interface BackgroundFetch {
   /** Runs `task` when the system wakes the app: every 15 minutes at best, for about 30 s at most. */
   register(task: () => Promise<void>): void;
+  /** Asks the system to wake the app for the registered task. Call it when the UI starts, never in a headless start. */
+  schedule(): void;
 }
 
 type HapticEffect = 'selection' | 'impact' | 'success' | 'error';

@@ -1,6 +1,6 @@
 <resources>
-    <!-- The app is dark in both system modes, and so are its system bars and dialogs. -->
-    <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
+    <!-- The app sets the night mode from its theme setting, and native dialogs follow it. -->
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/background</item>
         <item name="colorAccent">@color/accent</item>
