@@ -15,7 +15,11 @@ const listFiles = (directory: string, extension: string) =>
   readdirSync(directory, { recursive: true, encoding: 'utf8' }).filter((name) => name.endsWith(extension));
 
 function assertSameItems(actual: readonly string[], expected: readonly string[], description: string) {
-  assert.deepEqual([...actual].sort(), [...expected].sort(), `${description} must list ${expected.join(', ')}`);
+  assert.deepEqual(
+    [...actual].sort(),
+    [...expected].sort(),
+    `${description} must list ${expected.join(', ')}`,
+  );
 }
 
 function readXml(filePath: string): string {
@@ -47,13 +51,21 @@ function checkXcodeProject(fontNames: string[]) {
   );
   assertSameItems(listResourceNames('.ttf'), fontNames, 'The Resources phase');
   const translations = resources.flatMap((file) => file.children ?? []).map((fileId) => objects[fileId]);
-  assertSameItems(translations.map((file) => file.name), LANGUAGES, 'InfoPlist.strings');
+  assertSameItems(
+    translations.map((file) => file.name),
+    LANGUAGES,
+    'InfoPlist.strings',
+  );
   for (const file of [...sources, ...resources, ...translations].filter((file) => file.path))
     assert(existsSync(path.join('ios', file.path)), `The Xcode project references the missing ${file.path}`);
 
   const { version } = JSON.parse(readText('package.json'));
   for (const { buildSettings } of findObjects('XCBuildConfiguration'))
-    assert.equal(buildSettings.MARKETING_VERSION ?? version, version, 'MARKETING_VERSION differs from package.json');
+    assert.equal(
+      buildSettings.MARKETING_VERSION ?? version,
+      version,
+      'MARKETING_VERSION differs from package.json',
+    );
 }
 
 export function checkIosProject() {
@@ -71,7 +83,9 @@ export function checkIosProject() {
   );
 
   checkXcodeProject(fontNames);
-  console.log('iOS project: the property lists parse, and every source file, font and language is referenced');
+  console.log(
+    'iOS project: the property lists parse, and every source file, font and language is referenced',
+  );
 }
 
 export function checkAndroidProject() {
@@ -85,10 +99,16 @@ export function checkAndroidProject() {
   );
 
   const locales = parseXml(`${resourceDirectory}/xml/locale_config.xml`)['locale-config'].locale;
-  assertSameItems(locales.map((locale) => locale['android:name']), LANGUAGES, 'locale_config.xml');
+  assertSameItems(
+    locales.map((locale) => locale['android:name']),
+    LANGUAGES,
+    'locale_config.xml',
+  );
 
   const resourcePaths = listFiles(resourceDirectory, '');
-  const xmlTexts = listFiles(resourceDirectory, '.xml').map((name) => readXml(`${resourceDirectory}/${name}`));
+  const xmlTexts = listFiles(resourceDirectory, '.xml').map((name) =>
+    readXml(`${resourceDirectory}/${name}`),
+  );
   const hasResource = (type: string, name: string) =>
     resourcePaths.some((file) => file.startsWith(type) && path.parse(file).name === name) ||
     xmlTexts.some((text) => text.includes(`<${type} name="${name}"`));
@@ -99,5 +119,7 @@ export function checkAndroidProject() {
 
   const assetDirectory = /assets\.srcDirs \+= "(.+)"/.exec(readText('android/app/build.gradle'))?.[1] ?? '';
   assert.equal(path.join('android/app', assetDirectory, 'fonts'), path.normalize(FONT_DIRECTORY));
-  console.log('Android project: the XML parses, and every source file, resource, font and language is referenced');
+  console.log(
+    'Android project: the XML parses, and every source file, resource, font and language is referenced',
+  );
 }

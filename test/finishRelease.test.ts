@@ -11,7 +11,10 @@ it('uploads debug symbols with the token from .xcode.env.local', () => {
   mkdirSync(sentryDirectory, { recursive: true });
   writeFileSync(path.join(iosDirectory, '.xcode.env.local'), 'export SENTRY_AUTH_TOKEN=example-token');
   writeFileSync(path.join(iosDirectory, 'plutil'), '#!/bin/bash', { mode: 0o755 });
-  writeFileSync(path.join(sentryDirectory, 'sentry-xcode-debug-files.sh'), 'echo "Upload $SENTRY_AUTH_TOKEN"');
+  writeFileSync(
+    path.join(sentryDirectory, 'sentry-xcode-debug-files.sh'),
+    'echo "Upload $SENTRY_AUTH_TOKEN"',
+  );
 
   const output = execFileSync('bash', ['ios/scripts/finish-release.sh'], {
     encoding: 'utf8',

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LanguageProvider } from '../src/app/LanguageProvider';
 import { ServicesContext } from '../src/services/useServices';
 import { ToastHost } from '../src/components/common';
+import { DialogHost } from '../src/components/common/DialogHost';
 import { createFakeDevice, flushPromises } from './fakeDevice';
 
 const Stack = createNativeStackNavigator();
@@ -30,6 +31,7 @@ export async function renderScreen(Screen, { device = createFakeDevice(), params
                   <Stack.Navigator screenOptions={{ headerShown: false }}>
                     <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
                   </Stack.Navigator>
+                  <DialogHost />
                 </BottomSheetModalProvider>
               </NavigationContainer>
               <ToastHost />

@@ -1,14 +1,14 @@
 import { createErrorResponse, failWithNetworkError, failWithTimeout, FakeResponse } from '../../test/fakeApi';
 import { createFakeDevice } from '../../test/fakeDevice';
 import { languageChanged } from '../store/preferencesSlice';
-import { createHttpClient } from './httpClient';
 
 async function setUpClient(handler) {
   const device = createFakeDevice();
   device.api.on('GET /v1/example', handler);
   const store = await device.openStore();
-  const httpClient = createHttpClient(device.services, store);
-  return { device, store, sendRequest: () => httpClient({ url: '/v1/example' }) };
+  const sendRequest = () =>
+    store.dispatch((_dispatch, _getState, dependencies) => dependencies.sendRequest({ url: '/v1/example' }));
+  return { device, store, sendRequest };
 }
 
 it("sends the app's language, a 15 s timeout and no token for a guest", async () => {
@@ -36,6 +36,19 @@ it.each([
   const { sendRequest } = await setUpClient(handler);
 
   expect(await sendRequest()).toEqual({ error: expectedError });
+});
+
+it('maps a network error after 15 s, as Android reports a timeout, to a timeout', async () => {
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(0);
+  const { sendRequest } = await setUpClient(() => {
+    nowSpy.mockReturnValue(15_000);
+    return failWithNetworkError();
+  });
+
+  const result = await sendRequest();
+  nowSpy.mockRestore();
+
+  expect(result).toEqual({ error: { status: null, code: 'timeout' } });
 });
 
 it.each([

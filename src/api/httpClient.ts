@@ -16,9 +16,10 @@ export type ApiResult = { data: unknown; error?: undefined } | { error: ApiError
 
 export type HttpClient = (request: ApiRequest, accessToken?: string) => Promise<ApiResult>;
 
-function toTransportError(error: unknown): ApiError {
+/** React Native on Android reports an expired timeout as a network error, so `isOverdue` decides there. */
+function toTransportError(error: unknown, isOverdue: boolean): ApiError {
   if (isCancel(error)) return createClientError('canceled');
-  const isTimeout = isAxiosError(error) && error.code === 'ETIMEDOUT';
+  const isTimeout = isOverdue || (isAxiosError(error) && error.code === 'ETIMEDOUT');
   return createClientError(isTimeout ? 'timeout' : 'network_error');
 }
 
@@ -42,6 +43,7 @@ export function createHttpClient(
   });
 
   return async (request, accessToken) => {
+    const deadlineMs = Date.now() + (request.timeout ?? REQUEST_TIMEOUT_MS);
     try {
       const { status, headers, data } = await client.request<unknown>({
         ...request,
@@ -58,7 +60,7 @@ export function createHttpClient(
       // Another body comes from a proxy or a captive portal, so its status says nothing about the request.
       return { error: errorBody ? { status, ...errorBody } : createClientError('network_error') };
     } catch (error) {
-      return { error: toTransportError(error) };
+      return { error: toTransportError(error, Date.now() >= deadlineMs) };
     }
   };
 }

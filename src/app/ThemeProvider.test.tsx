@@ -25,7 +25,9 @@ it('starts in Dark on a phone that is set to light', async () => {
 it('applies Light to the open screen', async () => {
   await selectTheme('Light');
 
-  expect(screen.getByText('Language', { includeHiddenElements: true })).toHaveStyle({ color: LIGHT_TEXT_PRIMARY });
+  expect(screen.getByText('Language', { includeHiddenElements: true })).toHaveStyle({
+    color: LIGHT_TEXT_PRIMARY,
+  });
 });
 
 it('applies Light to the status bar and to native views', async () => {
@@ -38,7 +40,9 @@ it('applies Light to the status bar and to native views', async () => {
 it("takes the phone's color scheme under System", async () => {
   const device = await selectTheme('System');
 
-  expect(screen.getByText('Language', { includeHiddenElements: true })).toHaveStyle({ color: LIGHT_TEXT_PRIMARY });
+  expect(screen.getByText('Language', { includeHiddenElements: true })).toHaveStyle({
+    color: LIGHT_TEXT_PRIMARY,
+  });
   expect(device.services.appearance.setColorScheme).toHaveBeenLastCalledWith('unspecified');
 });
 

@@ -31,6 +31,23 @@ it.each([
   expect(Linking.canOpenURL).not.toHaveBeenCalled();
 });
 
+it.each([
+  ['about:blank', false, true],
+  ['about:srcdoc', false, true],
+  ['blob:https://example.com/7f2c', false, true],
+  ['blob:https://example.com/7f2c', true, false],
+  ['paperwick://sign-in?code=abc', false, false],
+])('answers a load of %s with isTopFrame %j with %j', (url, isTopFrame, expectedIsAllowed) => {
+  const { emitEvent } = renderWebView();
+
+  emitEvent('onShouldStartLoadWithRequest', { url, isTopFrame, lockIdentifier: 1 });
+
+  expect(nativeModules.RNCWebViewModule.shouldStartLoadWithLockIdentifier).toHaveBeenCalledWith(
+    expectedIsAllowed,
+    1,
+  );
+});
+
 it('exposes no bridge to the page', () => {
   expect(renderWebView().nativeProps.messagingEnabled).toBe(false);
 });

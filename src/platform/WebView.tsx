@@ -7,13 +7,21 @@ const ALL_ORIGINS = ['*'];
 
 const WEB_URL = /^https?:\/\//i;
 
+// Embeds and consent dialogs start as frames with these schemes, which no other app can handle.
+const LOCAL_FRAME_URL = /^(about|blob|data):/i;
+
+/** Only iOS asks about frames and reports `isTopFrame`. */
+function isLoadAllowed({ url, isTopFrame }: { url: string; isTopFrame?: boolean }): boolean {
+  return WEB_URL.test(url) || (isTopFrame === false && LOCAL_FRAME_URL.test(url));
+}
+
 /** It has no onMessage prop, so the library injects no bridge into the page. */
 export function WebView({ url, onProgress, onUrlChange, onError }: WebViewProps) {
   return (
     <NativeWebView
       source={{ uri: url }}
       originWhitelist={ALL_ORIGINS}
-      onShouldStartLoadWithRequest={(request) => WEB_URL.test(request.url)}
+      onShouldStartLoadWithRequest={isLoadAllowed}
       // Android would load a new window in a hidden web view, outside the check above.
       setSupportMultipleWindows={false}
       allowsInlineMediaPlayback

@@ -32,6 +32,8 @@ function createTapSource(): DeepLinkSource {
   function handleEvent({ type, detail }: Event) {
     const url = getUrl(detail.notification);
     if (type !== EventType.PRESS || url === null) return;
+    // Android also stores every tap as the initial notification until it is read, for the next activity.
+    if (Platform.OS === 'android') void notifee.getInitialNotification();
     if (listeners.size === 0) undeliveredUrl = url;
     listeners.forEach((listener) => listener(url));
   }

@@ -14,6 +14,7 @@ import { transactionsSlice } from './portfolio/transactionsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { shownProgressSlice } from './progress/shownProgressSlice';
 import { sessionEnded, sessionSlice } from './session/sessionSlice';
+import { systemLanguageSlice } from './systemLanguageSlice';
 import { watchlistSlice } from './watchlist/watchlistSlice';
 import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 
@@ -34,6 +35,7 @@ export const rootReducer = combineSlices({
   pendingRequests: scopeToUser(pendingRequestsSlice.reducer),
   preferences: preferencesSlice.reducer,
   appearance: appearanceSlice.reducer,
+  systemLanguage: systemLanguageSlice.reducer,
   recentCoins: scopeToUser(recentCoinsSlice.reducer),
   session: sessionSlice.reducer,
   shownProgress: scopeToUser(shownProgressSlice.reducer),

@@ -3,8 +3,9 @@ import { api } from './api/api';
 import type { PlatformServices } from '../services/PlatformServices';
 import type { AppStore } from './createStore';
 import { connectivityChanged, foregroundChanged, pendingUrlChanged } from './deviceSlice';
+import { applySystemLanguage } from './systemLanguageSlice';
 
-/** Mirrors connectivity, foreground state and deep links into the store, for the lifetime of the process. */
+/** Mirrors connectivity, foreground state, the system's language and deep links into the store, for the lifetime of the process. */
 export function subscribeToDevice(store: AppStore, services: PlatformServices): void {
   const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
 
@@ -18,9 +19,11 @@ export function subscribeToDevice(store: AppStore, services: PlatformServices): 
     // iOS reports 'inactive' while the app is still visible, such as under a permission prompt.
     const isForeground = status !== 'background';
     if (isForeground === store.getState().device.isForeground) return;
+    if (isForeground) store.dispatch(applySystemLanguage());
     store.dispatch(foregroundChanged(isForeground));
     store.dispatch(isForeground ? onFocus() : onFocusLost());
   }
+  store.dispatch(applySystemLanguage());
   handleAppState(AppState.currentState);
   AppState.addEventListener('change', handleAppState);
 

@@ -1,10 +1,15 @@
-import type { ReactNode } from 'react';
+import { Portal } from '@gorhom/portal';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { createStyles, radii, spacing } from '../../theme';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View, type Text } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { createStyles, durationsMs, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DIALOG_HOST_NAME } from './DialogHost';
+import { useHideScreensFromReader } from './SheetProvider';
+import { useBackButton } from './useBackButton';
 
 type ConfirmDialogProps = {
   isOpen: boolean;
@@ -17,51 +22,73 @@ type ConfirmDialogProps = {
   isDestructive?: boolean;
   /** The confirmed request is in flight, so it can no longer be canceled. */
   isLoading?: boolean;
-  /** Shown under the message, such as an error; a toast would be hidden behind the dialog. */
+  /** Shown under the message, such as an error. */
   children?: ReactNode;
 };
 
-export function ConfirmDialog(props: ConfirmDialogProps) {
+/**
+ * Renders at the app's root, outside the screen's own contexts. A native Modal that closes during navigation can
+ * freeze iOS (software-mansion/react-native-screens#2125).
+ */
+export function ConfirmDialog({ isOpen, ...props }: ConfirmDialogProps) {
+  return isOpen ? <OpenDialog {...props} /> : null;
+}
+
+function OpenDialog(props: Omit<ConfirmDialogProps, 'isOpen'>) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
+  const navigation = useNavigation();
+  const titleRef = useRef<Text>(null);
+  const cancelUnlessLoading = () => !props.isLoading && props.onCancel();
+  useBackButton(true, cancelUnlessLoading);
+  useHideScreensFromReader(true);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // The dialog would cover a screen that a link or notification opens.
+  const handleBlur = useEffectEvent(props.onCancel);
+  useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
+
+  function focusTitle() {
+    if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
   return (
-    <Modal
-      visible={props.isOpen}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={() => !props.isLoading && props.onCancel()}
-    >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.backdrop}
-        contentContainerStyle={styles.centered}
+    <Portal hostName={DIALOG_HOST_NAME}>
+      <Animated.View
+        entering={FadeIn.duration(durationsMs.transition)}
+        onLayout={focusTitle}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
       >
-        <View role="alertdialog" aria-modal aria-label={props.title} style={styles.dialog}>
-          <AppText variant="title" role="heading">
-            {props.title}
-          </AppText>
-          <AppText color="textSecondary">{props.message}</AppText>
-          {props.children}
-          <View style={styles.actions}>
-            <Button
-              label={props.confirmLabel}
-              variant={props.isDestructive ? 'negative' : 'primary'}
-              isLoading={props.isLoading}
-              onPress={props.onConfirm}
-            />
-            <Button
-              label={props.cancelLabel ?? t('common.cancel')}
-              variant="secondary"
-              disabled={props.isLoading}
-              onPress={props.onCancel}
-            />
+        <ScrollView contentContainerStyle={styles.centered}>
+          <View
+            role="alertdialog"
+            aria-label={props.title}
+            onAccessibilityEscape={cancelUnlessLoading}
+            style={styles.dialog}
+          >
+            <AppText ref={titleRef} variant="title" role="heading">
+              {props.title}
+            </AppText>
+            <AppText color="textSecondary">{props.message}</AppText>
+            {props.children}
+            <View style={styles.actions}>
+              <Button
+                label={props.confirmLabel}
+                variant={props.isDestructive ? 'negative' : 'primary'}
+                isLoading={props.isLoading}
+                onPress={props.onConfirm}
+              />
+              <Button
+                label={props.cancelLabel ?? t('common.cancel')}
+                variant="secondary"
+                disabled={props.isLoading}
+                onPress={props.onCancel}
+              />
+            </View>
           </View>
-        </View>
-      </ScrollView>
-    </Modal>
+        </ScrollView>
+      </Animated.View>
+    </Portal>
   );
 }
 

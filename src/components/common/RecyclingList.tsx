@@ -1,7 +1,9 @@
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports -- This is the wrapper that the rule names.
 import { FlashList, useFlashListContext, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useLayoutEffect, type Ref } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { useAppColorScheme } from '../../theme';
 
 // By default FlashList follows its old top row after a sort or a refresh, leaving the new top rows out of view.
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -20,13 +22,26 @@ function ListCell({ index, onLayout, ...viewProps }: ViewProps & { index: number
 
 type RecyclingListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
+// FlashList 2.3 can also throw this while rendering a recycled cell of a list that has shrunk
+// (Shopify/flash-list#2440). A new instance has no such cell.
+const STALE_CELL_MESSAGE = 'index out of bounds, not enough layouts';
+
+function RemountList({ error, resetErrorBoundary }: FallbackProps) {
+  useLayoutEffect(() => resetErrorBoundary(), [resetErrorBoundary]);
+  if (!(error instanceof Error && error.message === STALE_CELL_MESSAGE)) throw error;
+  return null;
+}
+
 export function RecyclingList<Item>(props: RecyclingListProps<Item>) {
+  const colorScheme = useAppColorScheme();
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      indicatorStyle="white"
-      {...props}
-    />
+    <ErrorBoundary FallbackComponent={RemountList}>
+      <FlashList
+        CellRendererComponent={ListCell}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        indicatorStyle={colorScheme === 'dark' ? 'white' : 'black'}
+        {...props}
+      />
+    </ErrorBoundary>
   );
 }

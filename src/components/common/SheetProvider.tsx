@@ -9,12 +9,13 @@ import {
   type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DialogHost } from './DialogHost';
 
 const IsSheetOpenContext = createContext(false);
 const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /**
- * Renders sheets above `children`, which screen readers skip while one is open. `accessibilityViewIsModal` cannot do
+ * Renders sheets and dialogs above `children`, which screen readers skip while one is open. `accessibilityViewIsModal` cannot do
  * that: TalkBack ignores it, and VoiceOver would skip the toasts too.
  */
 export function SheetProvider({ children }: PropsWithChildren) {
@@ -31,6 +32,7 @@ export function SheetProvider({ children }: PropsWithChildren) {
         >
           <IsSheetOpenContext value={openCount > 0}>{children}</IsSheetOpenContext>
         </View>
+        <DialogHost />
       </BottomSheetModalProvider>
     </SetOpenCountContext>
   );

@@ -12,6 +12,7 @@ import { recentCoinsSchema } from '../market/recentCoinsSlice';
 import { persistedNewsItems } from '../news/persistedNewsItems';
 import { portfolioDisplaySchema } from '../portfolio/portfolioDisplaySlice';
 import { transactionItems } from '../portfolio/transactionItems';
+import { systemLanguageSchema } from '../systemLanguageSlice';
 import { appearanceSchema } from '../appearanceSlice';
 import { preferencesSchema } from '../preferencesSlice';
 import { shownProgressSchema } from '../progress/shownProgressSlice';
@@ -36,6 +37,7 @@ const currentUserItem: PersistedItem = {
 export const persistedItems: PersistedItem[] = [
   currentUserItem,
   persistSlice('preferences', { version: 1, schema: preferencesSchema, isCache: false }),
+  persistSlice('systemLanguage', { version: 1, schema: systemLanguageSchema, isCache: false }),
   persistSlice('appearance', { version: 1, schema: appearanceSchema, isCache: false }),
   persistSlice('marketData', { version: 1, schema: marketDataSchema, isCache: true }),
   persistSlice('recentCoins', { version: 1, schema: recentCoinsSchema, isCache: true }),
