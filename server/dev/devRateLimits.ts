@@ -6,6 +6,8 @@ const RELAXED_LIMIT = { requestCount: 10_000, windowSeconds: 60, isShared: false
 export const DEV_RATE_LIMITS: Partial<RateLimits> = {
   signUpPerAddress: RELAXED_LIMIT,
   signInPerAddress: RELAXED_LIMIT,
+  signInPerEmailAndAddress: RELAXED_LIMIT,
+  signInPerEmail: RELAXED_LIMIT,
   linkPerAddress: RELAXED_LIMIT,
   passwordPerAccount: RELAXED_LIMIT,
 };

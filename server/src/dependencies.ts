@@ -13,6 +13,7 @@ import {
 } from './features/markets/historyBackfill.js';
 import { createMarketCache, type MarketCache } from './features/markets/marketCache.js';
 import type { MarketConsumers } from './features/markets/marketConsumers.js';
+import { blockSnapshots } from './features/markets/snapshotRepository.js';
 import type { NotificationKind } from './features/notifications/notificationKind.js';
 import { createSentimentCache, type SentimentCache } from './features/sentiment/sentimentCache.js';
 import type { Mailer } from './gateways/mailer.js';
@@ -50,6 +51,8 @@ export interface Dependencies extends InjectedDependencies {
   accessTokens: AccessTokens;
   metrics: Metrics;
   notificationKinds: NotificationKind[];
+  /** No snapshot runs until `transaction` ends. */
+  blockSnapshots: (transaction: Database) => Promise<void>;
   marketCache: MarketCache;
   marketConsumers: MarketConsumers;
   sentimentCache: SentimentCache;
@@ -72,6 +75,7 @@ export async function createDependencies(injected: InjectedDependencies): Promis
     userMutex: new AsyncLock({ maxPending: Infinity }),
     metrics: createMetrics(),
     notificationKinds,
+    blockSnapshots,
     marketCache: createMarketCache(core),
     marketConsumers,
     sentimentCache: createSentimentCache(core),

@@ -8,10 +8,10 @@ interface OutboxEmail {
   to: string;
   subject: string;
   html: string;
-  code: string;
+  deepLink: string | null;
 }
 
-function viewEmail({ html }: OutboxEmail) {
+function viewEmail(html: string) {
   window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })), '_blank', 'noopener');
 }
 
@@ -31,13 +31,13 @@ export default function OutboxControl() {
     <section>
       <h2>Email outbox</h2>
       {emails.length === 0 && <p>Sign-in and confirmation links arrive here.</p>}
-      {emails.slice(0, VISIBLE_EMAIL_COUNT).map((email) => (
-        <div key={email.code} className="row">
+      {emails.slice(0, VISIBLE_EMAIL_COUNT).map(({ deepLink, ...email }, index) => (
+        <div key={index} className="row">
           <p>
             {email.subject} · {email.to}
           </p>
-          <button onClick={() => viewEmail(email)}>View</button>
-          <button onClick={() => openLink(`paperwick://sign-in?code=${email.code}`)}>Open link</button>
+          <button onClick={() => viewEmail(email.html)}>View</button>
+          {deepLink && <button onClick={() => openLink(deepLink)}>Open link</button>}
         </div>
       ))}
     </section>

@@ -34,6 +34,7 @@ export async function startSmtpOutbox() {
   };
 }
 
-export function extractLinkUrl(email: Email): URL {
-  return new URL(/^https?:\S+$/m.exec(email.text)?.[0] ?? '');
+export function findLinkUrl(email: Email): URL | undefined {
+  const url = /^https?:\S+$/m.exec(email.text)?.[0];
+  return url ? new URL(url) : undefined;
 }

@@ -3,8 +3,8 @@ import { InvalidRequestError } from './ApiError.js';
 import { parseInput } from './parseInput.js';
 import { timestampSchema } from './schemas.js';
 
-/** A time in a sort key. PostgreSQL has no year 0. */
-export const cursorTimeSchema = timestampSchema.regex(/^[1-9]/);
+/** A time in a sort key. PostgreSQL refuses the year 0 and a long fraction. */
+export const cursorTimeSchema = timestampSchema.regex(/^[1-9]/).max('2027-01-01T00:00:00.000000Z'.length);
 
 /** An opaque keyset cursor: the sort key of a page's last row. */
 export function encodeCursor(sortKey: unknown): string {

@@ -9,7 +9,12 @@ import { rateLimitCounters } from './tables.js';
 export interface RateLimiter {
   /** Counts one request of `subject`, such as a user id or an IP address, and throws a 429 past the limit. */
   consume(name: RateLimitName, subject: string): Promise<void>;
+  /** Takes back one `consume`. */
+  refund(name: RateLimitName, subject: string): Promise<void>;
 }
+
+// The hash keeps emails and addresses out of the table and bounds the key's length.
+const hashSubject = (subject: string) => createHash('sha256').update(subject).digest('base64url');
 
 function createCounter(name: string, limit: RateLimit, pool: pg.Pool) {
   const options = { keyPrefix: name, points: limit.requestCount, duration: limit.windowSeconds };
@@ -28,10 +33,12 @@ export function createRateLimiter(limits: RateLimits, pool: pg.Pool): RateLimite
     Object.entries(limits).map(([name, limit]) => [name, createCounter(name, limit, pool)]),
   );
   return {
+    async refund(name, subject) {
+      await counters.get(name)?.reward(hashSubject(subject));
+    },
     async consume(name, subject) {
       try {
-        // The hash keeps emails and addresses out of the table and bounds the key's length.
-        await counters.get(name)?.consume(createHash('sha256').update(subject).digest('base64url'));
+        await counters.get(name)?.consume(hashSubject(subject));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         const retryAfterSeconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));

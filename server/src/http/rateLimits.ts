@@ -9,13 +9,18 @@ export const DEFAULT_RATE_LIMITS = {
   /** Every authenticated request other than GET, per user. */
   write: { requestCount: 600, windowSeconds: 60, isShared: false },
   signUpPerAddress: { requestCount: 20, windowSeconds: 3600, isShared: true },
+  /** The three sign-in limits count failures only. */
   signInPerAddress: { requestCount: 60, windowSeconds: 900, isShared: true },
-  /** Sign-ins per email, and password changes per user. */
+  signInPerEmailAndAddress: { requestCount: 10, windowSeconds: 900, isShared: true },
+  /** Far above the limit per address, so that one stranger cannot lock the owner out. */
+  signInPerEmail: { requestCount: 200, windowSeconds: 900, isShared: true },
+  /** Password and email changes, per user. */
   passwordPerAccount: { requestCount: 10, windowSeconds: 900, isShared: true },
   /** Each rotation stores a row for 90 days. A session needs 4 an hour. */
   refreshPerSession: { requestCount: 60, windowSeconds: 3600, isShared: false },
   linkPerAddress: { requestCount: 30, windowSeconds: 3600, isShared: true },
-  linkPerEmail: { requestCount: 5, windowSeconds: 900, isShared: true },
+  linkPerEmailAndAddress: { requestCount: 5, windowSeconds: 900, isShared: true },
+  linkPerEmail: { requestCount: 50, windowSeconds: 900, isShared: true },
   /** The server's own history requests to the price feed; PRICE_FEED_REQUESTS_PER_MINUTE can raise it. */
   priceHistory: { requestCount: 10, windowSeconds: 60, isShared: true },
   /** Import previews, imports and exports, per user. */

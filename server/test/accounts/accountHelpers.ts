@@ -1,4 +1,4 @@
-import { extractLinkUrl } from '../../dev/mail/smtpOutbox.js';
+import { findLinkUrl } from '../../dev/mail/smtpOutbox.js';
 import { sessionSchema } from '../../src/features/accounts/schemas.js';
 import type { TestInstance } from '../support/testInstance.js';
 
@@ -22,7 +22,7 @@ export function createAccountClient(server: TestInstance) {
     await server.runJobs();
     const email = server.mailer.emails.at(-1);
     if (!email) throw new Error('Expected an email, but the mailer received none');
-    return extractLinkUrl(email).searchParams.get('code') ?? '';
+    return findLinkUrl(email)?.searchParams.get('code') ?? '';
   }
 
   const signUp = (fields: object = {}) => post('sign-up', { ...SIGN_UP_FIELDS, ...fields });

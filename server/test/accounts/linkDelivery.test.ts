@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { extractLinkUrl, startSmtpOutbox } from '../../dev/mail/smtpOutbox.js';
+import { findLinkUrl, startSmtpOutbox } from '../../dev/mail/smtpOutbox.js';
 import { sendLinkEmailJob } from '../../src/features/accounts/jobs.js';
 import { signInLinks } from '../../src/features/accounts/tables.js';
 import { createSmtpMailer } from '../../src/gateways/mailer.js';
@@ -17,7 +17,7 @@ it('delivers a redeemable link as HTML and text through a real SMTP server', asy
   await server.runJobs();
 
   expect(outbox.emails).toMatchObject([{ to: 'ada@example.com', subject: 'Paperwick’e giriş yapın' }]);
-  const [linkUrl] = outbox.emails.map(extractLinkUrl);
+  const [linkUrl] = outbox.emails.map(findLinkUrl);
   expect(linkUrl?.origin).toBe('https://paperwick.example');
   expect(outbox.emails[0]?.html).toContain(`href="${linkUrl?.href}"`);
   const code = linkUrl?.searchParams.get('code') ?? '';

@@ -75,6 +75,40 @@ describe('a sign-in link', () => {
   });
 });
 
+describe('a reset link', () => {
+  it.each(['reset_password', 'sign_in'])('and a new password void an unused %s link', async (purpose) => {
+    await createConfirmedUser();
+    const unusedCode = await client.obtainLinkCode({ purpose });
+    const redemption = await client.redeem({
+      code: await client.obtainLinkCode({ purpose: 'reset_password' }),
+    });
+    await client
+      .setPassword(redemption.body.tokens.accessToken, { newPassword: 'battery staple' })
+      .expect(200);
+    expect((await client.redeem({ code: unusedCode })).status).toBe(410);
+  });
+
+  it('names its purpose, so that the app can renew it', async () => {
+    await createConfirmedUser();
+    const code = await client.obtainLinkCode({ purpose: 'reset_password' });
+    expect(server.mailer.emails[0]?.text).toContain(`/sign-in?code=${code}&purpose=reset_password`);
+  });
+
+  it('passes its purpose from the page to the app', async () => {
+    const response = await server.guest
+      .get('/sign-in?code=abc&purpose=reset_password')
+      .set('User-Agent', 'Android');
+    expect(response.get('Refresh')).toBe('0; url=paperwick://sign-in?code=abc&purpose=reset_password');
+  });
+
+  it('is replaced by an email that says so when the address has no account', async () => {
+    await client.requestLink({ purpose: 'reset_password' }).expect(204);
+    await server.runJobs();
+    expect(server.mailer.emails).toMatchObject([{ subject: 'No Paperwick account uses this email' }]);
+    expect(JSON.stringify(server.mailer.emails)).not.toContain('code=');
+  });
+});
+
 describe("sign-up's confirmation link", () => {
   it('confirms the email and keeps the password when its own session redeems it', async () => {
     const { accessToken } = await client.createSession();

@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { sessionTokensSchema } from '../../src/features/accounts/schemas.js';
 import { REFRESH_RETRY_GRACE_PERIOD_MS } from '../../src/features/accounts/sessionService.js';
 import { DEFAULT_RATE_LIMITS, type RateLimitName } from '../../src/http/rateLimits.js';
@@ -18,7 +18,9 @@ async function startLimitedClient(name: RateLimitName) {
 it.each([
   ['signUpPerAddress', 'signUp', 'other@example.com'],
   ['signInPerAddress', 'signIn', 'other@example.com'],
-  ['passwordPerAccount', 'signIn', 'ADA@example.com'],
+  ['signInPerEmailAndAddress', 'signIn', 'ADA@example.com'],
+  ['signInPerEmail', 'signIn', 'ADA@example.com'],
+  ['linkPerEmailAndAddress', 'requestLink', 'ADA@example.com'],
   ['linkPerAddress', 'requestLink', 'other@example.com'],
   ['linkPerEmail', 'requestLink', 'ADA@example.com'],
 ] as const)('counts %s across instances', async (name, action, secondEmail) => {
@@ -50,3 +52,41 @@ it('refuses a refresh past the limit of its session, and leaves the token unspen
   server.clock.advance(REFRESH_RETRY_GRACE_PERIOD_MS + 1);
   expect((await createAccountClient(server).refresh(refreshToken)).status).toBe(200);
 });
+
+describe('with the default limits', () => {
+  const STRANGER_HEADERS = { 'X-Forwarded-For': '192.0.2.1' };
+  const OWNER_HEADERS = { 'X-Forwarded-For': '198.51.100.1' };
+
+  async function startProxiedClient() {
+    const config = { ...server.dependencies.config, TRUST_PROXY: 1 };
+    const instance = await startTestInstance(config.DATABASE_URL, { config });
+    onTestFinished(() => instance.stop());
+    const client = createAccountClient(instance);
+    await client.signUp();
+    return client;
+  }
+
+  it("a stranger's wrong passwords block only the stranger's network", async () => {
+    const client = await startProxiedClient();
+    for (let index = 0; index < 10; index++) await client.signIn({ password: 'wrong' }).set(STRANGER_HEADERS);
+    expect((await client.signIn().set(STRANGER_HEADERS)).status).toBe(429);
+    expect((await client.signIn().set(OWNER_HEADERS)).status).toBe(200);
+  });
+
+  it("a stranger's link requests block only the stranger's network", async () => {
+    const client = await startProxiedClient();
+    for (let index = 0; index < 5; index++) await client.requestLink().set(STRANGER_HEADERS);
+    expect((await client.requestLink().set(STRANGER_HEADERS)).status).toBe(429);
+    expect((await client.requestLink().set(OWNER_HEADERS)).status).toBe(204);
+  });
+});
+
+it.each(['signInPerAddress', 'signInPerEmailAndAddress', 'signInPerEmail'] as const)(
+  'does not count a successful sign-in against %s',
+  async (name) => {
+    const client = await startLimitedClient(name);
+    await client.signUp();
+    await client.signIn();
+    expect((await client.signIn()).status).toBe(200);
+  },
+);

@@ -24,8 +24,9 @@ export function createExampleRequests(ids, now) {
     signOut: { body: { refreshToken } },
     requestLink: { body: { email: credentials.email, purpose: 'sign_in' } },
     redeemLink: { body: { code: refreshToken, ...profile } },
-    getLinkPage: { query: { code: refreshToken } },
+    getLinkPage: { query: { code: refreshToken, purpose: 'reset_password' } },
     updateProfile: { body: profile },
+    requestEmailChange: { body: { email: credentials.email, currentPassword: credentials.password } },
     setPassword: { body: { currentPassword: credentials.password, newPassword: credentials.password } },
 
     listNews: { query: { ...coin, ...page, language: 'en', analysis: 'true', search: 'office' } },
@@ -63,6 +64,14 @@ export function createExampleRequests(ids, now) {
     saveAlert: {
       params: { id: ids.alertId },
       body: { ...coin, direction: 'below', target: '1', active: true },
+    },
+    updateAlert: {
+      params: { id: ids.alertId },
+      body: {
+        active: true,
+        condition: { ...coin, direction: 'below', target: '1' },
+        expectedCondition: { ...coin, direction: 'above', target: '61234.5' },
+      },
     },
     deleteAlert: { params: { id: ids.alertId } },
     listNotifications: { query: page },

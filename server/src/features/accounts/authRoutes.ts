@@ -1,6 +1,7 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { getClientNetwork } from '../../http/getClientNetwork.js';
 import { signIn, signUp } from './credentialService.js';
+import { limitFailures } from './limitFailures.js';
 import { redeemLink, requestLink } from './linkService.js';
 import {
   linkRedemptionSchema,
@@ -36,10 +37,17 @@ export const authRoutes = [
     access: 'public',
     body: signInRequestSchema,
     response: sessionSchema,
-    async handle({ body, request }, dependencies) {
-      await dependencies.rateLimiter.consume('signInPerAddress', getClientNetwork(request.ip));
-      await dependencies.rateLimiter.consume('passwordPerAccount', body.email);
-      return signIn(dependencies, body);
+    handle({ body, request }, dependencies) {
+      const network = getClientNetwork(request.ip);
+      return limitFailures(
+        dependencies.rateLimiter,
+        [
+          ['signInPerAddress', network],
+          ['signInPerEmailAndAddress', `${body.email} ${network}`],
+          ['signInPerEmail', body.email],
+        ],
+        () => signIn(dependencies, body),
+      );
     },
   }),
   defineRoute({
@@ -68,16 +76,14 @@ export const authRoutes = [
     summary: 'Emails a one-time sign-in link, whether or not the email has an account',
     access: 'public',
     body: linkRequestSchema,
-    async handle({ body: { email, purpose = 'sign_in' }, language, request }, dependencies) {
-      await dependencies.rateLimiter.consume('linkPerAddress', getClientNetwork(request.ip));
-      await requestLink(dependencies, { email, language, purpose });
-    },
+    handle: ({ body: { email, purpose = 'sign_in' }, language, request }, dependencies) =>
+      requestLink(dependencies, { email, language, purpose }, getClientNetwork(request.ip)),
   }),
   defineRoute({
     method: 'post',
     path: '/v1/auth/links/redeem',
     operationId: 'redeemLink',
-    summary: "Spends a link's code: confirms the email, and signs in or creates the account",
+    summary: "Consumes a link's code: confirms or changes the email, and signs in or creates the account",
     access: 'optional',
     body: redeemLinkRequestSchema,
     response: linkRedemptionSchema,

@@ -3,11 +3,20 @@ import type { Database } from '../../db/database.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
+import type { Language } from '../../i18n/languages.js';
 import type { AuthenticatedUser } from './authenticateRequest.js';
 import { LINK_LIFETIME_MS } from './linkEmail.js';
+import { deleteEmailChangeLinks, deleteUserLinks } from './linkRepository.js';
 import { queueLink } from './linkService.js';
 import { hashPassword, verifyPassword } from './passwords.js';
-import type { PasswordUpdate, Session, SignInRequest, SignUpRequest, User } from './schemas.js';
+import type {
+  EmailChangeRequest,
+  PasswordUpdate,
+  Session,
+  SignInRequest,
+  SignUpRequest,
+  User,
+} from './schemas.js';
 import { serializeUser } from './serializeUser.js';
 import { endUserSessions, startSession } from './sessionService.js';
 import { sessions } from './tables.js';
@@ -62,12 +71,12 @@ async function getSession(database: Database, { id, sessionId }: AuthenticatedUs
 }
 
 /** Requires the current password, unless there is none or the session has just redeemed an email link. */
-export async function setPassword(
-  dependencies: Dependencies,
+async function verifyCurrentPassword(
+  { clock, database, rateLimiter }: Dependencies,
   caller: AuthenticatedUser,
-  { currentPassword, newPassword }: PasswordUpdate,
-): Promise<User> {
-  const { clock, database } = dependencies;
+  currentPassword: string | undefined,
+): Promise<void> {
+  await rateLimiter.consume('passwordPerAccount', caller.id);
   const { passwordHash: currentHash } = await getUser(database, caller.id);
   const { linkRedeemedAt } = await getSession(database, caller);
   const hasRecentLink = linkRedeemedAt && clock.now().getTime() - linkRedeemedAt.getTime() < LINK_LIFETIME_MS;
@@ -76,13 +85,39 @@ export async function setPassword(
     if (!(await verifyPassword(currentHash, currentPassword)))
       throw new ApiError(403, 'current_password_incorrect');
   }
+}
 
+export async function setPassword(
+  dependencies: Dependencies,
+  caller: AuthenticatedUser,
+  { currentPassword, newPassword }: PasswordUpdate,
+): Promise<User> {
+  await verifyCurrentPassword(dependencies, caller, currentPassword);
   const passwordHash = await hashPassword(newPassword);
   return runInUserTransaction(dependencies, caller.id, async (transaction) => {
     const user = await updateUser(transaction, caller.id, { passwordHash });
     // Read again under the user's row lock: a session revoked during hashing rolls the update back.
     await getSession(transaction, caller);
     await endUserSessions(transaction, caller.id, caller.sessionId);
+    await deleteUserLinks(transaction, user);
     return serializeUser(user);
+  });
+}
+
+/** Emails a link to the new address. The account keeps its email until that link is redeemed. */
+export async function requestEmailChange(
+  dependencies: Dependencies,
+  caller: AuthenticatedUser,
+  { email, currentPassword }: EmailChangeRequest,
+  language: Language,
+): Promise<void> {
+  await verifyCurrentPassword(dependencies, caller, currentPassword);
+  await runInUserTransaction(dependencies, caller.id, async (transaction) => {
+    await getSession(transaction, caller);
+    const owner = await findUserByEmail(transaction, email);
+    if (owner) throw new ApiError(409, owner.id === caller.id ? 'email_unchanged' : 'email_unavailable');
+    await deleteEmailChangeLinks(transaction, caller.id);
+    const fields = { email, language, purpose: 'change_email', userId: caller.id } as const;
+    await queueLink(transaction, fields, dependencies.clock.now());
   });
 }

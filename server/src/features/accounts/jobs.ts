@@ -1,10 +1,11 @@
 import { and, eq, isNull, lte, notExists } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineQueuedJob, type Job } from '../../jobs/defineJob.js';
-import { LINK_LIFETIME_MS, renderLinkEmail } from './linkEmail.js';
+import { LINK_LIFETIME_MS, renderLinkEmail, renderNoAccountEmail } from './linkEmail.js';
 import { generateSecretToken, hashSecretToken } from './secretTokens.js';
 import { REFRESH_TOKEN_LIFETIME_MS } from './sessionService.js';
-import { refreshTokens, sessions, signInLinks } from './tables.js';
+import { deletedAccountTokens, refreshTokens, sessions, signInLinks } from './tables.js';
+import { findUserByEmail } from './userRepository.js';
 
 /** The code is generated here rather than in the request, so that the job queue never stores it. */
 export const sendLinkEmailJob = defineQueuedJob({
@@ -20,10 +21,12 @@ export const sendLinkEmailJob = defineQueuedJob({
       .where(and(eq(signInLinks.id, linkId), isNull(signInLinks.sentAt)))
       .returning();
     if (!link) return;
-    await mailer.send({
-      to: link.email,
-      ...renderLinkEmail({ ...link, code, publicUrl: config.PUBLIC_URL }),
-    });
+    const isResetWithoutAccount =
+      link.purpose === 'reset_password' && !(await findUserByEmail(database, link.email));
+    const content = isResetWithoutAccount
+      ? renderNoAccountEmail(link.language)
+      : renderLinkEmail({ ...link, code, publicUrl: config.PUBLIC_URL });
+    await mailer.send({ to: link.email, ...content });
     await database.update(signInLinks).set({ sentAt: clock.now() }).where(eq(signInLinks.id, linkId));
   },
 });
@@ -35,6 +38,7 @@ export const deleteExpiredCredentialsJob: Job = {
     const tokenCutoff = new Date(clock.now().getTime() - REFRESH_TOKEN_LIFETIME_MS);
     await database.delete(signInLinks).where(lte(signInLinks.expiresAt, clock.now()));
     await database.delete(refreshTokens).where(lte(refreshTokens.createdAt, tokenCutoff));
+    await database.delete(deletedAccountTokens).where(lte(deletedAccountTokens.createdAt, tokenCutoff));
     const sessionTokens = database
       .select()
       .from(refreshTokens)

@@ -17,7 +17,9 @@ interface LinkEmailOptions {
 
 export function renderLinkEmail({ language, purpose, code, publicUrl }: LinkEmailOptions): Omit<Email, 'to'> {
   const translate = getTranslator(language);
-  const url = `${publicUrl.replace(/\/$/, '')}${LINK_PAGE_PATH}?code=${code}`;
+  // With `purpose` the app can renew an expired link, whose row has been deleted.
+  const query = new URLSearchParams(purpose === 'sign_in' ? { code } : { code, purpose });
+  const url = `${publicUrl.replace(/\/$/, '')}${LINK_PAGE_PATH}?${query.toString()}`;
   const subject = translate(`linkEmail.${purpose}.subject`);
   const body = translate(`linkEmail.${purpose}.body`);
   const footnote = translate('linkEmail.footnote', { minutes: LINK_LIFETIME_MINUTES });
@@ -26,5 +28,18 @@ export function renderLinkEmail({ language, purpose, code, publicUrl }: LinkEmai
     subject,
     text: [subject, body, url, footnote].join('\n\n'),
     html: renderBrandedHtml({ language, title: subject, body, action, footnote }),
+  };
+}
+
+/** Answers a password reset for an email that has no account. It holds no link. */
+export function renderNoAccountEmail(language: Language): Omit<Email, 'to'> {
+  const translate = getTranslator(language);
+  const subject = translate('noAccountEmail.subject');
+  const body = translate('noAccountEmail.body');
+  const footnote = translate('noAccountEmail.footnote');
+  return {
+    subject,
+    text: [subject, body, footnote].join('\n\n'),
+    html: renderBrandedHtml({ language, title: subject, body, footnote }),
   };
 }

@@ -3,24 +3,25 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { getTranslator } from '../../i18n/translator.js';
 import { renderBrandedHtml } from './brandedHtml.js';
 import { linkCodeSchema } from './schemas.js';
+import { LINK_PURPOSES } from './tables.js';
 
 export const LINK_PAGE_PATH = '/sign-in';
 
 const PHONE_USER_AGENT_PATTERN = /Android|iPhone|iPad/;
 
-/** Reads no table: mail scanners open links, and that must neither spend nor probe a code. */
+/** Reads no table: mail scanners open links, and that must neither consume nor validate a code. */
 export const linkPageRoute = defineRoute({
   method: 'get',
   path: LINK_PAGE_PATH,
   operationId: 'getLinkPage',
   summary: "The emailed link's page, which passes the code to the app",
   access: 'public',
-  query: linkCodeSchema,
+  query: linkCodeSchema.extend({ purpose: z.enum(LINK_PURPOSES).optional() }),
   response: z.string(),
   responseContentType: 'text/html',
   handle({ query, language, request }) {
     const translate = getTranslator(language);
-    const deepLink = `paperwick://sign-in?code=${encodeURIComponent(query.code)}`;
+    const deepLink = `paperwick://sign-in?code=${encodeURIComponent(query.code)}${query.purpose ? `&purpose=${query.purpose}` : ''}`;
     const device = PHONE_USER_AGENT_PATTERN.test(request.get('User-Agent') ?? '') ? 'phone' : 'computer';
     const html = renderBrandedHtml({
       language,

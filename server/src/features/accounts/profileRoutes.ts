@@ -1,10 +1,16 @@
 import { defineRoute } from '../../http/defineRoute.js';
+import { getClientNetwork } from '../../http/getClientNetwork.js';
 import { refreshProgress } from '../progress/progressService.js';
-import { setPassword } from './credentialService.js';
+import { requestEmailChange, setPassword } from './credentialService.js';
 import { deleteAccount } from './deleteAccount.js';
 import { updateDeviceLocale } from './deviceLocales.js';
-import { requestLink } from './linkService.js';
-import { passwordUpdateSchema, profileUpdateSchema, userSchema } from './schemas.js';
+import { consumeLinkLimits, requestLink } from './linkService.js';
+import {
+  emailChangeRequestSchema,
+  passwordUpdateSchema,
+  profileUpdateSchema,
+  userSchema,
+} from './schemas.js';
 import { serializeUser } from './serializeUser.js';
 import { getUser, updateUser } from './userRepository.js';
 import { runInUserTransaction } from './userTransaction.js';
@@ -48,12 +54,11 @@ export const profileRoutes = [
     method: 'put',
     path: '/v1/me/password',
     operationId: 'setPassword',
-    summary: 'Sets or changes the password, and ends all other sessions',
+    summary: 'Sets or changes the password, ends all other sessions and voids every unused link',
     access: 'user',
     body: passwordUpdateSchema,
     response: userSchema,
-    async handle({ body, user }, dependencies) {
-      await dependencies.rateLimiter.consume('passwordPerAccount', user.id);
+    handle({ body, user }, dependencies) {
       return setPassword(dependencies, user, body);
     },
   }),
@@ -63,9 +68,26 @@ export const profileRoutes = [
     operationId: 'resendConfirmationLink',
     summary: 'Emails a new confirmation link, unless the email is already confirmed',
     access: 'user',
-    async handle({ user, language }, dependencies) {
+    async handle({ user, language, request }, dependencies) {
       const { email, emailConfirmedAt } = await getUser(dependencies.database, user.id);
-      if (!emailConfirmedAt) await requestLink(dependencies, { email, language, purpose: 'confirm_email' });
+      if (!emailConfirmedAt)
+        await requestLink(
+          dependencies,
+          { email, language, purpose: 'confirm_email' },
+          getClientNetwork(request.ip),
+        );
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/me/email-change',
+    operationId: 'requestEmailChange',
+    summary: 'Emails a link to a new address, which replaces the email once the signed-in user redeems it',
+    access: 'user',
+    body: emailChangeRequestSchema,
+    async handle({ body, user, language, request }, dependencies) {
+      await consumeLinkLimits(dependencies, body.email, getClientNetwork(request.ip));
+      await requestEmailChange(dependencies, user, body, language);
     },
   }),
 ];

@@ -112,6 +112,11 @@ export const passwordUpdateSchema = z
   .object({ currentPassword: currentPasswordSchema.optional(), newPassword: newPasswordSchema })
   .meta({ id: 'PasswordUpdate' });
 
+export const emailChangeRequestSchema = z
+  .object({ email: emailSchema, currentPassword: currentPasswordSchema.optional() })
+  .meta({ id: 'EmailChangeRequest' });
+
+export type EmailChangeRequest = z.infer<typeof emailChangeRequestSchema>;
 export type User = z.infer<typeof userSchema>;
 export type SessionTokens = z.infer<typeof sessionTokensSchema>;
 export type Session = z.infer<typeof sessionSchema>;

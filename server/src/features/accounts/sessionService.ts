@@ -8,7 +8,7 @@ import { ApiError } from '../../http/ApiError.js';
 import type { DeviceLocale } from './deviceLocales.js';
 import type { SessionTokens } from './schemas.js';
 import { deriveNextRefreshToken, generateSecretToken, hashSecretToken } from './secretTokens.js';
-import { refreshTokens, sessions } from './tables.js';
+import { deletedAccountTokens, refreshTokens, sessions, users } from './tables.js';
 
 export const MAX_SESSION_COUNT = 50;
 export const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
@@ -26,6 +26,22 @@ const matchSessionOfToken = (database: Database, refreshToken: string) =>
 async function findRefreshToken(database: Database, refreshToken: string) {
   const tokenHash = hashSecretToken(refreshToken);
   return (await database.select().from(refreshTokens).where(eq(refreshTokens.tokenHash, tokenHash)))[0];
+}
+
+async function isTokenOfDeletedAccount(database: Database, refreshToken: string): Promise<boolean> {
+  const tokenHash = hashSecretToken(refreshToken);
+  return (await database.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash))) > 0;
+}
+
+/** Keeps the session and its user from being deleted until `transaction` ends. Rejects with a 401 if either is gone. */
+export async function lockSession(transaction: Database, sessionId: string): Promise<void> {
+  const [session] = await transaction
+    .select({ id: sessions.id })
+    .from(users)
+    .innerJoin(sessions, eq(sessions.userId, users.id))
+    .where(eq(sessions.id, sessionId))
+    .for('key share');
+  if (!session) throw new ApiError(401, 'unauthorized');
 }
 
 /** Ends the least recently refreshed sessions until MAX_SESSION_COUNT - 1 remain. */
@@ -110,7 +126,10 @@ export async function rotateSessionTokens(
     rotateRefreshToken(dependencies, transaction, refreshToken, nextToken),
   );
   // Thrown after the commit, so that a session ended for reuse stays ended.
-  if (!sessionId) throw new ApiError(401, 'session_expired');
+  if (!sessionId) {
+    const isDeleted = await isTokenOfDeletedAccount(dependencies.database, refreshToken);
+    throw new ApiError(401, isDeleted ? 'account_deleted' : 'session_expired');
+  }
   return { accessToken: await accessTokens.sign(sessionId), refreshToken: nextToken };
 }
 

@@ -15,7 +15,7 @@ export const LEAGUES = [
   'challenger',
 ] as const;
 
-export const LINK_PURPOSES = ['sign_in', 'confirm_email', 'reset_password'] as const;
+export const LINK_PURPOSES = ['sign_in', 'confirm_email', 'reset_password', 'change_email'] as const;
 
 export const EMAIL_UNIQUE_INDEX = 'users_email_unique';
 export const DISPLAY_NAME_UNIQUE_INDEX = 'users_display_name_unique';

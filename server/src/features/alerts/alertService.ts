@@ -6,7 +6,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { getCoin } from '../markets/coinRepository.js';
 import { recordActivity } from '../progress/recordActivity.js';
-import type { PriceAlert, PriceAlertInput } from './schemas.js';
+import type { AlertCondition, PriceAlert, PriceAlertInput, PriceAlertUpdate } from './schemas.js';
 import { priceAlerts, type PriceAlertRow } from './tables.js';
 
 export const MAX_ACTIVE_ALERT_COUNT = 20;
@@ -32,21 +32,30 @@ export async function listAlerts(database: Database, userId: string): Promise<Pr
   return rows.map(serializeAlert);
 }
 
-function checkLimits(otherAlerts: PriceAlert[], input: PriceAlertInput): void {
-  if (input.active && otherAlerts.filter(({ active }) => active).length >= MAX_ACTIVE_ALERT_COUNT) {
+function checkLimits(otherAlerts: PriceAlert[], isActive: boolean): void {
+  if (isActive && otherAlerts.filter(({ active }) => active).length >= MAX_ACTIVE_ALERT_COUNT) {
     throw new ApiError(409, 'active_alert_limit_reached', { limit: MAX_ACTIVE_ALERT_COUNT });
   }
   if (otherAlerts.length >= MAX_ALERT_COUNT)
     throw new ApiError(409, 'alert_limit_reached', { limit: MAX_ALERT_COUNT });
 }
 
-function hasSameCondition(alert: PriceAlert, input: PriceAlertInput): boolean {
+function hasSameCondition(first: AlertCondition, second: AlertCondition): boolean {
   return (
-    alert.coinId === input.coinId &&
-    alert.direction === input.direction &&
-    new Big(alert.target).eq(input.target)
+    first.coinId === second.coinId &&
+    first.direction === second.direction &&
+    new Big(first.target).eq(second.target)
   );
 }
+
+/** Returns the alert of `key`, if there is one, and the user's other alerts. */
+async function partitionAlerts(transaction: Database, key: AlertKey) {
+  const alerts = await listAlerts(transaction, key.userId);
+  const storedAlert = alerts.find(({ id }) => id === key.id.toLowerCase());
+  return { storedAlert, otherAlerts: alerts.filter((alert) => alert !== storedAlert) };
+}
+
+const UNFIRED_FIELDS = { firedAt: null, firedPriceUsd: null };
 
 export function saveAlert(
   dependencies: UserTransactionDependencies,
@@ -57,15 +66,11 @@ export function saveAlert(
   return runInUserTransaction(dependencies, key.userId, async (transaction) => {
     // Refuses an unknown coin.
     await getCoin(transaction, input.coinId);
-    const alerts = await listAlerts(transaction, key.userId);
-    const storedAlert = alerts.find(({ id }) => id === key.id.toLowerCase());
-    checkLimits(
-      alerts.filter((alert) => alert !== storedAlert),
-      input,
-    );
+    const { storedAlert, otherAlerts } = await partitionAlerts(transaction, key);
+    checkLimits(otherAlerts, input.active);
 
     const keepsFiredAt = storedAlert && !input.active && hasSameCondition(storedAlert, input);
-    const fields = keepsFiredAt ? input : { ...input, firedAt: null, firedPriceUsd: null };
+    const fields = keepsFiredAt ? input : { ...input, ...UNFIRED_FIELDS };
     const rows = await transaction
       .insert(priceAlerts)
       .values({ ...key, ...fields, createdAt: now })
@@ -76,6 +81,33 @@ export function saveAlert(
   });
 }
 
-export async function deleteAlert(database: Database, key: AlertKey): Promise<void> {
-  await database.delete(priceAlerts).where(matchAlert(key));
+/** Writes only the given fields, and never creates an alert. */
+export function updateAlert(
+  dependencies: UserTransactionDependencies,
+  key: AlertKey,
+  { active, condition, expectedCondition }: PriceAlertUpdate,
+): Promise<PriceAlert> {
+  return runInUserTransaction(dependencies, key.userId, async (transaction) => {
+    const { storedAlert, otherAlerts } = await partitionAlerts(transaction, key);
+    if (!storedAlert) throw new ApiError(404, 'alert_not_found');
+    const newCondition = condition && !hasSameCondition(storedAlert, condition) ? condition : undefined;
+    if (!newCondition && active === undefined) return storedAlert;
+    if (newCondition && expectedCondition && !hasSameCondition(storedAlert, expectedCondition))
+      throw new ApiError(409, 'alert_changed');
+    if (newCondition) await getCoin(transaction, newCondition.coinId);
+    checkLimits(otherAlerts, active ?? storedAlert.active);
+
+    const rows = await transaction
+      .update(priceAlerts)
+      .set({ active, ...newCondition, ...((active || newCondition) && UNFIRED_FIELDS) })
+      .where(matchAlert(key))
+      .returning();
+    return serializeAlert(getSingleRow(rows));
+  });
+}
+
+export function deleteAlert(dependencies: UserTransactionDependencies, key: AlertKey): Promise<void> {
+  return runInUserTransaction(dependencies, key.userId, async (transaction) => {
+    await transaction.delete(priceAlerts).where(matchAlert(key));
+  });
 }

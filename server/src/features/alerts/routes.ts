@@ -1,7 +1,7 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { deleteAlert, listAlerts, MAX_ACTIVE_ALERT_COUNT, saveAlert } from './alertService.js';
-import { alertInputSchema, alertListSchema, alertSchema } from './schemas.js';
+import { deleteAlert, listAlerts, MAX_ACTIVE_ALERT_COUNT, saveAlert, updateAlert } from './alertService.js';
+import { alertInputSchema, alertListSchema, alertSchema, alertUpdateSchema } from './schemas.js';
 
 export const alertRoutes = [
   defineRoute({
@@ -20,7 +20,7 @@ export const alertRoutes = [
     method: 'put',
     path: '/v1/alerts/{id}',
     operationId: 'saveAlert',
-    summary: 'Creates, edits or switches a price alert',
+    summary: 'Creates or replaces a price alert',
     access: 'user',
     params: idParamsSchema,
     body: alertInputSchema,
@@ -29,12 +29,24 @@ export const alertRoutes = [
       saveAlert(dependencies, { userId: user.id, id: params.id }, body, dependencies.clock.now()),
   }),
   defineRoute({
+    method: 'patch',
+    path: '/v1/alerts/{id}',
+    operationId: 'updateAlert',
+    summary: 'Switches an existing price alert or changes its condition',
+    access: 'user',
+    params: idParamsSchema,
+    body: alertUpdateSchema,
+    response: alertSchema,
+    handle: ({ params, body, user }, dependencies) =>
+      updateAlert(dependencies, { userId: user.id, id: params.id }, body),
+  }),
+  defineRoute({
     method: 'delete',
     path: '/v1/alerts/{id}',
     operationId: 'deleteAlert',
     summary: 'Deletes a price alert',
     access: 'user',
     params: idParamsSchema,
-    handle: ({ params, user }, { database }) => deleteAlert(database, { userId: user.id, id: params.id }),
+    handle: ({ params, user }, dependencies) => deleteAlert(dependencies, { userId: user.id, id: params.id }),
   }),
 ];

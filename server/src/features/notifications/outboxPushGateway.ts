@@ -4,6 +4,7 @@ import type pg from 'pg';
 import { publishEvents } from '../../db/eventBus.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import type { PushGateway, PushOptions } from '../../gateways/pushGateway.js';
+import { lockSession } from '../accounts/sessionService.js';
 import { deviceTokens } from './tables.js';
 
 export const getPushTopic = (userId: string) => `push:${userId}`;
@@ -44,7 +45,8 @@ export function createOutboxPushGateway(pool: pg.Pool): PushGateway {
     registerDevice: (token, owner) =>
       runInTransaction(pool, async (transaction) => {
         await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${`device:${token}`}))`);
-        // A sign-out without a connection leaves the previous session's registration behind.
+        await lockSession(transaction, owner.sessionId);
+        // An offline sign-out does not delete the previous session's registration.
         await transaction
           .delete(deviceTokens)
           .where(and(eq(deviceTokens.token, token), ne(deviceTokens.sessionId, owner.sessionId)));
