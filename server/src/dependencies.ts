@@ -6,11 +6,8 @@ import { createDatabase, type Database, type DatabasePool } from './db/database.
 import { connectEventBus, type EventBus } from './db/eventBus.js';
 import { createAccessTokens, type AccessTokens } from './features/accounts/accessTokens.js';
 import type { TradeAnalyzer } from './features/feedback/tradeAnalyzer.js';
-import {
-  calculateHistoryRateLimit,
-  createHistoryBackfill,
-  type HistoryBackfill,
-} from './features/markets/historyBackfill.js';
+import { createHistoryBackfill, type HistoryBackfill } from './features/markets/historyBackfill.js';
+import { createFeedBudget, type FeedBudget } from './features/markets/feedBudget.js';
 import { createMarketCache, type MarketCache } from './features/markets/marketCache.js';
 import type { MarketConsumers } from './features/markets/marketConsumers.js';
 import { blockSnapshots } from './features/markets/snapshotRepository.js';
@@ -38,8 +35,6 @@ export interface InjectedDependencies {
   pushGateway: PushGateway;
   tradeAnalyzer: TradeAnalyzer;
   rateLimits?: Partial<RateLimits>;
-  /** How long a request waits for price history that is not stored yet. */
-  historyWaitMs?: number;
 }
 
 export interface Dependencies extends InjectedDependencies {
@@ -53,6 +48,7 @@ export interface Dependencies extends InjectedDependencies {
   notificationKinds: NotificationKind[];
   /** No snapshot runs until `transaction` ends. */
   blockSnapshots: (transaction: Database) => Promise<void>;
+  feedBudget: FeedBudget;
   marketCache: MarketCache;
   marketConsumers: MarketConsumers;
   sentimentCache: SentimentCache;
@@ -62,14 +58,20 @@ export interface Dependencies extends InjectedDependencies {
 export async function createDependencies(injected: InjectedDependencies): Promise<Dependencies> {
   const { config, clock, logger, pool } = injected;
   const database = createDatabase(pool);
+  const feedBudget = createFeedBudget(injected);
   // A timeout per query would also end slow queries on a healthy database; a missed heartbeat tells the two apart.
   const eventBus = await connectEventBus(config.DATABASE_URL, logger, () => pool.destroyConnections());
   const rateLimits = {
     ...DEFAULT_RATE_LIMITS,
-    priceHistory: calculateHistoryRateLimit(config),
     ...injected.rateLimits,
   };
-  const core = { ...injected, database, eventBus, rateLimiter: createRateLimiter(rateLimits, pool) };
+  const core = {
+    ...injected,
+    database,
+    feedBudget,
+    eventBus,
+    rateLimiter: createRateLimiter(rateLimits, pool),
+  };
   return {
     ...core,
     userMutex: new AsyncLock({ maxPending: Infinity }),

@@ -102,6 +102,8 @@ const USD_STABLECOIN_IDS = [
 ];
 const EUR_STABLECOIN_IDS = ['stasis-eurs', 'monerium-eur', 'tether-eurt', 'celo-euro'];
 
+export const STABLECOIN_IDS = [...USD_STABLECOIN_IDS, ...EUR_STABLECOIN_IDS];
+
 export const PEGS_USD = new Map([
   ...USD_STABLECOIN_IDS.map((id) => [id, 1] as const),
   ...EUR_STABLECOIN_IDS.map((id) => [id, 1.08] as const),

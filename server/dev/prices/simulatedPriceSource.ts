@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '../../src/durations.js';
 import { SAMPLE_INTERVAL_MS } from '../../src/features/markets/historyRules.js';
 import type { PriceSample, PriceSource } from '../../src/gateways/priceSource.js';
 import { ODDITY_INDEXES, simulatedCoins, simulatedCoinsById, type SimulatedCoin } from './catalog.js';
+import { simulatedCategories } from './simulatedCategories.js';
 import { roundPriceUsd } from './simulatedPrices.js';
 import { createFeedRow, createSamples, getRowTimeMs } from './simulatedRows.js';
 
@@ -48,6 +49,8 @@ export function createSimulatedPriceSource(clock: Clock, publicUrl: string): Sim
     pinnedPrices,
     fetchTopCoins: () => createResult(simulatedCoins),
     fetchCoins: (coinIds) => createResult(simulatedCoins.filter(({ id }) => coinIds.includes(id))),
+    fetchCategoryIds: () => Promise.resolve([...simulatedCategories.keys()]),
+    fetchCategoryCoinIds: (categoryId) => Promise.resolve(simulatedCategories.get(categoryId) ?? []),
     fetchHistory(coinId, dayCount) {
       const coin = simulatedCoinsById.get(coinId);
       return Promise.resolve(

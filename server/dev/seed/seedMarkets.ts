@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../src/dependencies.js';
 import { DAY_MS, HOUR_MS } from '../../src/durations.js';
+import { refreshCategories } from '../../src/features/markets/categories/refreshCategories.js';
 import { insertPricePoints } from '../../src/features/markets/historyRepository.js';
 import { floorTimeMs } from '../../src/features/markets/historyRules.js';
 import { pollPrices } from '../../src/features/markets/pollPrices.js';
@@ -42,6 +43,7 @@ function createReadings(timeMs: number) {
 export async function seedMarkets(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
   const now = clock.now();
+  await refreshCategories(dependencies);
   await pollPrices(dependencies);
 
   const points = simulatedCoins.flatMap((coin) =>

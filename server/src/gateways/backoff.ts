@@ -28,3 +28,5 @@ export function createBackoff(clock: Clock) {
     },
   };
 }
+
+export type Backoff = ReturnType<typeof createBackoff>;

@@ -4,6 +4,8 @@ import type { FeedCoin, PriceSample } from './priceSource.js';
 
 const MAX_LABEL_LENGTH = 100;
 const MAX_MAGNITUDE = 1e30;
+// A feed's full precision has up to 17 digits, whose last ones are floating-point noise and lengthen every refresh.
+const PRICE_DIGIT_COUNT = 10;
 // Control, zero-width and direction characters, and unpaired surrogates. U+200D stays, since it joins emoji.
 const INVISIBLE_CHARACTER_PATTERN = /(?!\u200d)[\p{Cc}\p{Cf}\p{Cs}]/gu;
 
@@ -64,6 +66,7 @@ const compiledMarketRowSchema = z.compile(marketRowSchema);
 
 export const marketPageSchema = z.array(z.unknown());
 const marketChartSchema = z.object({ prices: z.array(z.unknown()) });
+const categoryListSchema = z.array(z.object({ category_id: z.string() }).nullable().catch(null));
 const sampleSchema = z.tuple([z.number().positive(), priceSchema]);
 
 function toFeedCoin(row: z.output<typeof marketRowSchema>): FeedCoin {
@@ -72,7 +75,7 @@ function toFeedCoin(row: z.output<typeof marketRowSchema>): FeedCoin {
     symbol: (row.symbol || row.id).toUpperCase(),
     name: row.name || row.id,
     logoUrl: row.image,
-    priceUsd: toDecimal(row.current_price),
+    priceUsd: toDecimal(Number(row.current_price.toPrecision(PRICE_DIGIT_COUNT))),
     marketCapUsd: row.market_cap,
     volume24hUsd: row.total_volume,
     change24hPct: row.price_change_percentage_24h ?? row.price_change_percentage_24h_in_currency ?? null,
@@ -114,3 +117,7 @@ export function parseMarketChart(body: unknown): PriceSample[] {
     })
     .sort((first, second) => first.timeMs - second.timeMs);
 }
+
+/** Drops each invalid entry. Throws when `body` is not an array. */
+export const parseCategoryIds = (body: unknown): string[] =>
+  categoryListSchema.parse(body).flatMap((category) => category?.category_id ?? []);

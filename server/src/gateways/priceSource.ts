@@ -43,13 +43,23 @@ export interface PriceSample {
 }
 
 export const LISTED_COIN_COUNT = 1000;
+export const COINS_PER_PAGE = 250;
+export const TOP_COINS_REQUEST_COUNT = LISTED_COIN_COUNT / COINS_PER_PAGE;
+// Keeps the URL under the 8 KB that proxies accept.
+export const MAX_IDS_PER_REQUEST = 100;
 
+/** Before any call other than `fetchTopCoins`, the caller reserves its requests from the `FeedBudget`. */
 export interface PriceSource {
   /** The attribution that the app shows. */
   readonly name: string | null;
   /** The `LISTED_COIN_COUNT` coins with the largest market cap. */
   fetchTopCoins(): Promise<FeedResult>;
+  /** One request per MAX_IDS_PER_REQUEST ids. */
   fetchCoins(coinIds: string[]): Promise<FeedResult>;
+  /** Empty when the feed has no categories. Rejects on a failure. */
+  fetchCategoryIds(): Promise<string[]>;
+  /** The largest COINS_PER_PAGE coins of one of `fetchCategoryIds`. Rejects on a failure. */
+  fetchCategoryCoinIds(categoryId: string): Promise<string[]>;
   /** 5-minute samples for 1 day, hourly up to 90 and daily beyond; none for an unknown coin. Rejects on a failure. */
   fetchHistory(coinId: string, dayCount: number): Promise<PriceSample[]>;
 }

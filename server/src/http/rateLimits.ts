@@ -21,8 +21,6 @@ export const DEFAULT_RATE_LIMITS = {
   linkPerAddress: { requestCount: 30, windowSeconds: 3600, isShared: true },
   linkPerEmailAndAddress: { requestCount: 5, windowSeconds: 900, isShared: true },
   linkPerEmail: { requestCount: 50, windowSeconds: 900, isShared: true },
-  /** The server's own history requests to the price feed; PRICE_FEED_REQUESTS_PER_MINUTE can raise it. */
-  priceHistory: { requestCount: 10, windowSeconds: 60, isShared: true },
   /** Import previews, imports and exports, per user. */
   portfolioFile: { requestCount: 60, windowSeconds: 300, isShared: false },
 } satisfies Record<string, RateLimit>;

@@ -20,6 +20,8 @@ export function createFixturePriceSource(clock: Clock) {
     isComplete: true,
     /** Samples by coin id, for any number of days; an Error is thrown. */
     histories: {} as Record<string, PriceSample[] | Error>,
+    /** Coin ids by the feed's category id; an Error is thrown. */
+    categories: {} as Record<string, string[]> | Error,
     historyRequests: [] as { coinId: string; dayCount: number }[],
   };
   const getCoins = () => state.coins ?? loadFixtureCoins(clock.now());
@@ -30,6 +32,15 @@ export function createFixturePriceSource(clock: Clock) {
       Promise.resolve({ coins: getCoins().slice(0, LISTED_COIN_COUNT), isComplete: state.isComplete }),
     fetchCoins: (coinIds) =>
       Promise.resolve({ coins: getCoins().filter(({ id }) => coinIds.includes(id)), isComplete: true }),
+    fetchCategoryIds: () =>
+      state.categories instanceof Error
+        ? Promise.reject(state.categories)
+        : Promise.resolve(Object.keys(state.categories)),
+    // As a real feed may, it returns every coin for a category that it does not know.
+    fetchCategoryCoinIds: (categoryId) =>
+      Promise.resolve(
+        new Map(Object.entries(state.categories)).get(categoryId) ?? getCoins().map(({ id }) => id),
+      ),
     fetchHistory(coinId, dayCount) {
       state.historyRequests.push({ coinId, dayCount });
       const history = state.histories[coinId] ?? [];

@@ -1,8 +1,9 @@
 import type { Dependencies } from '../../dependencies.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
 import { aggregateCandles, getCandleTimeMs, selectWarmupCandles, type Candle } from './candles.js';
+import { findClosingPrices } from './closingPrices.js';
 import { getCoin } from './coinRepository.js';
-import { findClosingPrice, findPricePoints, type PricePoint } from './historyRepository.js';
+import { findPricePoints, type PricePoint } from './historyRepository.js';
 import { downsampleSeries, floorTimeMs, SAMPLE_INTERVAL_MS } from './historyRules.js';
 import { getQuoteTime } from './quoteRules.js';
 import type { ChartRange, CoinChart } from './schemas.js';
@@ -61,11 +62,12 @@ export async function getChart(
   { database, clock, historyBackfill }: Dependencies,
   coinId: string,
   range: ChartRange,
+  feedClient: string,
 ): Promise<CoinChart> {
   const { durationMs, pointIntervalMs, maxPointGapMs, candleIntervalMs, resolutions } = RANGE_SETTINGS[range];
   const [coin, isHistoryStored] = await Promise.all([
     getCoin(database, coinId),
-    historyBackfill.ensureWindows(coinId, resolutions),
+    historyBackfill.ensureWindows(coinId, resolutions, feedClient),
   ]);
 
   const now = clock.now();
@@ -108,10 +110,12 @@ export async function getPriceOnDate(
   { database, clock, historyBackfill }: Dependencies,
   coinId: string,
   date: string,
+  feedClient: string,
 ): Promise<string | null> {
   const coin = await getCoin(database, coinId);
   const daysAgo = (floorTimeMs(clock.now().getTime(), DAY_MS) - Date.parse(date)) / DAY_MS;
   if (daysAgo <= 0) return daysAgo >= -1 ? coin.priceUsd : null;
-  await historyBackfill.ensureWindows(coinId, ['daily']);
-  return findClosingPrice(database, coinId, date);
+  await historyBackfill.ensureWindows(coinId, ['daily'], feedClient);
+  const [closingPrice] = await findClosingPrices(database, [{ coinId, date }]);
+  return closingPrice?.priceUsd ?? null;
 }

@@ -1,17 +1,19 @@
 import { Big } from '../../decimal.js';
 import type { ListedCoin } from './coinRepository.js';
 import { getQuoteTime } from './quoteRules.js';
-import type { Coin, CoinList, QuoteList } from './schemas.js';
+import type { ChangePeriod, Coin, CoinList, QuoteList } from './schemas.js';
 
 /** Rounds a percentage to the two decimals that the app shows. Adding 0 turns -0 into 0. */
 export const roundPercent = (percent: number) => Math.round(percent * 100) / 100 + 0;
+
+const roundOptionalPercent = (percent: number | null) => (percent === null ? null : roundPercent(percent));
 
 /** The app shows 3 significant digits. Truncating to 4 shortens the list and never changes how they round. */
 function truncateTotal(totalUsd: string | null): string | null {
   return totalUsd === null ? null : new Big(totalUsd).prec(4, Big.roundDown).toFixed();
 }
 
-export function toCoin(coin: Omit<ListedCoin, 'change30dPct'>): Coin {
+export function toCoin(coin: ListedCoin): Coin {
   return {
     id: coin.id,
     symbol: coin.symbol,
@@ -21,13 +23,16 @@ export function toCoin(coin: Omit<ListedCoin, 'change30dPct'>): Coin {
     priceUsd: coin.priceUsd,
     marketCapUsd: truncateTotal(coin.marketCapUsd),
     volume24hUsd: truncateTotal(coin.volume24hUsd),
-    change24hPct: coin.change24hPct === null ? null : roundPercent(coin.change24hPct),
+    change1hPct: roundOptionalPercent(coin.change1hPct),
+    change24hPct: roundOptionalPercent(coin.change24hPct),
+    change7dPct: roundOptionalPercent(coin.change7dPct),
+    change30dPct: roundOptionalPercent(coin.change30dPct),
     updatedAt: getQuoteTime(coin).toISOString(),
     sparkline: coin.sparkline,
   };
 }
 
-export function toQuoteList({ quotedAt, coins }: CoinList): QuoteList {
+export function toQuoteList({ quotedAt, coins, redenominations }: CoinList, period: ChangePeriod): QuoteList {
   return {
     quotedAt,
     quotes: coins.map((coin) => [
@@ -40,5 +45,7 @@ export function toQuoteList({ quotedAt, coins }: CoinList): QuoteList {
     staleQuotedAt: Object.fromEntries(
       coins.filter((coin) => coin.updatedAt < quotedAt).map((coin) => [coin.id, coin.updatedAt]),
     ),
+    periodChangesPct: period === '24h' ? undefined : coins.map((coin) => coin[`change${period}Pct`]),
+    redenominations,
   };
 }

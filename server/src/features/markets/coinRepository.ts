@@ -3,6 +3,10 @@ import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/ApiError.js';
 import { coins, sparklines } from './tables.js';
 
+/** A column expression for a query on `coins`. */
+export const selectChangePct = (field: 'change1hPct' | 'change7dPct' | 'change30dPct') =>
+  sql<number | null>`(${coins.statistics} ->> ${field})::float8`;
+
 const listColumns = {
   id: coins.id,
   symbol: coins.symbol,
@@ -12,19 +16,18 @@ const listColumns = {
   priceUsd: coins.priceUsd,
   marketCapUsd: coins.marketCapUsd,
   volume24hUsd: coins.volume24hUsd,
+  change1hPct: selectChangePct('change1hPct'),
   change24hPct: coins.change24hPct,
+  change7dPct: selectChangePct('change7dPct'),
+  change30dPct: selectChangePct('change30dPct'),
   quotedAt: coins.quotedAt,
   feedUpdatedAt: coins.feedUpdatedAt,
   sparkline: sparklines.levels,
 };
 
-/** A column expression for a query on `coins`. */
-export const selectChangePct = (field: 'change1hPct' | 'change7dPct' | 'change30dPct') =>
-  sql<number | null>`(${coins.statistics} ->> ${field})::float8`;
-
 function selectCoins(database: Database, condition: SQL) {
   return database
-    .select({ ...listColumns, change30dPct: selectChangePct('change30dPct') })
+    .select(listColumns)
     .from(coins)
     .leftJoin(sparklines, eq(sparklines.coinId, coins.id))
     .where(condition)

@@ -48,12 +48,16 @@ async function calculateRiskStatistics({ database, clock }: Dependencies, coinId
   };
 }
 
-export async function getCoinDetail(dependencies: Dependencies, coinId: string): Promise<CoinDetail> {
+export async function getCoinDetail(
+  dependencies: Dependencies,
+  coinId: string,
+  feedClient: string,
+): Promise<CoinDetail> {
   const { database, marketCache, historyBackfill, priceSource } = dependencies;
   const coin = await getCoin(database, coinId);
   const storedHistories = await Promise.all([
-    historyBackfill.ensureWindows(coinId, ['daily', ...getChangeResolutions(coin)]),
-    historyBackfill.ensureWindows(BITCOIN_ID, ['daily']),
+    historyBackfill.ensureWindows(coinId, ['daily', ...getChangeResolutions(coin)], feedClient),
+    historyBackfill.ensureWindows(BITCOIN_ID, ['daily'], feedClient),
   ]);
   const { overview } = await getMarketState(marketCache);
   return {

@@ -1,11 +1,8 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import pTimeout from 'p-timeout';
-import type { Config } from '../../config.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HOUR_MS } from '../../durations.js';
-import { PAGE_COUNT } from '../../gateways/httpPriceSource.js';
-import { ApiError } from '../../http/ApiError.js';
-import { DEFAULT_RATE_LIMITS, type RateLimit } from '../../http/rateLimits.js';
+import type { PriceSample } from '../../gateways/priceSource.js';
 import { mergeBackfill } from './historyRepository.js';
 import { normalizeFeedSamples } from './historyRules.js';
 import { isQuoteStale } from './quoteRules.js';
@@ -18,28 +15,28 @@ const HISTORY_WINDOWS = {
   daily: { dayCount: 365, intervalMinutes: 1440 },
 };
 const RETRY_DELAY_MS = 30_000;
-const DEFAULT_WAIT_MS = 4000;
+export const FEED_RESPONSE_TIMEOUT_MS = 4000;
 
 type BackfillDependencies = Pick<
   Dependencies,
-  'database' | 'pool' | 'priceSource' | 'clock' | 'logger' | 'rateLimiter' | 'historyWaitMs'
+  'database' | 'pool' | 'priceSource' | 'clock' | 'logger' | 'feedBudget'
 >;
 
+/** `feedClient` is charged for the feed requests; see `FeedBudget`. */
 export interface HistoryBackfill {
-  /** Requests one window of history. Resolves to false when the budget is spent or the feed fails. */
-  fetchWindow(coinId: string, resolution: HistoryResolution): Promise<boolean>;
-  /** Requests whichever of `resolutions` the coin lacks, and waits briefly. Resolves to whether all are stored. */
-  ensureWindows(coinId: string, resolutions: HistoryResolution[]): Promise<boolean>;
+  /** Requests one window of history. Resolves to false when the budget is exhausted or the feed fails. */
+  fetchWindow(coinId: string, resolution: HistoryResolution, feedClient: string): Promise<boolean>;
+  /**
+   * Requests whichever of `resolutions` the coin lacks, and resolves to whether all are stored. A request that the
+   * feed has not answered within FEED_RESPONSE_TIMEOUT_MS continues in the background.
+   */
+  ensureWindows(coinId: string, resolutions: HistoryResolution[], feedClient: string): Promise<boolean>;
 }
 
-/** The feed's allowance less the polls' share: four pages, and one request for coins outside them. */
-export function calculateHistoryRateLimit(config: Config): RateLimit {
-  const pollRequestCount = (PAGE_COUNT + 1) * Math.ceil(60 / config.PRICE_POLL_INTERVAL_SECONDS);
-  const minimum = DEFAULT_RATE_LIMITS.priceHistory;
-  return {
-    ...minimum,
-    requestCount: Math.max(config.PRICE_FEED_REQUESTS_PER_MINUTE - pollRequestCount, minimum.requestCount),
-  };
+interface WindowRequest {
+  /** Null when the budget is exhausted. */
+  feedResponse: Promise<PriceSample[] | null>;
+  isStored: Promise<boolean>;
 }
 
 export function createHistoryBackfill({
@@ -48,10 +45,9 @@ export function createHistoryBackfill({
   priceSource,
   clock,
   logger,
-  rateLimiter,
-  historyWaitMs = DEFAULT_WAIT_MS,
+  feedBudget,
 }: BackfillDependencies): HistoryBackfill {
-  const runningRequests = new Map<string, Promise<boolean>>();
+  const runningRequests = new Map<string, WindowRequest>();
 
   async function recordAttempt(coinId: string, resolution: HistoryResolution, isSuccessful: boolean) {
     const attempt = { attemptedAt: clock.now(), isSuccessful };
@@ -61,34 +57,46 @@ export function createHistoryBackfill({
       .onConflictDoUpdate({ target: [historyBackfills.coinId, historyBackfills.resolution], set: attempt });
   }
 
-  async function fetchAndStore(coinId: string, resolution: HistoryResolution): Promise<boolean> {
+  async function fetchSamples(coinId: string, resolution: HistoryResolution, feedClient: string) {
+    if (!(await feedBudget.reserveOptionalRequest(feedClient))) return null;
+    return priceSource.fetchHistory(coinId, HISTORY_WINDOWS[resolution].dayCount);
+  }
+
+  async function storeSamples(
+    coinId: string,
+    resolution: HistoryResolution,
+    feedResponse: WindowRequest['feedResponse'],
+  ): Promise<boolean> {
     try {
-      await rateLimiter.consume('priceHistory', 'feed');
-      const { dayCount, intervalMinutes } = HISTORY_WINDOWS[resolution];
-      const samples = await priceSource.fetchHistory(coinId, dayCount);
+      const samples = await feedResponse;
+      if (!samples) return false;
+      const { intervalMinutes } = HISTORY_WINDOWS[resolution];
       await mergeBackfill(pool, coinId, normalizeFeedSamples(samples, clock.now()), intervalMinutes);
       await updateSparklines(database, clock.now(), coinId);
       await recordAttempt(coinId, resolution, true);
       return true;
     } catch (error) {
-      const isBudgetSpent = error instanceof ApiError;
-      if (isBudgetSpent) return false;
       logger.warn({ error, coinId, resolution }, 'History backfill failed');
-      await recordAttempt(coinId, resolution, false);
+      // The attempt only delays a retry, so a database outage that loses it needs no handling.
+      await recordAttempt(coinId, resolution, false).catch(() => undefined);
       return false;
     }
   }
 
-  function fetchWindow(coinId: string, resolution: HistoryResolution): Promise<boolean> {
+  /** Concurrent callers share one request. */
+  function requestWindow(coinId: string, resolution: HistoryResolution, feedClient: string): WindowRequest {
     const key = `${resolution} ${coinId}`;
-    const request =
-      runningRequests.get(key) ??
-      fetchAndStore(coinId, resolution).finally(() => runningRequests.delete(key));
-    runningRequests.set(key, request);
-    return request;
+    const runningRequest = runningRequests.get(key);
+    if (runningRequest) return runningRequest;
+    const feedResponse = fetchSamples(coinId, resolution, feedClient);
+    const isStored = storeSamples(coinId, resolution, feedResponse).finally(() =>
+      runningRequests.delete(key),
+    );
+    runningRequests.set(key, { feedResponse, isStored });
+    return { feedResponse, isStored };
   }
 
-  async function ensureWindows(coinId: string, resolutions: HistoryResolution[]): Promise<boolean> {
+  async function ensureWindows(coinId: string, resolutions: HistoryResolution[], feedClient: string) {
     const now = clock.now();
     const rows = await database
       .select({
@@ -113,11 +121,18 @@ export function createHistoryBackfill({
       if (attempt?.isSuccessful && attempt.attemptedAt.getTime() >= validAfterMs) return true;
       if (attempt?.isSuccessful === false && now.getTime() - attempt.attemptedAt.getTime() < RETRY_DELAY_MS)
         return false;
-      return fetchWindow(coinId, resolution);
+      const { feedResponse, isStored } = requestWindow(coinId, resolution, feedClient);
+      const settledResponse = await pTimeout(Promise.allSettled([feedResponse]), {
+        milliseconds: FEED_RESPONSE_TIMEOUT_MS,
+        message: false,
+      });
+      return settledResponse ? isStored : false;
     });
-    const outcomes = await pTimeout(Promise.all(results), { milliseconds: historyWaitMs, message: false });
-    return outcomes?.every(Boolean) ?? false;
+    return (await Promise.all(results)).every(Boolean);
   }
 
-  return { fetchWindow, ensureWindows };
+  return {
+    fetchWindow: (coinId, resolution, feedClient) => requestWindow(coinId, resolution, feedClient).isStored,
+    ensureWindows,
+  };
 }

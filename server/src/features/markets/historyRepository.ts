@@ -98,23 +98,6 @@ export async function findNearestPrice(
   return points.sort((first, second) => getDistanceMs(first) - getDistanceMs(second))[0]?.priceUsd ?? null;
 }
 
-/** The closing price of a UTC date: its last sample, up to and including the midnight that ends it. */
-export async function findClosingPrice(
-  database: Database,
-  coinId: string,
-  date: string,
-): Promise<string | null> {
-  const startMs = Date.parse(date);
-  // PostgreSQL and JavaScript disagree on how to write years outside this range, where no sample can exist.
-  if (startMs < 0 || startMs > Date.UTC(9999, 0)) return null;
-  const points = await findPricePoints(database, coinId, {
-    from: new Date(startMs),
-    to: new Date(startMs + DAY_MS),
-    intervalMs: 1,
-  });
-  return points.at(-1)?.priceUsd ?? null;
-}
-
 /** Deletes all but the first sample of each `intervalMs` before `before`. */
 export async function deleteSurplusPricePoints(
   database: Database,

@@ -3,21 +3,19 @@ import { splitIntoChunks } from '../../arrays.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HOUR_MS } from '../../durations.js';
 import type { Job } from '../../jobs/defineJob.js';
-import { calculateHistoryRateLimit } from './historyBackfill.js';
+import { refreshCategories } from './categories/refreshCategories.js';
 import { deleteSurplusPricePoints } from './historyRepository.js';
 import { RETENTION_TIERS } from './historyRules.js';
 import { updateSparklines } from './sparklines.js';
 import { coins } from './tables.js';
 
-const THINNING_BATCH_SIZE = 50;
-// The rest of the history budget is kept for the coins that users open.
-const BACKGROUND_BUDGET_SHARE = 0.4;
+const DOWNSAMPLING_BATCH_SIZE = 50;
 const MAX_BACKGROUND_REQUEST_COUNT = 20;
 const BACKGROUND_RETRY_DELAY_MS = 6 * HOUR_MS;
 
-export async function thinPriceHistory({ database, clock }: Dependencies): Promise<void> {
+export async function downsamplePriceHistory({ database, clock }: Dependencies): Promise<void> {
   const coinIds = (await database.select({ id: coins.id }).from(coins)).map(({ id }) => id);
-  for (const batch of splitIntoChunks(coinIds, THINNING_BATCH_SIZE)) {
+  for (const batch of splitIntoChunks(coinIds, DOWNSAMPLING_BATCH_SIZE)) {
     for (const { minAgeMs, intervalMs } of RETENTION_TIERS) {
       await deleteSurplusPricePoints(database, batch, new Date(clock.now().getTime() - minAgeMs), intervalMs);
     }
@@ -25,13 +23,7 @@ export async function thinPriceHistory({ database, clock }: Dependencies): Promi
 }
 
 /** Hourly history comes first, since one request gives a coin its sparkline and two chart ranges. */
-export async function backfillListedCoins({
-  database,
-  clock,
-  config,
-  historyBackfill,
-}: Dependencies): Promise<void> {
-  const budget = Math.floor(calculateHistoryRateLimit(config).requestCount * BACKGROUND_BUDGET_SHARE);
+export async function backfillListedCoins({ database, clock, historyBackfill }: Dependencies): Promise<void> {
   const retryBefore = new Date(clock.now().getTime() - BACKGROUND_RETRY_DELAY_MS);
   const { rows } = await database.execute<{ id: string; resolution: 'hourly' | 'daily' }>(sql`
     SELECT coins.id, required.resolution
@@ -41,19 +33,20 @@ export async function backfillListedCoins({
       WHERE coin_id = coins.id AND resolution = required.resolution
         AND attempted_at >= CASE WHEN is_successful THEN coins.quoted_since ELSE ${retryBefore} END)
     ORDER BY required.priority, coins.rank
-    LIMIT ${Math.min(budget, MAX_BACKGROUND_REQUEST_COUNT)}`);
+    LIMIT ${MAX_BACKGROUND_REQUEST_COUNT}`);
   for (const { id, resolution } of rows) {
-    if (!(await historyBackfill.fetchWindow(id, resolution))) return;
+    if (!(await historyBackfill.fetchWindow(id, resolution, 'backfill_price_history'))) return;
   }
 }
 
 export const marketJobs: Job[] = [
   { name: 'backfill_price_history', schedule: '* * * * *', run: backfillListedCoins },
+  { name: 'refresh_categories', schedule: '* * * * *', run: refreshCategories },
   // One minute after the five-minute sample.
   {
     name: 'update_sparklines',
     schedule: '1,6,11,16,21,26,31,36,41,46,51,56 * * * *',
     run: ({ database, clock }) => updateSparklines(database, clock.now()),
   },
-  { name: 'thin_price_history', schedule: '17 * * * *', run: thinPriceHistory },
+  { name: 'thin_price_history', schedule: '17 * * * *', run: downsamplePriceHistory },
 ];

@@ -2,9 +2,12 @@ import { createEventCache, type EventCache } from '../../db/eventCache.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createCachedPayload, type CachedPayload } from '../../http/cachedPayload.js';
+import { findCategories } from './categories/categoryRepository.js';
+import { summarizeCategories } from './categories/summarizeCategories.js';
 import { toCoin, toQuoteList } from './coinList.js';
 import { findListedCoins } from './coinRepository.js';
 import { calculateMarketOverview, type MarketOverview } from './marketOverview.js';
+import type { Category, ChangePeriod } from './schemas.js';
 
 export const SNAPSHOT_TOPIC = 'price_snapshot';
 
@@ -13,7 +16,9 @@ export interface MarketState {
   quotedAt: Date;
   overview: MarketOverview;
   coinListPayload: CachedPayload;
-  quoteListPayload: CachedPayload;
+  /** Serializes each period on its first request. */
+  getQuoteListPayload(period: ChangePeriod): Promise<CachedPayload>;
+  categories: Category[];
 }
 
 /** Null before the first snapshot. */
@@ -31,11 +36,14 @@ export function createMarketCache(
       priceSourceName: dependencies.priceSource.name,
       coins: coins.map(toCoin),
     };
+    const quoteListPayloads: Partial<Record<ChangePeriod, Promise<CachedPayload>>> = {};
     return {
       quotedAt,
       overview: calculateMarketOverview(coins),
       coinListPayload: await createCachedPayload(coinList),
-      quoteListPayload: await createCachedPayload(toQuoteList(coinList)),
+      getQuoteListPayload: (period) =>
+        (quoteListPayloads[period] ??= createCachedPayload(toQuoteList(coinList, period))),
+      categories: summarizeCategories(await findCategories(dependencies.database), coins),
     };
   });
 }

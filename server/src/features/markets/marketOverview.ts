@@ -11,8 +11,10 @@ type OverviewCoin = Pick<
   'id' | 'marketCapUsd' | 'volume24hUsd' | 'change24hPct' | 'change30dPct'
 >;
 
+export const sumUsd = (amountsUsd: (string | null)[]) => toDecimal(Math.round(sum(amountsUsd.map(Number))));
+
 /** Values each coin's current supply at its price of 24 hours ago. */
-function calculateMarketCapChangePct(coins: OverviewCoin[]): number | null {
+export function calculateMarketCapChangePct(coins: OverviewCoin[]): number | null {
   let currentUsd = 0;
   let previousUsd = 0;
   for (const { marketCapUsd, change24hPct } of coins) {
@@ -38,15 +40,15 @@ function compareWithBitcoin(coins: OverviewCoin[], bitcoinChangePct: number | nu
 
 /** `coins` is the list, in rank order. */
 export function calculateMarketOverview(coins: OverviewCoin[]) {
-  const totalMarketCapUsd = sum(coins.map((coin) => Number(coin.marketCapUsd)));
+  const totalMarketCapUsd = sumUsd(coins.map((coin) => coin.marketCapUsd));
   const changes = coins.flatMap(({ change24hPct }) => change24hPct ?? []);
   const bitcoin = coins.find(({ id }) => id === BITCOIN_ID);
   return {
-    totalMarketCapUsd: toDecimal(Math.round(totalMarketCapUsd)),
+    totalMarketCapUsd,
     totalMarketCapChange24hPct: calculateMarketCapChangePct(coins),
-    totalVolume24hUsd: toDecimal(Math.round(sum(coins.map((coin) => Number(coin.volume24hUsd))))),
+    totalVolume24hUsd: sumUsd(coins.map((coin) => coin.volume24hUsd)),
     bitcoinDominancePct: bitcoin?.marketCapUsd
-      ? roundPercent((Number(bitcoin.marketCapUsd) / totalMarketCapUsd) * 100)
+      ? roundPercent((Number(bitcoin.marketCapUsd) / Number(totalMarketCapUsd)) * 100)
       : null,
     risingCount: changes.filter((change) => change > 0).length,
     fallingCount: changes.filter((change) => change < 0).length,

@@ -4,8 +4,10 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { getChart, getPriceOnDate } from './chartService.js';
 import { toQuoteList } from './coinList.js';
 import { getCoinDetail, getSelectedCoins } from './coinService.js';
+import { getFeedClient } from './feedBudget.js';
 import { getMarketState } from './marketCache.js';
 import {
+  categoryListSchema,
   chartRangeSchema,
   chartSchema,
   coinDetailSchema,
@@ -15,6 +17,7 @@ import {
   datedPriceSchema,
   priceDateQuerySchema,
   quoteListSchema,
+  quotesQuerySchema,
 } from './schemas.js';
 
 export const marketRoutes = [
@@ -39,12 +42,24 @@ export const marketRoutes = [
     summary: 'The changing numbers of the listed coins, or of the coins of `ids`',
     access: 'public',
     isCacheable: true,
-    query: coinIdsQuerySchema,
+    query: quotesQuerySchema,
     response: quoteListSchema,
-    async handle({ query }, dependencies) {
-      if (query.ids) return toQuoteList(await getSelectedCoins(dependencies, query.ids));
-      return createPayloadWriter((await getMarketState(dependencies.marketCache)).quoteListPayload);
+    async handle({ query: { ids, period = '24h' } }, dependencies) {
+      if (ids) return toQuoteList(await getSelectedCoins(dependencies, ids), period);
+      return createPayloadWriter(
+        await (await getMarketState(dependencies.marketCache)).getQuoteListPayload(period),
+      );
     },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/v1/categories',
+    operationId: 'listCategories',
+    summary: 'The categories that have a listed coin; none when the feed has no categories',
+    access: 'public',
+    isCacheable: true,
+    response: categoryListSchema,
+    handle: async (_input, { marketCache }) => ({ items: (await marketCache.get())?.categories ?? [] }),
   }),
   defineRoute({
     method: 'get',
@@ -55,7 +70,8 @@ export const marketRoutes = [
     isCacheable: true,
     params: coinParamsSchema,
     response: coinDetailSchema,
-    handle: ({ params }, dependencies) => getCoinDetail(dependencies, params.coinId),
+    handle: ({ params, request }, dependencies) =>
+      getCoinDetail(dependencies, params.coinId, getFeedClient(request)),
   }),
   defineRoute({
     method: 'get',
@@ -67,7 +83,8 @@ export const marketRoutes = [
     params: coinParamsSchema,
     query: z.object({ range: chartRangeSchema }),
     response: chartSchema,
-    handle: ({ params, query }, dependencies) => getChart(dependencies, params.coinId, query.range),
+    handle: ({ params, query, request }, dependencies) =>
+      getChart(dependencies, params.coinId, query.range, getFeedClient(request)),
   }),
   defineRoute({
     method: 'get',
@@ -79,9 +96,9 @@ export const marketRoutes = [
     params: coinParamsSchema,
     query: priceDateQuerySchema,
     response: datedPriceSchema,
-    handle: async ({ params, query: { date } }, dependencies) => ({
+    handle: async ({ params, query: { date }, request }, dependencies) => ({
       date,
-      priceUsd: await getPriceOnDate(dependencies, params.coinId, date),
+      priceUsd: await getPriceOnDate(dependencies, params.coinId, date, getFeedClient(request)),
     }),
   }),
 ];

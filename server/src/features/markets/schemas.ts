@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { coinIdSchema, decimalSchema, timestampSchema } from '../../http/schemas.js';
+import { CATEGORY_IDS } from './categories/categoryIds.js';
 
 const MAX_REQUESTED_COIN_COUNT = 100;
 
@@ -26,6 +27,24 @@ export const coinIdsQuerySchema = z.object({
     }),
 });
 
+const changePeriodSchema = z.enum(['1h', '24h', '7d', '30d']).meta({ id: 'ChangePeriod' });
+
+export const quotesQuerySchema = coinIdsQuerySchema.extend({ period: changePeriodSchema.optional() });
+
+const redenominationsSchema = z
+  .array(
+    z
+      .object({
+        coinId: z.string(),
+        time: timestampSchema,
+        oldUnitCount: decimalSchema,
+        newUnitCount: decimalSchema,
+      })
+      .meta({ id: 'Redenomination' }),
+  )
+  .optional()
+  .meta({ description: 'The unit changes of the last 30 days, oldest first; absent when there are none' });
+
 const coinSchema = z
   .object({
     id: z.string(),
@@ -36,7 +55,10 @@ const coinSchema = z
     priceUsd: decimalSchema,
     marketCapUsd: truncatedDecimalSchema,
     volume24hUsd: truncatedDecimalSchema,
+    change1hPct: optionalPercentSchema,
     change24hPct: optionalPercentSchema,
+    change7dPct: optionalPercentSchema,
+    change30dPct: optionalPercentSchema,
     updatedAt: timestampSchema.meta({
       description: 'The quote time; the coin is stale when it is over 60 s old',
     }),
@@ -48,7 +70,12 @@ const coinSchema = z
   .meta({ id: 'Coin' });
 
 export const coinListSchema = z
-  .object({ quotedAt: timestampSchema, priceSourceName: priceSourceNameSchema, coins: z.array(coinSchema) })
+  .object({
+    quotedAt: timestampSchema,
+    priceSourceName: priceSourceNameSchema,
+    coins: z.array(coinSchema),
+    redenominations: redenominationsSchema,
+  })
   .meta({ id: 'CoinList' });
 
 export const quoteListSchema = z
@@ -68,8 +95,26 @@ export const quoteListSchema = z
     staleQuotedAt: z
       .record(z.string(), timestampSchema)
       .meta({ description: 'The quote time of each coin whose quote is older than `quotedAt`' }),
+    periodChangesPct: z
+      .array(optionalPercentSchema)
+      .optional()
+      .meta({ description: 'For a `period` other than 24h: the change over it, in the order of `quotes`' }),
+    redenominations: redenominationsSchema,
   })
   .meta({ id: 'QuoteList' });
+
+export const categoryIdSchema = z.enum(CATEGORY_IDS).meta({ id: 'CategoryId' });
+
+const categorySchema = z
+  .object({
+    id: categoryIdSchema,
+    marketCapUsd: decimalSchema,
+    change24hPct: optionalPercentSchema.meta({ description: 'Weighted by market cap' }),
+    coinIds: z.array(z.string()).meta({ description: 'Its listed coins, in rank order' }),
+  })
+  .meta({ id: 'Category' });
+
+export const categoryListSchema = z.object({ items: z.array(categorySchema) }).meta({ id: 'CategoryList' });
 
 const priceRecordSchema = z
   .object({ priceUsd: decimalSchema, time: timestampSchema.nullable(), distancePct: z.number() })
@@ -151,6 +196,8 @@ export const datedPriceSchema = z
   .meta({ id: 'DatedPrice' });
 
 export type Coin = z.infer<typeof coinSchema>;
+export type Category = z.infer<typeof categorySchema>;
+export type ChangePeriod = z.infer<typeof changePeriodSchema>;
 export type CoinList = z.infer<typeof coinListSchema>;
 export type QuoteList = z.infer<typeof quoteListSchema>;
 export type CoinDetail = z.infer<typeof coinDetailSchema>;

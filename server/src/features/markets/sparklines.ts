@@ -7,13 +7,16 @@ import { sparklines } from './tables.js';
 // The app draws a sparkline about 20 points high, so one level is less than the width of its line.
 const MAX_LEVEL = 15;
 const MIN_SAMPLE_COUNT = 20;
+// A stablecoin's noise stays below this share of its price; scaled to full height it would resemble a large move.
+const MIN_RELATIVE_RANGE = 0.004;
 
-/** Scales prices to integers from 0 to MAX_LEVEL; a constant price is a centred line. Null with too few samples. */
+/** Scales prices to integers from 0 to MAX_LEVEL; a nearly constant price is a centered line. Null with too few samples. */
 export function calculateSparkline(prices: number[]): number[] | null {
   if (prices.length < MIN_SAMPLE_COUNT) return null;
   const low = Math.min(...prices);
   const range = Math.max(...prices) - low;
-  return prices.map((price) => Math.round((range === 0 ? 0.5 : (price - low) / range) * MAX_LEVEL));
+  const isFlat = range < low * MIN_RELATIVE_RANGE;
+  return prices.map((price) => Math.round((isFlat ? 0.5 : (price - low) / range) * MAX_LEVEL));
 }
 
 /** Recomputes the sparkline of one coin or of all, from the last sample in each of the past 24 hours. */

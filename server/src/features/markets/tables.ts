@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../db/columns.js';
 import type { FeedStatistics } from '../../gateways/priceSource.js';
+import { CATEGORY_IDS } from './categories/categoryIds.js';
 
 /** Rows are never deleted. No column that a poll changes has an index, so that PostgreSQL updates rows in place. */
 export const coins = pgTable('coins', {
@@ -72,6 +73,34 @@ export const historyBackfills = pgTable(
   (table) => [primaryKey({ columns: [table.coinId, table.resolution] })],
 );
 
+/** The last minute's feed requests, other than the pages of the list. */
+export const feedRequests = pgTable('feed_requests', {
+  requestedAt: timestampColumn().notNull(),
+  /** Null for a poll's request. */
+  clientHash: text(),
+});
+
+export const categories = pgTable('categories', {
+  id: text({ enum: CATEGORY_IDS }).primaryKey(),
+  /** Empty when the feed lacks the category. */
+  coinIds: text().array().notNull().default([]),
+  refreshAt: timestampColumn().notNull(),
+});
+
+/** At `time`, `oldUnitCount` units of the coin became `newUnitCount` units. One of the two is 1. */
+export const redenominations = pgTable(
+  'redenominations',
+  {
+    coinId: text().notNull(),
+    time: timestampColumn().notNull(),
+    oldUnitCount: numeric().notNull(),
+    newUnitCount: numeric().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.coinId, table.time] })],
+);
+
 export type CoinRow = typeof coins.$inferSelect;
+export type CategoryRow = typeof categories.$inferSelect;
+export type Redenomination = typeof redenominations.$inferSelect;
 
 export type HistoryResolution = (typeof historyBackfills.$inferSelect)['resolution'];

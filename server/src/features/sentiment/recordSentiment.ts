@@ -31,7 +31,7 @@ export async function recordSentiment({
   const coins = await findListedCoins(database);
   const [topCoin] = coins;
   if (!topCoin || isQuoteStale(topCoin, now)) return;
-  await historyBackfill.ensureWindows(topCoin.id, ['daily']);
+  await historyBackfill.ensureWindows(topCoin.id, ['daily'], 'record_sentiment');
   const returns = calculateDailyReturns(
     await findDailyPrices(database, topCoin.id, HISTORY_DAY_COUNT, now),
     HISTORY_DAY_COUNT,

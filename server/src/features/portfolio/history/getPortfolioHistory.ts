@@ -59,7 +59,9 @@ export async function getPortfolioHistory(
   const sparseCoinIds = coinIds
     .filter((coinId) => isSparse(prices.get(coinId)))
     .slice(0, MAX_BACKFILLED_COIN_COUNT);
-  await Promise.all(sparseCoinIds.map((coinId) => historyBackfill.ensureWindows(coinId, [resolution])));
+  await Promise.all(
+    sparseCoinIds.map((coinId) => historyBackfill.ensureWindows(coinId, [resolution], user.id)),
+  );
   const backfilledPrices = await findPriceSeries(database, sparseCoinIds, pastTimes);
   return calculateValueSeries(steps, samples, new Map([...prices, ...backfilledPrices]));
 }

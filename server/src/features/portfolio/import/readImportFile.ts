@@ -6,7 +6,8 @@ import { parseTradeFile } from '../csv/parseTradeFile.js';
 import { MAX_BACKFILLED_COIN_COUNT } from '../limits.js';
 import { createCandidateRows, type CandidateContext, type CandidateRow } from './createCandidateRows.js';
 import { createCoinResolver } from './createCoinResolver.js';
-import { findClosingPrices, findKnownCoins } from './repository.js';
+import { findClosingPrices } from '../../markets/closingPrices.js';
+import { findKnownCoins } from './repository.js';
 import type { ImportPreviewRequest } from './schemas.js';
 
 export type ImportFile = Awaited<ReturnType<typeof readImportFile>>;
@@ -24,16 +25,20 @@ function listPriceRequests(
     .flatMap((row) => ('reason' in row && row.missingPrice) || []);
 }
 
-async function loadClosingPrices({ database, historyBackfill }: Dependencies, requests: PriceRequest[]) {
+async function loadClosingPrices(
+  { database, historyBackfill }: Dependencies,
+  requests: PriceRequest[],
+  userId: string,
+) {
   const coinIds = [...new Set(requests.map(({ coinId }) => coinId))].slice(0, MAX_BACKFILLED_COIN_COUNT);
-  await Promise.all(coinIds.map((coinId) => historyBackfill.ensureWindows(coinId, ['daily'])));
+  await Promise.all(coinIds.map((coinId) => historyBackfill.ensureWindows(coinId, ['daily'], userId)));
   return findClosingPrices(database, requests);
 }
 
 /** The part of an import that does not depend on the user's transactions, and so runs outside the lock. */
 export async function readImportFile(
   dependencies: Dependencies,
-  timeZone: string,
+  { id: userId, timeZone }: { id: string; timeZone: string },
   { fileBase64, answers = {} }: ImportPreviewRequest,
 ) {
   const { trades, ...file } = parseTradeFile(Buffer.from(fileBase64, 'base64'), answers);
@@ -47,7 +52,7 @@ export async function readImportFile(
     treatsStablecoinsAsCash: file.format !== 'paperwick',
   };
 
-  const closingPrices = await loadClosingPrices(dependencies, listPriceRequests(trades, context));
+  const closingPrices = await loadClosingPrices(dependencies, listPriceRequests(trades, context), userId);
   const pricesByKey = new Map(
     [...closingPrices, ...(answers.prices ?? [])].map((price) => [
       getPriceKey(price),
