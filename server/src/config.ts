@@ -31,6 +31,7 @@ export const coreConfigSchema = z.object({
   JWT_SECRET: z.string('must have 32 characters or more').min(32),
   PRICE_FEED_NAME: z.string().optional(),
   PRICE_FEED_REQUESTS_PER_MINUTE: createIntegerSchema(1, 1_000_000).optional(),
+  PRICE_FEED_TIMEOUT_MS: createIntegerSchema(1, 60_000).default(8000),
   PRICE_POLL_INTERVAL_SECONDS: createIntegerSchema(1, 25).default(15),
   NEWS_POLL_INTERVAL_SECONDS: createIntegerSchema(1, 86_400).default(300),
   TRUST_PROXY: z.preprocess((value) => (value === 'off' ? 0 : value), createIntegerSchema(0, 10)).default(0),
@@ -47,7 +48,6 @@ export const gatewayConfigSchema = z.object({
   PRICE_FEED_HEADERS: z
     .preprocess(parseJsonOrNull, z.record(z.string(), z.string(), 'must be a JSON object of header values'))
     .default({}),
-  PRICE_FEED_TIMEOUT_MS: createIntegerSchema(1, 60_000).default(8000),
   NEWS_FEEDS_FILE: z.string('must be the path of a JSON array of { name, url, language }'),
 });
 

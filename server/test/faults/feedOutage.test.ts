@@ -15,7 +15,11 @@ it.each(Object.entries(FEED_FAULTS))(
     const feed = await startFeedServer(TWO_PAGES_OF_ROWS, clock);
     onTestFinished(feed.stop);
     const createSource = (timeoutMs: number) =>
-      createHttpPriceSource({ PRICE_FEED_URL: feed.url }, clock, dependencies.logger, timeoutMs);
+      createHttpPriceSource(
+        { PRICE_FEED_URL: feed.url, PRICE_FEED_TIMEOUT_MS: timeoutMs },
+        clock,
+        dependencies.logger,
+      );
     const priceSource = createSource(30_000);
     const user = await server.createUser();
 

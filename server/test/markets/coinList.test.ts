@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/durations.js';
 import { getCoin } from '../../src/features/markets/coinRepository.js';
 import { pollPrices } from '../../src/features/markets/pollPrices.js';
@@ -32,7 +32,7 @@ const createRankedRows = (count: number) =>
 describe('GET /v1/coins', () => {
   it('answers 503 before the first snapshot', async () => {
     const response = await server.guest.get('/v1/coins');
-    expect([response.status, response.body.code]).toEqual([503, 'prices_unavailable']);
+    expect(response).toMatchObject({ status: 503, body: { code: 'prices_unavailable' } });
   });
 
   it("numbers the coins by market cap, ignoring the feed's repeated, reversed and null ranks", async () => {
@@ -75,32 +75,40 @@ describe('GET /v1/coins', () => {
     await pollFeed();
     const gzipped = await server.guest.get('/v1/coins').set('Accept-Encoding', 'gzip');
     const plain = await server.guest.get('/v1/coins').set('Accept-Encoding', 'identity');
-    expect([gzipped.headers['content-encoding'], plain.headers['content-encoding']]).toEqual([
-      'gzip',
-      undefined,
-    ]);
+    expect(gzipped.headers['content-encoding']).toBe('gzip');
+    expect(plain.headers['content-encoding']).toBeUndefined();
     expect(gzipped.body).toEqual(plain.body);
   });
 
-  it('answers 304 to its ETag until the next snapshot', async () => {
+  it('answers 304 to its ETag', async () => {
     await pollFeed();
     const { headers } = await server.guest.get('/v1/coins');
-    const revalidate = async () =>
-      (await server.guest.get('/v1/coins').set('If-None-Match', String(headers.etag))).status;
-    expect([headers['cache-control'], await revalidate()]).toEqual(['public, max-age=0, s-maxage=5', 304]);
+    expect((await server.guest.get('/v1/coins').set('If-None-Match', String(headers.etag))).status).toBe(304);
+  });
+
+  it("answers 200 to the previous snapshot's ETag", async () => {
+    await pollFeed();
+    const { headers } = await server.guest.get('/v1/coins');
     server.clock.advance(15_000);
     await pollFeed();
-    expect(await revalidate()).toBe(200);
+    expect((await server.guest.get('/v1/coins').set('If-None-Match', String(headers.etag))).status).toBe(200);
+  });
+
+  it('lets a reverse proxy cache the list for 5 s', async () => {
+    await pollFeed();
+    expect((await server.guest.get('/v1/coins')).headers['cache-control']).toBe(
+      'public, max-age=0, s-maxage=5',
+    );
   });
 
   it('shows a snapshot on another instance through NOTIFY', async () => {
     await publishPrices(server, { bitcoin: '60000' });
     const otherInstance = await startTestInstance(server.dependencies.config.DATABASE_URL);
-    const getPrice = async () => (await otherInstance.guest.get('/v1/coins')).body.coins[0].priceUsd;
-    expect(await getPrice()).toBe('60000');
+    onTestFinished(otherInstance.stop);
+    await otherInstance.dependencies.marketCache.refresh();
     await publishPrices(server, { bitcoin: '61000' });
+    const getPrice = async () => (await otherInstance.guest.get('/v1/coins')).body.coins[0].priceUsd;
     await vi.waitFor(async () => expect(await getPrice()).toBe('61000'), { timeout: 20_000 });
-    await otherInstance.stop();
   });
 });
 
@@ -108,10 +116,19 @@ describe('GET /v1/quotes', () => {
   it('gives the changing numbers as tuples', async () => {
     await pollFeed();
     const { quotes, staleQuotedAt } = await getQuotes();
-    expect([quotes[1], staleQuotedAt]).toEqual([
-      ['ethereum', '3000', -1.5, '360000000000', '20000000000'],
-      {},
-    ]);
+    expect(quotes[1]).toEqual(['ethereum', '3000', -1.5, '360000000000', '20000000000']);
+    expect(staleQuotedAt).toEqual({});
+  });
+
+  it.each([
+    ['1h', [0.12, null]],
+    ['24h', undefined],
+    ['7d', [-7, null]],
+    ['30d', [30, null]],
+  ])('gives period=%s the changes %j', async (period, expectedChanges) => {
+    const statistics = { change1hPct: 0.123, change7dPct: -7, change30dPct: 30 };
+    await publishPrices(server, { bitcoin: { statistics }, ethereum: '3000' });
+    expect((await getQuotes(`?period=${period}`)).periodChangesPct).toEqual(expectedChanges);
   });
 
   it('gives a coin whose feed row is over 5 minutes old the time of that row', async () => {
@@ -139,7 +156,8 @@ describe('pollPrices', () => {
     server.clock.advance(15_000);
     expect(await pollFeed([])).toBe('failed');
     const { quotedAt, quotes } = await getQuotes();
-    expect([quotedAt, quotes.length]).toEqual([START_TIME, 7]);
+    expect(quotedAt).toBe(START_TIME);
+    expect(quotes).toHaveLength(7);
   });
 
   it('keeps the coins that a partial poll lacks, with their earlier quote time', async () => {
@@ -148,10 +166,8 @@ describe('pollPrices', () => {
     server.priceSource.state.isComplete = false;
     expect(await pollFeed([createBitcoinRow('60100')])).toBe('partial');
     const { quotes, staleQuotedAt } = await getQuotes();
-    expect([quotes.map(([, priceUsd]) => priceUsd), staleQuotedAt]).toEqual([
-      ['60100', '3000'],
-      { ethereum: START_TIME },
-    ]);
+    expect(quotes.map(([, priceUsd]) => priceUsd)).toEqual(['60100', '3000']);
+    expect(staleQuotedAt).toEqual({ ethereum: START_TIME });
   });
 
   it('lists a coin once when two pages hold it', async () => {
@@ -187,7 +203,11 @@ describe('pollPrices', () => {
       createFeedCoin('coin-1', server.clock.now(), { marketCapUsd: 5 }),
     ]);
     const coins = await getCoins();
-    expect([coins.length, coins[0]?.id, coins[999]?.id]).toEqual([1000, 'coin-2', 'coin-1001']);
+    expect(coins.map(({ id }) => id)).toEqual(
+      createRankedRows(1001)
+        .slice(1)
+        .map(({ id }) => id),
+    );
     expect(await getCoins('?ids=coin-1')).toMatchObject([{ rank: null, marketCapUsd: '5' }]);
   });
 

@@ -22,13 +22,13 @@ async function pollBitcoin(priceUsd: string, { rowAgeMs = 0, delayMs = POLL_INTE
   server.clock.advance(delayMs);
   const now = server.clock.now();
   const row = createFeedCoin('bitcoin', new Date(now.getTime() - rowAgeMs), { priceUsd });
-  const { database, marketConsumers } = server.dependencies;
+  const { pool, marketConsumers } = server.dependencies;
   let receivedSnapshot: Snapshot | undefined;
   const snapshotSteps = [
     ...marketConsumers.snapshotSteps,
     async (_transaction: unknown, snapshot: Snapshot) => void (receivedSnapshot = snapshot),
   ];
-  await publishSnapshot({ database, marketConsumers: { ...marketConsumers, snapshotSteps } }, [row], now);
+  await publishSnapshot({ pool, marketConsumers: { ...marketConsumers, snapshotSteps } }, [row], now);
   return receivedSnapshot;
 }
 

@@ -33,7 +33,11 @@ export async function previewImport(
   { userId, timeZone }: PortfolioWriteContext,
   request: ImportPreviewRequest,
 ) {
-  return planImport(dependencies.database, userId, await readImportFile(dependencies, timeZone, request));
+  return planImport(
+    dependencies.database,
+    userId,
+    await readImportFile(dependencies, { id: userId, timeZone }, request),
+  );
 }
 
 export async function commitImport(
@@ -41,7 +45,11 @@ export async function commitImport(
   context: PortfolioWriteContext,
   request: ImportRequest,
 ) {
-  const file = await readImportFile(dependencies, context.timeZone, request);
+  const file = await readImportFile(
+    dependencies,
+    { id: context.userId, timeZone: context.timeZone },
+    request,
+  );
   if (file.skippedRows.some(({ reason }) => reason === 'needs_answer'))
     throw new ApiError(422, 'import_needs_answers');
   return applyPortfolioWrite(dependencies, context, async (sqlTransaction) => {
