@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
+import { isCoinStale } from '../../domain/markets/marketData';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { useCoin } from '../../store/market';
@@ -27,7 +27,7 @@ export const CoinListItem = memo(function CoinListItem({ coinId, onPress }: Coin
   // A narrow row drops the sparkline and gives its second line the width under the badge.
   const isNarrow = useIsNarrowLayout();
   const coin = useCoin(coinId);
-  const isStale = useAppSelector((state) => isStaleInSnapshot(state.marketData, coinId));
+  const isStale = useAppSelector((state) => isCoinStale(state.marketData, coinId));
   if (!coin) return null;
 
   const marketCap = formatCompactUsd(coin.marketCapUsd);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
+import { isCoinStale } from '../../domain/markets/marketData';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasWaitingTransaction } from '../../store/portfolio/selectors';
@@ -68,7 +68,7 @@ export function HoldingRow({ holding }: { holding: HoldingWithCoin }) {
   const figures = useHoldingFigures(holding);
   const { coinId, coin, averageCostUsd } = holding;
   const isWaiting = useAppSelector((state) => selectHasWaitingTransaction(state, 'coinId', coinId));
-  const isStale = useAppSelector((state) => isStaleInSnapshot(state.marketData, coinId));
+  const isStale = useAppSelector((state) => isCoinStale(state.marketData, coinId));
   const symbol = coin?.symbol ?? coinId;
 
   return (

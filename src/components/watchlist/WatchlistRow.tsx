@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useServices } from '../../services/useServices';
-import { isStaleInSnapshot } from '../../domain/markets/marketTabs';
+import { isCoinStale } from '../../domain/markets/marketData';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { useCoin } from '../../store/market';
@@ -42,7 +42,7 @@ export const WatchlistRow = memo(function WatchlistRow({
   const activateDrag = useReorderableDrag();
   const coin = useCoin(coinId);
   const isWaiting = useAppSelector((state) => selectIsWatchItemWaiting(state, coinId));
-  const isStale = useAppSelector((state) => isStaleInSnapshot(state.marketData, coinId));
+  const isStale = useAppSelector((state) => isCoinStale(state.marketData, coinId));
   const name = coin?.name ?? coinId;
   const labelParts = [
     name,

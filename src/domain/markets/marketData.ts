@@ -32,6 +32,16 @@ export function getQuotedAt(data: MarketData, coinId: string): string | null {
   return data.coinsById[coinId] ? (data.quotedAtOverrides[coinId] ?? data.quotedAt) : null;
 }
 
+/**
+ * True when the coin's quote is over 60 s older than the latest snapshot. It does not read the clock, so offline it
+ * marks the same coins as before; the stale banner covers the age of the snapshot itself.
+ */
+export function isCoinStale(data: MarketData, coinId: string): boolean {
+  const coinQuotedAt = data.quotedAtOverrides[coinId];
+  if (!coinQuotedAt || !data.quotedAt) return false;
+  return Date.parse(data.quotedAt) - Date.parse(coinQuotedAt) > MAX_QUOTE_AGE_MS;
+}
+
 export function getRankedCoins(data: MarketData): MarketCoin[] {
   return data.rankedIds.map((coinId) => data.coinsById[coinId]).filter((coin) => coin !== undefined);
 }

@@ -1,4 +1,4 @@
-import { getRankedCoins, MAX_QUOTE_AGE_MS, type MarketCoin, type MarketData } from './marketData';
+import { getRankedCoins, isCoinStale, type MarketCoin, type MarketData } from './marketData';
 import { sortCoins, type CoinSort } from './sortCoins';
 
 export const COIN_LIST_TABS = ['all', 'gainers', 'losers', 'mostTraded', 'heatmap'] as const;
@@ -16,17 +16,10 @@ export const DEFAULT_SORTS: Record<MarketTab, CoinSort> = {
   heatmap: { column: 'rank', isDescending: false },
 };
 
-/** Compares with the snapshot rather than the clock, so that the tabs still list cached movers offline. */
-export function isStaleInSnapshot(data: MarketData, coinId: string): boolean {
-  const coinQuotedAt = data.quotedAtOverrides[coinId];
-  if (!coinQuotedAt || !data.quotedAt) return false;
-  return Date.parse(data.quotedAt) - Date.parse(coinQuotedAt) > MAX_QUOTE_AGE_MS;
-}
-
 export function getTabCoins(data: MarketData, tab: MarketTab): MarketCoin[] {
   const coins = getRankedCoins(data);
   const isLiquid = (coin: MarketCoin) =>
-    Number(coin.volume24hUsd) >= MIN_MOVER_VOLUME_USD && !isStaleInSnapshot(data, coin.id);
+    Number(coin.volume24hUsd) >= MIN_MOVER_VOLUME_USD && !isCoinStale(data, coin.id);
   switch (tab) {
     case 'all':
       return coins;

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { MarketCoin, MarketData } from '../../domain/markets/marketData';
+import { isCoinStale, type MarketCoin, type MarketData } from '../../domain/markets/marketData';
 import { useAppDispatch, useAppSelector, useAppStore } from '../hooks';
 import { unlistedCoinsSubscribed, unlistedCoinsUnsubscribed } from './marketRefreshSlice';
 import { fetchUnlistedCoins } from './marketThunks';
@@ -37,6 +37,18 @@ export function useCoins(coinIds: readonly string[]): MarketData['coinsById'] {
     ({ marketData }) => Object.fromEntries(coinIds.map((coinId) => [coinId, marketData.coinsById[coinId]])),
     shallowEqual,
   );
+}
+
+/** Those of `coinIds` whose price is not live; see `isCoinStale`. */
+export function useStaleCoinIds(coinIds: readonly string[]): string[] {
+  return useAppSelector(
+    ({ marketData }) => coinIds.filter((coinId) => isCoinStale(marketData, coinId)),
+    shallowEqual,
+  );
+}
+
+export function useIsCoinStale(coinId: string): boolean {
+  return useAppSelector(({ marketData }) => isCoinStale(marketData, coinId));
 }
 
 /** The listed coins' ids in rank order; empty until the list is loaded. */

@@ -16,7 +16,7 @@ export async function findClosingPrices(database: Database, coinDates: CoinDate[
     FROM (SELECT DISTINCT * FROM json_to_recordset(${JSON.stringify(storableDates)}::json) AS request ("coinId" text, date date)) AS request,
     LATERAL (
       SELECT price_usd FROM price_points
-      WHERE coin_id = "coinId" AND time BETWEEN date::timestamp AT TIME ZONE 'UTC' AND (date + 1)::timestamp AT TIME ZONE 'UTC'
+      WHERE coin_id = "coinId" AND time BETWEEN timezone('UTC', date::timestamp) AND timezone('UTC', (date + 1)::timestamp)
       ORDER BY time DESC LIMIT 1
     ) AS closing`);
   return rows;

@@ -1,5 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
+import type pg from 'pg';
 import type { Database } from '../../db/database.js';
+import { runInTransaction } from '../../db/runInTransaction.js';
 import { DAY_MS } from '../../durations.js';
 import { LISTED_COIN_COUNT, type FeedCoin } from '../../gateways/priceSource.js';
 import type { QuoteState } from './quoteRules.js';
@@ -18,6 +20,14 @@ const SNAPSHOT_LOCK_KEY = sql`hashtext('price_snapshot')`;
 /** Waits for a running snapshot, and holds back the next one until `transaction` ends. */
 export async function blockSnapshots(transaction: Database): Promise<void> {
   await transaction.execute(sql`SELECT pg_advisory_xact_lock_shared(${SNAPSHOT_LOCK_KEY})`);
+}
+
+/** It blocks snapshots, which update the same rows in another order. */
+export function recordCoinRequests(pool: pg.Pool, coinIds: string[], requestedAt: Date): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    await blockSnapshots(transaction);
+    await transaction.update(coins).set({ requestedAt }).where(inArray(coins.id, coinIds));
+  });
 }
 
 /** Serializes snapshots until `transaction` ends, and reads the state that the next one starts from. */

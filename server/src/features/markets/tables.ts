@@ -37,6 +37,8 @@ export const coins = pgTable('coins', {
   /** A move of more than 50% that waits for confirmation. */
   pendingPriceUsd: numeric(),
   pendingFeedUpdatedAt: timestampColumn(),
+  /** When a poll last requested the coin by id, whether or not the feed returned it. */
+  requestedAt: timestampColumn(),
 });
 
 /** `coinId` has no foreign key: coins are never deleted, and the check would double the cost of a backfill. */
