@@ -10,8 +10,10 @@ import { createAccountClient } from './accountHelpers.js';
 
 /** Tables without a row that belongs to one user. Every other table must be emptied by deleting `users`. */
 const SHARED_TABLES = [
+  'categories',
   'coins',
   'deleted_account_tokens',
+  'feed_requests',
   'history_backfills',
   'league_groups',
   'news_clusters',
@@ -19,6 +21,7 @@ const SHARED_TABLES = [
   'news_items',
   'price_points',
   'rate_limit_counters',
+  'redenominations',
   'sentiment_readings',
   'sparklines',
 ];
