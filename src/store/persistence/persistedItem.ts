@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { AppThunk } from '../createStore';
 import type { RootState } from '../rootReducer';
 import { CACHE_KEY_PREFIX } from './cacheItems';
 
@@ -14,6 +15,13 @@ export interface PersistedItem {
   select(state: RootState): unknown;
   /** Throws when `value` has the wrong shape. */
   restore(state: RootState, value: unknown): RootState;
+  /** The query results in the value of `select`, which `retainQueries` keeps in the cache. */
+  selectRetainedQueries?(state: RootState): RetainedQuery[];
+}
+
+interface RetainedQuery {
+  cacheKey: string;
+  createSubscription: () => AppThunk<{ unsubscribe(): void }>;
 }
 
 interface SliceOptions<State> {

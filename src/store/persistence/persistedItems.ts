@@ -20,8 +20,7 @@ import { CURRENT_USER_KEY } from '../session/credentials';
 import { currentUserSchema } from '../session/currentUser';
 import { watchlistStateSchema } from '../watchlist/watchlistSlice';
 import { persistSlice, type PersistedItem } from './persistedItem';
-import { persistFirstPage } from './persistFirstPage';
-import { persistQuery } from './persistQuery';
+import { persistFirstPage, persistQuery } from './persistQuery';
 
 const currentUserItem: PersistedItem = {
   key: CURRENT_USER_KEY,
