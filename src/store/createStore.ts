@@ -12,6 +12,7 @@ import type { PlatformServices } from '../services/PlatformServices';
 import { serverTimeReceived } from './deviceSlice';
 import { loadState } from './persistence/loadState';
 import { persistChanges } from './persistence/persistChanges';
+import { retainQueries } from './persistence/retainQueries';
 import { rootReducer, type RootState } from './rootReducer';
 import { subscribeToDevice } from './subscribeToDevice';
 
@@ -47,6 +48,7 @@ async function createStore(services: PlatformServices): Promise<AppStore> {
       store.dispatch(serverTimeReceived({ serverTimeMs, deviceTimeMs: Date.now() })),
   });
   const sessionClient = createSessionClient(httpClient, store);
+  retainQueries(store);
   persistChanges(store, services);
   subscribeToDevice(store, services);
   return store;

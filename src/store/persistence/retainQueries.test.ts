@@ -22,7 +22,7 @@ async function loadResult(store, endpoint, arg?) {
 async function setUpStore() {
   const device = createFakeDevice();
   device.api.on(COIN_ROUTE, ({ params }) => createCoinDetail({ id: params.id }));
-  device.api.on('GET /v1/leaderboard', createLeaderboard());
+  device.api.on('GET /v1/leaderboard', createLeaderboard([]));
   const store = await device.openStore({ user: createUser() });
   await loadResult(store, getCoin, 'bitcoin');
   return { device, store };
