@@ -28,6 +28,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a vertical drag on a chart fails its gestures and scrolls the screen. */
+[data-testid='scrub-area'] {
+  touch-action: pan-y !important;
+}
+
 .notification-banner {
   position: fixed;
   z-index: 9999;

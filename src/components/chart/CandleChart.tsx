@@ -1,8 +1,10 @@
+import { scaleLinear } from 'd3-scale';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { calculateCandleGeometry, getPriceDomain, type ChartCandle } from '../../domain/chart/candleGeometry';
 import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
 import { groupReferenceLines, reserveLabelRows, type ReferenceLine } from '../../domain/chart/referenceLines';
-import { createLinearScale, getValueDomain } from '../../domain/chart/scales';
+import { getValueDomain } from '../../domain/chart/scales';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, useColors } from '../../theme';
 import { CandlePlot, RSI_LEVELS, type IndicatorLine } from './CandlePlot';
@@ -11,6 +13,7 @@ import { ChartLegend } from './ChartLegend';
 import { EXTREME_LABEL_HEIGHT, ExtremeLabels } from './ExtremeLabels';
 import { calculatePriceAxisWidth, PriceAxis } from './PriceAxis';
 import { ReferenceLineOverlay } from './ReferenceLineOverlay';
+import { LineCrosshair } from './LineCrosshair';
 import { ScrubArea } from './ScrubArea';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 import type { Scrub } from './useScrub';
@@ -49,6 +52,7 @@ export function CandleChart({
   const colors = useColors();
   const { formatAxisPrice, formatPlainPrice, formatUsdPrice, formatNumber } = useFormatters();
   const { fontScale } = useWindowDimensions();
+  const [frameWidth, setFrameWidth] = useState(0);
   const plotHeight = height - TIME_AXIS_HEIGHT;
   const pricePaneHeight = plotHeight - (rsi ? RSI_PANE_HEIGHT : 0);
   const rsiValues = rsi?.series.filter((value) => value !== null) ?? [];
@@ -57,7 +61,7 @@ export function CandleChart({
     RSI_LEVELS.oversold - RSI_MARGIN,
     RSI_LEVELS.overbought + RSI_MARGIN,
   ]);
-  const scaleRsi = createLinearScale(rsiDomain, [plotHeight, pricePaneHeight + RSI_LEGEND_HEIGHT]);
+  const scaleRsi = scaleLinear(rsiDomain, [plotHeight, pricePaneHeight + RSI_LEGEND_HEIGHT]);
   const lastPriceText = formatPlainPrice(candles.at(-1)?.close);
   const overlaySeries = overlays.map((overlay) => overlay.series);
   const lineGroups = groupReferenceLines(referenceLines, getPriceDomain(candles, overlaySeries));
@@ -66,7 +70,7 @@ export function CandleChart({
     pricePaneHeight - EXTREME_LABEL_HEIGHT,
   ]);
 
-  function renderChart(frameWidth: number) {
+  function renderChart() {
     const width = frameWidth - calculatePriceAxisWidth(lastPriceText, fontScale);
     const geometry = calculateCandleGeometry(candles, {
       width,
@@ -107,31 +111,37 @@ export function CandleChart({
         <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />
         {rsi && (
           <View style={[styles.rsiLegend, { top: pricePaneHeight + spacing.xs }]}>
-            <ChartLegend items={[rsi]} formatValue={(value) => formatNumber(value, 1)} scrub={scrub} />
+            <ChartLegend
+              items={[{ ...rsi, values: rsi.series, formatValue: (value) => formatNumber(value, 1) }]}
+              scrub={scrub}
+            />
           </View>
         )}
         <ReferenceLineOverlay
           lines={lineGroups}
+          hasSolidLabels={false}
           geometry={geometry}
           yBounds={[top, bottom]}
           height={pricePaneHeight}
           width={width}
         />
-        <ScrubArea
-          scrub={scrub}
-          xPositions={xPositions}
-          yPositions={yPositions}
-          height={plotHeight}
-          color={colors.accent}
-          hasHapticTicks
-        />
+        <ScrubArea scrub={scrub} xPositions={xPositions} height={plotHeight} hasHapticTicks />
+        {scrub.isScrubbing && (
+          <LineCrosshair
+            scrub={scrub}
+            geometry={geometry}
+            width={width}
+            height={plotHeight}
+            dotColor={colors.accent}
+          />
+        )}
       </>
     );
   }
 
   return (
-    <ChartFrame height={height} {...frameProps}>
-      {renderChart}
+    <ChartFrame height={height} {...frameProps} onWidthChange={setFrameWidth}>
+      {frameWidth > 0 && renderChart()}
     </ChartFrame>
   );
 }

@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,19 +9,33 @@ import Animated, {
 import { expandSubscriptZeros } from '../../i18n/digits';
 import { durationsMs } from '../../theme';
 
-type ChartFrameProps = {
+/** The props that every chart passes on to its frame. */
+export type ChartProps = {
   height: number;
   /** A text summary of the chart. */
   accessibilityLabel: string;
-  /** The chart eases in again whenever this changes. */
+  /** The entry animation restarts whenever this changes, such as the selected range. */
   transitionKey?: string;
-  children: (width: number) => ReactNode;
   testID?: string;
 };
 
-/** Measures the available width and presents its chart to screen readers as one image. */
-export function ChartFrame({ height, accessibilityLabel, transitionKey, children, testID }: ChartFrameProps) {
-  const [width, setWidth] = useState(0);
+type ChartFrameProps = ChartProps &
+  Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
+    onWidthChange: (width: number) => void;
+    children: ReactNode;
+    /** Drawn over `children` and outside the image, so that screen readers reach them. */
+    controls?: ReactNode;
+  };
+
+/** Measures the available width and presents `children` to screen readers as one image. */
+export function ChartFrame({
+  height,
+  accessibilityLabel,
+  transitionKey,
+  onWidthChange,
+  controls,
+  ...imageProps
+}: ChartFrameProps) {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(
@@ -33,15 +48,20 @@ export function ChartFrame({ height, accessibilityLabel, transitionKey, children
   }));
 
   return (
-    <Animated.View
-      accessible
-      role="img"
-      accessibilityLabel={expandSubscriptZeros(accessibilityLabel)}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[{ height }, transitionStyle]}
-      testID={testID}
-    >
-      {width > 0 && children(width)}
+    <Animated.View style={transitionStyle}>
+      <View
+        accessible
+        role="img"
+        accessibilityLabel={expandSubscriptZeros(accessibilityLabel)}
+        onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}
+        style={{ height }}
+        {...imageProps}
+      />
+      <View style={styles.controls}>{controls}</View>
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});

@@ -1,45 +1,66 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { getTextColor, radii, spacing, useColors, type ColorName } from '../../theme';
 import { AppText } from '../common';
-import type { IndicatorLine } from './CandlePlot';
 import { ScrubOverlay } from './ScrubOverlay';
 import { ScrubText } from './ScrubText';
-import type { Scrub } from './useScrub';
+import { mapScrubRange, type Scrub } from './useScrub';
 
-type ChartLegendProps = {
-  items: readonly IndicatorLine[];
-  formatValue: (value: number | null) => string;
-  scrub: Scrub;
+export type LegendItem = {
+  label: string;
+  color: ColorName;
+  /** One per chart element. */
+  values: readonly (number | null)[];
+  /** Without it, the entry is the label alone. */
+  formatValue?: (value: number | null) => string;
 };
 
-/** Each series' label with its latest value, or with the value under the cursor while scrubbing. */
-export function ChartLegend({ items, formatValue, scrub }: ChartLegendProps) {
+type ChartLegendProps = {
+  items: readonly LegendItem[];
+  scrub: Scrub;
+  /** Shows each color as a short line before a gray label, instead of coloring the label. */
+  hasSwatches?: boolean;
+};
+
+/** Each series' label with its latest value, or with the value under the crosshair while scrubbing. */
+export function ChartLegend({ items, scrub, hasSwatches = false }: ChartLegendProps) {
+  const colors = useColors();
+
+  function renderEntry({ label, color, values, formatValue }: LegendItem) {
+    const formatEntry = (value: number | null) =>
+      formatValue ? `${label}\u00a0${formatValue(value)}` : label;
+    const textProps = hasSwatches
+      ? ({ variant: 'bodySmall', color: 'textSecondary' } as const)
+      : ({ variant: 'labelSmall', color } as const);
+    const readout = scrub.isScrubbing && formatValue && (
+      <ScrubText scrub={scrub} texts={mapScrubRange(scrub, values, formatEntry)} {...textProps} />
+    );
+    return (
+      <ScrubOverlay readout={readout}>
+        <AppText {...textProps} isNumeric style={styles.text}>
+          {formatEntry(values.at(-1) ?? null)}
+        </AppText>
+      </ScrubOverlay>
+    );
+  }
+
   return (
     <View style={styles.legend}>
-      {items.map(({ label, series, color }) => {
-        const formatEntry = (value: number | null) => `${label}\u00a0${formatValue(value)}`;
-        const readout = scrub.isScrubbing && (
-          <ScrubText
-            activeIndex={scrub.activeIndex}
-            texts={series.map(formatEntry)}
-            color={color}
-            variant="labelSmall"
-          />
-        );
-        return (
-          <ScrubOverlay key={label} readout={readout}>
-            <AppText variant="labelSmall" color={color} isNumeric style={styles.entry}>
-              {formatEntry(series.at(-1) ?? null)}
-            </AppText>
-          </ScrubOverlay>
-        );
-      })}
+      {items.map((item, index) => (
+        <View key={index} style={styles.entry}>
+          {hasSwatches && (
+            <View style={[styles.swatch, { backgroundColor: getTextColor(colors, item.color) }]} />
+          )}
+          {renderEntry(item)}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  // The padding is also room for a longer value under the cursor.
-  entry: { paddingRight: spacing.md },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  swatch: { width: 10, height: 3, borderRadius: radii.pill },
+  // The padding also fits a longer value under the crosshair.
+  text: { paddingRight: spacing.md },
 });

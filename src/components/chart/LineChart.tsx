@@ -1,97 +1,126 @@
-import { calculateLineGeometry, type ChartPoint } from '../../domain/chart/lineGeometry';
+import { useState } from 'react';
+import { clamp } from 'react-native-reanimated';
+import { calculateLineGeometry, getTimeDomain, type ChartPoint } from '../../domain/chart/lineGeometry';
 import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
-import { groupReferenceLines, reserveLabelRows, type ReferenceLine } from '../../domain/chart/referenceLines';
-import { getValueDomain } from '../../domain/chart/scales';
+import {
+  fitReferenceLines,
+  groupReferenceLines,
+  reserveLabelRows,
+  type ReferenceLine,
+} from '../../domain/chart/referenceLines';
+import { getValueDomain, type Interval } from '../../domain/chart/scales';
 import { getTextColor, useColors, type ColorName } from '../../theme';
-import { ChartFrame } from './ChartFrame';
+import { ChartFrame, type ChartProps } from './ChartFrame';
+import { DragHandle } from './DragHandle';
 import { EXTREME_LABEL_HEIGHT, ExtremeLabels } from './ExtremeLabels';
-import { END_DOT_RADIUS, LinePlot } from './LinePlot';
+import { LineCrosshair } from './LineCrosshair';
+import { LineMarkers } from './LineMarkers';
+import { END_DOT_RADIUS, LinePlot, type ChartPeriod, type ChartZone } from './LinePlot';
 import { LineReadout } from './LineReadout';
+import { MARKER_SIZE, type ChartMarker } from './MarkerBadge';
 import { ReferenceLineOverlay } from './ReferenceLineOverlay';
 import { ScrubArea } from './ScrubArea';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
-import { useScrub, type Scrub } from './useScrub';
+import { usePointTimeFormatter } from './usePointTimeFormatter';
+import { mapScrubRange, useScrub, type Scrub } from './useScrub';
 
-type LineChartProps = {
+type LineChartProps = ChartProps & {
   /** At least one, in ascending time order. */
   points: readonly ChartPoint[];
   color: ColorName;
-  height: number;
   formatValue: (value: number) => string;
-  /** A text summary of the chart. */
-  accessibilityLabel: string;
   /** Adds the time axis, the high and low labels and the opening line. */
   hasAxes?: boolean;
+  /** Fills the area under the line. True by default. */
+  hasArea?: boolean;
   /** What the high and low labels show, by default the extremes of `points`. */
   extremes?: RangeExtremes;
   /** Where the opening line is drawn, by default at the first point. */
   openingValue?: number;
   /** The line is interrupted between points that are further apart. */
   maxGapMs?: number;
+  /** Extends the time axis past the last point. */
+  endTimeMs?: number;
+  /** The line is gray outside this period. */
+  highlight?: ChartPeriod;
+  zones?: readonly ChartZone[];
+  markers?: readonly ChartMarker[];
   referenceLines?: readonly ReferenceLine[];
-  /** The chart eases in again whenever this changes, such as the selected range. */
-  transitionKey?: string;
-  /** For a parent that shows the values under the cursor itself. */
+  /** Widens the value axis to include every reference line, and gives each a solid label at the left edge. */
+  fitsReferenceLines?: boolean;
+  /** For a parent that shows the values under the crosshair itself. */
   scrub?: Scrub;
-  testID?: string;
 };
 
+/** The space above the highest value and below the lowest. */
+function getVerticalInsets({ hasAxes, fitsReferenceLines, markers = [] }: LineChartProps): Interval {
+  const badgeInset = fitsReferenceLines || markers.length > 0 ? MARKER_SIZE / 2 : END_DOT_RADIUS;
+  const inset = hasAxes ? EXTREME_LABEL_HEIGHT : badgeInset;
+  return [inset, inset + (markers.some((marker) => marker.icon) ? MARKER_SIZE : 0)];
+}
+
 export function LineChart(props: LineChartProps) {
+  const { points, color, height, formatValue, hasAxes = false, fitsReferenceLines = false } = props;
+  const { referenceLines = [], markers = [], zones = [], maxGapMs = Infinity } = props;
   const colors = useColors();
-  const { points, height, formatValue, hasAxes = false, maxGapMs = Infinity, referenceLines = [] } = props;
+  const formatPointTime = usePointTimeFormatter(points);
   const ownScrub = useScrub();
-  const color = getTextColor(colors, props.color);
+  const scrub = props.scrub ?? ownScrub;
+  const [width, setWidth] = useState(0);
+  // The value axis is fixed during a drag, since it would otherwise follow the dragged line.
+  const [dragDomain, setDragDomain] = useState<Interval | null>(null);
+
+  const seriesDomain = getValueDomain([...points, ...markers].flatMap(({ value }) => value ?? []));
+  const valueDomain =
+    dragDomain ?? (fitsReferenceLines ? fitReferenceLines(seriesDomain, referenceLines) : seriesDomain);
+  const lineGroups = groupReferenceLines(referenceLines, valueDomain);
   const plotHeight = hasAxes ? height - TIME_AXIS_HEIGHT : height;
-  const inset = hasAxes ? EXTREME_LABEL_HEIGHT : END_DOT_RADIUS;
-  const lineGroups = groupReferenceLines(referenceLines, getValueDomain(points.map((point) => point.value)));
-  const [top, bottom] = reserveLabelRows(lineGroups, [inset, plotHeight - inset]);
+  const [topInset, bottomInset] = getVerticalInsets(props);
+  const [top, bottom] = reserveLabelRows(lineGroups, [topInset, plotHeight - bottomInset]);
+  const [startMs, endMs] = getTimeDomain(points);
+  const geometry = calculateLineGeometry(points, {
+    xRange: [1, width - END_DOT_RADIUS],
+    yRange: [bottom, top],
+    baselineY: plotHeight,
+    maxGapMs,
+    timeDomain: [startMs, Math.max(endMs, props.endTimeMs ?? endMs)],
+    valueDomain,
+  });
+  const { scaleY, xPositions, yPositions } = geometry;
+  const plot = { geometry, width, height: plotHeight };
+  const openingY = props.openingValue === undefined ? yPositions[0] : scaleY(props.openingValue);
+  const scrubTexts = {
+    valueTexts: mapScrubRange(scrub, points, (point) => formatValue(point.value)),
+    timeTexts: mapScrubRange(scrub, points, (point) => formatPointTime(point.timeMs)),
+  };
 
-  function renderChart(width: number) {
-    const geometry = calculateLineGeometry(points, {
-      xRange: [1, width - END_DOT_RADIUS],
-      yRange: [bottom, top],
-      baselineY: plotHeight,
-      maxGapMs,
-    });
-    const { scaleY, xPositions, yPositions } = geometry;
-    const openingY = props.openingValue === undefined ? yPositions[0] : scaleY(props.openingValue);
-
-    return (
-      <>
-        <LinePlot
-          geometry={geometry}
-          width={width}
-          height={plotHeight}
-          color={color}
-          openingY={hasAxes ? openingY : undefined}
-        />
-        {hasAxes && (
-          <ExtremeLabels
-            geometry={geometry}
-            extremes={props.extremes}
-            formatValue={formatValue}
-            plotWidth={width}
-          />
-        )}
-        {hasAxes && <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />}
-        <ReferenceLineOverlay
-          lines={lineGroups}
-          geometry={geometry}
-          yBounds={[top, bottom]}
-          height={plotHeight}
-          width={width}
-        />
-        <ScrubArea
-          scrub={props.scrub ?? ownScrub}
-          xPositions={xPositions}
-          yPositions={yPositions}
-          height={plotHeight}
-          color={color}
-        />
-        {ownScrub.isScrubbing && <LineReadout scrub={ownScrub} points={points} formatValue={formatValue} />}
-      </>
+  const renderDragHandle = ({ value, color: lineColor, onDrag }: ReferenceLine) =>
+    onDrag && (
+      <DragHandle
+        key={lineColor}
+        y={clamp(scaleY(value), top, bottom)}
+        color={colors[lineColor]}
+        onDraggingChange={(isDragging) => setDragDomain(isDragging ? valueDomain : null)}
+        onDrag={(y) => onDrag(clamp(scaleY.invert(y), ...valueDomain))}
+        testID={`drag-handle-${lineColor}`}
+      />
     );
-  }
+
+  const controls = (
+    <>
+      {markers.length > 0 && <LineMarkers markers={markers} points={points} {...plot} />}
+      {referenceLines.map(renderDragHandle)}
+      {scrub.isScrubbing && (
+        <LineCrosshair
+          scrub={scrub}
+          dotColor={getTextColor(colors, color)}
+          {...plot}
+          {...(hasAxes && scrubTexts)}
+        />
+      )}
+      {ownScrub.isScrubbing && !hasAxes && <LineReadout scrub={scrub} {...scrubTexts} />}
+    </>
+  );
 
   return (
     <ChartFrame
@@ -99,8 +128,37 @@ export function LineChart(props: LineChartProps) {
       accessibilityLabel={props.accessibilityLabel}
       transitionKey={props.transitionKey}
       testID={props.testID}
+      onWidthChange={setWidth}
+      controls={width > 0 && controls}
     >
-      {renderChart}
+      {width > 0 && (
+        <>
+          <LinePlot
+            {...plot}
+            color={color}
+            hasArea={props.hasArea ?? true}
+            highlight={props.highlight}
+            zones={zones}
+            openingY={hasAxes ? openingY : undefined}
+          />
+          {hasAxes && (
+            <ExtremeLabels
+              geometry={geometry}
+              extremes={props.extremes}
+              formatValue={formatValue}
+              plotWidth={width}
+            />
+          )}
+          {hasAxes && <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />}
+          <ReferenceLineOverlay
+            {...plot}
+            lines={lineGroups}
+            yBounds={[top, bottom]}
+            hasSolidLabels={fitsReferenceLines}
+          />
+          <ScrubArea scrub={scrub} xPositions={xPositions} height={plotHeight} />
+        </>
+      )}
     </ChartFrame>
   );
 }

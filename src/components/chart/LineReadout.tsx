@@ -1,33 +1,27 @@
 import { View } from 'react-native';
-import type { ChartPoint } from '../../domain/chart/lineGeometry';
 import { createStyles, radii, spacing } from '../../theme';
 import { ScrubText } from './ScrubText';
 import type { Scrub } from './useScrub';
-import { usePointTimeFormatter } from './usePointTimeFormatter';
 
-type LineReadoutProps = {
-  scrub: Scrub;
-  points: readonly ChartPoint[];
-  formatValue: (value: number) => string;
-};
+type LineReadoutProps = { scrub: Scrub; valueTexts: string[]; timeTexts: string[] };
 
-/** The value and time under the cursor, in a strip over the top of a line chart. */
-export function LineReadout({ scrub, points, formatValue }: LineReadoutProps) {
+/** The value and time under the crosshair, in a strip over the top of a line chart that has no axes. */
+export function LineReadout({ scrub, valueTexts, timeTexts }: LineReadoutProps) {
   const styles = useStyles();
-  const formatPointTime = usePointTimeFormatter(points);
-  const textProps = { activeIndex: scrub.activeIndex, variant: 'bodySmall' } as const;
   return (
     <View style={styles.strip}>
       <ScrubText
-        {...textProps}
+        scrub={scrub}
+        variant="bodySmall"
         weight="semibold"
-        texts={points.map((point) => formatValue(point.value))}
+        texts={valueTexts}
         style={styles.value}
       />
       <ScrubText
-        {...textProps}
+        scrub={scrub}
+        variant="bodySmall"
         color="textSecondary"
-        texts={points.map((point) => formatPointTime(point.timeMs))}
+        texts={timeTexts}
         style={styles.time}
       />
     </View>

@@ -1,23 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { ChartRange } from '../../api/generated';
 import { SegmentedControl } from '../common';
 
-const CHART_RANGES: readonly ChartRange[] = ['1D', '7D', '1M', '1Y'];
-
-type RangeSelectorProps = {
-  value: ChartRange;
-  onChange: (range: ChartRange) => void;
+type RangeSelectorProps<Range> = {
+  ranges: readonly Range[];
+  value: Range;
+  onChange: (range: Range) => void;
   isOnCard?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function RangeSelector(props: RangeSelectorProps) {
+export function RangeSelector<Range extends '1D' | '7D' | '1M' | '3M' | '1Y' | 'ALL'>({
+  ranges,
+  ...controlProps
+}: RangeSelectorProps<Range>) {
   const { t } = useTranslation();
-  const options = CHART_RANGES.map((range) => ({
+  const options = ranges.map((range) => ({
     value: range,
-    label: t(`chart.rangeShort.${range}`),
-    accessibilityLabel: t(`chart.range.${range}`),
+    label: t(`chart.rangeShort.${range}` as const),
+    accessibilityLabel: t(`chart.range.${range}` as const),
   }));
-  return <SegmentedControl options={options} {...props} />;
+  return <SegmentedControl options={options} {...controlProps} />;
 }

@@ -10,6 +10,7 @@ import {
 import type { Interval, Scale } from '../../domain/chart/scales';
 import { createStyles, getTextColor, radii, useColors } from '../../theme';
 import { Tag } from '../common';
+import { ReferenceLabel } from './ReferenceLabel';
 
 type ReferenceLineOverlayProps = {
   lines: ReferenceLineGroups;
@@ -18,13 +19,17 @@ type ReferenceLineOverlayProps = {
   width: number;
   /** Includes the rows of `reserveLabelRows`. */
   height: number;
+  /** Draws each label on its line's color at the left edge, instead of tinted on the side with fewer points. */
+  hasSolidLabels: boolean;
 };
 
-/** Labelled horizontal lines over a plot, such as an entry price or an alert's target. */
-export function ReferenceLineOverlay({ lines, geometry, yBounds, width, height }: ReferenceLineOverlayProps) {
+/** Labeled horizontal lines over a line chart, such as an entry price or an alert's target. */
+export function ReferenceLineOverlay(props: ReferenceLineOverlayProps) {
+  const { lines, geometry, width, height, hasSolidLabels } = props;
   const colors = useColors();
   const styles = useStyles();
   const { inside, above, below } = lines;
+  const yBounds = hasSolidLabels ? ([0, height] as const) : props.yBounds;
   const positionedLines = positionReferenceLines(inside, { ...geometry, yBounds, width });
   return (
     <View style={[styles.overlay, { width, height }]}>
@@ -41,9 +46,12 @@ export function ReferenceLineOverlay({ lines, geometry, yBounds, width, height }
           />
         ))}
       </Svg>
-      {positionedLines.map(({ label, labelTop, labelSide, color }, index) => (
-        <View key={index} style={[styles.label, styles[labelSide], { top: labelTop }]}>
-          <Tag label={label} color={color} />
+      {positionedLines.map((line, index) => (
+        <View
+          key={index}
+          style={[styles.label, styles[hasSolidLabels ? 'left' : line.labelSide], { top: line.labelTop }]}
+        >
+          {hasSolidLabels ? <ReferenceLabel line={line} /> : <Tag label={line.label} color={line.color} />}
         </View>
       ))}
       {above && (

@@ -8,7 +8,7 @@ type ScrubOverlayProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** `children` keep their space while hidden, so the chart does not move under the user's finger. */
+/** `children` keep their layout while hidden, so the chart's position does not change during the gesture. */
 export function ScrubOverlay({ readout, children, style }: ScrubOverlayProps) {
   return (
     <View>

@@ -1,68 +1,25 @@
-import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
-import Animated, { useAnimatedProps, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import {
-  fontFamilies,
-  getTextColor,
-  MAX_FONT_SCALE,
-  typography,
-  useColors,
-  type ColorName,
-  type FontWeight,
-  type TextVariant,
-} from '../../theme';
+import { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { getTextColor, useColors, type ColorName } from '../../theme';
+import { AnimatedText, type AnimatedTextProps } from './AnimatedText';
+import type { Scrub } from './useScrub';
 
-// A TextInput is the only native text whose content can be set from the UI thread.
-const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
-
-type ScrubTextProps = {
-  activeIndex: SharedValue<number>;
-  /** One text per chart element, formatted ahead because the formatters do not run on the UI thread. */
+type ScrubTextProps = Omit<AnimatedTextProps, 'text' | 'color'> & {
+  scrub: Scrub;
+  /** From `mapScrubRange`. The texts are formatted in advance, because the formatters are not worklets. */
   texts: string[];
   /** One color for all texts, or one per text. */
   color?: ColorName | ColorName[];
-  variant?: TextVariant;
-  weight?: FontWeight;
-  /** The text does not size itself: give it a width or `flex`. */
-  style?: StyleProp<TextStyle>;
-  testID?: string;
 };
 
-/** Shows the text of the element under a chart's cursor, without a React render. */
-export function ScrubText({
-  activeIndex,
-  texts,
-  color = 'textPrimary',
-  variant = 'bodyMedium',
-  weight,
-  style,
-  testID,
-}: ScrubTextProps) {
+/** Shows the text of the element under a chart's crosshair, without a React render. */
+export function ScrubText({ scrub, texts, color = 'textPrimary', style, ...textProps }: ScrubTextProps) {
   const colors = useColors();
+  const { activeIndex, indexRange } = scrub;
+  const firstIndex = indexRange?.[0] ?? 0;
   const textColors = [color].flat().map((colorName) => getTextColor(colors, colorName));
-  const textProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
-    const text = texts[activeIndex.get()] ?? '';
-    return { text, defaultValue: text };
-  });
-  const colorStyle = useAnimatedStyle(() => ({ color: textColors[activeIndex.get()] ?? textColors[0] }));
-
-  return (
-    <AnimatedTextInput
-      aria-hidden
-      readOnly
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      animatedProps={textProps}
-      style={[
-        styles.text,
-        typography[variant],
-        weight && { fontFamily: fontFamilies[weight] },
-        style,
-        colorStyle,
-      ]}
-      testID={testID}
-    />
-  );
+  const text = useDerivedValue(() => texts[activeIndex.get() - firstIndex] ?? '');
+  const colorStyle = useAnimatedStyle(() => ({
+    color: textColors[activeIndex.get() - firstIndex] ?? textColors[0],
+  }));
+  return <AnimatedText text={text} style={[style, colorStyle]} {...textProps} />;
 }
-
-const styles = StyleSheet.create({
-  text: { minWidth: 0, padding: 0, fontVariant: ['tabular-nums'], pointerEvents: 'none' },
-});

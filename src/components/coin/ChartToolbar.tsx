@@ -23,7 +23,12 @@ export function ChartToolbar({ range, onRangeChange }: ChartToolbarProps) {
 
   return (
     <View style={styles.toolbar}>
-      <RangeSelector value={range} onChange={onRangeChange} style={styles.ranges} />
+      <RangeSelector
+        ranges={['1D', '7D', '1M', '1Y']}
+        value={range}
+        onChange={onRangeChange}
+        style={styles.ranges}
+      />
       <HeaderAction
         icon={isLineMode ? ChartCandlestick : ChartLine}
         accessibilityLabel={isLineMode ? t('coin.chart.showCandles') : t('coin.chart.showLine')}

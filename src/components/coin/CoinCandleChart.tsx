@@ -87,12 +87,25 @@ export function CoinCandleChart({ series, indicators, height, ...chartProps }: C
         style={styles.legend}
         testID="candle-legend"
       >
-        <ChartLegend items={candleItems} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+        <ChartLegend
+          items={candleItems.map((line) => ({ ...line, values: line.series, formatValue: formatPlainPrice }))}
+          scrub={chartProps.scrub}
+        />
         {indicators.movingAverages && (
-          <ChartLegend items={averageLines} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+          <ChartLegend
+            items={averageLines.map((line) => ({
+              ...line,
+              values: line.series,
+              formatValue: formatPlainPrice,
+            }))}
+            scrub={chartProps.scrub}
+          />
         )}
         {indicators.bollingerBands && (
-          <ChartLegend items={bandLines} formatValue={formatPlainPrice} scrub={chartProps.scrub} />
+          <ChartLegend
+            items={bandLines.map((line) => ({ ...line, values: line.series, formatValue: formatPlainPrice }))}
+            scrub={chartProps.scrub}
+          />
         )}
       </View>
       <CandleChart

@@ -1,8 +1,8 @@
+import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { CoinStatistics } from '../../api/generated';
-import { createLinearScale } from '../../domain/chart/scales';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStyles, radii, spacing, useColors } from '../../theme';
 import { AppText, Touchable } from '../common';
@@ -44,7 +44,7 @@ export function DayRangeBar({
         </AppText>
       </View>
       <View style={styles.track}>
-        {bounds && <RangeGradient positionPct={createLinearScale(bounds, [0, 100])(price)} />}
+        {bounds && <RangeGradient positionPct={scaleLinear(bounds, [0, 100])(price)} />}
       </View>
       <View style={styles.row}>
         <AppText weight="medium" isNumeric>

@@ -8,7 +8,7 @@ import { spacing, typography } from '../../theme';
 import { ScrubOverlay } from '../chart/ScrubOverlay';
 import { ScrubText } from '../chart/ScrubText';
 import { usePointTimeFormatter } from '../chart/usePointTimeFormatter';
-import type { Scrub } from '../chart/useScrub';
+import { mapScrubRange, type Scrub } from '../chart/useScrub';
 import { AppText, getChangeColor, PriceText, useIsNarrowLayout } from '../common';
 
 type PriceHeaderProps = {
@@ -42,29 +42,28 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
   }
 
   function renderReadout(openingPrice: number) {
-    const { activeIndex } = scrub;
-    const changes = cursorPoints.map((point) => describeChange(point.value, openingPrice));
+    const changes = mapScrubRange(scrub, cursorPoints, (point) => describeChange(point.value, openingPrice));
     return (
       <>
         <ScrubText
-          activeIndex={activeIndex}
+          scrub={scrub}
           variant="display"
-          texts={cursorPoints.map((point) => formatUsdPrice(point.value))}
+          texts={mapScrubRange(scrub, cursorPoints, (point) => formatUsdPrice(point.value))}
           testID="scrub-price"
         />
         <View style={styles.readoutRow}>
           <ScrubText
-            activeIndex={activeIndex}
+            scrub={scrub}
             weight="medium"
             texts={changes.map((change) => (isNarrow ? change.percentText : change.text))}
             color={changes.map((change) => change.color)}
             style={isNarrow ? styles.narrowReadoutChange : styles.readoutChange}
           />
           <ScrubText
-            activeIndex={activeIndex}
+            scrub={scrub}
             variant="bodySmall"
             color="textSecondary"
-            texts={cursorPoints.map((point) => formatPointTime(point.timeMs))}
+            texts={mapScrubRange(scrub, cursorPoints, (point) => formatPointTime(point.timeMs))}
             style={styles.readoutTime}
           />
         </View>

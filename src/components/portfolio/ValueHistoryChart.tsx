@@ -88,7 +88,7 @@ export function ValueHistoryChart() {
       {history && history.excludedCoinIds.length > 0 && (
         <ExcludedCoinsNote coinIds={history.excludedCoinIds} />
       )}
-      <RangeSelector value={range} onChange={setRange} isOnCard />
+      <RangeSelector ranges={['1D', '7D', '1M', '1Y']} value={range} onChange={setRange} isOnCard />
     </View>
   );
 }

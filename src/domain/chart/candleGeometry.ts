@@ -1,7 +1,8 @@
+import { scaleLinear } from 'd3-scale';
 import { greatest, least, ticks } from 'd3-array';
 import { line } from 'd3-shape';
 import { splitAtGaps } from './lineGeometry';
-import { createLinearScale, getValueDomain, type Interval, type Scale } from './scales';
+import { getValueDomain, type Interval, type Scale } from './scales';
 
 export type ChartCandle = { timeMs: number; open: number; high: number; low: number; close: number };
 
@@ -47,9 +48,9 @@ export function calculateCandleGeometry(candles: readonly ChartCandle[], options
   const { width, yRange, intervalMs, overlays } = options;
   const times = candles.map((candle) => candle.timeMs);
   const timeDomain: Interval = [Math.min(...times) - intervalMs / 2, Math.max(...times) + intervalMs / 2];
-  const scaleX = createLinearScale(timeDomain, [0, width]);
+  const scaleX = scaleLinear(timeDomain, [0, width]);
   const priceDomain = getPriceDomain(candles, overlays);
-  const scaleY = createLinearScale(priceDomain, yRange);
+  const scaleY = scaleLinear(priceDomain, yRange);
   const bodyWidth = Math.min(MAX_BODY_WIDTH, (scaleX(intervalMs) - scaleX(0)) * BODY_WIDTH_RATIO);
   const createPath = (selectedCandles: readonly ChartCandle[]) =>
     selectedCandles

@@ -1,4 +1,4 @@
-import { calculateLineGeometry } from './lineGeometry';
+import { calculateLineGeometry, interpolateValue, sampleValues } from './lineGeometry';
 
 const options = { xRange: [0, 100], yRange: [100, 0], baselineY: 100, maxGapMs: 10 };
 const createPoints = (values) => values.map((value, index) => ({ timeMs: index * 10, value }));
@@ -29,7 +29,29 @@ describe('calculateLineGeometry', () => {
   });
 
   it('finds the highest and the lowest point', () => {
-    const { highPoint, lowPoint } = calculateLineGeometry(createPoints([2, 3, 1]), options);
-    expect([highPoint.value, lowPoint.value]).toEqual([3, 1]);
+    expect(calculateLineGeometry(createPoints([2, 3, 1]), options)).toMatchObject({
+      highPoint: { value: 3 },
+      lowPoint: { value: 1 },
+    });
+  });
+});
+
+describe('interpolateValue', () => {
+  it.each([
+    [5, 20],
+    [-10, 10],
+    [99, 30],
+  ])('gives the value at time %p as %p', (timeMs, expectedValue) => {
+    expect(interpolateValue(createPoints([10, 30]), timeMs)).toBe(expectedValue);
+  });
+});
+
+describe('sampleValues', () => {
+  it('takes the latest earlier value, and null before the first point', () => {
+    const points = [
+      { timeMs: 5, value: 1 },
+      { timeMs: 20, value: 2 },
+    ];
+    expect(sampleValues(points, createPoints([0, 0, 0]))).toEqual([null, 1, 2]);
   });
 });

@@ -1,4 +1,9 @@
-import { groupReferenceLines, positionReferenceLines, reserveLabelRows } from './referenceLines';
+import {
+  fitReferenceLines,
+  groupReferenceLines,
+  positionReferenceLines,
+  reserveLabelRows,
+} from './referenceLines';
 
 const createLines = (values) => values.map((value) => ({ value, label: '', color: '' }));
 
@@ -11,6 +16,22 @@ const positionValues = (values, markPositions = []) =>
     width: 300,
     marks: markPositions.map(([x, y]) => ({ x, top: y, bottom: y })),
   });
+
+describe('fitReferenceLines', () => {
+  const createDraggableLine = (value) => ({ value, label: '', color: '', onDrag: jest.fn() });
+
+  it('widens the domain to the outermost lines', () => {
+    expect(fitReferenceLines([100, 120], createLines([90, 150]))).toEqual([90, 150]);
+  });
+
+  it('adds a margin of 15% around a draggable line', () => {
+    expect(fitReferenceLines([100, 120], [createDraggableLine(200)])).toEqual([85, 215]);
+  });
+
+  it('keeps the margin above zero', () => {
+    expect(fitReferenceLines([100, 102], [createDraggableLine(2)])).toEqual([1, 117]);
+  });
+});
 
 describe('groupReferenceLines', () => {
   it('keeps the nearest line beyond each edge', () => {

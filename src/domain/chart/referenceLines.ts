@@ -2,7 +2,13 @@ import { greatest, least } from 'd3-array';
 import type { ColorName } from '../../theme';
 import type { Interval, Scale } from './scales';
 
-export type ReferenceLine = { value: number; label: string; color: ColorName };
+export type ReferenceLine = {
+  value: number;
+  label: string;
+  color: ColorName;
+  /** Gives the line a drag handle on a line chart. Each draggable line needs a color of its own. */
+  onDrag?: (value: number) => void;
+};
 
 export type ReferenceLineGroups = { inside: ReferenceLine[]; above?: ReferenceLine; below?: ReferenceLine };
 
@@ -18,8 +24,17 @@ type PositionedReferenceLine = ReferenceLine & { y: number; labelTop: number; la
 export const REFERENCE_LABEL_HEIGHT = 20;
 const ESTIMATED_LABEL_WIDTH = 120;
 const MAX_INSIDE_COUNT = 4;
+const DRAG_MARGIN_RATIO = 0.15;
 
-/** A line never rescales the chart. Of the lines outside `[min, max]`, only the nearest on each side is kept. */
+/** Widens `domain` to include `lines`. Draggable lines get a margin, so that they can be dragged outward. */
+export function fitReferenceLines(domain: Interval, lines: readonly ReferenceLine[]): Interval {
+  const values = [...domain, ...lines.map((line) => line.value)];
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const margin = lines.some((line) => line.onDrag) ? (max - min) * DRAG_MARGIN_RATIO : 0;
+  return [Math.max(min - margin, Math.min(min, min / 2)), max + margin];
+}
+
+/** Of the lines outside `[min, max]`, only the nearest on each side is kept. */
 export function groupReferenceLines(
   lines: readonly ReferenceLine[],
   [min, max]: Interval,

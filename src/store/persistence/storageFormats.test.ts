@@ -18,6 +18,7 @@ const VERSION_1_RECORDS = {
   currentUser: `{"version":1,"appVersion":"1.0.0","userId":null,"value":{"id":"${USER_ID}","email":"ada@example.com","isEmailConfirmed":true,"hasPassword":true,"displayName":"Ada","language":"tr","timeZone":"Europe/Istanbul","createdAt":"2027-01-05T09:00:00.000Z","xp":120,"level":2,"league":"silver","leagueGroupId":null,"streakDays":3,"lastTaskDate":"2027-01-09"}}`,
   preferences:
     '{"version":1,"appVersion":"1.0.0","userId":null,"value":{"language":"tr","isOnboardingComplete":true}}',
+  appearance: '{"version":1,"appVersion":"2.0.0","userId":null,"value":{"theme":"light"}}',
   chartSettings:
     '{"version":1,"appVersion":"1.0.0","userId":null,"value":{"mode":"candles","indicators":{"movingAverages":false,"bollingerBands":true,"rsi":true}}}',
   notificationDelivery:
@@ -63,6 +64,7 @@ it('opens the version 1 session, settings and queued writes whole', async () => 
       tokens: { accessToken: 'access-1', refreshToken: 'refresh-1' },
     },
     preferences: parseRecord('preferences').value,
+    appearance: parseRecord('appearance').value,
     chartSettings: parseRecord('chartSettings').value,
     notificationDelivery: parseRecord('notificationDelivery').value,
     news: parseRecord('news').value,
