@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import boundaries from 'eslint-plugin-boundaries';
 import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
@@ -44,7 +45,7 @@ const hermesRules = {
   ],
 };
 
-const restrictImports = (...patterns) => ({
+const importRules = {
   '@typescript-eslint/no-restricted-imports': [
     'error',
     {
@@ -58,16 +59,50 @@ const restrictImports = (...patterns) => ({
       ],
       patterns: [
         { regex: '^(\\.{1,2}/)+(dev|test|e2e)/', message: 'The app must not import dev/, test/ or e2e/.' },
-        ...patterns,
       ],
     },
   ],
-});
+};
+
+// A directory of src/ imports only from the lines below its own. Nothing imports the first line; index.js does.
+const LAYERS = [
+  ['app', 'platform'],
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['store'],
+  ['domain'],
+  ['i18n', 'theme', 'routes'],
+  ['api'],
+  ['services', 'assets'],
+];
+
+const layerConfig = {
+  files: ['src/**/*.{ts,tsx}'],
+  ignores: TEST_FILES,
+  plugins: { boundaries },
+  settings: {
+    'import/resolver': { node: { extensions: ['.ts', '.tsx', '.json'] } },
+    'boundaries/dependency-nodes': ['import', 'export', 'dynamic-import'],
+    'boundaries/elements': LAYERS.flat().map((name) => ({ type: name, pattern: `src/${name}` })),
+  },
+  rules: {
+    'boundaries/no-unknown-files': 'error',
+    'boundaries/element-types': [
+      'error',
+      {
+        default: 'disallow',
+        rules: LAYERS.map((names, index) => ({ from: names, allow: LAYERS.slice(index + 1).flat() })),
+      },
+    ],
+  },
+};
 
 export default defineConfig(
   { ignores: ['server', 'android', 'ios', 'vendor', 'src/api/generated', '**/dist', 'test-results'] },
   js.configs.recommended,
   typescript.configs.strict,
+  layerConfig,
   { files: ['{src,dev,test}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     rules: {
@@ -84,7 +119,7 @@ export default defineConfig(
     },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['index.js'], languageOptions: { globals: { process: 'readonly' } }, rules: restrictImports() },
+  { files: ['index.js'], languageOptions: { globals: { process: 'readonly' } }, rules: importRules },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
@@ -92,10 +127,7 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
       ...hermesRules,
-      ...restrictImports({
-        regex: '^(\\.\\./)+platform/',
-        message: 'Only index.js imports src/platform/; call useServices().',
-      }),
+      ...importRules,
       'no-console': 'error',
       'i18next/no-literal-string': 'error',
       '@typescript-eslint/await-thenable': 'error',

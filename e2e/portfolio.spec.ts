@@ -5,7 +5,6 @@ import {
   chooseCsvFile,
   listTransactions,
   listWatchedCoinIds,
-  pressButton,
   putTransaction,
   submitTransactionForm,
 } from './support/portfolio';
@@ -14,8 +13,8 @@ const waitUntilFormClosed = (app: AppDriver) =>
   expect(app.page.getByTestId('transaction-form')).toHaveCount(0);
 
 async function deleteOpenTransaction(app: AppDriver) {
-  await pressButton(app, 'Delete transaction');
-  await pressButton(app, 'Delete');
+  await app.pressButton('Delete transaction');
+  await app.pressButton('Delete');
   await waitUntilFormClosed(app);
 }
 
@@ -26,21 +25,21 @@ test('acceptance check 7: a sell of 3 ETH after a buy of 2 is rejected, and the 
   await app.signUp();
   await app.start();
   await page.getByRole('tab', { name: 'Portfolio' }).click();
-  await pressButton(app, 'Add first transaction');
+  await app.pressButton('Add first transaction');
   await page.getByTestId('coin-option-ethereum').click();
   await submitTransactionForm(app, { quantity: '2', priceUsd: '3,000' });
 
   await page.getByTestId('holding-row-ethereum').click();
   await expect(page.getByTestId('average-cost')).toHaveText('$3,000.00');
-  await pressButton(app, 'Add transaction');
+  await app.pressButton('Add transaction');
   await submitTransactionForm(app, { side: 'Sell', quantity: '3' });
   await expect(page.getByTestId('transaction-form').getByRole('alert')).toContainText(
     /can.t sell more ETH than you hold/,
   );
   await expect(page.getByTestId('quantity-field')).toBeFocused();
 
-  await pressButton(app, 'Close');
-  await pressButton(app, 'Discard');
+  await app.pressButton('Close');
+  await app.pressButton('Discard');
   await expect(page.getByTestId('holding-quantity')).toHaveText('2 ETH');
   expect(await listTransactions(app)).toMatchObject([
     { coinId: 'ethereum', side: 'buy', quantity: '2', priceUsd: '3000' },
@@ -77,11 +76,11 @@ test('applies 20 mixed offline writes exactly once, across a restart and a lost 
 
   // 13 watchlist writes: 11 toggles, then an Undo, which adds and reorders.
   await app.navigate('Watchlist');
-  await pressButton(app, 'Add coins');
+  await app.pressButton('Add coins');
   const toggledCoinIds =
     'bitcoin ethereum solana bitcoin ripple tether bitcoin ripple tether ripple ethereum'.split(' ');
   for (const coinId of toggledCoinIds) await page.getByTestId(`coin-option-${coinId}`).click();
-  await pressButton(app, 'Undo');
+  await app.pressButton('Undo');
   await expect(page.getByTestId('watchlist-screen')).toContainText('13 changes are waiting');
 
   await app.restart();
@@ -126,14 +125,14 @@ test('imports a file after its question is answered, and finds its export alread
     'Date;Side;Symbol;Quantity;Price USD;Note\r\n01/02/2024;buy;ETH;1,5;2.300,50;=1+1',
   );
   await page.getByRole('button', { name: /1 Feb 2024/ }).click();
-  await pressButton(app, 'Add 1 transaction');
+  await app.pressButton('Add 1 transaction');
   await expect(page.getByTestId('import-screen')).toHaveCount(0);
   expect(await listTransactions(app)).toMatchObject([
     { date: '2024-02-01', quantity: '1.5', priceUsd: '2300.5', note: '=1+1' },
   ]);
 
   await app.navigate('Portfolio');
-  await pressButton(app, 'Import and export');
+  await app.pressButton('Import and export');
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: /^Export CSV/ }).click();
   await app.navigate('PortfolioImport');

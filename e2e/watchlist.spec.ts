@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { listWatchedCoinIds, pressButton } from './support/portfolio';
+import { listWatchedCoinIds } from './support/portfolio';
 
 const getTop = async (target: Locator) => (await target.boundingBox()).y;
 
@@ -25,8 +25,8 @@ test('acceptance check 2: a coin starred on Coin Detail is in the Watchlist, als
 
   await page.getByRole('tab', { name: 'Markets' }).click();
   await page.getByTestId('coin-row-ethereum').click();
-  await pressButton(app, 'Add Ethereum to watchlist');
-  await pressButton(app, 'Back');
+  await app.pressButton('Add Ethereum to watchlist');
+  await app.pressButton('Back');
   await page.getByRole('tab', { name: 'Watchlist' }).click();
   await expect(page.getByTestId('watchlist-row-ethereum')).toBeVisible();
 
@@ -46,10 +46,10 @@ test('stores a swipe, its Undo and a drag on the server', async ({ app, page }) 
   await startDrag(page, page.getByTestId('watchlist-row-ethereum'), { x: -180, y: 0 });
   await page.mouse.up();
   await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'solana']);
-  await pressButton(app, 'Undo');
+  await app.pressButton('Undo');
   await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'ethereum', 'solana']);
 
-  await pressButton(app, 'Reorder');
+  await app.pressButton('Reorder');
   const lastRow = page.getByTestId('watchlist-row-solana');
   const lastRowTop = await getTop(lastRow);
   const position = await startDrag(page, page.getByRole('button', { name: 'Move Bitcoin', exact: true }), {

@@ -10,6 +10,10 @@ import { createFakeServices } from './fakeServices';
 /** Resolves once the promise chains in flight have run; the fake storage and API use no timers. */
 export const flushPromises = () => new Promise(jest.requireActual('timers').setImmediate);
 
+const openStores = new Set();
+
+afterAll(() => openStores.forEach((store) => store.dispose()));
+
 /** A phone with an empty storage and keychain, and the fake API that it talks to. */
 export function createFakeDevice({ languageTags = ['en-GB'] } = {}) {
   const api = createFakeApi();
@@ -50,6 +54,7 @@ export function createFakeDevice({ languageTags = ['en-GB'] } = {}) {
       isOnboardingComplete = true,
     }: { user?: User; isOnboardingComplete?: boolean } = {}) {
       const store = await getSharedStore(device.services);
+      openStores.add(store);
       if (isOnboardingComplete) store.dispatch(onboardingCompleted());
       if (user) await store.dispatch(startSession(device.accounts.createSession(user)));
       return store;

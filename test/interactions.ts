@@ -1,10 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { flushPromises } from './fakeDevice';
 
-/** Presses the last matching button, which is a dialog's when one is open, and waits for the requests it starts. */
+/** The open dialog, or else the top sheet, or else the whole screen. */
+function getTopLayer() {
+  const findLayers = (role: string) =>
+    screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.role === role);
+  const layer = findLayers('alertdialog').at(-1) ?? findLayers('dialog').at(-1);
+  return layer ? within(layer) : screen;
+}
+
+/** Presses the one button named `name` that the user can reach, and waits for the requests that it starts. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  fireEvent.press(getTopLayer().getByRole('button', { name }));
   await act(flushPromises);
 }
 

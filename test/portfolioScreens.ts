@@ -1,7 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createUser } from './factories';
 import { createErrorResponse } from './fakeApi';
-import { createFakeDevice, flushPromises } from './fakeDevice';
+import { createFakeDevice } from './fakeDevice';
 import { createTransaction, installFakePortfolio } from './fakePortfolio';
 import { refreshMarket } from '../src/store/market';
 import { selectWrites } from '../src/store/writeQueue/selectors';
@@ -15,11 +14,6 @@ export async function setUpDevice(transactions = [createTransaction()]) {
   await store.dispatch(synchronizeWrites());
   await store.dispatch(refreshMarket());
   return { device, server, store };
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(flushPromises);
 }
 
 /** Queues a sell offline that the server refuses on reconnect. Resolves to the write's id. */

@@ -21,13 +21,3 @@ setUpTests();
 
 // A loaded machine needs far more than the default of 1 s.
 configure({ asyncUtilTimeout: 20_000 });
-
-// A store lives as long as the process, and so would its cache expiry and retry timers, keeping Jest from exiting.
-const timers = new Set<NodeJS.Timeout>();
-const { setTimeout: setRealTimeout, clearTimeout: clearRealTimeout } = globalThis;
-globalThis.setTimeout = (...args) => {
-  const timer = setRealTimeout(...args);
-  timers.add(timer);
-  return timer;
-};
-afterAll(() => timers.forEach(clearRealTimeout));

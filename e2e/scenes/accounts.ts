@@ -4,7 +4,6 @@ import type { Scenes } from '../support/scenes';
 
 const REDEEM_PATH = '/v1/auth/links/redeem';
 
-const pressButton = (app: AppDriver, name: string) => app.page.getByRole('button', { name }).last().click();
 const waitForText = (app: AppDriver, text: string) => app.page.getByText(text).first().waitFor();
 
 async function openScreen(app: AppDriver, name: string, text: string, params?: object) {
@@ -25,7 +24,7 @@ async function openRefusedLink(app: AppDriver, code: string, text: string) {
 
 async function openFromSettings(app: AppDriver, buttonName: string, text: string) {
   await openSignedIn(app, 'Settings', 'Preferences');
-  await pressButton(app, buttonName);
+  await app.pressButton(buttonName);
   await waitForText(app, text);
 }
 
@@ -59,12 +58,12 @@ export const scenes: Scenes = {
   signUp: (app) => openScreen(app, 'SignUp', 'Create your account'),
   async signUpInvalid(app) {
     await openScreen(app, 'SignUp', 'Create your account');
-    await pressButton(app, 'Create account');
+    await app.pressButton('Create account');
     await waitForText(app, 'Use 3 to 20 characters.');
   },
   async linkSent(app) {
     await openScreen(app, 'SignIn', 'Welcome back', { email: `ada-${randomUUID().slice(0, 6)}@example.com` });
-    await pressButton(app, 'Email me a sign-in link');
+    await app.pressButton('Email me a sign-in link');
     await waitForText(app, 'Check your email');
   },
   async linkLoading(app) {
@@ -90,14 +89,14 @@ export const scenes: Scenes = {
   async deleteAccountFailed(app) {
     await openFromSettings(app, 'Delete account', 'Delete your account?');
     await app.failRequests('/v1/me');
-    await pressButton(app, 'Delete permanently');
+    await app.pressButton('Delete permanently');
     await waitForText(app, 'reach the server');
   },
   displayName: (app) => openSignedIn(app, 'DisplayName', 'Other traders'),
   async discardChanges(app) {
     await openSignedIn(app, 'DisplayName', 'Other traders');
     await app.page.getByRole('textbox', { name: 'Display name' }).fill('Ada');
-    await pressButton(app, 'Back');
+    await app.pressButton('Back');
     await waitForText(app, 'Discard your changes?');
   },
   password: (app) => openSignedIn(app, 'Password', 'Current password'),
@@ -105,7 +104,7 @@ export const scenes: Scenes = {
   licenses: (app) => openScreen(app, 'Licenses', 'built with these projects'),
   async licenseText(app) {
     await openScreen(app, 'Licenses', 'built with these projects');
-    await pressButton(app, '@gorhom/bottom-sheet');
+    await app.pressButton('@gorhom/bottom-sheet');
     await waitForText(app, 'Permission is hereby granted');
   },
   async crash(app) {

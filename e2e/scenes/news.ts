@@ -4,9 +4,6 @@ import type { Scenes } from '../support/scenes';
 
 const EMPTY_PAGE: NewsPage = { items: [], nextCursor: null };
 
-const pressButton = (app: AppDriver, name: string | RegExp) =>
-  app.page.getByRole('button', { name, exact: true }).click();
-
 async function fetchStories(app: AppDriver): Promise<NewsItem[]> {
   return (await app.request('GET', '/v1/news?language=en')).items;
 }
@@ -73,22 +70,22 @@ export const scenes: Scenes = {
   },
   async coinPicker(app) {
     await openFeed(app);
-    await pressButton(app, 'Filter by coin');
+    await app.pressButton('Filter by coin');
     await app.page.getByTestId('coin-option-bitcoin').waitFor();
   },
   async languages(app) {
     await openFeed(app);
-    await pressButton(app, /^News languages/);
+    await app.pressButton(/^News languages/);
     await app.page.getByText('Nederlands').waitFor();
   },
   async myCoinsGuest(app) {
     await startOnNews(app);
-    await pressButton(app, 'My coins');
+    await app.pressButton('My coins');
   },
   async myCoinsEmpty(app) {
     await app.signUp();
     await startOnNews(app);
-    await pressButton(app, 'My coins');
+    await app.pressButton('My coins');
   },
   async loading(app) {
     await app.hangRequests('/v1/news');

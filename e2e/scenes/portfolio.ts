@@ -1,6 +1,6 @@
 import type { TransactionInput } from '../../src/api/generated';
 import type { AppDriver } from '../support/AppDriver';
-import { chooseCsvFile, pressButton, putTransaction, submitTransactionForm } from '../support/portfolio';
+import { chooseCsvFile, putTransaction, submitTransactionForm } from '../support/portfolio';
 import type { Scenes } from '../support/scenes';
 
 const BINANCE_HEADER = 'Date(UTC),Pair,Side,Price,Executed,Amount';
@@ -56,13 +56,13 @@ export const scenes: Scenes = {
   },
   async sort(app) {
     await openDemoPortfolio(app);
-    await pressButton(app, 'Hide amounts');
-    await pressButton(app, 'Sort holdings');
+    await app.pressButton('Hide amounts');
+    await app.pressButton('Sort holdings');
     await app.page.getByText('P/L percent').click({ trial: true });
   },
   async menu(app) {
     await openDemoPortfolio(app);
-    await pressButton(app, 'Import and export');
+    await app.pressButton('Import and export');
     await app.page.getByText('Export CSV').click({ trial: true });
   },
   async extremes(app) {
@@ -150,7 +150,7 @@ export const scenes: Scenes = {
     await app.navigate('TransactionForm');
     await app.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
     await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
-    await pressButton(app, 'Save');
+    await app.pressButton('Save');
     await app.page.getByText('Choose a coin.').waitFor();
   },
   formEdit: openDemoTransaction,
@@ -162,7 +162,7 @@ export const scenes: Scenes = {
   },
   async formDelete(app) {
     await openDemoTransaction(app);
-    await pressButton(app, 'Delete transaction');
+    await app.pressButton('Delete transaction');
     await app.page.getByText('Delete this transaction?').waitFor();
   },
   import: openImport,

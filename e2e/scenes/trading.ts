@@ -4,8 +4,6 @@ import type { Scenes } from '../support/scenes';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
-const pressButton = (app: AppDriver, name: string | RegExp) => app.page.getByRole('button', { name }).click();
-
 async function openDemoAccount(app: AppDriver, params?: object) {
   await app.signInAsDemo();
   await openMockTrading(app, params);
@@ -68,19 +66,19 @@ export const scenes: Scenes = {
   overview: (app) => openDemoAccount(app),
   async buy(app) {
     await openDemoAccount(app, { coinId: 'solana' });
-    await pressButton(app, /^25%$/);
+    await app.pressButton(/^25%$/);
   },
   async insufficientBalance(app) {
     await openNewAccount(app);
     await app.page.getByRole('textbox', { name: 'Amount' }).fill('60000');
-    await pressButton(app, 'Buy BTC');
+    await app.pressButton('Buy BTC');
     await waitForText(app, 'Insufficient virtual balance');
   },
   async tinyPrice(app) {
     await app.signUp();
     await buyCoin(app, 'pha', { amountUsdt: '20000' });
     await openRoute(app, 'Trade', { coinId: 'pha' });
-    await pressButton(app, 'Max');
+    await app.pressButton('Max');
     await app.page.getByText('of your balance in one coin').waitFor();
   },
   async sell(app) {
@@ -98,24 +96,24 @@ export const scenes: Scenes = {
     await buyCoin(app, 'ethereum', { amountUsdt: '500' });
     await buyCoin(app, 'ethereum', { amountUsdt: '500' });
     await openRoute(app, 'Trade', { coinId: 'ethereum', side: 'sell' });
-    await pressButton(app, 'Sell all ETH');
+    await app.pressButton('Sell all ETH');
     await app.page.getByText('Daily task').first().waitFor();
   },
   async performance(app) {
     await openDemoAccount(app);
-    await pressButton(app, /^Show performance/);
+    await app.pressButton(/^Show performance/);
     await app.page.getByText('Holding Bitcoin').waitFor();
   },
   async reset(app) {
     await openDemoAccount(app);
-    await pressButton(app, 'Reset account');
+    await app.pressButton('Reset account');
     await app.page.getByRole('button', { name: 'Reset now' }).waitFor();
   },
   async resetUnavailable(app) {
     await app.signUp();
     await app.request('POST', '/v1/mock/reset');
     await openMockTrading(app);
-    await pressButton(app, 'Reset account');
+    await app.pressButton('Reset account');
     await waitForText(app, 'once every 7 days');
   },
   closedTrades: openDemoClosedTrades,

@@ -1,5 +1,4 @@
 import type { AppDriver } from '../support/AppDriver';
-import { pressButton } from '../support/portfolio';
 import type { Scenes } from '../support/scenes';
 
 async function openWatchlist(app: AppDriver) {
@@ -24,11 +23,11 @@ export const scenes: Scenes = {
   list: openDemoWatchlist,
   async reordering(app) {
     await openDemoWatchlist(app);
-    await pressButton(app, 'Reorder');
+    await app.pressButton('Reorder');
   },
   async firstCoin(app) {
     await scenes.empty(app);
-    await pressButton(app, 'Add Bitcoin to watchlist');
+    await app.pressButton('Add Bitcoin to watchlist');
     await app.page.getByTestId('watchlist-row-bitcoin').waitFor();
   },
   async empty(app) {
@@ -38,7 +37,7 @@ export const scenes: Scenes = {
   },
   async addCoins(app) {
     await openDemoWatchlist(app);
-    await pressButton(app, 'Add coins');
+    await app.pressButton('Add coins');
     await app.page.getByTestId('coin-option-bitcoin').click({ trial: true });
   },
   async loading(app) {
@@ -57,7 +56,7 @@ export const scenes: Scenes = {
     await openWatchlist(app);
     await app.page.getByTestId('watchlist-row-pha').getByText('$').waitFor();
     await app.setOnline(false);
-    await pressButton(app, 'Add coins');
+    await app.pressButton('Add coins');
     await app.page.getByTestId('coin-option-bitcoin').click();
     await app.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
     await app.page.getByRole('dialog').waitFor({ state: 'hidden' });

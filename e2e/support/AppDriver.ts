@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Session } from '../../src/api/generated';
+import { TIME_ZONE } from './timeZone';
 
 const DEMO_LOGIN = { email: 'demo@paperwick.test', password: 'paperwick' };
 const TAB_NAMES = ['Markets', 'Watchlist', 'News', 'Portfolio', 'Trade', 'Progress'];
@@ -25,7 +26,7 @@ export class AppDriver {
   async signUp() {
     const suffix = randomUUID().slice(0, 8);
     this.credentials = { email: `user-${suffix}@example.com`, password: 'correct horse battery' };
-    const profile = { displayName: `user_${suffix}`, language: 'en', timeZone: 'UTC' };
+    const profile = { displayName: `user_${suffix}`, language: 'en', timeZone: TIME_ZONE };
     this.session = await this.request('POST', '/v1/auth/sign-up', { ...this.credentials, ...profile });
   }
 
@@ -63,6 +64,15 @@ export class AppDriver {
       ? { name: 'Tabs', params: { screen: name, params } }
       : { name, params };
     await this.page.evaluate((route) => window.preview.navigate(route.name, route.params), route);
+  }
+
+  /** Presses the one button named `name`, preferring an open dialog or sheet. Throws if several match. */
+  async pressButton(name: string | RegExp) {
+    const overlays = this.page.getByRole('dialog').or(this.page.getByRole('alertdialog'));
+    const button = this.page.getByRole('button', { name, exact: true });
+    await button.first().waitFor();
+    const overlayButton = overlays.locator(button);
+    await ((await overlayButton.count()) > 0 ? overlayButton : button).click();
   }
 
   openLink(url: string) {

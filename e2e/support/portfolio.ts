@@ -18,9 +18,6 @@ export async function listWatchedCoinIds(app: AppDriver): Promise<string[]> {
   return (await app.request('GET', '/v1/watchlist')).items.map(({ coinId }) => coinId);
 }
 
-export const pressButton = (app: AppDriver, name: string) =>
-  app.page.getByRole('button', { name, exact: true }).click();
-
 /** Fills and submits the open transaction form. */
 export async function submitTransactionForm(
   app: AppDriver,
@@ -29,12 +26,12 @@ export async function submitTransactionForm(
   if (fields.side) await app.page.getByRole('tab', { name: fields.side }).click();
   await app.page.getByTestId('quantity-field').fill(fields.quantity);
   if (fields.priceUsd) await app.page.getByTestId('price-field').fill(fields.priceUsd);
-  await pressButton(app, 'Save');
+  await app.pressButton('Save');
 }
 
 export async function chooseCsvFile(app: AppDriver, content: string | Buffer) {
   const fileChooser = app.page.waitForEvent('filechooser');
-  await pressButton(app, 'Choose file');
+  await app.pressButton('Choose file');
   await (
     await fileChooser
   ).setFiles({ name: 'trades.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
+import { TIME_ZONE } from './timeZone';
 
 function findChromium(): string {
   const executablePath =
@@ -25,7 +26,7 @@ export const sharedConfig: PlaywrightTestConfig = {
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'UTC',
+    timezoneId: TIME_ZONE,
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

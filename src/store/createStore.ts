@@ -25,8 +25,13 @@ export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAct
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
 
+type DisposableStore = AppStore & {
+  /** Ends the store's subscriptions and cache timers, and leaves the storage as it is. */
+  dispose(): void;
+};
+
 /** Resolves once the persisted state is loaded. */
-async function createStore(services: PlatformServices): Promise<AppStore> {
+async function createStore(services: PlatformServices): Promise<DisposableStore> {
   const extraArgument: ThunkDependencies = { services, sendRequest: (request) => sessionClient(request) };
   const store: AppStore = configureStore({
     reducer: rootReducer,
@@ -49,15 +54,22 @@ async function createStore(services: PlatformServices): Promise<AppStore> {
   });
   const sessionClient = createSessionClient(httpClient, store);
   retainQueries(store);
-  persistChanges(store, services);
-  subscribeToDevice(store, services);
-  return store;
+  const stopPersistence = persistChanges(store, services);
+  const unsubscribeFromDevice = subscribeToDevice(store, services);
+  return {
+    ...store,
+    dispose() {
+      stopPersistence();
+      unsubscribeFromDevice();
+      store.dispatch(api.util.resetApiState());
+    },
+  };
 }
 
-const storesByServices = new WeakMap<PlatformServices, Promise<AppStore>>();
+const storesByServices = new WeakMap<PlatformServices, Promise<DisposableStore>>();
 
 /** The UI and the background task share one store, because a second one would reuse rotated refresh tokens. */
-export function getSharedStore(services: PlatformServices): Promise<AppStore> {
+export function getSharedStore(services: PlatformServices): Promise<DisposableStore> {
   const store = storesByServices.get(services) ?? createStore(services);
   storesByServices.set(services, store);
   return store;

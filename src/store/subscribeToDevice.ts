@@ -1,15 +1,15 @@
 import { AppState, type AppStateStatus } from 'react-native';
 import { api } from './api/api';
-import type { PlatformServices } from '../services/PlatformServices';
+import type { PlatformServices, Unsubscribe } from '../services/PlatformServices';
 import type { AppStore } from './createStore';
 import { connectivityChanged, foregroundChanged, pendingUrlChanged } from './deviceSlice';
 import { applySystemLanguage } from './systemLanguageSlice';
 
-/** Mirrors connectivity, foreground state, the system's language and deep links into the store, for the lifetime of the process. */
-export function subscribeToDevice(store: AppStore, services: PlatformServices): void {
+/** Mirrors connectivity, foreground state, the system's language and deep links into the store. */
+export function subscribeToDevice(store: AppStore, services: PlatformServices): Unsubscribe {
   const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
 
-  services.connectivity.subscribe((isOnline) => {
+  const unsubscribeFromConnectivity = services.connectivity.subscribe((isOnline) => {
     if (isOnline === store.getState().device.isOnline) return;
     store.dispatch(connectivityChanged(isOnline));
     store.dispatch(isOnline ? onOnline() : onOffline());
@@ -25,8 +25,16 @@ export function subscribeToDevice(store: AppStore, services: PlatformServices): 
   }
   store.dispatch(applySystemLanguage());
   handleAppState(AppState.currentState);
-  AppState.addEventListener('change', handleAppState);
+  const appStateSubscription = AppState.addEventListener('change', handleAppState);
 
-  services.links.subscribe((url) => store.dispatch(pendingUrlChanged(url)));
-  services.notifications.subscribe((url) => store.dispatch(pendingUrlChanged(url)));
+  const handleUrl = (url: string) => store.dispatch(pendingUrlChanged(url));
+  const unsubscribeFromLinks = services.links.subscribe(handleUrl);
+  const unsubscribeFromNotifications = services.notifications.subscribe(handleUrl);
+
+  return () => {
+    unsubscribeFromConnectivity();
+    appStateSubscription.remove();
+    unsubscribeFromLinks();
+    unsubscribeFromNotifications();
+  };
 }

@@ -25,6 +25,8 @@ export * from './PasswordField';
 export * from './PriceText';
 export * from './ProgressBar';
 export * from './PullToRefresh';
+export * from './QueryBody';
+export * from './QueryPlaceholder';
 export * from './RecyclingList';
 export * from './ScreenContainer';
 export * from './ScreenScroll';

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fakeApi';
 import { createTransaction } from '../../../test/fakePortfolio';
-import { pressButton, setUpDevice } from '../../../test/portfolioScreens';
+import { pressButton } from '../../../test/interactions';
+import { setUpDevice } from '../../../test/portfolioScreens';
 import { renderScreen } from '../../../test/renderScreen';
 import { PortfolioImportScreen } from './PortfolioImportScreen';
 

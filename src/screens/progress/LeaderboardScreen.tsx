@@ -18,7 +18,7 @@ import { LeagueRulesSheet } from '../../components/progress/LeagueRulesSheet';
 import { ProgressGuestState } from '../../components/progress/ProgressGuestState';
 import type { RootScreenProps } from '../../routes/routes';
 import { useCurrentUser } from '../../store/hooks';
-import { QueryBody } from './QueryBody';
+import { QueryBody } from '../../components/common/QueryBody';
 import { useRefreshWhileVisible } from './useRefreshWhileVisible';
 
 export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>) {

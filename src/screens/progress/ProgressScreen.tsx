@@ -15,7 +15,7 @@ import { TaskList } from '../../components/progress/TaskList';
 import { WelcomeCard } from '../../components/progress/WelcomeCard';
 import type { TabRouteParams } from '../../routes/routes';
 import { useCurrentUser } from '../../store/hooks';
-import { QueryBody } from './QueryBody';
+import { QueryBody } from '../../components/common/QueryBody';
 import { useRefreshWhileVisible } from './useRefreshWhileVisible';
 
 const TASK_TABS = {

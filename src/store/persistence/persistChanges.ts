@@ -1,4 +1,4 @@
-import type { PlatformServices } from '../../services/PlatformServices';
+import type { PlatformServices, Unsubscribe } from '../../services/PlatformServices';
 import type { AppStore } from '../createStore';
 import { isCacheKey, setDurableItem } from './cacheItems';
 import { serializeItem } from './envelope';
@@ -12,8 +12,8 @@ async function writeItem(item: PersistedItem, store: AppStore, { storage, appVer
 }
 
 /** Writes each persisted item when it changes. An item has one write in flight; later changes are coalesced. */
-export function persistChanges(store: AppStore, services: PlatformServices): void {
-  for (const item of persistedItems) {
+export function persistChanges(store: AppStore, services: PlatformServices): Unsubscribe {
+  const unsubscribeFunctions = persistedItems.map((item) => {
     let writtenValue = item.select(store.getState());
     let isWriting = false;
 
@@ -30,6 +30,7 @@ export function persistChanges(store: AppStore, services: PlatformServices): voi
           writeIfChanged();
         });
     };
-    store.subscribe(writeIfChanged);
-  }
+    return store.subscribe(writeIfChanged);
+  });
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }
