@@ -125,7 +125,12 @@ it('evicts only the cache to store a preference when storage is full', async () 
   store.dispatch(languageChanged('fr'));
 
   expect((await restartStore(device)).getState().preferences.language).toBe('fr');
-  expect([...device.storedItems.keys()].sort()).toEqual(['currentUser', 'preferences', 'user:1:queue']);
+  expect([...device.storedItems.keys()].sort()).toEqual([
+    'currentUser',
+    'preferences',
+    'systemLanguage',
+    'user:1:queue',
+  ]);
 });
 
 it("removes the user's cache, tokens and notifications on sign-out, and keeps the preferences", async () => {

@@ -33,6 +33,12 @@ const VERSION_1_RECORDS = {
     '{"version":1,"write":{"id":"w2","sequenceNumber":2,"operation":{"type":"saveTransaction","transaction":{"id":"a3e85d10-92c6-4b7f-b1d4-5f60c7e2a819","coinId":"ethereum","side":"sell","quantity":"3","priceUsd":"3000.5","isPriceEstimated":false,"date":"2027-01-08","note":"Rent"}},"refusal":{"status":409,"code":"sell_exceeds_holding","message":"Too much"}}}',
 };
 
+/** The slices that release 2.0.0 added, each with a value that differs from its default. */
+const RELEASE_2_SLICES = {
+  appearance: { theme: 'light' },
+  systemLanguage: { language: 'en' },
+};
+
 const parseRecord = (key: string) => JSON.parse(VERSION_1_RECORDS[key]);
 
 /** Starts a later release offline, so that the state comes from the records alone. */
@@ -52,7 +58,17 @@ afterEach(() => jest.restoreAllMocks());
 it('has a record of every persisted item outside the cache', () => {
   const durableKeys = persistedItems.map(({ key }) => key).filter((key) => !isCacheKey(key));
 
-  expect(Object.keys(VERSION_1_RECORDS)).toEqual(expect.arrayContaining(durableKeys));
+  expect(Object.keys({ ...VERSION_1_RECORDS, ...RELEASE_2_SLICES })).toEqual(
+    expect.arrayContaining(durableKeys),
+  );
+});
+
+it.each(Object.entries(RELEASE_2_SLICES))('opens the %s record of release 2.0.0', async (key, value) => {
+  const record = JSON.stringify({ version: 1, appVersion: '2.0.0', userId: null, value });
+
+  const { state } = await openRecords({ ...VERSION_1_RECORDS, [key]: record });
+
+  expect(state[key]).toEqual(value);
 });
 
 it('opens the version 1 session, settings and queued writes whole', async () => {
