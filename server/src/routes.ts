@@ -3,6 +3,7 @@ import { alertRoutes } from './features/alerts/routes.js';
 import { feedbackRoutes } from './features/feedback/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { leagueRoutes } from './features/leagues/routes.js';
+import { exchangeRateRoutes } from './features/markets/exchangeRates/routes.js';
 import { marketRoutes } from './features/markets/routes.js';
 import { newsRoutes } from './features/news/routes.js';
 import { notificationRoutes } from './features/notifications/routes.js';
@@ -17,6 +18,7 @@ export const routes: Route[] = [
   // Matched in this order.
   ...healthRoutes,
   ...marketRoutes,
+  ...exchangeRateRoutes,
   ...sentimentRoutes,
   ...accountRoutes,
   ...newsRoutes,

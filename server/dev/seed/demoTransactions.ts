@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 import { toDecimal } from '../../src/decimal.js';
 import type { TransactionFields } from '../../src/features/portfolio/schemas.js';
+import { createPlainTrade } from '../../src/features/portfolio/transactionFields.js';
 import { getLocalDate } from '../../src/localDate.js';
 import { getSimulatedPrice, roundPriceUsd } from '../prices/simulatedPrices.js';
 
@@ -29,6 +30,6 @@ export function createDemoTransactions(now: Date): TransactionFields[] {
     const priceUsd = priceRatio
       ? toDecimal(roundPriceUsd(priceRatio * Number(getSimulatedPrice(fields.coinId, now))))
       : getSimulatedPrice(fields.coinId, time);
-    return { ...fields, note, priceUsd, date: getLocalDate(time, 'UTC'), isPriceEstimated: false };
+    return createPlainTrade({ ...fields, note, priceUsd, date: getLocalDate(time, 'UTC') });
   });
 }

@@ -53,6 +53,14 @@ export function createExampleRequests(ids, now) {
         isPriceEstimated: false,
       },
     },
+    editTransaction: {
+      params: { id: ids.transactionId },
+      query: write,
+      body: {
+        changes: { price: '2', currency: 'EUR', fee: '0.1', feeCoinId: 'bitcoin', time: '09:30', note: '' },
+        previous: { price: '2' },
+      },
+    },
     deleteTransaction: { params: { id: ids.transactionId }, query: write },
     getPortfolioHistory: { query: { range: '1M' } },
     previewImport: { body: { fileBase64: CSV_BASE64, answers: {} } },

@@ -4,6 +4,9 @@ export const MAX_INTEGER_DIGIT_COUNT = 20;
 export const MAX_FRACTION_DIGIT_COUNT = 20;
 /** The day of Bitcoin's first block. An earlier date is a typing or parsing mistake. */
 export const MIN_TRANSACTION_DATE = '2009-01-03';
+/** The first release's buys have entryNumber 0 and its sells 1, which keeps buys before sells within a date. */
+export const FIRST_ENTRY_NUMBER = 2;
+export const MAX_INPUT_ENTRY_NUMBER = 1_000_000_000;
 
 /** Holds the largest export: MAX_TRANSACTION_COUNT rows, each with a full note of 3-byte characters. */
 export const MAX_IMPORT_MEGABYTES = 25;

@@ -3,7 +3,6 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { createPageLimitSchema, idParamsSchema } from '../../http/schemas.js';
 import type { Language } from '../../i18n/languages.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
-import { chartRangeSchema } from '../markets/schemas.js';
 import { writeQuerySchema } from '../writeQueue/applyWriteOnce.js';
 import { createFileTooLargeError } from './csv/readCsvTable.js';
 import { writeTransactionsCsv } from './csv/writeTransactionsCsv.js';
@@ -15,13 +14,17 @@ import { findAllTransactions, getPortfolioRevision } from './repository.js';
 import {
   portfolioExportSchema,
   portfolioHistorySchema,
+  portfolioRangeSchema,
   portfolioRevisionSchema,
+  transactionEditSchema,
   transactionInputSchema,
   transactionPageSchema,
+  transactionSaveResultSchema,
   transactionWriteResultSchema,
 } from './schemas.js';
 import {
   deleteTransaction,
+  editTransaction,
   listTransactions,
   saveTransaction,
   type PortfolioWriteContext,
@@ -57,9 +60,22 @@ export const portfolioRoutes = [
     params: idParamsSchema,
     query: writeQuerySchema,
     body: transactionInputSchema,
-    response: transactionWriteResultSchema,
+    response: transactionSaveResultSchema,
     handle: ({ user, language, params, query, body }, dependencies) =>
       saveTransaction(dependencies, createContext(user, language, query.writeId), params.id, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/v1/transactions/{id}',
+    operationId: 'editTransaction',
+    summary: 'Applies `changes`, unless one of those fields no longer has its `previous` value',
+    access: 'user',
+    params: idParamsSchema,
+    query: writeQuerySchema,
+    body: transactionEditSchema,
+    response: transactionSaveResultSchema,
+    handle: ({ user, language, params, query, body }, dependencies) =>
+      editTransaction(dependencies, createContext(user, language, query.writeId), params.id, body),
   }),
   defineRoute({
     method: 'delete',
@@ -88,7 +104,7 @@ export const portfolioRoutes = [
     operationId: 'getPortfolioHistory',
     summary: 'The value of the quantities held at each time of a range',
     access: 'user',
-    query: z.object({ range: chartRangeSchema }),
+    query: z.object({ range: portfolioRangeSchema }),
     response: portfolioHistorySchema,
     handle: ({ user, query }, dependencies) => getPortfolioHistory(dependencies, user, query.range),
   }),

@@ -9,12 +9,15 @@ import {
   pgTable,
   primaryKey,
   text,
+  time,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { userReference } from '../accounts/userReference.js';
+import { CURRENCIES } from '../markets/exchangeRates/currencies.js';
 import { coins } from '../markets/tables.js';
 
 export const TRANSACTION_SIDES = ['buy', 'sell'] as const;
+export const TRANSACTION_KINDS = ['trade', 'reward', 'transfer'] as const;
 
 export const transactions = pgTable(
   'transactions',
@@ -26,15 +29,27 @@ export const transactions = pgTable(
       .notNull()
       .references(() => coins.id),
     side: text({ enum: TRANSACTION_SIDES }).notNull(),
+    kind: text({ enum: TRANSACTION_KINDS }).notNull().default('trade'),
+    isExternal: boolean().notNull().default(false),
     quantity: numeric().notNull(),
+    price: numeric().notNull(),
+    currency: text({ enum: CURRENCIES }).notNull().default('USD'),
     priceUsd: numeric().notNull(),
     isPriceEstimated: boolean().notNull().default(false),
+    fee: numeric().notNull().default('0'),
+    feeCoinId: text().references(() => coins.id),
+    feeUsd: numeric().notNull().default('0'),
     date: date().notNull(),
+    time: time({ precision: 0 }),
+    entryNumber: integer().notNull(),
     note: text().notNull().default(''),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
     index('transactions_coin_id_user_id_index').on(table.coinId, table.userId),
+    index('transactions_user_id_fee_coin_id_index')
+      .on(table.userId, table.feeCoinId)
+      .where(sql`${table.feeCoinId} IS NOT NULL`),
     check('transactions_amounts_check', sql`${table.quantity} > 0 AND ${table.priceUsd} >= 0`),
   ],
 );

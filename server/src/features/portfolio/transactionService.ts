@@ -5,21 +5,24 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createNextCursor, decodeCursor } from '../../http/cursor.js';
 import type { Language } from '../../i18n/languages.js';
-import { getCoin } from '../markets/coinRepository.js';
 import { getLocalDate } from '../../localDate.js';
+import { getCoin } from '../markets/coinRepository.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import { applyPortfolioWrite, assertWithinTransactionLimit } from './applyPortfolioWrite.js';
-import { findFirstNegativeBalance } from './balances.js';
-import { MIN_TRANSACTION_DATE } from './limits.js';
+import { getAffectedCoinIds } from './quantities.js';
 import {
   countTransactions,
   deleteTransactionRow,
-  findQuantityChanges,
+  findTransaction,
   findTransactionsAfter,
   getPortfolioRevision,
   insertTransactionRows,
+  updateTransactionRow,
 } from './repository.js';
-import type { TransactionInput } from './schemas.js';
+import type { Transaction, TransactionEdit, TransactionInput } from './schemas.js';
+import { assertHoldingsNeverNegative, assertValidFields } from './transactionChecks.js';
+import { applyChanges, hasConflict, readInput, type EnteredFields } from './transactionFields.js';
+import { valueTransaction } from './valueTransaction.js';
 
 export interface PortfolioWriteContext {
   userId: string;
@@ -28,27 +31,35 @@ export interface PortfolioWriteContext {
   language: Language;
 }
 
-function formatDate(date: string, language: Language): string {
-  const format = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
-    dateStyle: 'long',
-    timeZone: 'UTC',
-  });
-  return format.format(new Date(date));
-}
+/** Stores the fields that `getFields` derives from the stored transaction, which is undefined for a new `id`. */
+async function writeTransaction(
+  dependencies: Dependencies,
+  context: PortfolioWriteContext,
+  { id, entryNumber }: { id: string; entryNumber?: number },
+  getFields: (stored: Transaction | undefined) => EnteredFields,
+) {
+  const { userId, timeZone, language } = context;
 
-async function assertNeverNegative(
-  database: Database,
-  { userId, language }: PortfolioWriteContext,
-  coinId: string,
-  errorCode: 'sell_exceeds_holding' | 'buy_needed_by_sell',
-): Promise<void> {
-  const negativeBalance = findFirstNegativeBalance(await findQuantityChanges(database, userId, coinId));
-  if (!negativeBalance) return;
-  const { symbol } = await getCoin(database, coinId);
-  throw new ApiError(409, errorCode, {
-    symbol: symbol.toUpperCase(),
-    date: formatDate(negativeBalance.date, language),
-  });
+  async function storeTransaction(database: Database) {
+    const now = dependencies.clock.now();
+    const stored = await findTransaction(database, userId, id);
+    const entered = getFields(stored);
+    assertValidFields(entered, getLocalDate(now, timeZone), language);
+    for (const coinId of getAffectedCoinIds(entered)) await getCoin(database, coinId);
+    const fields = await valueTransaction(database, entered, stored, now);
+
+    if (stored) await updateTransactionRow(database, userId, id, fields);
+    else {
+      assertWithinTransactionLimit((await countTransactions(database, userId)) + 1);
+      await insertTransactionRows(database, userId, [{ ...fields, id, entryNumber }]);
+    }
+    await assertHoldingsNeverNegative(database, context, { removed: stored, saved: fields });
+    if (!stored) await recordActivity(database, userId, { type: 'transaction_recorded' }, now);
+    return true;
+  }
+
+  const result = await applyPortfolioWrite(dependencies, context, storeTransaction);
+  return { ...result, transaction: (await findTransaction(dependencies.database, userId, id)) ?? null };
 }
 
 export function saveTransaction(
@@ -57,47 +68,29 @@ export function saveTransaction(
   id: string,
   input: TransactionInput,
 ) {
-  const { userId, timeZone, language } = context;
-  return applyPortfolioWrite(dependencies, context, async (sqlTransaction) => {
-    if (input.date > getLocalDate(dependencies.clock.now(), timeZone))
-      throw new ApiError(422, 'transaction_date_in_future');
-    if (input.date < MIN_TRANSACTION_DATE) {
-      throw new ApiError(422, 'transaction_date_too_early', {
-        date: formatDate(MIN_TRANSACTION_DATE, language),
-      });
-    }
-    await getCoin(sqlTransaction, input.coinId);
+  return writeTransaction(dependencies, context, { id, entryNumber: input.entryNumber }, (stored) =>
+    readInput(input, stored),
+  );
+}
 
-    const previousCoinId = await deleteTransactionRow(sqlTransaction, userId, id);
-    if (!previousCoinId) assertWithinTransactionLimit((await countTransactions(sqlTransaction, userId)) + 1);
-    await insertTransactionRows(sqlTransaction, userId, [
-      { ...input, id, note: input.note ?? '', isPriceEstimated: input.isPriceEstimated ?? false },
-    ]);
-
-    await assertNeverNegative(
-      sqlTransaction,
-      context,
-      input.coinId,
-      input.side === 'sell' ? 'sell_exceeds_holding' : 'buy_needed_by_sell',
-    );
-    if (previousCoinId && previousCoinId !== input.coinId)
-      await assertNeverNegative(sqlTransaction, context, previousCoinId, 'buy_needed_by_sell');
-    if (!previousCoinId)
-      await recordActivity(
-        sqlTransaction,
-        userId,
-        { type: 'transaction_recorded' },
-        dependencies.clock.now(),
-      );
-    return true;
+export function editTransaction(
+  dependencies: Dependencies,
+  context: PortfolioWriteContext,
+  id: string,
+  edit: TransactionEdit,
+) {
+  return writeTransaction(dependencies, context, { id }, (stored) => {
+    if (!stored) throw new ApiError(404, 'transaction_deleted');
+    if (hasConflict(stored, edit)) throw new ApiError(409, 'transaction_conflict');
+    return applyChanges(stored, edit.changes);
   });
 }
 
 export function deleteTransaction(dependencies: Dependencies, context: PortfolioWriteContext, id: string) {
-  return applyPortfolioWrite(dependencies, context, async (sqlTransaction) => {
-    const coinId = await deleteTransactionRow(sqlTransaction, context.userId, id);
-    if (coinId) await assertNeverNegative(sqlTransaction, context, coinId, 'buy_needed_by_sell');
-    return coinId !== undefined;
+  return applyPortfolioWrite(dependencies, context, async (database) => {
+    const removed = await deleteTransactionRow(database, context.userId, id);
+    if (removed) await assertHoldingsNeverNegative(database, context, { removed });
+    return removed !== undefined;
   });
 }
 

@@ -1,8 +1,12 @@
-/** `quantities[index]` is held from the start of `dates[index]`. Dates ascend. */
+import { DAY_MS } from '../../../durations.js';
+
+// A feed supplies a year of history, so a coin is not excluded for lacking older prices.
+const EXPECTED_HISTORY_MS = 365 * DAY_MS;
+
+/** Each step's quantity is held from the start of its date. Dates ascend. */
 export interface QuantitySteps {
   coinId: string;
-  dates: string[];
-  quantities: number[];
+  steps: { date: string; quantity: number }[];
 }
 
 interface ValueSample {
@@ -11,34 +15,36 @@ interface ValueSample {
   date: string;
 }
 
-function getHeldQuantities({ dates, quantities }: QuantitySteps, samples: ValueSample[]): number[] {
+function getHeldQuantities({ steps }: QuantitySteps, samples: ValueSample[]): number[] {
   let stepCount = 0;
   return samples.map(({ date }) => {
-    while (stepCount < dates.length && (dates[stepCount] ?? '') <= date) stepCount++;
-    return quantities[stepCount - 1] ?? 0;
+    while (stepCount < steps.length && (steps[stepCount]?.date ?? '') <= date) stepCount++;
+    return steps[stepCount - 1]?.quantity ?? 0;
   });
 }
 
 /**
  * Values the quantities held at each sample. A missing price is never taken as 0: the sample is omitted, or, when a
- * coin lacks most of its prices, the coin is excluded throughout. The series starts with the first holding.
+ * coin lacks most of the last year's prices, the coin is excluded throughout. The series starts with the first holding.
  */
 export function calculateValueSeries(
-  steps: QuantitySteps[],
+  holdings: QuantitySteps[],
   samples: ValueSample[],
   pricesByCoinId: Map<string, (number | null)[]>,
 ) {
+  const endMs = samples.at(-1)?.time.getTime() ?? 0;
+  const recentIndex = samples.findIndex(({ time }) => time.getTime() >= endMs - EXPECTED_HISTORY_MS);
   const excludedCoinIds: string[] = [];
   // NaN marks a sample at which an included coin is held without a price.
   let totals = samples.map(() => 0);
-  for (const coinSteps of steps) {
-    const prices = pricesByCoinId.get(coinSteps.coinId) ?? [];
-    const quantities = getHeldQuantities(coinSteps, samples);
-    const values = quantities.map((quantity, index) =>
+  for (const holding of holdings) {
+    const prices = pricesByCoinId.get(holding.coinId) ?? [];
+    const values = getHeldQuantities(holding, samples).map((quantity, index) =>
       quantity > 0 ? quantity * (prices[index] ?? NaN) : 0,
     );
-    const heldSampleCount = quantities.filter((quantity) => quantity > 0).length;
-    if (values.filter(Number.isNaN).length > heldSampleCount / 2) excludedCoinIds.push(coinSteps.coinId);
+    const recentHeldValues = values.slice(recentIndex).filter((value) => value !== 0);
+    if (recentHeldValues.filter(Number.isNaN).length > recentHeldValues.length / 2)
+      excludedCoinIds.push(holding.coinId);
     else totals = totals.map((total, index) => total + (values[index] ?? 0));
   }
 

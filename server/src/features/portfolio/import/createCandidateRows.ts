@@ -9,6 +9,7 @@ import {
   type SkippedRow,
 } from '../csv/importRows.js';
 import type { TransactionFields } from '../schemas.js';
+import { createPlainTrade } from '../transactionFields.js';
 import type { CoinResolution } from './createCoinResolver.js';
 
 export interface CandidateRow extends TransactionFields {
@@ -37,7 +38,11 @@ function createCandidateRow(leg: TradeLeg, context: CandidateContext): Candidate
   const priceUsd = leg.priceUsd ?? context.getPriceOnDate(priceRequest);
   if (priceUsd === undefined)
     return { ...createSkippedRow(line, 'no_stored_price', symbol), missingPrice: priceRequest };
-  return { line, symbol, coinId: coin.id, side, quantity, priceUsd, isPriceEstimated, date, note };
+  return {
+    line,
+    symbol,
+    ...createPlainTrade({ coinId: coin.id, side, quantity, priceUsd, isPriceEstimated, date, note }),
+  };
 }
 
 /** The transactions that one trade amounts to: two for an exchange of one coin for another, valued equally. */
