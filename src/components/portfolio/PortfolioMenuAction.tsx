@@ -8,10 +8,19 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useExportPortfolioMutation } from '../../store/api/portfolioApi';
 import { useServices } from '../../services/useServices';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppStore } from '../../store/hooks';
+import { selectUnsentTransactionCount } from '../../store/writeQueue/selectors';
 import { synchronizeWrites } from '../../store/writeQueue/synchronize';
 import { useColors } from '../../theme';
-import { HeaderAction, IconTile, ListRow, Sheet, showErrorToast, useOnlineGuard } from '../common';
+import {
+  ConfirmDialog,
+  HeaderAction,
+  IconTile,
+  ListRow,
+  Sheet,
+  showErrorToast,
+  useOnlineGuard,
+} from '../common';
 
 export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
   const colors = useColors();
@@ -21,13 +30,13 @@ export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
   const dispatch = useAppDispatch();
   const checkOnline = useOnlineGuard();
   const [requestExport, { isLoading }] = useExportPortfolioMutation();
+  const store = useAppStore();
   const [isOpen, setIsOpen] = useState(false);
+  const [unsentCount, setUnsentCount] = useState(0);
 
   async function exportCsv() {
-    if (!checkOnline(t('portfolio.menu.needsConnection'))) return;
+    setUnsentCount(0);
     try {
-      // The server writes the file, so it has to receive the waiting writes first.
-      await dispatch(synchronizeWrites());
       const { csv } = await requestExport().unwrap();
       setIsOpen(false);
       await sharing.shareCsvFile({
@@ -37,6 +46,16 @@ export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
     } catch (error) {
       showErrorToast(error, t);
     }
+  }
+
+  async function startExport() {
+    if (!checkOnline(t('portfolio.menu.needsConnection'))) return;
+    // The server writes the file, so it has to receive the waiting writes first.
+    await dispatch(synchronizeWrites());
+    const count = selectUnsentTransactionCount(store.getState());
+    if (count === 0) return exportCsv();
+    setIsOpen(false);
+    setUnsentCount(count);
   }
 
   function openImport() {
@@ -68,11 +87,19 @@ export function PortfolioMenuAction({ canExport }: { canExport: boolean }) {
               subtitle={t('portfolio.menu.exportDescription')}
               hasDivider={false}
               trailing={isLoading && <ActivityIndicator color={colors.accentText} />}
-              onPress={isLoading ? undefined : () => void exportCsv()}
+              onPress={isLoading ? undefined : () => void startExport()}
             />
           )}
         </View>
       </Sheet>
+      <ConfirmDialog
+        isOpen={unsentCount > 0}
+        title={t('portfolio.menu.unsentTitle')}
+        message={t('portfolio.menu.unsentMessage', { count: unsentCount })}
+        confirmLabel={t('portfolio.menu.exportAnyway')}
+        onConfirm={() => void exportCsv()}
+        onCancel={() => setUnsentCount(0)}
+      />
     </>
   );
 }

@@ -6,7 +6,13 @@ import { usePrivateFormatters } from './usePrivateFormatters';
 
 /** The `PortfolioRow` texts that a recorded transaction and a row of an import share. */
 export function useTransactionTexts(
-  { side, quantity, priceUsd, date, isPriceEstimated }: Omit<Transaction, 'id' | 'note'>,
+  {
+    side,
+    quantity,
+    priceUsd,
+    date,
+    isPriceEstimated,
+  }: Pick<Transaction, 'side' | 'quantity' | 'priceUsd' | 'date' | 'isPriceEstimated'>,
   symbol: string,
 ) {
   const { t } = useTranslation();

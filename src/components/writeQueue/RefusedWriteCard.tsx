@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { translateError } from '../../api/apiError';
-import { useFormatters } from '../../i18n/useFormatters';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useCoin } from '../../store/market';
+import { selectTransaction } from '../../store/portfolio/selectors';
 import {
   isTransactionOperation,
   type QueuedWrite,
@@ -15,33 +15,34 @@ import {
 import { discardWrite } from '../../store/writeQueue/submitWrite';
 import { createStyles, getTint, radii, spacing, useColors } from '../../theme';
 import { AppText, ConfirmDialog, TextButton } from '../common';
-import { usePrivateFormatters } from '../portfolio/usePrivateFormatters';
+import { useTransactionSummary } from '../portfolio/useTransactionSummary';
 
-function getCoinId(operation: WriteOperation): string | undefined {
-  if (isTransactionOperation(operation)) return operation.transaction.coinId;
-  return operation.type === 'reorderWatchlist' ? undefined : operation.coinId;
+function useChangeText(operation: WriteOperation): string {
+  const { t } = useTranslation();
+  const summarizeTransaction = useTransactionSummary();
+  const coinId = 'coinId' in operation ? operation.coinId : undefined;
+  const symbol = useCoin(coinId)?.symbol ?? coinId ?? '';
+  if (!isTransactionOperation(operation)) return t(`queue.operations.${operation.type}`, { symbol });
+  const summary = summarizeTransaction(operation.transaction);
+  return operation.type === 'deleteTransaction'
+    ? t('queue.operations.deleteTransaction', { summary })
+    : summary;
 }
 
 export function RefusedWriteCard({ write: { id, operation, refusal } }: { write: QueuedWrite }) {
   const colors = useColors();
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { formatQuantity } = usePrivateFormatters();
+  const summarizeTransaction = useTransactionSummary();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasTypedInput = operation.type === 'saveTransaction';
+  const hasTypedInput = operation.type === 'saveTransaction' || operation.type === 'editTransaction';
   const discardRefusedWrite = () => void dispatch(discardWrite(id));
-  const coinId = getCoinId(operation);
-  const symbol = useCoin(coinId)?.symbol ?? coinId ?? '';
-  const change = isTransactionOperation(operation)
-    ? t(`queue.operations.${operation.type}`, {
-        side: t(`portfolio.side.${operation.transaction.side}`),
-        quantity: formatQuantity(operation.transaction.quantity, symbol),
-        date: formatDate(operation.transaction.date),
-      })
-    : t(`queue.operations.${operation.type}`, { symbol });
+  const change = useChangeText(operation);
+  const current = useAppSelector((state) =>
+    operation.type === 'editTransaction' ? selectTransaction(state, operation.transaction.id) : undefined,
+  );
 
   return (
     <View style={styles.card} testID="refused-write">
@@ -52,6 +53,11 @@ export function RefusedWriteCard({ write: { id, operation, refusal } }: { write:
           <AppText variant="bodySmall" color="textSecondary">
             {translateError(refusal, t)}
           </AppText>
+          {current && (
+            <AppText variant="bodySmall" color="textSecondary">
+              {t('queue.currentVersion', { summary: summarizeTransaction(current) })}
+            </AppText>
+          )}
         </View>
         <View style={styles.actions}>
           {hasTypedInput && (

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import uuid from 'react-native-uuid';
+import type { Transaction } from '../../api/generated';
 import { useServices } from '../../services/useServices';
 import {
   Banner,
@@ -16,30 +16,22 @@ import {
 } from '../../components/common';
 import { DeleteTransactionAction } from '../../components/portfolio/form/DeleteTransactionAction';
 import { TransactionFields } from '../../components/portfolio/form/TransactionFields';
+import { useEditTarget } from '../../components/portfolio/form/useEditTarget';
 import { useTransactionForm } from '../../components/portfolio/form/useTransactionForm';
+import { useTransactionSummary } from '../../components/portfolio/useTransactionSummary';
+import { upgradeFirstReleaseTransaction } from '../../domain/portfolio/transactions';
 import { getOutcomeError } from '../../components/writeQueue/getOutcomeError';
-import type { RootRouteParams, RootScreenProps } from '../../routes/routes';
-import { useAppDispatch, useAppStore } from '../../store/hooks';
-import { selectTransactions } from '../../store/portfolio/selectors';
+import type { RootScreenProps } from '../../routes/routes';
+import { useAppDispatch } from '../../store/hooks';
 import {
   submitTransactionWrite,
   type TransactionOutcome,
 } from '../../store/portfolio/submitTransactionWrite';
-import type { RootState } from '../../store/rootReducer';
-import { selectWrites } from '../../store/writeQueue/selectors';
 import { discardWrite } from '../../store/writeQueue/submitWrite';
 
-/** `draft` is what the form starts from, and `recorded` is the transaction that it replaces. */
-function findEditTarget(
-  state: RootState,
-  { transactionId, refusedWriteId }: RootRouteParams['TransactionForm'] = {},
-) {
-  const refusedOperation = selectWrites(state).find(({ id }) => id === refusedWriteId)?.operation;
-  const refused = refusedOperation?.type === 'saveTransaction' ? refusedOperation.transaction : undefined;
-  const id = refused?.id ?? transactionId ?? uuid.v4();
-  const recorded = selectTransactions(state).find((transaction) => transaction.id === id);
-  return { id, recorded, draft: refused ?? recorded };
-}
+const isConflict = (outcome: TransactionOutcome) =>
+  outcome.status === 'refused' &&
+  ['transaction_conflict', 'transaction_deleted'].includes(outcome.error.code);
 
 const isSellAboveHolding = (outcome: TransactionOutcome) =>
   outcome.status === 'exceedsHolding' ||
@@ -49,9 +41,8 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
   const { t } = useTranslation();
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
-  const store = useAppStore();
-  // Read once, because saving changes the store while the form is still on screen.
-  const [{ id, recorded, draft }] = useState(() => findEditTarget(store.getState(), params));
+  const summarizeTransaction = useTransactionSummary();
+  const { id, recorded, draft, createOperation, acknowledgeConflict } = useEditTarget(params);
   const { form, today, hasChanges } = useTransactionForm(draft, params?.coinId);
   const { errors, isSubmitting } = form.formState;
   const [isFinished, setIsFinished] = useState(false);
@@ -72,15 +63,24 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
     setIsFinished(true);
   }
 
+  const describeConflict = (current: Transaction | undefined) =>
+    current
+      ? t('portfolio.form.changedElsewhere', { summary: summarizeTransaction(current) })
+      : t('portfolio.form.deletedElsewhere');
+
   const saveTransaction = form.handleSubmit(async ({ isPricePrefilled: _isPricePrefilled, ...fields }) => {
     const isPriceEstimated =
       draft !== undefined && draft.isPriceEstimated && draft.priceUsd === fields.priceUsd;
     const outcome = await dispatch(
-      submitTransactionWrite({ type: 'saveTransaction', transaction: { ...fields, id, isPriceEstimated } }),
+      submitTransactionWrite(
+        createOperation({ ...upgradeFirstReleaseTransaction({ ...fields, id, isPriceEstimated }) }),
+      ),
     );
     const message = getOutcomeError(outcome, t);
     if (!message) return finishEditing(outcome, t('portfolio.form.saved'));
     haptics.trigger('error');
+    if (isConflict(outcome))
+      return form.setError('root', { message: describeConflict(acknowledgeConflict()) });
     // Under `root`, because a change of the side, coin or date also resolves the refusal.
     form.setError(isSellAboveHolding(outcome) ? 'root.quantity' : 'root', { message });
     if (isSellAboveHolding(outcome)) form.setFocus('quantity');

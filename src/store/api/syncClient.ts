@@ -1,9 +1,12 @@
 import type { z } from 'zod';
+import type { TransactionSaveResult } from '../../api/generated';
+import { getEditedFields } from '../../domain/portfolio/transactions';
 import type { TransactionOperation, WatchlistOperation } from '../writeQueue/queuedWrite';
 import { createClientError, type ApiError } from '../../api/apiError';
 import {
   zPortfolioRevision,
   zTransactionPage,
+  zTransactionSaveResult,
   zTransactionWriteResult,
   zWatchlist,
 } from '../../api/generated/zod.gen';
@@ -25,13 +28,21 @@ function createWatchlistRequest(operation: WatchlistOperation): ApiRequest {
   };
 }
 
-function createTransactionRequest({
-  type,
-  transaction: { id, ...fields },
-}: TransactionOperation): ApiRequest {
+function createTransactionRequest(operation: TransactionOperation): ApiRequest {
+  // The server derives the USD values itself; the phone's are estimates for the time that the write waits.
+  const { id, priceUsd: _priceUsd, feeUsd: _feeUsd, ...fields } = operation.transaction;
   const url = `/v1/transactions/${id}`;
-  return type === 'saveTransaction' ? { url, method: 'PUT', data: fields } : { url, method: 'DELETE' };
+  switch (operation.type) {
+    case 'saveTransaction':
+      return { url, method: 'PUT', data: fields };
+    case 'editTransaction':
+      return { url, method: 'PATCH', data: getEditedFields(operation) };
+    case 'deleteTransaction':
+      return { url, method: 'DELETE' };
+  }
 }
+
+const zDeletionResult = zTransactionWriteResult.transform((result) => ({ ...result, transaction: null }));
 
 /** The write queue's requests. They bypass the query cache, because their order matters. Each rejects with a SyncError. */
 export function createSyncClient(sendRequest: SessionClient) {
@@ -50,7 +61,10 @@ export function createSyncClient(sendRequest: SessionClient) {
     sendWatchlistWrite: (writeId: string, operation: WatchlistOperation) =>
       fetchParsed({ ...createWatchlistRequest(operation), params: { writeId } }, zWatchlist),
     sendTransactionWrite: (writeId: string, operation: TransactionOperation) =>
-      fetchParsed({ ...createTransactionRequest(operation), params: { writeId } }, zTransactionWriteResult),
+      fetchParsed<TransactionSaveResult>(
+        { ...createTransactionRequest(operation), params: { writeId } },
+        operation.type === 'deleteTransaction' ? zDeletionResult : zTransactionSaveResult,
+      ),
   };
 }
 

@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { group } from 'd3-array';
 import type { Transaction } from '../../api/generated';
 import { calculateHolding, compareChronologically, ZERO } from '../../domain/portfolio/holdings';
+import { applyEdit } from '../../domain/portfolio/transactions';
 import type { CoinHolding } from '../../domain/portfolio/valuation';
 import type { RootState } from '../rootReducer';
 import { selectWatchedCoinIds } from '../watchlist/selectors';
@@ -19,11 +20,16 @@ export function applyOperations(
   transactions: Transaction[],
   operations: TransactionOperation[],
 ): Transaction[] {
-  const lastOperationsById = new Map(operations.map((operation) => [operation.transaction.id, operation]));
-  const savedTransactions = [...lastOperationsById.values()].flatMap(({ type, transaction }) =>
-    type === 'saveTransaction' ? transaction : [],
-  );
-  return [...transactions.filter(({ id }) => !lastOperationsById.has(id)), ...savedTransactions];
+  if (operations.length === 0) return [...transactions];
+  const transactionsById = new Map(transactions.map((transaction) => [transaction.id, transaction]));
+  for (const operation of operations) {
+    const { id } = operation.transaction;
+    const current = transactionsById.get(id);
+    if (operation.type === 'saveTransaction') transactionsById.set(id, operation.transaction);
+    else if (operation.type === 'deleteTransaction') transactionsById.delete(id);
+    else if (current) transactionsById.set(id, applyEdit(current, operation));
+  }
+  return [...transactionsById.values()];
 }
 
 // A change to one coin replays only that coin's transactions.
@@ -44,6 +50,9 @@ export const selectTransactions = createSelector(
   [selectConfirmedTransactions, selectWaitingTransactionOperations],
   (transactions, operations) => applyOperations(transactions, operations).sort(compareForDisplay),
 );
+
+export const selectTransaction = (state: RootState, id: string) =>
+  selectTransactions(state).find((transaction) => transaction.id === id);
 
 export const selectTransactionsByCoinId = createSelector(selectTransactions, (transactions) =>
   group(transactions, ({ coinId }) => coinId),

@@ -56,14 +56,14 @@ export const transactionsSlice = createSlice({
   },
   extraReducers(builder) {
     builder.addCase(transactionWriteAccepted, (state, { payload: { operation, result } }) => {
-      const { type, transaction } = operation;
+      const { transaction } = operation;
       const pageIndex = getPageIndex(transaction.id);
       const { manifest } = state;
       const page = state.pages[pageIndex];
       if (!manifest || !page || !hasAllPages(state)) return;
 
       page.transactions = page.transactions.filter(({ id }) => id !== transaction.id);
-      if (type === 'saveTransaction') page.transactions.push(transaction);
+      if (result.transaction) page.transactions.push(result.transaction);
       page.revision = manifest.pageRevisions[pageIndex] = result.revision;
       const isOnlyChange = result.isApplied && result.revision - 1 === manifest.revision;
       manifest.revision = isOnlyChange ? result.revision : null;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { upgradeFirstReleaseTransaction } from '../../domain/portfolio/transactions';
 
 // This is a storage format: a phone can hold such records for months, across app updates. It is therefore declared
-// apart from the generated API schemas. To change it, add a version and upgrade the older ones in parseStoredWrite.
+// apart from the generated API schemas. To change it, add a version and convert the older shapes in the schemas.
 
-const transactionSchema = z.object({
+export const firstReleaseTransactionSchema = z.object({
   id: z.string(),
   coinId: z.string(),
   side: z.enum(['buy', 'sell']),
@@ -14,11 +15,27 @@ const transactionSchema = z.object({
   note: z.string(),
 });
 
+const transactionSchema = z.union([
+  firstReleaseTransactionSchema.extend({
+    kind: z.enum(['trade', 'reward', 'transfer']),
+    isExternal: z.boolean(),
+    price: z.string(),
+    currency: z.enum(['USD', 'EUR', 'GBP', 'CHF', 'TRY', 'BRL', 'MXN', 'CAD', 'AUD']),
+    fee: z.string(),
+    feeCoinId: z.string().nullable(),
+    feeUsd: z.string(),
+    time: z.string().nullable(),
+    entryNumber: z.number(),
+  }),
+  firstReleaseTransactionSchema.strict().transform(upgradeFirstReleaseTransaction),
+]);
+
 const operationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('addWatchItem'), coinId: z.string() }),
   z.object({ type: z.literal('removeWatchItem'), coinId: z.string() }),
   z.object({ type: z.literal('reorderWatchlist'), coinIds: z.array(z.string()) }),
   z.object({ type: z.literal('saveTransaction'), transaction: transactionSchema }),
+  z.object({ type: z.literal('editTransaction'), base: transactionSchema, transaction: transactionSchema }),
   z.object({ type: z.literal('deleteTransaction'), transaction: transactionSchema }),
 ]);
 
@@ -34,7 +51,7 @@ const queuedWriteSchema = z.object({
     .nullable(),
 });
 
-const storedWriteSchema = z.object({ version: z.literal(1), write: queuedWriteSchema });
+const storedWriteSchema = z.object({ version: z.literal([1, 2]), write: queuedWriteSchema });
 
 export type WriteOperation = z.infer<typeof operationSchema>;
 export type TransactionOperation = Extract<WriteOperation, { transaction: object }>;
@@ -46,7 +63,7 @@ export function isTransactionOperation(operation: WriteOperation): operation is 
 }
 
 export function serializeWrite(write: QueuedWrite): string {
-  return JSON.stringify({ version: 1, write } satisfies z.infer<typeof storedWriteSchema>);
+  return JSON.stringify({ version: 2, write } satisfies z.infer<typeof storedWriteSchema>);
 }
 
 /** Throws for a corrupt record, and for one from a newer release. */

@@ -34,3 +34,9 @@ export const selectSyncError = (state: RootState) =>
 
 /** The writes that the server does not have, waiting or refused. */
 export const selectQueuedWriteCount = (state: RootState) => state.writeQueue.writes.length;
+
+/** How many transactions have a waiting or refused write, and so differ from the server's version. */
+export function selectUnsentTransactionCount(state: RootState): number {
+  const operations = selectWrites(state).map(({ operation }) => operation);
+  return new Set(operations.filter(isTransactionOperation).map(({ transaction }) => transaction.id)).size;
+}

@@ -5,7 +5,9 @@ import { createSyncClient, SyncError, type SyncClient } from '../api/syncClient'
 import type { AppThunk } from '../createStore';
 import { getStoredRevision, transactionsDownloaded } from '../portfolio/transactionsSlice';
 import { watchlistDownloaded } from '../watchlist/watchlistSlice';
+import { mergeIntoSuccessor } from './mergeIntoSuccessor';
 import { isTransactionOperation, type QueuedWrite } from './queuedWrite';
+import { selectWrites } from './selectors';
 import {
   refreshRequested,
   refreshStarted,
@@ -13,6 +15,7 @@ import {
   watchlistWriteAccepted,
   writeRefused,
   writesLoaded,
+  writeSuperseded,
 } from './writeQueueSlice';
 import { readStoredWrites, removeStoredWrite, storeWrite } from './writeStorage';
 
@@ -20,6 +23,20 @@ export function loadWrites(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const writes = await readStoredWrites(services, userId);
     if (getState().session.user?.id === userId) dispatch(writesLoaded(writes));
+  };
+}
+
+/** A refused write stays for the user to decide, unless a later write has already corrected it. */
+function recordRefusal(userId: string, write: QueuedWrite): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const successor = mergeIntoSuccessor(write, selectWrites(getState()));
+    if (!successor) {
+      dispatch(writeRefused(write));
+      return storeWrite(storage, userId, write);
+    }
+    dispatch(writeSuperseded({ writeId: write.id, successor }));
+    await storeWrite(storage, userId, successor);
+    return removeStoredWrite(storage, userId, write.id);
   };
 }
 
@@ -41,9 +58,7 @@ export function sendWrite(userId: string, write: QueuedWrite): AppThunk<Promise<
       }
     } catch (error) {
       if (!(error instanceof SyncError && isRefusalError(error.apiError))) throw error;
-      const refusedWrite = { ...write, refusal: error.apiError };
-      dispatch(writeRefused(refusedWrite));
-      return storeWrite(services.storage, userId, refusedWrite);
+      return dispatch(recordRefusal(userId, { ...write, refusal: error.apiError }));
     }
     return removeStoredWrite(services.storage, userId, writeId);
   };

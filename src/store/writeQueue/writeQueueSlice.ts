@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Watchlist, TransactionWriteResult } from '../../api/generated';
+import type { Watchlist, TransactionSaveResult } from '../../api/generated';
 import type { ApiError } from '../../api/apiError';
 import type { QueuedWrite, TransactionOperation } from './queuedWrite';
 
@@ -26,7 +26,7 @@ function removeWrite(state: WriteQueueState, writeId: string) {
   state.writes = state.writes.filter(({ id }) => id !== writeId);
 }
 
-/** The watchlist and portfolio slices also handle the two `…Accepted` actions, so a write's effect never blinks. */
+/** The watchlist and portfolio slices also handle the two `…Accepted` actions, so one state update replaces a write with its result. */
 export const writeQueueSlice = createSlice({
   name: 'writeQueue',
   initialState,
@@ -48,7 +48,7 @@ export const writeQueueSlice = createSlice({
       state,
       {
         payload,
-      }: PayloadAction<{ writeId: string; operation: TransactionOperation; result: TransactionWriteResult }>,
+      }: PayloadAction<{ writeId: string; operation: TransactionOperation; result: TransactionSaveResult }>,
     ) {
       removeWrite(state, payload.writeId);
     },
@@ -56,6 +56,12 @@ export const writeQueueSlice = createSlice({
       state.writes = state.writes.map((write) => (write.id === payload.id ? payload : write));
       // A refusal usually means that another device has changed the data.
       state.isRefreshDue = true;
+    },
+    writeSuperseded(state, { payload }: PayloadAction<{ writeId: string; successor: QueuedWrite }>) {
+      removeWrite(state, payload.writeId);
+      state.writes = state.writes.map((write) =>
+        write.id === payload.successor.id ? payload.successor : write,
+      );
     },
     writeDiscarded(state, { payload }: PayloadAction<string>) {
       removeWrite(state, payload);
@@ -84,6 +90,7 @@ export const {
   watchlistWriteAccepted,
   transactionWriteAccepted,
   writeRefused,
+  writeSuperseded,
   writeDiscarded,
   refreshRequested,
   refreshStarted,
