@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database.js';
 import { Big } from '../../decimal.js';
 import { ApiError, InvalidRequestError } from '../../http/ApiError.js';
+import { formatCalendarDate } from '../../i18n/formats.js';
 import type { Language } from '../../i18n/languages.js';
 import { getCoin } from '../markets/coinRepository.js';
 import { MIN_TRANSACTION_DATE } from './limits.js';
@@ -8,14 +9,6 @@ import { getAffectedCoinIds, groupByAffectedCoin, replayQuantities } from './qua
 import { findQuantityRows } from './repository.js';
 import type { TransactionFields } from './schemas.js';
 import type { EnteredFields } from './transactionFields.js';
-
-function formatDate(date: string, language: Language): string {
-  const format = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
-    dateStyle: 'long',
-    timeZone: 'UTC',
-  });
-  return format.format(new Date(date));
-}
 
 export function assertValidFields(fields: EnteredFields, today: string, language: Language): void {
   const { coinId, side, kind, isExternal, quantity, fee, feeCoinId, date } = fields;
@@ -26,7 +19,7 @@ export function assertValidFields(fields: EnteredFields, today: string, language
   if (date > today) throw new ApiError(422, 'transaction_date_in_future');
   if (date < MIN_TRANSACTION_DATE)
     throw new ApiError(422, 'transaction_date_too_early', {
-      date: formatDate(MIN_TRANSACTION_DATE, language),
+      date: formatCalendarDate(MIN_TRANSACTION_DATE, language),
     });
 }
 
@@ -51,7 +44,7 @@ export async function assertHoldingsNeverNegative(
     const { symbol } = await getCoin(database, coinId);
     throw new ApiError(409, getShortfallCode(coinId, saved), {
       symbol: symbol.toUpperCase(),
-      date: formatDate(shortfall.transaction.date, language),
+      date: formatCalendarDate(shortfall.transaction.date, language),
     });
   }
 }

@@ -2,9 +2,9 @@ import type { Database } from '../../db/database.js';
 import { Big } from '../../decimal.js';
 import { ApiError, InvalidRequestError } from '../../http/ApiError.js';
 import { getUtcDate } from '../../localDate.js';
+import { findClosingPrices } from '../markets/closingPrices.js';
 import { getCoin } from '../markets/coinRepository.js';
 import { loadExchangeRates } from '../markets/exchangeRates/service.js';
-import { findClosingPrice } from '../markets/historyRepository.js';
 import { MAX_FRACTION_DIGIT_COUNT } from './limits.js';
 import type { TransactionFields } from './schemas.js';
 import type { EnteredFields } from './transactionFields.js';
@@ -12,8 +12,9 @@ import type { EnteredFields } from './transactionFields.js';
 const toStoredDecimal = (value: Big) => value.round(MAX_FRACTION_DIGIT_COUNT).toFixed();
 
 async function findPriceUsd(database: Database, coinId: string, date: string, now: Date) {
-  const coin = await getCoin(database, coinId);
-  return date >= getUtcDate(now) ? coin.priceUsd : findClosingPrice(database, coinId, date);
+  if (date >= getUtcDate(now)) return (await getCoin(database, coinId)).priceUsd;
+  const [closing] = await findClosingPrices(database, [{ coinId, date }]);
+  return closing?.priceUsd;
 }
 
 async function estimatePrice(
@@ -23,8 +24,8 @@ async function estimatePrice(
 ) {
   if (kind === 'trade') throw new InvalidRequestError(['price']);
   // A withdrawal's price affects no cost.
-  const priceUsd = (await findPriceUsd(database, coinId, date, now)) ?? (side === 'sell' ? '0' : null);
-  if (priceUsd === null) throw new ApiError(422, 'transaction_price_unknown');
+  const priceUsd = (await findPriceUsd(database, coinId, date, now)) ?? (side === 'sell' ? '0' : undefined);
+  if (priceUsd === undefined) throw new ApiError(422, 'transaction_price_unknown');
   const rates = await loadExchangeRates(database);
   return rates.convertFromUsd(toStoredDecimal(new Big(priceUsd)), currency, date);
 }
