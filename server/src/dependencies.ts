@@ -12,6 +12,8 @@ import { createMarketCache, type MarketCache } from './features/markets/marketCa
 import type { MarketConsumers } from './features/markets/marketConsumers.js';
 import { blockSnapshots } from './features/markets/snapshotRepository.js';
 import type { NotificationKind } from './features/notifications/notificationKind.js';
+import { releaseLeagueSlot } from './features/progress/leagues/leagueMembership.js';
+import { getProgressSummary } from './features/progress/progressService.js';
 import { createSentimentCache, type SentimentCache } from './features/sentiment/sentimentCache.js';
 import type { Mailer } from './gateways/mailer.js';
 import type { NewsSource } from './gateways/news/newsSource.js';
@@ -22,6 +24,7 @@ import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
 import { marketConsumers } from './marketConsumers.js';
 import { createMetrics, type Metrics } from './metrics/metrics.js';
 import { notificationKinds } from './notificationKinds.js';
+import type { UserProgress } from './progressSummary.js';
 
 /** What an entry point supplies: the real gateways in production, stand-ins in dev and tests. */
 export interface InjectedDependencies {
@@ -44,6 +47,7 @@ export interface Dependencies extends InjectedDependencies {
   /** Keyed by user id; only `runInUserTransaction` acquires it. */
   userMutex: AsyncLock;
   accessTokens: AccessTokens;
+  userProgress: UserProgress;
   metrics: Metrics;
   notificationKinds: NotificationKind[];
   /** No snapshot runs until `transaction` ends. */
@@ -75,6 +79,7 @@ export async function createDependencies(injected: InjectedDependencies): Promis
   return {
     ...core,
     userMutex: new AsyncLock({ maxPending: Infinity }),
+    userProgress: { getSummary: getProgressSummary, releaseLeagueSlot },
     metrics: createMetrics(),
     notificationKinds,
     blockSnapshots,

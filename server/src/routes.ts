@@ -2,7 +2,6 @@ import { accountRoutes } from './features/accounts/routes.js';
 import { alertRoutes } from './features/alerts/routes.js';
 import { feedbackRoutes } from './features/feedback/routes.js';
 import { healthRoutes } from './features/health/routes.js';
-import { leagueRoutes } from './features/leagues/routes.js';
 import { exchangeRateRoutes } from './features/markets/exchangeRates/routes.js';
 import { marketRoutes } from './features/markets/routes.js';
 import { newsRoutes } from './features/news/routes.js';
@@ -25,7 +24,6 @@ export const routes: Route[] = [
   ...watchlistRoutes,
   ...portfolioRoutes,
   ...progressRoutes,
-  ...leagueRoutes,
   ...alertRoutes,
   ...notificationRoutes,
   ...tradingRoutes,

@@ -6,9 +6,10 @@ import { getSingleRow } from '../../src/db/rows.js';
 import { runInTransaction } from '../../src/db/runInTransaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { users } from '../../src/features/accounts/tables.js';
-import { rollOverLeaguesJob } from '../../src/features/leagues/jobs.js';
-import { getLeagueWeekStart, MAX_GROUP_SIZE } from '../../src/features/leagues/leagueRules.js';
-import { leagueGroups, leagueWeeks } from '../../src/features/leagues/tables.js';
+import { rollOverLeaguesJob } from '../../src/features/progress/leagues/jobs.js';
+import { getLeagueWeekStart, MAX_GROUP_SIZE } from '../../src/features/progress/leagues/leagueRules.js';
+import { leagueGroups, leagueWeeks } from '../../src/features/progress/leagues/tables.js';
+import { userProgress } from '../../src/features/progress/tables.js';
 import { parseInput } from '../../src/http/parseInput.js';
 import { fillGroup } from './fillGroup.js';
 
@@ -16,17 +17,17 @@ const SILVER_GROUP_WEEK_XP = 410;
 
 /** Earlier weeks move too, oldest first, since a user has at most one row per week. */
 async function moveWeeksBack(transaction: Database, groupId?: string): Promise<void> {
-  const isMovedWeek = groupId ? eq(leagueWeeks.groupId, groupId) : sql`true`;
+  const weekFilter = groupId ? eq(leagueWeeks.groupId, groupId) : sql`true`;
   const weeks = await transaction
     .selectDistinct({ weekStart: leagueWeeks.weekStart })
     .from(leagueWeeks)
-    .where(isMovedWeek)
+    .where(weekFilter)
     .orderBy(leagueWeeks.weekStart);
   for (const { weekStart } of weeks) {
     await transaction
       .update(leagueWeeks)
       .set({ weekStart: sql`${leagueWeeks.weekStart} - 7` })
-      .where(sql`${isMovedWeek} AND ${eq(leagueWeeks.weekStart, weekStart)}`);
+      .where(sql`${weekFilter} AND ${eq(leagueWeeks.weekStart, weekStart)}`);
   }
   await transaction
     .update(leagueGroups)
@@ -45,10 +46,11 @@ async function createSilverGroup(transaction: Database, userId: string, now: Dat
   await transaction
     .insert(leagueWeeks)
     .values({ ...week, userId, groupId, weekXp: SILVER_GROUP_WEEK_XP, reachedAt: now });
+  const progress = { userId, xp: SILVER_GROUP_WEEK_XP, league: week.league, leagueGroupId: groupId };
   await transaction
-    .update(users)
-    .set({ xp: SILVER_GROUP_WEEK_XP, league: week.league, leagueGroupId: groupId })
-    .where(eq(users.id, userId));
+    .insert(userProgress)
+    .values(progress)
+    .onConflictDoUpdate({ target: userProgress.userId, set: progress });
   await fillGroup(transaction, groupId, groupId.slice(0, 6));
   return groupId;
 }
@@ -57,7 +59,7 @@ export function createLeagueRouter(dependencies: Dependencies): Router {
   const { pool, clock } = dependencies;
   const router = Router();
 
-  // Ends the week for everyone, or only for `groupId`, so that a test leaves other tests' users alone.
+  // Ends the week for everyone, or only for `groupId`, so that a test does not affect other tests' users.
   router.post('/dev/leagues/end-week', express.json(), async (request, response) => {
     const { groupId } = parseInput(z.object({ groupId: z.uuid().optional() }), request.body ?? {}, 'body');
     await runInTransaction(pool, (transaction) => moveWeeksBack(transaction, groupId));

@@ -3,8 +3,9 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../src/db/database.js';
 import { getSingleRow } from '../../src/db/rows.js';
 import { users } from '../../src/features/accounts/tables.js';
-import { MAX_GROUP_SIZE } from '../../src/features/leagues/leagueRules.js';
-import { leagueGroups, leagueWeeks } from '../../src/features/leagues/tables.js';
+import { MAX_GROUP_SIZE } from '../../src/features/progress/leagues/leagueRules.js';
+import { leagueGroups, leagueWeeks } from '../../src/features/progress/leagues/tables.js';
+import { userProgress } from '../../src/features/progress/tables.js';
 
 const PLAYER_NAMES =
   `moonlit_owl deniz_k slowcandle lotte.v satstacker giulia88 hodl_hugo camille_r tidewatcher joao.pm
@@ -27,21 +28,25 @@ export async function fillGroup(database: Database, groupId: string, nameSuffix 
     await database.select().from(leagueWeeks).where(eq(leagueWeeks.groupId, groupId)),
   );
   const reachedAt = new Date(ownWeek.reachedAt.getTime() + 1);
-  const players = PLAYER_NAMES.map((name, index) => ({
+  const players = PLAYER_NAMES.map((name) => ({
     id: randomUUID(),
     displayName: name + nameSuffix,
     email: `${name}${nameSuffix}@players.paperwick.test`,
     language: 'en' as const,
     timeZone: 'UTC',
     createdAt: reachedAt,
+  }));
+  const scores = players.map(({ id }, index) => ({
+    userId: id,
     xp: calculatePlayerXp(index, ownWeek.weekXp),
-    league: ownWeek.league,
-    leagueGroupId: groupId,
   }));
   await database.insert(users).values(players);
   await database
+    .insert(userProgress)
+    .values(scores.map((score) => ({ ...score, league: ownWeek.league, leagueGroupId: groupId })));
+  await database
     .insert(leagueWeeks)
-    .values(players.map(({ id, xp }) => ({ ...ownWeek, userId: id, weekXp: xp, reachedAt })));
+    .values(scores.map(({ userId, xp }) => ({ ...ownWeek, userId, weekXp: xp, taskXp: 0, reachedAt })));
   await database
     .update(leagueGroups)
     .set({ memberCount: MAX_GROUP_SIZE })

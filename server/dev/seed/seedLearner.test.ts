@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getLeaderboard } from '../../src/features/leagues/leaderboard.js';
+import { getLeaderboard } from '../../src/features/progress/leagues/leaderboard.js';
 import { refreshProgress } from '../../src/features/progress/progressService.js';
 import { publishPrices } from '../../test/support/prices.js';
 import { useTestServer } from '../../test/support/useTestServer.js';
@@ -18,9 +18,9 @@ it.each([
   await server.createUser({ id: DEMO_USER_ID, timeZone });
   await seedLearner(server.dependencies);
 
-  const { user, state } = await refreshProgress(server.dependencies, DEMO_USER_ID, server.clock.now());
-  const { standing } = await getLeaderboard(server.database, user, server.clock.now());
+  const progress = await refreshProgress(server.dependencies, DEMO_USER_ID, server.clock.now());
+  const { standing } = await getLeaderboard(server.database, progress, server.clock.now());
   expect(standing).toMatchObject({ league: 'silver', rank: 3, rankedCount: 30 });
-  expect(user.streakDays).toBeGreaterThanOrEqual(11);
-  expect(state.trading.closedTradeCount).toBe(36);
+  expect(progress.streakDays).toBeGreaterThanOrEqual(11);
+  expect(progress.statistics.closedTradeCount).toBe(36);
 });

@@ -2,16 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Dependencies } from '../../src/dependencies.js';
 import { DAY_MS, HOUR_MS } from '../../src/durations.js';
-import { users, type UserRow } from '../../src/features/accounts/tables.js';
+import { type UserRow } from '../../src/features/accounts/tables.js';
 import { getUser } from '../../src/features/accounts/userRepository.js';
 import { runInUserTransaction } from '../../src/features/accounts/userTransaction.js';
 import { requestFeedback } from '../../src/features/feedback/requestFeedback.js';
-import { getLeagueWeekStart } from '../../src/features/leagues/leagueRules.js';
-import { leagueWeeks } from '../../src/features/leagues/tables.js';
+import { deleteCelebrations } from '../../src/features/progress/celebrationRepository.js';
+import { getLeagueWeekStart } from '../../src/features/progress/leagues/leagueRules.js';
+import { leagueWeeks } from '../../src/features/progress/leagues/tables.js';
 import { insertPricePoints } from '../../src/features/markets/historyRepository.js';
 import type { Activity } from '../../src/features/progress/activity.js';
-import { acknowledgeCelebrations, refreshProgress } from '../../src/features/progress/progressService.js';
+import { refreshProgress } from '../../src/features/progress/progressService.js';
 import { recordActivity } from '../../src/features/progress/recordActivity.js';
+import { userProgress } from '../../src/features/progress/tables.js';
 import { addCalendarDays, getLocalDate, getStartOfDate } from '../../src/localDate.js';
 import { readDevConfig } from '../devConfig.js';
 import { fillGroup } from '../leagues/fillGroup.js';
@@ -57,7 +59,10 @@ function createLeagueResetEvents(now: Date): PastEvent[] {
     timeMs: Date.parse(getLeagueWeekStart(now)) - weekCount * WEEK_MS - 1,
     async run({ database }) {
       await database.delete(leagueWeeks).where(eq(leagueWeeks.userId, DEMO_USER_ID));
-      await database.update(users).set({ leagueGroupId: null }).where(eq(users.id, DEMO_USER_ID));
+      await database
+        .update(userProgress)
+        .set({ leagueGroupId: null })
+        .where(eq(userProgress.userId, DEMO_USER_ID));
     },
   }));
 }
@@ -92,11 +97,11 @@ export async function seedLearner(dependencies: Dependencies): Promise<void> {
     },
   ]);
 
-  const { user, state } = await refreshProgress(dependencies, DEMO_USER_ID, now);
-  await acknowledgeCelebrations(dependencies, DEMO_USER_ID, state.lastCelebrationId, now);
+  const { lastCelebrationId, leagueGroupId } = await refreshProgress(dependencies, DEMO_USER_ID, now);
+  await deleteCelebrations(database, DEMO_USER_ID, lastCelebrationId);
   await database
     .update(leagueWeeks)
     .set({ isResultAcknowledged: true })
     .where(and(eq(leagueWeeks.userId, DEMO_USER_ID), isNotNull(leagueWeeks.rank)));
-  if (user.leagueGroupId) await fillGroup(database, user.leagueGroupId);
+  if (leagueGroupId) await fillGroup(database, leagueGroupId);
 }

@@ -1,5 +1,5 @@
 import { accountJobs } from '../features/accounts/jobs.js';
-import { rollOverLeaguesJob } from '../features/leagues/jobs.js';
+import { rollOverLeaguesJob } from '../features/progress/leagues/jobs.js';
 import { marketJobs } from '../features/markets/jobs.js';
 import { pruneNewsJob } from '../features/news/jobs.js';
 import { notificationJobs } from '../features/notifications/jobs.js';

@@ -15,7 +15,7 @@ const VIOLATION_QUERIES = {
       SELECT (sum(quantity) FILTER (WHERE side = 'buy'), sum(amount_usdt) FILTER (WHERE side = 'buy'), count(*) FILTER (WHERE side = 'sell')::int)
       FROM mock_orders WHERE trade_id = trade.id)`,
   xpDiffersFromLedger:
-    'SELECT id FROM users WHERE xp <> (SELECT coalesce(sum(xp), 0) FROM xp_awards WHERE user_id = users.id)',
+    'SELECT user_id FROM user_progress WHERE xp <> (SELECT coalesce(sum(xp), 0) FROM xp_awards WHERE user_id = user_progress.user_id)',
   closeWithoutItsXp: `
     SELECT id FROM mock_trades AS trade WHERE (status = 'closed')::int * 5 <> (
       SELECT coalesce(sum(xp), 0) FROM xp_awards WHERE user_id = trade.user_id AND source LIKE '%' || trade.id)`,

@@ -6,7 +6,7 @@ import type { TestInstance } from '../support/testInstance.js';
 
 export const WATCHLIST_VISIT: Activity = { type: 'watchlist_visited' };
 
-export const BUY: Activity = { type: 'buy_filled', positionShare: 0.5 };
+export const BUY: Activity = { type: 'buy_filled', positionShare: 0.5, amountUsdt: '1000' };
 
 export function createClosedTrade(
   pnlUsdt = '0',
@@ -32,6 +32,17 @@ export const createArticleOpening = (newsItemId: string = randomUUID()): Activit
 export const createTaskActivities = (): Activity[] => [
   WATCHLIST_VISIT,
   ...Array.from({ length: 4 }, () => createArticleOpening()),
+];
+
+/** Completes all three tasks of any day, with one closed trade. */
+export const createPerfectDayActivities = (): Activity[] => [
+  ...createTaskActivities(),
+  BUY,
+  BUY,
+  createClosedTrade('1'),
+  { type: 'trade_planned', tradeId: randomUUID(), costUsdt: '1000' },
+  { type: 'lesson_finished', isFirstCompletion: false },
+  { type: 'replay_finished', replayId: randomUUID() },
 ];
 
 export function submitActivity({ dependencies }: TestInstance, user: { id: string }, activity: Activity) {

@@ -1,15 +1,14 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { DAY_MS } from '../../src/durations.js';
 import { users } from '../../src/features/accounts/tables.js';
-import { rollOverLeaguesJob } from '../../src/features/leagues/jobs.js';
-import { addWeekXp } from '../../src/features/leagues/leagueMembership.js';
-import type { League } from '../../src/features/leagues/leagueRules.js';
-import { settleGroups } from '../../src/features/leagues/settlement.js';
-import { leagueGroups, leagueWeeks } from '../../src/features/leagues/tables.js';
+import { rollOverLeaguesJob } from '../../src/features/progress/leagues/jobs.js';
+import { leagueGroups, leagueWeeks } from '../../src/features/progress/leagues/tables.js';
+import { userProgress } from '../../src/features/progress/tables.js';
+import type { League } from '../../src/progressSummary.js';
 import type { TestUser } from '../support/testUser.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { createClosedTrade, submitActivity } from './activities.js';
+import { createClosedTrade, createPerfectDayActivities, submitActivity } from './activities.js';
 
 const NEXT_MONDAY = '2027-01-11T00:00:00.000Z';
 const SIX_SILVER_RESULT = ['gold', 'gold', 'gold', 'gold', 'gold', 'bronze'];
@@ -18,23 +17,34 @@ const server = useTestServer();
 const runRollover = () => rollOverLeaguesJob.run(server.dependencies, {});
 const getLeaderboard = async (user: TestUser) => (await user.get('/v1/leaderboard')).body;
 
+async function createLeagueUser(league: League): Promise<TestUser> {
+  const user = await server.createUser();
+  await server.database.insert(userProgress).values({ userId: user.id, league });
+  return user;
+}
+
 /** In rank order. */
 async function createGroup(league: League, memberCount: number): Promise<TestUser[]> {
   const members = [];
   for (let index = 0; index < memberCount; index++) {
-    const user = await server.createUser({ league });
-    await runInTransaction(server.dependencies.pool, (transaction) =>
-      addWeekXp(transaction, user, 1000 - index, server.clock.now()),
-    );
+    const user = await createLeagueUser(league);
+    await submitActivity(server, user, createClosedTrade());
+    await server.database
+      .update(leagueWeeks)
+      .set({ weekXp: 1000 - index })
+      .where(eq(leagueWeeks.userId, user.id));
     members.push(user);
   }
   return members;
 }
 
-/** Read from the table, since a request would apply a pending result itself. */
+/** Read from the table, since a request would calculate a missing result itself. */
 async function readStoredLeagues(members: TestUser[]) {
-  const rows = await server.database.select().from(users);
-  return members.map(({ id }) => rows.find((row) => row.id === id)?.league);
+  const weeks = await server.database
+    .select()
+    .from(leagueWeeks)
+    .where(eq(leagueWeeks.weekStart, '2027-01-04'));
+  return members.map(({ id }) => weeks.find(({ userId }) => userId === id)?.nextLeague);
 }
 
 describe('joining a group', () => {
@@ -61,6 +71,26 @@ describe('joining a group', () => {
     expect(groups.map(({ id }) => memberships.filter(({ groupId }) => groupId === id).length)).toEqual([
       4, 30, 30,
     ]);
+  });
+
+  it("gives a deleted account's slot to the next user", async () => {
+    const [deletedUser, member] = await createGroup('iron', 30);
+    await deletedUser.delete('/v1/me');
+    await createGroup('iron', 1);
+    expect((await getLeaderboard(member)).rows).toHaveLength(30);
+  });
+
+  it("counts seven days' tasks of a week that overlaps eight local days", async () => {
+    const user = await server.createUser({ timeZone: 'Asia/Tokyo' });
+    for (const day of ['04', '05', '06', '07', '08', '09', '10', '11']) {
+      server.clock.set(day === '11' ? '2027-01-11T08:00:00+09:00' : `2027-01-${day}T12:00:00+09:00`);
+      for (const activity of createPerfectDayActivities()) await submitActivity(server, user, activity);
+    }
+    const tradeXp = 8 * 5;
+    expect((await user.get('/v1/progress')).body).toMatchObject({
+      xp: 400 + tradeXp,
+      standing: { weekXp: 350 + tradeXp },
+    });
   });
 
   it('settles the previous group first when the rollover has not run', async () => {
@@ -135,7 +165,7 @@ describe('roll_over_leagues', () => {
     const members = await createGroup('silver', 1);
     server.clock.set('2027-01-10T23:59:59.999Z');
     await runRollover();
-    expect(await readStoredLeagues(members)).toEqual(['silver']);
+    expect(await readStoredLeagues(members)).toEqual([null]);
   });
 
   it.each<[string, () => Promise<unknown>]>([
@@ -143,13 +173,6 @@ describe('roll_over_leagues', () => {
     ['twice at once', () => Promise.all([runRollover(), runRollover()])],
     ['two days late', () => (server.clock.advance(2 * DAY_MS), runRollover())],
     ['three weeks late', () => (server.clock.advance(21 * DAY_MS), runRollover())],
-    [
-      'again after stopping between its two phases',
-      () =>
-        runInTransaction(server.dependencies.pool, (transaction) =>
-          settleGroups(transaction, server.clock.now()),
-        ).then(runRollover),
-    ],
   ])('gives the on-time result when it runs %s', async (_description, runSchedule) => {
     const members = await createGroup('silver', 6);
     server.clock.set(NEXT_MONDAY);
@@ -158,7 +181,7 @@ describe('roll_over_leagues', () => {
   });
 
   it('keeps an unranked user in their league', async () => {
-    const user = await server.createUser({ league: 'gold' });
+    const user = await createLeagueUser('gold');
     server.clock.set(NEXT_MONDAY);
     await runRollover();
     expect((await user.get('/v1/progress')).body).toMatchObject({
@@ -169,7 +192,7 @@ describe('roll_over_leagues', () => {
 });
 
 describe("last week's result", () => {
-  it('is returned, with its achievement, until it is acknowledged', async () => {
+  it('is returned with its achievement', async () => {
     const [, user] = await createGroup('silver', 2);
     server.clock.set(NEXT_MONDAY);
     const { leagueResult, celebrations } = (await user.get('/v1/progress')).body;
@@ -182,7 +205,12 @@ describe("last week's result", () => {
       weekXp: 999,
     });
     expect(celebrations.at(-1)).toMatchObject({ code: 'league_gold' });
+  });
 
+  it('is not returned once it is acknowledged', async () => {
+    const [user] = await createGroup('silver', 1);
+    server.clock.set(NEXT_MONDAY);
+    const { leagueResult } = (await user.get('/v1/progress')).body;
     await user.post('/v1/leaderboard/acknowledgements', { groupId: leagueResult.groupId });
     expect((await user.get('/v1/progress')).body.leagueResult).toBeNull();
   });

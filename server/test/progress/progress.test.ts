@@ -1,16 +1,18 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { DAY_MS } from '../../src/durations.js';
+import { runInUserTransaction } from '../../src/features/accounts/userTransaction.js';
 import { generateDailyTasksJob } from '../../src/features/progress/jobs.js';
+import { leagueWeeks } from '../../src/features/progress/leagues/tables.js';
 import { recordActivity } from '../../src/features/progress/recordActivity.js';
-import { progressStates, xpAwards } from '../../src/features/progress/tables.js';
+import { userProgress, xpAwards } from '../../src/features/progress/tables.js';
 import type { TestUser } from '../support/testUser.js';
 import { useTestServer } from '../support/useTestServer.js';
 import {
   BUY,
   createArticleOpening,
   createClosedTrade,
+  createTaskActivities,
   submitActivity,
   WATCHLIST_VISIT,
 } from './activities.js';
@@ -23,7 +25,7 @@ describe('GET /v1/progress', () => {
     expect((await server.guest.get('/v1/progress')).status).toBe(401);
   });
 
-  it('gives a new user the first-day tasks without any write', async () => {
+  it('gives a new user the first-day tasks', async () => {
     expect(await getProgress(await server.createUser({ timeZone: 'Europe/Istanbul' }))).toMatchObject({
       xp: 0,
       level: 1,
@@ -34,17 +36,46 @@ describe('GET /v1/progress', () => {
     });
   });
 
-  it.each(['/v1/progress', '/v1/me'])(
-    'shows a streak of 0 on %s after a missed day with no write',
-    async (path) => {
+  it.each([
+    ['/v1/progress', 1, 1],
+    ['/v1/progress', 2, 0],
+    ['/v1/me', 1, 1],
+    ['/v1/me', 2, 0],
+  ])(
+    'shows on %s, %i days after the last task, a streak of %i',
+    async (path, dayCount, expectedStreakDays) => {
       const user = await server.createUser();
       await submitActivity(server, user, WATCHLIST_VISIT);
-      server.clock.advance(DAY_MS);
-      expect((await user.get(path)).body.streakDays).toBe(1);
-      server.clock.advance(DAY_MS);
-      expect((await user.get(path)).body.streakDays).toBe(0);
+      server.clock.advance(dayCount * DAY_MS);
+      expect((await user.get(path)).body.streakDays).toBe(expectedStreakDays);
     },
   );
+
+  it("marks the week's days with a completed task", async () => {
+    const user = await server.createUser();
+    for (const date of ['2027-01-03', '2027-01-04', '2027-01-06']) {
+      server.clock.set(date);
+      for (const activity of createTaskActivities()) await submitActivity(server, user, activity);
+    }
+    expect((await getProgress(user)).streakWeek).toEqual([
+      { date: '2027-01-04', done: true },
+      { date: '2027-01-05', done: false },
+      { date: '2027-01-06', done: true },
+      { date: '2027-01-07', done: false },
+      { date: '2027-01-08', done: false },
+      { date: '2027-01-09', done: false },
+      { date: '2027-01-10', done: false },
+    ]);
+  });
+
+  it('keeps the newest 8 celebrations', async () => {
+    const user = await server.createUser();
+    for (let day = 0; day < 10; day++) {
+      server.clock.advance(DAY_MS);
+      for (const activity of createTaskActivities()) await submitActivity(server, user, activity);
+    }
+    expect((await getProgress(user)).celebrations).toHaveLength(8);
+  });
 
   it('keeps the tasks and the streak when the profile moves to a zone where it is already tomorrow', async () => {
     const user = await server.createUser({ timeZone: 'America/Los_Angeles' });
@@ -63,6 +94,29 @@ describe('GET /v1/progress', () => {
     expect((await getProgress(user)).celebrations).toMatchObject([
       { kind: 'task', taskType: 'check_watchlist' },
     ]);
+  });
+});
+
+describe('GET /v1/me', () => {
+  it("answers while the user's lock is held", async () => {
+    const user = await server.createUser();
+    const response = await runInUserTransaction(server.dependencies, user.id, () => user.get('/v1/me'));
+    expect(response.status).toBe(200);
+  });
+
+  it('gives the result of a finished week without storing it', async () => {
+    const user = await server.createUser();
+    await submitActivity(server, user, WATCHLIST_VISIT);
+    const selectRows = () =>
+      Promise.all([server.database.select().from(userProgress), server.database.select().from(leagueWeeks)]);
+    const originalRows = await selectRows();
+    server.clock.advance(7 * DAY_MS);
+    expect((await user.get('/v1/me')).body).toMatchObject({
+      league: 'bronze',
+      leagueGroupId: null,
+      streakDays: 0,
+    });
+    expect(await selectRows()).toEqual(originalRows);
   });
 });
 
@@ -101,7 +155,7 @@ describe('recordActivity', () => {
 
   it('awards nothing when the SQL transaction of the cause rolls back', async () => {
     const user = await server.createUser();
-    const attempt = runInTransaction(server.dependencies.pool, async (transaction) => {
+    const attempt = runInUserTransaction(server.dependencies, user.id, async (transaction) => {
       await recordActivity(transaction, user.id, createClosedTrade(), server.clock.now());
       transaction.rollback();
     });
@@ -121,9 +175,9 @@ describe('generate_daily_tasks', () => {
     await generateDailyTasksJob.run(server.dependencies, {});
     const rows = await Promise.all(
       learners.map(({ id }) =>
-        server.database.select().from(progressStates).where(eq(progressStates.userId, id)),
+        server.database.select().from(userProgress).where(eq(userProgress.userId, id)),
       ),
     );
-    expect(rows.flat().map(({ state }) => state.day.date)).toEqual(['2027-01-07', '2027-01-06']);
+    expect(rows.flat().map(({ taskDate }) => taskDate)).toEqual(['2027-01-07', '2027-01-06']);
   });
 });

@@ -38,7 +38,7 @@ export async function signUp(
     );
     return {
       ...(await startSession(dependencies, transaction, user)),
-      user: serializeUser(user),
+      user: await serializeUser(dependencies, transaction, user),
     };
   });
 }
@@ -56,7 +56,7 @@ export async function signIn(
     if (user?.passwordHash !== passwordHash) throw new ApiError(401, 'invalid_credentials');
     return {
       ...(await startSession(dependencies, transaction, user)),
-      user: serializeUser(user),
+      user: await serializeUser(dependencies, transaction, user),
     };
   });
 }
@@ -100,7 +100,7 @@ export async function setPassword(
     await getSession(transaction, caller);
     await endUserSessions(transaction, caller.id, caller.sessionId);
     await deleteUserLinks(transaction, user);
-    return serializeUser(user);
+    return serializeUser(dependencies, transaction, user);
   });
 }
 

@@ -10,6 +10,7 @@ export function deleteAccount(dependencies: Dependencies, userId: string): Promi
   return runInUserTransaction(dependencies, userId, async (transaction) => {
     // A snapshot locks positions and alerts before their user, the reverse of the cascade, and so could deadlock.
     await dependencies.blockSnapshots(transaction);
+    await dependencies.userProgress.releaseLeagueSlot(transaction, userId);
     await deleteUserLinks(transaction, await getUser(transaction, userId));
     // Waits for a running token rotation, so that its new token is recorded too.
     await transaction.select().from(sessions).where(eq(sessions.userId, userId)).for('no key update');

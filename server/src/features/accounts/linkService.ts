@@ -70,7 +70,7 @@ function redeemEmailChangeLink(
     if (await findUserByEmail(transaction, link.email)) throw new ApiError(409, 'email_unavailable');
     await deleteUserLinks(transaction, await getUser(transaction, caller.id));
     const user = await updateUser(transaction, caller.id, { email: link.email, emailConfirmedAt: now });
-    return { user: serializeUser(user), tokens: null, passwordPrompt: null };
+    return { user: await serializeUser(dependencies, transaction, user), tokens: null, passwordPrompt: null };
   });
 }
 
@@ -96,7 +96,11 @@ export async function redeemLink(
       if (displayName === undefined) throw new ApiError(422, 'display_name_required');
       const fields = { email, displayName, language, timeZone, emailConfirmedAt: now, createdAt: now };
       const user = await insertUser(transaction, fields);
-      return { user: serializeUser(user), tokens: await startLinkSession(user.id), passwordPrompt: null };
+      return {
+        user: await serializeUser(dependencies, transaction, user),
+        tokens: await startLinkSession(user.id),
+        passwordPrompt: null,
+      };
     }
 
     // The sign-up did not prove ownership of the email, so its password and sessions are revoked.
@@ -117,7 +121,7 @@ export async function redeemLink(
 
     const requestedPrompt = purpose === 'reset_password' ? 'forgotten' : null;
     return {
-      user: serializeUser(user),
+      user: await serializeUser(dependencies, transaction, user),
       tokens: caller ? null : await startLinkSession(user.id),
       passwordPrompt: mustRevokeAccess ? 'revoked' : requestedPrompt,
     };

@@ -1,6 +1,5 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { getClientNetwork } from '../../http/getClientNetwork.js';
-import { refreshProgress } from '../progress/progressService.js';
 import { requestEmailChange, setPassword } from './credentialService.js';
 import { deleteAccount } from './deleteAccount.js';
 import { updateDeviceLocale } from './deviceLocales.js';
@@ -24,8 +23,11 @@ export const profileRoutes = [
     access: 'user',
     response: userSchema,
     async handle({ user }, dependencies) {
-      await refreshProgress(dependencies, user.id, dependencies.clock.now());
-      return serializeUser(await getUser(dependencies.database, user.id));
+      return serializeUser(
+        dependencies,
+        dependencies.database,
+        await getUser(dependencies.database, user.id),
+      );
     },
   }),
   defineRoute({
@@ -39,7 +41,7 @@ export const profileRoutes = [
     handle: ({ body, user }, dependencies) =>
       runInUserTransaction(dependencies, user.id, async (transaction) => {
         await updateDeviceLocale(transaction, user.sessionId, body);
-        return serializeUser(await updateUser(transaction, user.id, body));
+        return serializeUser(dependencies, transaction, await updateUser(transaction, user.id, body));
       }),
   }),
   defineRoute({

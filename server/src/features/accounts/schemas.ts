@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '../../http/schemas.js';
 import { languageSchema } from '../../i18n/languages.js';
-import { LEAGUES } from './tables.js';
+import { progressSummarySchema } from '../../progressSummary.js';
 
 const MAX_PASSWORD_LENGTH = 128;
 
@@ -38,12 +38,7 @@ export const userSchema = z
     language: languageSchema,
     timeZone: z.string(),
     createdAt: timestampSchema,
-    xp: z.int(),
-    level: z.int(),
-    league: z.enum(LEAGUES),
-    leagueGroupId: z.uuid().nullable(),
-    streakDays: z.int(),
-    lastTaskDate: z.iso.date().nullable(),
+    ...progressSummarySchema.shape,
   })
   .meta({ id: 'User' });
 

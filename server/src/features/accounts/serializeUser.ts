@@ -1,8 +1,14 @@
-import { calculateLevel } from '../progress/level.js';
+import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
 import type { User } from './schemas.js';
 import type { UserRow } from './tables.js';
 
-export function serializeUser(user: UserRow): User {
+/** Inside a SQL transaction, pass that as `database`. */
+export async function serializeUser(
+  { clock, userProgress }: Pick<Dependencies, 'clock' | 'userProgress'>,
+  database: Database,
+  user: UserRow,
+): Promise<User> {
   return {
     id: user.id,
     email: user.email,
@@ -12,11 +18,6 @@ export function serializeUser(user: UserRow): User {
     language: user.language,
     timeZone: user.timeZone,
     createdAt: user.createdAt.toISOString(),
-    xp: user.xp,
-    level: calculateLevel(user.xp),
-    league: user.league,
-    leagueGroupId: user.leagueGroupId,
-    streakDays: user.streakDays,
-    lastTaskDate: user.lastTaskDate,
+    ...(await userProgress.getSummary(database, user.id, clock.now())),
   };
 }

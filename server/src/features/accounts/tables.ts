@@ -1,19 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../db/columns.js';
 import { LANGUAGES } from '../../i18n/languages.js';
-
-export const LEAGUES = [
-  'iron',
-  'bronze',
-  'silver',
-  'gold',
-  'platinum',
-  'diamond',
-  'master',
-  'grandmaster',
-  'challenger',
-] as const;
 
 export const LINK_PURPOSES = ['sign_in', 'confirm_email', 'reset_password', 'change_email'] as const;
 
@@ -31,11 +19,6 @@ export const users = pgTable(
     language: text({ enum: LANGUAGES }).notNull(),
     timeZone: text().notNull(),
     createdAt: timestampColumn().notNull(),
-    xp: integer().notNull().default(0),
-    league: text({ enum: LEAGUES }).notNull().default('iron'),
-    leagueGroupId: uuid(),
-    streakDays: integer().notNull().default(0),
-    lastTaskDate: date(),
   },
   (table) => [
     uniqueIndex(EMAIL_UNIQUE_INDEX).on(sql`lower(${table.email})`),

@@ -7,5 +7,5 @@ export async function getReviewDate(
   userId: string,
   now: Date,
 ): Promise<string> {
-  return (await refreshProgress(dependencies, userId, now)).state.day.date;
+  return (await refreshProgress(dependencies, userId, now)).day.date;
 }

@@ -13,12 +13,15 @@ import type { Activity } from './activity.js';
 describe('achievements', () => {
   const repeatActivity = (count: number, activity: Activity) => Array.from({ length: count }, () => activity);
 
-  it('number at least 24, with distinct codes', () => {
+  it('have distinct codes', () => {
     expect(new Set(ACHIEVEMENTS.map(({ code }) => code)).size).toBe(ACHIEVEMENTS.length);
+  });
+
+  it('number at least 24', () => {
     expect(ACHIEVEMENTS.length).toBeGreaterThanOrEqual(24);
   });
 
-  it.each<[string, Activity[], Activity]>([
+  describe.each<[string, Activity[], Activity]>([
     ['first_trade', [], BUY],
     [
       'ten_wins',
@@ -41,14 +44,41 @@ describe('achievements', () => {
       [...repeatActivity(3, BUY), WATCHLIST_VISIT, createArticleOpening()],
       createArticleOpening(),
     ],
+    [
+      'first_plan',
+      [{ type: 'trade_planned', tradeId: 'first', costUsdt: '99.99' }],
+      { type: 'trade_planned', tradeId: 'second', costUsdt: '100' },
+    ],
+    [
+      'first_lesson',
+      [{ type: 'lesson_finished', isFirstCompletion: false }],
+      { type: 'lesson_finished', isFirstCompletion: true },
+    ],
+    ['first_replay', [], { type: 'replay_finished', replayId: 'id' }],
     ['first_review', [], { type: 'review_read', feedbackId: 'id' }],
     ['first_improved_habit', [], { type: 'habit_improved', habitCode: 'overtrading' }],
-  ])('unlock %s exactly at its target', (code, earlierActivities, lastActivity) => {
+  ])('%s', (code, earlierActivities, lastActivity) => {
+    it('is locked below its target', () => {
+      const learner = createLearner();
+      learner.applyActivities(earlierActivities);
+      expect(learner.listUnlockedCodes()).not.toContain(code);
+    });
+
+    it('is unlocked at its target', () => {
+      const learner = createLearner();
+      learner.applyActivities([...earlierActivities, lastActivity]);
+      expect(learner.listUnlockedCodes()).toContain(code);
+    });
+  });
+
+  it.each<[string, Activity]>([
+    ['small_positions_5', { type: 'buy_filled', positionShare: 0.002, amountUsdt: '99.99' }],
+    ['small_losses_3', createClosedTrade('-0.01', { costUsdt: '99.99' })],
+    ['long_hold_win', createClosedTrade('1', { costUsdt: '99.99', holdMs: DAY_MS })],
+  ])('do not count a trade under 100 USDT toward %s', (code, activity) => {
     const learner = createLearner();
-    learner.applyActivities(earlierActivities);
-    expect(learner.listUnlockedCodes()).not.toContain(code);
-    learner.applyActivities([lastActivity]);
-    expect(learner.listUnlockedCodes()).toContain(code);
+    learner.applyActivities([activity]);
+    expect(learner.getOverview().achievements).toContainEqual(expect.objectContaining({ code, progress: 0 }));
   });
 
   it('keep streak_7 unlocked after the streak is lost', () => {
@@ -67,13 +97,14 @@ describe('achievements', () => {
     });
   });
 
-  it('unlock first_profitable_month only when the local month has finished', () => {
+  it.each([
+    ['2027-01-31T23:59:59-08:00', false],
+    ['2027-02-01T00:00:00-08:00', true],
+  ])('have first_profitable_month unlocked at %s in Los Angeles: %s', (time, isUnlocked) => {
     const learner = createLearner('America/Los_Angeles');
     learner.applyActivities(createClosedTrades('10', '-9.99'));
-    learner.setTime('2027-01-31T23:59:59-08:00');
-    expect(learner.listUnlockedCodes()).not.toContain('first_profitable_month');
-    learner.advanceTime(1000);
-    expect(learner.listUnlockedCodes()).toContain('first_profitable_month');
+    learner.setTime(time);
+    expect(learner.listUnlockedCodes().includes('first_profitable_month')).toBe(isUnlocked);
   });
 
   it('judge each month by its own P/L, where 0 is not a profit', () => {

@@ -1,10 +1,9 @@
-import { LEAGUES } from '../accounts/tables.js';
+import { LEAGUES } from '../../progressSummary.js';
 import type { CounterName } from './counters.js';
 import { calculateLevel } from './level.js';
-import type { Progress } from './progressState.js';
+import type { Progress } from './progress.js';
 
-type AchievementMetric =
-  CounterName | 'winCount' | 'currentWinStreak' | 'streakDays' | 'level' | 'leagueIndex';
+type AchievementMetric = CounterName | 'currentWinStreak' | 'streakDays' | 'level' | 'leagueIndex';
 
 /** In display order. An achievement unlocks when its metric reaches its target, and gives no XP. */
 export const ACHIEVEMENTS = [
@@ -14,6 +13,9 @@ export const ACHIEVEMENTS = [
   { code: 'first_profitable_month', metric: 'profitableMonthCount', target: 1 },
   { code: 'first_article', metric: 'articleCount', target: 1 },
   { code: 'first_review', metric: 'reviewCount', target: 1 },
+  { code: 'first_plan', metric: 'plannedTradeCount', target: 1 },
+  { code: 'first_lesson', metric: 'lessonCount', target: 1 },
+  { code: 'first_replay', metric: 'replayCount', target: 1 },
   { code: 'first_win', metric: 'winCount', target: 1 },
   { code: 'all_daily_tasks', metric: 'completedDayCount', target: 1 },
   { code: 'first_alert', metric: 'alertCount', target: 1 },
@@ -24,6 +26,9 @@ export const ACHIEVEMENTS = [
   { code: 'small_losses_3', metric: 'smallLossCount', target: 3 },
   { code: 'long_hold_win', metric: 'longHoldWinCount', target: 1 },
   { code: 'first_improved_habit', metric: 'improvedHabitCount', target: 1 },
+  { code: 'planned_trades_10', metric: 'plannedTradeCount', target: 10 },
+  { code: 'lessons_12', metric: 'lessonCount', target: 12 },
+  { code: 'replays_10', metric: 'replayCount', target: 10 },
   { code: 'articles_25', metric: 'articleCount', target: 25 },
   { code: 'win_streak_5', metric: 'currentWinStreak', target: 5 },
   { code: 'tasks_50', metric: 'completedTaskCount', target: 50 },
@@ -40,25 +45,22 @@ export const ACHIEVEMENTS = [
 
 export type AchievementCode = (typeof ACHIEVEMENTS)[number]['code'];
 
-export function getMetricValue({ user, state }: Progress, metric: AchievementMetric): number {
+export function getMetricValue(progress: Progress, metric: AchievementMetric): number {
   switch (metric) {
-    case 'winCount':
-    case 'currentWinStreak':
-      return state.trading[metric];
     case 'streakDays':
-      return user.streakDays;
+      return progress.streakDays;
     case 'level':
-      return calculateLevel(user.xp);
+      return calculateLevel(progress.xp);
     case 'leagueIndex':
-      return LEAGUES.indexOf(user.league);
+      return LEAGUES.indexOf(progress.league);
     default:
-      return state.counters[metric] ?? 0;
+      return progress.statistics[metric];
   }
 }
 
 export function findNewAchievementCodes(progress: Progress): AchievementCode[] {
   return ACHIEVEMENTS.filter(
     ({ code, metric, target }) =>
-      !(code in progress.state.unlockTimes) && getMetricValue(progress, metric) >= target,
+      !(code in progress.unlockTimes) && getMetricValue(progress, metric) >= target,
   ).map(({ code }) => code);
 }

@@ -10,9 +10,14 @@ export interface ClosedTradeActivity {
 /** Something a user did that counts toward tasks, statistics or achievements. */
 export type Activity =
   /** `positionShare` is the position's value after the buy divided by the account's equity, from 0 to 1. */
-  | { type: 'buy_filled'; positionShare: number }
+  | { type: 'buy_filled'; positionShare: number; amountUsdt: string }
+  /** A position has received a stop. */
+  | { type: 'trade_planned'; tradeId: string; costUsdt: string }
   | ClosedTradeActivity
   | { type: 'article_opened'; newsItemId: string }
+  /** A repeated lesson counts toward the task, but not toward achievements. */
+  | { type: 'lesson_finished'; isFirstCompletion: boolean }
+  | { type: 'replay_finished'; replayId: string }
   | { type: 'watchlist_visited' }
   | { type: 'review_read'; feedbackId: string }
   | { type: 'habit_improved'; habitCode: string }
@@ -24,6 +29,10 @@ export function getDeduplicationKey(activity: Activity): string | null {
   switch (activity.type) {
     case 'article_opened':
       return `article:${activity.newsItemId}`;
+    case 'trade_planned':
+      return `plan:${activity.tradeId}`;
+    case 'replay_finished':
+      return `replay:${activity.replayId}`;
     case 'review_read':
       return `review:${activity.feedbackId}`;
     case 'habit_improved':

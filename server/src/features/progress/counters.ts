@@ -1,34 +1,19 @@
 import { Big } from '../../decimal.js';
 import { DAY_MS } from '../../durations.js';
 import type { Activity, ClosedTradeActivity } from './activity.js';
+import type { Statistics } from './statistics.js';
 
+/** A smaller trade costs nothing to lose, so it proves no discipline. */
+const MIN_DISCIPLINE_TRADE_USDT = '100';
 const MAX_SMALL_POSITION_SHARE = 0.1;
 const MAX_SMALL_LOSS_RATIO = '0.05';
 
-export type CounterName =
-  | 'buyCount'
-  | 'smallPositionBuyCount'
-  | 'smallLossCount'
-  | 'longHoldWinCount'
-  | 'profitableMonthCount'
-  | 'articleCount'
-  | 'reviewCount'
-  | 'improvedHabitCount'
-  | 'alertCount'
-  | 'transactionCount'
-  | 'completedTaskCount'
-  | 'completedDayCount';
+export type CounterName = Extract<keyof Statistics, `${string}Count`>;
 
-/** A missing counter is 0, so a new one needs no migration. */
-export type Counters = Partial<Record<CounterName, number>>;
-
-export function incrementCounters(counters: Counters, names: CounterName[]): Counters {
-  const incremented = { ...counters };
-  for (const name of names) incremented[name] = (incremented[name] ?? 0) + 1;
-  return incremented;
-}
+const countsTowardDiscipline = (amountUsdt: string) => new Big(amountUsdt).gte(MIN_DISCIPLINE_TRADE_USDT);
 
 function getClosedTradeCounterNames({ pnlUsdt, costUsdt, holdMs }: ClosedTradeActivity): CounterName[] {
+  if (!countsTowardDiscipline(costUsdt)) return [];
   const pnl = new Big(pnlUsdt);
   if (pnl.gt('0')) return holdMs >= DAY_MS ? ['longHoldWinCount'] : [];
   return pnl.lt('0') && pnl.abs().lte(new Big(costUsdt).times(MAX_SMALL_LOSS_RATIO))
@@ -36,16 +21,23 @@ function getClosedTradeCounterNames({ pnlUsdt, costUsdt, holdMs }: ClosedTradeAc
     : [];
 }
 
+/** The statistics that `activity` raises by 1. */
 export function getCounterNames(activity: Activity): CounterName[] {
   switch (activity.type) {
     case 'buy_filled':
-      return activity.positionShare <= MAX_SMALL_POSITION_SHARE
+      return activity.positionShare <= MAX_SMALL_POSITION_SHARE && countsTowardDiscipline(activity.amountUsdt)
         ? ['buyCount', 'smallPositionBuyCount']
         : ['buyCount'];
+    case 'trade_planned':
+      return countsTowardDiscipline(activity.costUsdt) ? ['plannedTradeCount'] : [];
     case 'trade_closed':
       return getClosedTradeCounterNames(activity);
     case 'article_opened':
       return ['articleCount'];
+    case 'lesson_finished':
+      return activity.isFirstCompletion ? ['lessonCount'] : [];
+    case 'replay_finished':
+      return ['replayCount'];
     case 'review_read':
       return ['reviewCount'];
     case 'habit_improved':

@@ -4,7 +4,8 @@ import { BUY, createClosedTrade, WATCHLIST_VISIT } from '../../../test/progress/
 import { createLearner, START_TIME } from '../../../test/progress/learner.js';
 import { DAY_MS, HOUR_MS } from '../../durations.js';
 import { addCalendarDays } from '../../localDate.js';
-import { generateTasks } from './dailyTasks.js';
+import type { Activity } from './activity.js';
+import { advanceTasks, createFirstDayTasks, generateTasks, type TaskType } from './dailyTasks.js';
 
 const TIME_ZONES = [
   'Pacific/Pago_Pago',
@@ -21,16 +22,34 @@ describe('daily tasks', () => {
     generateTasks('user', addCalendarDays('2027-01-01', index)),
   );
 
-  it('are three of distinct types on every day', () => {
-    expect(
-      new Set(taskSets.map((tasks) => [tasks.length, new Set(tasks.map(({ type }) => type)).size].join())),
-    ).toEqual(new Set(['3,3']));
+  it('are of three distinct types on every day', () => {
+    for (const tasks of taskSets) expect(new Set(tasks.map(({ type }) => type)).size).toBe(3);
   });
 
-  it('vary in type, target and reward', () => {
-    expect(
-      new Set(taskSets.flat().map(({ type, target, xpReward }) => [type, target, xpReward].join())).size,
-    ).toBe(9);
+  it('give 10, 15 and 25 XP on every day', () => {
+    for (const tasks of [createFirstDayTasks(), ...taskSets])
+      expect(tasks.map(({ xpReward }) => xpReward)).toEqual([10, 15, 25]);
+  });
+
+  it('vary in type', () => {
+    expect(new Set(taskSets.flat().map(({ type }) => type))).toEqual(
+      new Set(['check_watchlist', 'read_news', 'make_trade', 'close_profit']),
+    );
+  });
+
+  it('never give close_profit the largest reward', () => {
+    expect(taskSets.flat()).not.toContainEqual(
+      expect.objectContaining({ type: 'close_profit', xpReward: 25 }),
+    );
+  });
+
+  it.each<[TaskType, Activity]>([
+    ['plan_trade', { type: 'trade_planned', tradeId: 'id', costUsdt: '1' }],
+    ['finish_lesson', { type: 'lesson_finished', isFirstCompletion: false }],
+    ['finish_replay', { type: 'replay_finished', replayId: 'id' }],
+  ])('complete %s with %o', (type, activity) => {
+    const task = { type, target: 1, progress: 0, xpReward: 25, done: false };
+    expect(advanceTasks([task], activity).completedTasks).toEqual([{ ...task, progress: 1, done: true }]);
   });
 
   it('give exactly 5 XP for a first profitable buy and sell', () => {
@@ -62,12 +81,13 @@ describe('daily tasks', () => {
     expect(findTask()?.done).toBe(isDone);
   });
 
-  it('are replaced exactly at local midnight', () => {
+  it.each([
+    ['2027-01-06T23:59:59.999+09:00', '2027-01-06'],
+    ['2027-01-07T00:00:00.000+09:00', '2027-01-07'],
+  ])('at %s in Tokyo are those of %s', (time, expectedDate) => {
     const learner = createLearner('Asia/Tokyo');
-    learner.setTime('2027-01-06T14:59:59.999Z');
-    expect(learner.getOverview().taskDate).toBe('2027-01-06');
-    learner.advanceTime(1);
-    expect(learner.getOverview().taskDate).toBe('2027-01-07');
+    learner.setTime(time);
+    expect(learner.getOverview().taskDate).toBe(expectedDate);
   });
 });
 
@@ -80,11 +100,17 @@ describe('streak', () => {
     expect(learner.getOverview().streakDays).toBe(2);
   });
 
-  it('is 0 after a missed day and restarts at 1', () => {
+  it('is 0 after a missed day', () => {
     const learner = createLearner();
     learner.completeTask();
     learner.setTime('2027-01-08T00:00:00Z');
     expect(learner.getOverview().streakDays).toBe(0);
+  });
+
+  it('restarts at 1 after a missed day', () => {
+    const learner = createLearner();
+    learner.completeTask();
+    learner.setTime('2027-01-08T00:00:00Z');
     learner.completeTask();
     expect(learner.getOverview().streakDays).toBe(1);
   });
@@ -97,15 +123,6 @@ describe('streak', () => {
     learner.setTime('2027-10-31T23:59:59+01:00');
     expect(learner.completeTask()).toEqual([]);
     expect(learner.getOverview()).toMatchObject({ taskDate: '2027-10-31', streakDays: 2 });
-  });
-
-  it("marks the week's days with a completed task", () => {
-    const learner = createLearner('UTC', '2027-01-03T12:00:00Z');
-    for (const dayCount of [0, 1, 2]) {
-      learner.advanceTime(dayCount * DAY_MS);
-      learner.completeTask();
-    }
-    expect(learner.getOverview().streakWeek.map(({ done }) => Number(done))).toEqual([1, 0, 1, 0, 0, 0, 0]);
   });
 });
 

@@ -1,8 +1,17 @@
 import { createHash } from 'node:crypto';
+import { sum } from 'simple-statistics';
 import { Big } from '../../decimal.js';
 import type { Activity } from './activity.js';
 
-export const TASK_TYPES = ['check_watchlist', 'read_news', 'make_trade', 'close_profit'] as const;
+export const TASK_TYPES = [
+  'check_watchlist',
+  'read_news',
+  'make_trade',
+  'close_profit',
+  'plan_trade',
+  'finish_lesson',
+  'finish_replay',
+] as const;
 
 export type TaskType = (typeof TASK_TYPES)[number];
 
@@ -14,29 +23,53 @@ export interface DailyTask {
   done: boolean;
 }
 
-const TASK_RULES: Record<TaskType, { maxTarget: number; getXpReward: (target: number) => number }> = {
-  check_watchlist: { maxTarget: 1, getXpReward: () => 10 },
-  read_news: { maxTarget: 4, getXpReward: (target) => 5 + 5 * target },
-  make_trade: { maxTarget: 3, getXpReward: (target) => 10 + 5 * target },
-  close_profit: { maxTarget: 1, getXpReward: () => 40 },
-};
+type TaskOption = Pick<DailyTask, 'type' | 'target'>;
 
-function createTask(type: TaskType, target: number): DailyTask {
-  return { type, target, progress: 0, xpReward: TASK_RULES[type].getXpReward(target), done: false };
+/** A day has one task of each tier. Every tier lists a type that no other does, so three distinct types always exist. */
+const TASK_TIERS: { xpReward: number; options: TaskOption[] }[] = [
+  {
+    xpReward: 10,
+    options: [
+      { type: 'check_watchlist', target: 1 },
+      { type: 'read_news', target: 1 },
+    ],
+  },
+  {
+    xpReward: 15,
+    options: [
+      { type: 'read_news', target: 2 },
+      { type: 'close_profit', target: 1 },
+    ],
+  },
+  { xpReward: 25, options: [{ type: 'make_trade', target: 3 }] },
+];
+
+export const DAILY_TASK_XP = sum(TASK_TIERS.map(({ xpReward }) => xpReward));
+
+function createTask(option: TaskOption, xpReward: number): DailyTask {
+  return { ...option, progress: 0, xpReward, done: false };
 }
 
 /** A first buy and sell complete none of these, so that they give exactly the trade's XP. */
 export function createFirstDayTasks(): DailyTask[] {
-  return [createTask('check_watchlist', 1), createTask('read_news', 2), createTask('make_trade', 3)];
+  return [
+    createTask({ type: 'check_watchlist', target: 1 }, 10),
+    createTask({ type: 'read_news', target: 2 }, 15),
+    createTask({ type: 'make_trade', target: 3 }, 25),
+  ];
 }
 
 /** Three tasks of distinct types. They depend only on the arguments, not on when they are generated. */
 export function generateTasks(userId: string, date: string): DailyTask[] {
   const hash = createHash('sha256').update(`${userId}:${date}`).digest();
-  const omittedIndex = hash.readUInt8(0) % TASK_TYPES.length;
-  return TASK_TYPES.filter((_type, index) => index !== omittedIndex).map((type, index) =>
-    createTask(type, 1 + (hash.readUInt8(index + 1) % TASK_RULES[type].maxTarget)),
-  );
+  const tasks: DailyTask[] = [];
+  for (const [tierIndex, { xpReward, options }] of TASK_TIERS.entries()) {
+    const unusedOptions = options.filter((option) => !tasks.some(({ type }) => type === option.type));
+    const option = unusedOptions[hash.readUInt8(tierIndex) % unusedOptions.length];
+    if (!option) throw new Error(`The tier with xpReward ${xpReward} has no unused task type`);
+    tasks.push(createTask(option, xpReward));
+  }
+  return tasks;
 }
 
 function isCountedByTask(activity: Activity, type: TaskType): boolean {
@@ -47,6 +80,12 @@ function isCountedByTask(activity: Activity, type: TaskType): boolean {
       return activity.type === 'article_opened';
     case 'make_trade':
       return activity.type === 'buy_filled' || activity.type === 'trade_closed';
+    case 'plan_trade':
+      return activity.type === 'trade_planned';
+    case 'finish_lesson':
+      return activity.type === 'lesson_finished';
+    case 'finish_replay':
+      return activity.type === 'replay_finished';
     case 'close_profit':
       return activity.type === 'trade_closed' && new Big(activity.pnlUsdt).gt('0');
   }

@@ -1,10 +1,9 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, gte, lte } from 'drizzle-orm';
 import type { Job } from '../../jobs/defineJob.js';
 import { addCalendarDays, getUtcDate } from '../../localDate.js';
-import { users } from '../accounts/tables.js';
 import { ignoreDeletedUser } from '../accounts/userTransaction.js';
 import { refreshProgress } from './progressService.js';
-import { progressStates } from './tables.js';
+import { userProgress } from './tables.js';
 
 const ACTIVE_USER_DAY_COUNT = 7;
 
@@ -17,13 +16,12 @@ export const generateDailyTasksJob: Job = {
     const { clock, database } = dependencies;
     const now = clock.now();
     const dueUsers = await database
-      .select({ id: users.id })
-      .from(users)
-      .innerJoin(progressStates, eq(progressStates.userId, users.id))
+      .select({ id: userProgress.userId })
+      .from(userProgress)
       .where(
         and(
-          gte(users.lastTaskDate, addCalendarDays(getUtcDate(now), -ACTIVE_USER_DAY_COUNT)),
-          sql`(${progressStates.state} #>> '{day,endsAtMs}')::bigint <= ${now.getTime()}`,
+          gte(userProgress.lastTaskDate, addCalendarDays(getUtcDate(now), -ACTIVE_USER_DAY_COUNT)),
+          lte(userProgress.taskDayEndsAt, now),
         ),
       );
     for (const { id } of dueUsers)

@@ -1,40 +1,126 @@
-import { eq } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { getSingleRow } from '../../db/rows.js';
+import { ApiError } from '../../http/ApiError.js';
 import { users } from '../accounts/tables.js';
-import type { XpAward } from './progressRules.js';
-import { createInitialState, type Progress } from './progressState.js';
-import { countedActivities, progressStates, xpAwards } from './tables.js';
+import { insertCelebrations } from './celebrationRepository.js';
+import { createEmptyProgress, type StoredProgress } from './progress.js';
+import type { ProgressUpdate } from './progressRules.js';
+import { EMPTY_STATISTICS } from './statistics.js';
+import {
+  achievements,
+  countedActivities,
+  dailyTasks,
+  userProgress,
+  userStatistics,
+  xpAwards,
+} from './tables.js';
+import type { TaskDay } from './taskDay.js';
 
-export async function loadProgress(transaction: Database, userId: string, now: Date): Promise<Progress> {
-  const { id, timeZone, xp, league, leagueGroupId, streakDays, lastTaskDate } = users;
-  const { user, state } = getSingleRow(
-    await transaction
-      .select({
-        user: { id, timeZone, xp, league, leagueGroupId, streakDays, lastTaskDate },
-        state: progressStates.state,
-      })
-      .from(users)
-      .leftJoin(progressStates, eq(progressStates.userId, users.id))
-      .where(eq(users.id, userId)),
-  );
-  if (state) return { user, state };
-  const initialState = createInitialState(user, now);
-  await transaction.insert(progressStates).values({ userId, state: initialState });
-  return { user, state: initialState };
+function toProgressRow({ timeZone, day, statistics, unlockTimes, ...fields }: StoredProgress) {
+  return { ...fields, taskDate: day?.date ?? null, taskDayEndsAt: day?.endsAt ?? null };
 }
 
+/** The user's row of `user_progress`, or its defaults, with their time zone. */
+export async function getProgressRow(database: Database, userId: string) {
+  const [user] = await database
+    .select({ timeZone: users.timeZone, row: userProgress })
+    .from(users)
+    .leftJoin(userProgress, eq(userProgress.userId, users.id))
+    .where(eq(users.id, userId));
+  if (!user) throw new ApiError(401, 'unauthorized');
+  const { timeZone, row } = user;
+  return { ...(row ?? toProgressRow(createEmptyProgress(userId, timeZone))), timeZone };
+}
+
+async function loadDay(database: Database, userId: string, date: string, endsAt: Date): Promise<TaskDay> {
+  const { type, target, progress, xpReward, done } = dailyTasks;
+  const tasks = await database
+    .select({ type, target, progress, xpReward, done })
+    .from(dailyTasks)
+    .where(and(eq(dailyTasks.userId, userId), eq(dailyTasks.date, date)))
+    .orderBy(xpReward, type);
+  return { date, endsAt, tasks };
+}
+
+async function loadStatistics(database: Database, userId: string): Promise<StoredProgress['statistics']> {
+  const [row] = await database.select().from(userStatistics).where(eq(userStatistics.userId, userId));
+  if (!row) return EMPTY_STATISTICS;
+  const { userId: _userId, ...statistics } = row;
+  return statistics;
+}
+
+async function loadUnlockTimes(database: Database, userId: string): Promise<StoredProgress['unlockTimes']> {
+  const rows = await database.select().from(achievements).where(eq(achievements.userId, userId));
+  return Object.fromEntries(rows.map(({ code, unlockedAt }) => [code, unlockedAt]));
+}
+
+export async function loadProgress(database: Database, userId: string): Promise<StoredProgress> {
+  const { taskDate, taskDayEndsAt, ...fields } = await getProgressRow(database, userId);
+  return {
+    ...fields,
+    day: taskDate && taskDayEndsAt ? await loadDay(database, userId, taskDate, taskDayEndsAt) : null,
+    statistics: await loadStatistics(database, userId),
+    unlockTimes: await loadUnlockTimes(database, userId),
+  };
+}
+
+async function saveTasks(transaction: Database, userId: string, { date, tasks }: TaskDay): Promise<void> {
+  await transaction
+    .insert(dailyTasks)
+    .values(tasks.map((task) => ({ ...task, userId, date })))
+    .onConflictDoUpdate({
+      target: [dailyTasks.userId, dailyTasks.date, dailyTasks.type],
+      set: { progress: sql`excluded.progress`, done: sql`excluded.done` },
+    });
+}
+
+/** Writes only the tables in which `update` differs from `stored`. A repeated `source` of an award rejects. */
 export async function saveProgress(
   transaction: Database,
-  { user, state }: Progress,
-  awards: XpAward[],
+  stored: StoredProgress,
+  { progress, awards, celebrations }: ProgressUpdate,
   now: Date,
 ): Promise<void> {
-  const { id: userId, xp, streakDays, lastTaskDate } = user;
-  await transaction.update(users).set({ xp, streakDays, lastTaskDate }).where(eq(users.id, userId));
-  await transaction.update(progressStates).set({ state }).where(eq(progressStates.userId, userId));
-  if (awards.length > 0)
-    await transaction.insert(xpAwards).values(awards.map((award) => ({ ...award, userId, awardedAt: now })));
+  const { userId, day, statistics } = progress;
+  const row = toProgressRow(progress);
+  if (!isDeepStrictEqual(row, toProgressRow(stored))) {
+    await transaction
+      .insert(userProgress)
+      .values(row)
+      .onConflictDoUpdate({ target: userProgress.userId, set: row });
+  }
+  if (!isDeepStrictEqual(day, stored.day)) await saveTasks(transaction, userId, day);
+  if (!isDeepStrictEqual(statistics, stored.statistics)) {
+    await transaction
+      .insert(userStatistics)
+      .values({ ...statistics, userId })
+      .onConflictDoUpdate({ target: userStatistics.userId, set: statistics });
+  }
+
+  const unlockedRows = celebrations.flatMap((celebration) =>
+    celebration.kind === 'achievement' ? { userId, code: celebration.code, unlockedAt: now } : [],
+  );
+  if (unlockedRows.length > 0) await transaction.insert(achievements).values(unlockedRows);
+  if (awards.length > 0) {
+    await transaction
+      .insert(xpAwards)
+      .values(awards.map(({ source, xp }) => ({ userId, source, xp, awardedAt: now })));
+  }
+  await insertCelebrations(transaction, userId, celebrations);
+}
+
+/** The dates from `firstDate` on that have a completed task. */
+export async function findStreakDates(
+  database: Database,
+  userId: string,
+  firstDate: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({ date: dailyTasks.date })
+    .from(dailyTasks)
+    .where(and(eq(dailyTasks.userId, userId), gte(dailyTasks.date, firstDate), dailyTasks.done));
+  return rows.map(({ date }) => date);
 }
 
 /** False if the user already has the key. */

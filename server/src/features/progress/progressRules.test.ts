@@ -4,15 +4,23 @@ import { createClosedTrades, createLearner } from '../../../test/progress/learne
 import { HOUR_MS } from '../../durations.js';
 
 describe('weekXp', () => {
-  it('counts only the first 5 closed trades of each UTC day', () => {
+  function closeTrades(learner: ReturnType<typeof createLearner>, count: number) {
+    const awards = learner.applyActivities(Array.from({ length: count }, () => createClosedTrade()));
+    return awards.filter(({ taskType }) => taskType === null);
+  }
+
+  it('counts only the first 5 closed trades of a UTC day', () => {
+    expect(closeTrades(createLearner(), 6).slice(4)).toMatchObject([
+      { xp: 5, weekXp: 5 },
+      { xp: 5, weekXp: 0 },
+    ]);
+  });
+
+  it('counts closed trades again after UTC midnight', () => {
     const learner = createLearner('Asia/Tokyo', '2027-01-06T23:00:00Z');
-    const closeTrades = (count: number) =>
-      learner
-        .applyActivities(Array.from({ length: count }, () => createClosedTrade()))
-        .flatMap(({ taskType, xp, weekXp }) => (taskType ? [] : `${weekXp}/${xp}`));
-    expect(closeTrades(6)).toEqual(['5/5', '5/5', '5/5', '5/5', '5/5', '0/5']);
+    closeTrades(learner, 6);
     learner.advanceTime(HOUR_MS);
-    expect(closeTrades(1)).toEqual(['5/5']);
+    expect(closeTrades(learner, 1)).toMatchObject([{ xp: 5, weekXp: 5 }]);
   });
 });
 
@@ -26,7 +34,7 @@ describe('statistics', () => {
     });
   });
 
-  it('summarise all closed trades', () => {
+  it('summarize all closed trades', () => {
     const learner = createLearner();
     const bestTrade = createClosedTrade('200.5', { coinId: 'solana', holdMs: 300_000 });
     learner.applyActivities([createClosedTrade('50'), bestTrade, ...createClosedTrades('-100', '49.5')]);

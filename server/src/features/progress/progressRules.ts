@@ -1,19 +1,15 @@
-import { daysInWeek } from 'date-fns/constants';
-import { Big } from '../../decimal.js';
-import { getUtcDate } from '../../localDate.js';
 import { findNewAchievementCodes } from './achievements.js';
 import type { Activity, ClosedTradeActivity } from './activity.js';
-import { getCounterNames, incrementCounters } from './counters.js';
+import { getCounterNames } from './counters.js';
 import { advanceTasks, type DailyTask, type TaskType } from './dailyTasks.js';
 import { calculateLevel } from './level.js';
-import type { CelebrationContent, Progress } from './progressState.js';
-import { getStreakExpiryMs, hasStreakExpired } from './streak.js';
-import { hasDayEnded, startDay } from './taskDay.js';
-import { addClosedTrade } from './tradingStatistics.js';
+import type { Celebration, CelebrationContent, Progress, StoredProgress } from './progress.js';
+import { addClosedTrade, finishMonth } from './statistics.js';
+import { getCurrentStreakDays, getStreakExpiry } from './streak.js';
+import { hasDayEnded, startDay, startFirstDay } from './taskDay.js';
 
 const CLOSED_TRADE_XP = 5;
 const MAX_LEAGUE_TRADES_PER_UTC_DAY = 5;
-const MAX_PENDING_CELEBRATION_COUNT = 8;
 
 export interface XpAward {
   /** Unique per user. */
@@ -21,88 +17,90 @@ export interface XpAward {
   /** Null for a closed trade. */
   taskType: TaskType | null;
   xp: number;
+  /** What the award adds to `weekXp`, before the weekly limit on task XP. */
   weekXp: number;
 }
 
-// The steps below mutate a draft that `calculateProgress` owns.
-
-function queueCelebration({ state }: Progress, content: CelebrationContent): void {
-  state.lastCelebrationId += 1;
-  state.celebrations = [...state.celebrations, { ...content, id: state.lastCelebrationId }].slice(
-    -MAX_PENDING_CELEBRATION_COUNT,
-  );
+export interface ProgressUpdate {
+  progress: Progress;
+  awards: XpAward[];
+  celebrations: Celebration[];
 }
 
-function applyElapsedTime({ user, state }: Progress, now: Date): void {
-  if (user.streakDays > 0 && hasStreakExpired({ user, state }, now)) user.streakDays = 0;
-  if (!hasDayEnded(state.day, user.timeZone, now)) return;
+// The steps below mutate an update that `calculateProgress` owns.
 
-  const previousMonth = state.day.date.slice(0, 'YYYY-MM'.length);
-  state.day = startDay(user, now);
-  if (state.day.date.startsWith(previousMonth)) return;
-  if (new Big(state.trading.monthPnlUsdt).gt('0'))
-    state.counters = incrementCounters(state.counters, ['profitableMonthCount']);
-  state.trading = { ...state.trading, monthPnlUsdt: '0' };
+function addCelebration({ progress, celebrations }: ProgressUpdate, content: CelebrationContent): void {
+  progress.lastCelebrationId += 1;
+  celebrations.push({ ...content, id: progress.lastCelebrationId });
 }
 
-function applyClosedTrade({ state }: Progress, trade: ClosedTradeActivity, now: Date): XpAward {
-  const utcDate = getUtcDate(now);
-  const count = state.dailyCloses?.utcDate === utcDate ? state.dailyCloses.count + 1 : 1;
-  state.dailyCloses = { utcDate, count };
-  state.trading = addClosedTrade(state.trading, trade);
-  return {
+function applyElapsedTime({ progress }: ProgressUpdate, now: Date): void {
+  progress.streakDays = getCurrentStreakDays(progress, now);
+  if (!hasDayEnded(progress.day, progress.timeZone, now)) return;
+
+  const previousMonth = progress.day.date.slice(0, 'YYYY-MM'.length);
+  progress.day = startDay(progress, now);
+  if (!progress.day.date.startsWith(previousMonth)) progress.statistics = finishMonth(progress.statistics);
+}
+
+function applyClosedTrade({ progress, awards }: ProgressUpdate, trade: ClosedTradeActivity, now: Date): void {
+  progress.statistics = addClosedTrade(progress.statistics, trade, now);
+  awards.push({
     source: `trade:${trade.tradeId}`,
     taskType: null,
     xp: CLOSED_TRADE_XP,
-    weekXp: count <= MAX_LEAGUE_TRADES_PER_UTC_DAY ? CLOSED_TRADE_XP : 0,
+    weekXp: progress.statistics.dailyCloseCount <= MAX_LEAGUE_TRADES_PER_UTC_DAY ? CLOSED_TRADE_XP : 0,
+  });
+}
+
+function applyCompletedTask(update: ProgressUpdate, { type, target, xpReward }: DailyTask): void {
+  const { progress, awards } = update;
+  const { date } = progress.day;
+  if (progress.lastTaskDate !== date) {
+    progress.streakDays += 1;
+    progress.lastTaskDate = date;
+    progress.streakExpiresAt = getStreakExpiry(progress.day, progress.timeZone);
+  }
+  progress.statistics.completedTaskCount += 1;
+  addCelebration(update, { kind: 'task', taskType: type, target, xp: xpReward });
+  awards.push({ source: `task:${date}:${type}`, taskType: type, xp: xpReward, weekXp: xpReward });
+}
+
+function applyActivity(update: ProgressUpdate, activity: Activity, now: Date): void {
+  const { progress, awards } = update;
+  for (const name of getCounterNames(activity)) progress.statistics[name] += 1;
+  if (activity.type === 'trade_closed') applyClosedTrade(update, activity, now);
+
+  const { tasks, completedTasks } = advanceTasks(progress.day.tasks, activity);
+  progress.day = { ...progress.day, tasks };
+  for (const task of completedTasks) applyCompletedTask(update, task);
+  if (completedTasks.length > 0 && tasks.every(({ done }) => done))
+    progress.statistics.completedDayCount += 1;
+
+  const previousLevel = calculateLevel(progress.xp);
+  for (const { xp } of awards) progress.xp += xp;
+  const level = calculateLevel(progress.xp);
+  if (level > previousLevel) addCelebration(update, { kind: 'level', level });
+}
+
+function unlockAchievements(update: ProgressUpdate, now: Date): void {
+  for (const code of findNewAchievementCodes(update.progress)) {
+    update.progress.unlockTimes[code] = now;
+    addCelebration(update, { kind: 'achievement', code });
+  }
+}
+
+/** Brings `stored` up to `now` and then applies `activity`, if any. It does not modify its arguments. */
+export function calculateProgress(stored: StoredProgress, now: Date, activity?: Activity): ProgressUpdate {
+  const progress: Progress = {
+    ...stored,
+    day: stored.day ?? startFirstDay(stored, now),
+    statistics: { ...stored.statistics },
+    unlockTimes: { ...stored.unlockTimes },
   };
-}
-
-function applyCompletedTask(draft: Progress, { type, target, xpReward }: DailyTask): XpAward {
-  const { user, state } = draft;
-  const { date } = state.day;
-  if (user.lastTaskDate !== date) {
-    user.streakDays += 1;
-    user.lastTaskDate = date;
-    state.streakExpiresAtMs = getStreakExpiryMs(state.day, user.timeZone);
-    state.recentTaskDates = [...state.recentTaskDates, date].slice(-daysInWeek);
-  }
-  state.counters = incrementCounters(state.counters, ['completedTaskCount']);
-  queueCelebration(draft, { kind: 'task', taskType: type, target, xp: xpReward });
-  return { source: `task:${date}:${type}`, taskType: type, xp: xpReward, weekXp: xpReward };
-}
-
-function applyActivity(draft: Progress, activity: Activity, now: Date): XpAward[] {
-  const { user, state } = draft;
-  const { tasks, completedTasks } = advanceTasks(state.day.tasks, activity);
-  const isDayCompleted = completedTasks.length > 0 && tasks.every(({ done }) => done);
-  state.day = { ...state.day, tasks };
-  state.counters = incrementCounters(state.counters, getCounterNames(activity));
-  if (isDayCompleted) state.counters = incrementCounters(state.counters, ['completedDayCount']);
-
-  const awards = [
-    ...(activity.type === 'trade_closed' ? [applyClosedTrade(draft, activity, now)] : []),
-    ...completedTasks.map((task) => applyCompletedTask(draft, task)),
-  ];
-  const previousLevel = calculateLevel(user.xp);
-  for (const { xp } of awards) user.xp += xp;
-  const level = calculateLevel(user.xp);
-  if (level > previousLevel) queueCelebration(draft, { kind: 'level', level });
-  return awards;
-}
-
-function unlockAchievements(draft: Progress, now: Date): void {
-  for (const code of findNewAchievementCodes(draft)) {
-    draft.state.unlockTimes = { ...draft.state.unlockTimes, [code]: now.toISOString() };
-    queueCelebration(draft, { kind: 'achievement', code });
-  }
-}
-
-/** Brings `previous` up to `now` and then applies `activity`, if any. It does not modify its arguments. */
-export function calculateProgress(previous: Progress, now: Date, activity?: Activity) {
-  const progress: Progress = { user: { ...previous.user }, state: { ...previous.state } };
-  applyElapsedTime(progress, now);
-  const awards = activity ? applyActivity(progress, activity, now) : [];
-  unlockAchievements(progress, now);
-  return { progress, awards };
+  const update: ProgressUpdate = { progress, awards: [], celebrations: [] };
+  applyElapsedTime(update, now);
+  if (activity) applyActivity(update, activity, now);
+  unlockAchievements(update, now);
+  return update;
 }

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database.js';
-import { addWeekXp } from '../leagues/leagueMembership.js';
 import { getDeduplicationKey, type Activity } from './activity.js';
+import { addWeekXp } from './leagues/leagueMembership.js';
 import { insertDeduplicationKey, loadProgress, saveProgress } from './progressRepository.js';
 import { calculateProgress } from './progressRules.js';
 import type { XpLine } from './schemas.js';
@@ -15,13 +15,17 @@ export async function recordActivity(
   activity: Activity,
   now: Date,
 ): Promise<XpLine[]> {
-  const previous = await loadProgress(transaction, userId, now);
   const deduplicationKey = getDeduplicationKey(activity);
   if (deduplicationKey && !(await insertDeduplicationKey(transaction, userId, deduplicationKey))) return [];
 
-  const { progress, awards } = calculateProgress(previous, now, activity);
-  await saveProgress(transaction, progress, awards, now);
-  const weekXp = awards.reduce((sum, award) => sum + award.weekXp, 0);
-  if (weekXp > 0) await addWeekXp(transaction, progress.user, weekXp, now);
-  return awards.map(({ taskType, xp }) => ({ taskType, xp }));
+  const stored = await loadProgress(transaction, userId);
+  const update = calculateProgress(stored, now, activity);
+  const membership = await addWeekXp(transaction, stored, update.awards, now);
+  await saveProgress(
+    transaction,
+    stored,
+    { ...update, progress: { ...update.progress, ...membership } },
+    now,
+  );
+  return update.awards.map(({ taskType, xp }) => ({ taskType, xp }));
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute.js';
-import { findUnacknowledgedResult, getLeaderboard } from '../leagues/leaderboard.js';
-import { acknowledgeCelebrations, refreshProgress } from './progressService.js';
+import { runInUserTransaction } from '../accounts/userTransaction.js';
+import { deleteCelebrations } from './celebrationRepository.js';
+import { leagueRoutes } from './leagues/routes.js';
+import { getProgressOverview } from './progressService.js';
 import { progressOverviewSchema } from './schemas.js';
-import { serializeProgress } from './serializeProgress.js';
 
 export const progressRoutes = [
   defineRoute({
@@ -13,17 +14,7 @@ export const progressRoutes = [
     summary: "Level, streak, today's tasks, achievements, statistics and league standing",
     access: 'user',
     response: progressOverviewSchema,
-    async handle({ user }, dependencies) {
-      const { clock, database } = dependencies;
-      const now = clock.now();
-      const progress = await refreshProgress(dependencies, user.id, now);
-      const { standing } = await getLeaderboard(database, progress.user, now);
-      return {
-        ...serializeProgress(progress),
-        standing,
-        leagueResult: await findUnacknowledgedResult(database, user.id),
-      };
-    },
+    handle: ({ user }, dependencies) => getProgressOverview(dependencies, user.id),
   }),
   defineRoute({
     method: 'post',
@@ -33,6 +24,9 @@ export const progressRoutes = [
     access: 'user',
     body: z.object({ throughId: z.int().positive() }),
     handle: ({ body, user }, dependencies) =>
-      acknowledgeCelebrations(dependencies, user.id, body.throughId, dependencies.clock.now()),
+      runInUserTransaction(dependencies, user.id, (transaction) =>
+        deleteCelebrations(transaction, user.id, body.throughId),
+      ),
   }),
+  ...leagueRoutes,
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { decimalSchema, timestampSchema } from '../../http/schemas.js';
-import { leagueResultSchema, leagueStandingSchema } from '../leagues/schemas.js';
+import { leagueResultSchema, leagueStandingSchema } from './leagues/schemas.js';
 import { ACHIEVEMENTS } from './achievements.js';
 import { TASK_TYPES } from './dailyTasks.js';
 

@@ -1,22 +1,22 @@
 import { daysInWeek } from 'date-fns/constants';
-import { addCalendarDays, getWeekStartDate } from '../../localDate.js';
+import { addCalendarDays } from '../../localDate.js';
 import { ACHIEVEMENTS, getMetricValue } from './achievements.js';
 import { calculateLevel, getLevelStartXp } from './level.js';
-import type { Progress, ProgressState } from './progressState.js';
+import type { Progress } from './progress.js';
 import type { ProgressOverview } from './schemas.js';
+import { summarizeTrading } from './statistics.js';
 import { getDayEndMs } from './taskDay.js';
-import { calculateStatistics } from './tradingStatistics.js';
 
-function listStreakWeek({ day, recentTaskDates }: ProgressState): ProgressOverview['streakWeek'] {
+export function listStreakWeek(weekStartDate: string, streakDates: string[]): ProgressOverview['streakWeek'] {
   return Array.from({ length: daysInWeek }, (_value, index) => {
-    const date = addCalendarDays(getWeekStartDate(day.date), index);
-    return { date, done: recentTaskDates.includes(date) };
+    const date = addCalendarDays(weekStartDate, index);
+    return { date, done: streakDates.includes(date) };
   });
 }
 
 function listAchievements(progress: Progress): ProgressOverview['achievements'] {
   return ACHIEVEMENTS.map(({ code, metric, target }) => {
-    const unlockedAt = progress.state.unlockTimes[code] ?? null;
+    const unlockedAt = progress.unlockTimes[code]?.toISOString() ?? null;
     return {
       code,
       metric,
@@ -27,22 +27,19 @@ function listAchievements(progress: Progress): ProgressOverview['achievements'] 
   });
 }
 
-export function serializeProgress(progress: Progress): Omit<ProgressOverview, 'standing' | 'leagueResult'> {
-  const { user, state } = progress;
-  const { date, tasks } = state.day;
-  const level = calculateLevel(user.xp);
+export function serializeProgress(progress: Progress) {
+  const { date, tasks } = progress.day;
+  const level = calculateLevel(progress.xp);
   return {
-    xp: user.xp,
+    xp: progress.xp,
     level,
     levelStartXp: getLevelStartXp(level),
     nextLevelXp: getLevelStartXp(level + 1),
-    streakDays: user.streakDays,
-    streakWeek: listStreakWeek(state),
+    streakDays: progress.streakDays,
     taskDate: date,
-    tasksEndAt: new Date(getDayEndMs(state.day, user.timeZone)).toISOString(),
+    tasksEndAt: new Date(getDayEndMs(progress.day, progress.timeZone)).toISOString(),
     tasks: tasks.map((task) => ({ ...task, id: `${date}:${task.type}`, date })),
     achievements: listAchievements(progress),
-    statistics: calculateStatistics(state.trading),
-    celebrations: state.celebrations,
+    statistics: summarizeTrading(progress.statistics),
   };
 }

@@ -1,20 +1,26 @@
 import { addCalendarDays, getLocalDate } from '../../localDate.js';
-import type { Progress } from './progressState.js';
+import type { Progress } from './progress.js';
 import { getDayEndMs, roundUpToMidnightMs, type TaskDay } from './taskDay.js';
 
-/** When a streak that was extended on `day` is lost: at the end of the next whole local day. */
-export function getStreakExpiryMs(day: TaskDay, timeZone: string): number {
+type Streak = Pick<Progress, 'timeZone' | 'streakDays' | 'lastTaskDate' | 'streakExpiresAt'>;
+
+/** When a streak that was extended on `day` expires: at the end of the next whole local day. */
+export function getStreakExpiry(day: TaskDay, timeZone: string): Date {
   const nextWholeDayStartMs = roundUpToMidnightMs(getDayEndMs(day, timeZone), timeZone);
-  return roundUpToMidnightMs(nextWholeDayStartMs + 1, timeZone);
+  return new Date(roundUpToMidnightMs(nextWholeDayStartMs + 1, timeZone));
 }
 
 /** A change of zone can only postpone the expiry: to a midnight of the new zone, after the date that follows `lastTaskDate`. */
-export function hasStreakExpired({ user, state }: Progress, now: Date): boolean {
-  const { lastTaskDate, timeZone } = user;
+function hasStreakExpired({ timeZone, lastTaskDate, streakExpiresAt }: Streak, now: Date): boolean {
   return (
     lastTaskDate !== null &&
-    now.getTime() >= state.streakExpiresAtMs &&
-    now.getTime() >= roundUpToMidnightMs(state.streakExpiresAtMs, timeZone) &&
+    streakExpiresAt !== null &&
+    now >= streakExpiresAt &&
+    now.getTime() >= roundUpToMidnightMs(streakExpiresAt.getTime(), timeZone) &&
     getLocalDate(now, timeZone) > addCalendarDays(lastTaskDate, 1)
   );
+}
+
+export function getCurrentStreakDays(streak: Streak, now: Date): number {
+  return hasStreakExpired(streak, now) ? 0 : streak.streakDays;
 }

@@ -4,7 +4,7 @@ import { createFirstDayTasks, generateTasks, type DailyTask } from './dailyTasks
 export interface TaskDay {
   date: string;
   /** The next midnight in the time zone that the user had when the day started. */
-  endsAtMs: number;
+  endsAt: Date;
   tasks: DailyTask[];
 }
 
@@ -18,19 +18,23 @@ export function roundUpToMidnightMs(timeMs: number, timeZone: string): number {
 
 /** A day lasts until it has ended in both the old and the new time zone, so a change of zone gives no second set. */
 export function getDayEndMs(day: TaskDay, timeZone: string): number {
-  return Math.max(day.endsAtMs, getEndOfDateMs(day.date, timeZone));
+  return Math.max(day.endsAt.getTime(), getEndOfDateMs(day.date, timeZone));
 }
 
 export function hasDayEnded(day: TaskDay, timeZone: string, now: Date): boolean {
-  // The first comparison spares almost every call the time zone arithmetic.
-  return now.getTime() >= day.endsAtMs && now.getTime() >= getDayEndMs(day, timeZone);
+  // The first comparison skips the time zone arithmetic in almost every call.
+  return now >= day.endsAt && now.getTime() >= getDayEndMs(day, timeZone);
 }
 
-export function startDay(user: { id: string; timeZone: string }, now: Date): TaskDay {
+export function startDay(user: { userId: string; timeZone: string }, now: Date): TaskDay {
   const date = getLocalDate(now, user.timeZone);
-  return { date, endsAtMs: getEndOfDateMs(date, user.timeZone), tasks: generateTasks(user.id, date) };
+  return {
+    date,
+    endsAt: new Date(getEndOfDateMs(date, user.timeZone)),
+    tasks: generateTasks(user.userId, date),
+  };
 }
 
-export function startFirstDay(user: { id: string; timeZone: string }, now: Date): TaskDay {
+export function startFirstDay(user: { userId: string; timeZone: string }, now: Date): TaskDay {
   return { ...startDay(user, now), tasks: createFirstDayTasks() };
 }

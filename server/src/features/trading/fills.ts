@@ -46,6 +46,7 @@ export async function fillBuy(transaction: Database, context: FillContext, size:
     cashAfterUsdt: Big(account.cashUsdt).minus(costUsdt).toFixed(),
     activity: {
       type: 'buy_filled',
+      amountUsdt: costUsdt,
       positionShare: (Number(trade.quantity) * Number(priceUsd)) / Number(equityUsdt),
     },
   };

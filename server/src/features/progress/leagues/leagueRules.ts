@@ -1,13 +1,16 @@
 import { daysInWeek } from 'date-fns/constants';
-import { addCalendarDays, getUtcDate, getWeekStartDate } from '../../localDate.js';
-import { LEAGUES } from '../accounts/tables.js';
+import { addCalendarDays, getUtcDate, getWeekStartDate } from '../../../localDate.js';
+import { LEAGUES, type League } from '../../../progressSummary.js';
+import { DAILY_TASK_XP } from '../dailyTasks.js';
+import type { XpAward } from '../progressRules.js';
 
 export const MAX_GROUP_SIZE = 30;
 export const MOVEMENTS = ['up', 'none', 'down'] as const;
 
 const ZONE_SIZE = 5;
+/** A UTC week overlaps eight local days, or nine with a change of time zone. */
+const MAX_WEEK_TASK_XP = daysInWeek * DAILY_TASK_XP;
 
-export type League = (typeof LEAGUES)[number];
 type Movement = (typeof MOVEMENTS)[number];
 
 interface Member {
@@ -15,6 +18,26 @@ interface Member {
   weekXp: number;
   /** When the member's `weekXp` last rose. */
   reachedAt: Date;
+}
+
+interface WeekScore {
+  weekXp: number;
+  /** The part of `weekXp` that comes from tasks. */
+  taskXp: number;
+}
+
+export const EMPTY_WEEK_SCORE: WeekScore = { weekXp: 0, taskXp: 0 };
+
+export function addWeekScore(score: WeekScore, awards: XpAward[]): WeekScore {
+  let { weekXp, taskXp } = score;
+  for (const award of awards) {
+    const countedXp = award.taskType
+      ? Math.min(award.weekXp, Math.max(0, MAX_WEEK_TASK_XP - taskXp))
+      : award.weekXp;
+    weekXp += countedXp;
+    if (award.taskType) taskXp += countedXp;
+  }
+  return { weekXp, taskXp };
 }
 
 export function getLeagueWeekStart(now: Date): string {

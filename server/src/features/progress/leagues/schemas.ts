@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../http/schemas.js';
-import { LEAGUES } from '../accounts/tables.js';
+import { timestampSchema } from '../../../http/schemas.js';
+import { LEAGUES } from '../../../progressSummary.js';
 import { MOVEMENTS } from './leagueRules.js';
 
 const leagueSchema = z.enum(LEAGUES).meta({ id: 'League' });

@@ -1,6 +1,6 @@
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
-import type { Database } from '../../db/database.js';
-import { users } from '../accounts/tables.js';
+import type { Database } from '../../../db/database.js';
+import { users } from '../../accounts/tables.js';
 import type { LeagueUser } from './leagueMembership.js';
 import { getLeagueWeekStart, getNextWeekStart, rankMembers } from './leagueRules.js';
 import type { Leaderboard, LeagueResult } from './schemas.js';
@@ -19,7 +19,7 @@ function findMembers(database: Database, groupId: string) {
 export async function getLeaderboard(database: Database, user: LeagueUser, now: Date): Promise<Leaderboard> {
   const members = user.leagueGroupId ? await findMembers(database, user.leagueGroupId) : [];
   const rows = rankMembers(user.league, members);
-  const ownRow = rows.find(({ userId }) => userId === user.id);
+  const ownRow = rows.find(({ userId }) => userId === user.userId);
   return {
     rows,
     standing: {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { defineRoute } from '../../http/defineRoute.js';
-import { refreshProgress } from '../progress/progressService.js';
+import { defineRoute } from '../../../http/defineRoute.js';
+import { refreshProgress } from '../progressService.js';
 import { acknowledgeResult, getLeaderboard } from './leaderboard.js';
 import { leaderboardSchema } from './schemas.js';
 
@@ -14,8 +14,7 @@ export const leagueRoutes = [
     response: leaderboardSchema,
     async handle({ user }, dependencies) {
       const now = dependencies.clock.now();
-      const progress = await refreshProgress(dependencies, user.id, now);
-      return getLeaderboard(dependencies.database, progress.user, now);
+      return getLeaderboard(dependencies.database, await refreshProgress(dependencies, user.id, now), now);
     },
   }),
   defineRoute({

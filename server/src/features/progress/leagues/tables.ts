@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../../db/columns.js';
-import { LEAGUES } from '../accounts/tables.js';
-import { userReference } from '../accounts/userReference.js';
+import { timestampColumn } from '../../../db/columns.js';
+import { LEAGUES } from '../../../progressSummary.js';
+import { userReference } from '../../accounts/userReference.js';
 import { MOVEMENTS } from './leagueRules.js';
 
 export const leagueGroups = pgTable(
@@ -11,7 +11,6 @@ export const leagueGroups = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     league: text({ enum: LEAGUES }).notNull(),
     weekStart: date().notNull(),
-    /** Users who joined. A deleted account's slot is not refilled. */
     memberCount: integer().notNull(),
     isSettled: boolean().notNull().default(false),
   },
@@ -33,6 +32,8 @@ export const leagueWeeks = pgTable(
       .references(() => leagueGroups.id),
     league: text({ enum: LEAGUES }).notNull(),
     weekXp: integer().notNull(),
+    /** The part of `weekXp` that comes from tasks. */
+    taskXp: integer().notNull().default(0),
     reachedAt: timestampColumn().notNull(),
     rank: integer(),
     movement: text({ enum: MOVEMENTS }),
