@@ -1,21 +1,26 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Compass from 'lucide-react-native/icons/compass';
 import Flame from 'lucide-react-native/icons/flame';
 import Gem from 'lucide-react-native/icons/gem';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Library from 'lucide-react-native/icons/library';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Lock from 'lucide-react-native/icons/lock';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Rewind from 'lucide-react-native/icons/rewind';
 import Rocket from 'lucide-react-native/icons/rocket';
+import Route from 'lucide-react-native/icons/route';
 import Scale from 'lucide-react-native/icons/scale';
+import School from 'lucide-react-native/icons/school';
 import Scissors from 'lucide-react-native/icons/scissors';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -41,6 +46,12 @@ const ACHIEVEMENT_DESIGNS: Record<AchievementCode, [LucideIcon, EmblemColorName]
   small_positions_25: [ShieldCheck, 'discipline'],
   small_losses_3: [Scissors, 'discipline'],
   long_hold_win: [Hourglass, 'discipline'],
+  first_plan: [Route, 'discipline'],
+  planned_trades_10: [Compass, 'discipline'],
+  first_lesson: [BookOpenCheck, 'platinum'],
+  lessons_12: [School, 'platinum'],
+  first_replay: [Rewind, 'diamond'],
+  replays_10: [Landmark, 'diamond'],
   first_improved_habit: [Lightbulb, 'master'],
   improved_habits_3: [Sprout, 'master'],
   first_review: [Sparkles, 'master'],
@@ -65,5 +76,5 @@ type AchievementEmblemProps = { code: AchievementCode; size: number; isLocked?: 
 
 export function AchievementEmblem({ code, size, isLocked = false }: AchievementEmblemProps) {
   const [icon, color] = ACHIEVEMENT_DESIGNS[code];
-  return <HexEmblem icon={isLocked ? Lock : icon} color={isLocked ? 'locked' : color} size={size} />;
+  return <HexEmblem icon={icon} color={isLocked ? 'locked' : color} size={size} />;
 }

@@ -50,7 +50,7 @@ export function AchievementGrid({ achievements }: { achievements: Achievement[] 
           ))}
         </View>
         <TextButton
-          label={isExpanded ? t('progress.achievements.showFewer') : t('common.seeAll')}
+          label={t('common.seeAll')}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         />

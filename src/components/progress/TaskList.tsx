@@ -1,6 +1,9 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import Rewind from 'lucide-react-native/icons/rewind';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +18,9 @@ const TASK_ICONS = {
   read_news: Newspaper,
   make_trade: ArrowRightLeft,
   close_profit: TrendingUp,
+  plan_trade: ShieldCheck,
+  finish_lesson: BookOpen,
+  finish_replay: Rewind,
 };
 
 type TaskListProps = { tasks: DailyTask[]; endsAt: string; onSelect: (type: TaskType) => void };

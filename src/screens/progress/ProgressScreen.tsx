@@ -23,6 +23,9 @@ const TASK_TABS = {
   read_news: 'News',
   make_trade: 'Trade',
   close_profit: 'Trade',
+  plan_trade: 'Trade',
+  finish_lesson: 'Progress',
+  finish_replay: 'Progress',
 } as const satisfies Record<TaskType, keyof TabRouteParams>;
 
 export function ProgressScreen() {
