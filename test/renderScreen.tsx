@@ -6,7 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LanguageProvider } from '../src/app/LanguageProvider';
 import { ServicesContext } from '../src/services/useServices';
-import { ToastHost } from '../src/components/common';
+import { OverlayProvider, ToastHost } from '../src/components/common';
 import { DialogHost } from '../src/components/common/DialogHost';
 import { createFakeDevice, flushPromises } from './fakeDevice';
 
@@ -26,15 +26,17 @@ export async function renderScreen(Screen, { device = createFakeDevice(), params
         <StoreProvider store={store}>
           <services.SafeAreaProvider>
             <LanguageProvider>
-              <NavigationContainer onUnhandledAction={({ payload }) => onNavigate(payload)}>
-                <BottomSheetModalProvider>
-                  <Stack.Navigator screenOptions={{ headerShown: false }}>
-                    <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
-                  </Stack.Navigator>
-                  <DialogHost />
-                </BottomSheetModalProvider>
-              </NavigationContainer>
-              <ToastHost />
+              <OverlayProvider>
+                <NavigationContainer onUnhandledAction={({ payload }) => onNavigate(payload)}>
+                  <BottomSheetModalProvider>
+                    <Stack.Navigator screenOptions={{ headerShown: false }}>
+                      <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
+                    </Stack.Navigator>
+                    <DialogHost />
+                  </BottomSheetModalProvider>
+                </NavigationContainer>
+                <ToastHost />
+              </OverlayProvider>
             </LanguageProvider>
           </services.SafeAreaProvider>
         </StoreProvider>

@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { SheetProvider, ToastHost } from '../components/common';
+import { OverlayProvider, SheetProvider, ToastHost } from '../components/common';
 import { CelebrationHost } from '../components/progress/CelebrationHost';
 import { useNavigationTheme } from '../navigation/useNavigationTheme';
 import { RootNavigator } from '../navigation/RootNavigator';
@@ -13,7 +13,7 @@ export function NavigationRoot() {
 
   // The tree remounts when a session ends, so no screen state reaches the next user. A guest who signs in keeps it.
   return (
-    <>
+    <OverlayProvider>
       <NavigationContainer key={generation} ref={navigationRef} theme={navigationTheme}>
         <SheetProvider>
           <RootNavigator />
@@ -22,6 +22,6 @@ export function NavigationRoot() {
         </SheetProvider>
       </NavigationContainer>
       <ToastHost />
-    </>
+    </OverlayProvider>
   );
 }

@@ -8,7 +8,7 @@ import { createStyles, durationsMs, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { DIALOG_HOST_NAME } from './DialogHost';
-import { useHideScreensFromReader } from './SheetProvider';
+import { useRegisterOverlay } from './OverlayProvider';
 import { useBackButton } from './useBackButton';
 
 type ConfirmDialogProps = {
@@ -41,7 +41,7 @@ function OpenDialog(props: Omit<ConfirmDialogProps, 'isOpen'>) {
   const titleRef = useRef<Text>(null);
   const cancelUnlessLoading = () => !props.isLoading && props.onCancel();
   useBackButton(true, cancelUnlessLoading);
-  useHideScreensFromReader(true);
+  useRegisterOverlay(true);
   useEffect(() => Keyboard.dismiss(), []);
 
   // The dialog would cover a screen that a link or notification opens.

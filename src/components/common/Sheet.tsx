@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { HeaderAction } from './HeaderAction';
-import { useHideScreensFromReader } from './SheetProvider';
+import { useRegisterOverlay } from './OverlayProvider';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetSurfaces';
 import { useBackButton } from './useBackButton';
 
@@ -51,7 +51,7 @@ function SheetModal({
   const titleRef = useRef<Text>(null);
   const phaseRef = useRef<'opening' | 'open' | 'closing'>('opening');
   useBackButton(isOpen, onClose);
-  useHideScreensFromReader(isOpen);
+  useRegisterOverlay(isOpen);
 
   // A sheet renders above the navigator, so it would cover a screen that a link or notification opens.
   useEffect(

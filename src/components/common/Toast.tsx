@@ -1,95 +1,73 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { createStyles, radii, sizes, spacing, useColors } from '../../theme';
-import { AppText } from './AppText';
-import { TextButton } from './TextButton';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+import Toast from 'react-native-toast-message';
+import { sizes, spacing } from '../../theme';
+import { useIsOverlayOpen } from './OverlayProvider';
+import { ToastCard, type ToastContent } from './ToastCard';
 
-const VISIBLE_MS = 4000;
-const VISIBLE_WITH_ACTION_MS = 7000;
+const MAX_VISIBLE_COUNT = 3;
+/** Above the tab bar, and above a footer with one row of buttons. */
+const BOTTOM_OFFSET = sizes.button + 2 * spacing.md + spacing.sm;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
-const TONES = {
-  info: { Icon: Info, color: 'accentText' },
-  success: { Icon: CircleCheck, color: 'positiveText' },
-  error: { Icon: CircleAlert, color: 'negativeText' },
-} as const;
+const listeners = new Set<(content: ToastContent) => void>();
 
-type ToastContent = {
-  message: string;
-  tone?: keyof typeof TONES;
-  action?: { label: string; onPress: () => void };
-};
-
+/** Toasts stack, and a repeated message replaces its earlier copy. */
 export function showToast(content: ToastContent): void {
-  Toast.show({
-    type: 'message',
-    props: content,
-    visibilityTime: content.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
-  });
+  listeners.forEach((listener) => listener(content));
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
-function ToastCard({
-  props: { message, tone = 'info', action },
-  isVisible,
-  hide,
-}: ToastConfigParams<ToastContent>) {
-  const colors = useColors();
-  const styles = useStyles();
-  const { Icon, color } = TONES[tone];
-  const isNarrow = useIsNarrowLayout();
-  // The library keeps a hidden toast mounted off screen, where screen readers would still find it.
-  if (!isVisible) return null;
-  return (
-    <View style={styles.toast} testID="toast">
-      <Icon color={colors[color]} size={sizes.icon} />
-      <AppText variant={isNarrow ? 'bodySmall' : 'bodyMedium'} weight="medium" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <TextButton
-          label={action.label}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
-    </View>
-  );
-}
-
-// The library calls each entry as a plain function, so the card's hooks need an element of their own.
-const TOAST_CONFIG: ToastConfig = {
-  message: (params: ToastConfigParams<ToastContent>) => <ToastCard {...params} />,
-};
+const omitMessage = (toasts: ToastContent[], { message }: ToastContent) =>
+  toasts.filter((toast) => toast.message !== message);
 
 /** Renders the toasts of `showToast`. Mount it once, after everything it must cover. */
 export function ToastHost() {
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
-  return <Toast config={TOAST_CONFIG} topOffset={top + sizes.header} animationConfig={animationConfig} />;
+  const [toasts, setToasts] = useState<ToastContent[]>([]);
+  const hasToasts = toasts.length > 0;
+  // A screen's main figures are at its top. With a keyboard or a sheet, the user works at the bottom.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const position = useIsOverlayOpen() || isKeyboardVisible ? 'top' : 'bottom';
+
+  useEffect(() => {
+    const addToast = (content: ToastContent) =>
+      setToasts((current) => [...omitMessage(current, content), content]);
+    listeners.add(addToast);
+    return () => void listeners.delete(addToast);
+  }, []);
+
+  useEffect(() => {
+    if (hasToasts) Toast.show({ type: 'stack', position, autoHide: false, onHide: () => setToasts([]) });
+  }, [hasToasts, position]);
+
+  const renderStack = () =>
+    hasToasts && (
+      <View style={styles.stack} testID="toast">
+        {toasts.slice(0, MAX_VISIBLE_COUNT).map((content) => (
+          <ToastCard
+            key={content.message}
+            content={content}
+            onClose={() => setToasts((current) => omitMessage(current, content))}
+          />
+        ))}
+      </View>
+    );
+
+  return (
+    <Toast
+      config={{ stack: renderStack }}
+      topOffset={insets.top + spacing.xs}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      animationConfig={animationConfig}
+    />
+  );
 }
 
-const useStyles = createStyles((colors) => ({
-  toast: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: spacing.screen,
-    paddingHorizontal: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.controlTrack,
-    borderRadius: radii.card,
-    backgroundColor: colors.surfaceFloating,
-    boxShadow: `0 4px 12px ${colors.shadow}`,
-  },
-  message: { flex: 1, paddingVertical: spacing.md },
-}));
+const styles = StyleSheet.create({
+  stack: { alignSelf: 'stretch', gap: spacing.sm, marginHorizontal: spacing.screen },
+});

@@ -12,7 +12,7 @@ import { useAppDispatch, useIsForeground } from '../../store/hooks';
 import { celebrationShown } from '../../store/progress/shownProgressSlice';
 import { useNextCelebration } from '../../store/progress/useNextCelebration';
 import { createStyles, radii, sizes, spacing, withOpacity } from '../../theme';
-import { AppText, Glow, useIsSheetOpen } from '../common';
+import { AppText, Glow, useIsOverlayOpen } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { HexEmblem } from './HexEmblem';
 
@@ -46,8 +46,8 @@ function describeCelebration(celebration: Celebration, t: TFunction) {
 export function CelebrationHost() {
   const celebration = useNextCelebration();
   const isForeground = useIsForeground();
-  const isSheetOpen = useIsSheetOpen();
-  return celebration && isForeground && !isSheetOpen ? (
+  const isOverlayOpen = useIsOverlayOpen();
+  return celebration && isForeground && !isOverlayOpen ? (
     <CelebrationBanner key={celebration.id} celebration={celebration} />
   ) : null;
 }
