@@ -1,10 +1,12 @@
 import type { Clock } from '../../src/clock.js';
 import { DAY_MS, HOUR_MS } from '../../src/durations.js';
+import { FOREIGN_CURRENCIES } from '../../src/features/markets/exchangeRates/currencies.js';
 import { SAMPLE_INTERVAL_MS } from '../../src/features/markets/historyRules.js';
 import type { PriceSample, PriceSource } from '../../src/gateways/priceSource.js';
 import { ODDITY_INDEXES, simulatedCoins, simulatedCoinsById, type SimulatedCoin } from './catalog.js';
 import { simulatedCategories } from './simulatedCategories.js';
 import { roundPriceUsd } from './simulatedPrices.js';
+import { getSimulatedRate } from './simulatedRates.js';
 import { createFeedRow, createSamples, getRowTimeMs } from './simulatedRows.js';
 
 export interface SimulatedPriceSource extends PriceSource {
@@ -49,6 +51,14 @@ export function createSimulatedPriceSource(clock: Clock, publicUrl: string): Sim
     pinnedPrices,
     fetchTopCoins: () => createResult(simulatedCoins),
     fetchCoins: (coinIds) => createResult(simulatedCoins.filter(({ id }) => coinIds.includes(id))),
+    fetchExchangeRates: () =>
+      Promise.resolve(
+        new Map(
+          FOREIGN_CURRENCIES.map((currency) => [currency, getSimulatedRate(currency, clock.now().getTime())]),
+        ),
+      ),
+    // seedExchangeRates stores the rates of past days.
+    fetchBitcoinYear: () => Promise.resolve([]),
     fetchCategoryIds: () => Promise.resolve([...simulatedCategories.keys()]),
     fetchCategoryCoinIds: (categoryId) => Promise.resolve(simulatedCategories.get(categoryId) ?? []),
     fetchHistory(coinId, dayCount) {

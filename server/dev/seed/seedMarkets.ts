@@ -15,6 +15,7 @@ import { sentimentReadings } from '../../src/features/sentiment/tables.js';
 import { simulatedCoins, type SimulatedCoin } from '../prices/catalog.js';
 import { calculateChangePct, calculatePriceUsd } from '../prices/simulatedPrices.js';
 import { createSimulatedHistory } from '../prices/simulatedPriceSource.js';
+import { seedExchangeRates } from './seedExchangeRates.js';
 
 const READING_INTERVAL_MS = 12 * HOUR_MS;
 
@@ -44,6 +45,7 @@ export async function seedMarkets(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
   const now = clock.now();
   await refreshCategories(dependencies);
+  await seedExchangeRates(dependencies);
   await pollPrices(dependencies);
 
   const points = simulatedCoins.flatMap((coin) =>

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { splitIntoChunks } from '../arrays.js';
 import type { Clock } from '../clock.js';
 import type { Backoff } from './backoff.js';
+import { parseExchangeRates } from './exchangeRateParser.js';
 import { createPriceFeedClient, type PriceFeedConfig } from './priceFeedClient.js';
 import { marketPageSchema, parseCategoryIds, parseMarketChart, parseMarketRows } from './priceFeedParser.js';
 import {
@@ -77,6 +78,14 @@ export function createHttpPriceSource(config: PriceFeedConfig, clock: Clock, log
         vs_currency: 'usd',
         days: dayCount,
       });
+      return body === undefined ? [] : parseMarketChart(body);
+    },
+
+    fetchExchangeRates: async () => parseExchangeRates(await fetchOptionalJson('/exchange_rates')),
+
+    async fetchBitcoinYear(currency) {
+      const parameters = { vs_currency: currency.toLowerCase(), days: 365 };
+      const body = await fetchOptionalJson('/coins/bitcoin/market_chart', parameters);
       return body === undefined ? [] : parseMarketChart(body);
     },
 

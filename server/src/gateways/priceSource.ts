@@ -56,6 +56,10 @@ export interface PriceSource {
   fetchTopCoins(): Promise<FeedResult>;
   /** One request per MAX_IDS_PER_REQUEST ids. */
   fetchCoins(coinIds: string[]): Promise<FeedResult>;
+  /** Units per USD by upper-case code; empty when the feed has no rates. Rejects on a failure. */
+  fetchExchangeRates(): Promise<Map<string, number>>;
+  /** A year of Bitcoin's daily prices, with `priceUsd` in `currency`. Rejects on a failure. */
+  fetchBitcoinYear(currency: string): Promise<PriceSample[]>;
   /** Empty when the feed has no categories. Rejects on a failure. */
   fetchCategoryIds(): Promise<string[]>;
   /** The largest COINS_PER_PAGE coins of one of `fetchCategoryIds`. Rejects on a failure. */

@@ -13,6 +13,8 @@ const SHARED_TABLES = [
   'categories',
   'coins',
   'deleted_account_tokens',
+  'exchange_rate_requests',
+  'exchange_rates',
   'feed_requests',
   'history_backfills',
   'league_groups',

@@ -22,6 +22,10 @@ export function createFixturePriceSource(clock: Clock) {
     histories: {} as Record<string, PriceSample[] | Error>,
     /** Coin ids by the feed's category id; an Error is thrown. */
     categories: {} as Record<string, string[]> | Error,
+    /** Units per USD by currency code. */
+    exchangeRates: {} as Record<string, number>,
+    /** Bitcoin's samples by currency code. */
+    bitcoinYears: {} as Record<string, PriceSample[]>,
     historyRequests: [] as { coinId: string; dayCount: number }[],
   };
   const getCoins = () => state.coins ?? loadFixtureCoins(clock.now());
@@ -32,6 +36,8 @@ export function createFixturePriceSource(clock: Clock) {
       Promise.resolve({ coins: getCoins().slice(0, LISTED_COIN_COUNT), isComplete: state.isComplete }),
     fetchCoins: (coinIds) =>
       Promise.resolve({ coins: getCoins().filter(({ id }) => coinIds.includes(id)), isComplete: true }),
+    fetchExchangeRates: () => Promise.resolve(new Map(Object.entries(state.exchangeRates))),
+    fetchBitcoinYear: (currency) => Promise.resolve(state.bitcoinYears[currency] ?? []),
     fetchCategoryIds: () =>
       state.categories instanceof Error
         ? Promise.reject(state.categories)

@@ -3,6 +3,7 @@ import { splitIntoChunks } from '../../arrays.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HOUR_MS } from '../../durations.js';
 import type { Job } from '../../jobs/defineJob.js';
+import { refreshExchangeRates } from './exchangeRates/refreshExchangeRates.js';
 import { refreshCategories } from './categories/refreshCategories.js';
 import { deleteSurplusPricePoints } from './historyRepository.js';
 import { RETENTION_TIERS } from './historyRules.js';
@@ -40,6 +41,7 @@ export async function backfillListedCoins({ database, clock, historyBackfill }: 
 }
 
 export const marketJobs: Job[] = [
+  { name: 'refresh_exchange_rates', schedule: '* * * * *', run: refreshExchangeRates },
   { name: 'backfill_price_history', schedule: '* * * * *', run: backfillListedCoins },
   { name: 'refresh_categories', schedule: '* * * * *', run: refreshCategories },
   // One minute after the five-minute sample.

@@ -1,6 +1,6 @@
 import { desc, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
-import { exchangeRates, type ExchangeRateRow } from './tables.js';
+import { exchangeRateRequests, exchangeRates, type ExchangeRateRow, type RateRequestName } from './tables.js';
 
 /** Oldest first. */
 export function findRatesAfter(database: Database, date: string): Promise<ExchangeRateRow[]> {
@@ -28,4 +28,16 @@ export async function upsertRates(database: Database, rows: ExchangeRateRow[]): 
       target: [exchangeRates.currency, exchangeRates.date],
       set: { unitsPerUsd: sql`excluded.units_per_usd` },
     });
+}
+
+export async function findPostponedRequestNames(database: Database, now: Date): Promise<RateRequestName[]> {
+  const rows = await database.select().from(exchangeRateRequests).where(gt(exchangeRateRequests.dueAt, now));
+  return rows.map(({ name }) => name);
+}
+
+export async function postponeRequest(database: Database, name: RateRequestName, dueAt: Date): Promise<void> {
+  await database
+    .insert(exchangeRateRequests)
+    .values({ name, dueAt })
+    .onConflictDoUpdate({ target: exchangeRateRequests.name, set: { dueAt } });
 }

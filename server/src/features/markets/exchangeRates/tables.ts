@@ -1,4 +1,5 @@
 import { date, numeric, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { timestampColumn } from '../../../db/columns.js';
 import { FOREIGN_CURRENCIES } from './currencies.js';
 
 /** The feed's last rate of each UTC date. */
@@ -13,3 +14,11 @@ export const exchangeRates = pgTable(
 );
 
 export type ExchangeRateRow = typeof exchangeRates.$inferSelect;
+
+/** When each feed request is next due: the one for the current rates, and one for each currency's history. */
+export const exchangeRateRequests = pgTable('exchange_rate_requests', {
+  name: text({ enum: ['current', ...FOREIGN_CURRENCIES] }).primaryKey(),
+  dueAt: timestampColumn().notNull(),
+});
+
+export type RateRequestName = (typeof exchangeRateRequests.$inferSelect)['name'];
