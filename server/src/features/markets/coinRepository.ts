@@ -1,10 +1,11 @@
 import { eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import type { FeedStatistics } from '../../gateways/priceSource.js';
 import { ApiError } from '../../http/ApiError.js';
 import { coins, sparklines } from './tables.js';
 
 /** A column expression for a query on `coins`. */
-export const selectChangePct = (field: 'change1hPct' | 'change7dPct' | 'change30dPct') =>
+export const selectStatistic = (field: Exclude<keyof FeedStatistics, `${string}At`>) =>
   sql<number | null>`(${coins.statistics} ->> ${field})::float8`;
 
 const listColumns = {
@@ -16,10 +17,10 @@ const listColumns = {
   priceUsd: coins.priceUsd,
   marketCapUsd: coins.marketCapUsd,
   volume24hUsd: coins.volume24hUsd,
-  change1hPct: selectChangePct('change1hPct'),
+  change1hPct: selectStatistic('change1hPct'),
   change24hPct: coins.change24hPct,
-  change7dPct: selectChangePct('change7dPct'),
-  change30dPct: selectChangePct('change30dPct'),
+  change7dPct: selectStatistic('change7dPct'),
+  change30dPct: selectStatistic('change30dPct'),
   quotedAt: coins.quotedAt,
   feedUpdatedAt: coins.feedUpdatedAt,
   sparkline: sparklines.levels,

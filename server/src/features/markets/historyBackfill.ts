@@ -6,6 +6,8 @@ import type { PriceSample } from '../../gateways/priceSource.js';
 import { mergeBackfill } from './historyRepository.js';
 import { normalizeFeedSamples } from './historyRules.js';
 import { isQuoteStale } from './quoteRules.js';
+import { findCoinRedenominations } from './redenomination/redenominationRepository.js';
+import { convertFeedSamples } from './redenomination/redenominationRules.js';
 import { updateSparklines } from './sparklines.js';
 import { coins, historyBackfills, type HistoryResolution } from './tables.js';
 
@@ -59,7 +61,10 @@ export function createHistoryBackfill({
 
   async function fetchSamples(coinId: string, resolution: HistoryResolution, feedClient: string) {
     if (!(await feedBudget.reserveOptionalRequest(feedClient))) return null;
-    return priceSource.fetchHistory(coinId, HISTORY_WINDOWS[resolution].dayCount);
+    let samples = await priceSource.fetchHistory(coinId, HISTORY_WINDOWS[resolution].dayCount);
+    for (const { redenomination, priceUsd } of await findCoinRedenominations(database, coinId))
+      samples = convertFeedSamples(samples, redenomination, Number(priceUsd));
+    return samples;
   }
 
   async function storeSamples(

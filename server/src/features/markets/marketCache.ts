@@ -1,3 +1,4 @@
+import type { Database } from '../../db/database.js';
 import { createEventCache, type EventCache } from '../../db/eventCache.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -7,9 +8,11 @@ import { summarizeCategories } from './categories/summarizeCategories.js';
 import { toCoin, toQuoteList } from './coinList.js';
 import { findListedCoins } from './coinRepository.js';
 import { calculateMarketOverview, type MarketOverview } from './marketOverview.js';
+import { findRecentRedenominations } from './redenomination/redenominationRepository.js';
 import type { Category, ChangePeriod } from './schemas.js';
 
 export const SNAPSHOT_TOPIC = 'price_snapshot';
+const REPORTED_REDENOMINATION_DAY_COUNT = 30;
 
 /** The latest snapshot, as each instance serves it without a query. */
 export interface MarketState {
@@ -24,6 +27,11 @@ export interface MarketState {
 /** Null before the first snapshot. */
 export type MarketCache = EventCache<MarketState | null>;
 
+async function findReportedRedenominations(database: Database, quotedAt: Date) {
+  const rows = await findRecentRedenominations(database, REPORTED_REDENOMINATION_DAY_COUNT, quotedAt);
+  return rows.length === 0 ? undefined : rows.map((row) => ({ ...row, time: row.time.toISOString() }));
+}
+
 export function createMarketCache(
   dependencies: Pick<Dependencies, 'database' | 'priceSource' | 'eventBus' | 'logger'>,
 ): MarketCache {
@@ -35,6 +43,7 @@ export function createMarketCache(
       quotedAt: quotedAt.toISOString(),
       priceSourceName: dependencies.priceSource.name,
       coins: coins.map(toCoin),
+      redenominations: await findReportedRedenominations(dependencies.database, quotedAt),
     };
     const quoteListPayloads: Partial<Record<ChangePeriod, Promise<CachedPayload>>> = {};
     return {

@@ -1,5 +1,6 @@
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import type { Redenomination } from './tables.js';
 
 export interface TradableQuote {
   coinId: string;
@@ -20,6 +21,9 @@ export interface Snapshot {
 
 export type SnapshotStep = (transaction: Database, snapshot: Snapshot) => Promise<void>;
 
+/** Converts a feature's quantities and prices of the coin to the new unit, and resolves to the affected user ids. */
+export type RedenominationStep = (transaction: Database, redenomination: Redenomination) => Promise<string[]>;
+
 /** True while a user depends on the coin. It runs once per unlisted coin, so it needs an index on the coin id. */
 export type TrackingCondition = (coinId: SQLWrapper) => SQL;
 
@@ -27,6 +31,13 @@ export type TrackingCondition = (coinId: SQLWrapper) => SQL;
 export interface MarketConsumers {
   /** Run in this order inside each snapshot's SQL transaction, after its quotes are written. */
   snapshotSteps: SnapshotStep[];
+  /** Run before `snapshotSteps`, in the snapshot that confirms a redenomination. */
+  redenominationSteps: RedenominationStep[];
+  notifyRedenomination: (
+    transaction: Database,
+    redenomination: Redenomination & { symbol: string },
+    userIds: string[],
+  ) => Promise<void>;
   /** A coin outside the list is polled while any of these holds. */
   trackingConditions: TrackingCondition[];
 }

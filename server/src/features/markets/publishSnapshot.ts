@@ -8,51 +8,40 @@ import { insertPricePoints } from './historyRepository.js';
 import { getSampleTimeMs } from './historyRules.js';
 import { SNAPSHOT_TOPIC } from './marketCache.js';
 import type { PriceChange } from './marketConsumers.js';
-import {
-  decideQuote,
-  isRowOutdated,
-  isStaleOnArrival,
-  removeDuplicateCoins,
-  type QuoteState,
-} from './quoteRules.js';
+import { partitionRows, type PartitionedRows } from './partitionRows.js';
+import { isStaleOnArrival, removeDuplicateCoins } from './quoteRules.js';
+import { applyRedenomination } from './redenomination/applyRedenomination.js';
+import { findRecentRedenominations } from './redenomination/redenominationRepository.js';
 import {
   lockQuoteStates,
   updatePendingQuotes,
   updateRanks,
   upsertQuotes,
   type AcceptedQuote,
-  type PendingQuote,
 } from './snapshotRepository.js';
 
-// Requests are served between two batches, so a poll never stalls the event loop for long.
+// Requests are served between two batches, so a poll never blocks the event loop for long.
 const QUOTE_BATCH_SIZE = 250;
+// The longest period of a change in a feed row.
+const REDENOMINATION_DAY_COUNT = 365;
 
-function partitionRows(rows: FeedCoin[], storedStates: Map<string, QuoteState>, quotedAt: Date) {
-  const accepted: AcceptedQuote[] = [];
-  const pending: PendingQuote[] = [];
-  for (const row of rows) {
-    const stored = storedStates.get(row.id);
-    if (stored && isRowOutdated(stored, row, quotedAt)) continue;
-    const decision = decideQuote(stored, row, quotedAt);
-    // V8 merges two spread objects with different keys several times slower than Object.assign.
-    if (decision.isAccepted) accepted.push(Object.assign({}, row, decision.state));
-    else pending.push({ id: row.id, ...decision });
-  }
-  return { accepted, pending };
-}
-
-async function storeQuotes(transaction: Database, rows: FeedCoin[], quotedAt: Date) {
-  const storedStates = await lockQuoteStates(transaction);
-  const accepted: AcceptedQuote[] = [];
-  const pending: PendingQuote[] = [];
+async function storeQuotes(
+  transaction: Database,
+  rows: FeedCoin[],
+  quotedAt: Date,
+): Promise<PartitionedRows> {
+  const storedQuotes = await lockQuoteStates(transaction);
+  const redenominations = await findRecentRedenominations(transaction, REDENOMINATION_DAY_COUNT, quotedAt);
+  const result: PartitionedRows = { accepted: [], pending: [], redenominated: [] };
   for (const batchRows of splitIntoChunks(removeDuplicateCoins(rows), QUOTE_BATCH_SIZE)) {
-    const batch = partitionRows(batchRows, storedStates, quotedAt);
+    const batch = partitionRows(batchRows, { storedQuotes, redenominations, quotedAt });
     await upsertQuotes(transaction, batch.accepted);
-    accepted.push(...batch.accepted);
-    pending.push(...batch.pending);
+    result.accepted.push(...batch.accepted);
+    result.pending.push(...batch.pending);
+    result.redenominated.push(...batch.redenominated);
   }
-  await updatePendingQuotes(transaction, pending);
-  return { accepted, pending };
+  await updatePendingQuotes(transaction, result.pending);
+  return result;
 }
 
 function findPriceChanges(quotes: AcceptedQuote[]): PriceChange[] {
@@ -70,8 +59,10 @@ export function publishSnapshot(
   quotedAt: Date,
 ): Promise<{ pendingCoinIds: string[] }> {
   return runInTransaction(pool, async (transaction) => {
-    const { accepted, pending } = await storeQuotes(transaction, rows, quotedAt);
+    const { accepted, pending, redenominated } = await storeQuotes(transaction, rows, quotedAt);
     await updateRanks(transaction, quotedAt);
+    for (const { redenomination, symbol } of redenominated)
+      await applyRedenomination(transaction, marketConsumers, redenomination, symbol);
 
     const freshQuotes = accepted.filter((quote) => !isStaleOnArrival(quote));
     const tradableQuotes = freshQuotes.map(({ id, priceUsd }) => ({ coinId: id, priceUsd }));

@@ -52,7 +52,7 @@ export function isRowOutdated(stored: QuoteStatus, row: FeedCoin, quotedAt: Date
   return row.feedUpdatedAt !== null && row.feedUpdatedAt < getNewestRowTime(stored, quotedAt);
 }
 
-function isLargeMove(fromPriceUsd: string, toPriceUsd: string): boolean {
+export function isLargeMove(fromPriceUsd: string | number, toPriceUsd: string | number): boolean {
   return Math.abs(Number(toPriceUsd) / Number(fromPriceUsd) - 1) > MAX_UNCONFIRMED_MOVE;
 }
 

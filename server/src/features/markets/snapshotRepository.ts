@@ -4,10 +4,14 @@ import type { Database } from '../../db/database.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import { DAY_MS } from '../../durations.js';
 import { LISTED_COIN_COUNT, type FeedCoin } from '../../gateways/priceSource.js';
+import { selectStatistic } from './coinRepository.js';
 import type { QuoteState } from './quoteRules.js';
+import type { PriceAndSupply } from './redenomination/redenominationRules.js';
 import { coins } from './tables.js';
 
 export type AcceptedQuote = Omit<FeedCoin, 'feedUpdatedAt'> & QuoteState;
+
+export type StoredQuote = QuoteState & PriceAndSupply;
 
 export interface PendingQuote {
   id: string;
@@ -31,7 +35,7 @@ export function recordCoinRequests(pool: pg.Pool, coinIds: string[], requestedAt
 }
 
 /** Serializes snapshots until `transaction` ends, and reads the state that the next one starts from. */
-export async function lockQuoteStates(transaction: Database): Promise<Map<string, QuoteState>> {
+export async function lockQuoteStates(transaction: Database): Promise<Map<string, StoredQuote>> {
   await transaction.execute(sql`SELECT pg_advisory_xact_lock(${SNAPSHOT_LOCK_KEY})`);
   const rows = await transaction
     .select({
@@ -43,6 +47,8 @@ export async function lockQuoteStates(transaction: Database): Promise<Map<string
       feedUpdatedAt: coins.feedUpdatedAt,
       pendingPriceUsd: coins.pendingPriceUsd,
       pendingFeedUpdatedAt: coins.pendingFeedUpdatedAt,
+      circulatingSupply: selectStatistic('circulatingSupply'),
+      totalSupply: selectStatistic('totalSupply'),
     })
     .from(coins);
   return new Map(rows.map((row) => [row.id, row]));

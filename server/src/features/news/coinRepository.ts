@@ -1,6 +1,6 @@
 import { and, gte, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { selectChangePct } from '../markets/coinRepository.js';
+import { selectStatistic } from '../markets/coinRepository.js';
 import { MAX_FEED_AGE_MS } from '../markets/quoteRules.js';
 import { coins } from '../markets/tables.js';
 import { MAX_MOVING_COIN_RANK, MIN_HOURLY_MOVE_PCT } from './breaking/breakingRule.js';
@@ -23,7 +23,7 @@ export async function listMovingCoinIds(database: Database, now: Date): Promise<
       and(
         lte(coins.rank, MAX_MOVING_COIN_RANK),
         gte(coins.feedUpdatedAt, new Date(now.getTime() - MAX_FEED_AGE_MS)),
-        gte(sql`abs(${selectChangePct('change1hPct')})`, MIN_HOURLY_MOVE_PCT),
+        gte(sql`abs(${selectStatistic('change1hPct')})`, MIN_HOURLY_MOVE_PCT),
       ),
     );
   return rows.map((row) => row.id);

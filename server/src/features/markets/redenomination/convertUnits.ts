@@ -1,0 +1,23 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import { Big } from '../../../decimal.js';
+import type { Redenomination } from '../tables.js';
+
+const QUANTITY_FACTOR_DIGIT_COUNT = 10;
+
+export type UnitRatio = Pick<Redenomination, 'oldUnitCount' | 'newUnitCount'>;
+
+export const getPriceFactor = ({ oldUnitCount, newUnitCount }: UnitRatio) =>
+  Number(oldUnitCount) / Number(newUnitCount);
+
+export const convertPrice = (price: string, { oldUnitCount, newUnitCount }: UnitRatio) =>
+  new Big(price).times(oldUnitCount).div(newUnitCount).toFixed();
+
+/** A price per old unit as a price per new unit. */
+export const convertPriceSql = (price: SQLWrapper, { oldUnitCount, newUnitCount }: UnitRatio) =>
+  sql`trim_scale(round(round(${price}::numeric, 40) * ${oldUnitCount}::numeric / ${newUnitCount}::numeric, 20))`;
+
+/** The factor is rounded and the product is not, so quantities that summed to 0 still do. */
+export function convertQuantitySql(quantity: SQLWrapper, { oldUnitCount, newUnitCount }: UnitRatio) {
+  const factor = new Big(newUnitCount).div(oldUnitCount).prec(QUANTITY_FACTOR_DIGIT_COUNT).toFixed();
+  return sql`trim_scale(${quantity} * ${factor}::numeric)`;
+}

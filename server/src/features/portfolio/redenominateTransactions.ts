@@ -1,0 +1,20 @@
+import { eq } from 'drizzle-orm';
+import type { RedenominationStep } from '../markets/marketConsumers.js';
+import { convertPriceSql, convertQuantitySql } from '../markets/redenomination/convertUnits.js';
+import { incrementRevision } from './repository.js';
+import { transactions } from './tables.js';
+
+/** Restates the coin's transactions in the new unit. Each keeps its cost. */
+export const redenominateTransactions: RedenominationStep = async (transaction, redenomination) => {
+  const rows = await transaction
+    .update(transactions)
+    .set({
+      quantity: convertQuantitySql(transactions.quantity, redenomination),
+      priceUsd: convertPriceSql(transactions.priceUsd, redenomination),
+    })
+    .where(eq(transactions.coinId, redenomination.coinId))
+    .returning({ userId: transactions.userId });
+  const userIds = [...new Set(rows.map(({ userId }) => userId))];
+  for (const userId of userIds) await incrementRevision(transaction, userId);
+  return userIds;
+};

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { HOUR_MS, MINUTE_MS } from '../../src/durations.js';
+import { createHistory, publishPrices } from '../support/prices.js';
+import type { TestUser } from '../support/testUser.js';
+import { useTestServer } from '../support/useTestServer.js';
+
+const server = useTestServer();
+let user: TestUser;
+
+function publishToken(priceUsd: string, circulatingSupply: number, change24hPct = 0) {
+  server.clock.advance(5 * MINUTE_MS);
+  return publishPrices(server, { token: { priceUsd, change24hPct, statistics: { circulatingSupply } } });
+}
+
+/** 1,000 units at 2 USD become one at 2,000. The feed reports the step as a change. */
+const redenominateToken = () => publishToken('2000', 3000, 99_900);
+
+const saveAlert = (target: string) =>
+  user.put(`/v1/alerts/${randomUUID()}`, { coinId: 'token', direction: 'above', target, active: true });
+
+const saveTransaction = (side: string, quantity: string) =>
+  user.put(`/v1/transactions/${randomUUID()}`, {
+    coinId: 'token',
+    side,
+    quantity,
+    priceUsd: '1.5',
+    date: '2027-01-01',
+    note: '',
+  });
+
+const getItems = async (path: string) => (await user.get(path)).body.items;
+
+async function getChartPrices() {
+  const { body } = await server.guest.get('/v1/coins/token/chart?range=1D');
+  return new Set(body.points.map((point: { priceUsd: string }) => point.priceUsd));
+}
+
+beforeEach(async () => {
+  await publishToken('2', 3_000_000);
+  user = await server.createUser();
+});
+
+describe('alerts', () => {
+  it('converts the target and does not fire', async () => {
+    await saveAlert('2.5');
+    await redenominateToken();
+    expect(await getItems('/v1/alerts')).toMatchObject([{ target: '2500', active: true }]);
+  });
+
+  it('fires at the converted target', async () => {
+    await saveAlert('2.5');
+    await redenominateToken();
+    await publishToken('2600', 3000);
+    expect(await getItems('/v1/alerts')).toMatchObject([{ active: false }]);
+  });
+});
+
+describe('the portfolio', () => {
+  it('restates a transaction at the same cost', async () => {
+    await saveTransaction('buy', '5000');
+    await redenominateToken();
+    expect(await getItems('/v1/transactions')).toMatchObject([{ quantity: '5', priceUsd: '1500' }]);
+  });
+
+  it('advances the revision, so that phones reload the transactions', async () => {
+    await saveTransaction('buy', '5000');
+    await redenominateToken();
+    expect((await user.get('/v1/portfolio/revision')).body.revision).toBe(2);
+  });
+
+  it('keeps a sold holding at exactly 0 under a ratio that does not divide evenly', async () => {
+    await saveTransaction('buy', '1');
+    await saveTransaction('buy', '1');
+    await saveTransaction('sell', '2');
+    await publishToken('60', 100_000);
+    const quantities = (await getItems('/v1/transactions')).map(
+      (item: { quantity: string }) => item.quantity,
+    );
+    expect(quantities.sort()).toEqual(['0.03333333333', '0.03333333333', '0.06666666666']);
+  });
+});
+
+describe('market data', () => {
+  it('converts the stored history', async () => {
+    await redenominateToken();
+    expect(await getChartPrices()).toEqual(new Set(['2000']));
+  });
+
+  it('converts history that the feed delivers in the old unit afterwards', async () => {
+    server.priceSource.state.histories.token = createHistory(server.clock.now(), 12, HOUR_MS, () => 2);
+    await redenominateToken();
+    expect(await getChartPrices()).toEqual(new Set(['2000']));
+  });
+
+  it('shows no 24-hour change, also in later polls', async () => {
+    await redenominateToken();
+    await publishToken('2000', 3000, 99_900);
+    expect((await server.guest.get('/v1/coins')).body.coins).toMatchObject([{ change24hPct: 0 }]);
+  });
+
+  it('reports the redenomination with the quotes', async () => {
+    await redenominateToken();
+    expect((await server.guest.get('/v1/quotes')).body.redenominations).toEqual([
+      { coinId: 'token', time: server.clock.now().toISOString(), oldUnitCount: '1000', newUnitCount: '1' },
+    ]);
+  });
+
+  it('treats the same price with an unchanged supply as a move', async () => {
+    await publishToken('2000', 3_000_000);
+    expect(await getChartPrices()).toEqual(new Set(['2', '2000']));
+  });
+});
+
+describe('the notification', () => {
+  it('reaches a user with a holding and an alert once', async () => {
+    await saveAlert('2.5');
+    await saveTransaction('buy', '5000');
+    await redenominateToken();
+    expect(await getItems('/v1/notifications')).toMatchObject([
+      { title: 'TOKEN has a new unit', body: expect.stringContaining('1,000 TOKEN became 1 TOKEN') },
+    ]);
+  });
+
+  it('does not reach other users', async () => {
+    await redenominateToken();
+    expect(await getItems('/v1/notifications')).toEqual([]);
+  });
+});
