@@ -60,7 +60,23 @@ describe('the portfolio', () => {
   it('restates a transaction at the same cost', async () => {
     await saveTransaction('buy', '5000');
     await redenominateToken();
-    expect(await getItems('/v1/transactions')).toMatchObject([{ quantity: '5', priceUsd: '1500' }]);
+    expect(await getItems('/v1/transactions')).toMatchObject([
+      { quantity: '5', price: '1500', priceUsd: '1500' },
+    ]);
+  });
+
+  it('restates a fee that was paid in the coin', async () => {
+    const buy = {
+      coinId: 'token',
+      side: 'buy',
+      quantity: '5000',
+      priceUsd: '1.5',
+      date: '2027-01-01',
+      note: '',
+    };
+    await user.put(`/v1/transactions/${randomUUID()}`, { ...buy, fee: '10', feeCoinId: 'token' });
+    await redenominateToken();
+    expect(await getItems('/v1/transactions')).toMatchObject([{ fee: '0.01', feeUsd: '15' }]);
   });
 
   it('advances the revision, so that phones reload the transactions', async () => {

@@ -4,17 +4,23 @@ import { convertPriceSql, convertQuantitySql } from '../markets/redenomination/c
 import { incrementRevision } from './repository.js';
 import { transactions } from './tables.js';
 
-/** Restates the coin's transactions in the new unit. Each keeps its cost. */
+/** Restates the coin's transactions, and the fees paid in it, in the new unit. Each keeps its cost. */
 export const redenominateTransactions: RedenominationStep = async (transaction, redenomination) => {
-  const rows = await transaction
+  const tradeRows = await transaction
     .update(transactions)
     .set({
       quantity: convertQuantitySql(transactions.quantity, redenomination),
+      price: convertPriceSql(transactions.price, redenomination),
       priceUsd: convertPriceSql(transactions.priceUsd, redenomination),
     })
     .where(eq(transactions.coinId, redenomination.coinId))
     .returning({ userId: transactions.userId });
-  const userIds = [...new Set(rows.map(({ userId }) => userId))];
+  const feeRows = await transaction
+    .update(transactions)
+    .set({ fee: convertQuantitySql(transactions.fee, redenomination) })
+    .where(eq(transactions.feeCoinId, redenomination.coinId))
+    .returning({ userId: transactions.userId });
+  const userIds = [...new Set([...tradeRows, ...feeRows].map(({ userId }) => userId))];
   for (const userId of userIds) await incrementRevision(transaction, userId);
   return userIds;
 };
