@@ -5,6 +5,7 @@ import type { Config } from './config.js';
 import { createDatabase, type Database, type DatabasePool } from './db/database.js';
 import { connectEventBus, type EventBus } from './db/eventBus.js';
 import { createAccessTokens, type AccessTokens } from './features/accounts/accessTokens.js';
+import { createRequestAuthenticator } from './features/accounts/authenticateRequest.js';
 import type { TradeAnalyzer } from './features/feedback/tradeAnalyzer.js';
 import { createHistoryBackfill, type HistoryBackfill } from './features/markets/historyBackfill.js';
 import { createFeedBudget, type FeedBudget } from './features/markets/feedBudget.js';
@@ -21,6 +22,9 @@ import type { PriceSource } from './gateways/priceSource.js';
 import type { PushGateway } from './gateways/pushGateway.js';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.js';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './http/rateLimits.js';
+import { createUserRequestQueue, type UserRequestQueue } from './http/userRequestQueue.js';
+import { jobs } from './jobs.js';
+import type { Job } from './jobs/defineJob.js';
 import { marketConsumers } from './marketConsumers.js';
 import { createMetrics, type Metrics } from './metrics/metrics.js';
 import { notificationKinds } from './notificationKinds.js';
@@ -46,7 +50,10 @@ export interface Dependencies extends InjectedDependencies {
   rateLimiter: RateLimiter;
   /** Keyed by user id; only `runInUserTransaction` acquires it. */
   userMutex: AsyncLock;
+  userRequestQueue: UserRequestQueue;
   accessTokens: AccessTokens;
+  authenticateRequest: ReturnType<typeof createRequestAuthenticator>;
+  jobs: Job[];
   userProgress: UserProgress;
   metrics: Metrics;
   notificationKinds: NotificationKind[];
@@ -63,12 +70,13 @@ export async function createDependencies(injected: InjectedDependencies): Promis
   const { config, clock, logger, pool } = injected;
   const database = createDatabase(pool);
   const feedBudget = createFeedBudget(injected);
-  // A timeout per query would also end slow queries on a healthy database; a missed heartbeat tells the two apart.
+  // A timeout per query would also end slow queries on a healthy database; a missed heartbeat distinguishes the two.
   const eventBus = await connectEventBus(config.DATABASE_URL, logger, () => pool.destroyConnections());
   const rateLimits = {
     ...DEFAULT_RATE_LIMITS,
     ...injected.rateLimits,
   };
+  const accessTokens = await createAccessTokens(config.JWT_SECRET, clock);
   const core = {
     ...injected,
     database,
@@ -87,6 +95,9 @@ export async function createDependencies(injected: InjectedDependencies): Promis
     marketConsumers,
     sentimentCache: createSentimentCache(core),
     historyBackfill: createHistoryBackfill(core),
-    accessTokens: await createAccessTokens(config.JWT_SECRET, clock),
+    userRequestQueue: createUserRequestQueue(),
+    accessTokens,
+    authenticateRequest: createRequestAuthenticator(database, accessTokens),
+    jobs,
   };
 }

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { Router } from 'express';
 import { createApp } from './app.js';
 import type { Dependencies } from './dependencies.js';
-import { backgroundServices, type StopService } from './jobs/backgroundServices.js';
+import { backgroundServices, type StopService } from './backgroundServices.js';
 
 const SHUTDOWN_GRACE_PERIOD_MS = 3000;
 

@@ -22,7 +22,7 @@ function getSimulatedCoin(coinId: string) {
 async function publishAtOnce(dependencies: Dependencies): Promise<void> {
   const { coins } = await dependencies.priceSource.fetchTopCoins();
   const { pendingCoinIds } = await publishSnapshot(dependencies, coins, dependencies.clock.now());
-  if (pendingCoinIds.length === 0) return void (await dependencies.marketCache.refresh());
+  if (pendingCoinIds.length === 0) return void (await dependencies.marketCache.reloadValue());
   await setTimeout(2);
   await publishAtOnce(dependencies);
 }

@@ -6,7 +6,7 @@ import type pg from 'pg';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Instances that start together take turns: the first applies the migrations and the others find none pending. */
+/** An advisory lock serializes instances that start together, so only the first applies the pending migrations. */
 export async function applyMigrations(pool: pg.Pool): Promise<void> {
   const client = await pool.connect();
   try {

@@ -1,10 +1,10 @@
 import type { Dependencies } from '../dependencies.js';
 
 export interface EventCache<Value> {
-  /** The last loaded value, so it outlives a database outage. The first call loads it. */
+  /** The last loaded value, which stays available during a database outage. The first call loads it. */
   get(): Promise<Value>;
   /** Resolves once a load that started after this call has finished. */
-  refresh(): Promise<Value>;
+  reloadValue(): Promise<Value>;
 }
 
 /** A value held in memory on each instance and reloaded whenever `topic` is published. */
@@ -18,7 +18,7 @@ export function createEventCache<Value>(
   let queuedLoad: Promise<Value> | undefined;
 
   // Loads run one at a time, so an older result never replaces a newer one, and at most one waits.
-  function refresh(): Promise<Value> {
+  function reloadValue(): Promise<Value> {
     queuedLoad ??= lastLoad.then(async () => {
       queuedLoad = undefined;
       current = { value: await load() };
@@ -29,8 +29,8 @@ export function createEventCache<Value>(
   }
 
   eventBus.subscribe(topic, () => {
-    refresh().catch((error: unknown) => logger.warn({ error, topic }, 'Cache refresh failed'));
+    reloadValue().catch((error: unknown) => logger.warn({ error, topic }, 'Cache reload failed'));
   });
 
-  return { get: () => (current ? Promise.resolve(current.value) : refresh()), refresh };
+  return { get: () => (current ? Promise.resolve(current.value) : reloadValue()), reloadValue };
 }

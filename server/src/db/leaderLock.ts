@@ -2,12 +2,12 @@ import type pg from 'pg';
 
 /**
  * A session advisory lock. PostgreSQL frees it when the holder's connection ends, or when the holder has not called
- * `tryAcquire` for `idleTimeoutMs`, so another instance takes over.
+ * `tryAcquireLock` for `idleTimeoutMs`, so another instance takes over.
  */
 export function createLeaderLock(pool: pg.Pool, name: string, idleTimeoutMs: number) {
   let heldClient: pg.PoolClient | undefined;
 
-  function release(): void {
+  function releaseLock(): void {
     // Destroying the connection releases the lock.
     heldClient?.release(true);
     heldClient = undefined;
@@ -17,12 +17,12 @@ export function createLeaderLock(pool: pg.Pool, name: string, idleTimeoutMs: num
     try {
       return Boolean(await heldClient?.query('SELECT'));
     } catch {
-      release();
+      releaseLock();
       return false;
     }
   }
 
-  async function tryAcquire(): Promise<boolean> {
+  async function tryAcquireLock(): Promise<boolean> {
     if (await isStillHeld()) return true;
     const client = await pool.connect();
     try {
@@ -37,5 +37,5 @@ export function createLeaderLock(pool: pg.Pool, name: string, idleTimeoutMs: num
     }
   }
 
-  return { tryAcquire, release };
+  return { tryAcquireLock, releaseLock };
 }

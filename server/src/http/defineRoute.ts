@@ -2,10 +2,10 @@ import compression from 'compression';
 import express, { type Request, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
-import { authenticateRequest, type AuthenticatedUser } from '../features/accounts/authenticateRequest.js';
 import type { Language } from '../i18n/languages.js';
 import { getRequestLanguage } from './getRequestLanguage.js';
 import { parseInput } from './parseInput.js';
+import type { RequestClass } from './userRequestQueue.js';
 
 const DEFAULT_MAX_BODY_BYTES = 32 * 1024;
 // A phone always revalidates, so that a refresh never comes from its own HTTP cache.
@@ -15,6 +15,8 @@ const compressResponse = compression();
 
 /** `optional` serves guests too, but refuses a token that is present and invalid. */
 type Access = 'public' | 'optional' | 'user';
+
+type AuthenticatedUser = Awaited<ReturnType<Dependencies['authenticateRequest']>>;
 
 interface UserByAccess {
   public: null;
@@ -34,6 +36,8 @@ export interface RouteDescription {
   access: Access;
   /** The response is the same for everyone, so a reverse proxy may serve it for a few seconds. */
   isCacheable?: boolean;
+  /** Selects the per-user limits. The default is `read` for GET and `write` for every other method. */
+  requestClass?: RequestClass;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -81,8 +85,8 @@ const userResolvers: {
 } = {
   public: () => Promise.resolve(null),
   optional: async (request, dependencies) =>
-    request.headers.authorization ? authenticateRequest(request, dependencies) : null,
-  user: authenticateRequest,
+    request.headers.authorization ? dependencies.authenticateRequest(request) : null,
+  user: (request, dependencies) => dependencies.authenticateRequest(request),
 };
 
 // A part without a schema is not passed on; its type parameter then defaults to an empty value.
@@ -108,6 +112,7 @@ export function defineRoute<
   Result extends z.ZodType = z.ZodVoid,
 >(definition: RouteDefinition<RouteAccess, Params, Query, Body, Result>): Route {
   const { handle, ...description } = definition;
+  const requestClass = definition.requestClass ?? (definition.method === 'get' ? 'read' : 'write');
   const parseJson = express.json({ limit: definition.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES });
 
   const readBody = (request: Request, response: Response) =>
@@ -121,20 +126,25 @@ export function defineRoute<
     async (request, response) => {
       // Authenticate first, so that a guest cannot make the server read a large body.
       const user = await userResolvers[definition.access](request, dependencies);
-      if (user && definition.method !== 'get') await dependencies.rateLimiter.consume('write', user.id);
+      if (user && (requestClass === 'write' || requestClass === 'expensiveRead'))
+        await dependencies.rateLimiter.consume(requestClass, user.id);
       if (definition.body) await readBody(request, response);
 
-      const result = await handle(
-        {
-          params: parsePart(definition.params, request.params, 'path'),
-          query: parsePart(definition.query, request.query, 'query'),
-          body: parsePart(definition.body, request.body ?? {}, 'body'),
-          user,
-          language: getRequestLanguage(request),
-          request,
-        },
-        dependencies,
-      );
+      const runHandler = () =>
+        handle(
+          {
+            params: parsePart(definition.params, request.params, 'path'),
+            query: parsePart(definition.query, request.query, 'query'),
+            body: parsePart(definition.body, request.body ?? {}, 'body'),
+            user,
+            language: getRequestLanguage(request),
+            request,
+          },
+          dependencies,
+        );
+      const result = await (user
+        ? dependencies.userRequestQueue.runRequest(user.id, requestClass, runHandler)
+        : runHandler());
 
       response.setHeader('Cache-Control', definition.isCacheable ? SHARED_CACHE_CONTROL : 'no-store');
       if (isResponseWriter(result)) return result(response);

@@ -16,6 +16,15 @@ export interface RateLimiter {
 // The hash keeps emails and addresses out of the table and bounds the key's length.
 const hashSubject = (subject: string) => createHash('sha256').update(subject).digest('base64url');
 
+export function createRateLimitError(retryAfterSeconds: number): ApiError {
+  return new ApiError(
+    429,
+    'rate_limited',
+    { count: Math.ceil(retryAfterSeconds / 60) },
+    { 'Retry-After': String(retryAfterSeconds) },
+  );
+}
+
 function createCounter(name: string, limit: RateLimit, pool: pg.Pool) {
   const options = { keyPrefix: name, points: limit.requestCount, duration: limit.windowSeconds };
   if (!limit.isShared) return new RateLimiterMemory(options);
@@ -41,13 +50,7 @@ export function createRateLimiter(limits: RateLimits, pool: pg.Pool): RateLimite
         await counters.get(name)?.consume(hashSubject(subject));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
-        const retryAfterSeconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));
-        throw new ApiError(
-          429,
-          'rate_limited',
-          { count: Math.ceil(retryAfterSeconds / 60) },
-          { 'Retry-After': String(retryAfterSeconds) },
-        );
+        throw createRateLimitError(Math.max(1, Math.ceil(error.msBeforeNext / 1000)));
       }
     },
   };

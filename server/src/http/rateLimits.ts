@@ -8,6 +8,8 @@ export interface RateLimit {
 export const DEFAULT_RATE_LIMITS = {
   /** Every authenticated request other than GET, per user. */
   write: { requestCount: 600, windowSeconds: 60, isShared: false },
+  /** Routes with `requestClass: 'expensiveRead'`, per user. */
+  expensiveRead: { requestCount: 120, windowSeconds: 60, isShared: false },
   signUpPerAddress: { requestCount: 20, windowSeconds: 3600, isShared: true },
   /** The three sign-in limits count failures only. */
   signInPerAddress: { requestCount: 60, windowSeconds: 900, isShared: true },

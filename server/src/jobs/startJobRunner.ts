@@ -6,15 +6,14 @@ import {
   type RunnerOptions,
 } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.js';
-import type { StopService } from './backgroundServices.js';
-import { jobs } from './jobs.js';
+import type { StopService } from '../backgroundServices.js';
 import { startRepeatingTask } from './startRepeatingTask.js';
 
 const JOB_CONCURRENCY = 4;
 const RUNNER_CHECK_INTERVAL_MS = 5000;
 
 export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
-  const { pool, logger, metrics } = dependencies;
+  const { pool, logger, metrics, jobs } = dependencies;
   return {
     pgPool: pool,
     noHandleSignals: true,
@@ -36,7 +35,7 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
 }
 
 async function startRunner(dependencies: Dependencies): Promise<Runner> {
-  const cronItems = jobs.flatMap(({ name, schedule }) =>
+  const cronItems = dependencies.jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule, options: { jobKey: name } }] : [],
   );
   for (const { task } of cronItems) {

@@ -1,4 +1,4 @@
-/** Runs `task` now and every `intervalMs`, skipping a turn while the last run is unfinished. `task` must not reject. */
+/** Runs `task` now and every `intervalMs`, skipping an interval while the last run is unfinished. `task` must not reject. */
 export function startRepeatingTask(task: () => Promise<void>, intervalMs: number) {
   let currentRun: Promise<void> | undefined;
   const runUnlessBusy = () => (currentRun ??= task().finally(() => (currentRun = undefined)));

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import express, { type Express } from 'express';
 import { collectDefaultMetrics, Gauge } from 'prom-client';
 import type { Dependencies } from '../dependencies.js';
-import type { StopService } from '../jobs/backgroundServices.js';
+import type { StopService } from '../backgroundServices.js';
 
 /** Adds the gauges that are read at each scrape. None needs the database, so a scrape works during an outage. */
 export function createMetricsApp({ metrics: { registry }, marketCache, pool, clock }: Dependencies): Express {

@@ -50,11 +50,11 @@ describe('when PostgreSQL stops answering without closing its connections', () =
   it('passes the leader lock to another instance after its idle timeout', async () => {
     const lock = createLeaderLock(instance.dependencies.pool, 'example', 500);
     const otherLock = createLeaderLock(otherInstance.dependencies.pool, 'example', 600_000);
-    expect(await lock.tryAcquire()).toBe(true);
+    expect(await lock.tryAcquireLock()).toBe(true);
     proxy.stopForwarding();
-    await vi.waitFor(async () => expect(await otherLock.tryAcquire()).toBe(true), WAIT_OPTIONS);
-    lock.release();
-    otherLock.release();
+    await vi.waitFor(async () => expect(await otherLock.tryAcquireLock()).toBe(true), WAIT_OPTIONS);
+    lock.releaseLock();
+    otherLock.releaseLock();
   });
 });
 

@@ -30,7 +30,7 @@ describe('while PostgreSQL is unreachable', () => {
   it.each(['/v1/coins', '/v1/quotes', '/v1/sentiment'])('serves %s from memory', async (path) => {
     const { body } = await instance.guest.get(path).expect(200);
     proxy.stop();
-    await expect(instance.dependencies.marketCache.refresh()).rejects.toThrow();
+    await expect(instance.dependencies.marketCache.reloadValue()).rejects.toThrow();
     expect((await instance.guest.get(path)).body).toEqual(body);
   });
 
@@ -110,12 +110,12 @@ describe('the leader lock', () => {
 
   it('has one holder at a time', async () => {
     const [lock, otherLock] = createLocks();
-    expect([await lock.tryAcquire(), await otherLock.tryAcquire(), await lock.tryAcquire()]).toEqual([
-      true,
-      false,
-      true,
-    ]);
-    lock.release();
+    expect([
+      await lock.tryAcquireLock(),
+      await otherLock.tryAcquireLock(),
+      await lock.tryAcquireLock(),
+    ]).toEqual([true, false, true]);
+    lock.releaseLock();
   });
 
   it('is held on a connection that PostgreSQL drops 30 s after its host stops answering', async () => {
@@ -127,10 +127,10 @@ describe('the leader lock', () => {
 
   it('passes to another instance when its holder is cut off, and the former holder notices', async () => {
     const [lock, otherLock] = createLocks();
-    await vi.waitFor(async () => expect(await lock.tryAcquire()).toBe(true), WAIT_OPTIONS);
+    await vi.waitFor(async () => expect(await lock.tryAcquireLock()).toBe(true), WAIT_OPTIONS);
     proxy.dropConnections();
-    await vi.waitFor(async () => expect(await otherLock.tryAcquire()).toBe(true), WAIT_OPTIONS);
-    expect(await lock.tryAcquire()).toBe(false);
-    otherLock.release();
+    await vi.waitFor(async () => expect(await otherLock.tryAcquireLock()).toBe(true), WAIT_OPTIONS);
+    expect(await lock.tryAcquireLock()).toBe(false);
+    otherLock.releaseLock();
   });
 });

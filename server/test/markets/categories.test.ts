@@ -20,7 +20,7 @@ beforeEach(() =>
 async function refreshAndList(feedCategories: Record<string, string[]> | Error) {
   server.priceSource.state.categories = feedCategories;
   await refreshCategories(server.dependencies);
-  await server.dependencies.marketCache.refresh();
+  await server.dependencies.marketCache.reloadValue();
   return categoryListSchema.parse((await server.guest.get('/v1/categories')).body).items;
 }
 

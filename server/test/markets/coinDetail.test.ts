@@ -11,7 +11,7 @@ const getStatistics = async (coinId: string) =>
 
 beforeEach(async () => {
   await pollPrices(server.dependencies);
-  await server.dependencies.marketCache.refresh();
+  await server.dependencies.marketCache.reloadValue();
 });
 
 describe('GET /v1/coins/{coinId}', () => {

@@ -15,7 +15,7 @@ const START_TIME = '2027-01-06T12:00:00.000Z';
 async function pollFeed(coins?: FeedCoin[]) {
   server.priceSource.state.coins = coins;
   const outcome = await pollPrices(server.dependencies);
-  await server.dependencies.marketCache.refresh();
+  await server.dependencies.marketCache.reloadValue();
   return outcome;
 }
 
@@ -105,7 +105,7 @@ describe('GET /v1/coins', () => {
     await publishPrices(server, { bitcoin: '60000' });
     const otherInstance = await startTestInstance(server.dependencies.config.DATABASE_URL);
     onTestFinished(otherInstance.stop);
-    await otherInstance.dependencies.marketCache.refresh();
+    await otherInstance.dependencies.marketCache.reloadValue();
     await publishPrices(server, { bitcoin: '61000' });
     const getPrice = async () => (await otherInstance.guest.get('/v1/coins')).body.coins[0].priceUsd;
     await vi.waitFor(async () => expect(await getPrice()).toBe('61000'), { timeout: 20_000 });

@@ -11,8 +11,8 @@ const server = useTestServer();
 
 async function getSentiment() {
   await Promise.all([
-    server.dependencies.marketCache.refresh(),
-    server.dependencies.sentimentCache.refresh(),
+    server.dependencies.marketCache.reloadValue(),
+    server.dependencies.sentimentCache.reloadValue(),
   ]);
   return sentimentSchema.parse((await server.guest.get('/v1/sentiment')).body);
 }

@@ -65,7 +65,7 @@ describe('the dev server', () => {
 
   it('starts with 1,000 coins, their sparklines and a month of sentiment', async () => {
     await seedMarkets(server.dependencies);
-    await server.dependencies.marketCache.refresh();
+    await server.dependencies.marketCache.reloadValue();
     const coins = await getCoins();
     expect(coins).toHaveLength(1000);
     expect(coins.filter(({ sparkline }) => sparkline).length).toBeGreaterThanOrEqual(998);

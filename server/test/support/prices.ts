@@ -48,7 +48,7 @@ export async function publishPrices(
     .filter(({ id }) => pendingCoinIds.includes(id))
     .map((row) => ({ ...row, feedUpdatedAt: new Date(Number(row.feedUpdatedAt) + 1) }));
   if (confirmingRows.length > 0) await publishSnapshot(dependencies, confirmingRows, now);
-  await marketCache.refresh();
+  await marketCache.reloadValue();
 }
 
 /** `sampleCount` feed samples `intervalMs` apart, the last at or just before `now`. */

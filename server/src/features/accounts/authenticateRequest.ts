@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { eq, inArray } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { Database } from '../../db/database.js';
-import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { Language } from '../../i18n/languages.js';
+import type { AccessTokens } from './accessTokens.js';
 import { sessions, users } from './tables.js';
 
 export interface AuthenticatedUser {
@@ -15,8 +16,8 @@ export interface AuthenticatedUser {
   deviceTimeZone: string;
 }
 
-const selectSessionUser = (database: Database, sessionId: string) =>
-  database
+async function findSessionUsers(database: Database, sessionIds: readonly string[]) {
+  const rows = await database
     .select({
       id: users.id,
       sessionId: sessions.id,
@@ -26,15 +27,26 @@ const selectSessionUser = (database: Database, sessionId: string) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sessionId));
+    .where(inArray(sessions.id, [...new Set(sessionIds)]));
+  const usersBySessionId = new Map(rows.map((row) => [row.sessionId, row]));
+  return sessionIds.map((sessionId) => usersBySessionId.get(sessionId));
+}
 
-export async function authenticateRequest(
-  request: Request,
-  { accessTokens, database }: Pick<Dependencies, 'accessTokens' | 'database'>,
-): Promise<AuthenticatedUser> {
-  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const sessionId = token && (await accessTokens.verify(token));
-  const [user] = sessionId ? await selectSessionUser(database, sessionId) : [];
-  if (!user) throw new ApiError(401, 'unauthorized');
-  return user;
+export function createRequestAuthenticator(database: Database, accessTokens: AccessTokens) {
+  // The requests of one event-loop iteration share a query, so that a burst does not occupy the connection pool.
+  const sessionUserLoader = new DataLoader(
+    (sessionIds: readonly string[]) => findSessionUsers(database, sessionIds),
+    {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    },
+  );
+
+  return async function authenticateRequest(request: Request): Promise<AuthenticatedUser> {
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const sessionId = token && (await accessTokens.verify(token));
+    const user = sessionId && (await sessionUserLoader.load(sessionId));
+    if (!user) throw new ApiError(401, 'unauthorized');
+    return user;
+  };
 }

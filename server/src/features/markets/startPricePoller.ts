@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 import { createLeaderLock } from '../../db/leaderLock.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { StopService } from '../../jobs/backgroundServices.js';
+import type { StopService } from '../../backgroundServices.js';
 import { startRepeatingTask } from '../../jobs/startRepeatingTask.js';
 import { pollPrices } from './pollPrices.js';
 
@@ -18,7 +18,7 @@ export async function startPricePoller(dependencies: Dependencies): Promise<Stop
     const recordDuration = metrics.pollDuration.startTimer();
     try {
       metrics.isPollLeader.set(0);
-      if (!(await leaderLock.tryAcquire())) return;
+      if (!(await leaderLock.tryAcquireLock())) return;
       metrics.isPollLeader.set(1);
       recordDuration({ outcome: await pollPrices(dependencies) });
     } catch (error) {
@@ -30,10 +30,10 @@ export async function startPricePoller(dependencies: Dependencies): Promise<Stop
   const task = startRepeatingTask(pollIfLeader, config.PRICE_POLL_INTERVAL_SECONDS * 1000);
   // The first request then finds prices, unless the feed is slow.
   await pTimeout(task.firstRun, { milliseconds: FIRST_POLL_WAIT_MS, message: false });
-  await marketCache.refresh();
+  await marketCache.reloadValue();
 
   return async () => {
     await task.stop();
-    leaderLock.release();
+    leaderLock.releaseLock();
   };
 }

@@ -28,6 +28,7 @@ export const pushRoutes = [
     operationId: 'listPushMessages',
     summary: "This device's unacknowledged messages, oldest first; waits up to waitSeconds for one",
     access: 'user',
+    requestClass: 'longPoll',
     query: z.object({ waitSeconds: z.coerce.number().int().min(0).max(MAX_WAIT_SECONDS).default(0) }),
     response: z.object({ items: z.array(pushMessageSchema) }).meta({ id: 'PushMessageList' }),
     handle: async ({ query, user }, dependencies) => ({

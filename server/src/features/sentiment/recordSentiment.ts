@@ -3,7 +3,7 @@ import { publishEvents } from '../../db/eventBus.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { HOUR_MS } from '../../durations.js';
-import type { StopService } from '../../jobs/backgroundServices.js';
+import type { StopService } from '../../backgroundServices.js';
 import { findListedCoins } from '../markets/coinRepository.js';
 import { findDailyPrices } from '../markets/historyRepository.js';
 import { floorTimeMs } from '../markets/historyRules.js';
@@ -55,7 +55,7 @@ export async function recordSentiment({
 /** The first snapshot of each hour triggers the reading, so a first start or an outage needs no catch-up job. */
 export async function startSentimentRecorder(dependencies: Dependencies): Promise<StopService> {
   const { eventBus, logger, sentimentCache } = dependencies;
-  await sentimentCache.refresh();
+  await sentimentCache.reloadValue();
   return eventBus.subscribe(SNAPSHOT_TOPIC, () => {
     recordSentiment(dependencies).catch((error: unknown) =>
       logger.error({ error }, 'Sentiment reading failed'),

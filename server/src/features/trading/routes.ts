@@ -50,6 +50,7 @@ export const tradingRoutes = [
     operationId: 'getEquityCurve',
     summary: 'Get the equity curve since the last reset',
     access: 'user',
+    requestClass: 'expensiveRead',
     response: equityCurveSchema,
     handle: ({ user }, dependencies) => getEquityCurve(dependencies, user.id),
   }),

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../../dependencies.js';
-import type { StopService } from '../../../jobs/backgroundServices.js';
+import type { StopService } from '../../../backgroundServices.js';
 import { pollNews } from './pollNews.js';
 
 const MAX_CHECK_INTERVAL_SECONDS = 5;
