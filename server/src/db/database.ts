@@ -39,7 +39,7 @@ export function createPool(databaseUrl: string, logger: Logger): DatabasePool {
     if (!(client instanceof pg.Client)) throw new Error('client must be a pg.Client');
     // Registered before the first query, so that `destroyConnections` also ends that one.
     clients.add(client);
-    client.on('error', logConnectionError).once('end', () => clients.delete(client));
+    client.once('end', () => clients.delete(client));
     await client.query(SESSION_SETTINGS_QUERY);
   }
 
@@ -52,6 +52,7 @@ export function createPool(databaseUrl: string, logger: Logger): DatabasePool {
     onConnect: initializeConnection,
   });
   pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
   return Object.assign(pool, {
     destroyConnections() {
       for (const client of clients) client.connection.stream.destroy();
