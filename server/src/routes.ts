@@ -2,6 +2,7 @@ import { accountRoutes } from './features/accounts/routes.js';
 import { alertRoutes } from './features/alerts/routes.js';
 import { feedbackRoutes } from './features/feedback/routes.js';
 import { healthRoutes } from './features/health/routes.js';
+import { replayRoutes } from './features/learning/replay/routes.js';
 import { exchangeRateRoutes } from './features/markets/exchangeRates/routes.js';
 import { marketRoutes } from './features/markets/routes.js';
 import { newsRoutes } from './features/news/routes.js';
@@ -28,4 +29,5 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...tradingRoutes,
   ...feedbackRoutes,
+  ...replayRoutes,
 ];

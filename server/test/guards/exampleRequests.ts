@@ -66,6 +66,21 @@ export function createExampleRequests(ids, now) {
     previewImport: { body: { fileBase64: CSV_BASE64, answers: {} } },
     commitImport: { body: { fileBase64: CSV_BASE64, answers: {}, expectedAddedCount: 1 } },
 
+    getRandomReplayScenario: { query: { seed: '7' } },
+    getNamedReplayScenario: { params: { scenarioId: 'peak_2017' } },
+    listReplayResults: { query: page },
+    saveReplayResult: {
+      params: { id: ids.orderId },
+      body: {
+        scenarioId: 'peak_2017',
+        startDate: '2017-11-01',
+        returnPct: 1,
+        holdingReturnPct: 2,
+        tradeCount: 1,
+        randomBaselinePercentile: 50,
+      },
+    },
+
     acknowledgeCelebrations: { body: { throughId: MAX_ID } },
     acknowledgeLeagueResult: { body: { groupId: ids.leagueGroupId } },
 
