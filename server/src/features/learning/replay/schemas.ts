@@ -42,7 +42,10 @@ const returnPctSchema = z.number().min(-100).max(1e9);
 export const replayResultInputSchema = z
   .object({
     scenarioId: replayScenarioIdSchema.nullable().meta({ description: 'Null for a random period' }),
-    startDate: z.iso.date().startsWith('2').meta({ description: 'The first played day' }),
+    startDate: z.iso
+      .date()
+      .refine((date) => date >= '2015')
+      .meta({ description: 'The first played day' }),
     returnPct: returnPctSchema,
     holdingReturnPct: returnPctSchema,
     tradeCount: z.int32().min(0),
