@@ -61,6 +61,8 @@ export function createClosedTrade(fields: Partial<MockTrade> = {}): MockTrade {
 export function createMockAccount(fields: Partial<MockAccount> = {}): MockAccount {
   return {
     cashUsdt: '50000',
+    availableUsdt: fields.cashUsdt ?? '50000',
+    limitOrders: [],
     initialCashUsdt: '50000',
     minBuyUsdt: '1',
     positions: [],
@@ -79,6 +81,8 @@ export function createReceipt(order: Partial<MockOrderReceipt['order']> = {}): M
     order: {
       id: createUuid(2),
       side: 'buy',
+      type: 'market',
+      triggerPriceUsd: null,
       quantity: '0.5',
       priceUsd: '60000',
       amountUsdt: '30000',

@@ -5,7 +5,8 @@ export const DEVICE_PLATFORMS = ['android', 'ios'] as const;
 /** What a tap on the notification opens. */
 export const pushTargetSchema = z
   .discriminatedUnion('type', [
-    z.object({ type: z.literal('coin'), coinId: z.string() }),
+    // Release 1 refuses an unknown type, so a mock trade is a coin target with a `tradeId`.
+    z.object({ type: z.literal('coin'), coinId: z.string(), tradeId: z.string().optional() }),
     z.object({ type: z.literal('article'), newsItemId: z.string() }),
   ])
   .meta({ id: 'PushTarget' });

@@ -18,6 +18,7 @@ const SHARED_TABLES = [
   'feed_requests',
   'history_backfills',
   'league_groups',
+  'mock_price_extremes',
   'news_clusters',
   'news_feed_states',
   'news_items',

@@ -106,6 +106,22 @@ export function createExampleRequests(ids, now) {
     placeMockOrder: {
       body: { id: ids.orderId, ...coin, side: 'buy', amountUsdt: '10', quotedAt: now.toISOString() },
     },
+    resetMockAccount: { body: { id: ids.orderId } },
+    settleMockRequest: { params: { id: ids.orderId } },
+    saveExitPlan: { params: { id: ids.positionId }, body: { stopPriceUsd: '1', targetPriceUsd: null } },
+    saveLimitOrder: {
+      params: { id: ids.limitOrderId },
+      body: {
+        ...coin,
+        limitPriceUsd: '100',
+        amountUsdt: '10',
+        stopPriceUsd: '90',
+        targetPriceUsd: '110',
+        setupTag: 'dip',
+        entryNote: 'note',
+      },
+    },
+    cancelLimitOrder: { params: { id: ids.limitOrderId } },
     listClosedTrades: { query: { ...page, archived: 'false' } },
     getMockTrade: { params: { id: ids.tradeId } },
     requestTradeFeedback: { body: { tradeIds: [ids.tradeId] } },

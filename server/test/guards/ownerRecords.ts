@@ -24,7 +24,9 @@ export async function createOwnerRecords(server) {
   const trade = await owner.closeTrade();
   const feedback = await send('post', '/v1/feedback', {});
   await publishPrices(server, { bitcoin: '60000', 'owner-coin': '5' });
-  await owner.buy('bitcoin', { id: orderId, quantity: '0.31337' });
+  const { body: receipt } = await owner.buy('bitcoin', { id: orderId, quantity: '0.31337' });
+  const limitOrderId = randomUUID();
+  await owner.saveLimitOrder({ coinId: 'owner-coin', limitPriceUsd: '4', amountUsdt: '10' }, limitOrderId);
 
   await send('put', '/v1/watchlist/items/bitcoin');
   await send('put', '/v1/watchlist/items/owner-coin');
@@ -57,6 +59,8 @@ export async function createOwnerRecords(server) {
       notificationId: notification.id,
       leagueGroupId,
       orderId,
+      positionId: receipt.trade.id,
+      limitOrderId,
       transactionId,
       alertId,
       writeId,

@@ -4,10 +4,10 @@ import { findTrackedCoinIds } from '../../src/features/markets/trackedCoins.js';
 import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
 import { createFeedCoin, publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { createTrader } from './trader.js';
+import { createTrader, type Trader } from './trader.js';
 
 const server = useTestServer();
-let trader: Awaited<ReturnType<typeof createTrader>>;
+let trader: Trader;
 
 beforeEach(async () => {
   await publishPrices(server, { bitcoin: '60000', ethereum: '100' });
@@ -101,6 +101,25 @@ describe('fill price', () => {
   });
 });
 
+describe('expectedPriceUsd of 100', () => {
+  it.each([
+    ['buy', '102', undefined],
+    ['buy', '102.01', 'price_moved'],
+    ['buy', '70', undefined],
+    ['sell', '98', undefined],
+    ['sell', '97.99', 'price_moved'],
+    ['sell', '130', undefined],
+  ])('answers a %s at %s with code %s', async (side, priceUsd, expectedCode) => {
+    await trader.buy('ethereum', { quantity: '1' });
+    await publishPrices(server, { ethereum: priceUsd });
+    const fields = { expectedPriceUsd: '100' };
+    const { body } = await (side === 'buy'
+      ? trader.buy('ethereum', { ...fields, quantity: '1' })
+      : trader.sell('ethereum', fields));
+    expect(body.code).toBe(expectedCode);
+  });
+});
+
 describe('excursions', () => {
   async function publishEthereumPrices(prices: string[]) {
     const times = [];
@@ -121,6 +140,27 @@ describe('excursions', () => {
       maxFavorableExcursion: { pnlUsdt: '40', priceUsd: '120', time: times[1] },
       maxAdverseExcursion: { pnlUsdt: '-20', priceUsd: '90', time: times[3] },
     });
+  });
+
+  it('keeps the return of the best moment when a later buy raises the cost', async () => {
+    await publishEthereumPrices(['3000']);
+    await trader.buy('ethereum', { quantity: '1' });
+    await publishEthereumPrices(['4000']);
+    const { body } = await trader.buy('ethereum', { quantity: '2' });
+    expect(body.trade.maxFavorableExcursion).toMatchObject({
+      pnlUsdt: '1000',
+      returnPct: expect.closeTo(33.33),
+    });
+  });
+
+  it('includes in an open position only the quotes since its own entry', async () => {
+    await (await createTrader(server)).buy('ethereum', { quantity: '1' });
+    await publishEthereumPrices(['140', '80', '100']);
+    await trader.buy('ethereum', { quantity: '1' });
+    await publishEthereumPrices(['110', '95', '105']);
+    expect((await trader.getAccount()).positions).toMatchObject([
+      { maxFavorableExcursion: { priceUsd: '110' }, maxAdverseExcursion: { priceUsd: '95' } },
+    ]);
   });
 
   it('does not value a later buy at a high from before it', async () => {

@@ -17,6 +17,13 @@ export async function createTrader(server: TestInstance, userFields?: TestUserFi
     ...user,
     buy,
     sell,
+    saveExitPlan: (tradeId: string, stopPriceUsd: string | null, targetPriceUsd: string | null = null) =>
+      user.put(`/v1/mock/trades/${tradeId}/exit-plan`, { stopPriceUsd, targetPriceUsd }),
+    saveLimitOrder: (fields: object, id: string = randomUUID()) =>
+      user.put(`/v1/mock/limit-orders/${id}`, fields),
+    getTrade: async (tradeId: string): Promise<MockTrade> =>
+      (await user.get(`/v1/mock/trades/${tradeId}`)).body.trade,
+    getXp: async (): Promise<number> => (await user.get('/v1/me')).body.xp,
     getAccount: async (): Promise<MockAccount> => (await user.get('/v1/mock/account')).body,
     /** Buys Ethereum at 100 and sells it one minute later at `exitPrice`. */
     async closeTrade(exitPrice = '101', amountUsdt = '1000'): Promise<MockTrade> {
@@ -27,4 +34,18 @@ export async function createTrader(server: TestInstance, userFields?: TestUserFi
       return (await sell('ethereum')).body.trade;
     },
   };
+}
+
+export type Trader = Awaited<ReturnType<typeof createTrader>>;
+
+/** Publishes each price in a snapshot of its own, 15 s apart, and runs no job. */
+export async function publishPricePath(
+  server: TestInstance,
+  coinId: string,
+  prices: string[],
+): Promise<void> {
+  for (const priceUsd of prices) {
+    server.clock.advance(15_000);
+    await publishPrices(server, { [coinId]: priceUsd });
+  }
 }

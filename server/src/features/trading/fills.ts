@@ -2,10 +2,13 @@ import type { Database } from '../../db/database.js';
 import { Big } from '../../decimal.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { Activity } from '../progress/activity.js';
+import { recordExcursion } from './excursions.js';
 import { calculateBuy, calculateSell, type BuySize } from './orderArithmetic.js';
 import type { OrderQuote } from './orderMarket.js';
 import { checkBuyLimits } from './orderRules.js';
-import { addToPosition, closePosition } from './positionRepository.js';
+import { mergeTradePlan, type TradePlan } from './planRules.js';
+import { insertTrade, updateTrade } from './positionRepository.js';
+import { applyPriceExtremes } from './priceExtremes.js';
 import type { MockAccountRow, MockTradeRow } from './tables.js';
 
 interface FillContext {
@@ -24,21 +27,59 @@ interface Fill {
   activity: Activity;
 }
 
-export async function fillBuy(transaction: Database, context: FillContext, size: BuySize): Promise<Fill> {
+export interface BuyTerms {
+  size: BuySize;
+  plan: TradePlan;
+  /** The cash that the user's other limit orders reserve. */
+  reservedUsdt: string;
+}
+
+/** The position in the quote's coin, with its excursions up to and including that quote. */
+async function loadQuotedPosition(transaction: Database, { positions, quote, filledAt }: FillContext) {
+  const heldPositions = positions.filter(({ coinId }) => coinId === quote.id);
+  const [position] = await applyPriceExtremes(transaction, heldPositions, quote.quotedAt);
+  return position && recordExcursion(position, quote.priceUsd, filledAt);
+}
+
+/** A refusal is thrown before the first write. */
+export async function fillBuy(
+  transaction: Database,
+  context: FillContext,
+  { size, plan, reservedUsdt }: BuyTerms,
+): Promise<Fill> {
   const { account, positions, quote, equityUsdt, filledAt } = context;
   const { id: coinId, priceUsd } = quote;
   checkBuyLimits(account, positions, coinId);
-  const { quantity, costUsdt } = calculateBuy(size, priceUsd, account.cashUsdt);
-  const { userId, resetCount } = account;
-  const trade = await addToPosition(transaction, {
-    userId,
-    coinId,
-    resetCount,
-    quantity,
-    costUsdt,
+  const { quantity, costUsdt } = calculateBuy(
+    size,
     priceUsd,
-    filledAt,
-  });
+    Big(account.cashUsdt).minus(reservedUsdt).toFixed(),
+  );
+  const position = await loadQuotedPosition(transaction, context);
+
+  const trade = position
+    ? await updateTrade(transaction, {
+        ...mergeTradePlan(position, plan),
+        quantity: Big(position.quantity).plus(quantity).toFixed(),
+        costUsdt: Big(position.costUsdt).plus(costUsdt).toFixed(),
+        lastBuyQuotedAt: quote.quotedAt,
+      })
+    : await insertTrade(transaction, {
+        ...plan,
+        userId: account.userId,
+        coinId,
+        resetCount: account.resetCount,
+        status: 'open',
+        quantity,
+        costUsdt,
+        entryAt: filledAt,
+        lastBuyQuotedAt: quote.quotedAt,
+        firstStopPriceUsd: plan.stopPriceUsd,
+        maxFavorablePrice: priceUsd,
+        maxFavorableAt: filledAt,
+        maxAdversePrice: priceUsd,
+        maxAdverseAt: filledAt,
+      });
   return {
     trade,
     quantity,
@@ -52,14 +93,25 @@ export async function fillBuy(transaction: Database, context: FillContext, size:
   };
 }
 
-export async function fillSell(transaction: Database, context: FillContext): Promise<Fill> {
-  const { account, positions, quote, filledAt } = context;
-  const position = positions.find(({ coinId }) => coinId === quote.id);
+export async function fillSell(
+  transaction: Database,
+  context: FillContext,
+  exitReason: 'manual' | 'stop' | 'target',
+): Promise<Fill> {
+  const { account, quote, filledAt } = context;
+  const position = await loadQuotedPosition(transaction, context);
   if (!position) throw new ApiError(409, 'no_open_position');
 
   const { id: tradeId, coinId, quantity, costUsdt, entryAt } = position;
   const { proceedsUsdt, pnlUsdt } = calculateSell(position, quote.priceUsd);
-  const trade = await closePosition(transaction, { tradeId, pnlUsdt, priceUsd: quote.priceUsd, filledAt });
+  const trade = await updateTrade(transaction, {
+    ...position,
+    status: 'closed',
+    exitReason,
+    exitPrice: quote.priceUsd,
+    exitAt: filledAt,
+    pnlUsdt,
+  });
   const holdMs = filledAt.getTime() - entryAt.getTime();
   return {
     trade,

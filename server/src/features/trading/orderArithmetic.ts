@@ -16,8 +16,8 @@ Price.DP = 60;
 
 export type BuySize = { quantity: string } | { amountUsdt: string };
 
-/** The quantity and exact cost of a buy. Throws an ApiError when it is below the minimum or above `cashUsdt`. */
-export function calculateBuy(size: BuySize, priceUsd: string, cashUsdt: string) {
+/** The quantity and exact cost of a buy. Throws an ApiError when it is below the minimum or above `availableUsdt`. */
+export function calculateBuy(size: BuySize, priceUsd: string, availableUsdt: string) {
   const isAmount = 'amountUsdt' in size;
   const requestedUsdt = isAmount ? Big(size.amountUsdt) : Big(size.quantity).times(priceUsd);
   if (requestedUsdt.lt(MIN_BUY_USDT))
@@ -27,7 +27,8 @@ export function calculateBuy(size: BuySize, priceUsd: string, cashUsdt: string) 
     ? Quantity(size.amountUsdt).div(priceUsd)
     : Big(size.quantity).round(QUANTITY_DECIMAL_PLACES, Big.roundDown);
   const costUsdt = quantity.times(priceUsd);
-  if ((isAmount ? requestedUsdt : costUsdt).gt(cashUsdt)) throw new ApiError(422, 'insufficient_balance');
+  if ((isAmount ? requestedUsdt : costUsdt).gt(availableUsdt))
+    throw new ApiError(422, 'insufficient_balance');
   if (quantity.eq('0')) throw new ApiError(422, 'order_quantity_too_small');
   return { quantity: quantity.toFixed(), costUsdt: costUsdt.toFixed() };
 }
@@ -52,3 +53,6 @@ export function calculateEquity(cashUsdt: string, positions: PositionSnapshot[])
     .reduce((total, { quantity, priceUsd }) => total.plus(Big(quantity).times(priceUsd)), Big(cashUsdt))
     .toFixed();
 }
+
+export const calculateReservedCash = (limitOrders: { amountUsdt: string }[]): string =>
+  limitOrders.reduce((total, { amountUsdt }) => total.plus(amountUsdt), Big('0')).toFixed();

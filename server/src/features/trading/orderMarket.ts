@@ -6,7 +6,14 @@ import { sentimentReadings } from '../sentiment/tables.js';
 
 export type OrderQuote = Pick<
   CoinRow,
-  'id' | 'priceUsd' | 'rank' | 'change24hPct' | 'quotedAt' | 'feedUpdatedAt' | 'pendingFeedUpdatedAt'
+  | 'id'
+  | 'symbol'
+  | 'priceUsd'
+  | 'rank'
+  | 'change24hPct'
+  | 'quotedAt'
+  | 'feedUpdatedAt'
+  | 'pendingFeedUpdatedAt'
 >;
 
 export interface OrderMarket {
@@ -15,9 +22,7 @@ export interface OrderMarket {
   fearGreedValue: number | null;
 }
 
-export type OrderMarketLoader = (database: Database, coinIds: string[]) => Promise<OrderMarket>;
-
-export const loadStoredMarket: OrderMarketLoader = async (database, coinIds) => {
+export async function loadOrderMarket(database: Database, coinIds: string[]): Promise<OrderMarket> {
   const latestReading = database
     .select({ value: sentimentReadings.value })
     .from(sentimentReadings)
@@ -26,6 +31,7 @@ export const loadStoredMarket: OrderMarketLoader = async (database, coinIds) => 
   const quotes = await database
     .select({
       id: coins.id,
+      symbol: coins.symbol,
       priceUsd: coins.priceUsd,
       rank: coins.rank,
       change24hPct: coins.change24hPct,
@@ -37,10 +43,14 @@ export const loadStoredMarket: OrderMarketLoader = async (database, coinIds) => 
     .from(coins)
     .where(inArray(coins.id, coinIds));
   return { quotes, fearGreedValue: quotes[0]?.fearGreedValue ?? null };
-};
+}
 
 export function getMarketQuote({ quotes }: OrderMarket, coinId: string): OrderQuote {
   const quote = quotes.find(({ id }) => id === coinId);
   if (!quote) throw new ApiError(404, 'coin_not_found');
   return quote;
+}
+
+export async function loadQuote(database: Database, coinId: string): Promise<OrderQuote> {
+  return getMarketQuote(await loadOrderMarket(database, [coinId]), coinId);
 }

@@ -15,14 +15,14 @@ export async function insertOrder(transaction: Database, order: MockOrderRow): P
   await transaction.insert(mockOrders).values(order);
 }
 
-const isOrderSinceReset = ({ userId, resetCount }: MockAccountRow) =>
+const createSinceResetCondition = ({ userId, resetCount }: MockAccountRow) =>
   and(eq(mockOrders.userId, userId), eq(mockOrders.resetCount, resetCount));
 
 export async function findFirstOrder(database: Database, account: MockAccountRow) {
   const [order] = await database
     .select({ filledAt: mockOrders.filledAt, bitcoinPriceUsd: mockOrders.bitcoinPriceUsd })
     .from(mockOrders)
-    .where(isOrderSinceReset(account))
+    .where(createSinceResetCondition(account))
     .orderBy(mockOrders.filledAt, mockOrders.sequenceNumber)
     .limit(1);
   return order;
@@ -39,7 +39,7 @@ export function findRecentOrders(database: Database, account: MockAccountRow, li
     })
     .from(mockOrders)
     .innerJoin(mockTrades, eq(mockTrades.id, mockOrders.tradeId))
-    .where(isOrderSinceReset(account))
+    .where(createSinceResetCondition(account))
     .orderBy(desc(mockOrders.filledAt), desc(mockOrders.sequenceNumber))
     .limit(limit);
 }

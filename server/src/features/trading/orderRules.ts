@@ -1,6 +1,7 @@
+import { Big } from '../../decimal.js';
 import { ApiError } from '../../http/ApiError.js';
 import { isQuoteExpired, isQuoteTradable, MAX_QUOTE_AGE_MS } from '../markets/quoteRules.js';
-import { MAX_ORDER_COUNT, MAX_POSITION_COUNT } from './limits.js';
+import { MAX_ORDER_COUNT, MAX_POSITION_COUNT, MAX_SLIPPAGE_RATIO } from './limits.js';
 import type { OrderQuote } from './orderMarket.js';
 import type { OrderRequest } from './schemas.js';
 import type { MockAccountRow, MockTradeRow } from './tables.js';
@@ -13,6 +14,13 @@ export function checkQuote(request: OrderRequest, quote: OrderQuote, now: Date):
     throw new ApiError(409, 'order_quote_expired');
   }
   return { isAtLastQuote: false };
+}
+
+export function checkExpectedPrice({ side, expectedPriceUsd }: OrderRequest, priceUsd: string): void {
+  if (expectedPriceUsd === undefined) return;
+  const riseUsd = Big(priceUsd).minus(expectedPriceUsd);
+  const slippageUsd = side === 'buy' ? riseUsd : riseUsd.neg();
+  if (slippageUsd.gt(Big(expectedPriceUsd).times(MAX_SLIPPAGE_RATIO))) throw new ApiError(409, 'price_moved');
 }
 
 export function checkBuyLimits(account: MockAccountRow, positions: MockTradeRow[], coinId: string): void {

@@ -2,8 +2,16 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { getAccountState, resetAccount } from './accountService.js';
 import { getEquityCurve } from './equityCurve.js';
+import { cancelLimitOrder, saveLimitOrder } from './limitOrders/limitOrderService.js';
 import { placeOrder } from './placeOrder.js';
+import { saveExitPlan } from './saveExitPlan.js';
 import {
+  exitPlanRequestSchema,
+  limitOrderRequestSchema,
+  mockTradeSchema,
+  requestIdParamsSchema,
+  requestSettlementSchema,
+  resetRequestSchema,
   equityCurveSchema,
   mockAccountSchema,
   orderReceiptSchema,
@@ -12,6 +20,7 @@ import {
   tradePageQuerySchema,
   tradePageSchema,
 } from './schemas.js';
+import { settleRequest } from './settleRequest.js';
 import { getTradeDetail, listClosedTrades } from './tradeService.js';
 
 export const tradingRoutes = [
@@ -41,8 +50,51 @@ export const tradingRoutes = [
     operationId: 'resetMockAccount',
     summary: 'Restore the initial cash and archive all trades, once every 168 hours',
     access: 'user',
+    body: resetRequestSchema,
     response: mockAccountSchema,
-    handle: ({ user }, dependencies) => resetAccount(dependencies, user.id),
+    handle: ({ user, body }, dependencies) => resetAccount(dependencies, user.id, body.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/mock/requests/{id}/settlement',
+    operationId: 'settleMockRequest',
+    summary: 'Get the outcome of an order, limit order or reset, and cancel it if it has not arrived yet',
+    access: 'user',
+    params: requestIdParamsSchema,
+    response: requestSettlementSchema,
+    handle: ({ user, params }, dependencies) => settleRequest(dependencies, user.id, params.id),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/v1/mock/trades/{id}/exit-plan',
+    operationId: 'saveExitPlan',
+    summary: 'Set or remove the stop and the target of a position',
+    access: 'user',
+    params: idParamsSchema,
+    body: exitPlanRequestSchema,
+    response: mockTradeSchema,
+    handle: ({ user, params, body }, dependencies) => saveExitPlan(dependencies, user.id, params.id, body),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/v1/mock/limit-orders/{id}',
+    operationId: 'saveLimitOrder',
+    summary: 'Create or edit a buy that waits for its price and reserves its amount',
+    access: 'user',
+    params: requestIdParamsSchema,
+    body: limitOrderRequestSchema,
+    response: mockAccountSchema,
+    handle: ({ user, params, body }, dependencies) => saveLimitOrder(dependencies, user.id, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/v1/mock/limit-orders/{id}',
+    operationId: 'cancelLimitOrder',
+    summary: 'Cancel a limit order',
+    access: 'user',
+    params: requestIdParamsSchema,
+    response: mockAccountSchema,
+    handle: ({ user, params }, dependencies) => cancelLimitOrder(dependencies, user.id, params.id),
   }),
   defineRoute({
     method: 'get',
@@ -72,6 +124,6 @@ export const tradingRoutes = [
     access: 'user',
     params: idParamsSchema,
     response: tradeDetailSchema,
-    handle: ({ user, params }, { database }) => getTradeDetail(database, user.id, params.id),
+    handle: ({ user, params }, dependencies) => getTradeDetail(dependencies, user.id, params.id),
   }),
 ];

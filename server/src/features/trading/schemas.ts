@@ -8,7 +8,7 @@ import {
 } from '../../http/schemas.js';
 import { xpLineSchema } from '../progress/schemas.js';
 import { MAX_NOTE_LENGTH } from './limits.js';
-import { EXIT_REASONS, ORDER_SIDES, SETUP_TAGS, TRADE_STATUSES } from './tables.js';
+import { EXIT_REASONS, ORDER_SIDES, ORDER_TYPES, SETUP_TAGS, TRADE_STATUSES } from './tables.js';
 
 export const setupTagSchema = z.enum(SETUP_TAGS).meta({ id: 'SetupTag' });
 export const exitReasonSchema = z.enum(EXIT_REASONS).meta({ id: 'ExitReason' });
@@ -65,6 +65,10 @@ const mockOrderSchema = z
   .object({
     id: z.uuid(),
     side: z.enum(ORDER_SIDES),
+    type: z.enum(ORDER_TYPES),
+    triggerPriceUsd: decimalSchema
+      .nullable()
+      .meta({ description: 'The limit, stop or target; null for a market order' }),
     quantity: decimalSchema,
     priceUsd: decimalSchema,
     amountUsdt: decimalSchema,
@@ -77,12 +81,28 @@ const mockOrderSchema = z
   })
   .meta({ id: 'MockOrder' });
 
+const limitOrderSchema = z
+  .object({
+    id: z.uuid(),
+    coinId: z.string(),
+    limitPriceUsd: decimalSchema,
+    amountUsdt: decimalSchema,
+    ...planFields,
+    createdAt: timestampSchema,
+    expiresAt: timestampSchema,
+  })
+  .meta({ id: 'LimitOrder' });
+
 export const mockAccountSchema = z
   .object({
     cashUsdt: decimalSchema,
+    availableUsdt: decimalSchema.meta({
+      description: '`cashUsdt` without the amounts that limit orders reserve',
+    }),
     initialCashUsdt: decimalSchema,
     minBuyUsdt: decimalSchema,
     positions: z.array(mockTradeSchema),
+    limitOrders: z.array(limitOrderSchema).meta({ description: 'The waiting ones, oldest first' }),
     resetCount: z.int(),
     resetIntervalHours: z.int(),
     resetAt: timestampSchema.nullable(),
@@ -97,17 +117,31 @@ export const mockAccountSchema = z
   })
   .meta({ id: 'MockAccount' });
 
-const orderFields = {
-  id: z.uuid().toLowerCase(),
-  coinId: coinIdSchema,
-  quotedAt: z.iso.datetime({ offset: true }).meta({ description: 'The time of the quote that the user saw' }),
+const requestIdSchema = z.uuid().toLowerCase();
+
+export const requestIdParamsSchema = z.object({ id: requestIdSchema });
+
+const planRequestFields = {
+  stopPriceUsd: positiveDecimalInputSchema.nullish(),
+  targetPriceUsd: positiveDecimalInputSchema.nullish(),
+  setupTag: setupTagSchema.nullish(),
+  entryNote: tradeNoteSchema.nullish(),
 };
 
-// Strict, so that a buy with two sizes or a sell with a size is refused rather than half understood.
+const orderFields = {
+  id: requestIdSchema,
+  coinId: coinIdSchema,
+  quotedAt: z.iso.datetime({ offset: true }).meta({ description: 'The time of the quote that the user saw' }),
+  expectedPriceUsd: positiveDecimalInputSchema.optional(),
+};
+
+const buyFields = { ...orderFields, ...planRequestFields, side: z.literal('buy') };
+
+// Strict, so that a buy with two sizes or a sell with a size is refused instead of having a field ignored.
 export const orderRequestSchema = z
   .union([
-    z.strictObject({ ...orderFields, side: z.literal('buy'), quantity: positiveDecimalInputSchema }),
-    z.strictObject({ ...orderFields, side: z.literal('buy'), amountUsdt: positiveDecimalInputSchema }),
+    z.strictObject({ ...buyFields, quantity: positiveDecimalInputSchema }),
+    z.strictObject({ ...buyFields, amountUsdt: positiveDecimalInputSchema }),
     z.strictObject({ ...orderFields, side: z.literal('sell') }),
   ])
   .meta({ id: 'MockOrderRequest' });
@@ -120,6 +154,28 @@ export const orderReceiptSchema = z
     xpLines: z.array(xpLineSchema),
   })
   .meta({ id: 'MockOrderReceipt' });
+
+export const exitPlanRequestSchema = z
+  .object({
+    stopPriceUsd: positiveDecimalInputSchema.nullable(),
+    targetPriceUsd: positiveDecimalInputSchema.nullable(),
+  })
+  .meta({ id: 'ExitPlanRequest' });
+
+export const limitOrderRequestSchema = z
+  .object({
+    coinId: coinIdSchema,
+    limitPriceUsd: positiveDecimalInputSchema,
+    amountUsdt: positiveDecimalInputSchema,
+    ...planRequestFields,
+  })
+  .meta({ id: 'LimitOrderRequest' });
+
+export const resetRequestSchema = z.object({ id: requestIdSchema.optional() });
+
+export const requestSettlementSchema = z
+  .object({ isExecuted: z.boolean(), receipt: orderReceiptSchema.nullable() })
+  .meta({ id: 'MockRequestSettlement' });
 
 export const tradePageQuerySchema = z.object({
   archived: z
@@ -156,5 +212,8 @@ export type MockOrder = z.infer<typeof mockOrderSchema>;
 export type MockAccount = z.infer<typeof mockAccountSchema>;
 export type OrderRequest = z.infer<typeof orderRequestSchema>;
 export type OrderReceipt = z.infer<typeof orderReceiptSchema>;
+export type LimitOrder = z.infer<typeof limitOrderSchema>;
+export type LimitOrderRequest = z.infer<typeof limitOrderRequestSchema>;
+export type RequestSettlement = z.infer<typeof requestSettlementSchema>;
 export type TradePageQuery = z.infer<typeof tradePageQuerySchema>;
 export type EquityCurve = z.infer<typeof equityCurveSchema>;

@@ -1,7 +1,7 @@
 import { calculateEntryPrice } from './orderArithmetic.js';
 import { calculatePlannedRisk, calculateRMultiple, isPlanFollowed } from './planRules.js';
-import type { MockOrder, MockTrade } from './schemas.js';
-import type { MockOrderRow, MockTradeRow } from './tables.js';
+import type { LimitOrder, MockOrder, MockTrade, OrderReceipt } from './schemas.js';
+import type { MockLimitOrderRow, MockOrderRow, MockTradeRow } from './tables.js';
 
 export function serializeTrade(row: MockTradeRow): MockTrade {
   return {
@@ -47,4 +47,23 @@ export function serializeTrade(row: MockTradeRow): MockTrade {
 export const serializeOrder = (row: MockOrderRow): MockOrder => ({
   ...row,
   filledAt: row.filledAt.toISOString(),
+});
+
+export const serializeLimitOrder = (row: MockLimitOrderRow): LimitOrder => ({
+  ...row,
+  createdAt: row.createdAt.toISOString(),
+  expiresAt: row.expiresAt.toISOString(),
+});
+
+export const serializeReceipt = ({
+  order,
+  trade,
+}: {
+  order: MockOrderRow;
+  trade: MockTradeRow;
+}): OrderReceipt => ({
+  order: serializeOrder(order),
+  trade: serializeTrade(trade),
+  cashUsdt: order.cashAfterUsdt,
+  xpLines: order.xpLines,
 });

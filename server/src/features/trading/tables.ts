@@ -81,7 +81,10 @@ export const mockTrades = pgTable(
     maxAdverseAt: timestampColumn().notNull(),
     /** The lowest return. With several buys it can precede the lowest P/L. */
     worstReturnPct: doublePrecision().notNull().default(0),
-    /** The quote time of the latest buy. The excursions of an open position omit later quotes: see `priceExtremes`. */
+    /**
+     * The quote time of the latest buy; null for a buy of release 1. The stored excursions of an open position omit
+     * later quotes, which are in `priceExtremes`.
+     */
     lastBuyQuotedAt: timestampColumn(),
   },
   (table) => [
@@ -101,8 +104,8 @@ export const mockTrades = pgTable(
   ],
 );
 
-/** A literal rather than a parameter, so that prepared statements can use the partial indexes. */
-export const isOpenTrade = sql`${mockTrades.status} = 'open'`;
+/** A literal, so that the partial indexes apply. */
+export const openTradeCondition = sql`${mockTrades.status} = 'open'`;
 
 export interface PositionSnapshot {
   coinId: string;
@@ -183,14 +186,11 @@ export const mockLimitOrders = pgTable(
   ],
 );
 
-/**
- * An exit plan or limit order whose level a quote has reached. The snapshot inserts the row and the fill deletes it.
- * It has no foreign key, whose row locks would make a snapshot wait for a user's transaction.
- */
+/** An exit plan or limit order whose level a quote has reached. The snapshot inserts the row and the fill deletes it. */
 export const mockOrderTriggers = pgTable(
   'mock_order_triggers',
   {
-    userId: uuid().notNull(),
+    userId: userReference(),
     kind: text({ enum: ['exit', 'limit'] }).notNull(),
     /** The id of the position or the limit order. */
     subjectId: uuid().notNull(),
@@ -222,6 +222,9 @@ export const mockCanceledRequests = pgTable(
   { userId: userReference(), id: uuid().notNull(), canceledAt: timestampColumn().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );
+
+/** A literal, so that the partial indexes apply. */
+export const waitingOrderCondition = sql`${mockLimitOrders.status} = 'waiting'`;
 
 export type MockLimitOrderRow = typeof mockLimitOrders.$inferSelect;
 export type OrderTriggerRow = typeof mockOrderTriggers.$inferSelect;

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createNextCursor, cursorTimeSchema, decodeCursor } from '../../http/cursor.js';
 import { findSingleTradeFeedbackId } from '../feedback/repository.js';
 import { getAccount } from './accountRepository.js';
 import { findTradeOrders } from './orderRepository.js';
+import { applyPriceExtremes } from './priceExtremes.js';
 import type { TradePageQuery } from './schemas.js';
 import { serializeOrder, serializeTrade } from './serializers.js';
 import { findClosedTrades, findTradesByIds } from './tradeRepository.js';
@@ -29,12 +31,17 @@ export async function listClosedTrades(
   };
 }
 
-export async function getTradeDetail(database: Database, userId: string, tradeId: string) {
+export async function getTradeDetail(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  userId: string,
+  tradeId: string,
+) {
   const [trade] = await findTradesByIds(database, userId, [tradeId]);
   if (!trade) throw new ApiError(404, 'not_found');
+  const [position] = trade.status === 'open' ? await applyPriceExtremes(database, [trade], clock.now()) : [];
   const orders = await findTradeOrders(database, tradeId, MAX_LISTED_ORDER_COUNT);
   return {
-    trade: serializeTrade(trade),
+    trade: serializeTrade(position ?? trade),
     orders: orders.map(serializeOrder),
     feedbackId: await findSingleTradeFeedbackId(database, userId, tradeId),
   };

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../../durations.js';
+import { CONCENTRATION_LIMIT_PCT, POST_LOSS_SIZE_RATIO, POST_LOSS_WINDOW_MS } from '../../trading/limits.js';
 import { max, median } from 'simple-statistics';
 import { STABLECOIN_IDS } from '../stablecoinIds.js';
 import type { AnalyzedBuy } from '../tradeAnalyzer.js';
@@ -11,8 +11,6 @@ import {
 } from '../tradeMetrics.js';
 import type { HabitRule } from './habitRule.js';
 
-export const POST_LOSS_WINDOW_MS = 30 * MINUTE_MS;
-export const POST_LOSS_SIZE_RATIO = 1.5;
 const MIN_POST_LOSS_BUY_COUNT = 2;
 
 export const evaluatePostLossSizeIncrease: HabitRule = (trades) => {
@@ -43,8 +41,6 @@ export const evaluatePostLossSizeIncrease: HabitRule = (trades) => {
     ...summarizeFlaggedTrades(trades.filter((trade) => trade.buys.some(isLargeAfterLoss))),
   };
 };
-
-export const CONCENTRATION_LIMIT_PCT = 40;
 
 export const evaluatePositionConcentration: HabitRule = (trades) => {
   const volatileTrades = trades.filter((trade) => !STABLECOIN_IDS.has(trade.coinId));

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { desc, lte } from 'drizzle-orm';
+import type { Database } from '../../../src/db/database.js';
+import { DAY_MS } from '../../../src/durations.js';
+import { BITCOIN_ID } from '../../../src/features/markets/marketOverview.js';
+import { sentimentReadings } from '../../../src/features/sentiment/tables.js';
+import { fillOrder, loadTradingState } from '../../../src/features/trading/fillOrder.js';
+import type { BuyTerms } from '../../../src/features/trading/fills.js';
+import type { OrderMarket } from '../../../src/features/trading/orderMarket.js';
+import { updateTrade } from '../../../src/features/trading/positionRepository.js';
+import { runInTradingTransaction } from '../../../src/features/trading/tradingTransaction.js';
+import { simulatedCoins } from '../../prices/catalog.js';
+import { getSimulatedPrice } from '../../prices/simulatedPrices.js';
+import { DEMO_USER_ID } from '../seedAccounts.js';
+import type { PastEvent } from './replay.js';
+
+export type PastSell = {
+  side: 'sell';
+  type: 'market' | 'stop' | 'target';
+  triggerPriceUsd: string | null;
+  exitNote?: string;
+};
+type PastBuy = { side: 'buy'; type: 'market'; triggerPriceUsd: null } & BuyTerms;
+
+export const getPrice = (coinId: string, timeMs: number) =>
+  Number(getSimulatedPrice(coinId, new Date(timeMs)));
+
+async function loadPastMarket(database: Database, coinIds: string[], time: Date): Promise<OrderMarket> {
+  const [reading] = await database
+    .select()
+    .from(sentimentReadings)
+    .where(lte(sentimentReadings.hour, time))
+    .orderBy(desc(sentimentReadings.hour))
+    .limit(1);
+  const quotes = simulatedCoins.flatMap(({ id, symbol }, index) =>
+    coinIds.includes(id)
+      ? {
+          id,
+          symbol,
+          priceUsd: getSimulatedPrice(id, time),
+          rank: index + 1,
+          change24hPct: (getPrice(id, time.getTime()) / getPrice(id, time.getTime() - DAY_MS) - 1) * 100,
+          quotedAt: time,
+          feedUpdatedAt: time,
+          pendingFeedUpdatedAt: null,
+        }
+      : [],
+  );
+  return { quotes, fearGreedValue: reading?.value ?? null };
+}
+
+/** Fills an order of the demo learner at the simulated prices of `timeMs`. */
+export function createOrderEvent(coinId: string, timeMs: number, terms: PastBuy | PastSell): PastEvent {
+  const filledAt = new Date(timeMs);
+  return {
+    timeMs,
+    run: (dependencies) =>
+      runInTradingTransaction(dependencies, DEMO_USER_ID, async (transaction) => {
+        const { account, positions } = await loadTradingState(transaction, DEMO_USER_ID, coinId);
+        const market = await loadPastMarket(
+          transaction,
+          [coinId, BITCOIN_ID, ...positions.map((position) => position.coinId)],
+          filledAt,
+        );
+        const order = { ...terms, id: randomUUID(), coinId, isAtLastQuote: false, filledAt };
+        const { trade } = await fillOrder(transaction, { account, positions, market }, order, filledAt);
+        if (terms.side === 'sell' && terms.exitNote)
+          await updateTrade(transaction, { ...trade, exitNote: terms.exitNote });
+      }),
+  };
+}

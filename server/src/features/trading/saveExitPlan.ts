@@ -1,0 +1,28 @@
+import { ApiError } from '../../http/ApiError.js';
+import { loadQuote } from './orderMarket.js';
+import { checkExitPlan, readTradePlan, replaceExitPlan, type ExitPlan } from './planRules.js';
+import { updateTrade } from './positionRepository.js';
+import { applyPriceExtremes } from './priceExtremes.js';
+import { runAccountWrite } from './runAccountWrite.js';
+import type { MockTrade } from './schemas.js';
+import { serializeTrade } from './serializers.js';
+import { findTradesByIds } from './tradeRepository.js';
+import type { TradingDependencies } from './tradingTransaction.js';
+
+export function saveExitPlan(
+  dependencies: TradingDependencies,
+  userId: string,
+  tradeId: string,
+  fields: ExitPlan,
+): Promise<MockTrade> {
+  return runAccountWrite(dependencies, userId, async (transaction) => {
+    const trades = await findTradesByIds(transaction, userId, [tradeId]);
+    const [position] = await applyPriceExtremes(transaction, trades, dependencies.clock.now());
+    if (!position) throw new ApiError(404, 'not_found');
+    if (position.status !== 'open') throw new ApiError(409, 'position_closed');
+
+    const plan = readTradePlan(fields);
+    checkExitPlan(plan, (await loadQuote(transaction, position.coinId)).priceUsd);
+    return serializeTrade(await updateTrade(transaction, replaceExitPlan(position, plan)));
+  });
+}

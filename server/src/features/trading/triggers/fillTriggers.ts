@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { max } from 'date-fns/max';
+import pLimit from 'p-limit';
+import type { Database } from '../../../db/database.js';
+import { Big } from '../../../decimal.js';
+import { ApiError } from '../../../http/ApiError.js';
+import { ignoreDeletedUser } from '../../accounts/userTransaction.js';
+import { insertNotifications } from '../../notifications/notificationService.js';
+import { fillOrder, loadTradingState, type TradingState } from '../fillOrder.js';
+import type { BuyTerms } from '../fills.js';
+import { findLimitOrder, findWaitingOrders, upsertLimitOrder } from '../limitOrders/limitOrderRepository.js';
+import { calculateReservedCash } from '../orderArithmetic.js';
+import { getMarketQuote } from '../orderMarket.js';
+import { notifyOfUnfilledOrder, orderFillNotification } from '../orderNotifications.js';
+import { findReachedExit, readTradePlan } from '../planRules.js';
+import type { OrderTriggerRow } from '../tables.js';
+import { runInTradingTransaction, type TradingDependencies } from '../tradingTransaction.js';
+import { deleteTriggers, findTriggeredUserIds } from './triggerRepository.js';
+
+/** Each concurrent user occupies one database connection. */
+const USER_CONCURRENCY = 4;
+
+type TriggeredTerms = { triggerPriceUsd: string } & (
+  ({ side: 'buy'; type: 'limit' } & BuyTerms) | { side: 'sell'; type: 'stop' | 'target' }
+);
+
+/** The user's state, with the trigger's quote in place of the coin's current one. */
+async function loadStateAtTrigger(
+  transaction: Database,
+  { userId, coinId, priceUsd, quotedAt }: OrderTriggerRow,
+): Promise<TradingState> {
+  const { market, ...state } = await loadTradingState(transaction, userId, coinId);
+  const quotes = market.quotes.map((quote) =>
+    quote.id === coinId ? { ...quote, priceUsd, quotedAt } : quote,
+  );
+  return { ...state, market: { ...market, quotes } };
+}
+
+async function fillAndNotify(
+  transaction: Database,
+  state: TradingState,
+  trigger: OrderTriggerRow,
+  terms: TriggeredTerms,
+  now: Date,
+) {
+  const { userId, coinId, priceUsd, quotedAt } = trigger;
+  // A manual order can fill between a quote's time and the commit of its snapshot; orders stay in time order.
+  const filledAt = max([quotedAt, state.account.lastOrderAt ?? quotedAt]);
+  const { order, trade } = await fillOrder(
+    transaction,
+    state,
+    { ...terms, id: randomUUID(), coinId, isAtLastQuote: false, filledAt },
+    now,
+  );
+  const parameters = {
+    type: terms.type,
+    tradeId: trade.id,
+    coinId,
+    symbol: getMarketQuote(state.market, coinId).symbol,
+    priceUsd,
+    triggerPriceUsd: terms.triggerPriceUsd,
+    amountUsdt: order.amountUsdt,
+    pnlUsdt: trade.pnlUsdt,
+  };
+  await insertNotifications(transaction, orderFillNotification, [{ userId, parameters }], now);
+}
+
+async function fillExit(transaction: Database, trigger: OrderTriggerRow, now: Date) {
+  const state = await loadStateAtTrigger(transaction, trigger);
+  const position = state.positions.find(({ id }) => id === trigger.subjectId);
+  const exit = position && findReachedExit(position, trigger.priceUsd);
+  if (exit) await fillAndNotify(transaction, state, trigger, { side: 'sell', ...exit }, now);
+}
+
+async function fillLimitBuy(transaction: Database, trigger: OrderTriggerRow, now: Date) {
+  const order = await findLimitOrder(transaction, trigger.userId, trigger.subjectId);
+  if (
+    order?.status !== 'waiting' ||
+    order.coinId !== trigger.coinId ||
+    Big(trigger.priceUsd).gt(order.limitPriceUsd)
+  )
+    return;
+
+  await upsertLimitOrder(transaction, { ...order, status: 'filled' });
+  const terms: TriggeredTerms = {
+    side: 'buy',
+    type: 'limit',
+    triggerPriceUsd: order.limitPriceUsd,
+    size: { amountUsdt: order.amountUsdt },
+    plan: readTradePlan(order),
+    reservedUsdt: calculateReservedCash(await findWaitingOrders(transaction, order.userId, now)),
+  };
+  try {
+    await fillAndNotify(transaction, await loadStateAtTrigger(transaction, trigger), trigger, terms, now);
+  } catch (error) {
+    // The account has reached its limit of positions or orders since the order was placed.
+    if (!(error instanceof ApiError)) throw error;
+    await upsertLimitOrder(transaction, { ...order, status: 'rejected' });
+    await notifyOfUnfilledOrder(transaction, order, 'rejected', now);
+  }
+}
+
+/**
+ * Deletes the user's triggers and fills them in one SQL transaction, so each fills exactly once. A snapshot takes no
+ * user lock, so each level is checked again: a concurrent write may have changed or ended the order.
+ */
+export function fillUserTriggers(dependencies: TradingDependencies, userId: string): Promise<void> {
+  return runInTradingTransaction(dependencies, userId, async (transaction) => {
+    const now = dependencies.clock.now();
+    for (const trigger of await deleteTriggers(transaction, userId))
+      await (trigger.kind === 'exit' ? fillExit : fillLimitBuy)(transaction, trigger, now);
+  });
+}
+
+/** One user's failure does not delay the others; it is thrown at the end, and its triggers remain. */
+export async function fillAllTriggers(dependencies: TradingDependencies): Promise<void> {
+  const errors: unknown[] = [];
+  await pLimit(USER_CONCURRENCY).map(await findTriggeredUserIds(dependencies.database), (userId) =>
+    fillUserTriggers(dependencies, userId)
+      .catch(ignoreDeletedUser)
+      .catch((error: unknown) => errors.push(error)),
+  );
+  if (errors.length > 0) throw errors[0];
+}
