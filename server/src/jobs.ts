@@ -4,6 +4,7 @@ import { marketJobs } from './features/markets/jobs.js';
 import { pruneNewsJob } from './features/news/jobs.js';
 import { notificationJobs } from './features/notifications/jobs.js';
 import { generateDailyTasksJob } from './features/progress/jobs.js';
+import { tradingJobs } from './features/trading/jobs.js';
 import type { Job } from './jobs/defineJob.js';
 import { unlockAbandonedJobsJob } from './jobs/unlockAbandonedJobs.js';
 
@@ -12,6 +13,7 @@ export const jobs: Job[] = [
   ...accountJobs,
   ...marketJobs,
   ...notificationJobs,
+  ...tradingJobs,
   generateDailyTasksJob,
   rollOverLeaguesJob,
   pruneNewsJob,

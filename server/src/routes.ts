@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/accounts/routes.js';
 import { alertRoutes } from './features/alerts/routes.js';
+import { findSingleTradeFeedbackId } from './features/feedback/repository.js';
 import { feedbackRoutes } from './features/feedback/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { replayRoutes } from './features/learning/replay/routes.js';
@@ -11,7 +12,7 @@ import { portfolioRoutes } from './features/portfolio/routes.js';
 import { progressRoutes } from './features/progress/routes.js';
 import { sentimentRoutes } from './features/sentiment/routes.js';
 import { watchlistRoutes } from './features/watchlist/routes.js';
-import { tradingRoutes } from './features/trading/routes.js';
+import { createTradingRoutes } from './features/trading/routes.js';
 import type { Route } from './http/defineRoute.js';
 
 export const routes: Route[] = [
@@ -27,7 +28,7 @@ export const routes: Route[] = [
   ...progressRoutes,
   ...alertRoutes,
   ...notificationRoutes,
-  ...tradingRoutes,
+  ...createTradingRoutes(findSingleTradeFeedbackId),
   ...feedbackRoutes,
   ...replayRoutes,
 ];

@@ -21,9 +21,9 @@ import {
   tradePageSchema,
 } from './schemas.js';
 import { settleRequest } from './settleRequest.js';
-import { getTradeDetail, listClosedTrades } from './tradeService.js';
+import { getTradeDetail, listClosedTrades, type FeedbackIdFinder } from './tradeService.js';
 
-export const tradingRoutes = [
+export const createTradingRoutes = (findFeedbackId: FeedbackIdFinder) => [
   defineRoute({
     method: 'get',
     path: '/v1/mock/account',
@@ -124,6 +124,7 @@ export const tradingRoutes = [
     access: 'user',
     params: idParamsSchema,
     response: tradeDetailSchema,
-    handle: ({ user, params }, dependencies) => getTradeDetail(dependencies, user.id, params.id),
+    handle: ({ user, params }, dependencies) =>
+      getTradeDetail(dependencies, user.id, params.id, findFeedbackId),
   }),
 ];

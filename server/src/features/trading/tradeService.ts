@@ -3,7 +3,6 @@ import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createNextCursor, cursorTimeSchema, decodeCursor } from '../../http/cursor.js';
-import { findSingleTradeFeedbackId } from '../feedback/repository.js';
 import { getAccount } from './accountRepository.js';
 import { findTradeOrders } from './orderRepository.js';
 import { applyPriceExtremes } from './priceExtremes.js';
@@ -31,10 +30,18 @@ export async function listClosedTrades(
   };
 }
 
+/** Finds the latest feedback on one trade alone. The composition root supplies it. */
+export type FeedbackIdFinder = (
+  database: Database,
+  userId: string,
+  tradeId: string,
+) => Promise<string | null>;
+
 export async function getTradeDetail(
   { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
   userId: string,
   tradeId: string,
+  findFeedbackId: FeedbackIdFinder,
 ) {
   const [trade] = await findTradesByIds(database, userId, [tradeId]);
   if (!trade) throw new ApiError(404, 'not_found');
@@ -43,6 +50,6 @@ export async function getTradeDetail(
   return {
     trade: serializeTrade(position ?? trade),
     orders: orders.map(serializeOrder),
-    feedbackId: await findSingleTradeFeedbackId(database, userId, tradeId),
+    feedbackId: await findFeedbackId(database, userId, tradeId),
   };
 }
