@@ -93,7 +93,7 @@ export async function seedLearner(dependencies: Dependencies): Promise<void> {
     ...createAlertEvents(nowMs),
     {
       timeMs: nowMs - 2 * WEEK_MS,
-      run: (pastDependencies) => requestFeedback(pastDependencies, learner, undefined, 'en'),
+      run: (pastDependencies) => requestFeedback(pastDependencies, learner.id, {}, 'en'),
     },
   ]);
 

@@ -4,6 +4,8 @@ import type { AnalyzedBuy, AnalyzedTrade } from '../../src/features/feedback/tra
 const START_TIME_MS = Date.parse('2027-01-01T00:00:00Z');
 const EQUITY_USDT = 50_000;
 
+export const NO_STOP = { hasStop: false, plannedRiskUsdt: null };
+
 export interface TradeFields {
   pnlUsdt?: number;
   costUsdt?: number;
@@ -11,6 +13,19 @@ export interface TradeFields {
   /** From the previous trade's exit to this trade's entry. */
   gapMinutes?: number;
   bestPnlUsdt?: number;
+  worstPnlUsdt?: number;
+  plan?: Partial<
+    Pick<
+      AnalyzedTrade,
+      | 'hasStop'
+      | 'plannedRiskUsdt'
+      | 'isStopLowered'
+      | 'targetPnlUsdt'
+      | 'isManualExit'
+      | 'setupTag'
+      | 'hasEntryNote'
+    >
+  >;
   coinId?: string;
   exitBitcoinPriceUsd?: number | null;
   buy?: Partial<AnalyzedBuy>;
@@ -23,6 +38,7 @@ export function createHistory(tradeFields: TradeFields[]): AnalyzedTrade[] {
     const { pnlUsdt = 10, costUsdt = 1000, holdMinutes = 120, exitBitcoinPriceUsd = 60_000 } = fields;
     timeMs += fields.gapMinutes === undefined ? 48 * HOUR_MS : fields.gapMinutes * MINUTE_MS;
     const entryAt = new Date(timeMs);
+    const { bestPnlUsdt = Math.max(pnlUsdt, 0), worstPnlUsdt = Math.min(pnlUsdt, 0) } = fields;
     timeMs += holdMinutes * MINUTE_MS;
     return {
       id: `trade-${index}`,
@@ -32,7 +48,17 @@ export function createHistory(tradeFields: TradeFields[]): AnalyzedTrade[] {
       entryAt,
       exitAt: new Date(timeMs),
       exitBitcoinPriceUsd,
-      maxFavorableExcursionUsdt: fields.bestPnlUsdt ?? Math.max(pnlUsdt, 0),
+      maxFavorableExcursionUsdt: bestPnlUsdt,
+      bestReturnPct: (100 * bestPnlUsdt) / costUsdt,
+      worstReturnPct: (100 * worstPnlUsdt) / costUsdt,
+      hasStop: true,
+      plannedRiskUsdt: 500,
+      isStopLowered: false,
+      targetPnlUsdt: null,
+      isManualExit: true,
+      setupTag: null,
+      hasEntryNote: false,
+      ...fields.plan,
       buys: [
         {
           filledAt: entryAt,

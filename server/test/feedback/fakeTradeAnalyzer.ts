@@ -8,10 +8,10 @@ export function createFakeTradeAnalyzer() {
     beforeAnalysis: () => Promise.resolve(),
   };
   const analyzer: TradeAnalyzer = {
-    async analyzeTrades(trades, previousAnalysis) {
+    async analyzeTrades(trades, previous) {
       state.receivedTrades.push(trades);
       await state.beforeAnalysis();
-      return analyzeTradesByRules(trades, previousAnalysis);
+      return analyzeTradesByRules(trades, previous);
     },
   };
   return { ...analyzer, state };

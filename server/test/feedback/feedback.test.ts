@@ -1,5 +1,5 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { HOUR_MS } from '../../src/durations.js';
 import { PENDING_TIMEOUT_MS } from '../../src/features/feedback/limits.js';
 import { sentimentReadings } from '../../src/features/sentiment/tables.js';
 import { encodeCursor } from '../../src/http/cursor.js';
@@ -18,7 +18,17 @@ beforeEach(async () => {
 const requestFeedback = (body = {}) => trader.post('/v1/feedback', body);
 const getRemainingCount = async () => (await trader.get('/v1/feedback/quota')).body.remainingCount;
 
-describe('a review', () => {
+function blockAnalyses() {
+  let resumeAnalyses = () => {};
+  const resumed = new Promise<void>((resolve) => (resumeAnalyses = resolve));
+  server.tradeAnalyzer.state.beforeAnalysis = () => resumed;
+  return resumeAnalyses;
+}
+
+const waitForAnalysisCount = (count: number) =>
+  vi.waitUntil(() => server.tradeAnalyzer.state.receivedTrades.length === count, { timeout: 30_000 });
+
+describe('a feedback', () => {
   it('has a summary, three distinct recommendations and the disclaimer', async () => {
     await trader.closeTrade('110');
     const loss = await trader.closeTrade('85');
@@ -40,7 +50,7 @@ describe('a review', () => {
     expect((await requestFeedback()).body.tradeIds).toEqual(tradeIds.slice(0, 20));
   });
 
-  it("links a single trade's review from that trade", async () => {
+  it("links a single trade's feedback from that trade", async () => {
     const { id } = await trader.closeTrade();
     await trader.closeTrade();
     const { body } = await requestFeedback({ tradeIds: [id] });
@@ -70,12 +80,13 @@ describe('a review', () => {
     });
   });
 
-  it('compares with the previous review of the same kind', async () => {
+  it('compares with the previous feedback of the same kind', async () => {
     await trader.closeTrade('101', '30000');
     const { id } = await trader.closeTrade();
     await requestFeedback();
     server.clock.advance(1);
     await requestFeedback({ tradeIds: [id] });
+    await trader.closeTrade();
     await trader.closeTrade();
     expect((await requestFeedback()).body.habitChanges).toEqual([
       { code: 'position_concentration', trend: 'improved' },
@@ -83,9 +94,14 @@ describe('a review', () => {
   });
 
   it('needs a trade that was sold', async () => {
-    const { body } = await trader.buy('ethereum', { quantity: '1' });
+    await trader.buy('ethereum', { quantity: '1' });
     await trader.post('/v1/mock/reset');
     expect((await requestFeedback()).body.code).toBe('feedback_needs_closed_trade');
+  });
+
+  it('is refused, without using a slot, for a trade that a reset closed', async () => {
+    const { body } = await trader.buy('ethereum', { quantity: '1' });
+    await trader.post('/v1/mock/reset');
     expect((await requestFeedback({ tradeIds: [body.trade.id] })).body.code).toBe(
       'feedback_needs_closed_trade',
     );
@@ -98,7 +114,7 @@ describe('a review', () => {
   });
 });
 
-describe('past reviews', () => {
+describe('past feedback', () => {
   beforeEach(async () => void (await trader.closeTrade()));
 
   it("open in the reader's language without using a slot", async () => {
@@ -114,10 +130,8 @@ describe('past reviews', () => {
     const newer = (await requestFeedback()).body;
     const firstPage = (await trader.get('/v1/feedback?limit=1')).body;
     const secondPage = (await trader.get(`/v1/feedback?limit=1&cursor=${firstPage.nextCursor}`)).body;
-    expect([firstPage, secondPage]).toMatchObject([
-      { items: [{ id: newer.id }] },
-      { items: [{ id: older.id }], nextCursor: null },
-    ]);
+    expect(firstPage).toMatchObject({ items: [{ id: newer.id }] });
+    expect(secondPage).toMatchObject({ items: [{ id: older.id }], nextCursor: null });
   });
 
   it('refuse a cursor in the year 0, which PostgreSQL lacks', async () => {
@@ -134,21 +148,15 @@ describe('past reviews', () => {
 describe('the daily limit', () => {
   beforeEach(async () => void (await trader.closeTrade()));
 
-  function blockAnalyses() {
-    let release = () => {};
-    const released = new Promise<void>((resolve) => (release = resolve));
-    server.tradeAnalyzer.state.beforeAnalysis = () => released;
-    return release;
-  }
-
-  const waitForAnalysisCount = (count: number) =>
-    vi.waitUntil(() => server.tradeAnalyzer.state.receivedTrades.length === count, { timeout: 30_000 });
-
-  it("refuses a sixth request until the user's local midnight", async () => {
+  it("refuses a sixth request just before the user's local midnight", async () => {
     for (let index = 0; index < 5; index++) await requestFeedback();
     server.clock.set('2027-01-06T20:59:59Z');
     expect(await requestFeedback()).toMatchObject({ status: 429, body: { code: 'feedback_limit_reached' } });
-    server.clock.advance(HOUR_MS);
+  });
+
+  it("accepts a sixth request after the user's local midnight", async () => {
+    for (let index = 0; index < 5; index++) await requestFeedback();
+    server.clock.set('2027-01-06T21:00:00Z');
     expect((await requestFeedback()).status).toBe(200);
   });
 
@@ -163,12 +171,12 @@ describe('the daily limit', () => {
     },
   );
 
-  it('counts pending requests, so seven concurrent ones give five reviews', async () => {
-    const release = blockAnalyses();
+  it('counts pending requests, so seven concurrent ones give five results', async () => {
+    const resumeAnalyses = blockAnalyses();
     const responses = Array.from({ length: 7 }, () => requestFeedback());
     await waitForAnalysisCount(5);
     expect(await getRemainingCount()).toBe(0);
-    release();
+    resumeAnalyses();
     expect((await Promise.all(responses)).map(({ status }) => status).sort()).toEqual([
       200, 200, 200, 200, 200, 429, 429,
     ]);
@@ -182,12 +190,84 @@ describe('the daily limit', () => {
   });
 
   it('frees the slot of a request that stays pending past PENDING_TIMEOUT_MS', async () => {
-    const release = blockAnalyses();
+    const resumeAnalyses = blockAnalyses();
     const response = requestFeedback();
     await waitForAnalysisCount(1);
     server.clock.advance(PENDING_TIMEOUT_MS);
     expect(await getRemainingCount()).toBe(5);
-    release();
+    resumeAnalyses();
     await response;
+  });
+});
+
+describe('a request with an id', () => {
+  const settleRequest = async (id: string) => (await trader.post(`/v1/feedback/${id}/settlement`)).body;
+  let id: string;
+
+  beforeEach(async () => {
+    id = randomUUID();
+    await trader.closeTrade();
+  });
+
+  it('returns the first result and uses one slot when it is repeated after another trade', async () => {
+    const first = await requestFeedback({ id });
+    await trader.closeTrade();
+    expect((await requestFeedback({ id })).body).toEqual(first.body);
+    expect(await getRemainingCount()).toBe(4);
+  });
+
+  it('uses one slot when it arrives twice at once', async () => {
+    const responses = await Promise.all([requestFeedback({ id }), requestFeedback({ id })]);
+    expect(responses.map(({ body }) => body.id)).toEqual([id, id]);
+    expect(await getRemainingCount()).toBe(4);
+  });
+
+  it("is refused with the id of another user's feedback", async () => {
+    const otherTrader = await createTrader(server);
+    await otherTrader.closeTrade();
+    await otherTrader.post('/v1/feedback', { id });
+    expect((await requestFeedback({ id })).status).toBe(404);
+  });
+
+  it('settles into its feedback', async () => {
+    await requestFeedback({ id });
+    expect(await settleRequest(id)).toMatchObject({ feedback: { id, status: 'ready' } });
+  });
+
+  it('uses no slot when it arrives after its settlement', async () => {
+    expect(await settleRequest(id)).toEqual({ feedback: null });
+    expect((await requestFeedback({ id })).body.code).toBe('feedback_failed');
+    expect(await getRemainingCount()).toBe(5);
+  });
+
+  it('uses no slot when it is settled during its analysis', async () => {
+    const resumeAnalyses = blockAnalyses();
+    const response = requestFeedback({ id });
+    await waitForAnalysisCount(1);
+    await settleRequest(id);
+    resumeAnalyses();
+    expect((await response).body.code).toBe('feedback_failed');
+    expect(await getRemainingCount()).toBe(5);
+  });
+});
+
+describe('preferExisting', () => {
+  beforeEach(async () => void (await trader.closeTrade()));
+
+  it('returns the feedback on the same trades and uses no slot', async () => {
+    const { id } = (await requestFeedback()).body;
+    expect((await requestFeedback({ preferExisting: true })).body).toMatchObject({ id, isExisting: true });
+    expect(await getRemainingCount()).toBe(4);
+  });
+
+  it('returns it even when no slot is left', async () => {
+    for (let index = 0; index < 5; index++) await requestFeedback();
+    expect((await requestFeedback({ preferExisting: true })).body.isExisting).toBe(true);
+  });
+
+  it('writes a new feedback after a new trade', async () => {
+    await requestFeedback();
+    await trader.closeTrade();
+    expect((await requestFeedback({ preferExisting: true })).body.isExisting).toBe(false);
   });
 });

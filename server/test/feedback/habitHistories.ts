@@ -1,5 +1,5 @@
 import type { HabitCode } from '../../src/features/feedback/tradeAnalyzer.js';
-import { repeatTrade, type TradeFields } from './analyzedTrades.js';
+import { NO_STOP, repeatTrade, type TradeFields } from './analyzedTrades.js';
 
 interface TriggeringHistory {
   code: HabitCode;
@@ -11,7 +11,7 @@ interface TriggeringHistory {
 
 const loss = { pnlUsdt: -10 };
 const buyAfterLoss = { pnlUsdt: -20, costUsdt: 1500, gapMinutes: 30 };
-const givenBack = { pnlUsdt: 7, bestPnlUsdt: 20 };
+const lowCapture = { pnlUsdt: 7, bestPnlUsdt: 20 };
 
 /** Each history is exactly at its rule's threshold, or one step past an exclusive one. */
 export const triggeringHistories: TriggeringHistory[] = [
@@ -25,7 +25,7 @@ export const triggeringHistories: TriggeringHistory[] = [
   {
     code: 'post_loss_size_increase',
     description: '2 buys of 1.5 times the median, 30 minutes after a loss',
-    trades: [{}, loss, buyAfterLoss, loss, buyAfterLoss],
+    trades: [{}, loss, buyAfterLoss, loss, buyAfterLoss, ...repeatTrade(3)],
     flaggedIndexes: [2, 4],
     impactUsdt: 40,
   },
@@ -39,7 +39,7 @@ export const triggeringHistories: TriggeringHistory[] = [
   {
     code: 'overtrading',
     description: 'a median hold of 14 minutes over 5 trades',
-    trades: [...repeatTrade(3, { ...loss, holdMinutes: 14 }), loss, {}],
+    trades: [...repeatTrade(3, { ...loss, holdMinutes: 14 }), loss, { pnlUsdt: 40 }],
     flaggedIndexes: [0, 1, 2],
     impactUsdt: 30,
   },
@@ -60,7 +60,7 @@ export const triggeringHistories: TriggeringHistory[] = [
   {
     code: 'low_profit_capture',
     description: '35% kept over 3 trades that were up 2%',
-    trades: [...repeatTrade(3, givenBack), {}],
+    trades: [...repeatTrade(3, lowCapture), {}],
     flaggedIndexes: [0, 1, 2],
     impactUsdt: 39,
   },
@@ -91,6 +91,41 @@ export const triggeringHistories: TriggeringHistory[] = [
     trades: [{}, { ...loss, costUsdt: 1001, buy: { coinRank: 301 } }],
     flaggedIndexes: [1],
     impactUsdt: 10,
+  },
+  {
+    code: 'frequent_losses',
+    description: '3 losses in 5 trades with a negative result',
+    trades: [...repeatTrade(2), ...repeatTrade(3, loss)],
+    flaggedIndexes: [2, 3, 4],
+    impactUsdt: 30,
+  },
+  {
+    code: 'missing_stop',
+    description: '3 of 10 trades without a stop',
+    trades: [...repeatTrade(3, { ...loss, plan: NO_STOP }), ...repeatTrade(7)],
+    flaggedIndexes: [0, 1, 2],
+    impactUsdt: 30,
+  },
+  {
+    code: 'stop_lowered',
+    description: 'one lowered stop',
+    trades: [{}, { ...loss, plan: { isStopLowered: true } }],
+    flaggedIndexes: [1],
+    impactUsdt: 10,
+  },
+  {
+    code: 'excessive_risk',
+    description: 'a planned risk of 2.1% of equity',
+    trades: [{}, { ...loss, costUsdt: 10_000, plan: { plannedRiskUsdt: 1050 } }],
+    flaggedIndexes: [1],
+    impactUsdt: 10,
+  },
+  {
+    code: 'early_exit',
+    description: '2 manual sells just under halfway to the target',
+    trades: [{}, ...repeatTrade(2, { plan: { targetPnlUsdt: 21 } })],
+    flaggedIndexes: [1, 2],
+    impactUsdt: 0,
   },
 ];
 
@@ -126,11 +161,11 @@ export const nearMissHistories: [code: HabitCode, description: string, trades: T
   ],
   ['position_concentration', 'a position of exactly 40%', [{ costUsdt: 20_000 }]],
   ['position_concentration', 'all equity in a stablecoin', [{ costUsdt: 50_000, coinId: 'usd-coin' }]],
-  ['low_profit_capture', 'exactly 40% kept', repeatTrade(3, { ...givenBack, pnlUsdt: 8 })],
+  ['low_profit_capture', 'exactly 40% kept', repeatTrade(3, { ...lowCapture, pnlUsdt: 8 })],
   [
     'low_profit_capture',
     'a third trade that was up 1.9%',
-    [givenBack, givenBack, { pnlUsdt: 0, bestPnlUsdt: 19 }],
+    [lowCapture, lowCapture, { pnlUsdt: 0, bestPnlUsdt: 19 }],
   ],
   ['large_loss', 'a loss of 9.9%', [{ pnlUsdt: -99 }]],
   ['large_loss', 'a loss of 2.9 times the median loss', [loss, loss, { pnlUsdt: -29 }]],
@@ -139,4 +174,31 @@ export const nearMissHistories: [code: HabitCode, description: string, trades: T
   ['negative_expectancy', 'only 4 trades', [...repeatTrade(3), { pnlUsdt: -50 }]],
   ['small_cap_exposure', 'exactly half of the cost at rank 301', [{}, { buy: { coinRank: 301 } }]],
   ['small_cap_exposure', 'all of the cost at rank 300', [{ buy: { coinRank: 300 } }]],
+  [
+    'large_loss',
+    'a loss of 0.5% that is 5 times the median loss',
+    [{ pnlUsdt: -1 }, { pnlUsdt: -1 }, { pnlUsdt: -5 }],
+  ],
+  [
+    'frequent_losses',
+    '3 losses in 5 trades with a positive result',
+    [...repeatTrade(2, { pnlUsdt: 16 }), ...repeatTrade(3, loss)],
+  ],
+  [
+    'missing_stop',
+    '3 of 11 trades without a stop',
+    [...repeatTrade(3, { plan: NO_STOP }), ...repeatTrade(8)],
+  ],
+  ['missing_stop', 'stablecoins without a stop', repeatTrade(3, { plan: NO_STOP, coinId: 'usd-coin' })],
+  [
+    'excessive_risk',
+    'a planned risk that rounds to 2.0%',
+    [{ costUsdt: 10_000, plan: { plannedRiskUsdt: 1020 } }],
+  ],
+  ['early_exit', 'sells exactly halfway to the target', repeatTrade(2, { plan: { targetPnlUsdt: 20 } })],
+  [
+    'early_exit',
+    'gains that a raised stop sold',
+    repeatTrade(2, { plan: { targetPnlUsdt: 99, isManualExit: false } }),
+  ],
 ];

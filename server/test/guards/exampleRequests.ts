@@ -124,7 +124,9 @@ export function createExampleRequests(ids, now) {
     cancelLimitOrder: { params: { id: ids.limitOrderId } },
     listClosedTrades: { query: { ...page, archived: 'false' } },
     getMockTrade: { params: { id: ids.tradeId } },
-    requestTradeFeedback: { body: { tradeIds: [ids.tradeId] } },
+    requestTradeFeedback: { body: { id: ids.feedbackId, preferExisting: true, tradeIds: [ids.tradeId] } },
+    settleTradeFeedback: { params: { id: ids.feedbackId } },
+    setPracticeGoal: { body: { feedbackId: ids.feedbackId, code: 'position_size' } },
     listTradeFeedback: { query: page },
     getTradeFeedback: { params: { id: ids.feedbackId } },
   };

@@ -1,30 +1,46 @@
-import type { HabitResult } from './rules/habitRule.js';
-import type { HabitChange, HabitCode, HabitFinding, TradeAnalysis } from './tradeAnalyzer.js';
+import { HABIT_RULES } from './rules/habitRules.js';
+import type { AnalyzedTrade, HabitChange, HabitCode, HabitTrend, PreviousFeedback } from './tradeAnalyzer.js';
 
-const SIGNIFICANT_CHANGE_RATIO = 0.2;
+const SIGNIFICANT_CHANGE_RATIO = 0.1;
 const COMPARABLE_TRADE_COUNT = 5;
 
-function classifyTrend(previous: HabitFinding, current: HabitResult | undefined): HabitChange['trend'] {
-  if (!current) return 'unknown';
-  const changeRatio = current.severity / previous.severity - 1;
-  if (!current.isTriggered || changeRatio <= -SIGNIFICANT_CHANGE_RATIO) return 'improved';
-  return changeRatio >= SIGNIFICANT_CHANGE_RATIO ? 'worse' : 'unchanged';
+function classifyChange(previousSeverity: number, severity: number): HabitTrend {
+  if (severity > previousSeverity * (1 + SIGNIFICANT_CHANGE_RATIO)) return 'worse';
+  return severity < previousSeverity * (1 - SIGNIFICANT_CHANGE_RATIO) ? 'improved' : 'unchanged';
 }
 
-/** Each habit of the previous review, judged only on a review with a later trade and a comparable size. */
-export function compareHabits(
-  previous: TradeAnalysis,
-  current: { results: (HabitResult & { code: HabitCode })[]; tradeCount: number; latestExitAt: Date },
-): HabitChange[] {
-  const isComparable =
-    current.latestExitAt > new Date(previous.latestExitAt) &&
-    current.tradeCount >= Math.min(previous.statistics.tradeCount, COMPARABLE_TRADE_COUNT);
-  const results = isComparable ? current.results : [];
-  return previous.habits.map((habit) => ({
-    code: habit.code,
-    trend: classifyTrend(
-      habit,
-      results.find(({ code }) => code === habit.code),
-    ),
+function classifyTrend(code: HabitCode, previousTrades: AnalyzedTrade[], newTrades: AnalyzedTrade[]) {
+  if (newTrades.length === 0) return 'unknown';
+  const comparisons = HABIT_RULES[code].flatMap((evaluateRule) => {
+    const previous = evaluateRule(previousTrades, previousTrades);
+    const current = evaluateRule(newTrades, [...previousTrades, ...newTrades]);
+    if (!current || !(previous?.isTriggered || current.isTriggered)) return [];
+    return [{ trend: classifyChange(previous?.severity ?? 0, current.severity), ...current }];
+  });
+  // Of a habit with two rules, the less favorable trend counts.
+  const comparison =
+    comparisons.find(({ trend }) => trend === 'worse') ??
+    comparisons.find(({ trend }) => trend === 'unchanged') ??
+    comparisons[0];
+
+  // One trade can show that a habit persists, but not that it has ended.
+  if (comparison?.isTriggered && comparison.trend !== 'improved') return comparison.trend;
+  if (newTrades.length < Math.min(previousTrades.length, COMPARABLE_TRADE_COUNT)) return 'unknown';
+  return comparison?.trend ?? 'not_measurable';
+}
+
+/**
+ * Compares each previous habit's measure on the previous trades with its measure on the trades that closed after
+ * them. Both are calculated now, so a change to a rule never compares two different measures.
+ */
+export function compareHabits(previous: PreviousFeedback, trades: AnalyzedTrade[]): HabitChange[] {
+  const previousIds = new Set(previous.trades.map(({ id }) => id));
+  const latestExitMs = Math.max(...previous.trades.map(({ exitAt }) => exitAt.getTime()));
+  const newTrades = trades.filter(
+    ({ id, exitAt }) => !previousIds.has(id) && exitAt.getTime() >= latestExitMs,
+  );
+  return previous.habitCodes.map((code) => ({
+    code,
+    trend: classifyTrend(code, previous.trades, newTrades),
   }));
 }

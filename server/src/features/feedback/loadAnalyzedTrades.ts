@@ -1,22 +1,12 @@
-import { inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { mockOrders, type MockTradeRow } from '../trading/tables.js';
+import { calculatePlannedRisk } from '../trading/planRules.js';
+import { findOrdersOfTrades } from '../trading/soldTradeService.js';
+import type { MockTradeRow } from '../trading/tables.js';
 import type { AnalyzedBuy, AnalyzedTrade } from './tradeAnalyzer.js';
 
+type Order = Awaited<ReturnType<typeof findOrdersOfTrades>>[number];
+
 const toNumberOrNull = (decimal: string | null) => (decimal === null ? null : Number(decimal));
-
-function selectOrders(database: Database, tradeIds: string[]) {
-  const { tradeId, side, filledAt, quantity, priceUsd, amountUsdt, equityUsdt } = mockOrders;
-  const { change24hPct, coinRank, bitcoinPriceUsd, fearGreedValue } = mockOrders;
-  const marketContext = { change24hPct, coinRank, bitcoinPriceUsd, fearGreedValue };
-  return database
-    .select({ tradeId, side, filledAt, quantity, priceUsd, amountUsdt, equityUsdt, ...marketContext })
-    .from(mockOrders)
-    .where(inArray(tradeId, tradeIds))
-    .orderBy(mockOrders.sequenceNumber);
-}
-
-type Order = Awaited<ReturnType<typeof selectOrders>>[number];
 
 function toAnalyzedBuys(orders: Order[]): AnalyzedBuy[] {
   let heldQuantity = 0;
@@ -35,29 +25,46 @@ function toAnalyzedBuys(orders: Order[]): AnalyzedBuy[] {
   });
 }
 
+function toAnalyzedTrade(trade: MockTradeRow, orders: Order[]): AnalyzedTrade {
+  const sell = orders.find(({ side }) => side === 'sell');
+  if (!sell) throw new Error(`Trade ${trade.id} has no sell order`);
+  const costUsdt = Number(trade.costUsdt);
+  const targetPriceUsd = toNumberOrNull(trade.targetPriceUsd);
+  return {
+    id: trade.id,
+    coinId: trade.coinId,
+    costUsdt,
+    pnlUsdt: Number(trade.pnlUsdt),
+    entryAt: trade.entryAt,
+    exitAt: sell.filledAt,
+    exitBitcoinPriceUsd: toNumberOrNull(sell.bitcoinPriceUsd),
+    maxFavorableExcursionUsdt: Number(trade.maxFavorableExcursionUsdt),
+    bestReturnPct: trade.maxFavorableReturnPct,
+    worstReturnPct: trade.worstReturnPct,
+    hasStop: trade.firstStopPriceUsd !== null,
+    plannedRiskUsdt: toNumberOrNull(calculatePlannedRisk(trade)),
+    isStopLowered: trade.wasStopLowered || trade.wasStopRemoved,
+    targetPnlUsdt: targetPriceUsd === null ? null : targetPriceUsd * Number(trade.quantity) - costUsdt,
+    isManualExit: trade.exitReason === 'manual',
+    setupTag: trade.setupTag,
+    hasEntryNote: Boolean(trade.entryNote?.trim()),
+    buys: toAnalyzedBuys(orders.filter(({ side }) => side === 'buy')),
+  };
+}
+
 /** Joins each sold trade with the market context of its orders. */
 export async function loadAnalyzedTrades(
   database: Database,
   trades: MockTradeRow[],
 ): Promise<AnalyzedTrade[]> {
-  const orders = await selectOrders(
+  const orders = await findOrdersOfTrades(
     database,
     trades.map(({ id }) => id),
   );
-  return trades.map((trade) => {
-    const tradeOrders = orders.filter(({ tradeId }) => tradeId === trade.id);
-    const sell = tradeOrders.find(({ side }) => side === 'sell');
-    if (!sell) throw new Error(`Trade ${trade.id} has no sell order`);
-    return {
-      id: trade.id,
-      coinId: trade.coinId,
-      costUsdt: Number(trade.costUsdt),
-      pnlUsdt: Number(trade.pnlUsdt),
-      entryAt: trade.entryAt,
-      exitAt: sell.filledAt,
-      exitBitcoinPriceUsd: toNumberOrNull(sell.bitcoinPriceUsd),
-      maxFavorableExcursionUsdt: Number(trade.maxFavorableExcursionUsdt),
-      buys: toAnalyzedBuys(tradeOrders.filter(({ side }) => side === 'buy')),
-    };
-  });
+  return trades.map((trade) =>
+    toAnalyzedTrade(
+      trade,
+      orders.filter(({ tradeId }) => tradeId === trade.id),
+    ),
+  );
 }

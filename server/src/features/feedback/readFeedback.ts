@@ -5,17 +5,17 @@ import { ApiError } from '../../http/ApiError.js';
 import { createNextCursor, cursorTimeSchema, decodeCursor } from '../../http/cursor.js';
 import type { Language } from '../../i18n/languages.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
-import { findTradesByIds } from '../trading/tradeRepository.js';
+import { findTradesByIds } from '../trading/soldTradeService.js';
 import { getReviewDate } from './getReviewDate.js';
 import { DAILY_FEEDBACK_LIMIT } from './limits.js';
 import { renderFeedback, renderFeedbackSummary } from './renderFeedback.js';
-import { countUsedSlots, findFeedback, findFeedbackPage } from './repository.js';
+import { countUsedSlots, findReadyFeedback, findFeedbackPage } from './repository.js';
 import type { FeedbackPageQuery } from './schemas.js';
 
 const sortKeySchema = z.tuple([cursorTimeSchema, z.uuid()]);
 
 export async function getFeedback(database: Database, userId: string, id: string, language: Language) {
-  const feedback = await findFeedback(database, userId, id);
+  const feedback = await findReadyFeedback(database, userId, id);
   if (!feedback) throw new ApiError(404, 'not_found');
   return renderFeedback(feedback, await findTradesByIds(database, userId, feedback.tradeIds), language);
 }

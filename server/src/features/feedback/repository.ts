@@ -1,13 +1,13 @@
 import { subDays } from 'date-fns/subDays';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
-import { and, desc, eq, gt, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContained, arrayContains, desc, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { getSingleRow } from '../../db/rows.js';
 import { PENDING_TIMEOUT_MS } from './limits.js';
+import { readStoredAnalysis } from './storedAnalysis.js';
 import { tradeFeedback, type TradeFeedbackRow } from './tables.js';
-import type { TradeAnalysis } from './tradeAnalyzer.js';
+import { ANALYSIS_VERSION, type TradeAnalysis } from './tradeAnalyzer.js';
 
-export type ReadyFeedback = TradeFeedbackRow & { analysis: TradeAnalysis };
+export type ReadyFeedback = Omit<TradeFeedbackRow, 'analysis'> & { analysis: TradeAnalysis };
 
 /** Ready requests of `localDate`, and pending ones that have not timed out. */
 export function countUsedSlots(
@@ -34,20 +34,31 @@ export function countUsedSlots(
   );
 }
 
-export async function insertPendingFeedback(
-  database: Database,
-  fields: Pick<TradeFeedbackRow, 'userId' | 'tradeIds' | 'createdAt' | 'localDate'>,
-): Promise<TradeFeedbackRow> {
-  return getSingleRow(
-    await database
-      .insert(tradeFeedback)
-      .values({ ...fields, status: 'pending' })
-      .returning(),
-  );
+/** Does nothing if `id` exists, for any user. */
+export async function insertFeedback(database: Database, row: typeof tradeFeedback.$inferInsert) {
+  await database.insert(tradeFeedback).values(row).onConflictDoNothing();
 }
 
-export async function updateFeedback(database: Database, id: string, fields: Partial<TradeFeedbackRow>) {
-  await database.update(tradeFeedback).set(fields).where(eq(tradeFeedback.id, id));
+export async function findFeedbackRequest(database: Database, userId: string, id: string) {
+  const [request] = await database
+    .select({ status: tradeFeedback.status, tradeIds: tradeFeedback.tradeIds })
+    .from(tradeFeedback)
+    .where(and(eq(tradeFeedback.id, id), eq(tradeFeedback.userId, userId)));
+  return request;
+}
+
+/** `ready` and `failed` are final, so only a pending row changes. */
+export async function finishFeedback(
+  database: Database,
+  { id, userId }: Pick<TradeFeedbackRow, 'id' | 'userId'>,
+  fields: Partial<TradeFeedbackRow>,
+) {
+  await database
+    .update(tradeFeedback)
+    .set(fields)
+    .where(
+      and(eq(tradeFeedback.id, id), eq(tradeFeedback.userId, userId), eq(tradeFeedback.status, 'pending')),
+    );
 }
 
 /** Newest first. */
@@ -63,7 +74,9 @@ async function selectReadyFeedback(
     .where(and(eq(tradeFeedback.userId, userId), eq(tradeFeedback.status, 'ready'), condition))
     .orderBy(desc(tradeFeedback.createdAt), desc(tradeFeedback.id))
     .limit(limit);
-  return rows.flatMap(({ analysis, ...row }) => (analysis ? [{ ...row, analysis }] : []));
+  return rows.flatMap(({ analysis, ...row }) =>
+    analysis ? [{ ...row, analysis: readStoredAnalysis(analysis) }] : [],
+  );
 }
 
 export function findFeedbackPage(
@@ -75,7 +88,7 @@ export function findFeedbackPage(
   return selectReadyFeedback(database, userId, condition, limit);
 }
 
-export async function findFeedback(database: Database, userId: string, id: string) {
+export async function findReadyFeedback(database: Database, userId: string, id: string) {
   const [feedback] = await selectReadyFeedback(database, userId, eq(tradeFeedback.id, id), 1);
   return feedback;
 }
@@ -85,10 +98,20 @@ export async function findSingleTradeFeedbackId(database: Database, userId: stri
   return feedback?.id ?? null;
 }
 
-/** The latest review of the same kind (one trade, or several), or else the latest of the other kind. */
-export async function findPreviousAnalysis(database: Database, userId: string, isSingleTrade: boolean) {
-  const isSameKind = sql`(cardinality(${tradeFeedback.tradeIds}) = 1) = ${isSingleTrade}`;
-  const [sameKind] = await selectReadyFeedback(database, userId, isSameKind, 1);
-  const previous = sameKind ?? (await selectReadyFeedback(database, userId, undefined, 1))[0];
-  return previous?.analysis ?? null;
+/** The latest feedback on exactly `tradeIds` that the current rules wrote. */
+export async function findFeedbackOnTrades(database: Database, userId: string, tradeIds: string[]) {
+  const condition = and(
+    arrayContains(tradeFeedback.tradeIds, tradeIds),
+    arrayContained(tradeFeedback.tradeIds, tradeIds),
+    sql`${tradeFeedback.analysis}->>'version' = ${String(ANALYSIS_VERSION)}`,
+  );
+  const [feedback] = await selectReadyFeedback(database, userId, condition, 1);
+  return feedback;
+}
+
+/** The latest feedback of the same kind (one trade, or several), or else the latest of the other kind. */
+export async function findPreviousFeedback(database: Database, userId: string, isSingleTrade: boolean) {
+  const kindCondition = sql`(cardinality(${tradeFeedback.tradeIds}) = 1) = ${isSingleTrade}`;
+  const [sameKind] = await selectReadyFeedback(database, userId, kindCondition, 1);
+  return sameKind ?? (await selectReadyFeedback(database, userId, undefined, 1))[0];
 }

@@ -1,26 +1,36 @@
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import type { Language } from '../../i18n/languages.js';
-import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { recordActivity } from '../progress/recordActivity.js';
-import type { MockTradeRow } from '../trading/tables.js';
-import { findSoldTrades, findTradesByIds } from '../trading/tradeRepository.js';
+import { findSoldTrades, findTradesByIds } from '../trading/soldTradeService.js';
 import { getReviewDate } from './getReviewDate.js';
+import { takeGoalGrade } from './goals/goalService.js';
 import { DAILY_FEEDBACK_LIMIT, MAX_ANALYZED_TRADE_COUNT } from './limits.js';
 import { loadAnalyzedTrades } from './loadAnalyzedTrades.js';
-import { renderFeedback } from './renderFeedback.js';
-import { countUsedSlots, findPreviousAnalysis, insertPendingFeedback, updateFeedback } from './repository.js';
-import type { TradeFeedback } from './schemas.js';
-import type { TradeFeedbackRow } from './tables.js';
-import type { TradeAnalysis } from './tradeAnalyzer.js';
+import { getFeedback } from './readFeedback.js';
+import {
+  countUsedSlots,
+  findFeedbackOnTrades,
+  findFeedbackRequest,
+  findPreviousFeedback,
+  finishFeedback,
+  insertFeedback,
+} from './repository.js';
+import type { FeedbackRequest, FeedbackResponse } from './schemas.js';
+import type { PreviousFeedback, TradeAnalysis } from './tradeAnalyzer.js';
 
-type FeedbackUser = Pick<AuthenticatedUser, 'id'>;
 type FeedbackDependencies = UserTransactionDependencies &
   Pick<Dependencies, 'database' | 'clock' | 'logger' | 'tradeAnalyzer'>;
 
-async function findTradesToAnalyze(database: Database, userId: string, tradeIds: string[] | undefined) {
+interface RequestKey {
+  id: string;
+  userId: string;
+}
+
+async function selectTradeIds(database: Database, userId: string, tradeIds: string[] | undefined) {
   const trades = tradeIds
     ? await findTradesByIds(database, userId, tradeIds)
     : await findSoldTrades(database, userId, MAX_ANALYZED_TRADE_COUNT);
@@ -28,59 +38,119 @@ async function findTradesToAnalyze(database: Database, userId: string, tradeIds:
   if (trades.length === 0 || trades.some(({ pnlUsdt }) => pnlUsdt === null)) {
     throw new ApiError(422, 'feedback_needs_closed_trade');
   }
-  return trades;
+  return trades.map(({ id }) => id);
 }
 
-/** Commits a pending row before the analysis starts, so that concurrent requests count each other. */
-async function reserveSlot(dependencies: FeedbackDependencies, user: FeedbackUser, trades: MockTradeRow[]) {
+/**
+ * Returns the stored request that answers `request`. A new one is committed as pending before the analysis starts,
+ * so that concurrent requests count each other.
+ */
+async function reserveSlot(dependencies: FeedbackDependencies, key: RequestKey, request: FeedbackRequest) {
+  const { id, userId } = key;
   const now = dependencies.clock.now();
-  const localDate = await getReviewDate(dependencies, user.id, now);
-  return runInUserTransaction(dependencies, user.id, async (transaction) => {
-    if ((await countUsedSlots(transaction, user.id, localDate, now)) >= DAILY_FEEDBACK_LIMIT) {
+  const localDate = await getReviewDate(dependencies, userId, now);
+  return runInUserTransaction(dependencies, userId, async (transaction) => {
+    const repeated = await findFeedbackRequest(transaction, userId, id);
+    if (repeated) return { id, ...repeated };
+
+    const tradeIds = await selectTradeIds(transaction, userId, request.tradeIds);
+    const existing = request.preferExisting && (await findFeedbackOnTrades(transaction, userId, tradeIds));
+    if (existing) return existing;
+
+    if ((await countUsedSlots(transaction, userId, localDate, now)) >= DAILY_FEEDBACK_LIMIT) {
       throw new ApiError(429, 'feedback_limit_reached', { limit: DAILY_FEEDBACK_LIMIT });
     }
-    const tradeIds = trades.map(({ id }) => id);
-    return insertPendingFeedback(transaction, { userId: user.id, tradeIds, createdAt: now, localDate });
+    await insertFeedback(transaction, { ...key, tradeIds, status: 'pending', createdAt: now, localDate });
+    const inserted = await findFeedbackRequest(transaction, userId, id);
+    // `id` belongs to another user.
+    if (!inserted) throw new ApiError(404, 'not_found');
+    return { id, ...inserted };
   });
 }
 
-function saveAnalysis(
-  dependencies: FeedbackDependencies,
-  { id, userId }: TradeFeedbackRow,
-  analysis: TradeAnalysis,
-  now: Date,
-) {
+const loadTrades = async (database: Database, userId: string, tradeIds: string[]) =>
+  loadAnalyzedTrades(database, await findTradesByIds(database, userId, tradeIds));
+
+async function loadPreviousFeedback(
+  database: Database,
+  userId: string,
+  isSingleTrade: boolean,
+): Promise<PreviousFeedback | null> {
+  const previous = await findPreviousFeedback(database, userId, isSingleTrade);
+  if (!previous) return null;
+  return {
+    habitCodes: previous.analysis.habits.map(({ code }) => code),
+    trades: await loadTrades(database, userId, previous.tradeIds),
+  };
+}
+
+/** Does nothing if a repeated request or a settlement has finished the row first. */
+function saveAnalysis(dependencies: FeedbackDependencies, key: RequestKey, analysis: TradeAnalysis) {
+  const { id, userId } = key;
   return runInUserTransaction(dependencies, userId, async (transaction) => {
+    if ((await findFeedbackRequest(transaction, userId, id))?.status !== 'pending') return;
+    const now = dependencies.clock.now();
     await recordActivity(transaction, userId, { type: 'review_read', feedbackId: id }, now);
     for (const { code, trend } of analysis.habitChanges ?? []) {
       if (trend === 'improved')
         await recordActivity(transaction, userId, { type: 'habit_improved', habitCode: code }, now);
     }
-    await updateFeedback(transaction, id, { status: 'ready', analysis });
+    const goalProgress = await takeGoalGrade(transaction, userId, now);
+    await finishFeedback(transaction, key, { status: 'ready', analysis, goalProgress });
   });
+}
+
+async function analyzePendingRequest(
+  dependencies: FeedbackDependencies,
+  key: RequestKey,
+  tradeIds: string[],
+) {
+  const { database, logger, tradeAnalyzer } = dependencies;
+  try {
+    const analysis = await tradeAnalyzer.analyzeTrades(
+      await loadTrades(database, key.userId, tradeIds),
+      await loadPreviousFeedback(database, key.userId, tradeIds.length === 1),
+    );
+    await saveAnalysis(dependencies, key, analysis);
+  } catch (error) {
+    logger.error({ error, feedbackId: key.id }, 'Trade analysis failed');
+    await runInUserTransaction(dependencies, key.userId, (transaction) =>
+      finishFeedback(transaction, key, { status: 'failed' }),
+    );
+  }
 }
 
 export async function requestFeedback(
   dependencies: FeedbackDependencies,
-  user: FeedbackUser,
-  tradeIds: string[] | undefined,
+  userId: string,
+  request: FeedbackRequest,
   language: Language,
-): Promise<TradeFeedback> {
-  const { database, clock, logger, tradeAnalyzer } = dependencies;
-  const trades = await findTradesToAnalyze(database, user.id, tradeIds);
-  const pending = await reserveSlot(dependencies, user, trades);
-  try {
-    const analysis = await tradeAnalyzer.analyzeTrades(
-      await loadAnalyzedTrades(database, trades),
-      await findPreviousAnalysis(database, user.id, trades.length === 1),
-    );
-    const feedback = renderFeedback({ ...pending, status: 'ready', analysis }, trades, language);
-    await saveAnalysis(dependencies, pending, analysis, clock.now());
-    return feedback;
-  } catch (error) {
-    if (error instanceof ApiError && error.status === 401) throw error;
-    logger.error({ error, feedbackId: pending.id }, 'Trade analysis failed');
-    await updateFeedback(database, pending.id, { status: 'failed' });
+): Promise<FeedbackResponse> {
+  const { database } = dependencies;
+  const key = { id: request.id ?? randomUUID(), userId };
+  const { id, status, tradeIds } = await reserveSlot(dependencies, key, request);
+  if (status === 'pending') await analyzePendingRequest(dependencies, key, tradeIds);
+  if ((await findFeedbackRequest(database, userId, id))?.status !== 'ready') {
     throw new ApiError(503, 'feedback_failed');
   }
+  return { ...(await getFeedback(database, userId, id, language)), isExisting: id !== key.id };
+}
+
+/** Unless request `id` is ready, records it as failed, so that it uses no slot even if it arrives later. */
+export async function settleFeedbackRequest(
+  dependencies: FeedbackDependencies,
+  userId: string,
+  id: string,
+  language: Language,
+) {
+  const key = { id, userId };
+  const now = dependencies.clock.now();
+  const localDate = await getReviewDate(dependencies, userId, now);
+  const request = await runInUserTransaction(dependencies, userId, async (transaction) => {
+    await insertFeedback(transaction, { ...key, tradeIds: [], status: 'failed', createdAt: now, localDate });
+    await finishFeedback(transaction, key, { status: 'failed' });
+    return findFeedbackRequest(transaction, userId, id);
+  });
+  const isReady = request?.status === 'ready';
+  return { feedback: isReady ? await getFeedback(dependencies.database, userId, id, language) : null };
 }

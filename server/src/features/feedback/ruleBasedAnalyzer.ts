@@ -1,115 +1,86 @@
-import { DAY_MS, HOUR_MS } from '../../durations.js';
-import { max } from 'date-fns/max';
 import { compareHabits } from './compareHabits.js';
+import { comparePlans, compareSetups } from './compareStrategies.js';
+import { addCounterfactuals } from './counterfactuals.js';
+import { RECOMMENDATION_COUNT } from './limits.js';
+import { BASELINE_RULES } from './rules/baselineRules.js';
+import { HABIT_RULES } from './rules/habitRules.js';
+import { findStrength } from './rules/strengthRules.js';
 import {
-  evaluateBenchmarkReturn,
-  evaluateExitEfficiency,
-  evaluateHoldingTime,
-  evaluatePositionSize,
-  type BaselineRule,
-} from './rules/baselineRules.js';
-import {
-  evaluateLargeLoss,
-  evaluateLowProfitCapture,
-  evaluateNegativeExpectancy,
-} from './rules/exitRules.js';
-import type { HabitResult, HabitRule } from './rules/habitRule.js';
-import {
-  evaluatePositionConcentration,
-  evaluatePostLossSizeIncrease,
-  evaluateSmallCapExposure,
-} from './rules/sizingRules.js';
-import {
-  evaluateDispositionEffect,
-  evaluateMomentumEntry,
-  evaluateOvertrading,
-} from './rules/timingRules.js';
-import {
+  ANALYSIS_VERSION,
   BASELINE_CODES,
   HABIT_CODES,
-  type BaselineCode,
-  type Finding,
-  type HabitCode,
-  type HabitFinding,
   type AnalyzedTrade,
+  type Finding,
+  type FindingCode,
+  type HabitCode,
+  type PreviousFeedback,
   type TradeAnalysis,
   type TradeAnalyzer,
-  type TradingStyle,
 } from './tradeAnalyzer.js';
-import { calculateTradeStatistics } from './tradeMetrics.js';
+import { calculateAnalysisStatistics } from './tradeMetrics.js';
 
-export const RECOMMENDATION_COUNT = 3;
-const MIN_ESTABLISHED_TRADE_COUNT = 10;
-
-const habitRules: Record<HabitCode, HabitRule> = {
-  disposition_effect: evaluateDispositionEffect,
-  post_loss_size_increase: evaluatePostLossSizeIncrease,
-  large_loss: evaluateLargeLoss,
-  position_concentration: evaluatePositionConcentration,
-  overtrading: evaluateOvertrading,
-  momentum_entry: evaluateMomentumEntry,
-  low_profit_capture: evaluateLowProfitCapture,
-  negative_expectancy: evaluateNegativeExpectancy,
-  small_cap_exposure: evaluateSmallCapExposure,
-};
-
-const baselineRules: Record<BaselineCode, BaselineRule> = {
-  benchmark_return: evaluateBenchmarkReturn,
-  position_size: evaluatePositionSize,
-  exit_efficiency: evaluateExitEfficiency,
-  holding_time: evaluateHoldingTime,
-};
-
-function classifyStyle(medianHoldMs: number): TradingStyle {
-  if (medianHoldMs < HOUR_MS) return 'scalper';
-  if (medianHoldMs < DAY_MS) return 'day_trader';
-  return medianHoldMs < 14 * DAY_MS ? 'swing_trader' : 'position_trader';
-}
+/**
+ * Findings of one group state the same fact, so at most one is recommended. No habit shares a group with two
+ * baselines, so the three baselines that always exist still complete the recommendations.
+ */
+const OVERLAPPING_CODES: FindingCode[][] = [
+  ['position_concentration', 'excessive_risk', 'position_size'],
+  ['low_profit_capture', 'early_exit', 'exit_efficiency'],
+  ['disposition_effect', 'holding_time'],
+  ['overtrading', 'holding_time'],
+  ['large_loss', 'frequent_losses'],
+];
 
 const compareImpact = (first: Finding, second: Finding) => second.impactUsdt - first.impactUsdt;
 
-const toHabitFinding = ({
-  isTriggered,
-  isClearPass,
-  ...finding
-}: HabitResult & { code: HabitCode }): HabitFinding => finding;
+const isOverlapping = (first: Finding, second: Finding) =>
+  OVERLAPPING_CODES.some((codes) => codes.includes(first.code) && codes.includes(second.code));
+
+function findHabits(trades: AnalyzedTrade[]): Finding<HabitCode>[] {
+  return HABIT_CODES.flatMap((code) => {
+    const result = HABIT_RULES[code]
+      .map((evaluateRule) => evaluateRule(trades, trades))
+      .find((candidate) => candidate?.isTriggered);
+    if (!result) return [];
+    const { evidenceKey, parameters, tradeIds, impactUsdt } = result;
+    return [{ code, evidenceKey, parameters, tradeIds, impactUsdt }];
+  }).toSorted(compareImpact);
+}
+
+function findBaselines(trades: AnalyzedTrade[]): Finding[] {
+  return BASELINE_CODES.flatMap((code) => {
+    const result = BASELINE_RULES[code](trades);
+    return result ? [{ code, ...result }] : [];
+  }).toSorted(compareImpact);
+}
+
+function selectRecommendations(rankedFindings: Finding[]): Finding[] {
+  const selected: Finding[] = [];
+  for (const finding of rankedFindings) {
+    if (!selected.some((other) => isOverlapping(finding, other))) selected.push(finding);
+  }
+  return selected.slice(0, RECOMMENDATION_COUNT);
+}
 
 export function analyzeTradesByRules(
   trades: AnalyzedTrade[],
-  previousAnalysis: TradeAnalysis | null,
+  previous: PreviousFeedback | null,
 ): TradeAnalysis {
-  const results = HABIT_CODES.flatMap((code) => {
-    const result = habitRules[code](trades);
-    return result ? [{ code, ...result }] : [];
-  });
-  const baselines = BASELINE_CODES.flatMap((code) => {
-    const result = baselineRules[code](trades);
-    return result ? [{ code, ...result }] : [];
-  });
-  const habits = results
-    .filter((result) => result.isTriggered)
-    .map(toHabitFinding)
-    .toSorted(compareImpact);
-  const clearPass = results.find((result) => result.isClearPass);
-  const statistics = calculateTradeStatistics(trades);
-  const latestExitAt = max(trades.map((trade) => trade.exitAt));
-
+  const habits = findHabits(trades);
+  const recommendations = selectRecommendations([...habits, ...findBaselines(trades)]);
+  const findingCodes = [...habits, ...recommendations].map(({ code }) => code);
   return {
-    statistics,
-    style: classifyStyle(statistics.medianHoldMs),
-    // Chance alone triggers disposition_effect for about one trader in six, even over 20 trades.
-    isEarlySign: trades.length < MIN_ESTABLISHED_TRADE_COUNT || habits[0]?.code === 'disposition_effect',
-    latestExitAt: latestExitAt.toISOString(),
+    version: ANALYSIS_VERSION,
+    statistics: calculateAnalysisStatistics(trades),
     habits,
-    recommendations: [...habits, ...baselines.toSorted(compareImpact)].slice(0, RECOMMENDATION_COUNT),
-    strength: clearPass ? toHabitFinding(clearPass) : null,
-    habitChanges:
-      previousAnalysis &&
-      compareHabits(previousAnalysis, { results, tradeCount: trades.length, latestExitAt }),
+    recommendations: addCounterfactuals(recommendations, trades),
+    strength: findStrength(trades, findingCodes),
+    planComparison: comparePlans(trades),
+    setupComparison: compareSetups(trades),
+    habitChanges: previous && compareHabits(previous, trades),
   };
 }
 
 export const ruleBasedAnalyzer: TradeAnalyzer = {
-  analyzeTrades: (trades, previousAnalysis) =>
-    Promise.resolve(analyzeTradesByRules(trades, previousAnalysis)),
+  analyzeTrades: (trades, previous) => Promise.resolve(analyzeTradesByRules(trades, previous)),
 };

@@ -1,7 +1,8 @@
 import { date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../db/columns.js';
 import { userReference } from '../accounts/userReference.js';
-import type { TradeAnalysis } from './tradeAnalyzer.js';
+import { GOAL_RULES, type GoalProgress } from './goals/goalRules.js';
+import type { StoredAnalysis } from './storedAnalysis.js';
 
 export const FEEDBACK_STATUSES = ['pending', 'ready', 'failed'] as const;
 
@@ -13,7 +14,9 @@ export const tradeFeedback = pgTable(
     tradeIds: uuid().array().notNull(),
     status: text({ enum: FEEDBACK_STATUSES }).notNull(),
     /** Set when the status becomes `ready`. */
-    analysis: jsonb().$type<TradeAnalysis>(),
+    analysis: jsonb().$type<StoredAnalysis>(),
+    /** The user's goal as it stood at `createdAt`. */
+    goalProgress: jsonb().$type<GoalProgress>(),
     createdAt: timestampColumn().notNull(),
     /** The user's local date at `createdAt`: the day whose limit the request counts toward. */
     localDate: date().notNull(),
@@ -21,4 +24,18 @@ export const tradeFeedback = pgTable(
   (table) => [index('trade_feedback_history_index').on(table.userId, table.createdAt, table.id)],
 );
 
+export const practiceGoals = pgTable(
+  'practice_goals',
+  {
+    userId: userReference().primaryKey(),
+    feedbackId: uuid()
+      .notNull()
+      .references(() => tradeFeedback.id, { onDelete: 'cascade' }),
+    rule: text({ enum: GOAL_RULES }).notNull(),
+    startedAt: timestampColumn().notNull(),
+  },
+  (table) => [index('practice_goals_feedback_id_index').on(table.feedbackId)],
+);
+
+export type PracticeGoalRow = typeof practiceGoals.$inferSelect;
 export type TradeFeedbackRow = typeof tradeFeedback.$inferSelect;

@@ -1,15 +1,21 @@
 import type { translations, WithoutPluralSuffix } from '../../i18n/translator.js';
+import type { SETUP_TAGS } from '../trading/tables.js';
 
 /** In the order that breaks a tie in impact. */
 export const HABIT_CODES = [
   'disposition_effect',
   'post_loss_size_increase',
+  'stop_lowered',
   'large_loss',
   'position_concentration',
+  'excessive_risk',
   'overtrading',
   'momentum_entry',
   'low_profit_capture',
   'negative_expectancy',
+  'frequent_losses',
+  'missing_stop',
+  'early_exit',
   'small_cap_exposure',
 ] as const;
 
@@ -19,12 +25,37 @@ export const BASELINE_CODES = [
   'exit_efficiency',
   'holding_time',
 ] as const;
+export const FINDING_CODES = [...HABIT_CODES, ...BASELINE_CODES] as const;
 export const TRADING_STYLES = ['scalper', 'day_trader', 'swing_trader', 'position_trader'] as const;
-export const HABIT_TRENDS = ['improved', 'unchanged', 'worse', 'unknown'] as const;
+/** `unknown`: too few new trades. `not_measurable`: enough new trades, but none of the kind that the habit needs. */
+export const HABIT_TRENDS = ['improved', 'unchanged', 'worse', 'unknown', 'not_measurable'] as const;
+export const COUNTERFACTUAL_RULES = [
+  'stop',
+  'first_stop',
+  'target',
+  'size_cap',
+  'risk_cap',
+  'skip',
+  'bitcoin',
+] as const;
+
+export const ANALYSIS_VERSION = 2;
 
 export type HabitCode = (typeof HABIT_CODES)[number];
 export type BaselineCode = (typeof BASELINE_CODES)[number];
+export type FindingCode = (typeof FINDING_CODES)[number];
+type SetupTag = (typeof SETUP_TAGS)[number];
 export type TradingStyle = (typeof TRADING_STYLES)[number];
+export type HabitTrend = (typeof HABIT_TRENDS)[number];
+export type CounterfactualRule = (typeof COUNTERFACTUAL_RULES)[number];
+
+type FeedbackTexts = typeof translations.en.feedback;
+/** A habit with several rules has one sentence for each. */
+export type EvidenceKey = WithoutPluralSuffix<keyof FeedbackTexts['evidence']>;
+export type StrengthCode = keyof FeedbackTexts['strength'];
+
+/** A name's suffix (`Usdt`, `Pct`, `Ms`) selects its format; `count` also selects the plural form. */
+export type TextParameters = Record<string, number>;
 
 export interface AnalyzedBuy {
   filledAt: Date;
@@ -39,7 +70,7 @@ export interface AnalyzedBuy {
   fearGreedValue: number | null;
 }
 
-/** A closed trade. Amounts are floats because the analysis yields statistics and never moves money. */
+/** A sold trade. Amounts are floats because the analysis yields statistics and never moves money. */
 export interface AnalyzedTrade {
   id: string;
   coinId: string;
@@ -49,27 +80,51 @@ export interface AnalyzedTrade {
   exitAt: Date;
   exitBitcoinPriceUsd: number | null;
   maxFavorableExcursionUsdt: number;
+  /** The best and worst unrealized return; at least and at most 0. */
+  bestReturnPct: number;
+  worstReturnPct: number;
+  hasStop: boolean;
+  /** The loss at the first stop; null without a stop below the entry price. */
+  plannedRiskUsdt: number | null;
+  /** The stop was lowered or removed. */
+  isStopLowered: boolean;
+  /** The P/L at the last target; null without a target. */
+  targetPnlUsdt: number | null;
+  isManualExit: boolean;
+  setupTag: SetupTag | null;
+  hasEntryNote: boolean;
   buys: AnalyzedBuy[];
 }
 
-/** A rule with several outcomes has one sentence for each. */
-type EvidenceKey = WithoutPluralSuffix<keyof typeof translations.en.feedback.evidence>;
-
-export interface Finding<Code = HabitCode | BaselineCode> {
+export interface Finding<Code = FindingCode> {
   code: Code;
   evidenceKey: EvidenceKey;
-  /** A name's suffix (`Usdt`, `Pct`, `Ms`, `Ratio`) selects its format; `count` also selects the plural form. */
-  parameters: Record<string, number>;
+  parameters: TextParameters;
   tradeIds: string[];
   impactUsdt: number;
 }
 
-export interface HabitFinding extends Finding<HabitCode> {
-  /** Higher is worse. Comparable only between findings of one code. */
-  severity: number;
+/** The same trades under one changed rule. Both curves hold the cumulative P/L after each exit, from 0. */
+export interface Counterfactual {
+  rule: CounterfactualRule;
+  parameters: TextParameters;
+  actualCurveUsdt: number[];
+  curveUsdt: number[];
+  differenceUsdt: number;
+  /** Wins that are no longer wins under the rule. */
+  lostWinCount: number;
 }
 
-export interface TradeStatistics {
+export interface Recommendation extends Finding {
+  counterfactual: Counterfactual | null;
+}
+
+export interface Strength {
+  code: StrengthCode;
+  parameters: TextParameters;
+}
+
+export interface AnalysisStatistics {
   tradeCount: number;
   winCount: number;
   lossCount: number;
@@ -81,27 +136,41 @@ export interface TradeStatistics {
   medianLossHoldMs: number | null;
 }
 
+export interface GroupResult {
+  tradeCount: number;
+  netPnlUsdt: number;
+  /** `netPnlUsdt` as a share of the group's cost. */
+  returnPct: number;
+}
+
 export interface HabitChange {
   code: HabitCode;
-  trend: (typeof HABIT_TRENDS)[number];
+  trend: HabitTrend;
 }
 
 /** Stored as JSON. It holds no text, so it renders in any language. */
 export interface TradeAnalysis {
-  statistics: TradeStatistics;
-  style: TradingStyle;
-  isEarlySign: boolean;
-  latestExitAt: string;
-  /** Every triggered rule, by impact. */
-  habits: HabitFinding[];
-  /** Exactly three, with distinct codes. */
-  recommendations: Finding[];
-  strength: Finding<HabitCode> | null;
-  /** Null for a user's first review. */
+  version: typeof ANALYSIS_VERSION;
+  statistics: AnalysisStatistics;
+  /** Every triggered habit, by impact. */
+  habits: Finding<HabitCode>[];
+  /** Exactly three, of which no two state the same fact. */
+  recommendations: Recommendation[];
+  strength: Strength | null;
+  /** Trades with a stop against those without; null with fewer than three of either. */
+  planComparison: { planned: GroupResult; unplanned: GroupResult } | null;
+  /** The setup tags with at least three trades, best return first; empty with fewer than two such tags. */
+  setupComparison: (GroupResult & { setupTag: SetupTag })[];
+  /** Null for a user's first feedback. */
   habitChanges: HabitChange[] | null;
+}
+
+export interface PreviousFeedback {
+  habitCodes: HabitCode[];
+  trades: AnalyzedTrade[];
 }
 
 export interface TradeAnalyzer {
   /** `trades` holds at least one trade. */
-  analyzeTrades(trades: AnalyzedTrade[], previousAnalysis: TradeAnalysis | null): Promise<TradeAnalysis>;
+  analyzeTrades(trades: AnalyzedTrade[], previous: PreviousFeedback | null): Promise<TradeAnalysis>;
 }

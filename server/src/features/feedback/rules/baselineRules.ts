@@ -1,6 +1,7 @@
 import { max, median, sum } from 'simple-statistics';
-import type { Finding, AnalyzedTrade } from '../tradeAnalyzer.js';
+import type { AnalyzedTrade, BaselineCode, Finding } from '../tradeAnalyzer.js';
 import {
+  calculateBitcoinPnlUsdt,
   calculateProfitCapture,
   getHoldMs,
   getMaxEquitySharePct,
@@ -15,24 +16,13 @@ import {
 type BaselineResult = Omit<Finding, 'code'>;
 
 /** A measure that needs only one trade. Its finding always links to at least one. */
-export type BaselineRule = (trades: AnalyzedTrade[]) => BaselineResult | null;
+type BaselineRule = (trades: AnalyzedTrade[]) => BaselineResult | null;
 
 /** Differences that round to 0.0% are reported as level. */
 const LEVEL_MARGIN_PCT = 0.05;
 
-/** The P/L of putting each buy's amount into Bitcoin instead, until the trade's exit. */
-function calculateBitcoinPnlUsdt({ buys, exitBitcoinPriceUsd }: AnalyzedTrade): number | null {
-  if (exitBitcoinPriceUsd === null) return null;
-  let pnlUsdt = 0;
-  for (const { amountUsdt, bitcoinPriceUsd } of buys) {
-    if (bitcoinPriceUsd === null) return null;
-    pnlUsdt += amountUsdt * (exitBitcoinPriceUsd / bitcoinPriceUsd - 1);
-  }
-  return pnlUsdt;
-}
-
 /** Null when the feed had no Bitcoin price for any of the trades. */
-export const evaluateBenchmarkReturn: BaselineRule = (trades) => {
+const evaluateBenchmarkReturn: BaselineRule = (trades) => {
   const comparisons = trades.flatMap((trade) => {
     const bitcoinPnlUsdt = calculateBitcoinPnlUsdt(trade);
     return bitcoinPnlUsdt === null ? [] : [{ trade, bitcoinPnlUsdt }];
@@ -60,7 +50,7 @@ export const evaluateBenchmarkReturn: BaselineRule = (trades) => {
   return { evidenceKey, parameters, tradeIds: getTradeIds(comparedTrades), impactUsdt: 0 };
 };
 
-export const evaluatePositionSize: BaselineRule = (trades) => {
+const evaluatePositionSize: BaselineRule = (trades) => {
   const sharesPct = trades.map(getMaxEquitySharePct);
   const maxSharePct = max(sharesPct);
   return {
@@ -70,7 +60,7 @@ export const evaluatePositionSize: BaselineRule = (trades) => {
   };
 };
 
-export const evaluateHoldingTime: BaselineRule = (trades) => {
+const evaluateHoldingTime: BaselineRule = (trades) => {
   const maxHoldMs = max(trades.map(getHoldMs));
   return {
     evidenceKey: 'holdingTime',
@@ -79,9 +69,8 @@ export const evaluateHoldingTime: BaselineRule = (trades) => {
   };
 };
 
-export const evaluateExitEfficiency: BaselineRule = (trades): BaselineResult => {
-  const gainingTrades = trades.filter((trade) => trade.maxFavorableExcursionUsdt > 0);
-  if (gainingTrades.length === 0) {
+const evaluateExitEfficiency: BaselineRule = (trades): BaselineResult => {
+  if (trades.every((trade) => trade.maxFavorableExcursionUsdt <= 0)) {
     return {
       evidenceKey: 'neverInProfit',
       parameters: { netPnlUsdt: sumPnlUsdt(trades) },
@@ -89,11 +78,18 @@ export const evaluateExitEfficiency: BaselineRule = (trades): BaselineResult => 
       impactUsdt: 0,
     };
   }
-  const { bestGainUsdt, keptPct, givenBackUsdt } = calculateProfitCapture(gainingTrades);
+  const { peakGainUsdt, uncapturedGainUsdt } = calculateProfitCapture(trades);
   return {
-    evidenceKey: 'bestGainKept',
-    parameters: { bestGainUsdt, keptPct },
-    tradeIds: getTradeIds(gainingTrades),
-    impactUsdt: givenBackUsdt,
+    evidenceKey: 'peakGain',
+    parameters: { peakGainUsdt, netPnlUsdt: sumPnlUsdt(trades) },
+    tradeIds: getTradeIds(trades),
+    impactUsdt: uncapturedGainUsdt,
   };
+};
+
+export const BASELINE_RULES: Record<BaselineCode, BaselineRule> = {
+  benchmark_return: evaluateBenchmarkReturn,
+  position_size: evaluatePositionSize,
+  exit_efficiency: evaluateExitEfficiency,
+  holding_time: evaluateHoldingTime,
 };

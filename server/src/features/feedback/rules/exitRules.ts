@@ -1,78 +1,72 @@
-import { max, median } from 'simple-statistics';
-import type { AnalyzedTrade } from '../tradeAnalyzer.js';
+import { median } from 'simple-statistics';
 import {
   calculateProfitCapture,
+  getLossPct,
+  getMaximum,
   getTradeIds,
   isLoss,
   isWin,
+  sumCostUsdt,
   sumLossesUsdt,
   summarizeFlaggedTrades,
   sumPnlUsdt,
   toPercent,
 } from '../tradeMetrics.js';
-import type { HabitResult, HabitRule } from './habitRule.js';
+import type { HabitRule } from './habitRule.js';
 
-const MIN_BEST_GAIN_PCT = 2;
+export const MIN_PEAK_GAIN_PCT = 2;
 const MIN_GAINING_TRADE_COUNT = 3;
 const LOW_CAPTURE_PCT = 40;
 
 export const evaluateLowProfitCapture: HabitRule = (trades) => {
-  const gainingTrades = trades.filter(
-    (trade) => toPercent(trade.maxFavorableExcursionUsdt, trade.costUsdt) >= MIN_BEST_GAIN_PCT,
-  );
-  if (gainingTrades.length < MIN_GAINING_TRADE_COUNT) return null;
+  const gainingTrades = trades.filter((trade) => trade.bestReturnPct >= MIN_PEAK_GAIN_PCT);
+  if (gainingTrades.length === 0) return null;
 
-  const { keptPct, givenBackUsdt } = calculateProfitCapture(gainingTrades);
+  const { capturePct, uncapturedGainUsdt } = calculateProfitCapture(gainingTrades);
   return {
-    isTriggered: keptPct < LOW_CAPTURE_PCT,
-    isClearPass: keptPct >= 70,
-    severity: 100 - keptPct,
+    isTriggered: gainingTrades.length >= MIN_GAINING_TRADE_COUNT && capturePct < LOW_CAPTURE_PCT,
+    severity: Math.max(100 - capturePct, 0),
     evidenceKey: 'lowCapture',
-    parameters: { count: gainingTrades.length, keptPct, gainPct: MIN_BEST_GAIN_PCT },
+    parameters: { count: gainingTrades.length, capturePct, gainPct: MIN_PEAK_GAIN_PCT },
     tradeIds: getTradeIds(gainingTrades),
-    impactUsdt: givenBackUsdt,
+    impactUsdt: uncapturedGainUsdt,
   };
 };
 
-const LARGE_LOSS_PCT = 10;
-const OUTLIER_LOSS_RATIO = 3;
+const DEEP_LOSS_PCT = 10;
 
-const getLossPct = (trade: AnalyzedTrade) => toPercent(-trade.pnlUsdt, trade.costUsdt);
-
-export const evaluateLargeLoss: HabitRule = (trades): HabitResult => {
-  const losses = trades.filter(isLoss);
-  if (losses.length === 0) {
-    return {
-      isTriggered: false,
-      isClearPass: false,
-      severity: 0,
-      evidenceKey: 'deepLosses',
-      parameters: {},
-      tradeIds: [],
-      impactUsdt: 0,
-    };
-  }
-
-  const lossAmounts = losses.map((trade) => -trade.pnlUsdt);
-  const medianLossUsdt = median(lossAmounts);
-  const worstLossUsdt = max(lossAmounts);
-  const worstLossPct = max(losses.map(getLossPct));
-  const deepLosses = losses.filter((trade) => getLossPct(trade) >= LARGE_LOSS_PCT);
-  const outliers = losses.filter((trade) => -trade.pnlUsdt >= OUTLIER_LOSS_RATIO * medianLossUsdt);
-  const flaggedTrades = deepLosses.length > 0 ? deepLosses : outliers;
+export const evaluateDeepLosses: HabitRule = (trades) => {
+  const worstLossPct = getMaximum(trades.map(getLossPct));
+  const flaggedTrades = trades.filter((trade) => getLossPct(trade) >= DEEP_LOSS_PCT);
   return {
     isTriggered: flaggedTrades.length > 0,
-    isClearPass: flaggedTrades.length === 0 && losses.length >= 2 && worstLossPct <= LARGE_LOSS_PCT / 2,
-    severity: sumLossesUsdt(flaggedTrades) / trades.length,
-    evidenceKey: deepLosses.length > 0 ? 'deepLosses' : 'outlierLoss',
-    parameters: {
-      count: flaggedTrades.length,
-      limitPct: LARGE_LOSS_PCT,
-      worstLossPct,
-      worstLossUsdt,
-      medianLossUsdt,
-      lossRatio: worstLossUsdt / medianLossUsdt,
-    },
+    severity: worstLossPct,
+    evidenceKey: 'deepLosses',
+    parameters: { count: flaggedTrades.length, limitPct: DEEP_LOSS_PCT, worstLossPct },
+    ...summarizeFlaggedTrades(flaggedTrades),
+  };
+};
+
+const OUTLIER_LOSS_RATIO = 3;
+/** A smaller loss is not large, whatever its ratio to the median loss. */
+const MIN_OUTLIER_LOSS_PCT = 2;
+
+export const evaluateOutlierLoss: HabitRule = (trades, contextTrades) => {
+  const contextLosses = contextTrades.filter(isLoss);
+  if (contextLosses.length === 0) return null;
+
+  const medianLossUsdt = median(contextLosses.map((trade) => -trade.pnlUsdt));
+  const worstLossUsdt = getMaximum(trades.map((trade) => -trade.pnlUsdt));
+  const flaggedTrades = trades.filter(
+    (trade) =>
+      -trade.pnlUsdt >= OUTLIER_LOSS_RATIO * medianLossUsdt && getLossPct(trade) >= MIN_OUTLIER_LOSS_PCT,
+  );
+  const lossRatio = worstLossUsdt / medianLossUsdt;
+  return {
+    isTriggered: flaggedTrades.length > 0,
+    severity: lossRatio,
+    evidenceKey: 'outlierLoss',
+    parameters: { worstLossUsdt, medianLossUsdt, lossRatio },
     ...summarizeFlaggedTrades(flaggedTrades),
   };
 };
@@ -80,23 +74,35 @@ export const evaluateLargeLoss: HabitRule = (trades): HabitResult => {
 const MIN_EXPECTANCY_TRADE_COUNT = 5;
 
 export const evaluateNegativeExpectancy: HabitRule = (trades) => {
-  if (trades.length < MIN_EXPECTANCY_TRADE_COUNT) return null;
-
   const wins = trades.filter(isWin);
   const losses = trades.filter(isLoss);
   const winRatePct = toPercent(wins.length, trades.length);
-  const meanPnlUsdt = sumPnlUsdt(trades) / trades.length;
-  // A trader who now wins less often and still loses money has not improved, so the rule cannot judge.
-  if (winRatePct < 50 && meanPnlUsdt < 0) return null;
-
-  const meanWinUsdt = sumPnlUsdt(wins) / Math.max(wins.length, 1);
-  const meanLossUsdt = sumLossesUsdt(losses) / Math.max(losses.length, 1);
+  const netLossPct = toPercent(-sumPnlUsdt(trades), sumCostUsdt(trades));
   return {
-    isTriggered: meanPnlUsdt < 0,
-    isClearPass: losses.length >= 2 && meanPnlUsdt > 0 && meanWinUsdt >= 1.5 * meanLossUsdt,
-    severity: -meanPnlUsdt,
+    isTriggered: trades.length >= MIN_EXPECTANCY_TRADE_COUNT && winRatePct >= 50 && netLossPct > 0,
+    severity: Math.max(netLossPct, 0),
     evidenceKey: 'negativeExpectancy',
-    parameters: { winRatePct, meanWinUsdt, meanLossUsdt },
+    parameters: {
+      winRatePct,
+      meanWinUsdt: sumPnlUsdt(wins) / Math.max(wins.length, 1),
+      meanLossUsdt: sumLossesUsdt(losses) / Math.max(losses.length, 1),
+    },
+    ...summarizeFlaggedTrades(losses),
+  };
+};
+
+export const evaluateFrequentLosses: HabitRule = (trades) => {
+  const losses = trades.filter(isLoss);
+  const lossRatePct = toPercent(losses.length, trades.length);
+  return {
+    isTriggered: trades.length >= MIN_EXPECTANCY_TRADE_COUNT && lossRatePct > 50 && sumPnlUsdt(trades) < 0,
+    severity: lossRatePct,
+    evidenceKey: 'frequentLosses',
+    parameters: {
+      count: losses.length,
+      tradeCount: trades.length,
+      meanLossPct: toPercent(sumLossesUsdt(losses), sumCostUsdt(losses)) || 0,
+    },
     ...summarizeFlaggedTrades(losses),
   };
 };

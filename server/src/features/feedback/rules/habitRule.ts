@@ -1,10 +1,13 @@
-import type { HabitFinding, AnalyzedTrade } from '../tradeAnalyzer.js';
+import type { AnalyzedTrade, Finding } from '../tradeAnalyzer.js';
 
-export interface HabitResult extends Omit<HabitFinding, 'code'> {
+export interface HabitResult extends Omit<Finding, 'code'> {
   isTriggered: boolean;
-  /** The trades gave the habit a chance to appear and stayed well clear of its trigger. */
-  isClearPass: boolean;
+  /** The non-negative measure that the rule's threshold applies to. Higher is worse. */
+  severity: number;
 }
 
-/** Returns null when the trades are too few to judge the habit. */
-export type HabitRule = (trades: AnalyzedTrade[]) => HabitResult | null;
+/**
+ * Returns null when `trades` holds nothing that the rule can measure.
+ * `contextTrades` includes `trades`, and may add earlier ones, which are not judged.
+ */
+export type HabitRule = (trades: AnalyzedTrade[], contextTrades: AnalyzedTrade[]) => HabitResult | null;

@@ -1,10 +1,11 @@
+import { median } from 'simple-statistics';
 import { CONCENTRATION_LIMIT_PCT, POST_LOSS_SIZE_RATIO, POST_LOSS_WINDOW_MS } from '../../trading/limits.js';
-import { max, median } from 'simple-statistics';
-import { STABLECOIN_IDS } from '../stablecoinIds.js';
-import type { AnalyzedBuy } from '../tradeAnalyzer.js';
+import type { AnalyzedBuy, AnalyzedTrade } from '../tradeAnalyzer.js';
 import {
   getMaxEquitySharePct,
+  getMaximum,
   isLoss,
+  isVolatileCoin,
   sumCostUsdt,
   summarizeFlaggedTrades,
   toPercent,
@@ -13,64 +14,68 @@ import type { HabitRule } from './habitRule.js';
 
 const MIN_POST_LOSS_BUY_COUNT = 2;
 
-export const evaluatePostLossSizeIncrease: HabitRule = (trades) => {
-  const losses = trades.filter(isLoss);
-  if (losses.length === 0 || trades.length <= MIN_POST_LOSS_BUY_COUNT) return null;
+/** The losing trades among `trades` that closed within `POST_LOSS_WINDOW_MS` before `buy`. */
+export function findPrecedingLosses(buy: AnalyzedBuy, trades: AnalyzedTrade[]): AnalyzedTrade[] {
+  return trades.filter((trade) => {
+    const delayMs = buy.filledAt.getTime() - trade.exitAt.getTime();
+    return isLoss(trade) && !trade.buys.includes(buy) && delayMs >= 0 && delayMs <= POST_LOSS_WINDOW_MS;
+  });
+}
 
+/** The median of the buys that follow no loss, so that the buys being judged cannot raise it. */
+export function calculateUsualBuyUsdt(trades: AnalyzedTrade[]): number {
   const buys = trades.flatMap((trade) => trade.buys);
-  const medianBuyUsdt = median(buys.map((buy) => buy.amountUsdt));
+  const ordinaryBuys = buys.filter((buy) => findPrecedingLosses(buy, trades).length === 0);
+  // Empty only when the first buys and losing exits share one timestamp.
+  return median((ordinaryBuys.length > 0 ? ordinaryBuys : buys).map((buy) => buy.amountUsdt));
+}
+
+export const evaluatePostLossSizeIncrease: HabitRule = (trades, contextTrades) => {
+  const medianBuyUsdt = calculateUsualBuyUsdt(contextTrades);
   const isLargeAfterLoss = (buy: AnalyzedBuy) =>
     buy.amountUsdt >= POST_LOSS_SIZE_RATIO * medianBuyUsdt &&
-    losses.some((loss) => {
-      const delayMs = buy.filledAt.getTime() - loss.exitAt.getTime();
-      return !loss.buys.includes(buy) && delayMs >= 0 && delayMs <= POST_LOSS_WINDOW_MS;
-    });
-  const buyCount = buys.filter(isLargeAfterLoss).length;
+    findPrecedingLosses(buy, contextTrades).length > 0;
+  const count = trades.flatMap((trade) => trade.buys).filter(isLargeAfterLoss).length;
+  if (count === 0 && !trades.some(isLoss)) return null;
+
   return {
-    isTriggered: buyCount >= MIN_POST_LOSS_BUY_COUNT,
-    isClearPass: buyCount === 0 && losses.length >= 3,
-    severity: buyCount / losses.length,
+    isTriggered: count >= MIN_POST_LOSS_BUY_COUNT,
+    severity: count / trades.length,
     evidenceKey: 'postLossBuys',
-    parameters: {
-      count: buyCount,
-      lossCount: losses.length,
-      medianBuyUsdt,
-      sizeRatio: POST_LOSS_SIZE_RATIO,
-      windowMs: POST_LOSS_WINDOW_MS,
-    },
+    parameters: { count, medianBuyUsdt, sizeRatio: POST_LOSS_SIZE_RATIO, windowMs: POST_LOSS_WINDOW_MS },
     ...summarizeFlaggedTrades(trades.filter((trade) => trade.buys.some(isLargeAfterLoss))),
   };
 };
 
-export const evaluatePositionConcentration: HabitRule = (trades) => {
-  const volatileTrades = trades.filter((trade) => !STABLECOIN_IDS.has(trade.coinId));
-  if (volatileTrades.length === 0) return null;
+/** The share of equity that the advice, the what-if and the goal on position size name. */
+export const ADVISED_POSITION_PCT = 20;
 
-  const maxSharePct = max(volatileTrades.map(getMaxEquitySharePct));
+export const evaluatePositionConcentration: HabitRule = (trades) => {
+  const volatileTrades = trades.filter(isVolatileCoin);
+  const maxSharePct = getMaximum(volatileTrades.map(getMaxEquitySharePct));
   const flaggedTrades = volatileTrades.filter(
     (trade) => getMaxEquitySharePct(trade) > CONCENTRATION_LIMIT_PCT,
   );
   return {
     isTriggered: flaggedTrades.length > 0,
-    isClearPass: maxSharePct <= CONCENTRATION_LIMIT_PCT / 2,
-    severity: flaggedTrades.length / volatileTrades.length,
+    severity: maxSharePct,
     evidenceKey: 'concentratedPositions',
     parameters: { count: flaggedTrades.length, maxSharePct, limitPct: CONCENTRATION_LIMIT_PCT },
     ...summarizeFlaggedTrades(flaggedTrades),
   };
 };
 
-const SMALL_CAP_RANK = 300;
+export const SMALL_CAP_RANK = 300;
 const SMALL_CAP_LIMIT_PCT = 50;
 
+export const isSmallCapTrade = ({ buys }: AnalyzedTrade) =>
+  buys.some(({ coinRank }) => coinRank === null || coinRank > SMALL_CAP_RANK);
+
 export const evaluateSmallCapExposure: HabitRule = (trades) => {
-  const flaggedTrades = trades.filter(({ buys }) =>
-    buys.some(({ coinRank }) => coinRank === null || coinRank > SMALL_CAP_RANK),
-  );
+  const flaggedTrades = trades.filter(isSmallCapTrade);
   const sharePct = toPercent(sumCostUsdt(flaggedTrades), sumCostUsdt(trades));
   return {
     isTriggered: sharePct > SMALL_CAP_LIMIT_PCT,
-    isClearPass: flaggedTrades.length === 0 && trades.length >= 5,
     severity: sharePct,
     evidenceKey: 'smallCapShare',
     parameters: { sharePct, rank: SMALL_CAP_RANK },

@@ -1,0 +1,70 @@
+import { expect, it } from 'vitest';
+import { createHistory, type TradeFields } from '../../../test/feedback/analyzedTrades.js';
+import { addCounterfactuals } from './counterfactuals.js';
+import type { FindingCode } from './tradeAnalyzer.js';
+
+/** Each finding flags the first trade. The trades are passed newest first, as the repository returns them. */
+function getCounterfactuals(codes: FindingCode[], trades: TradeFields[]) {
+  const finding = {
+    evidenceKey: 'positionSize' as const,
+    parameters: {},
+    tradeIds: ['trade-0'],
+    impactUsdt: 0,
+  };
+  const findings = codes.map((code) => ({ ...finding, code }));
+  return addCounterfactuals(findings, createHistory(trades).reverse()).map((item) => item.counterfactual);
+}
+
+it('turns each trade whose worst return reached −5% into a 5% loss', () => {
+  const trades = [{ pnlUsdt: -200 }, { pnlUsdt: 30, worstPnlUsdt: -50 }, { pnlUsdt: 40, worstPnlUsdt: -49 }];
+  expect(getCounterfactuals(['large_loss'], trades)).toEqual([
+    {
+      rule: 'stop',
+      parameters: { stopPct: 5 },
+      actualCurveUsdt: [0, -200, -170, -130],
+      curveUsdt: [0, -50, -100, -60],
+      differenceUsdt: 70,
+      lostWinCount: 1,
+    },
+  ]);
+});
+
+it('gives two recommendations that both lead to a stop different distances', () => {
+  expect(getCounterfactuals(['large_loss', 'missing_stop'], [{ pnlUsdt: -200 }])).toMatchObject([
+    { parameters: { stopPct: 5 } },
+    { parameters: { stopPct: 3 } },
+  ]);
+});
+
+it.each<[FindingCode, string, TradeFields[], number[]]>([
+  [
+    'position_concentration',
+    'scales a 50% position to 20%',
+    [{ costUsdt: 25_000, pnlUsdt: 1000 }, {}],
+    [0, 400, 410],
+  ],
+  [
+    'excessive_risk',
+    'scales a risk of 4% to 2%',
+    [{ costUsdt: 10_000, pnlUsdt: -2000, plan: { plannedRiskUsdt: 2000 } }, {}],
+    [0, -1000, -990],
+  ],
+  [
+    'stop_lowered',
+    'sells at the first stop',
+    [
+      { pnlUsdt: -200, plan: { isStopLowered: true, plannedRiskUsdt: 40 } },
+      { pnlUsdt: -90, plan: { plannedRiskUsdt: 40 } },
+    ],
+    [0, -40, -130],
+  ],
+  ['low_profit_capture', 'sells at +2%', [{ pnlUsdt: -10, bestPnlUsdt: 20 }, { pnlUsdt: 90 }], [0, 20, 40]],
+  ['momentum_entry', 'omits the flagged trade', [{ pnlUsdt: -70 }, {}], [0, 0, 10]],
+  ['benchmark_return', 'holds Bitcoin', [{ exitBitcoinPriceUsd: 90_000 }], [0, 500]],
+])('for %s %s', (code, _description, trades, curveUsdt) => {
+  expect(getCounterfactuals([code], trades)).toMatchObject([{ curveUsdt }]);
+});
+
+it('is null when the rule changes no trade', () => {
+  expect(getCounterfactuals(['position_size'], [{}])).toEqual([null]);
+});
