@@ -25,7 +25,7 @@ export const triggeringHistories: TriggeringHistory[] = [
   {
     code: 'post_loss_size_increase',
     description: '2 buys of 1.5 times the median, 30 minutes after a loss',
-    trades: [{}, loss, buyAfterLoss, loss, buyAfterLoss, ...repeatTrade(3)],
+    trades: [{ pnlUsdt: 70 }, loss, buyAfterLoss, loss, buyAfterLoss],
     flaggedIndexes: [2, 4],
     impactUsdt: 40,
   },

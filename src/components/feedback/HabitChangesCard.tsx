@@ -11,6 +11,7 @@ const TREND_TILES = {
   unchanged: { icon: Equal, color: 'textSecondary' },
   worse: { icon: TrendingDown, color: 'negative' },
   unknown: { icon: CircleHelp, color: 'textSecondary' },
+  not_measurable: { icon: CircleHelp, color: 'textSecondary' },
 } as const;
 
 export function HabitChangesCard({ changes }: { changes: NonNullable<TradeFeedback['habitChanges']> }) {

@@ -15,7 +15,7 @@ const RANK_SIZE = 26;
 function getImpactKey({ code }: Finding) {
   if (code === 'benchmark_return') return 'feedback.behindBitcoin';
   return code === 'low_profit_capture' || code === 'exit_efficiency'
-    ? 'feedback.givenBack'
+    ? 'feedback.missedGains'
     : 'feedback.losses';
 }
 

@@ -44,7 +44,7 @@ it('links a recommendation to only the trades behind it', async () => {
 
 it.each([
   ['large_loss', 'Losses: 500.00 USDT'],
-  ['exit_efficiency', 'Given back: 500.00 USDT'],
+  ['exit_efficiency', 'Missed gains: 500.00 USDT'],
   ['benchmark_return', 'Behind BTC: 500.00 USDT'],
 ] as const)('labels the impact of %s as "%s"', async (code, expectedText) => {
   const findings = createFeedback()

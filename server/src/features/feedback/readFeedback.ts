@@ -6,7 +6,7 @@ import { createNextCursor, cursorTimeSchema, decodeCursor } from '../../http/cur
 import type { Language } from '../../i18n/languages.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import { findTradesByIds } from '../trading/soldTradeService.js';
-import { getReviewDate } from './getReviewDate.js';
+import { getQuotaDate } from './getQuotaDate.js';
 import { DAILY_FEEDBACK_LIMIT } from './limits.js';
 import { renderFeedback, renderFeedbackSummary } from './renderFeedback.js';
 import { countUsedSlots, findReadyFeedback, findFeedbackPage } from './repository.js';
@@ -40,7 +40,7 @@ export async function getFeedbackQuota(dependencies: Dependencies, user: Authent
   const usedSlotCount = await countUsedSlots(
     database,
     user.id,
-    await getReviewDate(dependencies, user.id, now),
+    await getQuotaDate(dependencies, user.id, now),
     now,
   );
   return {

@@ -6,7 +6,7 @@ import type { Language } from '../../i18n/languages.js';
 import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import { findSoldTrades, findTradesByIds } from '../trading/soldTradeService.js';
-import { getReviewDate } from './getReviewDate.js';
+import { getQuotaDate } from './getQuotaDate.js';
 import { takeGoalGrade } from './goals/goalService.js';
 import { DAILY_FEEDBACK_LIMIT, MAX_ANALYZED_TRADE_COUNT } from './limits.js';
 import { loadAnalyzedTrades } from './loadAnalyzedTrades.js';
@@ -48,7 +48,7 @@ async function selectTradeIds(database: Database, userId: string, tradeIds: stri
 async function reserveSlot(dependencies: FeedbackDependencies, key: RequestKey, request: FeedbackRequest) {
   const { id, userId } = key;
   const now = dependencies.clock.now();
-  const localDate = await getReviewDate(dependencies, userId, now);
+  const localDate = await getQuotaDate(dependencies, userId, now);
   return runInUserTransaction(dependencies, userId, async (transaction) => {
     const repeated = await findFeedbackRequest(transaction, userId, id);
     if (repeated) return { id, ...repeated };
@@ -145,7 +145,7 @@ export async function settleFeedbackRequest(
 ) {
   const key = { id, userId };
   const now = dependencies.clock.now();
-  const localDate = await getReviewDate(dependencies, userId, now);
+  const localDate = await getQuotaDate(dependencies, userId, now);
   const request = await runInUserTransaction(dependencies, userId, async (transaction) => {
     await insertFeedback(transaction, { ...key, tradeIds: [], status: 'failed', createdAt: now, localDate });
     await finishFeedback(transaction, key, { status: 'failed' });

@@ -51,7 +51,7 @@ describe('recommendations', () => {
     [60_600, 'levelWithBitcoin', 1],
     [54_000, 'aheadOfBitcoin', -10],
   ])(
-    'compares a 1%% gain with Bitcoin moving from 60000 to %d',
+    'compares a gain of 1 percent with Bitcoin moving from 60000 to %d',
     (exitBitcoinPriceUsd, evidenceKey, bitcoinReturnPct) => {
       expect(analyzeHistory([{ exitBitcoinPriceUsd }]).recommendations[0]).toMatchObject({
         code: 'benchmark_return',

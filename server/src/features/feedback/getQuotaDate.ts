@@ -1,8 +1,8 @@
 import { type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { refreshProgress } from '../progress/progressService.js';
 
-/** The date whose limit a review counts toward. It is that of the daily tasks, which a change of time zone never restarts. */
-export async function getReviewDate(
+/** The date whose limit a feedback request counts toward. It is that of the daily tasks, which a change of time zone never restarts. */
+export async function getQuotaDate(
   dependencies: UserTransactionDependencies,
   userId: string,
   now: Date,
