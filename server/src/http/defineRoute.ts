@@ -37,7 +37,7 @@ export interface RouteDescription {
   /** The response is the same for everyone, so a reverse proxy may serve it for a few seconds. */
   isCacheable?: boolean;
   /** Selects the per-user limits. The default is `read` for GET and `write` for every other method. */
-  requestClass?: RequestClass;
+  requestClass?: Exclude<RequestClass, 'authentication'>;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -80,13 +80,19 @@ interface RouteDefinition<
 
 type HandlerResult<Result extends z.ZodType> = z.input<Result> | ResponseWriter;
 
+function resolveUser(request: Request, { userRequestQueue, authenticateRequest }: Dependencies) {
+  return userRequestQueue.runRequest(request.headers.authorization ?? '', 'authentication', () =>
+    authenticateRequest(request),
+  );
+}
+
 const userResolvers: {
   [Key in Access]: (request: Request, dependencies: Dependencies) => Promise<UserByAccess[Key]>;
 } = {
   public: () => Promise.resolve(null),
   optional: async (request, dependencies) =>
-    request.headers.authorization ? dependencies.authenticateRequest(request) : null,
-  user: (request, dependencies) => dependencies.authenticateRequest(request),
+    request.headers.authorization ? resolveUser(request, dependencies) : null,
+  user: resolveUser,
 };
 
 // A part without a schema is not passed on; its type parameter then defaults to an empty value.

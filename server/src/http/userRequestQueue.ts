@@ -3,6 +3,8 @@ import { createRateLimitError } from './rateLimiter.js';
 
 /** Per user and instance. `maxRequestCount` includes the running requests. */
 export const REQUEST_CLASSES = {
+  /** Per token, since the user is not known yet. It spreads a burst over many event-loop iterations. */
+  authentication: { concurrency: 2, maxRequestCount: 1000 },
   read: { concurrency: 4, maxRequestCount: 100 },
   /** A read whose cost grows with the user's records. */
   expensiveRead: { concurrency: 1, maxRequestCount: 20 },
@@ -20,13 +22,14 @@ const RETRY_AFTER_SECONDS = 1;
 export function createUserRequestQueue() {
   const queues = new Map<string, { limit: LimitFunction; requestCount: number }>();
 
+  /** `subject` is a user id, or the Authorization header for `authentication`. */
   async function runRequest<Result>(
-    userId: string,
+    subject: string,
     requestClass: RequestClass,
     run: () => Result | Promise<Result>,
   ): Promise<Result> {
     const { concurrency, maxRequestCount } = REQUEST_CLASSES[requestClass];
-    const key = `${requestClass}:${userId}`;
+    const key = `${requestClass}:${subject}`;
     const queue = queues.get(key) ?? { limit: pLimit(concurrency), requestCount: 0 };
     if (queue.requestCount >= maxRequestCount) throw createRateLimitError(RETRY_AFTER_SECONDS);
     queues.set(key, queue);

@@ -18,7 +18,10 @@ const server = useTestServer(() => ({
 async function queueWrites(user, count: number) {
   const runRequest = vi.spyOn(server.dependencies.userRequestQueue, 'runRequest');
   const responses = Promise.all(Array.from({ length: count }, () => user.post(VISIT_PATH)));
-  await vi.waitUntil(() => runRequest.mock.calls.length === count, WAIT_OPTIONS);
+  await vi.waitUntil(
+    () => runRequest.mock.calls.filter(([, requestClass]) => requestClass === 'write').length === count,
+    WAIT_OPTIONS,
+  );
   return { responses };
 }
 

@@ -1,5 +1,4 @@
-import DataLoader from 'dataloader';
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -16,8 +15,11 @@ export interface AuthenticatedUser {
   deviceTimeZone: string;
 }
 
-async function findSessionUsers(database: Database, sessionIds: readonly string[]) {
-  const rows = await database
+async function findSessionUser(
+  database: Database,
+  sessionId: string,
+): Promise<AuthenticatedUser | undefined> {
+  const [user] = await database
     .select({
       id: users.id,
       sessionId: sessions.id,
@@ -27,25 +29,15 @@ async function findSessionUsers(database: Database, sessionIds: readonly string[
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(inArray(sessions.id, [...new Set(sessionIds)]));
-  const usersBySessionId = new Map(rows.map((row) => [row.sessionId, row]));
-  return sessionIds.map((sessionId) => usersBySessionId.get(sessionId));
+    .where(eq(sessions.id, sessionId));
+  return user;
 }
 
 export function createRequestAuthenticator(database: Database, accessTokens: AccessTokens) {
-  // The requests of one event-loop iteration share a query, so that a burst does not occupy the connection pool.
-  const sessionUserLoader = new DataLoader(
-    (sessionIds: readonly string[]) => findSessionUsers(database, sessionIds),
-    {
-      cache: false,
-      batchScheduleFn: setImmediate,
-    },
-  );
-
   return async function authenticateRequest(request: Request): Promise<AuthenticatedUser> {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const sessionId = token && (await accessTokens.verify(token));
-    const user = sessionId && (await sessionUserLoader.load(sessionId));
+    const user = sessionId && (await findSessionUser(database, sessionId));
     if (!user) throw new ApiError(401, 'unauthorized');
     return user;
   };
