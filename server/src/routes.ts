@@ -5,8 +5,10 @@ import { feedbackRoutes } from './features/feedback/routes.js';
 import { healthRoutes } from './features/health/routes.js';
 import { replayRoutes } from './features/learning/replay/routes.js';
 import { exchangeRateRoutes } from './features/markets/exchangeRates/routes.js';
+import { coinDetailRoutes } from './features/markets/coinDetailRoutes.js';
 import { marketRoutes } from './features/markets/routes.js';
 import { newsRoutes } from './features/news/routes.js';
+import { topStoriesRoute } from './features/news/topStories.js';
 import { notificationRoutes } from './features/notifications/routes.js';
 import { portfolioRoutes } from './features/portfolio/routes.js';
 import { progressRoutes } from './features/progress/routes.js';
@@ -20,9 +22,11 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...marketRoutes,
   ...exchangeRateRoutes,
+  ...coinDetailRoutes,
   ...sentimentRoutes,
   ...accountRoutes,
   ...newsRoutes,
+  topStoriesRoute,
   ...watchlistRoutes,
   ...portfolioRoutes,
   ...progressRoutes,

@@ -7,7 +7,8 @@ import { ODDITY_INDEXES, simulatedCoins, simulatedCoinsById, type SimulatedCoin 
 import { simulatedCategories } from './simulatedCategories.js';
 import { roundPriceUsd } from './simulatedPrices.js';
 import { getSimulatedRate } from './simulatedRates.js';
-import { createFeedRow, createSamples, getRowTimeMs } from './simulatedRows.js';
+import { getSimulatedProfile } from './simulatedProfiles.js';
+import { calculateVolumeUsd, createFeedRow, createSamples, getRowTimeMs } from './simulatedRows.js';
 
 export interface SimulatedPriceSource extends PriceSource {
   /** Coin ids with the price that they keep until the entry is deleted. */
@@ -22,7 +23,7 @@ export function createSimulatedHistory(
 ): PriceSample[] {
   if (coin.index === ODDITY_INDEXES.noHistory) return [];
   const samples = createSamples(coin, getRowTimeMs(coin, now.getTime()), dayCount, intervalMs);
-  return samples.map(({ timeMs, priceUsd }) => ({ timeMs, priceUsd: roundPriceUsd(priceUsd) }));
+  return samples.map(({ timeMs, priceUsd }) => ({ timeMs, priceUsd: roundPriceUsd(priceUsd), volume24hUsd: calculateVolumeUsd(coin, priceUsd * coin.circulatingSupply, timeMs) }));
 }
 
 function getSampleIntervalMs(dayCount: number): number {
@@ -61,6 +62,7 @@ export function createSimulatedPriceSource(clock: Clock, publicUrl: string): Sim
     fetchBitcoinYear: () => Promise.resolve([]),
     fetchCategoryIds: () => Promise.resolve([...simulatedCategories.keys()]),
     fetchCategoryCoinIds: (categoryId) => Promise.resolve(simulatedCategories.get(categoryId) ?? []),
+    fetchProfile: (coinId) => Promise.resolve(getSimulatedProfile(coinId)),
     fetchHistory(coinId, dayCount) {
       const coin = simulatedCoinsById.get(coinId);
       return Promise.resolve(

@@ -76,7 +76,7 @@ function createStatistics(coin: SimulatedCoin, priceUsd: number, nowMs: number):
   };
 }
 
-function calculateVolumeUsd(coin: SimulatedCoin, marketCapUsd: number, nowMs: number): number {
+export function calculateVolumeUsd(coin: SimulatedCoin, marketCapUsd: number, nowMs: number): number {
   const generatedTurnover =
     coin.index < 100
       ? 0.015 + 0.04 * Math.log10(coin.index + 2) * hashToUnit(coin.index, 10)

@@ -4,6 +4,7 @@ import { splitIntoChunks } from '../arrays.js';
 import type { Clock } from '../clock.js';
 import type { Backoff } from './backoff.js';
 import { parseExchangeRates } from './exchangeRateParser.js';
+import { parseCoinProfile } from './coinProfileParser.js';
 import { createPriceFeedClient, type PriceFeedConfig } from './priceFeedClient.js';
 import { marketPageSchema, parseCategoryIds, parseMarketChart, parseMarketRows } from './priceFeedParser.js';
 import {
@@ -87,6 +88,16 @@ export function createHttpPriceSource(config: PriceFeedConfig, clock: Clock, log
       const parameters = { vs_currency: currency.toLowerCase(), days: 365 };
       const body = await fetchOptionalJson('/coins/bitcoin/market_chart', parameters);
       return body === undefined ? [] : parseMarketChart(body);
+    },
+
+    async fetchProfile(coinId) {
+      const body = await fetchOptionalJson(`/coins/${encodeURIComponent(coinId)}`, {
+        tickers: false,
+        market_data: false,
+        community_data: false,
+        developer_data: false,
+      });
+      return parseCoinProfile(body ?? {});
     },
 
     fetchCategoryIds: async () => parseCategoryIds((await fetchOptionalJson('/coins/categories/list')) ?? []),

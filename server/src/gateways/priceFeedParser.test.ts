@@ -90,6 +90,14 @@ describe('parseMarketChart', () => {
     expect(samples.map(({ priceUsd }) => priceUsd)).toEqual([1, 2, 3]);
   });
 
+  it('gives each sample the valid volume of its time', () => {
+    const samples = parseMarketChart({
+      prices: [[1000, 1], [2000, 2], [3000, 3]],
+      total_volumes: [[3000, 30], [2000, null], 'x'],
+    });
+    expect(samples.map(({ volume24hUsd }) => volume24hUsd)).toEqual([undefined, undefined, 30]);
+  });
+
   it('drops samples without a positive price', () => {
     expect(parseMarketChart({ prices: [[1000, null], [2000, 0], 'x', [3000, 3]] })).toEqual([
       { timeMs: 3000, priceUsd: 3 },

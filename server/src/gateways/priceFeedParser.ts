@@ -65,7 +65,10 @@ const marketRowSchema = z.object({
 const compiledMarketRowSchema = z.compile(marketRowSchema);
 
 export const marketPageSchema = z.array(z.unknown());
-const marketChartSchema = z.object({ prices: z.array(z.unknown()) });
+const marketChartSchema = z.object({
+  prices: z.array(z.unknown()),
+  total_volumes: z.array(z.tuple([z.number(), optionalVolumeSchema]).catch([0, null])).catch([]),
+});
 const categoryListSchema = z.array(z.object({ category_id: z.string() }).nullable().catch(null));
 const sampleSchema = z.tuple([z.number().positive(), priceSchema]);
 
@@ -109,11 +112,14 @@ export function parseMarketRows(rows: unknown[]): FeedCoin[] {
 
 /** Drops each invalid sample and sorts the rest by time. Throws when `body` has no `prices` array. */
 export function parseMarketChart(body: unknown): PriceSample[] {
-  return marketChartSchema
-    .parse(body)
-    .prices.flatMap((sample) => {
+  const chart = marketChartSchema.parse(body);
+  const volumesByTimeMs = new Map(chart.total_volumes);
+  return chart.prices
+    .flatMap((sample) => {
       const { data } = sampleSchema.safeParse(sample);
-      return data ? [{ timeMs: data[0], priceUsd: data[1] }] : [];
+      if (!data) return [];
+      const [timeMs, priceUsd] = data;
+      return [{ timeMs, priceUsd, volume24hUsd: volumesByTimeMs.get(timeMs) ?? undefined }];
     })
     .sort((first, second) => first.timeMs - second.timeMs);
 }

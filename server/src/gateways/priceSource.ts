@@ -1,3 +1,5 @@
+import type { Language } from '../i18n/languages.js';
+
 /** The values of a feed row that only the coin's own page shows. Null stands for a value that the feed lacks. */
 export interface FeedStatistics {
   change1hPct: number | null;
@@ -40,6 +42,22 @@ export interface FeedResult {
 export interface PriceSample {
   timeMs: number;
   priceUsd: number;
+  /** The rolling 24-hour total at `timeMs`, if the feed has one. */
+  volume24hUsd?: number;
+}
+
+export const COIN_LINK_KINDS = ['website', 'whitepaper', 'explorer', 'sourceCode', 'community'] as const;
+
+export interface CoinLink {
+  kind: (typeof COIN_LINK_KINDS)[number];
+  /** http or https. */
+  url: string;
+}
+
+export interface FeedProfile {
+  /** Plain text. */
+  descriptions: Partial<Record<Language, string>>;
+  links: CoinLink[];
 }
 
 export const LISTED_COIN_COUNT = 1000;
@@ -64,6 +82,8 @@ export interface PriceSource {
   fetchCategoryIds(): Promise<string[]>;
   /** The largest COINS_PER_PAGE coins of one of `fetchCategoryIds`. Rejects on a failure. */
   fetchCategoryCoinIds(categoryId: string): Promise<string[]>;
+  /** Empty when the feed has no profile of the coin. Rejects on a failure. */
+  fetchProfile(coinId: string): Promise<FeedProfile>;
   /** 5-minute samples for 1 day, hourly up to 90 and daily beyond; none for an unknown coin. Rejects on a failure. */
   fetchHistory(coinId: string, dayCount: number): Promise<PriceSample[]>;
 }

@@ -11,7 +11,9 @@ import { createAccountClient } from './accountHelpers.js';
 /** Tables without a row that belongs to one user. Every other table must be emptied by deleting `users`. */
 const SHARED_TABLES = [
   'categories',
+  'coin_profiles',
   'coins',
+  'daily_volumes',
   'deleted_account_tokens',
   'exchange_rate_requests',
   'exchange_rates',

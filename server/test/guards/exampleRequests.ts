@@ -16,6 +16,10 @@ export function createExampleRequests(ids, now) {
     listQuotes: { query: { ids: 'bitcoin' } },
     getCoin: { params: coin },
     getCoinChart: { params: coin, query: { range: '1D' } },
+    listCoinCandles: { params: coin, query: { interval: '1d' } },
+    getCoinProfile: { params: coin, query: { language: 'de' } },
+    getMarketMove: { query: { range: '3M' } },
+    listTopStories: { query: { ...coin, dayCount: '30', language: 'en' } },
     getCoinPriceOnDate: { params: coin, query: { date: '2027-01-01' } },
 
     signUp: { body: { ...credentials, ...profile } },

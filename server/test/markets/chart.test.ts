@@ -32,6 +32,8 @@ describe('GET /v1/coins/{coinId}/chart', () => {
       candleIntervalMs: DAY_MS,
     },
     {
+      range: '3M', sampleCount: 200, intervalMs: DAY_MS, pointCount: 92, candleCount: 91, candleIntervalMs: DAY_MS },
+    {
       range: '1Y',
       sampleCount: 700,
       intervalMs: DAY_MS,
@@ -45,7 +47,8 @@ describe('GET /v1/coins/{coinId}/chart', () => {
       setFeedHistory(sampleCount, intervalMs);
       const { points, candles, warmupCandles, candleIntervalMs } = await getChart(range);
       expect({ pointCount: points.length, candleCount: candles.length, candleIntervalMs }).toEqual(expected);
-      expect([warmupCandles.length, warmupCandles.at(-1)?.close]).toEqual([40, candles[0]?.open]);
+      expect(warmupCandles).toHaveLength(40);
+expect(warmupCandles.at(-1)?.close).toBe(candles[0]?.open);
     },
   );
 
@@ -54,10 +57,8 @@ describe('GET /v1/coins/{coinId}/chart', () => {
     server.clock.advance(45_000);
     await publishPrices(server, { bitcoin: '61000' });
     const { points, candles } = await getChart('1D');
-    expect([points.at(-1), candles.at(-1)?.close]).toEqual([
-      { time: '2027-01-06T12:00:45.000Z', priceUsd: '61000' },
-      '61000',
-    ]);
+    expect(points.at(-1)).toEqual({ time: '2027-01-06T12:00:45.000Z', priceUsd: '61000' });
+expect(candles.at(-1)?.close).toBe('61000');
   });
 
   it('has one point for a coin without history', async () => {

@@ -3,6 +3,7 @@ import { parseMarketRows } from '../../src/gateways/priceFeedParser.js';
 import {
   LISTED_COIN_COUNT,
   type FeedCoin,
+  type FeedProfile,
   type PriceSample,
   type PriceSource,
 } from '../../src/gateways/priceSource.js';
@@ -26,6 +27,8 @@ export function createFixturePriceSource(clock: Clock) {
     exchangeRates: {} as Record<string, number>,
     /** Bitcoin's samples by currency code. */
     bitcoinYears: {} as Record<string, PriceSample[]>,
+    /** By coin id; an Error is thrown. */
+    profiles: {} as Record<string, FeedProfile | Error>,
     historyRequests: [] as { coinId: string; dayCount: number }[],
   };
   const getCoins = () => state.coins ?? loadFixtureCoins(clock.now());
@@ -47,6 +50,10 @@ export function createFixturePriceSource(clock: Clock) {
       Promise.resolve(
         new Map(Object.entries(state.categories)).get(categoryId) ?? getCoins().map(({ id }) => id),
       ),
+    fetchProfile(coinId) {
+      const profile = state.profiles[coinId] ?? { descriptions: {}, links: [] };
+      return profile instanceof Error ? Promise.reject(profile) : Promise.resolve(profile);
+    },
     fetchHistory(coinId, dayCount) {
       state.historyRequests.push({ coinId, dayCount });
       const history = state.histories[coinId] ?? [];

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
-import { aggregateCandles, getCandleTimeMs, selectWarmupCandles } from './candles.js';
+import { aggregateCandles, getCandleTimeMs, selectWarmupCandles, sumDailyVolumes } from './candles.js';
 
 const createPoints = (pricesByMinute: Record<number, string>) =>
   Object.entries(pricesByMinute).map(([minute, priceUsd]) => ({
@@ -30,6 +30,25 @@ describe('aggregateCandles', () => {
     ]);
   });
 
+  it("gives a thinned sample's extremes to its own candle only", () => {
+    const samples = [
+      { timeMs: 0, priceUsd: '10' },
+      { timeMs: DAY_MS, priceUsd: '12', highUsd: '20', lowUsd: '5' },
+    ];
+    expect(aggregateCandles(samples, DAY_MS)).toMatchObject([
+      { high: '12', low: '10' },
+      { high: '20', low: '5' },
+    ]);
+  });
+
+  it('closes a daily candle with a sample minutes after midnight', () => {
+    expect(aggregateCandles(createPoints({ 5: '1', 1445: '2' }), DAY_MS)[0]?.close).toBe('2');
+  });
+
+  it('does not close a daily candle with a sample an hour after midnight', () => {
+    expect(aggregateCandles(createPoints({ 5: '1', 1500: '2' }), DAY_MS)[0]?.close).toBe('1');
+  });
+
   it('starts weekly candles on Monday', () => {
     expect(getCandleTimeMs(Date.parse('2027-01-10T23:00Z'), 7 * DAY_MS)).toBe(Date.parse('2027-01-04'));
   });
@@ -39,5 +58,17 @@ describe('selectWarmupCandles', () => {
   it('leaves out the candles before a gap', () => {
     const candles = aggregateCandles(createPoints({ 0: '1', 120: '2', 180: '3', 240: '4' }), HOUR_MS);
     expect(selectWarmupCandles(candles, 4 * HOUR_MS, HOUR_MS).map(({ open }) => open)).toEqual(['2', '3']);
+  });
+});
+
+describe('sumDailyVolumes', () => {
+  const volumesByDayMs = new Map([[0, 10], [DAY_MS, 5], [3 * DAY_MS, 1]]);
+
+  it.each([
+    ['adds the whole days', 2.5, 15],
+    ['is null for an unfinished day', 0.5, null],
+    ['is null when a day is missing', 4, null],
+  ])('%s', (_name, dayCount, expectedVolumeUsd) => {
+    expect(sumDailyVolumes(volumesByDayMs, 0, dayCount * DAY_MS)).toBe(expectedVolumeUsd);
   });
 });

@@ -1,15 +1,16 @@
 import type { Dependencies } from '../../dependencies.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
-import { aggregateCandles, getCandleTimeMs, selectWarmupCandles, type Candle } from './candles.js';
+import { aggregateCandles, getCandleTimeMs, selectWarmupCandles } from './candles.js';
+import { appendQuote, formatCandle } from './candleService.js';
+import type { CoinChartRange } from './chartSchemas.js';
 import { findClosingPrices } from './closingPrices.js';
 import { getCoin } from './coinRepository.js';
-import { findPricePoints, type PricePoint } from './historyRepository.js';
+import { findPricePeriods, type PricePoint } from './historyRepository.js';
 import { downsampleSeries, floorTimeMs, SAMPLE_INTERVAL_MS } from './historyRules.js';
-import { getQuoteTime } from './quoteRules.js';
-import type { ChartRange, CoinChart } from './schemas.js';
+import type { CoinChart } from './schemas.js';
 import type { HistoryResolution } from './tables.js';
 
-// MA 25 needs 24; RSI 14 is smoothed, and settles with more.
+// MA 25 needs 24 earlier closes; the smoothing of RSI 14 converges with more.
 const WARMUP_CANDLE_COUNT = 40;
 
 interface RangeSettings {
@@ -20,7 +21,7 @@ interface RangeSettings {
   resolutions: HistoryResolution[];
 }
 
-const RANGE_SETTINGS: Record<ChartRange, RangeSettings> = {
+const RANGE_SETTINGS: Record<CoinChartRange, RangeSettings> = {
   '1D': {
     durationMs: DAY_MS,
     pointIntervalMs: SAMPLE_INTERVAL_MS,
@@ -42,6 +43,13 @@ const RANGE_SETTINGS: Record<ChartRange, RangeSettings> = {
     candleIntervalMs: DAY_MS,
     resolutions: ['hourly', 'daily'],
   },
+  '3M': {
+    durationMs: 90 * DAY_MS,
+    pointIntervalMs: DAY_MS,
+    maxPointGapMs: 4 * DAY_MS,
+    candleIntervalMs: DAY_MS,
+    resolutions: ['hourly', 'daily'],
+  },
   '1Y': {
     durationMs: 365 * DAY_MS,
     pointIntervalMs: DAY_MS,
@@ -56,12 +64,10 @@ const formatPoint = ({ timeMs, priceUsd }: PricePoint) => ({
   priceUsd,
 });
 
-const formatCandle = ({ timeMs, ...prices }: Candle) => ({ time: new Date(timeMs).toISOString(), ...prices });
-
 export async function getChart(
   { database, clock, historyBackfill }: Dependencies,
   coinId: string,
-  range: ChartRange,
+  range: CoinChartRange,
   feedClient: string,
 ): Promise<CoinChart> {
   const { durationMs, pointIntervalMs, maxPointGapMs, candleIntervalMs, resolutions } = RANGE_SETTINGS[range];
@@ -74,22 +80,12 @@ export async function getChart(
   const startMs = floorTimeMs(now.getTime() - durationMs, pointIntervalMs);
   const firstCandleMs = getCandleTimeMs(startMs, candleIntervalMs);
   const from = new Date(firstCandleMs - WARMUP_CANDLE_COUNT * candleIntervalMs);
-  const samples = await findPricePoints(database, coinId, {
-    from,
-    to: now,
-    intervalMs: Math.min(pointIntervalMs, HOUR_MS),
-  });
+  const samples = await findPricePeriods(database, coinId, { from, to: now, maxSourceIntervalMs: DAY_MS });
 
-  // The chart ends at the quote that the list shows.
-  const quote = { timeMs: getQuoteTime(coin).getTime(), priceUsd: coin.priceUsd };
-  const endsAtQuote = quote.timeMs >= (samples.at(-1)?.timeMs ?? startMs);
-  const appendQuote = (points: PricePoint[]) =>
-    endsAtQuote ? [...points.filter(({ timeMs }) => timeMs < quote.timeMs), quote] : points;
-
-  const points = appendQuote(downsampleSeries(samples, () => pointIntervalMs)).filter(
+  const points = appendQuote(downsampleSeries(samples, () => pointIntervalMs), coin, startMs).filter(
     ({ timeMs }) => timeMs >= startMs,
   );
-  const candles = aggregateCandles(appendQuote(samples), candleIntervalMs);
+  const candles = aggregateCandles(appendQuote(samples, coin, startMs), candleIntervalMs);
   const visibleCandles = candles.filter(({ timeMs }) => timeMs >= firstCandleMs);
   return {
     points: points.map(formatPoint),

@@ -3,6 +3,7 @@ import pTimeout from 'p-timeout';
 import type { Dependencies } from '../../dependencies.js';
 import { HOUR_MS } from '../../durations.js';
 import type { PriceSample } from '../../gateways/priceSource.js';
+import { insertSampledVolumes } from './dailyVolumes.js';
 import { mergeBackfill } from './historyRepository.js';
 import { normalizeFeedSamples } from './historyRules.js';
 import { isQuoteStale } from './quoteRules.js';
@@ -77,6 +78,7 @@ export function createHistoryBackfill({
       if (!samples) return false;
       const { intervalMinutes } = HISTORY_WINDOWS[resolution];
       await mergeBackfill(pool, coinId, normalizeFeedSamples(samples, clock.now()), intervalMinutes);
+      await insertSampledVolumes(database, coinId, samples, clock.now());
       await updateSparklines(database, clock.now(), coinId);
       await recordAttempt(coinId, resolution, true);
       return true;

@@ -2,13 +2,18 @@ import { sql } from 'drizzle-orm';
 import type pg from 'pg';
 import type { Database } from '../../db/database.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
-import { DAY_MS } from '../../durations.js';
-import type { PriceSample } from '../../gateways/priceSource.js';
-import { floorTimeMs } from './historyRules.js';
+import { DAY_MS, MINUTE_MS } from '../../durations.js';
+import { floorTimeMs, type ThinnedSample } from './historyRules.js';
 
 export interface PricePoint {
   timeMs: number;
   priceUsd: string;
+}
+
+/** A sample with the extremes of the samples that thinning merged into it, if there were any. */
+export interface PricePeriod extends PricePoint {
+  highUsd?: string;
+  lowUsd?: string;
 }
 
 interface NewPricePoint {
@@ -27,25 +32,30 @@ export async function insertPricePoints(database: Database, points: NewPricePoin
 }
 
 /**
- * Stores one backfill, in which the finer source wins whatever the order of arrival: series of different resolutions
- * disagree slightly, and interleaved they would draw a comb.
+ * Stores one backfill. Samples of a shorter `intervalMinutes` replace those of a longer one in either order of
+ * arrival, because the feed's series differ slightly and interleaved samples would alternate between them.
  */
 export function mergeBackfill(
   pool: pg.Pool,
   coinId: string,
-  samples: PriceSample[],
+  samples: ThinnedSample[],
   intervalMinutes: number,
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${`backfill:${coinId}`}))`);
     await transaction.execute(sql`
-      INSERT INTO price_points (coin_id, time, price_usd, source_interval_minutes)
-      SELECT ${coinId}, to_timestamp("timeMs" / 1000), "priceUsd", ${intervalMinutes}
-      FROM json_to_recordset(${JSON.stringify(samples)}::json) AS sample ("timeMs" float8, "priceUsd" numeric)
-      ON CONFLICT (coin_id, time) DO UPDATE
-      SET price_usd = excluded.price_usd, source_interval_minutes = excluded.source_interval_minutes
-      WHERE excluded.source_interval_minutes < price_points.source_interval_minutes`);
-    // Hourly and daily samples also give way to a finer one nearby, since their times need not coincide.
+      INSERT INTO price_points AS stored (coin_id, time, price_usd, high_usd, low_usd, source_interval_minutes)
+      SELECT ${coinId}, to_timestamp("timeMs" / 1000), "priceUsd", "highUsd", "lowUsd", ${intervalMinutes}
+      FROM json_to_recordset(${JSON.stringify(samples)}::json)
+        AS sample ("timeMs" float8, "priceUsd" numeric, "highUsd" numeric, "lowUsd" numeric)
+      ON CONFLICT (coin_id, time) DO UPDATE SET
+        price_usd = CASE WHEN excluded.source_interval_minutes < stored.source_interval_minutes
+          THEN excluded.price_usd ELSE stored.price_usd END,
+        source_interval_minutes = least(excluded.source_interval_minutes, stored.source_interval_minutes),
+        high_usd = greatest(excluded.high_usd, stored.high_usd),
+        low_usd = least(excluded.low_usd, stored.low_usd)
+      WHERE excluded.source_interval_minutes < stored.source_interval_minutes OR excluded.high_usd IS NOT NULL`);
+    // An hourly or daily sample is also replaced by one of a shorter interval within 30 minutes of it.
     await transaction.execute(sql`
       DELETE FROM price_points WHERE ctid = ANY(ARRAY(
         SELECT ctid FROM (
@@ -74,6 +84,23 @@ export async function findPricePoints(
   return rows[0]?.points ?? [];
 }
 
+/** Every sample from `from` to `to` inclusive, oldest first, except those backfilled at over `maxSourceIntervalMs`. */
+export async function findPricePeriods(
+  database: Database,
+  coinId: string,
+  { from, to, maxSourceIntervalMs }: { from: Date; to: Date; maxSourceIntervalMs: number },
+): Promise<PricePeriod[]> {
+  const { rows } = await database.execute<{ periods: PricePeriod[] | null }>(sql`
+    SELECT json_strip_nulls(json_agg(period ORDER BY "timeMs")) AS periods FROM (
+      SELECT date_part('epoch', time) * 1000 AS "timeMs", price_usd::text AS "priceUsd",
+        high_usd::text AS "highUsd", low_usd::text AS "lowUsd"
+      FROM price_points
+      WHERE coin_id = ${coinId} AND time BETWEEN ${from} AND ${to}
+        AND source_interval_minutes <= ${maxSourceIntervalMs / MINUTE_MS}
+    ) AS period`);
+  return rows[0]?.periods ?? [];
+}
+
 /** The first sample of today and of each of the `dayCount` UTC days before it. */
 export function findDailyPrices(
   database: Database,
@@ -98,8 +125,8 @@ export async function findNearestPrice(
   return points.sort((first, second) => getDistanceMs(first) - getDistanceMs(second))[0]?.priceUsd ?? null;
 }
 
-/** Deletes all but the first sample of each `intervalMs` before `before`. */
-export async function deleteSurplusPricePoints(
+/** Merges the samples of each `intervalMs` before `before` into the first, which keeps their high and low. */
+export async function mergePricePoints(
   database: Database,
   coinIds: string[],
   before: Date,
@@ -107,10 +134,25 @@ export async function deleteSurplusPricePoints(
 ): Promise<void> {
   // Deleting by ctid leaves the planner no join, which it could make quadratic after a bulk insert.
   await database.execute(sql`
-    DELETE FROM price_points WHERE ctid = ANY(ARRAY(
-      SELECT ctid FROM (
-        SELECT ctid, time, lag(time) OVER (PARTITION BY coin_id ORDER BY time) AS previous_time
-        FROM price_points WHERE coin_id = ANY(${sql.param(coinIds)}) AND time < ${before}
-      ) AS sample
-      WHERE previous_time >= date_bin(${intervalMs} * interval '1 millisecond', time, 'epoch')))`);
+    WITH samples AS (
+      SELECT ctid, min(time) OVER (
+        PARTITION BY coin_id, date_bin(${intervalMs} * interval '1 millisecond', time, 'epoch')) AS first_time, time
+      FROM price_points WHERE coin_id = ANY(${sql.param(coinIds)}) AND time < ${before}
+    ), deleted AS (
+      DELETE FROM price_points WHERE ctid = ANY(ARRAY(SELECT ctid FROM samples WHERE time > first_time))
+      RETURNING coin_id, time, price_usd, high_usd, low_usd
+    ), extremes AS (
+      SELECT coin_id, date_bin(${intervalMs} * interval '1 millisecond', time, 'epoch') AS period_start,
+        max(greatest(price_usd, high_usd)) AS high_usd, min(least(price_usd, low_usd)) AS low_usd
+      FROM deleted GROUP BY 1, 2
+    )
+    INSERT INTO price_points AS stored (coin_id, time, price_usd, high_usd, low_usd)
+    SELECT coin_id, first.time, first.price_usd, high_usd, low_usd
+    FROM extremes, LATERAL (
+      SELECT time, price_usd FROM price_points WHERE coin_id = extremes.coin_id AND time >= period_start
+      ORDER BY time LIMIT 1
+    ) AS first
+    ON CONFLICT (coin_id, time) DO UPDATE SET
+      high_usd = greatest(stored.price_usd, stored.high_usd, excluded.high_usd),
+      low_usd = least(stored.price_usd, stored.low_usd, excluded.low_usd)`);
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '../../arrays.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
 import type { PriceSample } from '../../gateways/priceSource.js';
 
@@ -8,6 +9,14 @@ export const RETENTION_TIERS = [
   { minAgeMs: 35 * DAY_MS, intervalMs: DAY_MS },
   { minAgeMs: 2 * DAY_MS, intervalMs: HOUR_MS },
 ];
+
+/** The first sample of a period; with the period's extremes when it had several. */
+export interface ThinnedSample {
+  timeMs: number;
+  priceUsd: number;
+  highUsd?: number;
+  lowUsd?: number;
+}
 
 export const floorTimeMs = (timeMs: number, intervalMs: number) =>
   Math.floor(timeMs / intervalMs) * intervalMs;
@@ -30,14 +39,19 @@ export function downsampleSeries<Sample extends { timeMs: number }>(
  * Moves a feed's samples onto the 5-minute grid and thins them as stored ones are. The current five minutes are left
  * to the poll, since a feed's last sample is an unconfirmed live price.
  */
-export function normalizeFeedSamples(samples: PriceSample[], now: Date): PriceSample[] {
+export function normalizeFeedSamples(samples: PriceSample[], now: Date): ThinnedSample[] {
   const nowMs = now.getTime();
   const gridSamples = samples
     .map(({ timeMs, priceUsd }) => ({ timeMs: getSampleTimeMs(timeMs + SAMPLE_INTERVAL_MS / 2), priceUsd }))
     .filter(({ timeMs }) => timeMs < getSampleTimeMs(nowMs));
-  return downsampleSeries(
-    gridSamples,
-    (timeMs) =>
-      RETENTION_TIERS.find(({ minAgeMs }) => nowMs - timeMs > minAgeMs)?.intervalMs ?? SAMPLE_INTERVAL_MS,
-  );
+  const periods = groupBy(downsampleSeries(gridSamples, () => SAMPLE_INTERVAL_MS), ({ timeMs }) => {
+    const tier = RETENTION_TIERS.find(({ minAgeMs }) => nowMs - timeMs > minAgeMs);
+    return floorTimeMs(timeMs, tier?.intervalMs ?? SAMPLE_INTERVAL_MS);
+  });
+  return [...periods.values()].flatMap((periodSamples) => {
+    if (periodSamples.length === 1) return periodSamples;
+    const prices = periodSamples.map(({ priceUsd }) => priceUsd);
+    const extremes = { highUsd: Math.max(...prices), lowUsd: Math.min(...prices) };
+    return periodSamples.slice(0, 1).map((firstSample) => ({ ...firstSample, ...extremes }));
+  });
 }

@@ -5,7 +5,8 @@ import { HOUR_MS } from '../../durations.js';
 import type { Job } from '../../jobs/defineJob.js';
 import { refreshExchangeRates } from './exchangeRates/refreshExchangeRates.js';
 import { refreshCategories } from './categories/refreshCategories.js';
-import { deleteSurplusPricePoints } from './historyRepository.js';
+import { recordDailyVolumes } from './dailyVolumes.js';
+import { mergePricePoints } from './historyRepository.js';
 import { RETENTION_TIERS } from './historyRules.js';
 import { updateSparklines } from './sparklines.js';
 import { coins } from './tables.js';
@@ -18,7 +19,7 @@ export async function downsamplePriceHistory({ database, clock }: Dependencies):
   const coinIds = (await database.select({ id: coins.id }).from(coins)).map(({ id }) => id);
   for (const batch of splitIntoChunks(coinIds, DOWNSAMPLING_BATCH_SIZE)) {
     for (const { minAgeMs, intervalMs } of RETENTION_TIERS) {
-      await deleteSurplusPricePoints(database, batch, new Date(clock.now().getTime() - minAgeMs), intervalMs);
+      await mergePricePoints(database, batch, new Date(clock.now().getTime() - minAgeMs), intervalMs);
     }
   }
 }
@@ -50,5 +51,7 @@ export const marketJobs: Job[] = [
     schedule: '1,6,11,16,21,26,31,36,41,46,51,56 * * * *',
     run: ({ database, clock }) => updateSparklines(database, clock.now()),
   },
+  // A feed row can be minutes old, so the job repeats during the first hour of the UTC day.
+  { name: 'record_daily_volumes', schedule: '2,7,17,37,57 0 * * *', run: recordDailyVolumes },
   { name: 'thin_price_history', schedule: '17 * * * *', run: downsamplePriceHistory },
 ];

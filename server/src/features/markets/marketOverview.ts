@@ -13,14 +13,15 @@ type OverviewCoin = Pick<
 
 export const sumUsd = (amountsUsd: (string | null)[]) => toDecimal(Math.round(sum(amountsUsd.map(Number))));
 
-/** Values each coin's current supply at its price of 24 hours ago. */
-export function calculateMarketCapChangePct(coins: OverviewCoin[]): number | null {
+/** Values each coin's current supply at its price before `changePct`. */
+export function calculateMarketCapChangePct<Coin extends { marketCapUsd: string | null }>(coins: Coin[], getChangePct: (coin: Coin) => number | null): number | null {
   let currentUsd = 0;
   let previousUsd = 0;
-  for (const { marketCapUsd, change24hPct } of coins) {
-    if (marketCapUsd === null || change24hPct === null || change24hPct <= -100) continue;
-    currentUsd += Number(marketCapUsd);
-    previousUsd += Number(marketCapUsd) / (1 + change24hPct / 100);
+  for (const coin of coins) {
+    const changePct = getChangePct(coin);
+    if (coin.marketCapUsd === null || changePct === null || changePct <= -100) continue;
+    currentUsd += Number(coin.marketCapUsd);
+    previousUsd += Number(coin.marketCapUsd) / (1 + changePct / 100);
   }
   return previousUsd > 0 ? roundPercent((currentUsd / previousUsd - 1) * 100) : null;
 }
@@ -45,7 +46,7 @@ export function calculateMarketOverview(coins: OverviewCoin[]) {
   const bitcoin = coins.find(({ id }) => id === BITCOIN_ID);
   return {
     totalMarketCapUsd,
-    totalMarketCapChange24hPct: calculateMarketCapChangePct(coins),
+    totalMarketCapChange24hPct: calculateMarketCapChangePct(coins, (coin) => coin.change24hPct),
     totalVolume24hUsd: sumUsd(coins.map((coin) => coin.volume24hUsd)),
     bitcoinDominancePct: bitcoin?.marketCapUsd
       ? roundPercent((Number(bitcoin.marketCapUsd) / Number(totalMarketCapUsd)) * 100)

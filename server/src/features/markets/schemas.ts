@@ -151,7 +151,7 @@ const coinStatisticsSchema = z
   })
   .meta({ id: 'CoinStatistics' });
 
-const isHistoryPendingSchema = z
+export const isHistoryPendingSchema = z
   .boolean()
   .meta({ description: 'The price feed has yet to deliver history; ask again shortly' });
 
@@ -166,7 +166,7 @@ export const coinDetailSchema = coinSchema
 
 export const chartRangeSchema = z.enum(['1D', '7D', '1M', '1Y']).meta({ id: 'ChartRange' });
 
-const candleSchema = z
+export const candleSchema = z
   .object({
     time: timestampSchema,
     open: decimalSchema,

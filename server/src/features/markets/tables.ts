@@ -11,7 +11,7 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../db/columns.js';
-import type { FeedStatistics } from '../../gateways/priceSource.js';
+import type { FeedProfile, FeedStatistics } from '../../gateways/priceSource.js';
 import { CATEGORY_IDS } from './categories/categoryIds.js';
 
 /** Rows are never deleted. No column that a poll changes has an index, so that PostgreSQL updates rows in place. */
@@ -48,15 +48,35 @@ export const pricePoints = pgTable(
     coinId: text().notNull(),
     time: timestampColumn().notNull(),
     priceUsd: numeric().notNull(),
+    /** The extremes from `time` to the next row; null unless thinning has merged other samples into this one. */
+    highUsd: numeric(),
+    lowUsd: numeric(),
     /** The sample interval of the backfill that wrote the row; 0 for a poll. */
     sourceIntervalMinutes: smallint().notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.coinId, table.time] }),
     // Polls scatter a coin's samples over as many pages; with this index a chart reads none of those pages.
-    index('price_points_chart_index').on(table.coinId, table.time, table.priceUsd),
+    index('price_points_chart_index').on(table.coinId, table.time, table.priceUsd, table.highUsd, table.lowUsd, table.sourceIntervalMinutes),
   ],
 );
+
+export const dailyVolumes = pgTable(
+  'daily_volumes',
+  {
+    coinId: text().notNull(),
+    /** A UTC midnight. */
+    dayStart: timestampColumn().notNull(),
+    volumeUsd: doublePrecision().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.coinId, table.dayStart] })],
+);
+
+export const coinProfiles = pgTable('coin_profiles', {
+  coinId: text().primaryKey(),
+  profile: jsonb().$type<FeedProfile>().notNull(),
+  refreshAt: timestampColumn().notNull(),
+});
 
 export const sparklines = pgTable('sparklines', {
   coinId: text().primaryKey(),

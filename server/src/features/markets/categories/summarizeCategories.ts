@@ -13,7 +13,7 @@ export function summarizeCategories(rows: CategoryRow[], listedCoins: ListedCoin
     return {
       id,
       marketCapUsd: sumUsd(coins.map((coin) => coin.marketCapUsd)),
-      change24hPct: calculateMarketCapChangePct(coins),
+      change24hPct: calculateMarketCapChangePct(coins, (coin) => coin.change24hPct),
       coinIds: coins.map((coin) => coin.id),
     };
   });
