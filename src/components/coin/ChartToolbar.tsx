@@ -24,7 +24,7 @@ export function ChartToolbar({ range, onRangeChange }: ChartToolbarProps) {
   return (
     <View style={styles.toolbar}>
       <RangeSelector
-        ranges={['1D', '7D', '1M', '1Y']}
+        ranges={['1D', '7D', '1M', '3M', '1Y']}
         value={range}
         onChange={onRangeChange}
         style={styles.ranges}

@@ -37,6 +37,7 @@ export function CoinChartSection({ coin, statistics, range, onRangeChange }: Coi
     '1D': coin.change24hPct,
     '7D': statistics?.change7dPct,
     '1M': statistics?.change30dPct,
+    '3M': null,
     '1Y': statistics?.change1yPct,
   };
   const opening = findRangeOpening(coin, range, changesPct[range], points[0]);

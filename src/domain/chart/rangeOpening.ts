@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { ChartRange, Coin } from '../../api/generated';
 import type { ChartPoint } from './lineGeometry';
 
-const RANGE_DAY_COUNTS = { '1D': 1, '7D': 7, '1M': 30, '1Y': 365 };
+const RANGE_DAY_COUNTS = { '1D': 1, '7D': 7, '1M': 30, '3M': 90, '1Y': 365 };
 export const MIN_RANGE_COVERAGE = 0.9;
 
 /** `sinceMs` is set when the history starts well after the start of the range. */

@@ -5,7 +5,7 @@ import { INDICATOR_NAMES, type IndicatorName } from '../../domain/chart/indicato
 
 export const chartSettingsSchema = z.object({
   mode: z.enum(['line', 'candles']),
-  range: z.enum(['1D', '7D', '1M', '1Y']).default('1D'),
+  range: z.enum(['1D', '7D', '1M', '3M', '1Y']).default('1D'),
   indicators: z.record(z.enum(INDICATOR_NAMES), z.boolean()),
 });
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { decimalSchema, timestampSchema } from '../../http/schemas.js';
 import { candleSchema, isHistoryPendingSchema } from './schemas.js';
 
-export const coinChartRangeSchema = z.enum(['1D', '7D', '1M', '3M', '1Y']).meta({ id: 'CoinChartRange' });
+export const chartRangeSchema = z.enum(['1D', '7D', '1M', '3M', '1Y']).meta({ id: 'ChartRange' });
 
 export const candleIntervalSchema = z.enum(['30m', '4h', '1d', '1w']).meta({ id: 'CandleInterval' });
 
@@ -34,7 +34,7 @@ export const marketMoveSchema = z
   })
   .meta({ id: 'MarketMove' });
 
-export type CoinChartRange = z.infer<typeof coinChartRangeSchema>;
+export type ChartRange = z.infer<typeof chartRangeSchema>;
 export type CandleInterval = z.infer<typeof candleIntervalSchema>;
 export type CandleList = z.infer<typeof candleListSchema>;
 export type MarketMove = z.infer<typeof marketMoveSchema>;

@@ -2,7 +2,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
 import { aggregateCandles, getCandleTimeMs, selectWarmupCandles } from './candles.js';
 import { appendQuote, formatCandle } from './candleService.js';
-import type { CoinChartRange } from './chartSchemas.js';
+import type { ChartRange } from './chartSchemas.js';
 import { findClosingPrices } from './closingPrices.js';
 import { getCoin } from './coinRepository.js';
 import { findPricePeriods, type PricePoint } from './historyRepository.js';
@@ -21,7 +21,7 @@ interface RangeSettings {
   resolutions: HistoryResolution[];
 }
 
-const RANGE_SETTINGS: Record<CoinChartRange, RangeSettings> = {
+const RANGE_SETTINGS: Record<ChartRange, RangeSettings> = {
   '1D': {
     durationMs: DAY_MS,
     pointIntervalMs: SAMPLE_INTERVAL_MS,
@@ -67,7 +67,7 @@ const formatPoint = ({ timeMs, priceUsd }: PricePoint) => ({
 export async function getChart(
   { database, clock, historyBackfill }: Dependencies,
   coinId: string,
-  range: CoinChartRange,
+  range: ChartRange,
   feedClient: string,
 ): Promise<CoinChart> {
   const { durationMs, pointIntervalMs, maxPointGapMs, candleIntervalMs, resolutions } = RANGE_SETTINGS[range];
@@ -82,9 +82,11 @@ export async function getChart(
   const from = new Date(firstCandleMs - WARMUP_CANDLE_COUNT * candleIntervalMs);
   const samples = await findPricePeriods(database, coinId, { from, to: now, maxSourceIntervalMs: DAY_MS });
 
-  const points = appendQuote(downsampleSeries(samples, () => pointIntervalMs), coin, startMs).filter(
-    ({ timeMs }) => timeMs >= startMs,
-  );
+  const points = appendQuote(
+    downsampleSeries(samples, () => pointIntervalMs),
+    coin,
+    startMs,
+  ).filter(({ timeMs }) => timeMs >= startMs);
   const candles = aggregateCandles(appendQuote(samples, coin, startMs), candleIntervalMs);
   const visibleCandles = candles.filter(({ timeMs }) => timeMs >= firstCandleMs);
   return {

@@ -4,7 +4,7 @@ import { listCandles } from './candleService.js';
 import {
   candleIntervalSchema,
   candleListSchema,
-  coinChartRangeSchema,
+  chartRangeSchema,
   marketMoveSchema,
 } from './chartSchemas.js';
 import { getFeedClient } from './feedBudget.js';
@@ -47,7 +47,7 @@ export const coinDetailRoutes = [
     summary: 'The change and breadth of the listed coins over one range',
     access: 'public',
     isCacheable: true,
-    query: z.object({ range: coinChartRangeSchema }),
+    query: z.object({ range: chartRangeSchema }),
     response: marketMoveSchema,
     handle: ({ query }, dependencies) => getMarketMove(dependencies, query.range),
   }),

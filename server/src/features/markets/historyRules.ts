@@ -44,10 +44,13 @@ export function normalizeFeedSamples(samples: PriceSample[], now: Date): Thinned
   const gridSamples = samples
     .map(({ timeMs, priceUsd }) => ({ timeMs: getSampleTimeMs(timeMs + SAMPLE_INTERVAL_MS / 2), priceUsd }))
     .filter(({ timeMs }) => timeMs < getSampleTimeMs(nowMs));
-  const periods = groupBy(downsampleSeries(gridSamples, () => SAMPLE_INTERVAL_MS), ({ timeMs }) => {
-    const tier = RETENTION_TIERS.find(({ minAgeMs }) => nowMs - timeMs > minAgeMs);
-    return floorTimeMs(timeMs, tier?.intervalMs ?? SAMPLE_INTERVAL_MS);
-  });
+  const periods = groupBy(
+    downsampleSeries(gridSamples, () => SAMPLE_INTERVAL_MS),
+    ({ timeMs }) => {
+      const tier = RETENTION_TIERS.find(({ minAgeMs }) => nowMs - timeMs > minAgeMs);
+      return String(floorTimeMs(timeMs, tier?.intervalMs ?? SAMPLE_INTERVAL_MS));
+    },
+  );
   return [...periods.values()].flatMap((periodSamples) => {
     if (periodSamples.length === 1) return periodSamples;
     const prices = periodSamples.map(({ priceUsd }) => priceUsd);

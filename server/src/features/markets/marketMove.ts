@@ -3,7 +3,7 @@ import { sum } from 'simple-statistics';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { DAY_MS } from '../../durations.js';
-import type { CoinChartRange, MarketMove } from './chartSchemas.js';
+import type { ChartRange, MarketMove } from './chartSchemas.js';
 import { selectStatistic } from './coinRepository.js';
 import { getMarketState, type MarketState } from './marketCache.js';
 import { calculateMarketCapChangePct } from './marketOverview.js';
@@ -13,7 +13,7 @@ import { coins } from './tables.js';
 const MIN_KNOWN_MARKET_CAP_SHARE = 0.8;
 const THREE_MONTHS_MS = 90 * DAY_MS;
 
-const movesByState = new WeakMap<MarketState, Map<CoinChartRange, MarketMove>>();
+const movesByState = new WeakMap<MarketState, Map<ChartRange, MarketMove>>();
 
 /** The feed has no three-month change, so it is measured from the sample that the 3M chart starts at. */
 function selectThreeMonthChangePct(quotedAt: Date): SQL<number | null> {
@@ -24,7 +24,7 @@ function selectThreeMonthChangePct(quotedAt: Date): SQL<number | null> {
     ORDER BY sample.time LIMIT 1)`;
 }
 
-async function calculateMarketMove(database: Database, range: CoinChartRange, quotedAt: Date) {
+async function calculateMarketMove(database: Database, range: ChartRange, quotedAt: Date) {
   const changeColumns = {
     '1D': coins.change24hPct,
     '7D': selectStatistic('change7dPct'),
@@ -54,10 +54,10 @@ async function calculateMarketMove(database: Database, range: CoinChartRange, qu
 /** The move of the listed coins over `range`, calculated once per snapshot. */
 export async function getMarketMove(
   { database, marketCache }: Dependencies,
-  range: CoinChartRange,
+  range: ChartRange,
 ): Promise<MarketMove> {
   const state = await getMarketState(marketCache);
-  const moves = movesByState.get(state) ?? new Map<CoinChartRange, MarketMove>();
+  const moves = movesByState.get(state) ?? new Map<ChartRange, MarketMove>();
   movesByState.set(state, moves);
   const move = moves.get(range) ?? (await calculateMarketMove(database, range, state.quotedAt));
   moves.set(range, move);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPayloadWriter } from '../../http/cachedPayload.js';
 import { defineRoute } from '../../http/defineRoute.js';
-import { coinChartRangeSchema } from './chartSchemas.js';
+import { chartRangeSchema } from './chartSchemas.js';
 import { getChart, getPriceOnDate } from './chartService.js';
 import { toQuoteList } from './coinList.js';
 import { getCoinDetail, getSelectedCoins } from './coinService.js';
@@ -81,7 +81,7 @@ export const marketRoutes = [
     access: 'public',
     isCacheable: true,
     params: coinParamsSchema,
-    query: z.object({ range: coinChartRangeSchema }),
+    query: z.object({ range: chartRangeSchema }),
     response: chartSchema,
     handle: ({ params, query, request }, dependencies) =>
       getChart(dependencies, params.coinId, query.range, getFeedClient(request)),

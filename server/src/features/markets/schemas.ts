@@ -164,8 +164,6 @@ export const coinDetailSchema = coinSchema
   })
   .meta({ id: 'CoinDetail' });
 
-export const chartRangeSchema = z.enum(['1D', '7D', '1M', '1Y']).meta({ id: 'ChartRange' });
-
 export const candleSchema = z
   .object({
     time: timestampSchema,
@@ -201,5 +199,4 @@ export type ChangePeriod = z.infer<typeof changePeriodSchema>;
 export type CoinList = z.infer<typeof coinListSchema>;
 export type QuoteList = z.infer<typeof quoteListSchema>;
 export type CoinDetail = z.infer<typeof coinDetailSchema>;
-export type ChartRange = z.infer<typeof chartRangeSchema>;
 export type CoinChart = z.infer<typeof chartSchema>;
