@@ -66,6 +66,7 @@ export function createFakeServices(device) {
     crashReporter: { reportError: jest.fn() },
     locale: {
       getLanguageTags: jest.fn(() => device.languageTags),
+      getCurrencyCode: jest.fn((): string | undefined => 'USD'),
       getTimeZone: jest.fn(() => 'Europe/London'),
       getNumberSeparators: jest.fn(() => ({ decimalSeparator: '.', groupingSeparator: ',' })),
     },

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { CurrencyProvider } from '../src/app/CurrencyProvider';
 import { LanguageProvider } from '../src/app/LanguageProvider';
 import { ServicesContext } from '../src/services/useServices';
 import { OverlayProvider, ToastHost } from '../src/components/common';
@@ -26,17 +27,19 @@ export async function renderScreen(Screen, { device = createFakeDevice(), params
         <StoreProvider store={store}>
           <services.SafeAreaProvider>
             <LanguageProvider>
-              <OverlayProvider>
-                <NavigationContainer onUnhandledAction={({ payload }) => onNavigate(payload)}>
-                  <BottomSheetModalProvider>
-                    <Stack.Navigator screenOptions={{ headerShown: false }}>
-                      <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
-                    </Stack.Navigator>
-                    <DialogHost />
-                  </BottomSheetModalProvider>
-                </NavigationContainer>
-                <ToastHost />
-              </OverlayProvider>
+              <CurrencyProvider>
+                <OverlayProvider>
+                  <NavigationContainer onUnhandledAction={({ payload }) => onNavigate(payload)}>
+                    <BottomSheetModalProvider>
+                      <Stack.Navigator screenOptions={{ headerShown: false }}>
+                        <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
+                      </Stack.Navigator>
+                      <DialogHost />
+                    </BottomSheetModalProvider>
+                  </NavigationContainer>
+                  <ToastHost />
+                </OverlayProvider>
+              </CurrencyProvider>
             </LanguageProvider>
           </services.SafeAreaProvider>
         </StoreProvider>

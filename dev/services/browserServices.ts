@@ -9,7 +9,24 @@ import { SafeAreaProvider } from './SafeAreaProvider';
 import { keychain, storage } from './storage';
 import { WebView } from './WebView';
 
+/** A browser does not report its region's currency. */
+const CURRENCY_CODES_BY_REGION: Record<string, string> = {
+  ...Object.fromEntries(
+    ['AT', 'BE', 'DE', 'ES', 'FR', 'IE', 'IT', 'NL', 'PT'].map((region) => [region, 'EUR']),
+  ),
+  AU: 'AUD',
+  BR: 'BRL',
+  CA: 'CAD',
+  CH: 'CHF',
+  GB: 'GBP',
+  MX: 'MXN',
+  TR: 'TRY',
+  US: 'USD',
+};
+
 const locale: DeviceLocale = {
+  getCurrencyCode: () =>
+    CURRENCY_CODES_BY_REGION[new Intl.Locale(navigator.language).maximize().region ?? ''],
   getLanguageTags: () => [...navigator.languages],
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   getNumberSeparators() {

@@ -5,6 +5,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { getSharedStore, type AppStore } from '../store/createStore';
 import { pendingUrlChanged } from '../store/deviceSlice';
 import { CrashBoundary } from './CrashBoundary';
+import { CurrencyProvider } from './CurrencyProvider';
 import { LanguageProvider } from './LanguageProvider';
 import { NavigationRoot } from './NavigationRoot';
 import { ThemeProvider } from './ThemeProvider';
@@ -56,9 +57,11 @@ export function PaperwickApp({ services, launchUrl }: PaperwickAppProps) {
               <KeyboardProvider>
                 <ThemeProvider>
                   <LanguageProvider>
-                    <CrashBoundary>
-                      <NavigationRoot />
-                    </CrashBoundary>
+                    <CurrencyProvider>
+                      <CrashBoundary>
+                        <NavigationRoot />
+                      </CrashBoundary>
+                    </CurrencyProvider>
                   </LanguageProvider>
                 </ThemeProvider>
               </KeyboardProvider>

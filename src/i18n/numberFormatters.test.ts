@@ -122,3 +122,22 @@ it('keeps digits that a double would lose', () => {
 it.each([null, undefined, NaN, Infinity])('formats %s as a dash', (value) => {
   expect([english.formatUsdPrice(value), english.formatQuantity(value, 'BTC')]).toEqual(['—', '—']);
 });
+
+describe('a display currency', () => {
+  it.each([
+    ['en', 'EUR', '€1,234.50'],
+    ['en', 'CHF', 'CHF 1,234.50'],
+    ['de', 'EUR', '1.234,50 €'],
+    ['tr', 'TRY', '₺1.234,50'],
+    ['pt', 'BRL', 'R$ 1.234,50'],
+    ['es', 'MXN', '1.234,50 MX$'],
+  ] as const)('is written in %s with %s as %s', (language, currency, expectedText) => {
+    const { formatConvertedPrice } = getFormatters(createI18n(language), { currency, currentRate: 0.5 });
+    expect(normalizeSpaces(formatConvertedPrice('2469'))).toBe(expectedText);
+  });
+
+  it('leaves a value that is already in a currency unconverted', () => {
+    const { formatCurrencyAmount } = getFormatters(createI18n('en'), { currency: 'EUR', currentRate: 0.5 });
+    expect(formatCurrencyAmount('10', 'GBP')).toBe('£10.00');
+  });
+});

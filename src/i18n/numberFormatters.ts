@@ -1,6 +1,8 @@
 import Big from 'big.js';
 import type { TFunction } from 'i18next';
+import type { Currency } from '../api/generated';
 import { CONVENTIONS } from './conventions';
+import { CURRENCY_SYMBOLS, type DisplayCurrency } from './currencies';
 import { toDecimal, toDigits, toPriceDigits, type OptionalNumeric } from './digits';
 import type { Language } from './languages';
 
@@ -22,8 +24,9 @@ type NumberStyle = { pattern?: string; isSigned?: boolean };
  * Digits come from big.js rather than Intl.NumberFormat, which takes only doubles on Hermes and lacks compact
  * notation and sign display on iOS. Every formatter returns a dash for a missing value.
  */
-export function createNumberFormatters(language: Language, t: TFunction) {
-  const { decimalSeparator, groupingSeparator, usdPattern, percentPattern } = CONVENTIONS[language];
+export function createNumberFormatters(language: Language, t: TFunction, display: DisplayCurrency) {
+  const { decimalSeparator, groupingSeparator, currencyPattern, usdSymbol, percentPattern } =
+    CONVENTIONS[language];
 
   function localizeDigits(digits: string): string {
     const [integer = '', fraction] = digits.split('.');
@@ -61,10 +64,43 @@ export function createNumberFormatters(language: Language, t: TFunction) {
   }
 
   const ordinalRules = new Intl.PluralRules(language, { type: 'ordinal' });
-  const usd = { pattern: usdPattern };
+  function getCurrencyStyle(currency: Currency, isSigned = false): NumberStyle {
+    const symbol = (currency === 'USD' && usdSymbol) || CURRENCY_SYMBOLS[currency];
+    // A symbol that ends in a letter must not touch the digits: `CHF 12.50`.
+    const pattern = /[A-Z]$/.test(symbol) ? currencyPattern.replace('¤#', '¤\u00a0#') : currencyPattern;
+    return { pattern: pattern.split('¤').join(symbol), isSigned };
+  }
+
+  const createCurrencyFormatter =
+    (render: (magnitude: Big) => string, isSigned = false) =>
+    (value: OptionalNumeric, currency = display.currency) =>
+      formatValue(value, render, getCurrencyStyle(currency, isSigned));
+
+  const currentRate = new Big(String(display.currentRate));
+  const displayStyle = getCurrencyStyle(display.currency);
+  const createConvertingFormatter = (render: (magnitude: Big) => string) => (valueUsd: OptionalNumeric) =>
+    formatValue(valueUsd, (magnitude) => render(magnitude.times(currentRate)), displayStyle);
+
+  const usd = getCurrencyStyle('USD');
   const usdt = { pattern: '#\u00a0USDT' };
 
   return {
+    /** `€91,080.89` for a current price in USD: converts to the display currency at the current rate. */
+    formatConvertedPrice: createConvertingFormatter(renderPrice),
+    /** `€16,849.96` for a current amount in USD. */
+    formatConvertedAmount: createConvertingFormatter(renderMoney),
+    /** `€1.80T` for a current amount in USD. */
+    formatConvertedCompact: createConvertingFormatter(renderCompact),
+    /** `€0.3129` for a price that is already in `currency`, by default the display currency. */
+    formatCurrencyPrice: createCurrencyFormatter(renderPrice),
+    /** `−€0.0559` */
+    formatSignedCurrencyPrice: createCurrencyFormatter(renderPrice, true),
+    /** `€30,784.53` */
+    formatCurrencyAmount: createCurrencyFormatter(renderMoney),
+    /** `+€1,412.08` */
+    formatSignedCurrencyAmount: createCurrencyFormatter(renderMoney, true),
+    /** `€45.5B` */
+    formatCompactCurrency: createCurrencyFormatter(renderCompact),
     /** `$96,412.50`, `$0.3342`, `$0.0₆64` */
     formatUsdPrice: (value: OptionalNumeric) => formatValue(value, renderPrice, usd),
     /** `+$3,215.90`, `−$0.0₆12`: a difference between two prices. */

@@ -1,25 +1,32 @@
 import type { i18n } from 'i18next';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DisplayCurrencyContext, USD_DISPLAY, type DisplayCurrency } from './currencies';
 import { resolveLanguage, type Language } from './languages';
 import { createNumberFormatters } from './numberFormatters';
 import { createTimeFormatters } from './timeFormatters';
 
 type Formatters = ReturnType<typeof createNumberFormatters> & ReturnType<typeof createTimeFormatters>;
 
-const formattersByLanguage = new Map<Language, Formatters>();
+const formattersByDisplayCurrency = new WeakMap<DisplayCurrency, Map<Language, Formatters>>();
 
-/** Returns the formatters of the active language of `instance`; the object is the same until the language changes. */
-export function getFormatters(instance: i18n): Formatters {
+/** The object is the same until the active language of `instance` or `displayCurrency` changes. */
+export function getFormatters(instance: i18n, displayCurrency = USD_DISPLAY): Formatters {
   const language = resolveLanguage([instance.language]);
+  const formattersByLanguage =
+    formattersByDisplayCurrency.get(displayCurrency) ?? new Map<Language, Formatters>();
   let formatters = formattersByLanguage.get(language);
   if (!formatters) {
     const t = instance.getFixedT(language);
-    formatters = { ...createNumberFormatters(language, t), ...createTimeFormatters(language, t) };
-    formattersByLanguage.set(language, formatters);
+    formatters = {
+      ...createNumberFormatters(language, t, displayCurrency),
+      ...createTimeFormatters(language, t),
+    };
+    formattersByDisplayCurrency.set(displayCurrency, formattersByLanguage.set(language, formatters));
   }
   return formatters;
 }
 
 export function useFormatters(): Formatters {
-  return getFormatters(useTranslation().i18n);
+  return getFormatters(useTranslation().i18n, useContext(DisplayCurrencyContext));
 }

@@ -100,6 +100,8 @@ export interface CrashReporter {
 export interface DeviceLocale {
   /** BCP 47 tags in order of preference. */
   getLanguageTags(): string[];
+  /** The ISO 4217 code of the currency of the phone's region. */
+  getCurrencyCode(): string | undefined;
   /** An IANA name. */
   getTimeZone(): string;
   /** The separators of the phone's region, which its keypad follows. */

@@ -3,6 +3,7 @@ import { api } from './api/api';
 import { notificationDeliverySlice } from './alerts/notificationDeliverySlice';
 import { chartSettingsSlice } from './coin/chartSettingsSlice';
 import { appearanceSlice } from './appearanceSlice';
+import { displayCurrencySlice, feedRatesSlice, referenceRatesSlice } from './currency/currencySlices';
 import { deviceSlice } from './deviceSlice';
 import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
@@ -26,6 +27,9 @@ function scopeToUser<State>(reducer: Reducer<State>): Reducer<State> {
 export const rootReducer = combineSlices({
   api: api.reducer,
   chartSettings: chartSettingsSlice.reducer,
+  displayCurrency: displayCurrencySlice.reducer,
+  feedRates: feedRatesSlice.reducer,
+  referenceRates: referenceRatesSlice.reducer,
   device: deviceSlice.reducer,
   marketData: marketDataReducer,
   marketRefresh: marketRefreshSlice.reducer,

@@ -6,16 +6,17 @@ import { usePriceFlash } from './usePriceFlash';
 type PriceTextProps = Omit<AppTextProps, 'children'> & {
   coinId: string;
   priceUsd: OptionalNumeric;
-  currency?: 'USD' | 'USDT';
+  /** Mock trading stays in USDT; any other price is shown in the display currency. */
+  currency?: 'USDT';
 };
 
 /** A live price that flashes in the direction of each change. */
-export function PriceText({ coinId, priceUsd, currency = 'USD', color, ...textProps }: PriceTextProps) {
-  const { formatUsdPrice, formatUsdtPrice } = useFormatters();
+export function PriceText({ coinId, priceUsd, currency, color, ...textProps }: PriceTextProps) {
+  const { formatConvertedPrice, formatUsdtPrice } = useFormatters();
   const flashColor = usePriceFlash(coinId, Number(priceUsd?.toString()));
   return (
     <AppText isNumeric color={flashColor ?? color} {...textProps}>
-      {currency === 'USD' ? formatUsdPrice(priceUsd) : formatUsdtPrice(priceUsd)}
+      {currency === 'USDT' ? formatUsdtPrice(priceUsd) : formatConvertedPrice(priceUsd)}
     </AppText>
   );
 }

@@ -9,6 +9,7 @@ import {
   ScreenScroll,
   SectionHeader,
 } from '../../components/common';
+import { RegionCurrencyChoice } from '../../components/currency/RegionCurrencyChoice';
 import { DisclaimerCard } from '../../components/settings/DisclaimerCard';
 import { LanguageGrid } from '../../components/settings/LanguageGrid';
 import { INITIAL_CASH_USDT } from '../../domain/initialCash';
@@ -42,6 +43,7 @@ export function OnboardingScreen() {
           selectedLanguages={[language]}
           onSelect={(selected) => dispatch(languageChanged(selected))}
         />
+        <RegionCurrencyChoice />
         {/* The button scrolls with the content, so that it is never visible without the disclaimer. */}
         <View style={styles.consent}>
           <DisclaimerCard />

@@ -1,7 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
-import DollarSign from 'lucide-react-native/icons/dollar-sign';
+import Coins from 'lucide-react-native/icons/coins';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -9,6 +10,8 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CurrencySheet } from '../../components/currency/CurrencySheet';
+import { OldRateNote } from '../../components/currency/OldRateNote';
 import { useServices } from '../../services/useServices';
 import { AppText, ScreenContainer, ScreenScroll, Sheet, StackHeader } from '../../components/common';
 import { DisclaimerCard } from '../../components/settings/DisclaimerCard';
@@ -19,6 +22,8 @@ import { ThemeSheet } from '../../components/settings/ThemeSheet';
 import { LANGUAGE_NAMES, type Language } from '../../i18n/languages';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
 import type { RootScreenProps } from '../../routes/routes';
+import { currencyChanged } from '../../store/currency/currencySlices';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useAppDispatch, useAppSelector, useCurrentUser } from '../../store/hooks';
 import { languageChanged } from '../../store/preferencesSlice';
 import { SessionActions } from './SessionActions';
@@ -31,7 +36,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const user = useCurrentUser();
   const language = useAppLanguage();
   const theme = useAppSelector((state) => state.appearance.theme);
-  const [openSheet, setOpenSheet] = useState<'language' | 'theme' | 'disclaimer'>();
+  const { currency } = useCurrencyConverter();
+  const [openSheet, setOpenSheet] = useState<'language' | 'currency' | 'theme' | 'disclaimer'>();
   const closeSheet = () => setOpenSheet(undefined);
 
   function selectLanguage(selectedLanguage: Language) {
@@ -71,10 +77,16 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
               subtitle: t(`settings.theme.${theme}`),
               onPress: () => setOpenSheet('theme'),
             },
+            {
+              icon: Coins,
+              title: t('settings.currency'),
+              subtitle: `${t(`currency.names.${currency}`)} (${currency})`,
+              onPress: () => setOpenSheet('currency'),
+            },
             ...(user ? [notificationsRow] : []),
-            { icon: DollarSign, title: t('settings.currency'), subtitle: t('settings.currencyValue') },
           ]}
         />
+        <OldRateNote />
         {user && (
           <SettingsSection
             title={t('settings.section.account')}
@@ -102,6 +114,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
               title: t('settings.licenses'),
               onPress: () => navigation.navigate('Licenses'),
             },
+            { icon: Landmark, title: t('currency.creditTitle'), subtitle: t('currency.credit') },
             { icon: Info, title: t('settings.version'), subtitle: appVersion },
           ]}
         />
@@ -110,6 +123,13 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <Sheet isOpen={openSheet === 'language'} onClose={closeSheet} title={t('settings.language')}>
         <LanguageGrid selectedLanguages={[language]} onSelect={selectLanguage} />
       </Sheet>
+      <CurrencySheet
+        isOpen={openSheet === 'currency'}
+        selectedCurrency={currency}
+        description={t('currency.description')}
+        onSelect={(selectedCurrency) => dispatch(currencyChanged(selectedCurrency))}
+        onClose={closeSheet}
+      />
       <ThemeSheet isOpen={openSheet === 'theme'} onClose={closeSheet} />
       <Sheet isOpen={openSheet === 'disclaimer'} onClose={closeSheet} title={t('disclaimer.title')}>
         <DisclaimerCard />

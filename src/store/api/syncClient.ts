@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import type { TransactionSaveResult } from '../../api/generated';
 import { getEditedFields } from '../../domain/portfolio/transactions';
 import type { TransactionOperation, WatchlistOperation } from '../writeQueue/queuedWrite';
-import { createClientError, type ApiError } from '../../api/apiError';
+import type { ApiError } from '../../api/apiError';
 import {
   zPortfolioRevision,
   zTransactionPage,
@@ -11,6 +11,7 @@ import {
   zWatchlist,
 } from '../../api/generated/zod.gen';
 import type { ApiRequest } from '../../api/httpClient';
+import { fetchParsed } from './fetchParsed';
 import type { SessionClient } from './sessionClient';
 
 export class SyncError extends Error {
@@ -46,22 +47,21 @@ const zDeletionResult = zTransactionWriteResult.transform((result) => ({ ...resu
 
 /** The write queue's requests. They bypass the query cache, because their order matters. Each rejects with a SyncError. */
 export function createSyncClient(sendRequest: SessionClient) {
-  async function fetchParsed<Result>(request: ApiRequest, schema: z.ZodType<Result>): Promise<Result> {
-    const { data, error } = await sendRequest(request);
-    const result = schema.safeParse(data);
-    if (error || !result.success) throw new SyncError(error ?? createClientError('invalid_response'));
-    return result.data;
+  async function fetchOrThrow<Result>(request: ApiRequest, schema: z.ZodType<Result>): Promise<Result> {
+    const { data, error } = await fetchParsed(sendRequest, request, schema);
+    if (error) throw new SyncError(error);
+    return data;
   }
 
   return {
-    getWatchlist: () => fetchParsed({ url: '/v1/watchlist' }, zWatchlist),
-    getPortfolioRevision: () => fetchParsed({ url: '/v1/portfolio/revision' }, zPortfolioRevision),
+    getWatchlist: () => fetchOrThrow({ url: '/v1/watchlist' }, zWatchlist),
+    getPortfolioRevision: () => fetchOrThrow({ url: '/v1/portfolio/revision' }, zPortfolioRevision),
     getTransactionPage: (cursor: string | undefined) =>
-      fetchParsed({ url: '/v1/transactions', params: { cursor } }, zTransactionPage),
+      fetchOrThrow({ url: '/v1/transactions', params: { cursor } }, zTransactionPage),
     sendWatchlistWrite: (writeId: string, operation: WatchlistOperation) =>
-      fetchParsed({ ...createWatchlistRequest(operation), params: { writeId } }, zWatchlist),
+      fetchOrThrow({ ...createWatchlistRequest(operation), params: { writeId } }, zWatchlist),
     sendTransactionWrite: (writeId: string, operation: TransactionOperation) =>
-      fetchParsed<TransactionSaveResult>(
+      fetchOrThrow<TransactionSaveResult>(
         { ...createTransactionRequest(operation), params: { writeId } },
         operation.type === 'deleteTransaction' ? zDeletionResult : zTransactionSaveResult,
       ),

@@ -7,6 +7,7 @@ import { sentimentApi } from '../api/sentimentApi';
 import { tradingApi } from '../api/tradingApi';
 import { notificationDeliverySchema } from '../alerts/notificationDeliverySlice';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
+import { displayCurrencySchema, feedRatesSchema, referenceRatesSchema } from '../currency/currencySlices';
 import { marketDataSchema } from '../market/marketSchemas';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
 import { persistedNewsItems } from '../news/persistedNewsItems';
@@ -48,6 +49,9 @@ export const persistedItems: PersistedItem[] = [
   persistFirstPage(alertsApi.endpoints.listNotifications),
   persistQuery(sentimentApi.endpoints.getSentiment),
   ...persistedNewsItems,
+  persistSlice('displayCurrency', { version: 1, schema: displayCurrencySchema, isCache: false }),
+  persistSlice('feedRates', { version: 1, schema: feedRatesSchema, isCache: false }),
+  persistSlice('referenceRates', { version: 1, schema: referenceRatesSchema, isCache: false }),
   persistSlice('watchlist', { version: 1, schema: watchlistStateSchema, isCache: true }),
   persistSlice('portfolioDisplay', { version: 1, schema: portfolioDisplaySchema, isCache: false }),
   persistQuery(portfolioApi.endpoints.getPortfolioHistory, 4),

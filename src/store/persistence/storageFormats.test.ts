@@ -35,6 +35,12 @@ const VERSION_1_RECORDS = {
 
 /** The slices that release 2.0.0 added, each with a value that differs from its default. */
 const RELEASE_2_SLICES = {
+  displayCurrency: { currency: 'TRY' },
+  feedRates: {
+    rateDates: { TRY: '2027-01-11' },
+    feedTable: { dates: ['2027-01-11'], unitsPerUsd: { TRY: [52] } },
+  },
+  referenceRates: { dates: ['2026-12-31'], unitsPerUsd: { TRY: [51.8] } },
   appearance: { theme: 'light' },
   systemLanguage: { language: 'en' },
 };
