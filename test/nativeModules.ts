@@ -44,6 +44,7 @@ export const nativeModules = {
   RNLocalize: {
     getLocales: () => [{ languageTag: 'de-DE' }, { languageTag: 'en-GB' }],
     getNumberFormatSettings: () => ({ decimalSeparator: ',', groupingSeparator: '.' }),
+    getCurrencies: () => ['EUR', 'GBP'],
     getTimeZone: () => 'Europe/Berlin',
   },
   RNShare: { getConstants: () => ({}), isBase64File: resolveTo(false), open: resolveTo({ success: true }) },

@@ -12,3 +12,7 @@ it("reads the region's separators", () => {
 it('reads the time zone', () => {
   expect(locale.getTimeZone()).toBe('Europe/Berlin');
 });
+
+it("reads the currency of the phone's region", () => {
+  expect(locale.getCurrencyCode()).toBe('EUR');
+});
