@@ -61,6 +61,10 @@ export function createFakeAccounts(api) {
     createSession,
     requireUser,
     expireAccessTokens: () => usersByAccessToken.clear(),
+    deleteUsers() {
+      usersByAccessToken.clear();
+      api.on('POST /v1/auth/refresh', createErrorResponse(401, 'account_deleted'));
+    },
     revokeSessions() {
       usersByAccessToken.clear();
       usersByRefreshToken.clear();

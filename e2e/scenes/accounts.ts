@@ -86,11 +86,11 @@ export const scenes: Scenes = {
   disclaimer: (app) => openFromSettings(app, 'Risk disclaimer', 'financial advice'),
   signOut: (app) => openFromSettings(app, 'Sign out', 'Sign out?'),
   deleteAccount: (app) => openFromSettings(app, 'Delete account', 'Delete your account?'),
-  async deleteAccountFailed(app) {
+  async deleteAccountChecking(app) {
     await openFromSettings(app, 'Delete account', 'Delete your account?');
     await app.failRequests('/v1/me');
     await app.pressButton('Delete permanently');
-    await waitForText(app, 'reach the server');
+    await waitForText(app, 'checking whether');
   },
   displayName: (app) => openSignedIn(app, 'DisplayName', 'Other traders'),
   async discardChanges(app) {
@@ -99,6 +99,16 @@ export const scenes: Scenes = {
     await app.pressButton('Back');
     await waitForText(app, 'Discard your changes?');
   },
+  email: (app) => openFromSettings(app, 'Change email', 'New email'),
+  async emailLinkSent(app) {
+    await openFromSettings(app, 'Change email', 'New email');
+    await app.stubRequests('/v1/me/email-change', null);
+    await app.page.getByLabel('New email').fill('ada.lovelace@example.com');
+    await app.page.getByLabel('Current password', { exact: true }).fill('correct horse');
+    await app.pressButton('Send confirmation link');
+    await waitForText(app, 'Check your email');
+  },
+  signInResetLink: (app) => openScreen(app, 'SignIn', 'reset link', { linkPurpose: 'reset_password' }),
   password: (app) => openSignedIn(app, 'Password', 'Current password'),
   passwordRevoked: (app) => openSignedIn(app, 'Password', 'Not now', { prompt: 'revoked' }),
   licenses: (app) => openScreen(app, 'Licenses', 'built with these projects'),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { AppDriver } from '../support/AppDriver';
 import type { Scenes } from '../support/scenes';
 
@@ -55,6 +56,23 @@ export const scenes: Scenes = {
     await openDemoAlerts(app);
     await app.page.getByText('to go').first().click();
     await app.page.getByText('notify you once').waitFor();
+  },
+  async formDuplicate(app) {
+    const condition = { coinId: 'tether', direction: 'below', target: '0.99995' };
+    await openForm(app);
+    await app.request('PUT', `/v1/alerts/${randomUUID()}`, { ...condition, active: true });
+    await app.navigate('Alerts');
+    await app.navigate('AlertForm', condition);
+    await app.page.getByText('already have this alert').waitFor();
+  },
+  async formConflict(app) {
+    await openDemoAlerts(app);
+    await app.page.getByText('to go').first().click();
+    const { items } = await app.request('GET', '/v1/alerts');
+    for (const { id } of items)
+      await app.stubRequests(`/v1/alerts/${id}`, { code: 'alert_changed', message: '' }, 409);
+    await app.page.getByRole('button', { name: 'Save', exact: true }).click();
+    await app.page.getByText('Another device').waitFor();
   },
   async formInvalid(app) {
     await openForm(app);

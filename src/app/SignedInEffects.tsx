@@ -1,5 +1,6 @@
 import { useProfileSync } from '../store/accounts/useProfileSync';
 import { useNotificationDelivery } from '../store/alerts/useNotificationDelivery';
+import { usePermissionPrompt } from '../store/alerts/usePermissionPrompt';
 import { requestKinds } from '../store/pendingRequests/requestKinds';
 import { useRequestSettlement } from '../store/pendingRequests/useRequestSettlement';
 import { useSynchronization } from '../store/writeQueue/useSynchronization';
@@ -8,6 +9,7 @@ import { useSynchronization } from '../store/writeQueue/useSynchronization';
 export function SignedInEffects() {
   useProfileSync();
   useNotificationDelivery();
+  usePermissionPrompt();
   useSynchronization();
   useRequestSettlement(requestKinds);
   return null;

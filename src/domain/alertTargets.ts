@@ -1,12 +1,21 @@
 import Big from 'big.js';
-import type { PriceAlert } from '../api/generated';
+import type { AlertCondition } from '../api/generated';
 
 const PRESET_SIGNIFICANT_DIGITS = 5;
 
-type AlertCondition = Pick<PriceAlert, 'direction' | 'target'>;
+export function hasSameCondition(first: AlertCondition, second: AlertCondition): boolean {
+  return (
+    first.coinId === second.coinId &&
+    first.direction === second.direction &&
+    Big(first.target).eq(second.target)
+  );
+}
 
-/** An alert fires on a crossing, so one whose target is already reached waits for the price to come back first. */
-export function isPastTarget({ direction, target }: AlertCondition, priceUsd: string): boolean {
+/** An alert fires on a crossing, so one for which this is true needs a crossing in the other direction first. */
+export function isPastTarget(
+  { direction, target }: Pick<AlertCondition, 'direction' | 'target'>,
+  priceUsd: string,
+): boolean {
   return direction === 'above' ? Big(priceUsd).gte(target) : Big(priceUsd).lte(target);
 }
 

@@ -29,6 +29,10 @@ export function toPriceDigits(magnitude: Big, minDecimals: number): string {
   return compressLeadingZeros(toDigits(magnitude, minDecimals, PRICE_SIGNIFICANT_DIGITS - magnitude.e - 1));
 }
 
+export function toExactPriceDigits(magnitude: Big): string {
+  return compressLeadingZeros(toDigits(magnitude, 2, Math.max(2, magnitude.c.length - magnitude.e - 1)));
+}
+
 function compressLeadingZeros(digits: string): string {
   const zeroCount = /^0\.(0+)[1-9]/.exec(digits)?.[1]?.length ?? 0;
   if (zeroCount < MIN_SUBSCRIPT_ZERO_COUNT) return digits;

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Currency } from '../api/generated';
 import { CONVENTIONS } from './conventions';
 import { CURRENCY_SYMBOLS, type DisplayCurrency } from './currencies';
-import { toDecimal, toDigits, toPriceDigits, type OptionalNumeric } from './digits';
+import { toDecimal, toDigits, toExactPriceDigits, toPriceDigits, type OptionalNumeric } from './digits';
 import type { Language } from './languages';
 
 export const MISSING_VALUE = '—';
@@ -103,6 +103,9 @@ export function createNumberFormatters(language: Language, t: TFunction, display
     formatCompactCurrency: createCurrencyFormatter(renderCompact),
     /** `$96,412.50`, `$0.3342`, `$0.0₆64` */
     formatUsdPrice: (value: OptionalNumeric) => formatValue(value, renderPrice, usd),
+    /** `$0.99995`: every digit, for a price that the user typed. */
+    formatExactUsdPrice: (value: OptionalNumeric) =>
+      formatValue(value, (magnitude) => localizeDigits(toExactPriceDigits(magnitude)), usd),
     /** `+$3,215.90`, `−$0.0₆12`: a difference between two prices. */
     formatSignedUsdPrice: (value: OptionalNumeric) =>
       formatValue(value, renderPrice, { ...usd, isSigned: true }),

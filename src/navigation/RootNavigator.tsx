@@ -16,6 +16,7 @@ import { PortfolioImportScreen } from '../screens/portfolio/PortfolioImportScree
 import { TransactionFormScreen } from '../screens/portfolio/TransactionFormScreen';
 import { LeaderboardScreen } from '../screens/progress/LeaderboardScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
+import { EmailScreen } from '../screens/settings/EmailScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -49,6 +50,7 @@ export function RootNavigator() {
       <Stack.Screen name="RedeemLink" component={RedeemLinkScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+      <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />

@@ -8,14 +8,16 @@ import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import type { TabRouteParams } from '../routes/routes';
 import { TabBar } from './TabBar';
 import { useDeepLinks } from './useDeepLinks';
+import { useDeletionNotice } from './useDeletionNotice';
 import { useSignInAfterExpiry } from './useSignInAfterExpiry';
 
 const Tab = createBottomTabNavigator<TabRouteParams>();
 
 export function TabNavigator() {
-  // The tabs are the bottom of the stack and mount after onboarding, so both hooks can push a screen from here.
+  // The tabs are the bottom of the stack and mount after onboarding, so these hooks can push a screen from here.
   useDeepLinks();
   useSignInAfterExpiry();
+  useDeletionNotice();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

@@ -28,12 +28,13 @@ export type RootRouteParams = {
   SavedNews: undefined;
 
   /** `reason` is a translated sentence on why an account is needed. */
-  SignIn: { reason?: string; email?: string } | undefined;
-  SignUp: RootRouteParams['SignIn'];
+  SignIn: { reason?: string; email?: string; linkPurpose?: LinkRequest['purpose'] } | undefined;
+  SignUp: { reason?: string; email?: string } | undefined;
   LinkSent: { request: LinkRequest; sentAtMs: number };
-  RedeemLink: { code?: string } | undefined;
+  RedeemLink: { code?: string; purpose?: string } | undefined;
   Settings: undefined;
   DisplayName: undefined;
+  Email: undefined;
   /** With a `prompt`, a redeemed link has replaced the current password. */
   Password: { prompt?: LinkRedemption['passwordPrompt'] } | undefined;
   Licenses: undefined;

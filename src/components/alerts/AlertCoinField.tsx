@@ -7,13 +7,15 @@ import { spacing } from '../../theme';
 import { AppText, ChangeBadge, PriceText, SelectField } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
 import { CoinPickerSheet } from '../markets/CoinPickerSheet';
+import { useIsPriceStale } from './useIsPriceStale';
 
 type AlertCoinFieldProps = { coinId: string; onChange: (coinId: string) => void; error?: string };
 
-/** The coin picker, with the selected coin's live price under it. */
+/** The coin picker, with the selected coin's price under it. */
 export function AlertCoinField({ coinId, onChange, error }: AlertCoinFieldProps) {
   const { t } = useTranslation();
   const coin = useCoin(coinId);
+  const isStale = useIsPriceStale(coinId);
   const myCoinIds = useMyCoinIds();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -31,11 +33,11 @@ export function AlertCoinField({ coinId, onChange, error }: AlertCoinFieldProps)
         <View accessible style={styles.quote}>
           <View>
             <AppText variant="bodySmall" color="textTertiary">
-              {t('alerts.form.currentPrice')}
+              {isStale ? t('alerts.form.lastKnownPrice') : t('alerts.form.currentPrice')}
             </AppText>
             <PriceText variant="display" coinId={coinId} priceUsd={coin.priceUsd} />
           </View>
-          <ChangeBadge changePct={coin.change24hPct} />
+          {!isStale && <ChangeBadge changePct={coin.change24hPct} />}
         </View>
       )}
       <CoinPickerSheet

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { PriceAlert } from '../../api/generated';
 import { calculateDistancePct, isPastTarget } from '../../domain/alertTargets';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useCoin } from '../../store/market';
+import { useCoin, useIsCoinStale } from '../../store/market';
 import { ListRow, Switch } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
+import { useAlertTitle } from './useAlertTitle';
 
 type AlertListItemProps = {
   alert: PriceAlert;
@@ -17,12 +18,10 @@ type AlertListItemProps = {
 
 export function AlertListItem({ alert, onPress, onToggle, hasDivider }: AlertListItemProps) {
   const { t } = useTranslation();
-  const { formatUsdPrice, formatPercent, formatTime, formatDateTime } = useFormatters();
+  const { formatUsdPrice, formatExactUsdPrice, formatPercent, formatTime, formatDateTime } = useFormatters();
   const coin = useCoin(alert.coinId);
-  const title = t(`alerts.condition.${alert.direction}`, {
-    symbol: coin?.symbol ?? alert.coinId,
-    price: formatUsdPrice(alert.target),
-  });
+  const isStale = useIsCoinStale(alert.coinId);
+  const title = useAlertTitle(alert);
 
   function describeStatus(): string | undefined {
     if (!alert.active && alert.firedAt) {
@@ -31,7 +30,11 @@ export function AlertListItem({ alert, onPress, onToggle, hasDivider }: AlertLis
         : t('alerts.status.fired', { time: formatDateTime(alert.firedAt) });
     }
     if (!coin) return undefined;
-    const price = formatUsdPrice(coin.priceUsd);
+    // Rounding must not make the price equal the target, or 1, which is a stablecoin's peg.
+    const roundedPrice = formatUsdPrice(coin.priceUsd);
+    const isAmbiguous = [alert.target, '1'].some((level) => formatUsdPrice(level) === roundedPrice);
+    const price = isAmbiguous ? formatExactUsdPrice(coin.priceUsd) : roundedPrice;
+    if (isStale) return t('alerts.status.stale', { price });
     if (!alert.active) return t('alerts.status.off', { price });
     if (isPastTarget(alert, coin.priceUsd)) return t('alerts.status.pastTarget', { price });
     const distance = formatPercent(calculateDistancePct(alert.target, coin.priceUsd), 1);

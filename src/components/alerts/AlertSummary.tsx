@@ -12,14 +12,16 @@ type AlertSummaryProps = {
   coin: { symbol: string; priceUsd: string };
   direction: AlertDirection;
   target: string;
+  /** Leaves out every comparison with `coin.priceUsd`. */
+  isStale: boolean;
 };
 
 /** States in one sentence when the alert will fire. */
-export function AlertSummary({ coin, direction, target }: AlertSummaryProps) {
+export function AlertSummary({ coin, direction, target, isStale }: AlertSummaryProps) {
   const { t } = useTranslation();
-  const { formatUsdPrice, formatPercent } = useFormatters();
-  const values = { symbol: coin.symbol, price: formatUsdPrice(target) };
-  if (isPastTarget({ direction, target }, coin.priceUsd)) {
+  const { formatExactUsdPrice, formatPercent } = useFormatters();
+  const values = { symbol: coin.symbol, price: formatExactUsdPrice(target) };
+  if (!isStale && isPastTarget({ direction, target }, coin.priceUsd)) {
     return <Banner icon={TriangleAlert} message={t(`alerts.form.pastTarget.${direction}`, values)} />;
   }
   const distance = formatPercent(calculateDistancePct(target, coin.priceUsd), 1);
@@ -27,7 +29,7 @@ export function AlertSummary({ coin, direction, target }: AlertSummaryProps) {
     <Card style={styles.card}>
       <IconTile icon={BellRing} />
       <AppText color="textSecondary" style={styles.text}>
-        {t(`alerts.form.summary.${direction}`, { ...values, distance })}
+        {t(`alerts.form.${isStale ? 'staleSummary' : 'summary'}.${direction}`, { ...values, distance })}
       </AppText>
     </Card>
   );

@@ -27,12 +27,12 @@ function useFieldProps(name: string, invalidMessage: string, { isLast, ...inputP
   } as const;
 }
 
-export function EmailField(props: AccountFieldProps) {
+export function EmailField({ label, ...props }: AccountFieldProps & { label?: string }) {
   const { t } = useTranslation();
   return (
     <TextField
       {...useFieldProps('email', t('auth.validation.email'), props)}
-      label={t('auth.email')}
+      label={label ?? t('auth.email')}
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { alertsApi } from '../../store/api/alertsApi';
 import { AlertCoinField } from '../../components/alerts/AlertCoinField';
+import { AlertFormWarning } from '../../components/alerts/AlertFormWarning';
 import { AlertSummary } from '../../components/alerts/AlertSummary';
+import { useIsPriceStale } from '../../components/alerts/useIsPriceStale';
 import {
   AmountField,
   Button,
@@ -38,8 +40,19 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
   const { data: alertList } = alertsApi.endpoints.listAlerts.useQueryState();
   // Read once: the form must not change when the alert fires or is deleted while it is open.
   const [editedAlert] = useState(() => alertList?.items.find(({ id }) => id === params?.alertId));
-  const { form, coin, direction, target, readTarget, submitForm, deleteEditedAlert, hasUnsavedChanges } =
-    useAlertForm(editedAlert, params);
+  const {
+    id,
+    form,
+    coin,
+    direction,
+    condition,
+    conflict,
+    readTarget,
+    submitForm,
+    deleteEditedAlert,
+    hasUnsavedChanges,
+  } = useAlertForm(editedAlert, params);
+  const isStale = useIsPriceStale(coin?.id ?? '');
   const { control } = form;
   const coinId = useController({ control, name: 'coinId', rules: { required: true } });
   const chosenDirection = useController({ control, name: 'chosenDirection' }).field;
@@ -73,7 +86,7 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
         }
       />
       <ScreenScroll isForm keyboardOffset={KEYBOARD_OFFSET}>
-        <StalePricesBanner />
+        <StalePricesBanner coinId={coin?.id} />
         <AlertCoinField
           coinId={coinId.field.value}
           onChange={coinId.field.onChange}
@@ -101,14 +114,17 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
               key={changePct}
               variant="block"
               label={formatSignedPercent(changePct, 0)}
-              disabled={!coin}
+              disabled={!coin || isStale}
               onPress={() => applyPreset(changePct)}
             />
           ))}
         </View>
-        {coin && target && <AlertSummary coin={coin} direction={direction} target={target} />}
+        {coin && condition && (
+          <AlertSummary coin={coin} direction={direction} target={condition.target} isStale={isStale} />
+        )}
       </ScreenScroll>
       <StickyFooter>
+        <AlertFormWarning alertId={id} condition={condition} conflict={conflict} />
         <Button
           label={editedAlert ? editLabel : t('alerts.form.create')}
           isLoading={form.formState.isSubmitting}

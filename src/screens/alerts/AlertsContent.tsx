@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useListAlertsQuery, useSaveAlertMutation } from '../../store/api/alertsApi';
+import { useListAlertsQuery, useUpdateAlertMutation } from '../../store/api/alertsApi';
 import { translateError } from '../../api/apiError';
 import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../store/api/newsApi';
 import { BreakingNewsCard } from '../../components/alerts/BreakingNewsCard';
@@ -28,7 +28,7 @@ export function AlertsContent() {
   const refreshQuotes = useLiveQuotes();
   const alerts = useListAlertsQuery();
   const newsPreferences = useGetNewsPreferencesQuery();
-  const [saveAlert] = useSaveAlertMutation();
+  const [updateAlert] = useUpdateAlertMutation();
   const [updateNewsPreferences] = useUpdateNewsPreferencesMutation();
   const writeAlert = useAlertWrite();
   const permissionState = useNotificationPermission();
@@ -76,7 +76,7 @@ export function AlertsContent() {
       <AlertList
         alertList={alerts.data}
         header={header}
-        onToggle={(alert, active) => void sendToggle(active, () => saveAlert({ ...alert, active }))}
+        onToggle={({ id }, active) => void sendToggle(active, () => updateAlert({ id, active }))}
         onRefresh={refreshAll}
       />
       <StickyFooter>

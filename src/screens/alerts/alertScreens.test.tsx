@@ -10,6 +10,7 @@ import { AlertFormScreen } from './AlertFormScreen';
 import { AlertsScreen } from './AlertsScreen';
 
 const SAVE_ROUTE = 'PUT /v1/alerts/:id';
+const UPDATE_ROUTE = 'PATCH /v1/alerts/:id';
 const NEWS_PREFERENCES_ROUTE = 'PATCH /v1/news/preferences';
 
 function renderWithAlerts(
@@ -18,7 +19,13 @@ function renderWithAlerts(
 ) {
   const device = createFakeDevice();
   device.notificationPermission = permission;
-  device.api.on('GET /v1/coins', createCoinList([{ id: 'bitcoin', symbol: 'BTC', priceUsd: '56000' }]));
+  device.api.on(
+    'GET /v1/coins',
+    createCoinList([
+      { id: 'bitcoin', symbol: 'BTC', priceUsd: '56000' },
+      { id: 'tether', symbol: 'USDT', priceUsd: '0.99998' },
+    ]),
+  );
   device.api.on('GET /v1/alerts', { items: alerts, maxActiveCount: 20 });
   device.api.on('GET /v1/news/preferences', { alertsEnabled: false, languages: null });
   device.api.on('GET /v1/notifications', ({ query }) => {
@@ -63,10 +70,33 @@ describe('Alerts', () => {
     const { device } = await renderWithAlerts(AlertsScreen, {
       alerts: [createPriceAlert({ active: false })],
     });
-    device.api.on(SAVE_ROUTE, createErrorResponse(409, 'active_alert_limit_reached', '20 at most.'));
+    device.api.on(UPDATE_ROUTE, createErrorResponse(409, 'active_alert_limit_reached', '20 at most.'));
     await toggleAlert();
     expect(screen.getByRole('switch', { name: /BTC/ })).not.toBeChecked();
     expect(screen.getByTestId('toast')).toHaveTextContent('20 at most.');
+  });
+
+  it('sends only `active` when an alert is switched', async () => {
+    const { device } = await renderWithAlerts(AlertsScreen, { alerts: [createPriceAlert()] });
+    await toggleAlert();
+    expect(device.api.getRequests(UPDATE_ROUTE).map(({ body }) => body)).toEqual([{ active: false }]);
+  });
+
+  it('removes an alert that another device has deleted when it is switched', async () => {
+    const { device } = await renderWithAlerts(AlertsScreen, { alerts: [createPriceAlert()] });
+    device.api.on('GET /v1/alerts', { items: [], maxActiveCount: 20 });
+    device.api.on(UPDATE_ROUTE, createErrorResponse(404, 'alert_not_found', 'Deleted elsewhere.'));
+    await toggleAlert();
+    expect(screen.queryByRole('switch', { name: /BTC/ })).toBeNull();
+    expect(screen.getByTestId('toast')).toHaveTextContent('Deleted elsewhere.');
+  });
+
+  it('rounds neither a target nor a price to $1.00', async () => {
+    await renderWithAlerts(AlertsScreen, {
+      alerts: [createPriceAlert({ coinId: 'tether', direction: 'below', target: '0.99995' })],
+    });
+    expect(screen.getByText('USDT below $0.99995')).toBeOnTheScreen();
+    expect(screen.getByText(/^Now \$0.99998/)).toBeOnTheScreen();
   });
 
   it('blocks a change while offline', async () => {

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import uuid from 'react-native-uuid';
-import { useDeleteAlertMutation, useSaveAlertMutation } from '../../store/api/alertsApi';
+import { alertsApi, useDeleteAlertMutation, useSaveAlertMutation } from '../../store/api/alertsApi';
 import type { AlertDirection, PriceAlert } from '../../api/generated';
 import { zPriceAlertInput } from '../../api/generated/zod.gen';
 import { showToast } from '../../components/common';
@@ -13,6 +12,7 @@ import type { RootRouteParams } from '../../routes/routes';
 import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
 import { useCoin } from '../../store/market';
+import { useAlertSave } from './useAlertSave';
 import { useAlertWrite } from './useAlertWrite';
 
 type AlertFormValues = {
@@ -30,10 +30,12 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
   const requireAccount = useRequireAccount();
   const writeAlert = useAlertWrite();
   const { requestPermissionOnce } = useNotificationPermission();
-  const [saveAlert, saving] = useSaveAlertMutation();
+  const [saveAlert] = useSaveAlertMutation();
+  const { id, saveCondition, conflict, isSaved } = useAlertSave(editedAlert);
   const [deleteAlert, deletion] = useDeleteAlertMutation();
-  // One id for the form's lifetime, so that a retry after a lost response creates no second alert.
-  const [id] = useState(() => editedAlert?.id ?? uuid.v4());
+  const latestAlert = alertsApi.endpoints.listAlerts
+    .useQueryState()
+    .data?.items.find((alert) => alert.id === id);
   const initialAlert = editedAlert ?? prefill;
   const form = useForm<AlertFormValues>({
     defaultValues: {
@@ -49,9 +51,10 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
   const coin = useCoin(coinId);
   const target = readTarget(targetText);
   const direction = chosenDirection ?? (coin && target ? inferDirection(target, coin.priceUsd) : 'above');
-  const isFinished = saving.isSuccess || deletion.isSuccess;
+  const condition = coinId && target ? { coinId, direction, target } : undefined;
+  const isFinished = isSaved || deletion.isSuccess;
 
-  // In an effect, so that DiscardChangesDialog is disarmed first.
+  // In an effect, so that DiscardChangesDialog has received hasUnsavedChanges = false.
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
@@ -62,8 +65,7 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
   }
 
   const saveForm = form.handleSubmit(async () => {
-    if (!target || !(await writeAlert(() => saveAlert({ id, coinId, direction, target, active: true }))))
-      return;
+    if (!condition || !(await writeAlert(() => saveCondition(condition)))) return;
     showToast({ tone: 'success', message: t('alerts.form.saved') });
     await requestPermissionOnce();
   });
@@ -78,13 +80,15 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
   }
 
   return {
+    id,
     form,
     coin,
     direction,
-    target,
+    condition,
+    conflict,
     readTarget,
     submitForm: () => requireAccount(t('alerts.guest.reason'), () => void saveForm()),
-    deleteEditedAlert: () => void (editedAlert && deleteWithUndo(editedAlert)),
+    deleteEditedAlert: () => void (editedAlert && deleteWithUndo(latestAlert ?? editedAlert)),
     hasUnsavedChanges: form.formState.isDirty && !isFinished,
   };
 }

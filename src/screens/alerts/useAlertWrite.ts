@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../components/common';
 import { useAppStore } from '../../store/hooks';
 
-/** The returned function sends a change unless offline, explains any failure in a toast, and resolves to its success. */
+/** The returned function sends a change unless offline, explains an unreported failure in a toast, and resolves to its success. */
 export function useAlertWrite() {
   const { t } = useTranslation();
   const store = useAppStore();
-  return async (sendChange: () => Promise<{ error?: unknown }>): Promise<boolean> => {
+  return async (sendChange: () => Promise<{ error?: unknown; isReported?: boolean }>): Promise<boolean> => {
     // Read at call time, since a toast's Undo calls this after the screen has closed.
     if (!store.getState().device.isOnline) {
       showToast({ message: t('alerts.offline') });
       return false;
     }
-    const { error } = await sendChange();
-    if (error) showErrorToast(error, t);
+    const { error, isReported } = await sendChange();
+    if (error && !isReported) showErrorToast(error, t);
     return !error;
   };
 }

@@ -19,6 +19,7 @@ export function LinkSentScreen({ navigation, route }: RootScreenProps<'LinkSent'
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { sendLink, isSending } = useSendLink();
+  const isAccountUncertain = request.purpose === 'reset_password' && !user;
 
   async function resendLink() {
     if (await sendLink(request)) showToast({ tone: 'success', message: t('auth.linkSent.resent') });
@@ -31,7 +32,9 @@ export function LinkSentScreen({ navigation, route }: RootScreenProps<'LinkSent'
         <EmptyNotice
           icon={MailCheck}
           title={t('auth.linkSent.title')}
-          message={t('auth.linkSent.message', { email: request.email })}
+          message={t(isAccountUncertain ? 'auth.linkSent.resetMessage' : 'auth.linkSent.message', {
+            email: request.email,
+          })}
         />
         <ResendButton sentAtMs={sentAtMs} isLoading={isSending} onPress={() => void resendLink()} />
         {!user && (

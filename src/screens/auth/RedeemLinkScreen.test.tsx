@@ -60,3 +60,31 @@ it("switches to another account's link only after the user agrees to sign out", 
   await pressButton('Sign out and continue');
   expect(store.getState().session.user.id).toBe(linkUser.id);
 });
+
+describe('an expired link', () => {
+  async function renewLink(purpose, user?) {
+    const device = createFakeDevice();
+    device.api.on(REDEEM_ROUTE, createErrorResponse(410, 'link_expired'));
+    await renderApp({ device, user });
+    await navigate('RedeemLink', { code: 'abc', purpose });
+    await pressButton('Send a new link');
+    return () => device.api.getRequests('POST /v1/auth/links').map(({ body }) => body.purpose);
+  }
+
+  it('for a password reset is renewed as one for a signed-in user', async () => {
+    const listRequestedPurposes = await renewLink('reset_password', linkUser);
+    expect(listRequestedPurposes()).toEqual(['reset_password']);
+  });
+
+  it('for a password reset is renewed as one for a guest', async () => {
+    const listRequestedPurposes = await renewLink('reset_password');
+    typeText('Email', 'ada@example.com');
+    await pressButton('Email me a reset link');
+    expect(listRequestedPurposes()).toEqual(['reset_password']);
+  });
+
+  it('for an email change leads to its form', async () => {
+    await renewLink('change_email', linkUser);
+    expect(getCurrentRoute().name).toBe('Email');
+  });
+});

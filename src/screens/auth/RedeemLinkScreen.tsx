@@ -1,4 +1,5 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Mail from 'lucide-react-native/icons/mail';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -23,20 +24,18 @@ import { useSendLink } from './useSendLink';
 
 /** A second link replaces the route's params; the key restarts the redemption. */
 export function RedeemLinkScreen({ navigation, route }: RootScreenProps<'RedeemLink'>) {
-  const { t } = useTranslation();
-  const code = route.params?.code ?? '';
-  return (
-    <LinkRedemption
-      key={code}
-      code={code}
-      onSignIn={() => navigation.popTo('SignIn', { reason: t('auth.link.enterEmail') }, { merge: true })}
-    />
-  );
+  const { code = '', purpose = 'sign_in' } = route.params ?? {};
+  return <LinkRedemption key={code} code={code} purpose={purpose} navigation={navigation} />;
 }
 
-function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void }) {
-  const colors = useColors();
+type LinkRedemptionProps = Pick<RootScreenProps<'RedeemLink'>, 'navigation'> & {
+  code: string;
+  purpose: string;
+};
+
+function LinkRedemption({ code, purpose, navigation }: LinkRedemptionProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const { sendLink } = useSendLink();
@@ -45,14 +44,20 @@ function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void
   const failureCode = parseApiError(failure)?.code;
 
   function requestNewLink() {
-    if (user) void sendLink({ email: user.email });
-    else onSignIn();
+    if (purpose === 'change_email') return navigation.replace(user ? 'Email' : 'SignIn');
+    const linkPurpose = purpose === 'reset_password' ? purpose : 'sign_in';
+    if (user) void sendLink({ email: user.email, purpose: linkPurpose });
+    else navigation.popTo('SignIn', { reason: t('auth.link.enterEmail'), linkPurpose }, { merge: true });
   }
 
   async function switchAccount() {
     await dispatch(signOut());
     // Sign-out remounts the navigator, so the link has to be opened again.
-    dispatch(pendingUrlChanged(`paperwick://sign-in?code=${encodeURIComponent(code)}`));
+    dispatch(
+      pendingUrlChanged(
+        `paperwick://sign-in?code=${encodeURIComponent(code)}&purpose=${encodeURIComponent(purpose)}`,
+      ),
+    );
   }
 
   function renderStatus() {
@@ -73,6 +78,19 @@ function LinkRedemption({ code, onSignIn }: { code: string; onSignIn: () => void
           title={t('auth.link.otherAccountTitle')}
           message={t('auth.link.otherAccountMessage', { name: user?.displayName })}
           action={{ label: t('auth.link.switchAccount'), onPress: () => void switchAccount() }}
+        />
+      );
+    }
+    if (failureCode === 'link_needs_session' || failureCode === 'email_unavailable') {
+      const action = user
+        ? { label: t('auth.linkSent.changeEmail'), onPress: requestNewLink }
+        : { label: t('common.signIn'), onPress: requestNewLink };
+      return (
+        <EmptyNotice
+          icon={Mail}
+          title={t('auth.link.emailUnchangedTitle')}
+          message={translateError(failure, t)}
+          action={action}
         />
       );
     }

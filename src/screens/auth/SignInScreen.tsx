@@ -32,6 +32,8 @@ export function SignInScreen({ navigation, route: { params } }: RootScreenProps<
   });
   const handleError = useSubmitErrorHandler(form.setError, { invalid_credentials: 'password' });
 
+  const linkPurpose = params?.linkPurpose ?? 'sign_in';
+
   function submitForm() {
     void form.handleSubmit(async (credentials) => {
       const { data: session, error } = await signIn(credentials);
@@ -80,9 +82,9 @@ export function SignInScreen({ navigation, route: { params } }: RootScreenProps<
       <Button
         variant="secondary"
         icon={Mail}
-        label={t('auth.signIn.requestLink')}
+        label={linkPurpose === 'sign_in' ? t('auth.signIn.requestLink') : t('auth.signIn.requestResetLink')}
         isLoading={isSending}
-        onPress={() => void submitLinkRequest('sign_in')}
+        onPress={() => void submitLinkRequest(linkPurpose)}
       />
     </AuthLayout>
   );

@@ -7,6 +7,7 @@ const AUTH_ROUTE_NAMES: (keyof RootRouteParams)[] = [
   'LinkSent',
   'RedeemLink',
   'Password',
+  'Email',
 ];
 
 /** The returned function goes back to the screen that opened the flow, by way of Password if given its params. */

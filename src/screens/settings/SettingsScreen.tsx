@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
+import Mail from 'lucide-react-native/icons/mail';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
@@ -97,6 +98,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
                 subtitle: user.displayName,
                 onPress: () => navigation.navigate('DisplayName'),
               },
+              { icon: Mail, title: t('settings.email.change'), onPress: () => navigation.navigate('Email') },
               {
                 icon: KeyRound,
                 title: user.hasPassword ? t('settings.password.change') : t('settings.password.set'),
@@ -118,7 +120,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             { icon: Info, title: t('settings.version'), subtitle: appVersion },
           ]}
         />
-        {user && <SessionActions userId={user.id} />}
+        {user && <SessionActions />}
       </ScreenScroll>
       <Sheet isOpen={openSheet === 'language'} onClose={closeSheet} title={t('settings.language')}>
         <LanguageGrid selectedLanguages={[language]} onSelect={selectLanguage} />

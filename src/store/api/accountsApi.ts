@@ -2,6 +2,7 @@ import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { userUpdated } from '../session/sessionSlice';
 import { api } from './api';
 import type {
+  EmailChangeRequest,
   LinkRedemption,
   LinkRequest,
   PasswordUpdate,
@@ -25,7 +26,7 @@ async function storeReturnedUser(_argument: unknown, { dispatch, queryFulfilled 
   if (result) dispatch(userUpdated(result.data));
 }
 
-const accountsApi = api.injectEndpoints({
+export const accountsApi = api.injectEndpoints({
   endpoints: (build) => ({
     signUp: build.mutation<Session, SignUpRequest>({
       query: (data) => ({ url: '/v1/auth/sign-up', method: 'POST', data }),
@@ -62,6 +63,9 @@ const accountsApi = api.injectEndpoints({
     resendConfirmationLink: build.mutation<void, void>({
       query: () => ({ url: '/v1/me/confirmation-link', method: 'POST' }),
     }),
+    requestEmailChange: build.mutation<void, EmailChangeRequest>({
+      query: (data) => ({ url: '/v1/me/email-change', method: 'POST', data }),
+    }),
     deleteAccount: build.mutation<void, void>({
       query: () => ({ url: '/v1/me', method: 'DELETE' }),
     }),
@@ -77,5 +81,5 @@ export const {
   useUpdateProfileMutation,
   useSetPasswordMutation,
   useResendConfirmationLinkMutation,
-  useDeleteAccountMutation,
+  useRequestEmailChangeMutation,
 } = accountsApi;

@@ -1,5 +1,11 @@
 import { api } from './api';
-import type { NotificationPage, PriceAlert, PriceAlertInput, PriceAlertList } from '../../api/generated';
+import type {
+  NotificationPage,
+  PriceAlert,
+  PriceAlertInput,
+  PriceAlertList,
+  PriceAlertUpdate,
+} from '../../api/generated';
 import { zNotificationPage, zPriceAlert, zPriceAlertList } from '../../api/generated/zod.gen';
 
 export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notifications'] }).injectEndpoints({
@@ -17,11 +23,16 @@ export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notific
       }),
       responseSchema: zPriceAlert,
       invalidatesTags: ['Alerts', 'Progress'],
+    }),
+    updateAlert: build.mutation<PriceAlert, PriceAlertUpdate & { id: string }>({
+      query: ({ id, ...data }) => ({ url: `/v1/alerts/${id}`, method: 'PATCH', data }),
+      responseSchema: zPriceAlert,
+      invalidatesTags: ['Alerts'],
       async onQueryStarted(input, { dispatch, queryFulfilled }) {
         const patch = dispatch(
           alertsApi.util.updateQueryData('listAlerts', undefined, ({ items }) => {
             const alert = items.find(({ id }) => id === input.id);
-            if (alert) alert.active = input.active;
+            if (alert) alert.active = input.active ?? alert.active;
           }),
         );
         await queryFulfilled.catch(patch.undo);
@@ -59,6 +70,7 @@ export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notific
 export const {
   useListAlertsQuery,
   useSaveAlertMutation,
+  useUpdateAlertMutation,
   useDeleteAlertMutation,
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,

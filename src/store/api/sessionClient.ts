@@ -1,3 +1,4 @@
+import { removeDeletedAccount } from '../accounts/removeDeletedAccount';
 import type { AppStore } from '../createStore';
 import { endSession, saveTokens } from '../session/sessionThunks';
 import { createClientError, type ApiError } from '../../api/apiError';
@@ -28,7 +29,8 @@ export function createSessionClient(httpClient: HttpClient, store: AppStore): Se
     const { data, error } = await sendInSession(request, generation);
     // A sign-in of the same user replaced the tokens meanwhile.
     if (getSession().tokens?.refreshToken !== refreshToken) return undefined;
-    if (error?.status === 401) await store.dispatch(endSession('expired'));
+    if (error?.code === 'account_deleted') await store.dispatch(removeDeletedAccount());
+    else if (error?.status === 401) await store.dispatch(endSession('expired'));
     if (error) return error;
     const tokens = zSessionTokens.safeParse(data).data;
     if (!tokens) return createClientError('invalid_response');

@@ -2,8 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SessionTokens, User } from '../../api/generated';
 import type { CurrentUser } from './currentUser';
 
-/** `expired` means that the server refused the tokens; `signedOut` also covers a deleted account. */
-export type SessionEndReason = 'signedOut' | 'expired';
+/** `expired` means that the server refused the tokens. */
+export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
 
 interface SessionState {
   user: CurrentUser | null;
@@ -12,9 +12,17 @@ interface SessionState {
   generation: number;
   /** The user's email from an expiry until the app has opened Sign in; otherwise null. */
   expiredEmail: string | null;
+  /** True from the account's deletion until the app has reported it. */
+  isAccountDeleted: boolean;
 }
 
-const initialState: SessionState = { user: null, tokens: null, generation: 0, expiredEmail: null };
+const initialState: SessionState = {
+  user: null,
+  tokens: null,
+  generation: 0,
+  expiredEmail: null,
+  isAccountDeleted: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -34,12 +42,22 @@ export const sessionSlice = createSlice({
       ...initialState,
       generation: state.generation + 1,
       expiredEmail: payload.reason === 'expired' && state.user ? state.user.email : null,
+      isAccountDeleted: payload.reason === 'deleted',
     }),
+    deletionAcknowledged(state) {
+      state.isAccountDeleted = false;
+    },
     expiryAcknowledged(state) {
       state.expiredEmail = null;
     },
   },
 });
 
-export const { sessionStarted, tokensRefreshed, userUpdated, sessionEnded, expiryAcknowledged } =
-  sessionSlice.actions;
+export const {
+  sessionStarted,
+  tokensRefreshed,
+  userUpdated,
+  sessionEnded,
+  expiryAcknowledged,
+  deletionAcknowledged,
+} = sessionSlice.actions;
