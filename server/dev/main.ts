@@ -5,7 +5,7 @@ import { createPool } from '../src/db/database.js';
 import { createDependencies } from '../src/dependencies.js';
 import { ruleBasedAnalyzer } from '../src/features/feedback/ruleBasedAnalyzer.js';
 import { pollPrices } from '../src/features/markets/pollPrices.js';
-import { pollNews } from '../src/features/news/ingestion/pollNews.js';
+import { importFeed } from '../src/features/news/ingestion/importFeed.js';
 import { createOutboxPushGateway } from '../src/features/notifications/outboxPushGateway.js';
 import { createHttpPriceSource } from '../src/gateways/httpPriceSource.js';
 import { createSmtpMailer } from '../src/gateways/mailer.js';
@@ -53,7 +53,7 @@ const dependencies = await createDependencies({
   rateLimits: DEV_RATE_LIMITS,
 });
 await (PRICE_FEED_URL ? pollPrices(dependencies) : seedMarkets(dependencies));
-if (!NEWS_FEEDS_FILE) await pollNews(dependencies);
+if (!NEWS_FEEDS_FILE) for (const feed of simulatedNewsSource.feeds) await importFeed(dependencies, feed);
 await seedDatabase(dependencies);
 
 /** Routes under /dev, for the preview's control panel and the end-to-end tests. */

@@ -1,6 +1,6 @@
 import type { Dependencies } from './dependencies.js';
 import { startPricePoller } from './features/markets/startPricePoller.js';
-import { startNewsPoller } from './features/news/ingestion/startNewsPoller.js';
+import { newsFeedJobs } from './features/news/ingestion/jobs.js';
 import { startSentimentRecorder } from './features/sentiment/recordSentiment.js';
 import { startMetricsServer } from './metrics/startMetricsServer.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
@@ -11,7 +11,8 @@ export type StopService = () => Promise<void> | void;
 export const backgroundServices: ((dependencies: Dependencies) => Promise<StopService> | StopService)[] = [
   startSentimentRecorder,
   startPricePoller,
-  startNewsPoller,
+  // A runner of their own, so that slow publishers cannot delay an email or a notification.
+  (dependencies) => startJobRunner(dependencies, newsFeedJobs),
   startJobRunner,
   startMetricsServer,
 ];

@@ -12,6 +12,9 @@ import { createFeedBudget, type FeedBudget } from './features/markets/feedBudget
 import { createMarketCache, type MarketCache } from './features/markets/marketCache.js';
 import type { MarketConsumers } from './features/markets/marketConsumers.js';
 import { blockSnapshots } from './features/markets/snapshotRepository.js';
+import type { FollowedCoinQuery } from './features/news/breaking/recipients.js';
+import { selectHeldCoinIds } from './features/portfolio/trackingCondition.js';
+import { selectWatchedCoinIds } from './features/watchlist/followedCoins.js';
 import type { NotificationKind } from './features/notifications/notificationKind.js';
 import { releaseLeagueSlot } from './features/progress/leagues/leagueMembership.js';
 import { getProgressSummary } from './features/progress/progressService.js';
@@ -57,6 +60,7 @@ export interface Dependencies extends InjectedDependencies {
   userProgress: UserProgress;
   metrics: Metrics;
   notificationKinds: NotificationKind[];
+  followedCoinQueries: FollowedCoinQuery[];
   /** No snapshot runs until `transaction` ends. */
   blockSnapshots: (transaction: Database) => Promise<void>;
   feedBudget: FeedBudget;
@@ -90,6 +94,7 @@ export async function createDependencies(injected: InjectedDependencies): Promis
     userProgress: { getSummary: getProgressSummary, releaseLeagueSlot },
     metrics: createMetrics(),
     notificationKinds,
+    followedCoinQueries: [selectWatchedCoinIds, selectHeldCoinIds],
     blockSnapshots,
     marketCache: createMarketCache(core),
     marketConsumers,

@@ -1,10 +1,7 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
-import { runInTransaction } from '../../src/db/runInTransaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import { pushBreakingNews } from '../../src/features/news/breaking/pushBreakingNews.js';
-import { loadCoinIndex } from '../../src/features/news/coinRepository.js';
-import { storeEntries } from '../../src/features/news/ingestion/storeEntries.js';
+import { importFeed } from '../../src/features/news/ingestion/importFeed.js';
 import { ApiError } from '../../src/http/ApiError.js';
 import { parseInput } from '../../src/http/parseInput.js';
 import { languageSchema } from '../../src/i18n/languages.js';
@@ -22,7 +19,6 @@ const breakingStorySchema = z.object({ language: languageSchema.default('en') })
 
 /** Serves the simulated articles, and publishes a breaking story on request. */
 export function createNewsRouter(dependencies: Dependencies, newsSource: SimulatedNewsSource): Router {
-  const { database, pool, clock } = dependencies;
   const router = Router();
 
   router.get('/dev/news/:language/:kind/:timeMs/:articleIndex', (request, response) => {
@@ -38,14 +34,8 @@ export function createNewsRouter(dependencies: Dependencies, newsSource: Simulat
   router.post('/dev/news/breaking', express.json(), async (request, response) => {
     const { language } = parseInput(breakingStorySchema, request.body ?? {}, 'body');
     newsSource.publishBreakingStory(language);
-    const coinIndex = await loadCoinIndex(database);
-    for (const feed of newsSource.feeds.filter((candidate) => candidate.language === language)) {
-      const { entries } = await newsSource.fetchFeed(feed, { etag: null, lastModified: null });
-      await runInTransaction(pool, (transaction) =>
-        storeEntries(transaction, entries, { feed, coinIndex, isFirstImport: false, now: clock.now() }),
-      );
-    }
-    await pushBreakingNews(dependencies);
+    for (const feed of newsSource.feeds.filter((candidate) => candidate.language === language))
+      await importFeed(dependencies, feed);
     response.status(204).end();
   });
 

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '../../src/durations.js';
-import { pollNews } from '../../src/features/news/ingestion/pollNews.js';
+import { importFeed } from '../../src/features/news/ingestion/importFeed.js';
 import type { NewsItem } from '../../src/features/news/schemas.js';
 import type { FeedEntry } from '../../src/gateways/news/newsSource.js';
 import type { Language } from '../../src/i18n/languages.js';
 import type { TestInstance } from '../support/testInstance.js';
 
-export const POLL_INTERVAL_MS = 5 * MINUTE_MS;
+const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
 type ArticleFields = Partial<FeedEntry> & { title: string; ageMinutes?: number };
 
@@ -15,7 +15,7 @@ export const createFeed = (name: string, language: Language = 'en') => ({
   url: `https://${name}.example/feed`,
 });
 
-/** Moves the clock on by one poll interval, makes `articles` the feed's content, and polls. */
+/** Advances the clock by one poll interval, makes `articles` the feed's content, and polls. */
 export async function publishArticles(
   server: TestInstance,
   articles: ArticleFields[],
@@ -31,7 +31,7 @@ export async function publishArticles(
     ...fields,
   }));
   server.newsSource.setFeed(feed, entries);
-  await pollNews(server.dependencies);
+  await importFeed(server.dependencies, feed);
 }
 
 export async function listStories(

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { createSimulatedNewsSource } from '../../dev/news/simulatedNewsSource.js';
-import { pollNews } from '../../src/features/news/ingestion/pollNews.js';
+import { importFeed } from '../../src/features/news/ingestion/importFeed.js';
 import { LANGUAGES } from '../../src/i18n/languages.js';
 import { createFakeClock } from '../support/fakeClock.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -11,7 +11,7 @@ const server = useTestServer(() => ({
 }));
 
 it('gives every language one breaking story, grouped stories and analysis pieces', async () => {
-  await pollNews(server.dependencies);
+  for (const feed of server.dependencies.newsSource.feeds) await importFeed(server.dependencies, feed);
   for (const language of LANGUAGES) {
     const stories = await listStories(server, { language, limit: 100 });
     expect(

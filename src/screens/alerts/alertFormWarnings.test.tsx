@@ -76,7 +76,7 @@ it('warns of an identical alert', async () => {
 });
 
 it('labels a stale price, and computes nothing from it', async () => {
-  await openForm({ coinId: 'bitcoin', target: '80000' }, { quotedAt: '2020-01-01T00:00:00.000Z' });
+  await openForm({ coinId: 'bitcoin', target: '80000' }, { updatedAt: '2020-01-01T00:00:00.000Z' });
   expect(screen.getByText('Last known price')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '+5%' })).toBeDisabled();
   expect(screen.queryByText(/from here/)).toBeNull();

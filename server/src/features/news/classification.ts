@@ -83,7 +83,7 @@ const MAJOR_EVENT_MATCHERS = Object.entries({
     nl: 'gehackt, gestolen, diefstal',
   }),
   halt: createMatcher({
-    en: 'halt, halts, halted, outage, suspends, pauses withdrawals, freezes withdrawals',
+    en: 'halt, halts, halted, outage, suspends, pauses withdrawals, freezes withdrawals, goes offline, went offline, stops producing blocks',
     tr: 'durdur*, askıya, kesinti*',
     es: 'suspende*, detiene, paraliza*',
     fr: 'suspend, suspendu*, panne, interrompt',

@@ -1,8 +1,6 @@
-import { and, arrayOverlaps, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { LANGUAGES } from '../../i18n/languages.js';
 import type { NewsQuery } from './schemas.js';
-import { createSearchQuery } from './searchText.js';
 import { newsClusters, newsItems, type NewsItemRow } from './tables.js';
 
 export const MAX_SORTED_MATCH_COUNT = 500;
@@ -26,13 +24,16 @@ export function listClusterMembers(database: Database, clusterIds: string[]): Pr
     .orderBy(newsItems.publishedAt, newsItems.id);
 }
 
-type ClusterQuery = Omit<NewsQuery, 'cursor'> & { after?: { publishedAt: string; id: string } };
+type ClusterQuery = Omit<NewsQuery, 'cursor' | 'search'> & {
+  searchCondition?: SQL;
+  after?: { publishedAt: string; id: string };
+};
 
 function selectClusterKeys(
   database: Database,
-  { coinId: coinIds, language: languages, analysis, search, after }: ClusterQuery,
+  { coinId: coinIds, language: languages, analysis, searchCondition, after }: ClusterQuery,
 ) {
-  const { id, publishedAt, language, coinTags, isAnalysis, searchVector } = newsClusters;
+  const { id, publishedAt, language, coinTags, isAnalysis } = newsClusters;
   return database
     .select({ id, publishedAt })
     .from(newsClusters)
@@ -41,14 +42,14 @@ function selectClusterKeys(
         languages && inArray(language, languages),
         coinIds && arrayOverlaps(coinTags, coinIds),
         analysis === undefined ? undefined : eq(isAnalysis, analysis),
-        search ? sql`${searchVector} @@ ${createSearchQuery(search, languages ?? LANGUAGES)}` : undefined,
+        searchCondition,
         after && sql`(${publishedAt}, ${id}) < (${after.publishedAt}::timestamptz, ${after.id}::uuid)`,
       ),
     );
 }
 
 /**
- * The planner overestimates the matches of a rare word, and then walks the whole time index to fill
+ * The planner overestimates the matches of a rare word, and then scans the whole time index to fill
  * a page. An unordered subquery makes it use the text index. Returns null when there are too many
  * matches to sort, which is when the time index is fast.
  */
@@ -68,7 +69,7 @@ async function listSparseMatches(database: Database, query: ClusterQuery) {
 
 /** The sort keys of the matching clusters, newest first. */
 export async function listClusterKeys(database: Database, query: ClusterQuery) {
-  const sparseMatches = query.search ? await listSparseMatches(database, query) : null;
+  const sparseMatches = query.searchCondition ? await listSparseMatches(database, query) : null;
   return (
     sparseMatches ??
     selectClusterKeys(database, query)

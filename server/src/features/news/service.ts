@@ -3,18 +3,23 @@ import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createNextCursor, cursorTimeSchema, decodeCursor } from '../../http/cursor.js';
+import { LANGUAGES } from '../../i18n/languages.js';
 import { runInUserTransaction } from '../accounts/userTransaction.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import { findNewsItem, listClusterKeys, listClusterMembers } from './repository.js';
 import type { NewsItem, NewsQuery } from './schemas.js';
+import { createSearchCondition } from './searchCondition.js';
 import { groupByCluster, selectDisplayedItem, toNewsItem } from './stories.js';
 import type { NewsItemRow } from './tables.js';
 
 const cursorSchema = z.object({ publishedAt: cursorTimeSchema, id: z.uuid() });
 
-export async function listNews({ database, clock }: Dependencies, { cursor, ...query }: NewsQuery) {
+export async function listNews({ database, clock }: Dependencies, { cursor, search, ...query }: NewsQuery) {
   const after = cursor ? decodeCursor(cursorSchema, cursor) : undefined;
-  const keys = await listClusterKeys(database, { ...query, after, limit: query.limit + 1 });
+  const searchCondition = search
+    ? await createSearchCondition(database, search, query.language ?? LANGUAGES)
+    : undefined;
+  const keys = await listClusterKeys(database, { ...query, searchCondition, after, limit: query.limit + 1 });
   const pageKeys = keys.slice(0, query.limit);
   const clusters = groupByCluster(
     await listClusterMembers(

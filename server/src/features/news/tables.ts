@@ -12,7 +12,6 @@ export const newsFeedStates = pgTable('news_feed_states', {
   etag: text(),
   lastModified: text(),
   failureCount: integer().notNull().default(0),
-  nextPollAt: timestampColumn().notNull(),
   isImported: boolean().notNull().default(false),
 });
 
@@ -93,19 +92,21 @@ export const savedNewsItems = pgTable(
 export const newsPreferences = pgTable('news_preferences', {
   userId: userReference().primaryKey(),
   alertsEnabled: boolean().notNull().default(false),
-  /** Null stands for the user's language and English. */
+  /** Null stands for each device's language and English. */
   languages: text({ enum: LANGUAGES }).array(),
 });
 
-/** Recent breaking-news pushes, for the daily limit. */
+/** Recent breaking-news pushes, for the daily limits and the limit per event. */
 export const breakingNewsPushes = pgTable(
   'breaking_news_pushes',
   {
     userId: userReference(),
     clusterId: uuid().notNull(),
-    language: text({ enum: LANGUAGES }).notNull(),
-    /** Identifies the same event in another language. Null when the story names no coin. */
-    topicKey: text(),
+    /** Clusters are per language and wording, so the kind and the coins identify an event. */
+    eventKind: text(),
+    coinIds: text().array().notNull().default([]),
+    /** Whether the user followed one of `coinIds`. */
+    isFollowed: boolean().notNull().default(false),
     pushedAt: timestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.clusterId] })],

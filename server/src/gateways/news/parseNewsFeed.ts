@@ -1,7 +1,8 @@
 import { decodeBuffer } from 'encoding-sniffer';
 import { parseFeedDate } from './feedDate.js';
 import type { FeedEntry } from './newsSource.js';
-import { convertToPlainText, truncateText } from './plainText.js';
+import { convertToPlainText } from './plainText.js';
+import { truncateText } from '../../text.js';
 import { readRawEntries, type RawEntry } from './rawEntries.js';
 import { splitFeed } from './splitFeed.js';
 import { canonicalizeArticleUrl, parseWebUrl } from './webUrl.js';

@@ -47,10 +47,3 @@ export function convertToPlainText(html: string): string {
     .trim()
     .normalize('NFC');
 }
-
-/** Cuts at a word boundary where there is one. The result, with its ellipsis, fits `maxLength`. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const prefix = text.slice(0, maxLength - 1).replace(/ \S*$|\p{Cs}$/u, '');
-  return `${prefix}…`;
-}

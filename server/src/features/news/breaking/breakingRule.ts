@@ -3,7 +3,7 @@ import { findMajorEvent } from '../classification.js';
 import type { NewsItemRow } from '../tables.js';
 
 export const BREAKING_DURATION_MS = HOUR_MS;
-export const MAX_MOVING_COIN_RANK = 20;
+export const MAX_MAJOR_COIN_RANK = 20;
 export const MIN_HOURLY_MOVE_PCT = 5;
 const MIN_PUBLISHER_COUNT = 2;
 

@@ -7,7 +7,7 @@ import { groupByCluster } from '../stories.js';
 import { newsItems, type NewsItemRow } from '../tables.js';
 import { BREAKING_DURATION_MS, evaluateBreakingRule } from './breakingRule.js';
 
-export const isRecentItem = (now: Date) =>
+export const matchRecentItem = (now: Date) =>
   and(
     eq(newsItems.hasValidDate, true),
     gt(newsItems.publishedAt, subMilliseconds(now, BREAKING_DURATION_MS)),
@@ -18,7 +18,7 @@ export async function markBreakingItems(database: Database, now: Date): Promise<
   const candidates = await database
     .select()
     .from(newsItems)
-    .where(and(isRecentItem(now), eq(newsItems.meetsBreakingRule, false)));
+    .where(and(matchRecentItem(now), eq(newsItems.meetsBreakingRule, false)));
   if (candidates.length === 0) return;
 
   const clusters = groupByCluster(
