@@ -12,7 +12,7 @@ export const backgroundServices: ((dependencies: Dependencies) => Promise<StopSe
   startSentimentRecorder,
   startPricePoller,
   // A runner of their own, so that slow publishers cannot delay an email or a notification.
-  (dependencies) => startJobRunner(dependencies, newsFeedJobs),
+  (dependencies) => startJobRunner({ ...dependencies, jobs: newsFeedJobs }),
   startJobRunner,
   startMetricsServer,
 ];

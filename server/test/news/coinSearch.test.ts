@@ -18,7 +18,11 @@ it.each([
   ['Shiba Inu', [SHIB]],
   ['btc custodian', []],
 ])('a search for %j matches coin tags', async (search, expectedTitles) => {
-  await publishPrices(server, { bitcoin: '60000', ripple: '2', 'shiba-inu': '0.00001' });
+  await publishPrices(server, {
+    bitcoin: '60000',
+    ripple: { name: 'XRP', symbol: 'XRP' },
+    'shiba-inu': { name: 'Shiba Inu', symbol: 'SHIB' },
+  });
   await publishArticles(
     server,
     [BITCOIN_FEES, BITCOIN_FUND, XRP, SHIB].map((title) => ({ title })),

@@ -13,7 +13,7 @@ const query = async (text: string) => (await server.dependencies.pool.query(text
 /** What an instance does at start-up and each minute. */
 async function runDuePolls() {
   await scheduleNewsFeedsJob.run(server.dependencies, {});
-  await runOnce(createRunnerOptions(server.dependencies, newsFeedJobs));
+  await runOnce(createRunnerOptions({ ...server.dependencies, jobs: newsFeedJobs }));
 }
 
 it('imports the other feeds when one fails', async () => {
@@ -42,7 +42,9 @@ it('doubles the delay after each failure up to an hour, and resets it after a su
 it('requests a feed once when several instances poll together', async () => {
   server.newsSource.setFeed(feed, []);
   await Promise.all([1, 2, 3].map(() => scheduleNewsFeedsJob.run(server.dependencies, {})));
-  await Promise.all([1, 2, 3].map(() => runOnce(createRunnerOptions(server.dependencies, newsFeedJobs))));
+  await Promise.all(
+    [1, 2, 3].map(() => runOnce(createRunnerOptions({ ...server.dependencies, jobs: newsFeedJobs }))),
+  );
   expect(server.newsSource.requestedUrls).toHaveLength(1);
 });
 

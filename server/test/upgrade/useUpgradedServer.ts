@@ -16,12 +16,15 @@ export const RELEASED_PASSWORD = 'correct horse battery';
 
 export type ReleasedUserName = keyof typeof releasedUsers;
 
-async function restoreAndMigrate(databaseUrl: string): Promise<void> {
+type PrepareDatabase = (pool: pg.Pool) => Promise<void>;
+
+async function restoreAndMigrate(databaseUrl: string, beforeMigration?: PrepareDatabase): Promise<void> {
   // The dump changes its session's settings, so it runs on a connection of its own.
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(await readFile(DUMP_URL, 'utf8')).finally(() => client.end());
   const pool = createPool(databaseUrl, createLogger('silent'));
+  await beforeMigration?.(pool);
   await applyMigrations(pool).finally(() => pool.end());
 }
 
@@ -29,14 +32,14 @@ async function restoreAndMigrate(databaseUrl: string): Promise<void> {
  * Gives each test an instance on a migrated copy of a database that release 1 wrote. The clock starts at the time of
  * the dump. `ada` has rows in every table, `deniz` has two trades, and `noor` has only signed up.
  */
-export function useUpgradedServer() {
+export function useUpgradedServer(beforeMigration?: PrepareDatabase) {
   const server = {} as TestInstance;
   let template: Awaited<ReturnType<typeof createUniqueDatabase>>;
   let copy: typeof template;
 
   beforeAll(async () => {
     template = await createUniqueDatabase();
-    await restoreAndMigrate(template.url);
+    await restoreAndMigrate(template.url, beforeMigration);
   });
   beforeEach(async () => {
     copy = await createTestDatabase(template.name);
