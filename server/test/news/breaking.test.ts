@@ -9,23 +9,29 @@ const HACK_TITLE = 'Acme Bridge hacked through validator keys';
 
 const listBreakingFlags = async () => (await listStories(server)).map((story) => story.breaking);
 
-async function publishTwice(title: string) {
+/** Publishes `prices` between two publishers' articles, so that they are fresh when the rule is applied. */
+async function publishAroundPrices(title: string, prices: Parameters<typeof publishPrices>[1]) {
   await publishArticles(server, [{ title }]);
+  await publishPrices(server, prices);
   await publishArticles(server, [{ title }], createFeed('ledger'));
 }
 
-it('marks an item that its publisher labels, until it is 60 minutes old', async () => {
+it.each([
+  [0, true],
+  [1, false],
+])('%i minutes after it was 59 minutes old, a labeled item is breaking: %s', async (minutes, expected) => {
   await publishArticles(server, [{ title: 'BREAKING: Fees fall', ageMinutes: 59 }]);
-  expect(await listBreakingFlags()).toEqual([true]);
-  server.clock.advance(MINUTE_MS);
-  expect(await listBreakingFlags()).toEqual([false]);
+  server.clock.advance(minutes * MINUTE_MS);
+  expect(await listBreakingFlags()).toEqual([expected]);
 });
 
-it('marks a major event only once a second publisher carries it', async () => {
-  await publishArticles(server, [{ title: HACK_TITLE }]);
-  expect(await listBreakingFlags()).toEqual([false]);
-  await publishArticles(server, [{ title: HACK_TITLE }], createFeed('ledger'));
-  expect(await listBreakingFlags()).toEqual([true]);
+it.each([
+  [['wire'], false],
+  [['wire', 'ledger'], true],
+])('a major event carried by %j is breaking: %s', async (publishers, expected) => {
+  for (const publisher of publishers)
+    await publishArticles(server, [{ title: HACK_TITLE }], createFeed(publisher));
+  expect(await listBreakingFlags()).toEqual([expected]);
 });
 
 it('shows a story by its breaking article when the first one is too old', async () => {
@@ -41,8 +47,7 @@ it.each([
 ])(
   "given an hourly move of %d%%, marks two publishers' story on a top coin: %s",
   async (change1hPct, expected) => {
-    await publishPrices(server, { bitcoin: { statistics: { change1hPct } } });
-    await publishTwice('Bitcoin order books thin out');
+    await publishAroundPrices('Bitcoin order books thin out', { bitcoin: { statistics: { change1hPct } } });
     expect(await listBreakingFlags()).toEqual([expected]);
   },
 );
@@ -51,10 +56,9 @@ it('ignores the move of a coin outside the top 20', async () => {
   const topCoins = Object.fromEntries(
     Array.from({ length: 20 }, (_value, index) => [`top-${index}`, { marketCapUsd: 1e9 }]),
   );
-  await publishPrices(server, {
+  await publishAroundPrices('Minorium order books thin out', {
     ...topCoins,
     minorium: { marketCapUsd: 1, statistics: { change1hPct: 30 } },
   });
-  await publishTwice('Minorium order books thin out');
   expect(await listStories(server)).toMatchObject([{ coinTags: ['minorium'], breaking: false }]);
 });
