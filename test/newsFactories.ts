@@ -1,7 +1,7 @@
 import type { NewsItem } from '../src/api/generated';
 
-/** The id follows from `number`, which also makes the story that many minutes old. */
-export function createStory(number: number, fields: Partial<NewsItem> = {}): NewsItem {
+/** The id follows from `number`, which also makes the cluster that many minutes old. */
+export function createCluster(number: number, fields: Partial<NewsItem> = {}): NewsItem {
   const id = `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
   return {
     id,

@@ -4,7 +4,7 @@ import type { Scenes } from '../support/scenes';
 
 const EMPTY_PAGE: NewsPage = { items: [], nextCursor: null };
 
-async function fetchStories(app: AppDriver): Promise<NewsItem[]> {
+async function fetchClusters(app: AppDriver): Promise<NewsItem[]> {
   return (await app.request('GET', '/v1/news?language=en')).items;
 }
 
@@ -18,10 +18,10 @@ async function openFeed(app: AppDriver) {
   await app.page.getByTestId('lead-story').getByRole('button').first().waitFor();
 }
 
-async function openGroupedStory(app: AppDriver) {
-  const story = (await fetchStories(app)).find(({ relatedItems }) => relatedItems.length > 0);
+async function openGroupedCluster(app: AppDriver) {
+  const cluster = (await fetchClusters(app)).find(({ relatedItems }) => relatedItems.length > 0);
   await app.start();
-  await app.navigate('Article', { newsItemId: story?.id });
+  await app.navigate('Article', { newsItemId: cluster?.id });
   await app.page.getByRole('button', { name: 'Share' }).waitFor();
 }
 
@@ -40,7 +40,7 @@ async function openSavedNews(app: AppDriver, expectedText: string) {
 export const scenes: Scenes = {
   feed: openFeed,
   async extremes(app) {
-    const [story] = await fetchStories(app);
+    const [cluster] = await fetchClusters(app);
     const variants = [
       {
         source: 'Demo '.repeat(12).trim(),
@@ -51,15 +51,15 @@ export const scenes: Scenes = {
       { coinTags: [], imageUrl: 'http://127.0.0.1/missing.png' },
       { coinTags: ['xana', 'bitcoin', 'solana'], publishedAt: '2026-03-04T10:00:00.000Z' },
     ];
-    const items = variants.map((fields) => ({ ...story, id: crypto.randomUUID(), ...fields }));
+    const items = variants.map((fields) => ({ ...cluster, id: crypto.randomUUID(), ...fields }));
     await app.stubRequests('/v1/news', { items, nextCursor: null });
     await openFeed(app);
   },
-  async newStories(app) {
-    const stories = await fetchStories(app);
-    await app.stubRequests('/v1/news', { items: stories.slice(2), nextCursor: null });
+  async newClusters(app) {
+    const clusters = await fetchClusters(app);
+    await app.stubRequests('/v1/news', { items: clusters.slice(2), nextCursor: null });
     await openFeed(app);
-    await app.stubRequests('/v1/news', { items: stories, nextCursor: null });
+    await app.stubRequests('/v1/news', { items: clusters, nextCursor: null });
     await app.page.evaluate(() => window.preview.refreshData());
     await app.page.getByRole('button', { name: 'New stories' }).waitFor();
   },
@@ -111,11 +111,11 @@ export const scenes: Scenes = {
     await app.page.getByTestId('stale-news-banner').waitFor();
   },
   async article(app) {
-    await openGroupedStory(app);
+    await openGroupedCluster(app);
     await app.page.frameLocator('iframe').getByRole('heading').waitFor();
   },
   async articleOffline(app) {
-    await openGroupedStory(app);
+    await openGroupedCluster(app);
     await app.setOnline(false);
     await app.page.getByText('The page didn’t load').waitFor();
   },
@@ -142,7 +142,7 @@ export const scenes: Scenes = {
   },
   async saved(app) {
     await app.signUp();
-    for (const { id } of (await fetchStories(app)).slice(0, 4))
+    for (const { id } of (await fetchClusters(app)).slice(0, 4))
       await app.request('PUT', `/v1/saved-news/${id}`);
     await openSavedNews(app, 'Demo');
   },

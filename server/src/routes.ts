@@ -8,7 +8,7 @@ import { exchangeRateRoutes } from './features/markets/exchangeRates/routes.js';
 import { coinDetailRoutes } from './features/markets/coinDetailRoutes.js';
 import { marketRoutes } from './features/markets/routes.js';
 import { newsRoutes } from './features/news/routes.js';
-import { topStoriesRoute } from './features/news/topStories.js';
+import { topClustersRoute } from './features/news/topClusters.js';
 import { notificationRoutes } from './features/notifications/routes.js';
 import { portfolioRoutes } from './features/portfolio/routes.js';
 import { progressRoutes } from './features/progress/routes.js';
@@ -26,7 +26,7 @@ export const routes: Route[] = [
   ...sentimentRoutes,
   ...accountRoutes,
   ...newsRoutes,
-  topStoriesRoute,
+  topClustersRoute,
   ...watchlistRoutes,
   ...portfolioRoutes,
   ...progressRoutes,

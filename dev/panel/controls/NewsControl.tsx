@@ -7,7 +7,7 @@ export default function NewsControl() {
   const [language, setLanguage] = useState('en');
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function publishStory() {
+  async function publishCluster() {
     try {
       await axios.post('/dev/news/breaking', { language });
       setHasFailed(false);
@@ -32,7 +32,7 @@ export default function NewsControl() {
             </option>
           ))}
         </select>
-        <button onClick={() => void publishStory()}>Publish a story</button>
+        <button onClick={() => void publishCluster()}>Publish a story</button>
       </div>
       {hasFailed && <p role="alert">The API is not answering, or it reads real feeds.</p>}
     </section>

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import type { Language } from '../../src/i18n/languages.js';
-import type { SimulatedArticle } from './simulatedStories.js';
+import type { SimulatedArticle } from './simulatedClusters.js';
 import { DEMO_TEXTS } from './texts/demoTexts.js';
 
 const STYLE = `

@@ -3,36 +3,39 @@ import { MINUTE_MS } from '../../src/durations.js';
 import { floorTimeMs } from '../../src/features/markets/historyRules.js';
 import type { NewsSource } from '../../src/gateways/news/newsSource.js';
 import { LANGUAGES, type Language } from '../../src/i18n/languages.js';
-import { createStoryArticles, STORY_INTERVAL_MS, type StoryKey } from './simulatedStories.js';
+import { createClusterArticles, CLUSTER_INTERVAL_MS, type ClusterKey } from './simulatedClusters.js';
 import { DEMO_TEXTS } from './texts/demoTexts.js';
 
-const SCHEDULED_STORY_COUNT = 72;
-const INITIAL_STORY_STEP_MS = 20 * MINUTE_MS;
+const SCHEDULED_CLUSTER_COUNT = 72;
+const INITIAL_CLUSTER_STEP_MS = 20 * MINUTE_MS;
 
 export interface SimulatedNewsSource extends NewsSource {
-  /** Adds a breaking story to the feeds of `language`, dated now. */
-  publishBreakingStory(language: Language): void;
+  /** Adds a breaking cluster to the feeds of `language`, dated now. */
+  publishBreakingCluster(language: Language): void;
 }
 
 /** Invented publishers whose articles are pages under `publicUrl`. */
 export function createSimulatedNewsSource(clock: Clock, publicUrl: string): SimulatedNewsSource {
-  // A recent breaking story at start-up shows that state of the feed. Rounding keeps restarts from adding more.
-  const initialTimeMs = floorTimeMs(clock.now().getTime(), INITIAL_STORY_STEP_MS);
-  const breakingStoryKeys = LANGUAGES.map((language): StoryKey => ({
+  // A recent breaking cluster at start-up shows that state of the feed. Rounding keeps restarts from adding more.
+  const initialTimeMs = floorTimeMs(clock.now().getTime(), INITIAL_CLUSTER_STEP_MS);
+  const breakingClusterKeys = LANGUAGES.map((language): ClusterKey => ({
     kind: 'breaking',
     language,
-    // A reader of English and another language then gets a lead story in that language.
+    // A reader of English and another language then gets a lead cluster in that language.
     timeMs: language === 'en' ? initialTimeMs - MINUTE_MS : initialTimeMs,
   }));
 
-  function listStoryKeys(language: Language): StoryKey[] {
-    const latestTimeMs = floorTimeMs(clock.now().getTime(), STORY_INTERVAL_MS);
-    const scheduledKeys = Array.from({ length: SCHEDULED_STORY_COUNT }, (_value, storyIndex): StoryKey => ({
-      kind: 'scheduled',
-      language,
-      timeMs: latestTimeMs - storyIndex * STORY_INTERVAL_MS,
-    }));
-    return [...breakingStoryKeys.filter((key) => key.language === language), ...scheduledKeys];
+  function listClusterKeys(language: Language): ClusterKey[] {
+    const latestTimeMs = floorTimeMs(clock.now().getTime(), CLUSTER_INTERVAL_MS);
+    const scheduledKeys = Array.from(
+      { length: SCHEDULED_CLUSTER_COUNT },
+      (_value, clusterIndex): ClusterKey => ({
+        kind: 'scheduled',
+        language,
+        timeMs: latestTimeMs - clusterIndex * CLUSTER_INTERVAL_MS,
+      }),
+    );
+    return [...breakingClusterKeys.filter((key) => key.language === language), ...scheduledKeys];
   }
 
   return {
@@ -44,8 +47,8 @@ export function createSimulatedNewsSource(clock: Clock, publicUrl: string): Simu
       })),
     ),
     fetchFeed(feed, validators) {
-      const entries = listStoryKeys(feed.language)
-        .flatMap(createStoryArticles)
+      const entries = listClusterKeys(feed.language)
+        .flatMap(createClusterArticles)
         .filter((article) => article.publisher === feed.name)
         .map(({ path, title, summary, publishedAt }) => ({
           url: new URL(path, publicUrl).href,
@@ -57,8 +60,8 @@ export function createSimulatedNewsSource(clock: Clock, publicUrl: string): Simu
         }));
       return Promise.resolve({ entries, validators });
     },
-    publishBreakingStory(language) {
-      breakingStoryKeys.push({ kind: 'breaking', language, timeMs: clock.now().getTime() });
+    publishBreakingCluster(language) {
+      breakingClusterKeys.push({ kind: 'breaking', language, timeMs: clock.now().getTime() });
     },
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../i18n/languages.js';
-import { convertToPlainText, truncateText } from './news/plainText.js';
+import { convertToPlainText } from './news/plainText.js';
+import { truncateText } from '../text.js';
 import { parseWebUrl } from './news/webUrl.js';
 import type { CoinLink, FeedProfile } from './priceSource.js';
 

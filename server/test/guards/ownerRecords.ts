@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createOutboxPushGateway } from '../../src/features/notifications/outboxPushGateway.js';
-import { listStories, publishArticles } from '../news/publishArticles.js';
+import { listClusters, publishArticles } from '../news/publishArticles.js';
 import { publishPrices } from '../support/prices.js';
 import { createTrader } from '../trading/trader.js';
 
@@ -16,7 +16,7 @@ export async function createOwnerRecords(server) {
   const [orderId, transactionId, alertId, writeId] = Array.from({ length: 4 }, () => randomUUID());
 
   await publishArticles(server, [{ title: 'Exchange opens a new office' }]);
-  const [article] = await listStories(server);
+  const [article] = await listClusters(server);
   await send('put', `/v1/saved-news/${article.id}`);
   await send('post', `/v1/news/${article.id}/reads`);
   await send('patch', '/v1/news/preferences', { alertsEnabled: true, languages: ['nl'] });

@@ -2,12 +2,12 @@ import { expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/durations.js';
 import { publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { createFeed, listStories, publishArticles } from './publishArticles.js';
+import { createFeed, listClusters, publishArticles } from './publishArticles.js';
 
 const server = useTestServer();
 const HACK_TITLE = 'Acme Bridge hacked through validator keys';
 
-const listBreakingFlags = async () => (await listStories(server)).map((story) => story.breaking);
+const listBreakingFlags = async () => (await listClusters(server)).map((cluster) => cluster.breaking);
 
 /** Publishes `prices` between two publishers' articles, so that they are fresh when the rule is applied. */
 async function publishAroundPrices(title: string, prices: Parameters<typeof publishPrices>[1]) {
@@ -37,7 +37,7 @@ it.each([
 it('shows a story by its breaking article when the first one is too old', async () => {
   await publishArticles(server, [{ title: HACK_TITLE, ageMinutes: 120 }]);
   await publishArticles(server, [{ title: HACK_TITLE }], createFeed('ledger'));
-  expect(await listStories(server)).toMatchObject([{ source: 'ledger', breaking: true }]);
+  expect(await listClusters(server)).toMatchObject([{ source: 'ledger', breaking: true }]);
 });
 
 it.each([
@@ -60,5 +60,5 @@ it('ignores the move of a coin outside the top 20', async () => {
     ...topCoins,
     minorium: { marketCapUsd: 1, statistics: { change1hPct: 30 } },
   });
-  expect(await listStories(server)).toMatchObject([{ coinTags: ['minorium'], breaking: false }]);
+  expect(await listClusters(server)).toMatchObject([{ coinTags: ['minorium'], breaking: false }]);
 });

@@ -10,7 +10,7 @@ import type { Language } from '../../src/i18n/languages.js';
 import { publishPrices } from '../support/prices.js';
 import type { TestUser, TestUserFields } from '../support/testUser.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { createFeed, listStories, publishArticles } from './publishArticles.js';
+import { createFeed, listClusters, publishArticles } from './publishArticles.js';
 
 const server = useTestServer();
 const TITLE = 'BREAKING: Acme Bridge hacked through validator keys';
@@ -40,9 +40,9 @@ it('pushes a breaking story, with its article as the target, only to users who s
   const subscriber = await createSubscriber();
   const others = [await server.createUser(), await createSubscriber({}, { alertsEnabled: false })];
   await publishTitles([TITLE, 'Fees fall']);
-  const story = (await listStories(server)).find((item) => item.breaking);
+  const cluster = (await listClusters(server)).find((item) => item.breaking);
   expect(await listSends(subscriber)).toMatchObject([
-    { body: expect.stringContaining(TITLE), target: { type: 'article', newsItemId: story?.id } },
+    { body: expect.stringContaining(TITLE), target: { type: 'article', newsItemId: cluster?.id } },
   ]);
   for (const user of others) expect(await listSends(user)).toEqual([]);
 });

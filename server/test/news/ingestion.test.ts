@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/durations.js';
 import { publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { createFeed, listStories, listTitles, publishArticles } from './publishArticles.js';
+import { createFeed, listClusters, listTitles, publishArticles } from './publishArticles.js';
 
 const server = useTestServer();
 const url = 'https://wire.example/digest';
@@ -14,18 +14,18 @@ describe('one item per article', () => {
       { title: 'Undated', publishedAt: null },
     ];
     await publishArticles(server, articles);
-    const stories = await listStories(server);
+    const clusters = await listClusters(server);
     await publishArticles(server, articles);
-    expect(stories).toHaveLength(2);
-    expect(await listStories(server)).toEqual(stories);
+    expect(clusters).toHaveLength(2);
+    expect(await listClusters(server)).toEqual(clusters);
   });
 
   it('takes a title that was edited in place', async () => {
     const publishedAt = server.clock.now();
     await publishArticles(server, [{ url, title: 'Draft', publishedAt }]);
-    const [story] = await listStories(server);
+    const [cluster] = await listClusters(server);
     await publishArticles(server, [{ url, title: 'Edited', publishedAt }]);
-    expect(await listStories(server, { search: 'edited' })).toEqual([{ ...story, title: 'Edited' }]);
+    expect(await listClusters(server, { search: 'edited' })).toEqual([{ ...cluster, title: 'Edited' }]);
   });
 
   it('keeps the version with the newest date, in whatever order versions arrive', async () => {
@@ -46,7 +46,7 @@ describe('one item per article', () => {
     await publishArticles(server, articles);
     const firstSeenAt = server.clock.now().toISOString();
     await publishArticles(server, articles);
-    expect(await listStories(server)).toMatchObject([{ publishedAt: firstSeenAt, breaking: false }]);
+    expect(await listClusters(server)).toMatchObject([{ publishedAt: firstSeenAt, breaking: false }]);
   });
 
   it('does not re-date an item when its future date passes', async () => {
@@ -54,10 +54,10 @@ describe('one item per article', () => {
       { title: 'BREAKING: Fees fall', publishedAt: new Date(server.clock.now().getTime() + DAY_MS) },
     ];
     await publishArticles(server, articles);
-    const stories = await listStories(server);
+    const clusters = await listClusters(server);
     server.clock.advance(DAY_MS);
     await publishArticles(server, articles);
-    expect(await listStories(server)).toEqual(stories);
+    expect(await listClusters(server)).toEqual(clusters);
   });
 
   it('tags an item that was stored before the first price poll', async () => {
@@ -73,7 +73,7 @@ describe('stories', () => {
   it("shows two publishers' articles once, with both sources", async () => {
     await publishArticles(server, [{ title: 'Acme Bank opens custody desk in Oslo' }]);
     await publishArticles(server, [{ title: 'Oslo gets custody desk from Acme Bank' }], createFeed('ledger'));
-    expect(await listStories(server)).toMatchObject([
+    expect(await listClusters(server)).toMatchObject([
       { source: 'wire', relatedItems: [{ source: 'ledger' }] },
     ]);
   });
@@ -81,6 +81,6 @@ describe('stories', () => {
   it('keeps the languages apart', async () => {
     await publishArticles(server, [{ title: 'Acme Bank Oslo Custody' }]);
     await publishArticles(server, [{ title: 'Acme Bank Oslo Custody' }], createFeed('kurier', 'de'));
-    expect(await listStories(server)).toHaveLength(2);
+    expect(await listClusters(server)).toHaveLength(2);
   });
 });

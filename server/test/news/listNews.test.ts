@@ -3,7 +3,7 @@ import { MAX_SORTED_MATCH_COUNT } from '../../src/features/news/repository.js';
 import type { NewsItem } from '../../src/features/news/schemas.js';
 import { publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { createFeed, listStories, listTitles, publishArticles } from './publishArticles.js';
+import { createFeed, listClusters, listTitles, publishArticles } from './publishArticles.js';
 
 const server = useTestServer();
 
@@ -64,7 +64,7 @@ it('neither repeats nor skips a story while new items arrive', async () => {
     const { body } = await server.guest.get('/v1/news').query({ limit: 2, cursor });
     seenTitles.push(...body.items.map((item: NewsItem) => item.title));
     cursor = body.nextCursor;
-    // A new story, and a second publisher's article on every existing one.
+    // A new cluster, and a second publisher's article on every existing one.
     await publishArticles(
       server,
       [`New ${seenTitles.length}`, ...titles].map((title) => ({ title, ageMinutes: 1 })),
@@ -88,15 +88,15 @@ it.each([
 
 it('returns one article by id, and 404 for an unknown id', async () => {
   await publishArticles(server, [{ title: 'Fees fall' }]);
-  const [story] = await listStories(server);
-  expect((await server.guest.get(`/v1/news/${story?.id}`)).body).toEqual(story);
+  const [cluster] = await listClusters(server);
+  expect((await server.guest.get(`/v1/news/${cluster?.id}`)).body).toEqual(cluster);
   expect((await server.guest.get(`/v1/news/${crypto.randomUUID()}`)).status).toBe(404);
 });
 
 it('counts an opened article toward the reading task once', async () => {
   const user = await server.createUser();
   await publishArticles(server, [{ title: 'Fees fall' }]);
-  const path = `/v1/news/${(await listStories(server))[0]?.id}/reads`;
+  const path = `/v1/news/${(await listClusters(server))[0]?.id}/reads`;
   await user.post(path);
   await user.post(path);
   expect((await user.get('/v1/progress')).body.tasks).toContainEqual(

@@ -34,12 +34,12 @@ export async function publishArticles(
   await importFeed(server.dependencies, feed);
 }
 
-export async function listStories(
+export async function listClusters(
   server: TestInstance,
   query: Record<string, string | number> = {},
 ): Promise<NewsItem[]> {
   return (await server.guest.get('/v1/news').query(query).expect(200)).body.items;
 }
 
-export const listTitles = async (...listArguments: Parameters<typeof listStories>) =>
-  (await listStories(...listArguments)).map((story) => story.title);
+export const listTitles = async (...listArguments: Parameters<typeof listClusters>) =>
+  (await listClusters(...listArguments)).map((cluster) => cluster.title);

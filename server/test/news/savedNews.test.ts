@@ -6,7 +6,7 @@ import type { NewsItem } from '../../src/features/news/schemas.js';
 import { newsItems, savedNewsItems } from '../../src/features/news/tables.js';
 import type { TestUser } from '../support/testUser.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { listStories, listTitles, publishArticles } from './publishArticles.js';
+import { listClusters, listTitles, publishArticles } from './publishArticles.js';
 
 const server = useTestServer();
 
@@ -15,7 +15,7 @@ const listSavedTitles = async (user: TestUser) =>
 
 async function publishArticle(title: string): Promise<string> {
   await publishArticles(server, [{ title }]);
-  return `/v1/saved-news/${(await listStories(server))[0]?.id}`;
+  return `/v1/saved-news/${(await listClusters(server))[0]?.id}`;
 }
 
 it('lists an article once however often it is saved, and only for that user', async () => {

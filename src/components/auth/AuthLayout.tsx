@@ -7,7 +7,7 @@ type AuthLayoutProps = {
   title: string;
   subtitle: string;
   children: ReactNode;
-  /** The way to the other form, at the bottom of the screen. */
+  /** The link to the other form, at the bottom of the screen. */
   alternative?: { prompt: string; label: string; onPress: () => void };
 };
 

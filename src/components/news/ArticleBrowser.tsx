@@ -3,27 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import type { NewsItem } from '../../api/generated';
 import { useRecordArticleOpenedMutation } from '../../store/api/newsApi';
 import { getDomain } from '../../domain/news/getDomain';
-import { listStoryArticles } from '../../domain/news/stories';
+import { listClusterArticles } from '../../domain/news/clusters';
 import { useAppDispatch, useCurrentUser, useIsOnline } from '../../store/hooks';
-import { storyRead } from '../../store/news/newsSlice';
+import { clusterRead } from '../../store/news/newsSlice';
 import { spacing } from '../../theme';
 import { Chip, ChipRow } from '../common';
 import { ArticleHeader } from './ArticleHeader';
 import { ArticlePage } from './ArticlePage';
 
-/** Shows one article of `story` at a time, with a chip for each of its publishers. */
-export function ArticleBrowser({ story }: { story: NewsItem }) {
+/** Shows one article of `cluster` at a time, with a chip for each of its publishers. */
+export function ArticleBrowser({ cluster }: { cluster: NewsItem }) {
   const dispatch = useAppDispatch();
   const isSignedIn = useCurrentUser() !== null;
   const isOnline = useIsOnline();
   const [recordArticleOpened] = useRecordArticleOpenedMutation();
-  const [{ articleId, pageUrl }, setPage] = useState({ articleId: story.id, pageUrl: story.url });
-  const articles = listStoryArticles(story);
-  const article = articles.find(({ id }) => id === articleId) ?? story;
+  const [{ articleId, pageUrl }, setPage] = useState({ articleId: cluster.id, pageUrl: cluster.url });
+  const articles = listClusterArticles(cluster);
+  const article = articles.find(({ id }) => id === articleId) ?? cluster;
 
   useEffect(() => {
-    if (isOnline) dispatch(storyRead(story));
-  }, [story, isOnline, dispatch]);
+    if (isOnline) dispatch(clusterRead(cluster));
+  }, [cluster, isOnline, dispatch]);
 
   useEffect(() => {
     if (isSignedIn && isOnline) void recordArticleOpened(articleId);

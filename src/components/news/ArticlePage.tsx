@@ -14,7 +14,7 @@ const INITIAL_PROGRESS = 0.1;
 
 type ArticlePageProps = { article: NewsItem; onUrlChange: (url: string) => void };
 
-/** The publisher's page with its load progress. When it fails, the stored summary stands in until a retry or a reconnect. */
+/** The publisher's page with its load progress. When it fails, the stored summary replaces it until a retry or a reconnect. */
 export function ArticlePage({ article, onUrlChange }: ArticlePageProps) {
   const styles = useStyles();
   const { t } = useTranslation();

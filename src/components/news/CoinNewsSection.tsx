@@ -6,13 +6,13 @@ import { useGetLatestNewsQuery } from '../../store/api/newsApi';
 import { useServerMinute } from '../../store/useServerMinute';
 import { SectionError } from '../coin/SectionError';
 import { EmptyNotice, SectionHeader, TextButton } from '../common';
-import { StoryRow } from './StoryRow';
-import { StorySkeleton } from './StorySkeleton';
+import { ClusterRow } from './ClusterRow';
+import { ClusterSkeleton } from './ClusterSkeleton';
 import { useNewsLanguages } from './useNewsLanguages';
 
-const STORY_COUNT = 3;
+const CLUSTER_COUNT = 3;
 
-/** One coin's latest stories, with a link to all of them on the News tab. */
+/** One coin's latest clusters, with a link to all of them on the News tab. */
 export function CoinNewsSection({ coinId }: { coinId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function CoinNewsSection({ coinId }: { coinId: string }) {
     error,
     isFetching,
     refetch,
-  } = useGetLatestNewsQuery({ coinId, language: languages.join(','), limit: STORY_COUNT });
+  } = useGetLatestNewsQuery({ coinId, language: languages.join(','), limit: CLUSTER_COUNT });
 
   const openNewsTab = () =>
     navigation.navigate('Tabs', { screen: 'News', params: { coinId } }, { pop: true });
@@ -37,15 +37,15 @@ export function CoinNewsSection({ coinId }: { coinId: string }) {
         }
       />
       <View testID="coin-news">
-        {page?.items.map((story) => (
-          <StoryRow key={story.id} story={story} nowMs={nowMs} omittedCoinId={coinId} />
+        {page?.items.map((cluster) => (
+          <ClusterRow key={cluster.id} cluster={cluster} nowMs={nowMs} omittedCoinId={coinId} />
         ))}
         {page?.items.length === 0 && <EmptyNotice icon={Newspaper} title={t('news.empty.coin')} isCompact />}
         {!page &&
           (error && !isFetching ? (
             <SectionError section="news" error={error} onRetry={refetch} />
           ) : (
-            <StorySkeleton rowCount={STORY_COUNT} />
+            <ClusterSkeleton rowCount={CLUSTER_COUNT} />
           ))}
       </View>
     </>

@@ -5,7 +5,7 @@ import { useRequireAccount } from '../auth/useRequireAccount';
 import { useCurrentUser } from '../../store/hooks';
 import { EmptyNotice, GuestState, ScreenScroll } from '../common';
 
-/** Stands in for the My coins feed while the user has no coins. */
+/** Replaces the My coins feed while the user has no coins. */
 export function MyCoinsPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();

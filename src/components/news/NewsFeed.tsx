@@ -16,10 +16,10 @@ import {
   showErrorToast,
   useBottomPadding,
 } from '../common';
-import { LeadStoryCard } from './LeadStoryCard';
-import { NewStoriesPill } from './NewStoriesPill';
-import { StoryRow } from './StoryRow';
-import { StorySkeleton } from './StorySkeleton';
+import { LeadClusterCard } from './LeadClusterCard';
+import { NewClustersPill } from './NewClustersPill';
+import { ClusterRow } from './ClusterRow';
+import { ClusterSkeleton } from './ClusterSkeleton';
 import type { useNewsFeed } from './useNewsFeed';
 
 type NewsFeedProps = {
@@ -28,34 +28,34 @@ type NewsFeedProps = {
   emptyState: ReactElement;
 };
 
-/** An endless list of stories. Give it a `key` per filter to start at the top. */
+/** An endless list of clusters. Give it a `key` per filter to start at the top. */
 export function NewsFeed({ feed, hasLeadCard = false, emptyState }: NewsFeedProps) {
   const { t } = useTranslation();
   const nowMs = useServerMinute();
   const isOnline = useIsOnline();
   const paddingBottom = useBottomPadding();
-  const { query, stories, isOutdated, pageError } = feed;
+  const { query, clusters, isOutdated, pageError } = feed;
   const listRef = useRef<FlashListRef<NewsItem>>(null);
   useScrollToTop(listRef);
 
   async function refreshFeed() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     const { error } = await query.refetch();
-    if (error && stories) showErrorToast(error, t);
+    if (error && clusters) showErrorToast(error, t);
   }
 
   function renderFooter() {
-    if (pageError && (isOnline || !stories))
+    if (pageError && (isOnline || !clusters))
       return (
         <ErrorState
           message={translateError(pageError, t)}
           onRetry={feed.retry}
-          isCompact={stories !== undefined}
+          isCompact={clusters !== undefined}
         />
       );
-    if (!stories) return <StorySkeleton rowCount={4} hasLeadCard={hasLeadCard} />;
-    if (stories.length === 0) return emptyState;
-    if (query.hasNextPage && isOnline) return <StorySkeleton rowCount={1} />;
+    if (!clusters) return <ClusterSkeleton rowCount={4} hasLeadCard={hasLeadCard} />;
+    if (clusters.length === 0) return emptyState;
+    if (query.hasNextPage && isOnline) return <ClusterSkeleton rowCount={1} />;
     return (
       <AppText variant="bodySmall" color="textTertiary" align="center" style={styles.endNote}>
         {query.hasNextPage ? t('news.olderStoriesOffline') : t('news.endOfList')}
@@ -67,14 +67,14 @@ export function NewsFeed({ feed, hasLeadCard = false, emptyState }: NewsFeedProp
     <View style={styles.fill}>
       <RecyclingList
         ref={listRef}
-        data={stories}
-        keyExtractor={(story) => story.id}
-        getItemType={(_story, index) => (hasLeadCard && index === 0 ? 'lead' : 'row')}
+        data={clusters}
+        keyExtractor={(cluster) => cluster.id}
+        getItemType={(_cluster, index) => (hasLeadCard && index === 0 ? 'lead' : 'row')}
         renderItem={({ item, index }) =>
           hasLeadCard && index === 0 ? (
-            <LeadStoryCard story={item} nowMs={nowMs} />
+            <LeadClusterCard cluster={item} nowMs={nowMs} />
           ) : (
-            <StoryRow story={item} nowMs={nowMs} />
+            <ClusterRow cluster={item} nowMs={nowMs} />
           )
         }
         ListFooterComponent={renderFooter()}
@@ -86,7 +86,7 @@ export function NewsFeed({ feed, hasLeadCard = false, emptyState }: NewsFeedProp
         keyboardShouldPersistTaps="handled"
         testID="news-feed"
       />
-      {isOutdated && <NewStoriesPill onPress={() => void refreshFeed()} />}
+      {isOutdated && <NewClustersPill onPress={() => void refreshFeed()} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 import { StaleQueryBanner } from '../common';
 import { StalePricesBanner } from '../markets/StalePricesBanner';
 
-/** Offline it gives the age of the stories of `query`; online only the prices of their coin tags can be stale. */
+/** Offline it gives the age of the clusters of `query`; online only the prices of their coin tags can be stale. */
 export function StaleNewsBanner({ query }: Pick<ComponentProps<typeof StaleQueryBanner>, 'query'>) {
   const isOnline = useIsOnline();
   if (isOnline) return <StalePricesBanner style={styles.banner} />;

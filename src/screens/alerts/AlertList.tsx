@@ -135,7 +135,7 @@ export function AlertList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen },
-  // The bottom padding makes up for the negative margin of a SectionHeader.
+  // The bottom padding offsets the negative margin of a SectionHeader.
   header: { gap: spacing.md, paddingBottom: spacing.md },
   heading: { paddingVertical: spacing.md },
   note: { paddingVertical: spacing.lg },

@@ -3,21 +3,21 @@ import { createUser } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
 import { pressButton, runAndFlush } from '../../../test/interactions';
-import { createStory } from '../../../test/newsFactories';
+import { createCluster } from '../../../test/newsFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { ArticleScreen } from './ArticleScreen';
 
-const RELATED_ITEM = createStory(2, { source: 'Ledger', url: 'https://ledger.example/2' });
-const STORY = createStory(1, { relatedItems: [RELATED_ITEM] });
+const RELATED_ITEM = createCluster(2, { source: 'Ledger', url: 'https://ledger.example/2' });
+const CLUSTER = createCluster(1, { relatedItems: [RELATED_ITEM] });
 
 async function renderArticle(options = {}) {
   const device = createFakeDevice();
-  device.api.on('GET /v1/news/:id', STORY);
+  device.api.on('GET /v1/news/:id', CLUSTER);
   device.api.on('GET /v1/saved-news', { items: [] });
   device.api.on('POST /v1/news/:id/reads', {});
   const rendered = await renderScreen(ArticleScreen, {
     device,
-    params: { newsItemId: STORY.id },
+    params: { newsItemId: CLUSTER.id },
     ...options,
   });
   await screen.findByTestId('web-view');
@@ -72,7 +72,7 @@ it('loads a page that failed offline again on reconnect', async () => {
 it('reports the opened article for a user', async () => {
   const { device } = await renderArticle({ user: createUser() });
   await act(flushPromises);
-  expect(device.api.getRequests(`POST /v1/news/${STORY.id}/reads`)).toHaveLength(1);
+  expect(device.api.getRequests(`POST /v1/news/${CLUSTER.id}/reads`)).toHaveLength(1);
 });
 
 it('sends a guest to Sign in before saving', async () => {

@@ -11,7 +11,7 @@ import type { RootScreenProps } from '../../routes/routes';
 export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>) {
   const { t } = useTranslation();
   const {
-    currentData: story,
+    currentData: cluster,
     error,
     isFetching,
     refetch,
@@ -32,8 +32,8 @@ export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>)
 
   return (
     <ScreenContainer testID="article-screen">
-      {story ? (
-        <ArticleBrowser key={story.id} story={story} />
+      {cluster ? (
+        <ArticleBrowser key={cluster.id} cluster={cluster} />
       ) : (
         <>
           <StackHeader />

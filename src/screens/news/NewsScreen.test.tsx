@@ -5,17 +5,17 @@ import { createErrorResponse, failWithTimeout } from '../../../test/fakeApi';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { serveMarket } from '../../../test/fakeMarket';
 import { pullToRefresh, runAndFlush } from '../../../test/interactions';
-import { createStory } from '../../../test/newsFactories';
+import { createCluster } from '../../../test/newsFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { guestLanguagesChanged } from '../../store/news/newsSlice';
 import { NewsScreen } from './NewsScreen';
 
 const PREFERENCES_ROUTE = 'PATCH /v1/news/preferences';
 const FIRST_PAGE = {
-  items: [createStory(2, { coinTags: ['bitcoin'] }), createStory(3)],
+  items: [createCluster(2, { coinTags: ['bitcoin'] }), createCluster(3)],
   nextCursor: 'second',
 };
-const SECOND_PAGE = { items: [createStory(4)], nextCursor: null };
+const SECOND_PAGE = { items: [createCluster(4)], nextCursor: null };
 
 async function renderNews({ languageTags = ['en'], ...options } = {}) {
   const device = createFakeDevice({ languageTags });
@@ -28,7 +28,7 @@ async function renderNews({ languageTags = ['en'], ...options } = {}) {
 }
 
 const getList = () => screen.UNSAFE_getByType(FlashList).props;
-const getTitles = () => getList().data.map((story) => story.title);
+const getTitles = () => getList().data.map((cluster) => cluster.title);
 const getLastQuery = (device) => device.api.getRequests('GET /v1/news').at(-1).query;
 
 async function loadSecondPage() {
@@ -103,7 +103,7 @@ it('combines the coin of the route with the Analysis section', async () => {
 it('keeps the list as it is when new stories arrive, until the pill is pressed', async () => {
   const { device } = await renderNews();
   await loadSecondPage();
-  device.api.on('GET /v1/news', { items: [createStory(1), ...FIRST_PAGE.items], nextCursor: null });
+  device.api.on('GET /v1/news', { items: [createCluster(1), ...FIRST_PAGE.items], nextCursor: null });
   await runAndFlush(() => device.setAppState('background'));
   await runAndFlush(() => device.setAppState('active'));
 

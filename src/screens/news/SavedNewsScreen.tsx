@@ -15,8 +15,8 @@ import {
   useBottomPadding,
 } from '../../components/common';
 import { StaleNewsBanner } from '../../components/news/StaleNewsBanner';
-import { StoryRow } from '../../components/news/StoryRow';
-import { StorySkeleton } from '../../components/news/StorySkeleton';
+import { ClusterRow } from '../../components/news/ClusterRow';
+import { ClusterSkeleton } from '../../components/news/ClusterSkeleton';
 import { useSaveArticle } from '../../components/news/useSaveArticle';
 import type { RootScreenProps } from '../../routes/routes';
 import { useRequireAccount } from '../../components/auth/useRequireAccount';
@@ -57,7 +57,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
     return error && !isFetching ? (
       <ErrorState message={translateError(error, t)} onRetry={refetch} />
     ) : (
-      <StorySkeleton rowCount={5} />
+      <ClusterSkeleton rowCount={5} />
     );
   }
 
@@ -69,8 +69,8 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
         data={savedNews?.items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
-          <StoryRow
-            story={item}
+          <ClusterRow
+            cluster={item}
             nowMs={nowMs}
             action={
               <HeaderAction

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { showToast } from '../../components/common';
 
-/** Leaves in an effect, after the render in which `isSaved` has disarmed the form's DiscardChangesDialog. */
+/** Navigates back in an effect, after the render in which `isSaved` has disabled the form's DiscardChangesDialog. */
 export function useGoBackAfterSave(isSaved: boolean, message: string): void {
   const navigation = useNavigation();
   useEffect(() => {

@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { NewsItem } from '../../api/generated';
-import { getReadKey } from '../../domain/news/stories';
+import { getReadKey } from '../../domain/news/clusters';
 import { LANGUAGES, type Language } from '../../i18n/languages';
 
-const MAX_READ_STORY_COUNT = 500;
+const MAX_READ_CLUSTER_COUNT = 500;
 
 export const newsStateSchema = z.object({
   /** Newest first. */
@@ -19,8 +19,11 @@ export const newsSlice = createSlice({
   name: 'news',
   initialState,
   reducers: {
-    storyRead(state, { payload: story }: PayloadAction<NewsItem>) {
-      state.readKeys = [...new Set([getReadKey(story), ...state.readKeys])].slice(0, MAX_READ_STORY_COUNT);
+    clusterRead(state, { payload: cluster }: PayloadAction<NewsItem>) {
+      state.readKeys = [...new Set([getReadKey(cluster), ...state.readKeys])].slice(
+        0,
+        MAX_READ_CLUSTER_COUNT,
+      );
     },
     guestLanguagesChanged(state, { payload: languages }: PayloadAction<Language[] | null>) {
       state.guestLanguages = languages;
@@ -28,4 +31,4 @@ export const newsSlice = createSlice({
   },
 });
 
-export const { storyRead, guestLanguagesChanged } = newsSlice.actions;
+export const { clusterRead, guestLanguagesChanged } = newsSlice.actions;

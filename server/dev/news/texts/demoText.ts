@@ -1,7 +1,7 @@
 /** `{coin}`, `{price}` and `{change}` are replaced with the simulated market's values. */
 type Template = string;
 
-/** One headline per publisher that carries the story. */
+/** One headline per publisher that carries the cluster. */
 type Headlines = [Template, ...Template[]];
 
 export interface DemoText {

@@ -16,7 +16,7 @@ export async function loadCoinIndex(database: Database): Promise<CoinIndex> {
   return buildCoinIndex(rows.flatMap(({ rank, ...coin }) => (rank === null ? [] : { ...coin, rank })));
 }
 
-/** The top-ranked coins whose price has moved enough in the last hour to make a story breaking. */
+/** The top-ranked coins whose price has moved enough in the last hour to make a cluster breaking. */
 export async function listMovingCoinIds(database: Database, now: Date): Promise<string[]> {
   const rows = await database
     .select({ id: coins.id })

@@ -9,7 +9,7 @@ export const NEWS_RETENTION_DAYS = 90;
 /** Covers any local day, which is all that the push limit needs. */
 const PUSH_RETENTION_DAYS = 2;
 
-/** Deletes the stories of which no article was stored in the retention period or is saved. */
+/** Deletes the clusters of which no article was stored in the retention period or is saved. */
 export const pruneNewsJob: Job = {
   name: 'prune_news',
   schedule: '40 3 * * *',

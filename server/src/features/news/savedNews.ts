@@ -5,7 +5,7 @@ import { runInUserTransaction } from '../accounts/userTransaction.js';
 import { listClusterMembers } from './repository.js';
 import type { NewsItem } from './schemas.js';
 import { requireNewsItem } from './service.js';
-import { groupByCluster, toNewsItem } from './stories.js';
+import { groupByCluster, toNewsItem } from './clusters.js';
 import { newsItems, savedNewsItems } from './tables.js';
 
 export const MAX_SAVED_ITEM_COUNT = 200;

@@ -9,7 +9,7 @@ import { recordActivity } from '../progress/recordActivity.js';
 import { findNewsItem, listClusterKeys, listClusterMembers } from './repository.js';
 import type { NewsItem, NewsQuery } from './schemas.js';
 import { createSearchCondition } from './searchCondition.js';
-import { groupByCluster, selectDisplayedItem, toNewsItem } from './stories.js';
+import { groupByCluster, selectDisplayedItem, toNewsItem } from './clusters.js';
 import type { NewsItemRow } from './tables.js';
 
 const cursorSchema = z.object({ publishedAt: cursorTimeSchema, id: z.uuid() });

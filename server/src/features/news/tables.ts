@@ -15,13 +15,13 @@ export const newsFeedStates = pgTable('news_feed_states', {
   isImported: boolean().notNull().default(false),
 });
 
-/** One row per story, with what the list filters on. Its id is that of its first item. */
+/** One row per cluster, with what the list filters on. Its id is that of its first item. */
 export const newsClusters = pgTable(
   'news_clusters',
   {
     id: uuid().primaryKey(),
     language: text({ enum: LANGUAGES }).notNull(),
-    /** The first item's time. Later items do not move the story, which keeps cursors stable. */
+    /** The first item's time. Later items do not move the cluster, which keeps cursors stable. */
     publishedAt: timestampColumn().notNull(),
     coinTags: text().array().notNull(),
     isAnalysis: boolean().notNull(),

@@ -3,7 +3,7 @@ import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
 import { listMovingCoinIds } from '../coinRepository.js';
 import { listClusterMembers } from '../repository.js';
-import { groupByCluster } from '../stories.js';
+import { groupByCluster } from '../clusters.js';
 import { newsItems, type NewsItemRow } from '../tables.js';
 import { BREAKING_DURATION_MS, evaluateBreakingRule } from './breakingRule.js';
 

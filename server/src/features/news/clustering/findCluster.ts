@@ -18,7 +18,7 @@ const MIN_SHARED_FEATURE_COUNT = 3;
 const MIN_SIMILARITY = 0.45;
 /** Publishers round and revise figures: $86M and $87M are the same theft. */
 const AMOUNT_TOLERANCE = 0.03;
-/** Smaller figures are prices, percentages and counts, which unrelated stories often share. */
+/** Smaller figures are prices, percentages and counts, which unrelated articles often share. */
 const MIN_LARGE_AMOUNT = 1_000_000;
 
 const getTimeGapMs = (first: ClusterableItem, second: ClusterableItem) =>
@@ -71,7 +71,7 @@ function calculateSimilarity(first: ClusterableItem, second: ClusterableItem): n
 }
 
 /**
- * The id of the cluster that covers the same event as `item`, or null when in doubt. `members`
+ * The id of the cluster that covers the same event as `item`, or null below MIN_SIMILARITY. `members`
  * are the stored items in the same language. A cluster holds one item per publisher.
  */
 export function findClusterId(item: ClusterableItem, members: ClusterMember[]): string | null {

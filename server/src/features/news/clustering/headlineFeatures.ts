@@ -4,7 +4,7 @@ import { compilePhrases, createWordSet, foldText, normalizePhrase, splitFoldedWo
 
 export interface HeadlineFeatures {
   normalizedTitle: string;
-  /** The stems that can tell one crypto story from another. */
+  /** The stems that distinguish one event from another. */
   distinctiveStems: Set<string>;
   /** Figures at full scale, so that "$87M" equals "87 million". */
   amounts: number[];
@@ -16,7 +16,7 @@ export interface HeadlineFeatures {
   isCommentary: boolean;
 }
 
-/** A prefix stands in for a stemmer in all eight languages: "sanctions" and "sanctioned" agree. */
+/** A prefix replaces a stemmer in all eight languages: "sanctions" and "sanctioned" share one. */
 const STEM_LENGTH = 5;
 const getStem = (word: string) => word.replace(/(?<=...)s$/, '').slice(0, STEM_LENGTH);
 

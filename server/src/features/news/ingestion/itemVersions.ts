@@ -60,7 +60,7 @@ function hasSameContent(stored: NewsItemRow, incoming: NewsItemRow): boolean {
 }
 
 /**
- * Combines two versions of one URL. The newest date wins, and at equal dates `incoming` does.
+ * Combines two versions of one URL. It keeps the one with the newest date, and at equal dates `incoming`.
  * Returns null when `stored` stays as it is.
  */
 export function mergeVersions(stored: NewsItemRow, incoming: NewsItemRow): NewsItemRow | null {

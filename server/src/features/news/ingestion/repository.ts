@@ -5,7 +5,7 @@ import type { Database } from '../../../db/database.js';
 import type { Language } from '../../../i18n/languages.js';
 import { listClusterMembers } from '../repository.js';
 import { createSearchVector } from '../searchText.js';
-import { getFirstItem, groupByCluster, mergeCoinTags } from '../stories.js';
+import { getFirstItem, groupByCluster, mergeCoinTags } from '../clusters.js';
 import { newsClusters, newsItems, type NewsItemRow } from '../tables.js';
 
 export function listItemsByUrl(database: Database, urls: string[]): Promise<NewsItemRow[]> {

@@ -9,7 +9,7 @@ export interface TaggableCoin {
 }
 
 export interface CoinName {
-  /** Null for a phrase that hides a coin's name inside it. */
+  /** Null for a phrase of NON_COIN_PHRASES. */
   coin: TaggableCoin | null;
   /** The name as its source spells it. */
   text: string;
@@ -39,7 +39,7 @@ export function buildCoinIndex(coins: TaggableCoin[]): CoinIndex {
   const index: CoinIndex = { names: new Map(), symbols: new Map() };
   const setName = (name: CoinName) => index.names.set(normalizePhrase(name.text), name);
 
-  // Later writes win: the best rank among coins, then aliases, then the excluded phrases.
+  // Later writes take precedence: the best rank among coins, then aliases, then the excluded phrases.
   for (const coin of coins.toSorted((first, second) => second.rank - first.rank)) {
     index.symbols.set(normalizePhrase(coin.symbol), coin);
     for (const text of listNames(coin)) setName({ coin, text, isAlias: false });

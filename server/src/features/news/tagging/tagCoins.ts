@@ -59,7 +59,7 @@ function findCoinIds(index: CoinIndex, text: string, language: Language): string
 
 /**
  * A category counts only when all of it names a coin. "Bitcoin News" does not: publishers use
- * such sections for any crypto story.
+ * such sections for any crypto article.
  */
 function findCategoryCoinIds(index: CoinIndex, category: string, language: Language): string[] {
   const phrase = normalizePhrase(category.replace(/\(.*\)/, ''));

@@ -3,14 +3,14 @@ import { LANGUAGES, type Language } from '../../src/i18n/languages.js';
 import { getSimulatedPrice } from '../prices/simulatedPrices.js';
 import { DEMO_TEXTS } from './texts/demoTexts.js';
 
-export const STORY_KINDS = ['scheduled', 'breaking'] as const;
-export const STORY_INTERVAL_MS = 40 * MINUTE_MS;
+export const CLUSTER_KINDS = ['scheduled', 'breaking'] as const;
+export const CLUSTER_INTERVAL_MS = 40 * MINUTE_MS;
 /** Each further publisher follows the first by this delay. */
 const FOLLOW_UP_DELAY_MS = 1000;
 
-/** A story is a pure function of its key, so an article's URL is enough to render its page. */
-export interface StoryKey {
-  kind: (typeof STORY_KINDS)[number];
+/** A cluster is a pure function of its key, so an article's URL is enough to render its page. */
+export interface ClusterKey {
+  kind: (typeof CLUSTER_KINDS)[number];
   language: Language;
   timeMs: number;
 }
@@ -39,7 +39,7 @@ function selectCyclic<Item>(items: readonly Item[], index: number): Item {
   return item;
 }
 
-function selectHeadlines({ kind, language }: StoryKey, sequenceNumber: number, change: number): string[] {
+function selectHeadlines({ kind, language }: ClusterKey, sequenceNumber: number, change: number): string[] {
   const text = DEMO_TEXTS[language];
   if (kind === 'breaking') return text.incident;
   const choices = {
@@ -50,13 +50,13 @@ function selectHeadlines({ kind, language }: StoryKey, sequenceNumber: number, c
   return selectCyclic(choices[selectCyclic(TOPIC_CYCLE, sequenceNumber)], sequenceNumber);
 }
 
-/** The articles of one story, one per publisher, with the simulated prices at its time. */
-export function createStoryArticles(key: StoryKey) {
+/** The articles of one cluster, one per publisher, with the simulated prices at its time. */
+export function createClusterArticles(key: ClusterKey) {
   const { kind, language, timeMs } = key;
   const text = DEMO_TEXTS[language];
-  // The offset keeps a reader of two languages from seeing each story next to its translation.
+  // The offset keeps a reader of two languages from seeing each cluster next to its translation.
   const sequenceNumber =
-    (kind === 'breaking' ? timeMs : Math.floor(timeMs / STORY_INTERVAL_MS)) + LANGUAGES.indexOf(language);
+    (kind === 'breaking' ? timeMs : Math.floor(timeMs / CLUSTER_INTERVAL_MS)) + LANGUAGES.indexOf(language);
   const [coinId, coinName] = selectCyclic(COIN_CYCLE, sequenceNumber);
   const priceUsd = Number(getSimulatedPrice(coinId, new Date(timeMs)));
   const change = priceUsd / Number(getSimulatedPrice(coinId, new Date(timeMs - DAY_MS))) - 1;
@@ -75,7 +75,7 @@ export function createStoryArticles(key: StoryKey) {
         change.toLocaleString(language, { style: 'percent', maximumFractionDigits: 1, signDisplay }),
       );
 
-  // A breaking story always has the same publishers, so it cannot join an earlier one's cluster.
+  // Breaking articles always have the same publishers, so they cannot join an earlier breaking cluster.
   const firstPublisherIndex = kind === 'breaking' ? 0 : Math.floor(sequenceNumber / 2);
   return selectHeadlines(key, sequenceNumber, change).map((headline, articleIndex, headlines) => ({
     path: `/dev/news/${language}/${kind}/${timeMs}/${articleIndex}`,
@@ -87,4 +87,4 @@ export function createStoryArticles(key: StoryKey) {
   }));
 }
 
-export type SimulatedArticle = ReturnType<typeof createStoryArticles>[number];
+export type SimulatedArticle = ReturnType<typeof createClusterArticles>[number];

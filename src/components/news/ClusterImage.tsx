@@ -8,16 +8,16 @@ import { CoinLogo, Glow } from '../common';
 
 const LOGO_BLUR_RADIUS = 30;
 
-type StoryImageProps = { story: NewsItem; logoSize: number; style: StyleProp<ViewStyle> };
+type ClusterImageProps = { cluster: NewsItem; logoSize: number; style: StyleProp<ViewStyle> };
 
-/** The publisher's image. Until it loads, or without one, the first coin's logo shows on a ground of its own colors. */
-export function StoryImage({ story, logoSize, style }: StoryImageProps) {
+/** The publisher's image. Until it loads, or without one, the first coin's logo shows on a background of its own colors. */
+export function ClusterImage({ cluster, logoSize, style }: ClusterImageProps) {
   const colors = useColors();
   const styles = useStyles();
-  const coin = useCoin(story.coinTags[0]);
+  const coin = useCoin(cluster.coinTags[0]);
   // A recycled list row keeps its state, so the load is stored with the URL it belongs to.
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
-  const { imageUrl } = story;
+  const { imageUrl } = cluster;
   const isImageLoaded = imageUrl !== null && imageUrl === loadedUrl;
 
   return (
@@ -32,7 +32,7 @@ export function StoryImage({ story, logoSize, style }: StoryImageProps) {
               style={styles.tint}
             />
           ) : (
-            <Glow color={colors[pickSeriesColorName(story.source)]} opacity={0.3} />
+            <Glow color={colors[pickSeriesColorName(cluster.source)]} opacity={0.3} />
           )}
           <Glow color={colors.surfaceRaised} opacity={1} centerX="100%" centerY="100%" radius="150%" />
           {/* Lifts a black logo off its own dark tint. */}
@@ -67,6 +67,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
   },
-  // Shows only the logo's left rim, because its center is often a white glyph that would gray the tint.
+  // Shows only the logo's left edge, because its center is often a white glyph that would gray the tint.
   tint: { position: 'absolute', top: '-25%', left: '-40%', width: '500%', height: '150%', opacity: 0.5 },
 }));

@@ -4,14 +4,14 @@ import type { NewsItem } from '../../api/generated';
 import { createStyles, sizes, spacing } from '../../theme';
 import { AppText, Touchable, useIsNarrowLayout } from '../common';
 import { CoinTags } from './CoinTags';
-import { StoryByline } from './StoryByline';
-import { StoryImage } from './StoryImage';
-import { useStoryLink } from './useStoryLink';
+import { ClusterByline } from './ClusterByline';
+import { ClusterImage } from './ClusterImage';
+import { useClusterLink } from './useClusterLink';
 
 export const THUMBNAIL_SIZE = 84;
 
-type StoryRowProps = {
-  story: NewsItem;
+type ClusterRowProps = {
+  cluster: NewsItem;
   nowMs: number;
   /** A coin whose tag would repeat the surrounding screen. */
   omittedCoinId?: string;
@@ -19,11 +19,16 @@ type StoryRowProps = {
   action?: ReactNode;
 };
 
-export const StoryRow = memo(function StoryRow({ story, nowMs, omittedCoinId, action }: StoryRowProps) {
+export const ClusterRow = memo(function ClusterRow({
+  cluster,
+  nowMs,
+  omittedCoinId,
+  action,
+}: ClusterRowProps) {
   const styles = useStyles();
-  const { isRead, isBreaking, byline, linkProps } = useStoryLink(story, nowMs);
+  const { isRead, isBreaking, byline, linkProps } = useClusterLink(cluster, nowMs);
   const isNarrow = useIsNarrowLayout();
-  const coinIds = story.coinTags
+  const coinIds = cluster.coinTags
     .filter((coinId) => coinId !== omittedCoinId)
     .slice(0, isNarrow || action ? 1 : 2);
 
@@ -38,14 +43,14 @@ export const StoryRow = memo(function StoryRow({ story, nowMs, omittedCoinId, ac
     >
       <View style={styles.content}>
         <Touchable {...linkProps} role="link" style={styles.link}>
-          <StoryByline byline={byline} isBreaking={isBreaking} />
+          <ClusterByline byline={byline} isBreaking={isBreaking} />
           <AppText
             weight={isRead ? 'regular' : 'semibold'}
             color={isRead ? 'textTertiary' : 'textPrimary'}
             numberOfLines={4}
-            accessibilityLanguage={story.language}
+            accessibilityLanguage={cluster.language}
           >
-            {story.title}
+            {cluster.title}
           </AppText>
         </Touchable>
         <View style={styles.footer}>
@@ -55,7 +60,7 @@ export const StoryRow = memo(function StoryRow({ story, nowMs, omittedCoinId, ac
           {action}
         </View>
       </View>
-      <StoryImage story={story} logoSize={36} style={[styles.thumbnail, isRead && styles.dimmed]} />
+      <ClusterImage cluster={cluster} logoSize={36} style={[styles.thumbnail, isRead && styles.dimmed]} />
     </Pressable>
   );
 });

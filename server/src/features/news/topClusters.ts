@@ -6,26 +6,26 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { coinIdSchema } from '../../http/schemas.js';
 import { listClusterMembers } from './repository.js';
 import { newsItemSchema, newsQuerySchema } from './schemas.js';
-import { getFirstItem, groupByCluster, toNewsItem } from './stories.js';
+import { getFirstItem, groupByCluster, toNewsItem } from './clusters.js';
 import { newsClusters, newsItems } from './tables.js';
 
 const SEGMENT_COUNT = 5;
 const MAX_DAY_COUNT = 365;
 
-const topStoriesQuerySchema = z.object({
+const topClustersQuerySchema = z.object({
   coinId: coinIdSchema,
   dayCount: z.coerce.number().int().min(1).max(MAX_DAY_COUNT),
   language: newsQuerySchema.shape.language,
 });
 
-const topStoriesSchema = z
+const topClustersSchema = z
   .object({ items: z.array(newsItemSchema).meta({ description: 'The most important first' }) })
   .meta({ id: 'TopStories' });
 
 /** The most important cluster of each fifth of the period: breaking, then by the number of publishers, then newest. */
 function listTopClusterIds(
   { database, clock }: Dependencies,
-  { coinId, dayCount, language: languages }: z.output<typeof topStoriesQuerySchema>,
+  { coinId, dayCount, language: languages }: z.output<typeof topClustersQuerySchema>,
 ) {
   const now = clock.now();
   const durationMs = dayCount * DAY_MS;
@@ -62,15 +62,15 @@ function listTopClusterIds(
     .orderBy(...importance);
 }
 
-export const topStoriesRoute = defineRoute({
+export const topClustersRoute = defineRoute({
   method: 'get',
   path: '/v1/top-stories',
   operationId: 'listTopStories',
   summary: "Up to five of a coin's stories, spread over the last `dayCount` days",
   access: 'public',
   isCacheable: true,
-  query: topStoriesQuerySchema,
-  response: topStoriesSchema,
+  query: topClustersQuerySchema,
+  response: topClustersSchema,
   async handle({ query }, dependencies) {
     const clusterIds = (await listTopClusterIds(dependencies, query)).map(({ id }) => id);
     const clusters = groupByCluster(await listClusterMembers(dependencies.database, clusterIds));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText, Tag } from '../common';
 
-export function StoryByline({ byline, isBreaking }: { byline: string; isBreaking: boolean }) {
+export function ClusterByline({ byline, isBreaking }: { byline: string; isBreaking: boolean }) {
   const { t } = useTranslation();
   return (
     <View style={styles.byline}>

@@ -4,44 +4,44 @@ import type { NewsItem } from '../../api/generated';
 import { spacing } from '../../theme';
 import { AppText, Card, Touchable } from '../common';
 import { CoinTags } from './CoinTags';
-import { StoryByline } from './StoryByline';
-import { StoryImage } from './StoryImage';
-import { useStoryLink } from './useStoryLink';
+import { ClusterByline } from './ClusterByline';
+import { ClusterImage } from './ClusterImage';
+import { useClusterLink } from './useClusterLink';
 
 const MAX_TAG_COUNT = 3;
 
-export const LeadStoryCard = memo(function LeadStoryCard({
-  story,
+export const LeadClusterCard = memo(function LeadClusterCard({
+  cluster,
   nowMs,
 }: {
-  story: NewsItem;
+  cluster: NewsItem;
   nowMs: number;
 }) {
-  const { isRead, isBreaking, byline, linkProps } = useStoryLink(story, nowMs);
+  const { isRead, isBreaking, byline, linkProps } = useClusterLink(cluster, nowMs);
   return (
     <Card style={styles.card} testID="lead-story">
       <Touchable {...linkProps} role="link">
-        <StoryImage
-          story={story}
+        <ClusterImage
+          cluster={cluster}
           logoSize={60}
-          style={[story.imageUrl ? styles.photo : styles.artwork, isRead && styles.dimmed]}
+          style={[cluster.imageUrl ? styles.photo : styles.artwork, isRead && styles.dimmed]}
         />
         <View style={styles.text}>
-          <StoryByline byline={byline} isBreaking={isBreaking} />
+          <ClusterByline byline={byline} isBreaking={isBreaking} />
           <AppText
             variant="heading"
             weight="bold"
             color={isRead ? 'textTertiary' : 'textPrimary'}
             numberOfLines={4}
-            accessibilityLanguage={story.language}
+            accessibilityLanguage={cluster.language}
           >
-            {story.title}
+            {cluster.title}
           </AppText>
         </View>
       </Touchable>
       {/* Extends the link to a touch beside the tags; screen readers and keyboards skip it. */}
       <Pressable accessible={false} tabIndex={-1} onPress={linkProps.onPress} style={styles.tags}>
-        <CoinTags coinIds={story.coinTags.slice(0, MAX_TAG_COUNT)} />
+        <CoinTags coinIds={cluster.coinTags.slice(0, MAX_TAG_COUNT)} />
       </Pressable>
     </Card>
   );

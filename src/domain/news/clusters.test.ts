@@ -1,15 +1,15 @@
-import { createStory } from '../../../test/newsFactories';
+import { createCluster } from '../../../test/newsFactories';
 import { getDomain } from './getDomain';
-import { getReadKey, hasNewStories, isStillBreaking, orderStories } from './stories';
+import { getReadKey, hasNewClusters, isStillBreaking, orderClusters } from './clusters';
 
 const createPage = (numbers: number[], nextCursor: string | null = 'next') => ({
-  items: numbers.map((number) => createStory(number)),
+  items: numbers.map((number) => createCluster(number)),
   nextCursor,
 });
 
 it('leads with the breaking story, once', () => {
-  const items = [createStory(1), createStory(2, { breaking: true }), createStory(3)];
-  expect(orderStories([{ items, nextCursor: null }]).map(({ title }) => title)).toEqual([
+  const items = [createCluster(1), createCluster(2, { breaking: true }), createCluster(3)];
+  expect(orderClusters([{ items, nextCursor: null }]).map(({ title }) => title)).toEqual([
     'Story 2',
     'Story 1',
     'Story 3',
@@ -17,14 +17,14 @@ it('leads with the breaking story, once', () => {
 });
 
 it('ends the breaking state of a cached story after 60 minutes', () => {
-  const story = createStory(0, { breaking: true, publishedAt: '2027-01-06T12:00:00.000Z' });
-  expect(isStillBreaking(story, Date.parse('2027-01-06T12:59:59Z'))).toBe(true);
-  expect(isStillBreaking(story, Date.parse('2027-01-06T13:00:00Z'))).toBe(false);
+  const cluster = createCluster(0, { breaking: true, publishedAt: '2027-01-06T12:00:00.000Z' });
+  expect(isStillBreaking(cluster, Date.parse('2027-01-06T12:59:59Z'))).toBe(true);
+  expect(isStillBreaking(cluster, Date.parse('2027-01-06T13:00:00Z'))).toBe(false);
 });
 
 it("treats the next day's digest at the same link as unread", () => {
   const [first, second] = ['2027-01-06', '2027-01-07'].map((date) =>
-    createStory(1, { publishedAt: `${date}T12:00:00.000Z` }),
+    createCluster(1, { publishedAt: `${date}T12:00:00.000Z` }),
   );
   expect(getReadKey(first)).not.toBe(getReadKey(second));
 });
@@ -35,7 +35,7 @@ it.each([
   ['the same stories', [2, 4], false],
   ['only a story that belongs to the next page', [4, 5], false],
 ])('given %s in the latest page, reports new stories correctly', (_name, numbers, expected) => {
-  expect(hasNewStories([createPage([2, 4])], createPage(numbers))).toBe(expected);
+  expect(hasNewClusters([createPage([2, 4])], createPage(numbers))).toBe(expected);
 });
 
 it.each([

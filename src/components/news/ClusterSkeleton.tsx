@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme';
 import { Skeleton, SkeletonGroup } from '../common';
-import { THUMBNAIL_SIZE } from './StoryRow';
+import { THUMBNAIL_SIZE } from './ClusterRow';
 
-export function StorySkeleton({
+export function ClusterSkeleton({
   rowCount,
   hasLeadCard = false,
 }: {

@@ -16,7 +16,7 @@ export function getFirstItem(members: NewsItemRow[]): NewsItemRow {
   return firstItem;
 }
 
-/** A story is shown by its first item, or while only a later item is breaking, by that one. */
+/** A cluster is shown by its first item, or while only a later item is breaking, by that one. */
 export function selectDisplayedItem(members: NewsItemRow[], now: Date): NewsItemRow {
   const firstItem = getFirstItem(members);
   return [firstItem, ...members].find((member) => isBreaking(member, now)) ?? firstItem;

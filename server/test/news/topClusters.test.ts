@@ -12,7 +12,7 @@ const server = useTestServer();
 
 async function listTitles(query = {}): Promise<string[]> {
   const request = server.guest.get('/v1/top-stories').query({ coinId: 'bitcoin', dayCount: 1, ...query });
-  return (await request.expect(200)).body.items.map((story: NewsItem) => story.title);
+  return (await request.expect(200)).body.items.map((cluster: NewsItem) => cluster.title);
 }
 
 beforeEach(() => publishPrices(server, { bitcoin: '60000', ethereum: '3000' }));

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { createStyles, radii, sizes, spacing, useColors } from '../../theme';
 import { AppText, Touchable } from '../common';
 
-/** Floats over the top of its parent. */
-export function NewStoriesPill({ onPress }: { onPress: () => void }) {
+/** Is positioned absolutely at the top of its parent. */
+export function NewClustersPill({ onPress }: { onPress: () => void }) {
   const colors = useColors();
   const styles = useStyles();
   const { t } = useTranslation();
