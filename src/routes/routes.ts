@@ -7,13 +7,17 @@ import {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LinkRedemption, LinkRequest } from '../api/generated';
 
+export const PROGRESS_TABS = ['today', 'achievements'] as const;
+
+export type ProgressTab = (typeof PROGRESS_TABS)[number];
+
 export type TabRouteParams = {
   Markets: undefined;
   Watchlist: undefined;
   News: { coinId?: string } | undefined;
   Portfolio: undefined;
   Trade: { coinId?: string; side?: 'buy' | 'sell' } | undefined;
-  Progress: undefined;
+  Progress: { tab?: ProgressTab } | undefined;
 };
 
 export type RootRouteParams = {

@@ -1,67 +1,39 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Achievement, AchievementCode } from '../../api/generated';
-import { spacing } from '../../theme';
-import { AppText, ProgressBar, SectionHeader, TextButton, Touchable, useIsNarrowLayout } from '../common';
+import type { Achievement } from '../../api/generated';
+import { radii, spacing } from '../../theme';
+import { AppText, ProgressBar, Skeleton, Touchable, useIsNarrowLayout } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { AchievementSheet } from './AchievementSheet';
 
-const COLLAPSED_ROW_COUNT = 2;
 const EMBLEM_SIZE = 54;
+const SKELETON_ROW_COUNT = 4;
 
-export function AchievementGrid({ achievements }: { achievements: Achievement[] }) {
-  const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
-  const [isExpanded, setIsExpanded] = useState(false);
-  // The code outlives `isOpen`, so that the sheet keeps its content while it closes.
-  const [sheet, setSheet] = useState<{ code: AchievementCode; isOpen: boolean }>();
+function useColumns() {
+  const columnCount = useIsNarrowLayout() ? 3 : 4;
+  return { columnCount, cellStyle: { width: `${100 / columnCount}%` } as const };
+}
 
-  const columnCount = isNarrow ? 3 : 4;
-  const unlockedAchievements = achievements.filter(({ unlockedAt }) => unlockedAt);
-  const sortedAchievements = [
-    ...unlockedAchievements,
-    ...achievements.filter(({ unlockedAt }) => !unlockedAt),
-  ];
-  const visibleAchievements = isExpanded
-    ? sortedAchievements
-    : sortedAchievements.slice(0, columnCount * COLLAPSED_ROW_COUNT);
-  const selectedAchievement = achievements.find(({ code }) => code === sheet?.code);
+type AchievementGridProps = { achievements: Achievement[]; maxRowCount?: number };
 
+export function AchievementGrid({ achievements, maxRowCount = Infinity }: AchievementGridProps) {
+  const { columnCount, cellStyle } = useColumns();
+  // `achievement` stays set after `isOpen` turns false, so that the sheet keeps its content while it closes.
+  const [sheet, setSheet] = useState<{ achievement: Achievement; isOpen: boolean }>();
   return (
     <>
-      <SectionHeader
-        title={t('progress.achievements.title')}
-        action={
-          <AppText variant="bodySmall" weight="medium" color="accent">
-            {t('progress.countOfTotal', { value: unlockedAchievements.length, total: achievements.length })}
-          </AppText>
-        }
-      />
-      <View>
-        <View style={styles.grid}>
-          {visibleAchievements.map((achievement) => (
-            <View key={achievement.code} style={{ width: `${100 / columnCount}%` }}>
-              <AchievementTile
-                achievement={achievement}
-                onPress={() => setSheet({ code: achievement.code, isOpen: true })}
-              />
-            </View>
-          ))}
-        </View>
-        <TextButton
-          label={t('common.seeAll')}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.toggle}
-        />
+      <View style={styles.grid}>
+        {achievements.slice(0, columnCount * maxRowCount).map((achievement) => (
+          <View key={achievement.code} style={cellStyle}>
+            <AchievementTile
+              achievement={achievement}
+              onPress={() => setSheet({ achievement, isOpen: true })}
+            />
+          </View>
+        ))}
       </View>
-      {sheet && selectedAchievement && (
-        <AchievementSheet
-          achievement={selectedAchievement}
-          isOpen={sheet.isOpen}
-          onClose={() => setSheet({ ...sheet, isOpen: false })}
-        />
-      )}
+      {sheet && <AchievementSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
     </>
   );
 }
@@ -84,23 +56,41 @@ function AchievementTile({ achievement, onPress }: { achievement: Achievement; o
       <AppText
         variant="bodySmall"
         weight="medium"
-        color={unlockedAt ? 'textPrimary' : 'textTertiary'}
+        color={unlockedAt ? 'textPrimary' : 'textSecondary'}
         align="center"
       >
         {name}
       </AppText>
-      {!unlockedAt && progress > 0 && (
-        <View style={styles.bar}>
+      {!unlockedAt && (
+        <View style={styles.progress}>
           <ProgressBar fraction={progress / target} accessibilityLabel={name} />
+          <AppText variant="labelSmall" color="textTertiary" align="center" isNumeric>
+            {`${progress}/${target}`}
+          </AppText>
         </View>
       )}
     </Touchable>
   );
 }
 
+/** Put it in a `SkeletonGroup`. */
+export function AchievementGridSkeleton() {
+  const { columnCount, cellStyle } = useColumns();
+  return (
+    <View style={[styles.grid, styles.skeleton]}>
+      {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_value, index) => (
+        <View key={index} style={[styles.tile, cellStyle]}>
+          <Skeleton width={EMBLEM_SIZE} height={EMBLEM_SIZE} radius={radii.pill} />
+          <Skeleton width={EMBLEM_SIZE} height={12} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
+  skeleton: { paddingTop: spacing.lg },
   tile: { flexGrow: 1, alignItems: 'center', gap: 6, paddingHorizontal: 2 },
-  bar: { width: EMBLEM_SIZE, marginTop: 'auto' },
-  toggle: { alignSelf: 'center', marginBottom: -spacing.md },
+  progress: { width: EMBLEM_SIZE, gap: spacing.xs, marginTop: 'auto' },
 });

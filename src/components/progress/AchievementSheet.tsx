@@ -9,6 +9,14 @@ import { AppText, ProgressBar, Sheet, Tag } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { EmblemShowcase, SHOWCASE_EMBLEM_SIZE } from './EmblemShowcase';
 
+/** The server counts only trades of a minimum size toward these. */
+const DISCIPLINE_METRICS: Achievement['metric'][] = [
+  'smallPositionBuyCount',
+  'smallLossCount',
+  'longHoldWinCount',
+  'plannedTradeCount',
+];
+
 type AchievementSheetProps = { achievement: Achievement; isOpen: boolean; onClose: () => void };
 
 export function AchievementSheet({ achievement, isOpen, onClose }: AchievementSheetProps) {
@@ -28,7 +36,7 @@ export function AchievementSheet({ achievement, isOpen, onClose }: AchievementSh
         <AchievementEmblem code={code} size={SHOWCASE_EMBLEM_SIZE} isLocked={!unlockedAt} />
       </EmblemShowcase>
       <AppText color="textSecondary" align="center">
-        {goal}
+        {DISCIPLINE_METRICS.includes(metric) ? `${goal} ${t('progress.achievements.minimumSize')}` : goal}
       </AppText>
       {unlockedAt ? (
         <View style={styles.unlocked}>

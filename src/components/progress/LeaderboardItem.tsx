@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import type { LeaderboardRow } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStyles, getTint, radii, spacing } from '../../theme';
@@ -10,12 +10,14 @@ type LeaderboardItemProps = {
   /** `rank` is null for the user's own row before their first XP of the week. */
   row: Omit<LeaderboardRow, 'rank'> & { rank: number | null };
   isOwn: boolean;
+  onLayout?: ViewProps['onLayout'];
   testID?: string;
 };
 
 export function LeaderboardItem({
   row: { rank, displayName, weekXp, movement },
   isOwn,
+  onLayout,
   testID,
 }: LeaderboardItemProps) {
   const styles = useStyles();
@@ -33,6 +35,7 @@ export function LeaderboardItem({
       accessible
       accessibilityLabel={label.filter(Boolean).join(', ')}
       style={[styles.row, isOwn && styles.ownRow]}
+      onLayout={onLayout}
       testID={testID}
     >
       <AppText

@@ -2,21 +2,35 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import type { Leaderboard } from '../../api/generated';
 import { createStyles, getTextColor, sizes, spacing, useColors } from '../../theme';
 import { AppText } from '../common';
 import { LeaderboardItem } from './LeaderboardItem';
 import { MOVEMENT_COLORS } from './movementColors';
 
+type LeaderboardListProps = {
+  leaderboard: Leaderboard;
+  onLayout: ViewProps['onLayout'];
+  onOwnRowLayout: ViewProps['onLayout'];
+};
+
 /** The zones come from each row's `movement`, which is what the rollover will apply. */
-export function LeaderboardList({ leaderboard: { rows, standing } }: { leaderboard: Leaderboard }) {
+export function LeaderboardList({
+  leaderboard: { rows, standing },
+  onLayout,
+  onOwnRowLayout,
+}: LeaderboardListProps) {
   return (
-    <View testID="leaderboard-list">
+    <View onLayout={onLayout} testID="leaderboard-list">
       {rows.map((row, index) => (
         <Fragment key={row.rank}>
           {row.movement === 'down' && rows[index - 1]?.movement !== 'down' && <ZoneDivider movement="down" />}
-          <LeaderboardItem row={row} isOwn={row.rank === standing.rank} />
+          {row.rank === standing.rank ? (
+            <LeaderboardItem key="own" row={row} isOwn onLayout={onOwnRowLayout} testID="own-row" />
+          ) : (
+            <LeaderboardItem row={row} isOwn={false} />
+          )}
           {row.movement === 'up' && rows[index + 1]?.movement !== 'up' && <ZoneDivider movement="up" />}
         </Fragment>
       ))}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createUser } from '../../../test/factories';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createLeaderboard } from '../../../test/progressFactories';
@@ -12,12 +13,38 @@ function renderLeaderboard(leaderboard: Leaderboard) {
   return renderScreen(LeaderboardScreen, { device, user: createUser() });
 }
 
-it("draws the zones where the rows' movements change, and pins the user's row", async () => {
+it("draws the zones where the rows' movements change", async () => {
   await renderLeaderboard(createLeaderboard(['up', 'up', 'none', 'down', 'down'], { rank: 2, weekXp: 99 }));
   expect(await screen.findByTestId('leaderboard-list')).toHaveTextContent(
     /^1Pplayer1100XP2PYou99XPPromotion zone3Pplayer398XPDemotion zone4Pplayer497XP5Pplayer596XP$/,
   );
-  expect(screen.getByTestId('own-row')).toHaveAccessibleName('2nd, You, 99 XP, Promotion zone');
+});
+
+describe("the user's row, at 1,000 points in a viewport of 600", () => {
+  async function scrollTo(offset: number) {
+    await renderLeaderboard(createLeaderboard(['up', 'up'], { rank: 2, weekXp: 99 }));
+    const row = await screen.findByTestId('own-row');
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 600 } } });
+    fireEvent(screen.getByTestId('leaderboard-list'), 'layout', { nativeEvent: { layout: { y: 200 } } });
+    fireEvent(row, 'layout', { nativeEvent: { layout: { y: 800, height: 52 } } });
+    fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: offset } } });
+  }
+
+  it.each([0, 451, 1001])('is pinned at a scroll offset of %i', async (offset) => {
+    await scrollTo(offset);
+    expect(screen.getByTestId('pinned-row')).toHaveAccessibleName('2nd, You, 99 XP, Promotion zone');
+  });
+
+  it.each([452, 1000])('is not pinned at a scroll offset of %i', async (offset) => {
+    await scrollTo(offset);
+    expect(screen.queryByTestId('pinned-row')).toBeNull();
+  });
+});
+
+it('tells a group of one that others will join', async () => {
+  await renderLeaderboard(createLeaderboard(['up'], { rank: 1 }));
+  expect(await screen.findByText(/Others in your league will join/)).toBeOnTheScreen();
 });
 
 it('offers no promotion in Challenger', async () => {
@@ -30,7 +57,7 @@ it('offers no promotion in Challenger', async () => {
 
 it('says "Not ranked yet" at 0 XP', async () => {
   await renderLeaderboard(createLeaderboard([], { rank: null, weekXp: 0, movement: 'none' }));
-  expect(await screen.findByTestId('own-row')).toHaveTextContent(/Not ranked yet/);
+  expect(await screen.findByTestId('pinned-row')).toHaveTextContent(/Not ranked yet/);
 });
 
 it('explains that only the first 5 closed trades of a day count', async () => {

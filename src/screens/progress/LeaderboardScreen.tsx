@@ -19,6 +19,7 @@ import { ProgressGuestState } from '../../components/progress/ProgressGuestState
 import type { RootScreenProps } from '../../routes/routes';
 import { useCurrentUser } from '../../store/hooks';
 import { QueryBody } from '../../components/common/QueryBody';
+import { useIsRowVisible } from './useIsRowVisible';
 import { useRefreshWhileVisible } from './useRefreshWhileVisible';
 
 export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>) {
@@ -27,6 +28,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
   const query = useGetLeaderboardQuery(undefined, { skip: !user });
   useRefreshWhileVisible(query);
   const [isRulesSheetOpen, setIsRulesSheetOpen] = useState(false);
+  const { isRowVisible, scrollProps, onListLayout, onRowLayout } = useIsRowVisible();
 
   return (
     <ScreenContainer testID="leaderboard-screen">
@@ -41,12 +43,16 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
         }
       />
       {user ? (
-        <QueryBody query={query} skeleton={<LeaderboardSkeleton />}>
+        <QueryBody query={query} skeleton={<LeaderboardSkeleton />} {...scrollProps}>
           {(leaderboard) => (
             <>
               <LeaderboardHeader standing={leaderboard.standing} />
               {leaderboard.rows.length > 0 ? (
-                <LeaderboardList leaderboard={leaderboard} />
+                <LeaderboardList
+                  leaderboard={leaderboard}
+                  onLayout={onListLayout}
+                  onOwnRowLayout={onRowLayout}
+                />
               ) : (
                 <EmptyNotice
                   isCompact
@@ -55,8 +61,16 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
                   message={t('progress.leaderboard.emptyMessage')}
                   action={{
                     label: t('progress.leaderboard.emptyAction'),
-                    onPress: () => navigation.popTo('Tabs', { screen: 'Progress' }),
+                    onPress: () => navigation.popTo('Tabs', { screen: 'Progress', params: { tab: 'today' } }),
                   }}
+                />
+              )}
+              {leaderboard.rows.length === 1 && (
+                <EmptyNotice
+                  isCompact
+                  icon={Users}
+                  title={t('progress.leaderboard.aloneTitle')}
+                  message={t('progress.leaderboard.aloneMessage')}
                 />
               )}
             </>
@@ -65,12 +79,12 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
       ) : (
         <ProgressGuestState />
       )}
-      {user && query.data && (
+      {user && query.data && (query.data.standing.rank === null || !isRowVisible) && (
         <StickyFooter>
           <LeaderboardItem
             row={{ ...query.data.standing, displayName: user.displayName }}
             isOwn
-            testID="own-row"
+            testID="pinned-row"
           />
         </StickyFooter>
       )}

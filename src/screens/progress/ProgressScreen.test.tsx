@@ -68,6 +68,26 @@ it("shows a locked achievement's goal and progress", async () => {
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
 });
 
+it('shows the progress of a locked achievement on the Achievements tab', async () => {
+  await renderProgress();
+  fireEvent.press(screen.getByRole('tab', { name: 'Achievements' }));
+  expect(await screen.findByText('Still to earn')).toBeOnTheScreen();
+  expect(screen.getByTestId('achievement-league_gold')).toHaveTextContent('Going for gold2/3');
+});
+
+it('names the minimum trade size in the goal of a discipline achievement', async () => {
+  const achievement = {
+    code: 'first_plan',
+    metric: 'plannedTradeCount',
+    progress: 0,
+    target: 1,
+    unlockedAt: null,
+  } as const;
+  await renderProgress(createProgress({ achievements: [achievement] }));
+  fireEvent.press(await screen.findByTestId('achievement-first_plan'));
+  expect(await screen.findByText(/Only trades of 100 USDT or more count/)).toBeOnTheScreen();
+});
+
 it('welcomes a new user instead of showing zeros', async () => {
   const statistics = { ...createProgress().statistics, closedTradeCount: 0, bestTrade: null };
   await renderProgress(

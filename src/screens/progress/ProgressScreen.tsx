@@ -1,79 +1,37 @@
-import { useNavigation } from '@react-navigation/native';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ProgressOverview, TaskType } from '../../api/generated';
-import { useGetProgressQuery } from '../../store/api/progressApi';
+import { StyleSheet } from 'react-native';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
-import { ScreenContainer, TabHeader } from '../../components/common';
-import { AchievementGrid } from '../../components/progress/AchievementGrid';
-import { LeagueCard } from '../../components/progress/LeagueCard';
-import { LeagueResultSheet } from '../../components/progress/LeagueResultSheet';
-import { ProgressGuestState } from '../../components/progress/ProgressGuestState';
-import { ProgressSkeleton } from '../../components/progress/ProgressSkeleton';
-import { StatisticsSection } from '../../components/progress/StatisticsSection';
-import { StreakCard } from '../../components/progress/StreakCard';
-import { TaskList } from '../../components/progress/TaskList';
-import { WelcomeCard } from '../../components/progress/WelcomeCard';
-import type { TabRouteParams } from '../../routes/routes';
-import { useCurrentUser } from '../../store/hooks';
-import { QueryBody } from '../../components/common/QueryBody';
-import { useRefreshWhileVisible } from './useRefreshWhileVisible';
+import { ScreenContainer, TabHeader, TextTabs } from '../../components/common';
+import { PROGRESS_TABS, type ProgressTab, type TabScreenProps } from '../../routes/routes';
+import { spacing } from '../../theme';
+import { AchievementsTab } from './AchievementsTab';
+import { TodayTab } from './TodayTab';
 
-const TASK_TABS = {
-  check_watchlist: 'Watchlist',
-  read_news: 'News',
-  make_trade: 'Trade',
-  close_profit: 'Trade',
-  plan_trade: 'Trade',
-  finish_lesson: 'Progress',
-  finish_replay: 'Progress',
-} as const satisfies Record<TaskType, keyof TabRouteParams>;
+/** Each tab loads its own data, scrolls by itself and decides what a guest sees. */
+const TAB_COMPONENTS: Record<ProgressTab, ComponentType> = {
+  today: TodayTab,
+  achievements: AchievementsTab,
+};
 
-export function ProgressScreen() {
+export function ProgressScreen({ navigation, route }: TabScreenProps<'Progress'>) {
   const { t } = useTranslation();
-  const user = useCurrentUser();
-  const query = useGetProgressQuery(undefined, { skip: !user });
-  useRefreshWhileVisible(query);
+  const selectedTab = route.params?.tab ?? 'today';
+  const SelectedTab = TAB_COMPONENTS[selectedTab];
   return (
     <ScreenContainer testID="progress-screen">
       <TabHeader title={t('progress.title')} actions={<AlertsBellAction />} />
-      {user ? (
-        <QueryBody query={query} skeleton={<ProgressSkeleton />}>
-          {(progress) => <ProgressSections progress={progress} />}
-        </QueryBody>
-      ) : (
-        <ProgressGuestState />
-      )}
+      <TextTabs
+        options={PROGRESS_TABS.map((value) => ({ value, label: t(`progress.tabs.${value}`) }))}
+        value={selectedTab}
+        onChange={(tab) => navigation.setParams({ tab })}
+        contentStyle={styles.tabs}
+      />
+      <SelectedTab />
     </ScreenContainer>
   );
 }
 
-function ProgressSections({ progress }: { progress: ProgressOverview }) {
-  const navigation = useNavigation();
-  const openTab = (screen: keyof TabRouteParams) => navigation.navigate('Tabs', { screen });
-  // Before the first XP, the tasks come first and the league and streak follow.
-  const isNewUser = progress.xp === 0;
-  const standingCards = (
-    <>
-      <LeagueCard
-        progress={progress}
-        variant={isNewUser ? 'plain' : 'gold'}
-        onPress={() => navigation.navigate('Leaderboard')}
-      />
-      <StreakCard progress={progress} />
-    </>
-  );
-  return (
-    <>
-      {isNewUser ? <WelcomeCard /> : standingCards}
-      <TaskList
-        tasks={progress.tasks}
-        endsAt={progress.tasksEndAt}
-        onSelect={(type) => openTab(TASK_TABS[type])}
-      />
-      {isNewUser && standingCards}
-      <AchievementGrid achievements={progress.achievements} />
-      <StatisticsSection statistics={progress.statistics} onOpenTrading={() => openTab('Trade')} />
-      {progress.leagueResult && <LeagueResultSheet result={progress.leagueResult} />}
-    </>
-  );
-}
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+});
