@@ -33,7 +33,7 @@ describe('daily tasks', () => {
 
   it('vary in type', () => {
     expect(new Set(taskSets.flat().map(({ type }) => type))).toEqual(
-      new Set(['check_watchlist', 'read_news', 'make_trade', 'close_profit']),
+      new Set(['check_watchlist', 'read_news', 'make_trade', 'close_profit', 'plan_trade']),
     );
   });
 

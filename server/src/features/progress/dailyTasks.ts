@@ -41,7 +41,13 @@ const TASK_TIERS: { xpReward: number; options: TaskOption[] }[] = [
       { type: 'close_profit', target: 1 },
     ],
   },
-  { xpReward: 25, options: [{ type: 'make_trade', target: 3 }] },
+  {
+    xpReward: 25,
+    options: [
+      { type: 'make_trade', target: 3 },
+      { type: 'plan_trade', target: 1 },
+    ],
+  },
 ];
 
 export const DAILY_TASK_XP = sum(TASK_TIERS.map(({ xpReward }) => xpReward));

@@ -7,6 +7,7 @@ import { calculateEquity } from './orderArithmetic.js';
 import { getMarketQuote, loadOrderMarket, type OrderMarket } from './orderMarket.js';
 import { insertOrder } from './orderRepository.js';
 import { findPositions } from './positionRepository.js';
+import { recordTradePlan } from './recordTradePlan.js';
 import type { MockAccountRow, MockOrderRow, MockTradeRow, PositionSnapshot } from './tables.js';
 
 export interface TradingState {
@@ -86,7 +87,10 @@ export async function fillOrder(
       [...positions.filter((position) => position.id !== trade.id), trade],
       market,
     ),
-    xpLines: await recordActivity(transaction, userId, activity, now),
+    xpLines: [
+      ...(await recordActivity(transaction, userId, activity, now)),
+      ...(await recordTradePlan(transaction, trade, now)),
+    ],
   };
   await insertOrder(transaction, order);
   await saveAccount(transaction, {

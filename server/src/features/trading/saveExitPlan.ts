@@ -3,6 +3,7 @@ import { loadQuote } from './orderMarket.js';
 import { checkExitPlan, readTradePlan, replaceExitPlan, type ExitPlan } from './planRules.js';
 import { updateTrade } from './positionRepository.js';
 import { applyPriceExtremes } from './priceExtremes.js';
+import { recordTradePlan } from './recordTradePlan.js';
 import { runAccountWrite } from './runAccountWrite.js';
 import type { MockTrade } from './schemas.js';
 import { serializeTrade } from './serializers.js';
@@ -23,6 +24,8 @@ export function saveExitPlan(
 
     const plan = readTradePlan(fields);
     checkExitPlan(plan, (await loadQuote(transaction, position.coinId)).priceUsd);
-    return serializeTrade(await updateTrade(transaction, replaceExitPlan(position, plan)));
+    const trade = await updateTrade(transaction, replaceExitPlan(position, plan));
+    await recordTradePlan(transaction, trade, dependencies.clock.now());
+    return serializeTrade(trade);
   });
 }
