@@ -4,7 +4,7 @@ import { ApiError } from '../../../http/ApiError.js';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '../limits.js';
 import type { CsvFormat, GetCell } from './csvFormats.js';
 import { findHeader, normalizeColumnName } from './findHeader.js';
-import { unescapeFormula } from './formulaEscaping.js';
+import { unescapeFormula } from '../../../formulaEscaping.js';
 
 // Leaves room for an empty row after every row, and bounds the work on a file of empty rows.
 const MAX_RECORD_COUNT = 2 * MAX_IMPORT_ROW_COUNT + 100;

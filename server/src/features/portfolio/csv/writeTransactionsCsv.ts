@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import type { TransactionFields } from '../schemas.js';
-import { escapeFormula } from './formulaEscaping.js';
+import { escapeFormula } from '../../../formulaEscaping.js';
 
 const COLUMNS = ['Date', 'Side', 'Symbol', 'Coin ID', 'Quantity', 'Price USD', 'Price estimated', 'Note'];
 
