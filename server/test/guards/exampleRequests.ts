@@ -102,6 +102,7 @@ export function createExampleRequests(ids, now) {
     },
     deleteAlert: { params: { id: ids.alertId } },
     listNotifications: { query: page },
+    updateNotificationPreferences: { body: { priceAlerts: false, orderFills: true } },
     markNotificationsRead: { body: { throughId: MAX_ID } },
     registerDevice: { body: { token: 'another-phone-token', platform: 'android' } },
     listPushMessages: { query: { waitSeconds: '0' } },

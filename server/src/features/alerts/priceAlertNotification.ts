@@ -15,6 +15,7 @@ export type PriceAlertParameters = z.infer<typeof parametersSchema>;
 
 export const priceAlertNotification = defineNotificationKind({
   code: 'price_alert',
+  category: 'priceAlerts',
   parameters: parametersSchema,
   render: (alert, { t, formatPrice, formatTime, createdAt }) => ({
     title: t(`notifications.priceAlert.${alert.direction}`, {

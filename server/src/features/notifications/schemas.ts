@@ -16,5 +16,10 @@ export const notificationPageSchema = z
   .object({ items: z.array(notificationSchema), nextCursor: z.string().nullable(), unreadCount: z.int() })
   .meta({ id: 'NotificationPage' });
 
+export const notificationPreferencesSchema = z
+  .object({ priceAlerts: z.boolean(), orderFills: z.boolean() })
+  .meta({ id: 'NotificationPreferences' });
+
+export type NotificationPreferences = z.infer<typeof notificationPreferencesSchema>;
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 export type NotificationPage = z.infer<typeof notificationPageSchema>;

@@ -2,6 +2,8 @@ import { and, not, sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.js';
 import { listDeviceGroups, type DeviceGroup } from '../accounts/deviceLocales.js';
 import { parseNotification } from './notificationKind.js';
+import { loadPreferences } from './preferences.js';
+import type { NotificationPreferences } from './schemas.js';
 import { notifications, type NotificationRow } from './tables.js';
 
 // One array parameter, since building a parameter per id takes longer than the statement.
@@ -11,8 +13,10 @@ async function sendNotification(
   { notificationKinds, pushGateway }: Dependencies,
   row: NotificationRow,
   deviceGroups: DeviceGroup[],
+  preferences: NotificationPreferences,
 ): Promise<number> {
   const notification = parseNotification(notificationKinds, row);
+  if (notification.category && !preferences[notification.category]) return row.id;
   for (const group of deviceGroups.filter(notification.isForDevice)) {
     const { title, body, target } = notification.render(group);
     const { sessionIds } = group;
@@ -29,16 +33,16 @@ export async function sendNotifications(dependencies: Dependencies, ids: number[
     .from(notifications)
     .where(and(matchIds(ids), not(notifications.isSent)))
     .orderBy(notifications.id);
-  const deviceGroups = await listDeviceGroups(
-    database,
-    rows.map(({ userId }) => userId),
-  );
+  const userIds = rows.map(({ userId }) => userId);
+  const deviceGroups = await listDeviceGroups(database, userIds);
+  const getPreferences = await loadPreferences(database, userIds);
   const results = await Promise.allSettled(
     rows.map((row) =>
       sendNotification(
         dependencies,
         row,
         deviceGroups.filter(({ userId }) => userId === row.userId),
+        getPreferences(row.userId),
       ),
     ),
   );

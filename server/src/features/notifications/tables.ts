@@ -26,6 +26,13 @@ export const notifications = pgTable(
 
 export type NotificationRow = typeof notifications.$inferSelect;
 
+/** Which categories are pushed. A user without a row receives all of them. */
+export const notificationPreferences = pgTable('notification_preferences', {
+  userId: userReference().primaryKey(),
+  priceAlerts: boolean().notNull().default(true),
+  orderFills: boolean().notNull().default(true),
+});
+
 /** One device per session, so that ending the session in any way unregisters the device. */
 export const deviceTokens = pgTable(
   'device_tokens',

@@ -11,6 +11,7 @@ const CENT_DIGITS = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
 
 export const orderFillNotification = defineNotificationKind({
   code: 'mock_order_filled',
+  category: 'orderFills',
   parameters: z.object({
     type: z.enum(['limit', 'stop', 'target']),
     tradeId: z.string(),
@@ -44,6 +45,7 @@ export const orderFillNotification = defineNotificationKind({
 
 export const unfilledOrderNotification = defineNotificationKind({
   code: 'mock_order_unfilled',
+  category: 'orderFills',
   parameters: z.object({
     reason: z.enum(['expired', 'rejected']),
     coinId: z.string(),
