@@ -15,6 +15,8 @@ import { progressRoutes } from './features/progress/routes.js';
 import { sentimentRoutes } from './features/sentiment/routes.js';
 import { watchlistRoutes } from './features/watchlist/routes.js';
 import { createTradingRoutes } from './features/trading/routes.js';
+import { journalRoutes } from './features/trading/journal/routes.js';
+import { statisticsRoutes } from './features/trading/statistics/routes.js';
 import type { Route } from './http/defineRoute.js';
 
 export const routes: Route[] = [
@@ -33,6 +35,8 @@ export const routes: Route[] = [
   ...alertRoutes,
   ...notificationRoutes,
   ...createTradingRoutes(findSingleTradeFeedbackId),
+  ...statisticsRoutes,
+  ...journalRoutes,
   ...feedbackRoutes,
   ...replayRoutes,
 ];

@@ -132,6 +132,13 @@ export function createExampleRequests(ids, now) {
     requestTradeFeedback: { body: { id: ids.feedbackId, preferExisting: true, tradeIds: [ids.tradeId] } },
     settleTradeFeedback: { params: { id: ids.feedbackId } },
     setPracticeGoal: { body: { feedbackId: ids.feedbackId, code: 'position_size' } },
+    getTradeStatistics: { query: { period: '1M' } },
+    getDailyResults: { query: { month: '2027-01' } },
+    getTradeChart: { params: { id: ids.tradeId } },
+    saveTradeJournal: {
+      params: { id: ids.tradeId },
+      body: { setupTag: 'dip', entryNote: 'before', exitNote: 'after' },
+    },
     listTradeFeedback: { query: page },
     getTradeFeedback: { params: { id: ids.feedbackId } },
   };
