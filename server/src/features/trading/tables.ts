@@ -101,6 +101,19 @@ export const mockTrades = pgTable(
       .on(table.coinId, table.targetPriceUsd)
       .where(sql`${table.status} = 'open' AND ${table.targetPriceUsd} IS NOT NULL`),
     index('mock_trades_history_index').on(table.userId, table.resetCount, table.exitAt, table.id),
+    // Covers the statistics, which would otherwise read one table page for each of a user's trades.
+    index('mock_trades_results_index')
+      .on(
+        table.userId,
+        table.resetCount,
+        table.exitAt,
+        table.pnlUsdt,
+        table.coinId,
+        table.setupTag,
+        table.exitReason,
+        table.id,
+      )
+      .where(sql`${table.pnlUsdt} IS NOT NULL`),
   ],
 );
 
@@ -154,6 +167,8 @@ export const mockOrders = pgTable(
       table.resetCount,
       table.filledAt,
       table.sequenceNumber,
+      // Covers the drawdown.
+      table.equityUsdt,
     ),
   ],
 );

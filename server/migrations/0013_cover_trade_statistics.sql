@@ -1,0 +1,3 @@
+DROP INDEX "mock_orders_history_index";--> statement-breakpoint
+CREATE INDEX "mock_trades_results_index" ON "mock_trades" USING btree ("user_id","reset_count","exit_at","pnl_usdt","coin_id","setup_tag","exit_reason","id") WHERE "mock_trades"."pnl_usdt" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "mock_orders_history_index" ON "mock_orders" USING btree ("user_id","reset_count","filled_at","sequence_number","equity_usdt");
