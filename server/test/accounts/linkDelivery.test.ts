@@ -24,14 +24,19 @@ it('delivers a redeemable link as HTML and text through a real SMTP server', asy
   expect((await client.redeem({ code, displayName: 'Ada' })).status).toBe(200);
 });
 
-it('retries after an SMTP failure, and the link lasts 15 minutes from the delivery', async () => {
+it('delivers nothing while SMTP fails', async () => {
   vi.spyOn(server.mailer, 'send').mockRejectedValueOnce(new Error('421 Service not available'));
   await client.requestLink();
   await server.runJobs();
   expect(server.mailer.emails).toEqual([]);
+});
 
+it('retries after an SMTP failure, and the link lasts 15 minutes from the delivery', async () => {
+  vi.spyOn(server.mailer, 'send').mockRejectedValueOnce(new Error('421 Service not available'));
+  await client.requestLink();
+  await server.runJobs();
   server.clock.advance(10 * 60_000);
-  await server.dependencies.pool.query("UPDATE graphile_worker._private_jobs SET run_at = 'epoch'");
+  await server.runDelayedJobs();
   const code = await client.receiveLinkCode();
   server.clock.advance(14 * 60_000);
   expect((await client.redeem({ code, displayName: 'Ada' })).status).toBe(200);

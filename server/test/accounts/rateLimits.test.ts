@@ -43,14 +43,23 @@ it("does not count one email's links against another", async () => {
   expect((await client.requestLink({ email: 'other@example.com' })).status).toBe(204);
 });
 
-it('refuses a refresh past the limit of its session, and leaves the token unspent', async () => {
-  const client = await startLimitedClient('refreshPerSession');
-  const firstResponse = await client.refresh((await client.createSession()).refreshToken);
-  const { refreshToken } = sessionTokensSchema.parse(firstResponse.body);
-  expect((await client.refresh(refreshToken)).status).toBe(429);
+describe('a refresh past the limit of its session', () => {
+  async function exceedRefreshLimit() {
+    const client = await startLimitedClient('refreshPerSession');
+    const firstResponse = await client.refresh((await client.createSession()).refreshToken);
+    const { refreshToken } = sessionTokensSchema.parse(firstResponse.body);
+    return { refreshToken, response: await client.refresh(refreshToken) };
+  }
 
-  server.clock.advance(REFRESH_RETRY_GRACE_PERIOD_MS + 1);
-  expect((await createAccountClient(server).refresh(refreshToken)).status).toBe(200);
+  it('is refused', async () => {
+    expect((await exceedRefreshLimit()).response.status).toBe(429);
+  });
+
+  it('leaves the token unused', async () => {
+    const { refreshToken } = await exceedRefreshLimit();
+    server.clock.advance(REFRESH_RETRY_GRACE_PERIOD_MS + 1);
+    expect((await createAccountClient(server).refresh(refreshToken)).status).toBe(200);
+  });
 });
 
 describe('with the default limits', () => {

@@ -21,10 +21,15 @@ const refreshTokenPair = async (refreshToken: string) =>
   sessionTokensSchema.parse((await client.refresh(refreshToken)).body);
 
 describe('refresh', () => {
-  it('replaces an access token that has expired after 15 minutes', async () => {
+  it('is needed once the access token is 15 minutes old', async () => {
+    const { accessToken } = await createTokens();
+    server.clock.advance(15 * 60_000);
+    expect((await client.getProfile(accessToken)).status).toBe(401);
+  });
+
+  it('replaces an expired access token', async () => {
     const first = await createTokens();
     server.clock.advance(15 * 60_000);
-    expect((await client.getProfile(first.accessToken)).status).toBe(401);
     const second = await refreshTokenPair(first.refreshToken);
     expect(second.refreshToken).not.toBe(first.refreshToken);
     expect((await client.getProfile(second.accessToken)).status).toBe(200);

@@ -27,7 +27,7 @@ describe('sign-up', () => {
   it('rejects an email that differs from an existing one only in case', async () => {
     await server.createUser({ email: 'ada@example.com' });
     const response = await client.signUp({ email: 'ADA@Example.com' });
-    expect([response.status, response.body]).toMatchObject([409, { code: 'email_taken' }]);
+    expect(response).toMatchObject({ status: 409, body: { code: 'email_taken' } });
   });
 
   it('creates one account from two concurrent requests', async () => {
@@ -70,7 +70,7 @@ describe('sign-in', () => {
       { email: passwordlessUser.email },
     ]) {
       const response = await client.signIn(fields);
-      expect([response.status, response.body]).toMatchObject([401, { code: 'invalid_credentials' }]);
+      expect(response).toMatchObject({ status: 401, body: { code: 'invalid_credentials' } });
     }
   });
 });

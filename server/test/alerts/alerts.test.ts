@@ -43,12 +43,16 @@ async function insertAlerts(count: number, active: boolean) {
 }
 
 describe('alert routes', () => {
-  it('edit an alert in place and delete it', async () => {
+  it('replace an alert', async () => {
     const { id } = (await putAlert(user)).body;
     await putAlert(user, { direction: 'below', target: '0.00000064' }, id);
     expect(await listAlerts()).toMatchObject([
       { id, direction: 'below', target: '0.00000064', active: true, firedAt: null },
     ]);
+  });
+
+  it('delete an alert', async () => {
+    const { id } = (await putAlert(user)).body;
     await user.delete(`/v1/alerts/${id}`);
     expect(await listAlerts()).toEqual([]);
   });
@@ -95,12 +99,14 @@ describe('alert limits', () => {
     expect((await putAlert(user, {}, alert.id)).status).toBe(200);
   });
 
-  it('allow 100 alerts in total', async () => {
+  it('allow a 100th alert', async () => {
     await insertAlerts(99, false);
-    expect([(await putAlert(user)).status, (await putAlert(user)).body.code]).toEqual([
-      200,
-      'alert_limit_reached',
-    ]);
+    expect((await putAlert(user)).status).toBe(200);
+  });
+
+  it('refuse a 101st alert', async () => {
+    await insertAlerts(100, false);
+    expect((await putAlert(user)).body.code).toBe('alert_limit_reached');
   });
 });
 
@@ -138,10 +144,16 @@ describe('alert evaluation', () => {
     expect(await collectSends()).toHaveLength(expectedCount);
   });
 
+  it('clears firedAt when the alert is switched on again', async () => {
+    const { id } = (await putAlert(user)).body;
+    await publishBitcoinPrices(server, ['70100']);
+    expect((await putAlert(user, {}, id)).body.firedAt).toBeNull();
+  });
+
   it('fires again after the alert is switched on again', async () => {
     const { id } = (await putAlert(user)).body;
     await publishBitcoinPrices(server, ['70100', '69900']);
-    expect((await putAlert(user, {}, id)).body.firedAt).toBeNull();
+    await putAlert(user, {}, id);
     await publishBitcoinPrices(server, ['70200']);
     expect(await collectSends()).toHaveLength(2);
   });
@@ -185,6 +197,7 @@ describe('alert evaluation', () => {
       transaction.rollback();
     });
     await expect(attempt).rejects.toThrow('Rollback');
-    expect([await collectSends(), await listAlerts()]).toMatchObject([[], [{ active: true }]]);
+    expect(await collectSends()).toEqual([]);
+    expect(await listAlerts()).toMatchObject([{ active: true }]);
   });
 });

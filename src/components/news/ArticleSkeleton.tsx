@@ -1,10 +1,10 @@
-import { Skeleton, SkeletonGroup } from '../common';
+import { Skeleton } from '../common';
 
 const PARAGRAPH_LINE_WIDTHS = ['100%', '94%', '98%', '90%', '96%', '55%'] as const;
 
 export function ArticleSkeleton() {
   return (
-    <SkeletonGroup>
+    <>
       <Skeleton height={24} />
       <Skeleton width="70%" height={24} />
       <Skeleton width="40%" height={10} />
@@ -12,6 +12,6 @@ export function ArticleSkeleton() {
       {PARAGRAPH_LINE_WIDTHS.map((width) => (
         <Skeleton key={width} width={width} height={12} />
       ))}
-    </SkeletonGroup>
+    </>
   );
 }

@@ -3,15 +3,19 @@ import { radii, spacing } from '../../theme';
 import { Skeleton, SkeletonGroup } from '../common';
 import { THUMBNAIL_SIZE } from './ClusterRow';
 
-export function ClusterSkeleton({
-  rowCount,
-  hasLeadCard = false,
-}: {
-  rowCount: number;
-  hasLeadCard?: boolean;
-}) {
+type ClusterSkeletonProps = { rowCount: number; hasLeadCard?: boolean };
+
+export function ClusterSkeleton(props: ClusterSkeletonProps) {
   return (
     <SkeletonGroup>
+      <ClusterSkeletonRows {...props} />
+    </SkeletonGroup>
+  );
+}
+
+export function ClusterSkeletonRows({ rowCount, hasLeadCard = false }: ClusterSkeletonProps) {
+  return (
+    <>
       {hasLeadCard && (
         <View style={styles.lead}>
           <Skeleton height={260} />
@@ -28,7 +32,7 @@ export function ClusterSkeleton({
           <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={radii.control} />
         </View>
       ))}
-    </SkeletonGroup>
+    </>
   );
 }
 

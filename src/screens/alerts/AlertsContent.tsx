@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useListAlertsQuery, useUpdateAlertMutation } from '../../store/api/alertsApi';
-import { translateError } from '../../api/apiError';
 import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../store/api/newsApi';
 import { BreakingNewsCard } from '../../components/alerts/BreakingNewsCard';
 import { PermissionBanner } from '../../components/alerts/PermissionBanner';
 import {
   Button,
-  ErrorState,
+  QueryPlaceholder,
   ScreenScroll,
   Skeleton,
-  SkeletonGroup,
   SkeletonRows,
   StickyFooter,
 } from '../../components/common';
@@ -40,17 +38,18 @@ export function AlertsContent() {
 
   if (!alerts.data || !newsPreferences.data) {
     const isFetching = alerts.isFetching || newsPreferences.isFetching;
-    const error = isFetching ? undefined : (alerts.error ?? newsPreferences.error);
+    const error = alerts.error ?? newsPreferences.error;
     return (
       <ScreenScroll>
-        {error ? (
-          <ErrorState message={translateError(error, t)} onRetry={refreshAll} />
-        ) : (
-          <SkeletonGroup>
-            <Skeleton height={sizes.listRow} />
-            <SkeletonRows rowCount={4} shape="switch" />
-          </SkeletonGroup>
-        )}
+        <QueryPlaceholder
+          query={{ error, isFetching, refetch: refreshAll }}
+          skeleton={
+            <>
+              <Skeleton height={sizes.listRow} />
+              <SkeletonRows rowCount={4} shape="switch" />
+            </>
+          }
+        />
       </ScreenScroll>
     );
   }

@@ -134,10 +134,14 @@ describe('Alerts', () => {
     expect(screen.queryByRole('button', { name: 'Show earlier' })).toBeNull();
   });
 
-  it('links to system settings while permission is denied, and drops the banner on return', async () => {
+  it('links to system settings while permission is denied', async () => {
     const { device } = await renderWithAlerts(AlertsScreen, { permission: 'denied' });
     await pressButton('Open settings');
     expect(device.services.links.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('removes the permission banner on a return from system settings', async () => {
+    const { device } = await renderWithAlerts(AlertsScreen, { permission: 'denied' });
     device.notificationPermission = 'granted';
     act(() => device.setAppState('active'));
     await act(flushPromises);
@@ -161,10 +165,15 @@ describe('the alert form', () => {
     });
   });
 
-  it('asks for permission with the first saved alert, and not before', async () => {
+  it('asks for no permission before the first alert is saved', async () => {
     const { device } = await renderForm();
     typeText('Target price', '70,000');
     expect(device.services.notifications.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('asks for permission with the first saved alert', async () => {
+    const { device } = await renderForm();
+    typeText('Target price', '70,000');
     await pressButton('Create alert');
     expect(device.services.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });

@@ -25,6 +25,10 @@ it('offers a new password, without asking for the current one, after a forgotten
   await openLink((device) => createRedemption(device, 'forgotten'));
   expect(screen.getByLabelText('New password')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Current password')).toBeNull();
+});
+
+it('leaves the flow when the new password is declined', async () => {
+  await openLink((device) => createRedemption(device, 'forgotten'));
   await pressButton('Not now');
   expect(getCurrentRoute().name).toBe('Markets');
 });
@@ -49,16 +53,25 @@ it('redeems the same code again after a network failure', async () => {
   expect(store.getState().session.user).toEqual(linkUser);
 });
 
-it("switches to another account's link only after the user agrees to sign out", async () => {
+describe("another account's link", () => {
   const currentUser = createUser();
-  const { store } = await openLink(
-    (device, { headers }) =>
-      headers.Authorization ? createErrorResponse(409, 'link_for_other_account') : createRedemption(device),
-    currentUser,
-  );
-  expect(store.getState().session.user.id).toBe(currentUser.id);
-  await pressButton('Sign out and continue');
-  expect(store.getState().session.user.id).toBe(linkUser.id);
+  const openOtherLink = () =>
+    openLink(
+      (device, { headers }) =>
+        headers.Authorization ? createErrorResponse(409, 'link_for_other_account') : createRedemption(device),
+      currentUser,
+    );
+
+  it('keeps the current user signed in', async () => {
+    const { store } = await openOtherLink();
+    expect(store.getState().session.user.id).toBe(currentUser.id);
+  });
+
+  it('switches the account once the user agrees to sign out', async () => {
+    const { store } = await openOtherLink();
+    await pressButton('Sign out and continue');
+    expect(store.getState().session.user.id).toBe(linkUser.id);
+  });
 });
 
 describe('an expired link', () => {

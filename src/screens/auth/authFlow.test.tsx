@@ -32,12 +32,16 @@ async function submitSignUp() {
 }
 
 describe('Onboarding', () => {
-  it("starts in the device's language, switches at once, and leads to Markets", async () => {
+  it("starts in the device's language", async () => {
     await renderApp({
       device: createFakeDevice({ languageTags: ['ja-JP', 'pt-PT'] }),
       isOnboardingComplete: false,
     });
     expect(screen.getByRole('radio', { name: 'Português' })).toBeChecked();
+  });
+
+  it('switches the language at once, and leads to Markets', async () => {
+    await renderApp({ isOnboardingComplete: false });
     fireEvent.press(screen.getByRole('radio', { name: 'Türkçe' }));
     await pressButton('Anladım, piyasaları göster');
     expect(getCurrentRoute().name).toBe('Markets');
@@ -89,10 +93,14 @@ describe('Sign in', () => {
     expect(screen.getByTestId('toast')).toHaveTextContent('Try again in 3 minutes.');
   });
 
-  it('requires a valid email, and no password, for "Forgot password?"', async () => {
-    const { onNavigate } = await renderScreen(SignInScreen, { device: createDeviceWithAccount() });
+  it('requires a valid email for "Forgot password?"', async () => {
+    await renderScreen(SignInScreen, { device: createDeviceWithAccount() });
     await pressButton('Forgot password?');
     expect(screen.getByRole('alert')).toHaveTextContent(/Enter an email/);
+  });
+
+  it('requires no password for "Forgot password?"', async () => {
+    const { onNavigate } = await renderScreen(SignInScreen, { device: createDeviceWithAccount() });
     typeText('Email', 'ada@example.com');
     await pressButton('Forgot password?');
     expect(onNavigate.mock.calls).toMatchObject([
@@ -132,14 +140,15 @@ describe('Sign up', () => {
 describe('Check your email', () => {
   afterEach(() => jest.useRealTimers());
 
-  it('enables the resend button 30 s after the link was sent', async () => {
+  it.each([
+    [29_000, /Send again in 1/, true],
+    [30_000, 'Send again', false],
+  ])('%i ms after the link was sent, the button %s is disabled: %s', async (elapsedMs, name, disabled) => {
     jest.useFakeTimers();
     const sentAtMs = Date.now();
     await renderScreen(() => <ResendButton sentAtMs={sentAtMs} isLoading={false} onPress={jest.fn()} />);
-    act(() => jest.advanceTimersByTime(29_000));
-    expect(screen.getByRole('button', { name: /Send again in 1/ })).toBeDisabled();
-    act(() => jest.advanceTimersByTime(1000));
+    act(() => jest.advanceTimersByTime(elapsedMs));
     await act(flushPromises);
-    expect(screen.getByRole('button', { name: 'Send again' })).toBeEnabled();
+    expect(screen.getByRole('button', { name, disabled })).toBeOnTheScreen();
   });
 });

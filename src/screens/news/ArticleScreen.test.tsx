@@ -26,17 +26,25 @@ async function renderArticle(options = {}) {
 
 const getWebView = () => screen.getByTestId('web-view');
 
-it('shows the load progress until the page has loaded', async () => {
+it('shows the load progress', async () => {
   await renderArticle();
   fireEvent(getWebView(), 'progress', 0.6);
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 60 });
+});
+
+it('hides the progress once the page has loaded', async () => {
+  await renderArticle();
   fireEvent(getWebView(), 'progress', 1);
   expect(screen.queryByRole('progressbar')).toBeNull();
 });
 
-it("replaces the publisher's name with the domain of a followed link", async () => {
+it("shows the publisher's domain", async () => {
   await renderArticle();
   expect(screen.getByText('wire.example')).toBeOnTheScreen();
+});
+
+it("replaces the publisher's name with the domain of a followed link", async () => {
+  await renderArticle();
   fireEvent(getWebView(), 'urlChange', 'https://other.example/offer');
   expect(screen.getByText('other.example')).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'Wire' })).toBeNull();
@@ -53,10 +61,15 @@ it("shares and opens the chosen publisher's article", async () => {
   expect(device.services.links.openExternalUrl).toHaveBeenCalledWith(RELATED_ITEM.url);
 });
 
-it('shows the summary when the page fails, and loads it again on Retry', async () => {
+it('shows the summary when the page fails', async () => {
   await renderArticle();
   fireEvent(getWebView(), 'error');
   expect(screen.getByText('Summary 1')).toBeOnTheScreen();
+});
+
+it('loads a failed page again on Retry', async () => {
+  await renderArticle();
+  fireEvent(getWebView(), 'error');
   await pressButton('Retry');
   expect(getWebView()).toBeOnTheScreen();
 });

@@ -1,8 +1,14 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
-import { translateError, isRefusalError } from '../../api/apiError';
+import { isRefusalError } from '../../api/apiError';
 import { useGetNewsItemQuery } from '../../store/api/newsApi';
-import { EmptyNotice, ErrorState, ScreenContainer, ScreenScroll, StackHeader } from '../../components/common';
+import {
+  EmptyNotice,
+  QueryPlaceholder,
+  ScreenContainer,
+  ScreenScroll,
+  StackHeader,
+} from '../../components/common';
 import { ArticleBrowser } from '../../components/news/ArticleBrowser';
 import { ArticleSkeleton } from '../../components/news/ArticleSkeleton';
 import type { RootScreenProps } from '../../routes/routes';
@@ -18,8 +24,8 @@ export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>)
   } = useGetNewsItemQuery(route.params.newsItemId, { refetchOnMountOrArgChange: false });
 
   function renderPlaceholder() {
-    if (!error || isFetching) return <ArticleSkeleton />;
-    if (!isRefusalError(error)) return <ErrorState message={translateError(error, t)} onRetry={refetch} />;
+    if (isFetching || !isRefusalError(error))
+      return <QueryPlaceholder query={{ error, isFetching, refetch }} skeleton={<ArticleSkeleton />} />;
     const openNewsTab = () => navigation.popTo('Tabs', { screen: 'News' });
     return (
       <EmptyNotice

@@ -100,18 +100,26 @@ it('combines the coin of the route with the Analysis section', async () => {
   expect(getLastQuery(device)).toMatchObject({ coinId: 'bitcoin', analysis: 'true' });
 });
 
-it('keeps the list as it is when new stories arrive, until the pill is pressed', async () => {
-  const { device } = await renderNews();
-  await loadSecondPage();
-  device.api.on('GET /v1/news', { items: [createCluster(1), ...FIRST_PAGE.items], nextCursor: null });
-  await runAndFlush(() => device.setAppState('background'));
-  await runAndFlush(() => device.setAppState('active'));
+describe('when new stories arrive', () => {
+  async function waitForPill() {
+    const { device } = await renderNews();
+    await loadSecondPage();
+    device.api.on('GET /v1/news', { items: [createCluster(1), ...FIRST_PAGE.items], nextCursor: null });
+    await runAndFlush(() => device.setAppState('background'));
+    await runAndFlush(() => device.setAppState('active'));
+    return screen.findByLabelText('New stories');
+  }
 
-  const pill = await screen.findByLabelText('New stories');
-  expect(getTitles()).toEqual(['Story 2', 'Story 3', 'Story 4']);
-  fireEvent.press(pill);
-  await screen.findByText('Story 1');
-  expect(screen.queryByLabelText('New stories')).toBeNull();
+  it('keeps the list as it is', async () => {
+    await waitForPill();
+    expect(getTitles()).toEqual(['Story 2', 'Story 3', 'Story 4']);
+  });
+
+  it('shows them once the pill is pressed', async () => {
+    fireEvent.press(await waitForPill());
+    await screen.findByText('Story 1');
+    expect(screen.queryByLabelText('New stories')).toBeNull();
+  });
 });
 
 it('keeps the stories and explains a failed pull-to-refresh', async () => {

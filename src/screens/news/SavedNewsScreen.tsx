@@ -1,11 +1,10 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { translateError } from '../../api/apiError';
 import { useGetSavedNewsQuery } from '../../store/api/newsApi';
 import {
   EmptyNotice,
-  ErrorState,
+  QueryPlaceholder,
   GuestState,
   HeaderAction,
   PullToRefresh,
@@ -16,7 +15,7 @@ import {
 } from '../../components/common';
 import { StaleNewsBanner } from '../../components/news/StaleNewsBanner';
 import { ClusterRow } from '../../components/news/ClusterRow';
-import { ClusterSkeleton } from '../../components/news/ClusterSkeleton';
+import { ClusterSkeletonRows } from '../../components/news/ClusterSkeleton';
 import { useSaveArticle } from '../../components/news/useSaveArticle';
 import type { RootScreenProps } from '../../routes/routes';
 import { useRequireAccount } from '../../components/auth/useRequireAccount';
@@ -33,7 +32,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
   const saveArticle = useSaveArticle();
   const isGuest = useCurrentUser() === null;
   const query = useGetSavedNewsQuery(undefined, { skip: isGuest });
-  const { currentData: savedNews, error, isFetching, refetch } = query;
+  const { currentData: savedNews } = query;
   useLiveQuotes();
 
   const header = <StackHeader title={t('news.saved.title')} />;
@@ -54,11 +53,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
   function renderPlaceholder() {
     const action = { label: t('news.showLatest'), onPress: () => navigation.goBack() };
     if (savedNews) return <EmptyNotice {...introduction} action={action} />;
-    return error && !isFetching ? (
-      <ErrorState message={translateError(error, t)} onRetry={refetch} />
-    ) : (
-      <ClusterSkeleton rowCount={5} />
-    );
+    return <QueryPlaceholder query={query} skeleton={<ClusterSkeletonRows rowCount={5} />} />;
   }
 
   return (

@@ -1,8 +1,11 @@
 import { act } from '@testing-library/react-native';
 import { createUser } from '../../../test/factories';
+import { failWithNetworkError } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { runAndFlush } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { languageChanged } from '../preferencesSlice';
+import { userUpdated } from '../session/sessionSlice';
 import { useProfileSync } from './useProfileSync';
 
 function ProfileSync() {
@@ -36,4 +39,12 @@ it('sends a language chosen offline after reconnecting', async () => {
   act(() => device.setOnline(true));
   await act(flushPromises);
   expect(getUpdates()).toEqual([{ language: 'de' }]);
+});
+
+it("repeats a failed update although another device has since given the account this phone's language", async () => {
+  const { device, store, getUpdates } = await renderProfileSync('Europe/London');
+  device.api.on('PATCH /v1/me', failWithNetworkError);
+  await runAndFlush(() => store.dispatch(languageChanged('de')));
+  await runAndFlush(() => store.dispatch(userUpdated({ ...store.getState().session.user, language: 'de' })));
+  expect(getUpdates()).toEqual([{ language: 'de' }, { language: 'de' }]);
 });

@@ -34,15 +34,25 @@ it('backs off to 30 s while requests fail, and starts over after a success', asy
   expect(delaysMs).toEqual([1000, 4000, 16_000, 30_000, 30_000, 250, 1000]);
 });
 
-it.each([
+describe.each([
   ['in the background', (device, isActive) => device.setAppState(isActive ? 'active' : 'background')],
   ['offline', (device, isActive) => device.setOnline(isActive)],
-])('sends no request while %s, and one at once afterwards', async (_state, setActive) => {
-  const { device, requestTimesMs } = await renderProbe([failWithNetworkError]);
-  act(() => setActive(device, false));
-  await advanceSeconds(120);
-  expect(requestTimesMs).toHaveLength(1);
-  act(() => setActive(device, true));
-  await advanceSeconds(0);
-  expect(requestTimesMs).toHaveLength(2);
+])('after 2 minutes %s', (_state, setActive) => {
+  async function renderInactiveProbe() {
+    const probe = await renderProbe([failWithNetworkError]);
+    act(() => setActive(probe.device, false));
+    await advanceSeconds(120);
+    return probe;
+  }
+
+  it('has sent no further request', async () => {
+    expect((await renderInactiveProbe()).requestTimesMs).toHaveLength(1);
+  });
+
+  it('sends one at once when that ends', async () => {
+    const { device, requestTimesMs } = await renderInactiveProbe();
+    act(() => setActive(device, true));
+    await advanceSeconds(0);
+    expect(requestTimesMs).toHaveLength(2);
+  });
 });

@@ -89,7 +89,8 @@ it('keeps the other items however the XML of one item is corrupted', () => {
       ]);
       const entries = parseNewsFeed(Buffer.from(xml), FEED_URL);
       entries.forEach(expectStorable);
-      expect([entries[0]?.title, entries.at(-1)?.title]).toEqual(['First', 'Last']);
+      expect(entries[0]?.title).toBe('First');
+      expect(entries.at(-1)?.title).toBe('Last');
     }),
     RUN_OPTIONS,
   );

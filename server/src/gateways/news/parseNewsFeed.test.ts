@@ -75,7 +75,8 @@ describe('malformed XML', () => {
     const titles = parseItems(createRssItem({ title: 'First' }), item, createRssItem({ title: 'Last' })).map(
       (entry) => entry.title,
     );
-    expect([titles[0], titles.at(-1)]).toEqual(['First', 'Last']);
+    expect(titles[0]).toBe('First');
+    expect(titles.at(-1)).toBe('Last');
   });
 
   it('reads an unescaped less-than sign', () => {
