@@ -59,9 +59,9 @@ export const scenes: Scenes = {
   },
   async formDuplicate(app) {
     const condition = { coinId: 'tether', direction: 'below', target: '0.99995' };
-    await openForm(app);
+    await app.signUp();
     await app.request('PUT', `/v1/alerts/${randomUUID()}`, { ...condition, active: true });
-    await app.navigate('Alerts');
+    await app.start();
     await app.navigate('AlertForm', condition);
     await app.page.getByText('already have this alert').waitFor();
   },

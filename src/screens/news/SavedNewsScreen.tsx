@@ -80,7 +80,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
           />
         )}
         ListEmptyComponent={renderPlaceholder()}
-        refreshControl={<PullToRefresh onRefresh={refetch} />}
+        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
         contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
       />
     </ScreenContainer>

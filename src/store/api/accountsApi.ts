@@ -26,7 +26,7 @@ async function storeReturnedUser(_argument: unknown, { dispatch, queryFulfilled 
   if (result) dispatch(userUpdated(result.data));
 }
 
-export const accountsApi = api.injectEndpoints({
+export const accountsApi = api.enhanceEndpoints({ addTagTypes: ['Notifications'] }).injectEndpoints({
   endpoints: (build) => ({
     signUp: build.mutation<Session, SignUpRequest>({
       query: (data) => ({ url: '/v1/auth/sign-up', method: 'POST', data }),
@@ -52,7 +52,8 @@ export const accountsApi = api.injectEndpoints({
     updateProfile: build.mutation<User, ProfileUpdate>({
       query: (data) => ({ url: '/v1/me', method: 'PATCH', data }),
       responseSchema: zUser,
-      invalidatesTags: (user) => (user ? ['Progress'] : []),
+      // The server renders both in the language and time zone.
+      invalidatesTags: (user) => (user ? ['Progress', 'Notifications'] : []),
       onQueryStarted: storeReturnedUser,
     }),
     setPassword: build.mutation<User, PasswordUpdate>({
