@@ -61,6 +61,7 @@ export const scenes: Scenes = {
     const condition = { coinId: 'tether', direction: 'below', target: '0.99995' };
     await app.signUp();
     await app.request('PUT', `/v1/alerts/${randomUUID()}`, { ...condition, active: true });
+    await app.request('POST', '/v1/progress/acknowledgements', { throughId: Number.MAX_SAFE_INTEGER });
     await app.start();
     await app.navigate('AlertForm', condition);
     await app.page.getByText('already have this alert').waitFor();
