@@ -59,6 +59,7 @@ export function createFakeServices(device) {
         return device.notificationPermission;
       }),
       display: jest.fn(async () => undefined),
+      replaceScheduled: jest.fn(async () => undefined),
       cancelAll: jest.fn(async () => undefined),
     },
     backgroundFetch: { register: jest.fn(), schedule: jest.fn() },
@@ -76,6 +77,7 @@ export function createFakeServices(device) {
     appearance: { setColorScheme: jest.fn() },
     // fireEvent(screen.getByTestId('date-picker'), 'confirm', '2026-03-10') calls onConfirm; likewise for the web view.
     DatePicker: (props) => <View testID="date-picker" {...props} />,
+    TimePicker: (props) => <View testID="time-picker" {...props} />,
     WebView: (props) => <View testID="web-view" {...props} />,
     SafeAreaProvider: (props) => <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS} {...props} />,
   } satisfies PlatformServices;

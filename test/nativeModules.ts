@@ -10,7 +10,9 @@ export const nativeModules = {
   NotifeeApiModule: {
     ...createEventMethods(),
     cancelAllNotifications: resolveTo(),
+    cancelTriggerNotifications: resolveTo(),
     createChannel: resolveTo(),
+    createTriggerNotification: resolveTo(),
     displayNotification: resolveTo(),
     getInitialNotification: resolveTo(null),
     getNotificationSettings: resolveTo({ authorizationStatus: 1 }),
@@ -32,7 +34,7 @@ export const nativeModules = {
     configure: jest.fn(),
     getCurrentState: resolveTo({ type: 'wifi', isConnected: true }),
   },
-  RNCTimePicker: {},
+  RNCTimePicker: { dismiss: resolveTo(true), open: jest.fn() },
   RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
   RNDocumentPicker: { pick: jest.fn() },
   RNHapticFeedback: { trigger: jest.fn() },

@@ -1,6 +1,6 @@
 import { version } from '../../package.json';
 import type { DeviceLocale, PlatformServices } from '../../src/services/PlatformServices';
-import { DatePicker } from './DatePicker';
+import { DatePicker, TimePicker } from './pickers';
 import { documentPicker, sharing } from './files';
 import { links } from './links';
 import { connectivity, httpAdapter } from './network';
@@ -61,6 +61,7 @@ export const browserServices: PlatformServices = {
     },
   },
   DatePicker,
+  TimePicker,
   SafeAreaProvider,
   WebView,
 };

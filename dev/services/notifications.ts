@@ -1,8 +1,13 @@
-import type { LocalNotification, Notifications } from '../../src/services/PlatformServices';
+import type {
+  LocalNotification,
+  Notifications,
+  ScheduledNotification,
+} from '../../src/services/PlatformServices';
 import { openLink } from './links';
 import { readSimulatedDevice, updateSimulatedDevice } from './simulatedDevice';
 
 const BANNER_DURATION_MS = 10_000;
+const SCHEDULE_CHECK_INTERVAL_MS = 1000;
 const BANNER_CLASS = 'notification-banner';
 
 function showBanner({ id, title, body, url }: LocalNotification) {
@@ -21,16 +26,32 @@ function showBanner({ id, title, body, url }: LocalNotification) {
 
 const getPermission = () => readSimulatedDevice().notificationPermission;
 
+async function displayNotification(notification: LocalNotification) {
+  if (getPermission() === 'granted') showBanner(notification);
+}
+
+// Unlike a phone's, the schedule ends with the page.
+let scheduledNotifications: ScheduledNotification[] = [];
+setInterval(() => {
+  const nowMs = Date.now();
+  scheduledNotifications.filter(({ timeMs }) => timeMs <= nowMs).forEach(displayNotification);
+  scheduledNotifications = scheduledNotifications.filter(({ timeMs }) => timeMs > nowMs);
+}, SCHEDULE_CHECK_INTERVAL_MS);
+
 export const notifications: Notifications = {
   getPermission: async () => getPermission(),
   async requestPermission() {
     if (getPermission() === 'undetermined') updateSimulatedDevice({ notificationPermission: 'granted' });
     return getPermission();
   },
-  async display(notification) {
-    if (getPermission() === 'granted') showBanner(notification);
+  display: displayNotification,
+  async replaceScheduled(replacements) {
+    scheduledNotifications = replacements;
   },
-  cancelAll: async () => document.querySelectorAll(`.${BANNER_CLASS}`).forEach((banner) => banner.remove()),
+  async cancelAll() {
+    scheduledNotifications = [];
+    document.querySelectorAll(`.${BANNER_CLASS}`).forEach((banner) => banner.remove());
+  },
   // A banner's tap arrives through the links stand-in.
   getInitialUrl: async () => null,
   subscribe: () => () => undefined,

@@ -3,12 +3,14 @@ import { useNotificationDelivery } from '../store/alerts/useNotificationDelivery
 import { usePermissionPrompt } from '../store/alerts/usePermissionPrompt';
 import { requestKinds } from '../store/pendingRequests/requestKinds';
 import { useRequestSettlement } from '../store/pendingRequests/useRequestSettlement';
+import { useDailyReminder } from '../store/progress/useDailyReminder';
 import { useSynchronization } from '../store/writeQueue/useSynchronization';
 
 /** Calls the hooks that run on every screen while a user is signed in. */
 export function SignedInEffects() {
   useProfileSync();
   useNotificationDelivery();
+  useDailyReminder();
   usePermissionPrompt();
   useSynchronization();
   useRequestSettlement(requestKinds);

@@ -18,6 +18,7 @@ import { LeaderboardScreen } from '../screens/progress/LeaderboardScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { EmailScreen } from '../screens/settings/EmailScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ArchivedTradesScreen } from '../screens/trading/ArchivedTradesScreen';
@@ -53,6 +54,7 @@ export function RootNavigator() {
       <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="AlertForm" component={AlertFormScreen} />
       <Stack.Screen

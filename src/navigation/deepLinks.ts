@@ -8,6 +8,7 @@ const screens: PathConfigMap<RootRouteParams> = {
   CoinDetail: 'coins/:coinId',
   Article: 'articles/:newsItemId',
   Alerts: 'alerts',
+  Tabs: 'tabs/:screen(Progress)',
   RedeemLink: 'sign-in',
 };
 

@@ -16,7 +16,7 @@ export function useDeepLinks(): void {
     const route = resolveDeepLink(pendingUrl);
     if (!route) return;
     navigation.dispatch(
-      CommonActions.navigate(route.name, route.params, { pop: route.name === 'CoinDetail' }),
+      CommonActions.navigate(route.name, route.params, { pop: ['CoinDetail', 'Tabs'].includes(route.name) }),
     );
   }, [pendingUrl, dispatch, navigation]);
 }

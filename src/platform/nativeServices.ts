@@ -15,6 +15,7 @@ import { links } from './links';
 import { locale } from './locale';
 import { createNotifications } from './notifications';
 import { sharing } from './sharing';
+import { TimePicker } from './TimePicker';
 import { WebView } from './WebView';
 
 interface BuildConfig {
@@ -44,6 +45,7 @@ export function createNativeServices({ apiUrl, appVersion, sentryDsn }: BuildCon
     splashScreen: { hide: () => void BootSplash.hide({ fade: true }) },
     appearance: Appearance,
     DatePicker,
+    TimePicker,
     SafeAreaProvider,
     WebView,
   };

@@ -55,6 +55,28 @@ it("keeps a headline's markup as text", async () => {
   );
 });
 
+it("schedules a notification that passes Notifee's validation", async () => {
+  const timeMs = Date.now() + 3_600_000;
+
+  await setUpNotifications().replaceScheduled([{ ...NOTIFICATION, timeMs }]);
+
+  expect(NotifeeApiModule.createTriggerNotification.mock.lastCall).toMatchObject([
+    { id: '7' },
+    { timestamp: timeMs },
+  ]);
+});
+
+it('cancels after an unfinished replacement has scheduled its notifications', async () => {
+  const notifications = setUpNotifications();
+
+  void notifications.replaceScheduled([{ ...NOTIFICATION, timeMs: Date.now() + 3_600_000 }]);
+  await notifications.cancelAll();
+
+  expect(NotifeeApiModule.cancelAllNotifications.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+    NotifeeApiModule.createTriggerNotification.mock.invocationCallOrder.at(-1),
+  );
+});
+
 const DENIED = { authorizationStatus: AuthorizationStatus.DENIED };
 
 it('reports the permission as undetermined before the first request', async () => {

@@ -3,10 +3,12 @@ import notifee, {
   AndroidStyle,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
+import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import type {
   DeepLinkSource,
@@ -14,6 +16,7 @@ import type {
   LocalNotification,
   NotificationPermission,
   Notifications,
+  ScheduledNotification,
 } from '../services/PlatformServices';
 import { fillColors } from '../theme';
 
@@ -58,10 +61,13 @@ function escapeForPlatform(text: string): string {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
-async function displayNotification({ id, channel, title, body, url }: LocalNotification): Promise<void> {
-  // For an existing channel this updates only the name, which so follows the app's language.
-  await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH });
-  await notifee.displayNotification({
+/** For an existing channel this updates only the name, which therefore follows the app's language. */
+function createChannel({ channel }: LocalNotification): Promise<string> {
+  return notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH });
+}
+
+function toNotifeeNotification({ id, channel, title, body, url }: LocalNotification): Notification {
+  return {
     id,
     title: escapeForPlatform(title),
     body: escapeForPlatform(body),
@@ -75,11 +81,33 @@ async function displayNotification({ id, channel, title, body, url }: LocalNotif
       style: { type: AndroidStyle.BIGTEXT, text: escapeForPlatform(body) },
     },
     ios: { sound: 'default', threadId: channel.id },
-  });
+  };
+}
+
+async function displayNotification(notification: LocalNotification): Promise<void> {
+  await createChannel(notification);
+  await notifee.displayNotification(toNotifeeNotification(notification));
+}
+
+async function replaceScheduledNotifications(notifications: ScheduledNotification[]): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  // iOS rejects a request without the permission.
+  if ((await notifee.getNotificationSettings()).authorizationStatus <= AuthorizationStatus.DENIED) return;
+  for (const notification of notifications) {
+    await createChannel(notification);
+    // Without `alarmManager`, Android uses WorkManager, which needs no exact-alarm permission and can be minutes late.
+    await notifee.createTriggerNotification(toNotifeeNotification(notification), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: notification.timeMs,
+    });
+  }
 }
 
 /** Call it while the entry point is evaluated: Notifee needs its background handler before the first event. */
 export function createNotifications(storage: KeyValueStorage): Notifications {
+  // An unfinished replacement would otherwise schedule notifications after a later call has cancelled them.
+  const scheduleMutex = new Mutex();
+
   async function toPermission({
     authorizationStatus,
   }: NotificationSettings): Promise<NotificationPermission> {
@@ -99,6 +127,8 @@ export function createNotifications(storage: KeyValueStorage): Notifications {
       return toPermission(await notifee.requestPermission());
     },
     display: displayNotification,
-    cancelAll: () => notifee.cancelAllNotifications(),
+    replaceScheduled: (notifications) =>
+      scheduleMutex.runExclusive(() => replaceScheduledNotifications(notifications)),
+    cancelAll: () => scheduleMutex.runExclusive(() => notifee.cancelAllNotifications()),
   };
 }

@@ -42,6 +42,7 @@ export type RootRouteParams = {
   /** With a `prompt`, a redeemed link has replaced the current password. */
   Password: { prompt?: LinkRedemption['passwordPrompt'] } | undefined;
   Licenses: undefined;
+  NotificationSettings: undefined;
 
   Alerts: undefined;
   AlertForm:

@@ -23,6 +23,8 @@ export interface PlatformServices {
   splashScreen: SplashScreen;
   appearance: Appearance;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Its values are times of day of the form HH:mm. */
+  TimePicker: ComponentType<PickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   WebView: ComponentType<WebViewProps>;
 }
@@ -72,11 +74,19 @@ export interface LocalNotification {
   url: string;
 }
 
+export interface ScheduledNotification extends LocalNotification {
+  /** In the future. */
+  timeMs: number;
+}
+
 /** As a DeepLinkSource, it yields the `url` of each tapped notification. */
 export interface Notifications extends DeepLinkSource {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   display(notification: LocalNotification): Promise<void>;
+  /** Replaces every scheduled notification. The system shows them while the app is closed too. */
+  replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
+  /** Removes the displayed and the scheduled notifications. */
   cancelAll(): Promise<void>;
 }
 
@@ -136,13 +146,17 @@ interface SplashScreen {
   hide(): void;
 }
 
-/** A modal picker that is open while mounted. Dates are calendar dates of the form YYYY-MM-DD. */
-export interface DatePickerProps {
+/** A modal picker that is open while mounted. */
+export interface PickerProps {
   value: string;
+  onConfirm(value: string): void;
+  onCancel(): void;
+}
+
+/** Dates are calendar dates of the form YYYY-MM-DD. */
+export interface DatePickerProps extends PickerProps {
   minimumDate?: string;
   maximumDate?: string;
-  onConfirm(date: string): void;
-  onCancel(): void;
 }
 
 /** Fills its parent, loads http and https only, and exposes no bridge to the page. */

@@ -5,6 +5,7 @@ import { chartSettingsSlice } from './coin/chartSettingsSlice';
 import { appearanceSlice } from './appearanceSlice';
 import { displayCurrencySlice, feedRatesSlice, referenceRatesSlice } from './currency/currencySlices';
 import { deviceSlice } from './deviceSlice';
+import { firstUseSlice } from './firstUseSlice';
 import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
 import { recentCoinsSlice } from './market/recentCoinsSlice';
@@ -13,6 +14,7 @@ import { pendingRequestsSlice } from './pendingRequests/pendingRequestsSlice';
 import { portfolioDisplaySlice } from './portfolio/portfolioDisplaySlice';
 import { transactionsSlice } from './portfolio/transactionsSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { dailyReminderSlice } from './progress/dailyReminderSlice';
 import { shownProgressSlice } from './progress/shownProgressSlice';
 import { sessionEnded, sessionSlice } from './session/sessionSlice';
 import { systemLanguageSlice } from './systemLanguageSlice';
@@ -30,6 +32,8 @@ export const rootReducer = combineSlices({
   displayCurrency: displayCurrencySlice.reducer,
   feedRates: feedRatesSlice.reducer,
   referenceRates: referenceRatesSlice.reducer,
+  dailyReminder: scopeToUser(dailyReminderSlice.reducer),
+  firstUse: firstUseSlice.reducer,
   device: deviceSlice.reducer,
   marketData: marketDataReducer,
   marketRefresh: marketRefreshSlice.reducer,

@@ -11,7 +11,9 @@ export const emblemColors = {
   challenger: ['#FFF3C4', '#D98A1C'],
   discipline: ['#8CEBBE', '#12885A'],
   streak: ['#FFC391', '#C75A14'],
-  locked: ['#626A76', '#30353E'],
 } as const;
+
+/** Dark in both themes, since the icon on it takes the rim's highlight. */
+export const EMBLEM_CORE_COLOR = '#07080A';
 
 export type EmblemColorName = keyof typeof emblemColors;

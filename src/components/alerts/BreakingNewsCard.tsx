@@ -1,6 +1,7 @@
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { Card, IconTile, ListRow, Switch } from '../common';
+import { Card } from '../common';
+import { SwitchRow } from '../settings/SwitchRow';
 
 type BreakingNewsCardProps = { isEnabled: boolean; onToggle: (isEnabled: boolean) => void };
 
@@ -8,14 +9,13 @@ export function BreakingNewsCard({ isEnabled, onToggle }: BreakingNewsCardProps)
   const { t } = useTranslation();
   return (
     <Card variant="list">
-      <ListRow
-        leading={<IconTile icon={Zap} />}
+      <SwitchRow
+        icon={Zap}
         title={t('alerts.news.title')}
         subtitle={t('alerts.news.limit')}
+        value={isEnabled}
+        onValueChange={onToggle}
         hasDivider={false}
-        trailing={
-          <Switch value={isEnabled} onValueChange={onToggle} accessibilityLabel={t('alerts.news.title')} />
-        }
       />
     </Card>
   );

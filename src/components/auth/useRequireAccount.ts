@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppStore } from '../../store/hooks';
+import { useAuthEntry } from './useAuthEntry';
 
 /**
- * The returned function runs `action` at once for a signed-in user. For a guest it opens Sign in with the
+ * The returned function runs `action` at once for a signed-in user. For a guest it opens the form of `useAuthEntry` with the
  * translated sentence `reason`, and runs `action` if the user comes back to this screen signed in.
  */
 export function useRequireAccount(): (reason: string, action?: () => void) => void {
   const navigation = useNavigation();
   const store = useAppStore();
+  const { routeName } = useAuthEntry();
 
   return useCallback(
     (reason, action) => {
@@ -19,8 +21,8 @@ export function useRequireAccount(): (reason: string, action?: () => void) => vo
         unsubscribe();
         if (isSignedIn()) action?.();
       });
-      navigation.navigate('SignIn', { reason });
+      navigation.navigate(routeName, { reason });
     },
-    [navigation, store],
+    [navigation, store, routeName],
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useTranslation } from 'react-i18next';
+import { useAuthEntry } from '../auth/useAuthEntry';
 import { Card } from './Card';
 import { EmptyNotice } from './EmptyNotice';
 import { IconTile } from './IconTile';
@@ -17,15 +17,10 @@ type GuestStateProps = {
 
 /** The whole scrolling body of a screen that needs an account. */
 export function GuestState({ icon, title, message, benefits, onSignIn }: GuestStateProps) {
-  const { t } = useTranslation();
+  const { label } = useAuthEntry();
   return (
     <ScreenScroll>
-      <EmptyNotice
-        icon={icon}
-        title={title}
-        message={message}
-        action={{ label: t('common.signIn'), onPress: onSignIn }}
-      />
+      <EmptyNotice icon={icon} title={title} message={message} action={{ label, onPress: onSignIn }} />
       {benefits && (
         <Card variant="list">
           {benefits.map((benefit, index) => (

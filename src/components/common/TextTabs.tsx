@@ -71,7 +71,7 @@ export function TextTabs<Value extends string>({
 }
 
 const useStyles = createStyles((colors) => ({
-  tabs: { flexGrow: 0 },
+  tabs: { flexGrow: 0, flexShrink: 0 },
   tab: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useColors } from '../../theme';
-import { emblemColors, type EmblemColorName } from '../../theme/emblemColors';
+import { EMBLEM_CORE_COLOR, emblemColors, type EmblemColorName } from '../../theme/emblemColors';
 
 // Paths are in a 100 × 100 box centred on the origin.
 const HEXAGON_PATH = 'M0 -46 L40 -23 L40 23 L0 46 L-40 23 L-40 -23 Z';
@@ -17,7 +17,7 @@ const WINGED_BODY_SCALE = 0.82;
 
 type HexEmblemProps = {
   icon: LucideIcon;
-  color: EmblemColorName;
+  color: EmblemColorName | 'locked';
   size: number;
   /** Feathers on each side, from 0 to 3. */
   featherCount?: number;
@@ -27,7 +27,8 @@ type HexEmblemProps = {
 export function HexEmblem({ icon: Icon, color, size, featherCount = 0 }: HexEmblemProps) {
   const colors = useColors();
   const gradientId = useId();
-  const [highlight, shade] = emblemColors[color];
+  const isLocked = color === 'locked';
+  const [highlight, shade] = isLocked ? [colors.controlTrack, colors.border] : emblemColors[color];
   const rimPaint = `url(#${gradientId})`;
   const bodyScale = featherCount > 0 ? WINGED_BODY_SCALE : 1;
   return (
@@ -50,13 +51,13 @@ export function HexEmblem({ icon: Icon, color, size, featherCount = 0 }: HexEmbl
           <Path
             d={HEXAGON_PATH}
             transform={`scale(${CORE_SCALE})`}
-            fill={colors.background}
+            fill={isLocked ? colors.background : EMBLEM_CORE_COLOR}
             fillOpacity={0.76}
           />
         </G>
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.icon]}>
-        <Icon color={highlight} size={size * bodyScale * 0.38} />
+        <Icon color={isLocked ? colors.textTertiary : highlight} size={size * bodyScale * 0.38} />
       </View>
     </View>
   );

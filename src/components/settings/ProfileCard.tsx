@@ -20,7 +20,7 @@ export function ProfileCard({ user }: { user: Pick<User, 'displayName' | 'email'
   );
 }
 
-export function GuestProfileCard({ onSignIn }: { onSignIn: () => void }) {
+export function GuestProfileCard({ label, onPress }: { label: string; onPress: () => void }) {
   const { t } = useTranslation();
   return (
     <Card variant="gold">
@@ -28,7 +28,7 @@ export function GuestProfileCard({ onSignIn }: { onSignIn: () => void }) {
         <AppText variant="heading">{t('settings.guest.title')}</AppText>
         <AppText color="textSecondary">{t('auth.signIn.subtitle')}</AppText>
       </View>
-      <Button label={t('common.signIn')} onPress={onSignIn} />
+      <Button label={label} onPress={onPress} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
+import { useAuthEntry } from '../auth/useAuthEntry';
 import { EmptyNotice, ScreenScroll } from '../common';
 import { StalePricesBanner } from '../markets/StalePricesBanner';
 import { QueueBanners } from '../writeQueue/QueueBanners';
@@ -13,6 +14,7 @@ type EmptyWatchlistProps = {
 
 export function EmptyWatchlist({ onSignIn, onRefresh }: EmptyWatchlistProps) {
   const { t } = useTranslation();
+  const authEntry = useAuthEntry();
   return (
     <ScreenScroll onRefresh={onRefresh}>
       <StalePricesBanner />
@@ -21,7 +23,7 @@ export function EmptyWatchlist({ onSignIn, onRefresh }: EmptyWatchlistProps) {
         icon={Star}
         title={t('watchlist.empty.title')}
         message={t('watchlist.empty.message')}
-        action={onSignIn && { label: t('common.signIn'), onPress: onSignIn }}
+        action={onSignIn && { label: authEntry.label, onPress: onSignIn }}
       />
       <SuggestedCoins />
     </ScreenScroll>

@@ -15,6 +15,7 @@ import { LanguageGrid } from '../../components/settings/LanguageGrid';
 import { INITIAL_CASH_USDT } from '../../domain/initialCash';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppLanguage } from '../../i18n/useAppLanguage';
+import { firstUseStarted } from '../../store/firstUseSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { languageChanged, onboardingCompleted } from '../../store/preferencesSlice';
 import { spacing } from '../../theme';
@@ -24,6 +25,11 @@ export function OnboardingScreen() {
   const { formatNumber } = useFormatters();
   const language = useAppLanguage();
   const dispatch = useAppDispatch();
+
+  function completeOnboarding() {
+    dispatch(firstUseStarted());
+    dispatch(onboardingCompleted());
+  }
 
   return (
     <ScreenContainer>
@@ -47,7 +53,7 @@ export function OnboardingScreen() {
         {/* The button scrolls with the content, so that it is never visible without the disclaimer. */}
         <View style={styles.consent}>
           <DisclaimerCard />
-          <Button label={t('onboarding.accept')} onPress={() => dispatch(onboardingCompleted())} />
+          <Button label={t('onboarding.accept')} onPress={completeOnboarding} />
         </View>
       </ScreenScroll>
     </ScreenContainer>

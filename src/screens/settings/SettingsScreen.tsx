@@ -11,6 +11,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAuthEntry } from '../../components/auth/useAuthEntry';
 import { CurrencySheet } from '../../components/currency/CurrencySheet';
 import { OldRateNote } from '../../components/currency/OldRateNote';
 import { useServices } from '../../services/useServices';
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { appVersion } = useServices();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
+  const authEntry = useAuthEntry();
   const language = useAppLanguage();
   const theme = useAppSelector((state) => state.appearance.theme);
   const { currency } = useCurrencyConverter();
@@ -50,7 +52,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
     icon: Bell,
     title: t('settings.notifications'),
     subtitle: t('settings.notificationsValue'),
-    onPress: () => navigation.navigate('Alerts'),
+    onPress: () => navigation.navigate('NotificationSettings'),
   };
 
   return (
@@ -60,7 +62,10 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         {user ? (
           <ProfileCard user={user} />
         ) : (
-          <GuestProfileCard onSignIn={() => navigation.navigate('SignIn')} />
+          <GuestProfileCard
+            label={authEntry.label}
+            onPress={() => navigation.navigate(authEntry.routeName)}
+          />
         )}
         {user && !user.isEmailConfirmed && <UnconfirmedEmailBanner />}
         <SettingsSection

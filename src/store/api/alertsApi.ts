@@ -1,12 +1,18 @@
 import { api } from './api';
 import type {
   NotificationPage,
+  NotificationPreferences,
   PriceAlert,
   PriceAlertInput,
   PriceAlertList,
   PriceAlertUpdate,
 } from '../../api/generated';
-import { zNotificationPage, zPriceAlert, zPriceAlertList } from '../../api/generated/zod.gen';
+import {
+  zNotificationPage,
+  zNotificationPreferences,
+  zPriceAlert,
+  zPriceAlertList,
+} from '../../api/generated/zod.gen';
 
 export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notifications'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -52,6 +58,23 @@ export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notific
       responseSchema: zNotificationPage,
       providesTags: ['Notifications'],
     }),
+    getNotificationPreferences: build.query<NotificationPreferences, void>({
+      query: () => ({ url: '/v1/notifications/preferences' }),
+      responseSchema: zNotificationPreferences,
+    }),
+    updateNotificationPreferences: build.mutation<NotificationPreferences, Partial<NotificationPreferences>>({
+      query: (data) => ({ url: '/v1/notifications/preferences', method: 'PATCH', data }),
+      responseSchema: zNotificationPreferences,
+      async onQueryStarted(changes, { dispatch, queryFulfilled }) {
+        const patch = dispatch(
+          alertsApi.util.updateQueryData('getNotificationPreferences', undefined, (stored) => ({
+            ...stored,
+            ...changes,
+          })),
+        );
+        await queryFulfilled.catch(patch.undo);
+      },
+    }),
     markNotificationsRead: build.mutation<void, number>({
       query: (throughId) => ({ url: '/v1/notifications/reads', method: 'POST', data: { throughId } }),
       // Only the count changes, so that the rows stay marked as new while the user is looking at them.
@@ -74,4 +97,6 @@ export const {
   useDeleteAlertMutation,
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
+  useGetNotificationPreferencesQuery,
+  useUpdateNotificationPreferencesMutation,
 } = alertsApi;

@@ -8,11 +8,13 @@ import { tradingApi } from '../api/tradingApi';
 import { notificationDeliverySchema } from '../alerts/notificationDeliverySlice';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { displayCurrencySchema, feedRatesSchema, referenceRatesSchema } from '../currency/currencySlices';
+import { firstUseSchema } from '../firstUseSlice';
 import { marketDataSchema } from '../market/marketSchemas';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
 import { persistedNewsItems } from '../news/persistedNewsItems';
 import { portfolioDisplaySchema } from '../portfolio/portfolioDisplaySlice';
 import { transactionItems } from '../portfolio/transactionItems';
+import { dailyReminderSchema } from '../progress/dailyReminderSlice';
 import { systemLanguageSchema } from '../systemLanguageSlice';
 import { appearanceSchema } from '../appearanceSlice';
 import { preferencesSchema } from '../preferencesSlice';
@@ -62,6 +64,9 @@ export const persistedItems: PersistedItem[] = [
   persistFirstPage(tradingApi.endpoints.getClosedTrades, 2),
   persistQuery(feedbackApi.endpoints.getFeedback, 5),
   persistFirstPage(feedbackApi.endpoints.getFeedbackHistory),
+  persistSlice('firstUse', { version: 1, schema: firstUseSchema, isCache: false }),
+  persistSlice('dailyReminder', { version: 1, schema: dailyReminderSchema, isCache: false }),
+  persistQuery(alertsApi.endpoints.getNotificationPreferences),
   persistQuery(progressApi.endpoints.getProgress),
   persistQuery(progressApi.endpoints.getLeaderboard),
   persistSlice('shownProgress', { version: 1, schema: shownProgressSchema, isCache: true }),

@@ -35,6 +35,8 @@ const VERSION_1_RECORDS = {
 
 /** The slices that release 2.0.0 added, each with a value that differs from its default. */
 const RELEASE_2_SLICES = {
+  firstUse: { isNewInstall: false, pendingHints: ['usdt'] },
+  dailyReminder: { isEnabled: true, timeOfDay: '07:45' },
   displayCurrency: { currency: 'TRY' },
   feedRates: {
     rateDates: { TRY: '2027-01-11' },
