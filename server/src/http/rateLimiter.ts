@@ -9,7 +9,7 @@ import { rateLimitCounters } from './tables.js';
 export interface RateLimiter {
   /** Counts one request of `subject`, such as a user id or an IP address, and throws a 429 past the limit. */
   consume(name: RateLimitName, subject: string): Promise<void>;
-  /** Takes back one `consume`. */
+  /** Reverses one `consume`. */
   refund(name: RateLimitName, subject: string): Promise<void>;
 }
 

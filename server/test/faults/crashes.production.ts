@@ -42,7 +42,7 @@ it('serves cached prices and refuses writes with 503 while PostgreSQL restarts, 
     expect((await server.getQuotes()).quotes).toHaveLength(7);
 
     await deployment.databaseProxy.restart();
-    // A newer snapshot takes both the poll lock and LISTEN.
+    // A newer snapshot requires both the poll lock and LISTEN.
     const restartTime = new Date().toISOString();
     await waitUntil(async () => expect((await server.getQuotes()).quotedAt > restartTime).toBe(true));
   }

@@ -27,7 +27,7 @@ const VIOLATION_QUERIES = {
 const UNPUSHED_NOTIFICATIONS_QUERY =
   'SELECT id FROM notifications WHERE (SELECT count(*) FROM push_messages WHERE notification_id = id) <> 1';
 
-/** Every acknowledged write is stored once, nothing else is, and every account adds up. */
+/** Every acknowledged write is stored once, nothing else is, and every account's balance matches its orders. */
 export async function expectReconciled(pool: pg.Pool, log: WriteLog): Promise<void> {
   const selectIds = async (query: string) =>
     new Set((await pool.query<{ id: string }>(query)).rows.map(({ id }) => id));

@@ -87,7 +87,7 @@ async function findUnexpectedResponses(cases, isExpected) {
   return descriptions;
 }
 
-// An `unauthorized` refusal would mean that the input was never looked at.
+// An `unauthorized` refusal would mean that the input was never validated.
 const isClearRefusal = ({ status, body }) =>
   status >= 400 && status < 500 && body.code !== 'unauthorized' && /^\p{Lu}.* /u.test(body.message);
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-/** A loopback proxy for the server at `targetUrl`. Stopping it looks, to a client, like that server going down. */
+/** A loopback proxy for the server at `targetUrl`. Stopping it simulates an outage of that server. */
 export async function startTcpProxy(targetUrl: string) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();

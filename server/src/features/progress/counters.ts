@@ -3,7 +3,7 @@ import { DAY_MS } from '../../durations.js';
 import type { Activity, ClosedTradeActivity } from './activity.js';
 import type { Statistics } from './statistics.js';
 
-/** A smaller trade costs nothing to lose, so it proves no discipline. */
+/** The minimum size of a trade that counts toward an achievement for discipline. */
 const MIN_DISCIPLINE_TRADE_USDT = '100';
 const MAX_SMALL_POSITION_SHARE = 0.1;
 const MAX_SMALL_LOSS_RATIO = '0.05';
