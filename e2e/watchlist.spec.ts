@@ -14,6 +14,20 @@ async function startDrag(page: Page, target: Locator, offset: { x: number; y: nu
   return position;
 }
 
+/** Drags the handle named `handleName` by `offsetY`, and releases it once the row of `coinId` has made room. */
+async function dragPastRow(page: Page, handleName: string, coinId: string, offsetY: number) {
+  const row = page.getByTestId(`watchlist-row-${coinId}`);
+  const rowTop = await getTop(row);
+  const handle = page.getByRole('button', { name: handleName, exact: true });
+  const position = await startDrag(page, handle, { x: 0, y: offsetY });
+  // The list passes one row per movement that it processes, and a slow machine merges movements.
+  await expect(async () => {
+    await page.mouse.move(position.x, (position.y += Math.sign(offsetY)));
+    expect(await getTop(row)).not.toBe(rowTop);
+  }).toPass({ timeout: 20_000 });
+  await page.mouse.up();
+}
+
 test('acceptance check 2: a coin starred on Coin Detail is in the Watchlist, also after a restart', async ({
   app,
   page,
@@ -36,7 +50,7 @@ test('acceptance check 2: a coin starred on Coin Detail is in the Watchlist, als
   await expect.poll(() => listWatchedCoinIds(app)).toEqual(['ethereum']);
 });
 
-test('stores a swipe, its Undo and a drag on the server', async ({ app, page }) => {
+test('stores a swipe and its Undo on the server', async ({ app, page }) => {
   await app.signUp();
   for (const coinId of ['bitcoin', 'ethereum', 'solana'])
     await app.request('PUT', `/v1/watchlist/items/${coinId}`);
@@ -48,19 +62,28 @@ test('stores a swipe, its Undo and a drag on the server', async ({ app, page }) 
   await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'solana']);
   await app.pressButton('Undo');
   await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'ethereum', 'solana']);
+});
 
-  await app.pressButton('Reorder');
-  const lastRow = page.getByTestId('watchlist-row-solana');
-  const lastRowTop = await getTop(lastRow);
-  const position = await startDrag(page, page.getByRole('button', { name: 'Move Bitcoin', exact: true }), {
-    x: 0,
-    y: 150,
+test.describe('Reorder mode', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.signUp();
+    for (const coinId of ['bitcoin', 'ethereum', 'solana'])
+      await app.request('PUT', `/v1/watchlist/items/${coinId}`);
+    await app.start();
+    await app.navigate('Watchlist');
+    await app.pressButton('Reorder');
   });
-  // The list passes one row per movement that it processes, and a slow machine merges movements.
-  await expect(async () => {
-    await page.mouse.move(position.x, ++position.y);
-    expect(await getTop(lastRow)).toBeLessThan(lastRowTop);
-  }).toPass({ timeout: 20_000 });
-  await page.mouse.up();
-  await expect.poll(() => listWatchedCoinIds(app)).toEqual(['ethereum', 'solana', 'bitcoin']);
+
+  test('stores a drag on the server', async ({ app, page }) => {
+    await dragPastRow(page, 'Move Bitcoin', 'solana', 150);
+    await expect.poll(() => listWatchedCoinIds(app)).toEqual(['ethereum', 'solana', 'bitcoin']);
+  });
+
+  test('drags the last coin after an Undo', async ({ app, page }) => {
+    await app.pressButton('Remove Bitcoin from watchlist');
+    await app.pressButton('Undo');
+    await expect(page.getByTestId('watchlist-row-bitcoin')).toBeVisible();
+    await dragPastRow(page, 'Move Solana', 'bitcoin', -150);
+    await expect.poll(() => listWatchedCoinIds(app)).toEqual(['solana', 'bitcoin', 'ethereum']);
+  });
 });

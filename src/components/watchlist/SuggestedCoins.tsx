@@ -14,7 +14,7 @@ const SUGGESTED_COIN_IDS = ['bitcoin', 'ethereum', 'solana', 'ripple'];
 /** Well-known coins to star. Renders nothing once the watchlist is as long as the list of suggestions. */
 export function SuggestedCoins({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
-  const { formatUsdPrice } = useFormatters();
+  const { formatConvertedPrice } = useFormatters();
   const navigation = useNavigation();
   const watchedCoinIds = useAppSelector(selectWatchedCoinIds);
   const coins = Object.values(useCoins(SUGGESTED_COIN_IDS)).flatMap((coin) =>
@@ -33,7 +33,7 @@ export function SuggestedCoins({ style }: { style?: StyleProp<ViewStyle> }) {
             title={coin.symbol}
             subtitle={coin.name}
             isTruncated
-            value={formatUsdPrice(coin.priceUsd)}
+            value={formatConvertedPrice(coin.priceUsd)}
             trailing={<WatchlistStarAction coinId={coin.id} />}
             onPress={() => navigation.navigate('CoinDetail', { coinId: coin.id })}
           />

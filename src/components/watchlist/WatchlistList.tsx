@@ -1,6 +1,7 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../services/useServices';
@@ -16,6 +17,7 @@ import { WatchlistSummary } from './WatchlistSummary';
 // The list's pan must activate just after the row's long press, which it would otherwise cancel.
 const PAN_DELAY_MS = DRAG_DELAY_MS + 50;
 const WINDOW_SCREEN_COUNT = 5;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRefresh: () => unknown }) {
   const { t } = useTranslation();
@@ -25,6 +27,24 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
   const [isReordering, setIsReordering] = useState(false);
   // On Android, dragging a row downwards would also pull to refresh.
   const [isDragging, setIsDragging] = useState(false);
+
+  // The delay leaves quick movements to the swipe and to pull-to-refresh. Reorder mode sets none: on iOS, even a
+  // delay of 0 activates the pan on touch-down and cancels every tap.
+  const panGesture = useMemo(
+    () => (isReordering ? Gesture.Pan() : Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS)),
+    [isReordering],
+  );
+
+  // A removal moves the next row's button under the finger, where the second tap of a double tap would reach it.
+  const lastRemovalMs = useRef(0);
+  const removeCoinOnce = useCallback(
+    (coinId: string) => {
+      if (Math.abs(Date.now() - lastRemovalMs.current) < DOUBLE_TAP_INTERVAL_MS) return;
+      lastRemovalMs.current = Date.now();
+      removeCoin(coinId);
+    },
+    [removeCoin],
+  );
 
   const handleDragStart = useCallback(() => {
     'worklet';
@@ -68,30 +88,32 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
 
   return (
     <ReorderableList
+      // On Android the refresh control is the scroll view's parent, so each mode has a native list of its own.
+      key={String(isReordering)}
       data={coinIds}
-      // The list caches row offsets by index. Remounting for reorder mode measures them again after an Undo.
-      keyExtractor={(coinId) => `${isReordering} ${coinId}`}
+      // The list caches row offsets by index and zeroes that of an added index. Remounting measures every row again.
+      keyExtractor={(coinId) => `${coinIds.length} ${coinId}`}
       renderItem={({ item, index }) => (
         <WatchlistRow
           coinId={item}
           index={index}
           isReordering={isReordering}
-          onRemove={removeCoin}
+          onRemove={isReordering ? removeCoinOnce : removeCoin}
           onMove={moveCoin}
         />
       )}
       onReorder={moveCoin}
       onDragStart={handleDragStart}
       onDragEnd={handleDragEnd}
-      // Outside reorder mode, the delay leaves quick movements to the swipe and to pull-to-refresh.
-      panActivateAfterLongPress={isReordering ? 0 : PAN_DELAY_MS}
+      panGesture={panGesture}
       // A dragged row must stay mounted however far the list scrolls, so a drag gets the default window.
       windowSize={isReordering || isDragging ? undefined : WINDOW_SCREEN_COUNT}
       ListHeaderComponent={header}
       ListFooterComponent={isReordering ? null : <SuggestedCoins style={styles.footer} />}
-      refreshControl={<PullToRefresh enabled={!isReordering && !isDragging} onRefresh={onRefresh} />}
+      refreshControl={
+        isReordering ? undefined : <PullToRefresh enabled={!isDragging} onRefresh={onRefresh} />
+      }
       contentContainerStyle={{ paddingBottom }}
-      indicatorStyle="white"
     />
   );
 }

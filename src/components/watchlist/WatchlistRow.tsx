@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useServices } from '../../services/useServices';
-import { isCoinStale } from '../../domain/markets/marketData';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useAppSelector } from '../../store/hooks';
-import { useCoin } from '../../store/market';
+import { useCoin, useIsCoinStale } from '../../store/market';
 import { selectIsWatchItemWaiting } from '../../store/watchlist/selectors';
 import { createStyles, sizes, spacing, useColors } from '../../theme';
 import { HeaderAction, Touchable } from '../common';
@@ -36,18 +36,19 @@ export const WatchlistRow = memo(function WatchlistRow({
   const colors = useColors();
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatSignedPercent, formatUsdPrice } = useFormatters();
+  const { formatSignedPercent, formatConvertedPrice } = useFormatters();
   const { haptics } = useServices();
   const navigation = useNavigation();
   const activateDrag = useReorderableDrag();
   const coin = useCoin(coinId);
   const isWaiting = useAppSelector((state) => selectIsWatchItemWaiting(state, coinId));
-  const isStale = useAppSelector((state) => isCoinStale(state.marketData, coinId));
+  const isStale = useIsCoinStale(coinId);
+  const changePct = useCurrencyConverter().convertChangePct(coin?.change24hPct);
   const name = coin?.name ?? coinId;
   const labelParts = [
     name,
-    formatUsdPrice(coin?.priceUsd),
-    formatSignedPercent(coin?.change24hPct),
+    formatConvertedPrice(coin?.priceUsd),
+    formatSignedPercent(changePct),
     isStale && t('markets.row.stale'),
     isWaiting && t('queue.waiting'),
   ];
@@ -91,6 +92,7 @@ export const WatchlistRow = memo(function WatchlistRow({
               <WatchlistRowContent
                 coinId={coinId}
                 coin={coin}
+                changePct={changePct}
                 isWaiting={isWaiting}
                 isStale={isStale}
                 isReordering={isReordering}

@@ -16,6 +16,8 @@ import { getWaitingTag } from '../writeQueue/getWaitingTag';
 type WatchlistRowContentProps = {
   coinId: string;
   coin: MarketCoin | undefined;
+  /** Over 24 hours, in the display currency. */
+  changePct: number | null | undefined;
   isWaiting: boolean;
   isStale: boolean;
   /** The reorder controls replace the quote. */
@@ -25,6 +27,7 @@ type WatchlistRowContentProps = {
 export function WatchlistRowContent({
   coinId,
   coin,
+  changePct,
   isWaiting,
   isStale,
   isReordering,
@@ -51,9 +54,7 @@ export function WatchlistRowContent({
           </AppText>
         )}
       </View>
-      {hasSparkline && (
-        <Sparkline values={coin?.sparkline} color={getChangeColor(coin?.change24hPct)} width={56} />
-      )}
+      {hasSparkline && <Sparkline values={coin?.sparkline} color={getChangeColor(changePct)} width={56} />}
       {!isReordering && (
         <View style={styles.quote}>
           <View style={hasSparkline && styles.alignedPrice}>
@@ -70,7 +71,7 @@ export function WatchlistRowContent({
               </AppText>
             )}
           </View>
-          <ChangeBadge changePct={coin?.change24hPct} />
+          <ChangeBadge changePct={changePct} />
         </View>
       )}
     </>

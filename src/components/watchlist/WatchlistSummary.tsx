@@ -2,24 +2,23 @@ import { greatest, least, mean } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useCoins, type MarketCoin } from '../../store/market';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
+import { useCoins, useStaleCoinIds } from '../../store/market';
 import { spacing } from '../../theme';
 import { AppText, Card, getChangeColor, SignedText, StatCell, StatGroup, useIsNarrowLayout } from '../common';
 
-const getChangePct = (coin: MarketCoin) => coin.change24hPct;
+type CoinChange = { symbol: string; changePct: number };
 
-function MoverCell({ label, coin }: { label: string; coin: MarketCoin | undefined }) {
+const getChangePct = ({ changePct }: CoinChange) => changePct;
+
+function MoverCell({ label, coin }: { label: string; coin: CoinChange | undefined }) {
   const { formatSignedPercent } = useFormatters();
   const isNarrow = useIsNarrowLayout();
-  const change = formatSignedPercent(coin?.change24hPct);
+  const change = formatSignedPercent(coin?.changePct);
   // The symbol moves up to the label, so that three cells still share one row.
   if (isNarrow && coin) {
     return (
-      <StatCell
-        label={`${label} · ${coin.symbol}`}
-        value={change}
-        color={getChangeColor(coin.change24hPct)}
-      />
+      <StatCell label={`${label} · ${coin.symbol}`} value={change} color={getChangeColor(coin.changePct)} />
     );
   }
   return (
@@ -29,7 +28,7 @@ function MoverCell({ label, coin }: { label: string; coin: MarketCoin | undefine
       </AppText>
       <AppText weight="semibold">
         {coin && `${coin.symbol} `}
-        <SignedText value={coin?.change24hPct} weight="semibold">
+        <SignedText value={coin?.changePct} weight="semibold">
           {change}
         </SignedText>
       </AppText>
@@ -40,8 +39,13 @@ function MoverCell({ label, coin }: { label: string; coin: MarketCoin | undefine
 export function WatchlistSummary({ coinIds }: { coinIds: string[] }) {
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
+  const { convertChangePct } = useCurrencyConverter();
+  const staleCoinIds = useStaleCoinIds(coinIds);
+  // A stale coin's change describes an earlier day.
   const coins = Object.values(useCoins(coinIds)).flatMap((coin) =>
-    coin && coin.change24hPct !== null ? coin : [],
+    coin && coin.change24hPct !== null && !staleCoinIds.includes(coin.id)
+      ? { symbol: coin.symbol, changePct: convertChangePct(coin.change24hPct) }
+      : [],
   );
   const averageChangePct = mean(coins, getChangePct);
 
