@@ -17,14 +17,15 @@ async function typeOnGermanPhone(text: string) {
   fireEvent.changeText(screen.getByLabelText('Amount'), text);
 }
 
-it('echoes the value as it was read', async () => {
-  await typeOnGermanPhone('0,024');
-  expect(screen.getByText('Read as 0.024 USDT')).toBeOnTheScreen();
+it('echoes an amount whose separator could be read in two ways', async () => {
+  await renderScreen(AmountForm);
+  fireEvent.changeText(screen.getByLabelText('Amount'), '60,000');
+  expect(screen.getByText('Read as 60000 USDT')).toBeOnTheScreen();
 });
 
-it('echoes text that needs no interpretation as a plain amount', async () => {
-  await typeOnGermanPhone('6');
-  expect(screen.getByText('6 USDT')).toBeOnTheScreen();
+it.each(['6', '0,024', '1,5', '1,234.56'])('has no echo for %s, which has one reading', async (text) => {
+  await typeOnGermanPhone(text);
+  expect(screen.queryByText(/Read as/)).toBeNull();
 });
 
 it('reports unreadable text', async () => {
@@ -38,12 +39,16 @@ it('announces an error to VoiceOver', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a number, such as 1234.56.');
 });
 
-it.each([
-  ['1.234', 'Read as 1.234 USDT'],
-  ['1234', 'Read as 1,234 USDT'],
-])('offers both readings of ambiguous text and accepts %s', async (reading, expectedEcho) => {
+it('offers both readings of ambiguous text', async () => {
   await typeOnGermanPhone('1,234');
   expect(screen.getByRole('alert')).toHaveTextContent('Do you mean 1.234 or 1234?');
+});
+
+it.each([
+  ['1.234', '1.2340'],
+  ['1234', '1234'],
+])('replaces ambiguous text with the reading %s', async (reading, expectedText) => {
+  await typeOnGermanPhone('1,234');
   fireEvent.press(screen.getByRole('button', { name: reading }));
-  expect(screen.getByText(expectedEcho)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue(expectedText);
 });

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDecimalInput } from '../../i18n/useDecimalInput';
-import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, typography } from '../../theme';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_TEXT_LENGTH = 40;
+// A lone separator before three digits can be a decimal or a grouping one.
+const TWO_WAY_SEPARATOR_PATTERN = /^\s*[1-9]\d{0,2}[.,]\d{3}\s*$/;
 
 type AmountFieldProps = Omit<TextFieldProps, 'leading' | 'isLabelHidden'> & {
   /** The text as typed; read it with `useDecimalInput`. */
@@ -19,7 +20,7 @@ type AmountFieldProps = Omit<TextFieldProps, 'leading' | 'isLabelHidden'> & {
   isInline?: boolean;
 };
 
-/** Echoes the amount as it was read, and reports unreadable or ambiguous text by itself. */
+/** Echoes an amount that could be read in two ways, and reports unreadable or ambiguous text by itself. */
 export function AmountField({
   unit,
   isInline = false,
@@ -29,18 +30,15 @@ export function AmountField({
   ...fieldProps
 }: AmountFieldProps) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
   const { parseInput, formatInput, formatReading, getInputError } = useDecimalInput();
   const input = parseInput(fieldProps.value);
   // A lone separator is the start of ".5", not yet an error.
   const isIncomplete = /^\s*[.,]?$/.test(fieldProps.value);
 
-  // Only text that differs from its formatted value needs the echo to say how it was read.
-  function formatEcho(value: string): string {
-    const amount = formatQuantity(value, unit);
-    const isVerbatim = fieldProps.value.trim() === formatQuantity(value);
-    return isVerbatim ? amount : t('common.amount.readAs', { value: amount });
-  }
+  const echo =
+    input.status === 'valid' && TWO_WAY_SEPARATOR_PATTERN.test(fieldProps.value)
+      ? t('common.amount.readAs', { value: `${formatReading(input.value)}\u00a0${unit}` })
+      : undefined;
 
   return (
     <View>
@@ -60,7 +58,7 @@ export function AmountField({
           )
         }
         error={(isIncomplete ? undefined : getInputError(input)) ?? error}
-        hint={input.status === 'valid' ? formatEcho(input.value) : hint}
+        hint={echo ?? hint}
         style={[styles.input, isInline && styles.inlineInput]}
       />
       {input.status === 'ambiguous' && (

@@ -1,12 +1,12 @@
 import { arc, pie } from 'd3-shape';
-import { useRef, type ReactNode } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Touchable } from '../common';
 
-const RADIUS = 56;
-const INNER_RADIUS = 40;
-const PAD_ANGLE = 0.04;
+const RADIUS = 32;
+const INNER_RADIUS = 20;
+const PAD_ANGLE = 0.05;
 const FULL_ANGLE = 2 * Math.PI;
 const DIMMED_OPACITY = 0.3;
 
@@ -15,8 +15,6 @@ type AllocationDonutProps = {
   selectedIndex: number | null;
   onSelect: (index: number | null) => void;
   accessibilityLabel: string;
-  /** Shown in the hole. */
-  children: ReactNode;
 };
 
 /** A tap on the ring selects that slice. A tap on the hole steps through the slices, which reaches the thin ones. */
@@ -25,7 +23,6 @@ export function AllocationDonut({
   selectedIndex,
   onSelect,
   accessibilityLabel,
-  children,
 }: AllocationDonutProps) {
   const touchOffset = useRef({ x: 0, y: 0 });
   const angles = pie().sortValues(null)(slices.map(({ sharePct }) => sharePct));
@@ -72,7 +69,6 @@ export function AllocationDonut({
             />
           ))}
         </Svg>
-        <View style={[StyleSheet.absoluteFill, styles.hole]}>{children}</View>
       </View>
     </Touchable>
   );
@@ -81,5 +77,4 @@ export function AllocationDonut({
 const styles = StyleSheet.create({
   // Touch locations are relative to the touched view, which therefore has to be the Touchable itself.
   drawing: { pointerEvents: 'none' },
-  hole: { alignItems: 'center', justifyContent: 'center', padding: RADIUS - INNER_RADIUS + 2 },
 });

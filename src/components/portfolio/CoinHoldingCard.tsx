@@ -11,7 +11,7 @@ import { useValuedHolding } from './useValuedHoldings';
 export function CoinHoldingCard({ coinId }: { coinId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatSignedUsdAmount, formatQuantity, formatUsdAmount } = usePrivateFormatters();
+  const { formatSignedCurrencyAmount, formatQuantity, formatCurrencyAmount } = usePrivateFormatters();
   const isNarrow = useIsNarrowLayout();
   const coin = useCoin(coinId);
   const holding = useValuedHolding(coinId);
@@ -19,11 +19,11 @@ export function CoinHoldingCard({ coinId }: { coinId: string }) {
 
   const cells = [
     { label: t('portfolio.yourHolding'), value: formatQuantity(holding.quantity, coin?.symbol) },
-    { label: t('coin.holding.value'), value: formatUsdAmount(holding.valueUsd) },
+    { label: t('coin.holding.value'), value: formatCurrencyAmount(holding.value) },
     {
       label: t('coin.holding.pnl'),
-      value: formatSignedUsdAmount(holding.pnlUsd),
-      color: getChangeColor(holding.pnlUsd),
+      value: formatSignedCurrencyAmount(holding.pnl),
+      color: getChangeColor(holding.pnl),
     },
   ];
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ZERO } from '../../domain/portfolio/holdings';
 import type { ValuedHolding } from '../../domain/portfolio/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
@@ -8,11 +9,11 @@ import { usePrivateFormatters } from './usePrivateFormatters';
 
 export function HoldingDetails({ holding }: { holding: ValuedHolding }) {
   const { t } = useTranslation();
-  const { formatUsdPrice } = useFormatters();
-  const { formatQuantity, formatSignedUsdAmount, formatUsdAmount } = usePrivateFormatters();
+  const { formatCurrencyPrice } = useFormatters();
+  const { formatQuantity, formatSignedCurrencyAmount, formatCurrencyAmount } = usePrivateFormatters();
   const coin = useCoin(holding.coinId);
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
-  const { quantity, averageCostUsd, costBasisUsd, change24hUsd, realizedPnlUsd } = holding;
+  const { quantity, price, rewards, averageCost, costBasis, change24h, realizedPnl } = holding;
 
   return (
     <Card variant="list">
@@ -22,25 +23,28 @@ export function HoldingDetails({ holding }: { holding: ValuedHolding }) {
         value={formatQuantity(quantity, coin?.symbol)}
         testID="holding-quantity"
       />
-      <ValueRow hasDivider label={t('portfolio.holding.price')} value={formatUsdPrice(coin?.priceUsd)} />
+      <ValueRow hasDivider label={t('portfolio.holding.price')} value={formatCurrencyPrice(price)} />
       <ValueRow
         hasDivider
         label={t('portfolio.holding.averageCost')}
-        value={formatUsdPrice(averageCostUsd)}
+        value={formatCurrencyPrice(averageCost)}
         onExplain={() => setIsExplanationOpen(true)}
         testID="average-cost"
       />
-      <ValueRow hasDivider label={t('portfolio.costBasis')} value={formatUsdAmount(costBasisUsd)} />
+      <ValueRow hasDivider label={t('portfolio.costBasis')} value={formatCurrencyAmount(costBasis)} />
       <ValueRow
         hasDivider
         label={t('portfolio.sort.change24h')}
-        value={formatSignedUsdAmount(change24hUsd)}
-        color={getChangeColor(change24hUsd)}
+        value={formatSignedCurrencyAmount(change24h)}
+        color={getChangeColor(change24h)}
       />
+      {rewards.gt(ZERO) && (
+        <ValueRow hasDivider label={t('portfolio.rewards')} value={formatCurrencyAmount(rewards)} />
+      )}
       <ValueRow
         label={t('portfolio.holding.realizedPnl')}
-        value={formatSignedUsdAmount(realizedPnlUsd)}
-        color={getChangeColor(realizedPnlUsd)}
+        value={formatSignedCurrencyAmount(realizedPnl)}
+        color={getChangeColor(realizedPnl)}
       />
       <Sheet
         isOpen={isExplanationOpen}

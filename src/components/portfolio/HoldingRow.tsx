@@ -1,91 +1,137 @@
 import { useNavigation } from '@react-navigation/native';
 import type Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { isCoinStale } from '../../domain/markets/marketData';
+import { View } from 'react-native';
+import { ZERO } from '../../domain/portfolio/holdings';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
+import { useIsCoinStale } from '../../store/market';
 import { selectHasWaitingTransaction } from '../../store/portfolio/selectors';
-import { CoinLogo, getChangeColor, useIsNarrowLayout } from '../common';
+import { createStyles, sizes, spacing } from '../../theme';
+import { AppText, CoinLogo, getChangeColor, SignedText, Tag, Touchable, useIsNarrowLayout } from '../common';
 import { getWaitingTag } from '../writeQueue/getWaitingTag';
-import { PortfolioRow } from './PortfolioRow';
 import { usePrivateFormatters } from './usePrivateFormatters';
 import type { HoldingWithCoin } from './useValuedHoldings';
 
 const SIGNIFICANT_DIGIT_COUNT = 8;
-const MIN_COMPACT_VALUE_USD = '10000000';
+const MIN_COMPACT_VALUE = '10000000';
+const MIN_SHORTENED_PNL = '100000';
 
 /** Drops only decimals. The holding screen shows the exact quantity. */
 const shortenQuantity = (quantity: Big) =>
   quantity.round(Math.max(0, SIGNIFICANT_DIGIT_COUNT - 1 - quantity.e));
 
-/** A narrow row omits the average cost, shows one form of the P/L, and abbreviates a large value. */
-function useHoldingFigures(holding: HoldingWithCoin) {
+/** The right column. A narrow row, or one with large amounts, shows one form of the P/L. */
+function useValueFigures({ quantity, value, pnl, pnlPct, realizedPnl }: HoldingWithCoin) {
   const { t } = useTranslation();
-  const { formatSignedPercent, formatUsdPrice } = useFormatters();
-  const { formatCompactUsd, formatPnl, formatQuantity, formatSignedUsdAmount, formatUsdAmount } =
+  const { formatSignedPercent } = useFormatters();
+  const { formatCompactCurrency, formatCurrencyAmount, formatGain, formatSignedCurrencyAmount } =
     usePrivateFormatters();
   const isNarrow = useIsNarrowLayout();
   const sortKey = useAppSelector((state) => state.portfolioDisplay.sortKey);
-  const { coin, averageCostUsd, valueUsd, pnlUsd, pnlPct, realizedPnlUsd } = holding;
 
-  // The figure that the list is sorted by has to be visible.
-  function formatChange() {
-    if (sortKey === 'change24h')
-      return t('portfolio.row.dayChange', { change: formatSignedPercent(coin?.change24hPct) });
-    if (!isNarrow) return formatPnl(holding);
-    return sortKey === 'pnl' || pnlPct === null ? formatSignedUsdAmount(pnlUsd) : formatSignedPercent(pnlPct);
+  function formatPnl() {
+    if (!isNarrow && !pnl?.abs().gte(MIN_SHORTENED_PNL)) return formatGain(pnl, pnlPct);
+    // The figure that the list is sorted by has to be visible.
+    return sortKey === 'pnl' || pnlPct === null
+      ? formatSignedCurrencyAmount(pnl)
+      : formatSignedPercent(pnlPct);
   }
 
-  if (!averageCostUsd) {
+  if (quantity.eq(ZERO)) {
     return {
-      subtitle: t('portfolio.row.sold'),
-      value: formatSignedUsdAmount(realizedPnlUsd),
-      valueColor: getChangeColor(realizedPnlUsd),
+      value: formatSignedCurrencyAmount(realizedPnl),
+      valueColor: getChangeColor(realizedPnl),
       detail: t('portfolio.realized'),
-    };
+      detailColor: 'textTertiary',
+    } as const;
   }
-  const quantity = formatQuantity(shortenQuantity(holding.quantity));
   return {
-    subtitle: isNarrow
-      ? `${quantity} ${coin?.symbol ?? ''}`
-      : t('portfolio.row.quantityAndAverage', {
-          quantity,
-          average: formatUsdPrice(averageCostUsd),
-        }),
-    value:
-      isNarrow && valueUsd?.gte(MIN_COMPACT_VALUE_USD)
-        ? formatCompactUsd(valueUsd)
-        : formatUsdAmount(valueUsd),
-    detail: formatChange(),
-    detailColor: getChangeColor(sortKey === 'change24h' ? coin?.change24hPct : pnlUsd),
-  };
+    value: value?.gte(MIN_COMPACT_VALUE) ? formatCompactCurrency(value) : formatCurrencyAmount(value),
+    valueColor: 'textPrimary',
+    detail: formatPnl(),
+    detailColor: getChangeColor(pnl),
+  } as const;
 }
 
 export function HoldingRow({ holding }: { holding: HoldingWithCoin }) {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const { formatUsdPrice } = useFormatters();
+  const { formatCurrencyPrice, formatSignedPercent } = useFormatters();
+  const { formatQuantity } = usePrivateFormatters();
   const navigation = useNavigation();
-  const figures = useHoldingFigures(holding);
-  const { coinId, coin, averageCostUsd } = holding;
+  const { value, valueColor, detail, detailColor } = useValueFigures(holding);
+  const { coinId, coin, change24hPct } = holding;
   const isWaiting = useAppSelector((state) => selectHasWaitingTransaction(state, 'coinId', coinId));
-  const isStale = useAppSelector((state) => isCoinStale(state.marketData, coinId));
+  const isStale = useIsCoinStale(coinId);
+
   const symbol = coin?.symbol ?? coinId;
+  const quantity = holding.quantity.eq(ZERO)
+    ? t('portfolio.row.sold')
+    : formatQuantity(shortenQuantity(holding.quantity));
+  const price = formatCurrencyPrice(holding.price);
+  const change = isStale ? t('markets.row.stale') : formatSignedPercent(change24hPct);
+  const changeLabel = isStale ? change : t('portfolio.row.dayChange', { change });
+  const labelParts = [symbol, quantity, price, changeLabel, value, detail, isWaiting && t('queue.waiting')];
 
   return (
-    <PortfolioRow
-      {...figures}
-      leading={<CoinLogo symbol={symbol} imageUrl={coin?.logoUrl} />}
-      title={symbol}
-      tags={[
-        isWaiting && getWaitingTag(t),
-        isStale &&
-          averageCostUsd !== null && {
-            label: t('portfolio.row.stalePrice', { price: formatUsdPrice(coin?.priceUsd) }),
-            color: 'accent',
-          },
-      ]}
+    <Touchable
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Holding', { coinId })}
+      style={styles.row}
       testID={`holding-row-${coinId}`}
-    />
+    >
+      <CoinLogo symbol={symbol} imageUrl={coin?.logoUrl} />
+      <View style={styles.names}>
+        <View style={styles.line}>
+          <AppText weight="semibold" numberOfLines={1} style={styles.shrinking}>
+            {symbol}
+          </AppText>
+          <AppText variant="bodySmall" color="textTertiary" isNumeric>
+            {quantity}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="bodySmall" color="textSecondary" isNumeric>
+            {price}
+          </AppText>
+          {isStale ? (
+            <AppText variant="bodySmall" color="accent">
+              {change}
+            </AppText>
+          ) : (
+            <SignedText variant="bodySmall" value={change24hPct}>
+              {change}
+            </SignedText>
+          )}
+          {isWaiting && <Tag {...getWaitingTag(t)} />}
+        </View>
+      </View>
+      <View style={styles.values}>
+        <AppText weight="semibold" color={valueColor} align="right" isNumeric>
+          {value}
+        </AppText>
+        <AppText variant="bodySmall" color={detailColor} align="right" isNumeric>
+          {detail}
+        </AppText>
+      </View>
+    </Touchable>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    minHeight: sizes.listRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  names: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  shrinking: { maxWidth: '100%' },
+  values: { maxWidth: '50%', gap: 2 },
+}));

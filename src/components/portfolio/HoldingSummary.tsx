@@ -1,35 +1,41 @@
 import { useTranslation } from 'react-i18next';
+import type { Transaction } from '../../api/generated';
 import { ZERO } from '../../domain/portfolio/holdings';
 import type { ValuedHolding } from '../../domain/portfolio/valuation';
 import { AppText, getChangeColor } from '../common';
+import { OldRateNote } from '../currency/OldRateNote';
+import { GainCaption } from './GainCaption';
+import { HoldingChart } from './HoldingChart';
 import { HoldingDetails } from './HoldingDetails';
-import { PnlCaption } from './PnlCaption';
-import { TotalCard } from './TotalCard';
+import { TotalHeadline } from './TotalHeadline';
 import { usePrivateFormatters } from './usePrivateFormatters';
 
-/** The value and details of a holding, or the realized P/L of one that is sold out. */
-export function HoldingSummary({ holding }: { holding: ValuedHolding }) {
-  const { t } = useTranslation();
-  const { formatSignedUsdAmount, formatUsdAmount } = usePrivateFormatters();
+type HoldingSummaryProps = { holding: ValuedHolding; transactions: Transaction[] };
 
-  if (holding.quantity.eq(ZERO)) {
-    return (
-      <TotalCard
-        label={t('portfolio.holding.realizedPnl')}
-        value={formatSignedUsdAmount(holding.realizedPnlUsd)}
-        valueColor={getChangeColor(holding.realizedPnlUsd)}
-        caption={<AppText color="textTertiary">{t('portfolio.row.sold')}</AppText>}
-      />
-    );
-  }
+/** The value, chart and details of a holding. One that is sold out shows its realized P/L instead of a value. */
+export function HoldingSummary({ holding, transactions }: HoldingSummaryProps) {
+  const { t } = useTranslation();
+  const { formatSignedCurrencyAmount, formatCurrencyAmount } = usePrivateFormatters();
+  const isSoldOut = holding.quantity.eq(ZERO);
+
   return (
     <>
-      <TotalCard
-        label={t('portfolio.yourHolding')}
-        value={formatUsdAmount(holding.valueUsd)}
-        caption={<PnlCaption pnlUsd={holding.pnlUsd} pnlPct={holding.pnlPct} />}
-      />
-      <HoldingDetails holding={holding} />
+      {isSoldOut ? (
+        <TotalHeadline
+          label={t('portfolio.holding.realizedPnl')}
+          value={formatSignedCurrencyAmount(holding.realizedPnl)}
+          valueColor={getChangeColor(holding.realizedPnl)}
+        >
+          <AppText color="textSecondary">{t('portfolio.row.sold')}</AppText>
+        </TotalHeadline>
+      ) : (
+        <TotalHeadline label={t('portfolio.yourHolding')} value={formatCurrencyAmount(holding.value)}>
+          <GainCaption gain={holding.pnl} gainPct={holding.pnlPct} label={t('portfolio.totalPnl')} />
+        </TotalHeadline>
+      )}
+      <OldRateNote />
+      <HoldingChart holding={holding} transactions={transactions} />
+      {(!isSoldOut || holding.rewards.gt(ZERO)) && <HoldingDetails holding={holding} />}
     </>
   );
 }

@@ -6,13 +6,14 @@ import { sortHoldings } from '../../domain/portfolio/sortHoldings';
 import { summarizePortfolio } from '../../domain/portfolio/valuation';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { PullToRefresh, RecyclingList, TextTabs, useBottomPadding } from '../common';
+import { Card, PullToRefresh, RecyclingList, TextTabs, useBottomPadding } from '../common';
 import { StalePricesBanner } from '../markets/StalePricesBanner';
 import { QueueBanners } from '../writeQueue/QueueBanners';
-import { AllocationCard } from './AllocationCard';
+import { AllocationSection } from './AllocationSection';
 import { HoldingRow } from './HoldingRow';
 import { HoldingSortAction } from './HoldingSortAction';
-import { PortfolioSummaryCard } from './PortfolioSummaryCard';
+import { PerformanceSection } from './PerformanceSection';
+import { PortfolioStatistics } from './PortfolioStatistics';
 import { TransactionRow } from './TransactionRow';
 import { useValuedHoldings, type HoldingWithCoin } from './useValuedHoldings';
 
@@ -30,6 +31,7 @@ export function PortfolioOverview({
   const [tab, setTab] = useState<(typeof TABS)[number]>('holdings');
   const sortKey = useAppSelector((state) => state.portfolioDisplay.sortKey);
   const holdings = useValuedHoldings();
+  const summary = useMemo(() => summarizePortfolio(holdings), [holdings]);
   const sortedHoldings = useMemo(() => sortHoldings(holdings, sortKey), [holdings, sortKey]);
 
   const header = (
@@ -37,8 +39,11 @@ export function PortfolioOverview({
       <View style={styles.cards}>
         <StalePricesBanner />
         <QueueBanners area="portfolio" />
-        <PortfolioSummaryCard summary={summarizePortfolio(holdings)} />
-        <AllocationCard holdings={holdings} />
+        <PerformanceSection holdings={holdings} summary={summary} />
+        <Card>
+          <PortfolioStatistics summary={summary} />
+          <AllocationSection holdings={holdings} />
+        </Card>
       </View>
       <View style={styles.toolbar}>
         <View style={styles.tabs}>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import type { OptionalNumeric } from '../../i18n/digits';
 import { useFormatters } from '../../i18n/useFormatters';
+import type { OptionalNumeric } from '../../i18n/digits';
 import { useAppSelector } from '../../store/hooks';
 
 const HIDDEN_AMOUNT = '••••';
@@ -11,18 +11,17 @@ export function usePrivateFormatters() {
   const areAmountsHidden = useAppSelector((state) => state.portfolioDisplay.areAmountsHidden);
 
   return useMemo(() => {
-    const maskAmount = (text: string) => (areAmountsHidden ? HIDDEN_AMOUNT : text);
-    const formatSignedUsdAmount = (value: OptionalNumeric) =>
-      maskAmount(formatters.formatSignedUsdAmount(value));
+    const maskFormatter = <Formatter>(formatter: Formatter) =>
+      areAmountsHidden ? () => HIDDEN_AMOUNT : formatter;
+    const formatSignedCurrencyAmount = maskFormatter(formatters.formatSignedCurrencyAmount);
     return {
-      formatSignedUsdAmount,
-      formatUsdAmount: (value: OptionalNumeric) => maskAmount(formatters.formatUsdAmount(value)),
-      formatCompactUsd: (value: OptionalNumeric) => maskAmount(formatters.formatCompactUsd(value)),
-      formatQuantity: (value: OptionalNumeric, symbol?: string) =>
-        maskAmount(formatters.formatQuantity(value, symbol)),
-      /** `+$4,701.31 (+35.79%)` */
-      formatPnl: ({ pnlUsd, pnlPct }: { pnlUsd: OptionalNumeric; pnlPct: number | null }) =>
-        `${formatSignedUsdAmount(pnlUsd)} (${formatters.formatSignedPercent(pnlPct)})`,
+      formatSignedCurrencyAmount,
+      formatCurrencyAmount: maskFormatter(formatters.formatCurrencyAmount),
+      formatCompactCurrency: maskFormatter(formatters.formatCompactCurrency),
+      formatQuantity: maskFormatter(formatters.formatQuantity),
+      /** `+€4,701.31 (+35.79%)` */
+      formatGain: (amount: OptionalNumeric, percent: number | null) =>
+        `${formatSignedCurrencyAmount(amount)} (${formatters.formatSignedPercent(percent)})`,
     };
   }, [areAmountsHidden, formatters]);
 }

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../services/useServices';
@@ -105,7 +105,8 @@ export function WatchlistList({ coinIds, onRefresh }: { coinIds: string[]; onRef
       onReorder={moveCoin}
       onDragStart={handleDragStart}
       onDragEnd={handleDragEnd}
-      panGesture={panGesture}
+      // The list calls the builder API, while its type names the hook API of gesture-handler 3.
+      panGesture={panGesture as unknown as PanGesture}
       // A dragged row must stay mounted however far the list scrolls, so a drag gets the default window.
       windowSize={isReordering || isDragging ? undefined : WINDOW_SCREEN_COUNT}
       ListHeaderComponent={header}

@@ -7,26 +7,24 @@ const MIN_SLICE_SHARE_PCT = 2;
 interface AllocationSlice {
   /** Null for the slice that joins the small holdings. */
   coinId: string | null;
-  valueUsd: number;
+  value: number;
   sharePct: number;
 }
 
 /** Largest first. Two or more small holdings join as one last slice. */
-export function calculateAllocation(
-  holdings: Pick<ValuedHolding, 'coinId' | 'valueUsd'>[],
-): AllocationSlice[] {
+export function calculateAllocation(holdings: Pick<ValuedHolding, 'coinId' | 'value'>[]): AllocationSlice[] {
   const values = holdings
-    .map(({ coinId, valueUsd }) => ({ coinId, valueUsd: Number(valueUsd?.toFixed() ?? 0) }))
-    .filter(({ valueUsd }) => valueUsd > 0)
-    .sort((first, second) => second.valueUsd - first.valueUsd);
-  const totalUsd = sum(values, ({ valueUsd }) => valueUsd);
-  const createSlice = (coinId: string | null, valueUsd: number) => ({
+    .map(({ coinId, value }) => ({ coinId, value: Number(value?.toFixed() ?? 0) }))
+    .filter(({ value }) => value > 0)
+    .sort((first, second) => second.value - first.value);
+  const total = sum(values, ({ value }) => value);
+  const createSlice = (coinId: string | null, value: number) => ({
     coinId,
-    valueUsd,
-    sharePct: (100 * valueUsd) / totalUsd,
+    value,
+    sharePct: (100 * value) / total,
   });
 
-  const slices = values.map(({ coinId, valueUsd }) => createSlice(coinId, valueUsd));
+  const slices = values.map(({ coinId, value }) => createSlice(coinId, value));
   const largeSlices = slices.filter(
     ({ sharePct }, index) => index === 0 || (index < MAX_SLICE_COUNT - 1 && sharePct >= MIN_SLICE_SHARE_PCT),
   );
@@ -36,7 +34,7 @@ export function calculateAllocation(
     ...largeSlices,
     createSlice(
       null,
-      sum(smallSlices, ({ valueUsd }) => valueUsd),
+      sum(smallSlices, ({ value }) => value),
     ),
   ];
 }

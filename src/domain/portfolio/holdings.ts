@@ -1,76 +1,95 @@
 import Big from 'big.js';
 import type { Transaction } from '../../api/generated';
+import { USD_CONVERTER } from '../currency/currencyConverter';
+import { toAmount, toQuantity } from './fixedPoint';
+import {
+  applyTransaction,
+  createTotals,
+  getRequiredQuantity,
+  type DayRates,
+  type Totals,
+} from './holdingTotals';
+import { groupByDateInOrder } from './transactionOrder';
+import { getAffectedCoinIds } from './transactions';
 
-export type HoldingChange = Pick<Transaction, 'side' | 'quantity' | 'priceUsd' | 'date'>;
-
+/** Amounts of money are in the display currency. */
 export interface Holding {
+  coinId: string;
   quantity: Big;
-  costBasisUsd: Big;
+  costBasis: Big;
   /** Null while the quantity is 0. */
-  averageCostUsd: Big | null;
-  realizedPnlUsd: Big;
+  averageCost: Big | null;
+  realizedPnl: Big;
+  rewards: Big;
+  /** What buys and deposits have added in all, and what sells and withdrawals have taken out. */
+  moneyIn: Big;
+  moneyOut: Big;
 }
 
 export const ZERO = new Big('0');
 
-// The most that the API accepts. An amount in USD is the product of two such values, and so has twice as many.
-const FRACTION_DIGIT_COUNT = 20;
-
-/** On Hermes, replaying a long history is ten times as fast with bigint as with Big. */
-function toFixedPoint(decimal: string): bigint {
-  const [integerDigits, fractionDigits = ''] = decimal.split('.');
-  return BigInt(
-    integerDigits + fractionDigits.padEnd(FRACTION_DIGIT_COUNT, '0').slice(0, FRACTION_DIGIT_COUNT),
-  );
+/** A transaction with a fee in another coin is in both coins' groups. Each group keeps the given order. */
+export function groupByAffectedCoin(transactions: readonly Transaction[]): Map<string, Transaction[]> {
+  const groups = new Map<string, Transaction[]>();
+  for (const transaction of transactions) {
+    for (const coinId of getAffectedCoinIds(transaction)) {
+      const group = groups.get(coinId);
+      if (group) group.push(transaction);
+      else groups.set(coinId, [transaction]);
+    }
+  }
+  return groups;
 }
 
-/** Oldest first, and buys before sells within one date. */
-export function compareChronologically(
-  first: Pick<Transaction, 'date' | 'side'>,
-  second: Pick<Transaction, 'date' | 'side'>,
-): number {
-  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-  return Number(first.side === 'sell') - Number(second.side === 'sell');
+/** A transaction that the holding does not cover waits for the rest of its date. Returns false if it stays uncovered. */
+function applyDate(totals: Totals, coinId: string, transactions: Transaction[], rates: DayRates): boolean {
+  function applyIfCovered(transaction: Transaction): boolean {
+    const isCovered = getRequiredQuantity(coinId, transaction) <= totals.quantity;
+    if (isCovered) applyTransaction(totals, coinId, transaction, rates);
+    return isCovered;
+  }
+  const deferredTransactions = transactions.filter((transaction) => !applyIfCovered(transaction));
+  return deferredTransactions.every(applyIfCovered);
 }
 
 /**
- * Replays one coin's transactions with a moving average cost: a sell removes quantity at the current average.
- * Returns null when the quantity would be negative on any date.
+ * Replays the transactions that affect one coin, with a moving average cost: a sell removes quantity at the current
+ * average. Returns null when the quantity would be negative on any date.
  */
-export function calculateHolding(transactions: readonly HoldingChange[]): Holding | null {
-  let quantity = 0n;
-  let costBasisUsd = 0n;
-  let realizedPnlUsd = 0n;
-  for (const transaction of [...transactions].sort(compareChronologically)) {
-    const changedQuantity = toFixedPoint(transaction.quantity);
-    const totalUsd = changedQuantity * toFixedPoint(transaction.priceUsd);
-    if (transaction.side === 'buy') {
-      quantity += changedQuantity;
-      costBasisUsd += totalUsd;
-      continue;
-    }
-    if (changedQuantity > quantity) return null;
-    const soldCostUsd = quantity > 0n ? (costBasisUsd * changedQuantity) / quantity : 0n;
-    quantity -= changedQuantity;
-    costBasisUsd -= soldCostUsd;
-    realizedPnlUsd += totalUsd - soldCostUsd;
-  }
-  const holding = {
-    quantity: new Big(`${quantity}e-${FRACTION_DIGIT_COUNT}`),
-    costBasisUsd: new Big(`${costBasisUsd}e-${2 * FRACTION_DIGIT_COUNT}`),
-    realizedPnlUsd: new Big(`${realizedPnlUsd}e-${2 * FRACTION_DIGIT_COUNT}`),
+export function calculateHolding(
+  coinId: string,
+  transactions: readonly Transaction[],
+  rates: DayRates = USD_CONVERTER,
+): Holding | null {
+  const totals = createTotals();
+  if (!groupByDateInOrder(transactions).every((items) => applyDate(totals, coinId, items, rates)))
+    return null;
+  const quantity = toQuantity(totals.quantity);
+  const costBasis = toAmount(totals.costBasis);
+  return {
+    coinId,
+    quantity,
+    costBasis,
+    averageCost: totals.quantity > 0n ? costBasis.div(quantity) : null,
+    realizedPnl: toAmount(totals.realizedPnl),
+    rewards: toAmount(totals.rewards),
+    moneyIn: toAmount(totals.moneyIn),
+    moneyOut: toAmount(totals.moneyOut),
   };
-  return { ...holding, averageCostUsd: quantity > 0n ? holding.costBasisUsd.div(holding.quantity) : null };
 }
 
 /** The most that a new sell on `date` can take without leaving a later sell uncovered. */
-export function calculateSellableQuantity(transactions: readonly HoldingChange[], date: string): Big {
-  let quantity = ZERO;
-  let minQuantity = ZERO;
-  for (const transaction of [...transactions].sort(compareChronologically)) {
-    quantity =
-      transaction.side === 'buy' ? quantity.plus(transaction.quantity) : quantity.minus(transaction.quantity);
-    if (transaction.date <= date || quantity.lt(minQuantity)) minQuantity = quantity;
+export function calculateSellableQuantity(
+  coinId: string,
+  transactions: readonly Transaction[],
+  date: string,
+): Big {
+  const totals = createTotals();
+  let minQuantity = 0n;
+  for (const items of groupByDateInOrder(transactions)) {
+    if (!applyDate(totals, coinId, items, USD_CONVERTER)) return ZERO;
+    if (items.every((item) => item.date <= date) || totals.quantity < minQuantity)
+      minQuantity = totals.quantity;
   }
-  return minQuantity.gt(ZERO) ? minQuantity : ZERO;
+  return toQuantity(minQuantity);
 }

@@ -6,14 +6,14 @@ export const HOLDING_SORT_KEYS = ['value', 'pnl', 'pnlPct', 'change24h', 'name']
 
 export type HoldingSortKey = (typeof HOLDING_SORT_KEYS)[number];
 
-type SortableHolding = ValuedHolding & { coin: Pick<Coin, 'symbol' | 'change24hPct'> | undefined };
+type SortableHolding = ValuedHolding & { coin: Pick<Coin, 'symbol'> | undefined };
 
 function getSortValue(holding: SortableHolding, sortKey: HoldingSortKey): number {
   const values = {
-    value: holding.valueUsd?.toFixed(),
-    pnl: holding.pnlUsd?.toFixed(),
+    value: holding.value?.toFixed(),
+    pnl: holding.pnl?.toFixed(),
     pnlPct: holding.pnlPct,
-    change24h: holding.coin?.change24hPct,
+    change24h: holding.change24hPct,
     name: 0,
   };
   return Number(values[sortKey] ?? -Number.MAX_VALUE);

@@ -76,3 +76,21 @@ export function combineEdits(first: TransactionEdit, second: TransactionEdit): T
   const revertedBase = applyEdit(second.base, { base: first.transaction, transaction: first.base });
   return { base: revertedBase, transaction: applyEdit(applyEdit(revertedBase, first), second) };
 }
+
+export const TRANSACTION_TYPES = ['buy', 'sell', 'reward', 'deposit', 'withdrawal'] as const;
+
+/** What the user calls a combination of `kind` and `side`. */
+export type TransactionType = (typeof TRANSACTION_TYPES)[number];
+
+export const FIELDS_BY_TYPE: Record<TransactionType, Pick<Transaction, 'kind' | 'side'>> = {
+  buy: { kind: 'trade', side: 'buy' },
+  sell: { kind: 'trade', side: 'sell' },
+  reward: { kind: 'reward', side: 'buy' },
+  deposit: { kind: 'transfer', side: 'buy' },
+  withdrawal: { kind: 'transfer', side: 'sell' },
+};
+
+export function getTransactionType({ kind, side }: Pick<Transaction, 'kind' | 'side'>): TransactionType {
+  if (kind === 'transfer') return side === 'buy' ? 'deposit' : 'withdrawal';
+  return kind === 'reward' ? kind : side;
+}

@@ -47,10 +47,10 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
     <View style={styles.header}>
       <StalePricesBanner coinId={coinId} />
       <QueueBanners area="portfolio" />
-      {holding && (
+      {holding && transactions && (
         <>
-          <HoldingSummary holding={holding} />
-          <SectionHeader title={t('portfolio.transactions')} caption={formatNumber(transactions?.length)} />
+          <HoldingSummary holding={holding} transactions={transactions} />
+          <SectionHeader title={t('portfolio.transactions')} caption={formatNumber(transactions.length)} />
         </>
       )}
     </View>

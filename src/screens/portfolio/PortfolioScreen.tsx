@@ -59,7 +59,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
         />
       );
     }
-    if (!isLoaded) return <SyncPlaceholder area="portfolio" cardHeights={[300, 136]} />;
+    if (!isLoaded) return <SyncPlaceholder area="portfolio" cardHeights={[290, 44, 150]} />;
     if (transactions.length > 0)
       return <PortfolioOverview transactions={transactions} onRefresh={refreshPortfolio} />;
     return (

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../api/generated';
+import { toTransactionFields } from '../../components/portfolio/form/toTransactionFields';
 import { useServices } from '../../services/useServices';
 import {
   Banner,
@@ -19,10 +20,9 @@ import { TransactionFields } from '../../components/portfolio/form/TransactionFi
 import { useEditTarget } from '../../components/portfolio/form/useEditTarget';
 import { useTransactionForm } from '../../components/portfolio/form/useTransactionForm';
 import { useTransactionSummary } from '../../components/portfolio/useTransactionSummary';
-import { upgradeFirstReleaseTransaction } from '../../domain/portfolio/transactions';
 import { getOutcomeError } from '../../components/writeQueue/getOutcomeError';
 import type { RootScreenProps } from '../../routes/routes';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppStore } from '../../store/hooks';
 import {
   submitTransactionWrite,
   type TransactionOutcome,
@@ -41,6 +41,7 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
   const { t } = useTranslation();
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const summarizeTransaction = useTransactionSummary();
   const { id, recorded, draft, createOperation, acknowledgeConflict } = useEditTarget(params);
   const { form, today, hasChanges } = useTransactionForm(draft, params?.coinId);
@@ -68,20 +69,15 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
       ? t('portfolio.form.changedElsewhere', { summary: summarizeTransaction(current) })
       : t('portfolio.form.deletedElsewhere');
 
-  const saveTransaction = form.handleSubmit(async ({ isPricePrefilled: _isPricePrefilled, ...fields }) => {
-    const isPriceEstimated =
-      draft !== undefined && draft.isPriceEstimated && draft.priceUsd === fields.priceUsd;
-    const outcome = await dispatch(
-      submitTransactionWrite(
-        createOperation({ ...upgradeFirstReleaseTransaction({ ...fields, id, isPriceEstimated }) }),
-      ),
-    );
+  const saveTransaction = form.handleSubmit(async (values) => {
+    const fields = toTransactionFields(values, draft, store.getState());
+    const outcome = await dispatch(submitTransactionWrite(createOperation(fields)));
     const message = getOutcomeError(outcome, t);
     if (!message) return finishEditing(outcome, t('portfolio.form.saved'));
     haptics.trigger('error');
     if (isConflict(outcome))
       return form.setError('root', { message: describeConflict(acknowledgeConflict()) });
-    // Under `root`, because a change of the side, coin or date also resolves the refusal.
+    // Under `root`, because a change of the type, coin or date also resolves the refusal.
     form.setError(isSellAboveHolding(outcome) ? 'root.quantity' : 'root', { message });
     if (isSellAboveHolding(outcome)) form.setFocus('quantity');
   });

@@ -1,11 +1,11 @@
 import { api } from './api';
 import type {
-  ChartRange,
   CommitImportData,
   GetCoinPriceOnDateResponse,
   ImportPreview,
   PortfolioExport,
   PortfolioHistory,
+  PortfolioRange,
   PreviewImportData,
   TransactionWriteResult,
 } from '../../api/generated';
@@ -22,7 +22,7 @@ const FILE_TIMEOUT_MS = 120_000;
 
 export const portfolioApi = api.enhanceEndpoints({ addTagTypes: ['PortfolioHistory'] }).injectEndpoints({
   endpoints: (build) => ({
-    getPortfolioHistory: build.query<PortfolioHistory, ChartRange>({
+    getPortfolioHistory: build.query<PortfolioHistory, PortfolioRange>({
       query: (range) => ({ url: '/v1/portfolio/history', params: { range } }),
       responseSchema: zPortfolioHistory,
       providesTags: ['PortfolioHistory'],

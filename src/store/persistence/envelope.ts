@@ -26,6 +26,6 @@ export function restoreItem(
   // The process can end between a sign-out and the removal of that user's cache.
   const isOtherUser = envelope.userId !== null && envelope.userId !== state.session.user?.id;
   const isOutdated = envelope.version !== item.version || envelope.appVersion !== appVersion;
-  if (isCacheKey(item.key) && (isOtherUser || isOutdated)) return state;
+  if (isCacheKey(item.key) && (isOtherUser || (isOutdated && !item.survivesUpdate))) return state;
   return item.restore(state, envelope.value);
 }

@@ -11,6 +11,8 @@ export interface PersistedItem {
    * restored, so `restore` must accept the value of every earlier version.
    */
   version: number;
+  /** Restores this cache item after an update too, so `restore` must accept every earlier version. */
+  survivesUpdate?: boolean;
   /** The value is written when its reference changes. */
   select(state: RootState): unknown;
   /** Throws when `value` has the wrong shape. */

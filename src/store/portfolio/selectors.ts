@@ -1,9 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { group } from 'd3-array';
 import type { Transaction } from '../../api/generated';
-import { calculateHolding, compareChronologically, ZERO } from '../../domain/portfolio/holdings';
+import { calculateHolding, groupByAffectedCoin, ZERO } from '../../domain/portfolio/holdings';
+import { sortNewestFirst } from '../../domain/portfolio/transactionOrder';
 import { applyEdit } from '../../domain/portfolio/transactions';
-import type { CoinHolding } from '../../domain/portfolio/valuation';
+import { selectCurrencyConverter } from '../currency/selectors';
 import type { RootState } from '../rootReducer';
 import { selectWatchedCoinIds } from '../watchlist/selectors';
 import type { TransactionOperation } from '../writeQueue/queuedWrite';
@@ -12,15 +12,11 @@ import { hasAllPages } from './transactionsSlice';
 
 const MEMOIZED_HOLDING_COUNT = 500;
 
-/** Newest first. The id keeps the order stable. */
-const compareForDisplay = (first: Transaction, second: Transaction) =>
-  compareChronologically(second, first) || (first.id < second.id ? -1 : 1);
-
 export function applyOperations(
   transactions: Transaction[],
   operations: TransactionOperation[],
 ): Transaction[] {
-  if (operations.length === 0) return [...transactions];
+  if (operations.length === 0) return transactions;
   const transactionsById = new Map(transactions.map((transaction) => [transaction.id, transaction]));
   for (const operation of operations) {
     const { id } = operation.transaction;
@@ -32,43 +28,45 @@ export function applyOperations(
   return [...transactionsById.values()];
 }
 
+const isSameArgument = (first: unknown, second: unknown) =>
+  Array.isArray(first) && Array.isArray(second)
+    ? first.length === second.length && first.every((item, index) => item === second[index])
+    : first === second;
+
 // A change to one coin replays only that coin's transactions.
 const calculateHoldingOnce = lruMemoize(calculateHolding, {
   maxSize: MEMOIZED_HOLDING_COUNT,
-  equalityCheck: (first: Transaction[], second: Transaction[]) =>
-    first.length === second.length && first.every((item, index) => item === second[index]),
+  equalityCheck: isSameArgument,
 });
 
 const selectConfirmedTransactions = createSelector(
   (state: RootState) => state.transactions,
-  (state) =>
-    hasAllPages(state) ? state.pages.flatMap((page) => page?.transactions ?? []).sort(compareForDisplay) : [],
+  (state) => (hasAllPages(state) ? state.pages.flatMap((page) => page?.transactions ?? []) : []),
 );
 
 /** The confirmed transactions with the waiting writes applied, newest first. Refused writes have no effect. */
 export const selectTransactions = createSelector(
   [selectConfirmedTransactions, selectWaitingTransactionOperations],
-  (transactions, operations) => applyOperations(transactions, operations).sort(compareForDisplay),
+  (transactions, operations) => sortNewestFirst(applyOperations(transactions, operations)),
 );
 
 export const selectTransaction = (state: RootState, id: string) =>
   selectTransactions(state).find((transaction) => transaction.id === id);
 
-export const selectTransactionsByCoinId = createSelector(selectTransactions, (transactions) =>
-  group(transactions, ({ coinId }) => coinId),
-);
+/** Includes the transactions of other coins whose fee was paid in the coin. */
+export const selectTransactionsByCoinId = createSelector(selectTransactions, groupByAffectedCoin);
 
-/** Depends on no quote, so a price refresh replays nothing. Includes coins that are sold out. */
+/** In the display currency. Depends on no quote, so a price refresh replays nothing. Includes sold-out coins. */
 export const selectHoldings = createSelector(
-  [selectTransactionsByCoinId, selectConfirmedTransactions],
-  (transactionsByCoinId, confirmedTransactions) =>
-    [...transactionsByCoinId].flatMap(([coinId, transactions]): CoinHolding[] => {
-      // Waiting writes that oversell a coin are about to be refused, and so do not count.
-      const holding =
-        calculateHoldingOnce(transactions) ??
-        calculateHolding(confirmedTransactions.filter((transaction) => transaction.coinId === coinId));
-      return holding ? [{ ...holding, coinId }] : [];
-    }),
+  [selectTransactionsByCoinId, selectConfirmedTransactions, selectCurrencyConverter],
+  (transactionsByCoinId, confirmedTransactions, converter) =>
+    [...transactionsByCoinId].flatMap(
+      ([coinId, transactions]) =>
+        calculateHoldingOnce(coinId, transactions, converter) ??
+        // Waiting writes that oversell a coin are about to be refused, and so do not count.
+        calculateHolding(coinId, groupByAffectedCoin(confirmedTransactions).get(coinId) ?? [], converter) ??
+        [],
+    ),
 );
 
 export const selectHolding = (state: RootState, coinId: string) =>

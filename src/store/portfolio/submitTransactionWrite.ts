@@ -1,4 +1,5 @@
-import { calculateHolding } from '../../domain/portfolio/holdings';
+import { calculateHolding, groupByAffectedCoin } from '../../domain/portfolio/holdings';
+import { getAffectedCoinIds } from '../../domain/portfolio/transactions';
 import type { AppThunk } from '../createStore';
 import type { RootState } from '../rootReducer';
 import type { TransactionOperation } from '../writeQueue/queuedWrite';
@@ -9,12 +10,11 @@ export type TransactionOutcome = WriteOutcome | { status: 'exceedsHolding' | 'ne
 
 function findNegativeCoinId(state: RootState, operation: TransactionOperation): string | undefined {
   const transactions = selectTransactions(state);
-  const nextTransactions = applyOperations(transactions, [operation]);
-  const previousCoinId = transactions.find(({ id }) => id === operation.transaction.id)?.coinId;
-  return [...new Set([operation.transaction.coinId, previousCoinId])].find(
-    (coinId) =>
-      calculateHolding(nextTransactions.filter((transaction) => transaction.coinId === coinId)) === null,
-  );
+  const transactionsByCoinId = groupByAffectedCoin(applyOperations(transactions, [operation]));
+  const previous = transactions.filter(({ id }) => id === operation.transaction.id);
+  return [operation.transaction, ...previous]
+    .flatMap(getAffectedCoinIds)
+    .find((coinId) => calculateHolding(coinId, transactionsByCoinId.get(coinId) ?? []) === null);
 }
 
 /** A write that would make a holding negative by the phone's data is never left waiting: only the server can accept it. */
@@ -30,7 +30,10 @@ export function submitTransactionWrite(
       if (outcome.status !== 'waiting') return outcome;
       await dispatch(discardWrite(outcome.writeId));
     }
-    const { side, coinId } = operation.transaction;
-    return { status: side === 'sell' && coinId === negativeCoinId ? 'exceedsHolding' : 'neededBySell' };
+    const { side, coinId, feeCoinId } = operation.transaction;
+    const isOutflow = coinId === negativeCoinId ? side === 'sell' : feeCoinId === negativeCoinId;
+    return {
+      status: isOutflow && operation.type !== 'deleteTransaction' ? 'exceedsHolding' : 'neededBySell',
+    };
   };
 }

@@ -11,8 +11,11 @@ export const PAGE_COUNT = 32;
  * write rewrites one page and the manifest. `revision` on a page is the one at which it last changed.
  */
 interface TransactionsState {
-  /** Null until the first download. `revision` is null when the pages are known to lack another device's change. */
-  manifest: { revision: number | null; pageRevisions: number[] } | null;
+  /**
+   * Null until the first download. `revision` is null when the pages are known to lack another device's change.
+   * `hasDetails` distinguishes the stored record from the first release's.
+   */
+  manifest: { revision: number | null; pageRevisions: number[]; hasDetails: true } | null;
   pages: ({ revision: number; transactions: Transaction[] } | null)[];
 }
 
@@ -51,7 +54,10 @@ export const transactionsSlice = createSlice({
         revision,
         transactions: transactionsByPageIndex.get(index) ?? [],
       }));
-      return { manifest: { revision, pageRevisions: pages.map(() => revision) }, pages };
+      return {
+        manifest: { revision, pageRevisions: pages.map(() => revision), hasDetails: true as const },
+        pages,
+      };
     },
   },
   extraReducers(builder) {

@@ -1,42 +1,20 @@
 import { z } from 'zod';
-import { upgradeFirstReleaseTransaction } from '../../domain/portfolio/transactions';
+import { storedTransactionSchema } from '../portfolio/storedTransaction';
 
 // This is a storage format: a phone can hold such records for months, across app updates. It is therefore declared
 // apart from the generated API schemas. To change it, add a version and convert the older shapes in the schemas.
-
-export const firstReleaseTransactionSchema = z.object({
-  id: z.string(),
-  coinId: z.string(),
-  side: z.enum(['buy', 'sell']),
-  quantity: z.string(),
-  priceUsd: z.string(),
-  isPriceEstimated: z.boolean(),
-  date: z.string(),
-  note: z.string(),
-});
-
-const transactionSchema = z.union([
-  firstReleaseTransactionSchema.extend({
-    kind: z.enum(['trade', 'reward', 'transfer']),
-    isExternal: z.boolean(),
-    price: z.string(),
-    currency: z.enum(['USD', 'EUR', 'GBP', 'CHF', 'TRY', 'BRL', 'MXN', 'CAD', 'AUD']),
-    fee: z.string(),
-    feeCoinId: z.string().nullable(),
-    feeUsd: z.string(),
-    time: z.string().nullable(),
-    entryNumber: z.number(),
-  }),
-  firstReleaseTransactionSchema.strict().transform(upgradeFirstReleaseTransaction),
-]);
 
 const operationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('addWatchItem'), coinId: z.string() }),
   z.object({ type: z.literal('removeWatchItem'), coinId: z.string() }),
   z.object({ type: z.literal('reorderWatchlist'), coinIds: z.array(z.string()) }),
-  z.object({ type: z.literal('saveTransaction'), transaction: transactionSchema }),
-  z.object({ type: z.literal('editTransaction'), base: transactionSchema, transaction: transactionSchema }),
-  z.object({ type: z.literal('deleteTransaction'), transaction: transactionSchema }),
+  z.object({ type: z.literal('saveTransaction'), transaction: storedTransactionSchema }),
+  z.object({
+    type: z.literal('editTransaction'),
+    base: storedTransactionSchema,
+    transaction: storedTransactionSchema,
+  }),
+  z.object({ type: z.literal('deleteTransaction'), transaction: storedTransactionSchema }),
 ]);
 
 const queuedWriteSchema = z.object({

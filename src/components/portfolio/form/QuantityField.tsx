@@ -1,8 +1,10 @@
+import type Big from 'big.js';
 import { useMemo } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateSellableQuantity } from '../../../domain/portfolio/holdings';
+import { FIELDS_BY_TYPE } from '../../../domain/portfolio/transactions';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useAppSelector } from '../../../store/hooks';
 import { useCoin } from '../../../store/market';
@@ -11,26 +13,37 @@ import { spacing } from '../../../theme';
 import { AmountField, AppText, TextButton } from '../../common';
 import { usePrivateFormatters } from '../usePrivateFormatters';
 import { getAmountError } from './amountSchema';
-import type { TransactionFormValues } from './useTransactionForm';
+import type { TransactionFormValues } from './transactionFormSchema';
 
 export function QuantityField({ transactionId }: { transactionId: string }) {
   const { t } = useTranslation();
-  const { formatInput } = useDecimalInput();
+  const { formatInput, parseInput } = useDecimalInput();
   const { formatQuantity } = usePrivateFormatters();
-  const { control } = useFormContext<TransactionFormValues>();
+  const { control, getValues } = useFormContext<TransactionFormValues>();
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name: 'quantity' });
   const { errors } = useFormState({ control });
-  const [side, coinId, date] = useWatch({ control, name: ['side', 'coinId', 'date'] });
+  const [type, coinId, date] = useWatch({ control, name: ['type', 'coinId', 'date'] });
   const symbol = useCoin(coinId || undefined)?.symbol ?? '';
   const transactions = useAppSelector((state) => selectTransactionsByCoinId(state).get(coinId));
 
   const sellableQuantity = useMemo(() => {
-    if (side !== 'sell' || !coinId) return undefined;
-    return calculateSellableQuantity(transactions?.filter(({ id }) => id !== transactionId) ?? [], date);
-  }, [side, coinId, transactions, transactionId, date]);
+    if (FIELDS_BY_TYPE[type].side !== 'sell' || !coinId) return undefined;
+    return calculateSellableQuantity(
+      coinId,
+      transactions?.filter(({ id }) => id !== transactionId) ?? [],
+      date,
+    );
+  }, [type, coinId, transactions, transactionId, date]);
+
+  // A fee in the same coin leaves on top of the quantity.
+  function fillMaximum(maxQuantity: Big) {
+    const fee = parseInput(getValues('fee'));
+    const coinFee = getValues('feeCoinId') === coinId && fee.status === 'valid' ? fee.value : '0';
+    onChange(formatInput(maxQuantity.gt(coinFee) ? maxQuantity.minus(coinFee) : '0'));
+  }
 
   return (
     <View style={styles.field}>
@@ -45,7 +58,7 @@ export function QuantityField({ transactionId }: { transactionId: string }) {
           sellableQuantity && (
             <TextButton
               label={t('portfolio.form.max')}
-              onPress={() => onChange(formatInput(sellableQuantity))}
+              onPress={() => fillMaximum(sellableQuantity)}
               style={styles.maxButton}
             />
           )

@@ -8,6 +8,7 @@ import type { useDecimalInput } from '../../../i18n/useDecimalInput';
 export const AMOUNT_ERROR_KEYS = {
   required: 'common.amount.required',
   tooManyDigits: 'portfolio.form.tooManyDigits',
+  feeTooLarge: 'portfolio.form.feeTooLarge',
   zero: 'portfolio.form.quantityZero',
 } as const;
 

@@ -2,50 +2,41 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import type { Transaction } from '../../../api/generated';
-import { zTransactionInput } from '../../../api/generated/zod.gen';
+import { getTransactionType } from '../../../domain/portfolio/transactions';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
+import { useCurrencyConverter } from '../../../store/currency/useCurrencyConverter';
 import { useServerClock } from '../../../store/hooks';
-import { AMOUNT_ERROR_KEYS, createAmountSchema, type ParseInput } from './amountSchema';
+import {
+  createFormSchema,
+  needsPrice,
+  type TransactionFormResult,
+  type TransactionFormValues,
+} from './transactionFormSchema';
 
-const inputShape = zTransactionInput.shape;
-
-export const MAX_NOTE_LENGTH = inputShape.note.unwrap().maxLength ?? undefined;
-
-function createFormSchema(parseInput: ParseInput) {
-  const amountSchema = createAmountSchema(parseInput);
-  return z.object({
-    side: inputShape.side,
-    coinId: inputShape.coinId,
-    quantity: amountSchema.refine(
-      (quantity) => inputShape.quantity.safeParse(quantity).success,
-      AMOUNT_ERROR_KEYS.zero,
-    ),
-    priceUsd: amountSchema,
-    /** True while priceUsd follows the market price of coinId and date. */
-    isPricePrefilled: z.boolean(),
-    date: inputShape.date,
-    note: z.string().trim(),
-  });
-}
-
-export type TransactionFormValues = z.input<ReturnType<typeof createFormSchema>>;
+export const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function useTransactionForm(draft: Transaction | undefined, initialCoinId = '') {
-  const decimalInput = useDecimalInput();
+  const { parseInput, formatInput } = useDecimalInput();
+  const { currency } = useCurrencyConverter();
   const getServerTimeMs = useServerClock();
   const [today] = useState(() => lightFormat(getServerTimeMs(), 'yyyy-MM-dd'));
 
-  const form = useForm({
-    resolver: zodResolver(createFormSchema(decimalInput.parseInput)),
+  const form = useForm<TransactionFormValues, unknown, TransactionFormResult>({
+    resolver: (values, context, options) =>
+      zodResolver(createFormSchema(parseInput, needsPrice(values)))(values, context, options),
     defaultValues: {
-      side: draft?.side ?? 'buy',
+      type: draft ? getTransactionType(draft) : 'buy',
+      isExternal: draft?.isExternal ?? false,
       coinId: draft?.coinId ?? initialCoinId,
-      quantity: draft ? decimalInput.formatInput(draft.quantity) : '',
-      priceUsd: draft ? decimalInput.formatInput(draft.priceUsd) : '',
+      quantity: draft ? formatInput(draft.quantity) : '',
+      price: draft ? formatInput(draft.price) : '',
+      currency: draft?.currency ?? currency,
       isPricePrefilled: !draft,
+      fee: draft && draft.fee !== '0' ? formatInput(draft.fee) : '',
+      feeCoinId: draft?.feeCoinId ?? null,
       date: draft?.date ?? today,
+      time: draft?.time ?? null,
       note: draft?.note ?? '',
     },
   });
@@ -56,14 +47,16 @@ export function useTransactionForm(draft: Transaction | undefined, initialCoinId
       form.subscribe({
         formState: { values: true },
         callback({ name, values }) {
-          if (name !== 'priceUsd' || !values.isPricePrefilled) form.clearErrors('root');
+          if (name !== 'price' || !values.isPricePrefilled) form.clearErrors('root');
         },
       }),
     [form],
   );
 
-  // On a new transaction, a chosen coin and its prefilled price are not worth a question before leaving.
+  // On a new transaction, a chosen coin and its prefilled price do not count as unsaved input.
   const { isDirty, dirtyFields } = form.formState;
-  const hasTypedInput = Boolean(dirtyFields.quantity || dirtyFields.isPricePrefilled || dirtyFields.note);
+  const hasTypedInput = Boolean(
+    dirtyFields.quantity || dirtyFields.isPricePrefilled || dirtyFields.fee || dirtyFields.note,
+  );
   return { form, today, hasChanges: draft ? isDirty : hasTypedInput };
 }

@@ -6,12 +6,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { amountVisibilityToggled } from '../../store/portfolio/portfolioDisplaySlice';
 import { MAX_FONT_SCALE, sizes, spacing, useColors, type ColorName, type TextVariant } from '../../theme';
-import { AppText, Card, Touchable } from '../common';
+import { AppText, Touchable } from '../common';
 
 // The longest amounts that fit one line in each text variant, at REFERENCE_WINDOW_WIDTH and a fontScale of 1.
 const REFERENCE_WINDOW_WIDTH = 320;
-const MAX_DISPLAY_LENGTH = 13;
-const MAX_TITLE_LENGTH = 19;
+const MAX_DISPLAY_LENGTH = 14;
+const MAX_TITLE_LENGTH = 21;
 
 function useAmountVariant(amount: string): TextVariant {
   const { width, fontScale } = useWindowDimensions();
@@ -20,17 +20,16 @@ function useAmountVariant(amount: string): TextVariant {
   return scaledLength > MAX_DISPLAY_LENGTH ? 'title' : 'display';
 }
 
-type TotalCardProps = {
+type TotalHeadlineProps = {
   label: string;
   value: string;
   valueColor?: ColorName;
   /** The line under the value. */
-  caption: ReactNode;
-  children?: ReactNode;
+  children: ReactNode;
 };
 
 /** A large amount, under a label that hides and shows all amounts. */
-export function TotalCard({ label, value, valueColor, caption, children }: TotalCardProps) {
+export function TotalHeadline({ label, value, valueColor, children }: TotalHeadlineProps) {
   const colors = useColors();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -39,43 +38,39 @@ export function TotalCard({ label, value, valueColor, caption, children }: Total
   const EyeIcon = areAmountsHidden ? EyeOff : Eye;
 
   return (
-    <Card variant="gold" style={styles.card}>
-      <View>
-        <Touchable
-          accessibilityLabel={t(areAmountsHidden ? 'portfolio.showAmounts' : 'portfolio.hideAmounts')}
-          onPress={() => dispatch(amountVisibilityToggled())}
-          style={styles.label}
-        >
-          <AppText variant="bodySmall" color="textSecondary">
-            {label}
-          </AppText>
-          <EyeIcon color={colors.textSecondary} size={sizes.iconSmall} />
-        </Touchable>
-        <AppText
-          variant={amountVariant}
-          accessibilityLabel={`${label}, ${value}`}
-          color={valueColor}
-          isNumeric
-          testID="total-value"
-        >
-          {value}
+    <View>
+      <Touchable
+        accessibilityLabel={t(areAmountsHidden ? 'portfolio.showAmounts' : 'portfolio.hideAmounts')}
+        onPress={() => dispatch(amountVisibilityToggled())}
+        style={styles.label}
+      >
+        <AppText variant="bodySmall" color="textSecondary">
+          {label}
         </AppText>
-        {caption}
-      </View>
+        <EyeIcon color={colors.textSecondary} size={sizes.iconSmall} />
+      </Touchable>
+      <AppText
+        variant={amountVariant}
+        accessibilityLabel={`${label}, ${value}`}
+        color={valueColor}
+        isNumeric
+        testID="total-value"
+      >
+        {value}
+      </AppText>
       {children}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0 },
   label: {
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    marginBottom: -spacing.sm,
-    paddingTop: spacing.xs,
+    marginBottom: -spacing.md,
+    marginTop: -spacing.sm,
   },
 });

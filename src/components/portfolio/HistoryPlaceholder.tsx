@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { translateError } from '../../api/apiError';
+import { AppText, Skeleton, SkeletonGroup, TextButton } from '../common';
+
+export const CHART_HEIGHT = 184;
+
+type HistoryPlaceholderProps = {
+  query: { currentData?: unknown; error?: unknown; refetch: () => unknown };
+  /** Shown when the query has a result, which then has no points. */
+  emptyMessage: string;
+};
+
+/** Takes a chart's space while it is loading, failed or empty. */
+export function HistoryPlaceholder({
+  query: { currentData, error, refetch },
+  emptyMessage,
+}: HistoryPlaceholderProps) {
+  const { t } = useTranslation();
+  if (!currentData && !error) {
+    return (
+      <SkeletonGroup>
+        <Skeleton height={CHART_HEIGHT} />
+      </SkeletonGroup>
+    );
+  }
+  return (
+    <View style={styles.placeholder}>
+      <AppText variant="bodySmall" color="textTertiary" align="center">
+        {currentData ? emptyMessage : translateError(error, t)}
+      </AppText>
+      {!currentData && <TextButton label={t('common.retry')} onPress={() => void refetch()} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { minHeight: CHART_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,106 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Transaction } from '../../api/generated';
+import { getTimeDomain } from '../../domain/chart/lineGeometry';
+import { createTradeMarks, type TradeMark } from '../../domain/portfolio/tradeMarks';
+import type { ValuedHolding } from '../../domain/portfolio/valuation';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useGetCoinChartQuery } from '../../store/api/coinApi';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
+import { useServerClock } from '../../store/hooks';
+import { useCoin } from '../../store/market';
+import { spacing } from '../../theme';
+import { LineChart } from '../chart/LineChart';
+import type { ChartMarker } from '../chart/MarkerBadge';
+import { RangeSelector } from '../chart/RangeSelector';
+import { useHistoryPolling } from '../coin/useHistoryPolling';
+import { CHART_HEIGHT, HistoryPlaceholder } from './HistoryPlaceholder';
+import { usePrivateFormatters } from './usePrivateFormatters';
+
+const RANGES = ['7D', '1M', '3M', '1Y'] as const;
+const DAY_COUNTS = { '7D': 7, '1M': 30, '3M': 90, '1Y': 365 };
+
+type HoldingChartProps = {
+  holding: ValuedHolding;
+  /** Newest first. */
+  transactions: Transaction[];
+};
+
+/** The coin's price with the user's buys, sells and average cost. It opens at the shortest range that has them all. */
+export function HoldingChart({ holding: { coinId, averageCost }, transactions }: HoldingChartProps) {
+  const { t } = useTranslation();
+  const { formatCurrencyPrice, formatDate } = useFormatters();
+  const { formatQuantity } = usePrivateFormatters();
+  const { convertSeries } = useCurrencyConverter();
+  const getServerTimeMs = useServerClock();
+  const coin = useCoin(coinId);
+  const [range, setRange] = useState(() => {
+    const ageDayCount = (getServerTimeMs() - Date.parse(transactions.at(-1)?.date ?? '')) / millisecondsInDay;
+    return RANGES.find((candidate) => DAY_COUNTS[candidate] > ageDayCount + 1) ?? '1Y';
+  });
+  const query = useGetCoinChartQuery({ coinId, range });
+  useHistoryPolling(query);
+  const chart = query.currentData;
+
+  const points = useMemo(() => {
+    const storedPoints = chart?.points ?? [];
+    const livePoints =
+      coin && storedPoints.length > 0 ? [{ time: coin.updatedAt, priceUsd: coin.priceUsd }] : [];
+    const earlierPoints = storedPoints.filter(({ time }) => !coin || time < coin.updatedAt);
+    return convertSeries(
+      [...earlierPoints, ...livePoints].map(({ time, priceUsd }) => ({
+        timeMs: Date.parse(time),
+        value: Number(priceUsd),
+      })),
+    );
+  }, [chart, coin, convertSeries]);
+  const marks = useMemo(
+    () => (points.length > 0 ? createTradeMarks(coinId, transactions, getTimeDomain(points)) : []),
+    [coinId, transactions, points],
+  );
+
+  function createMarker({ side, timeMs, date, quantity }: TradeMark): ChartMarker {
+    const typeName = t(`portfolio.type.${side}`);
+    return {
+      timeMs,
+      label: typeName.charAt(0),
+      color: side === 'buy' ? 'positive' : 'negative',
+      accessibilityLabel: `${typeName} ${formatQuantity(quantity, coin?.symbol)}, ${formatDate(date)}`,
+    };
+  }
+
+  const [first, last] = [points[0], points.at(-1)].map((point) => formatCurrencyPrice(point?.value));
+  const averageLabel = t('portfolio.holding.averageLine', { price: formatCurrencyPrice(averageCost) });
+  return (
+    <View style={styles.section}>
+      {points.length > 0 ? (
+        <LineChart
+          points={points}
+          color="accent"
+          height={CHART_HEIGHT}
+          hasAxes
+          maxGapMs={chart?.maxPointGapMs}
+          markers={marks.map(createMarker)}
+          referenceLines={
+            averageCost ? [{ value: Number(averageCost.toFixed()), label: averageLabel, color: 'blue' }] : []
+          }
+          formatValue={(value) => formatCurrencyPrice(value)}
+          accessibilityLabel={t('portfolio.holding.chartSummary', {
+            range: t(`chart.range.${range}`),
+            first,
+            last,
+          })}
+          transitionKey={range}
+          testID="holding-chart"
+        />
+      ) : (
+        <HistoryPlaceholder query={query} emptyMessage={t('portfolio.holding.noHistory')} />
+      )}
+      <RangeSelector ranges={RANGES} value={range} onChange={setRange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });
