@@ -1,6 +1,6 @@
 import type { TransactionInput } from '../../src/api/generated';
 import type { AppDriver } from '../support/AppDriver';
-import { chooseCsvFile, putTransaction, submitTransactionForm } from '../support/portfolio';
+import { chooseCsvFile, putTransaction, selectCurrency, submitTransactionForm } from '../support/portfolio';
 import type { Scenes } from '../support/scenes';
 
 const BINANCE_HEADER = 'Date(UTC),Pair,Side,Price,Executed,Amount';
@@ -16,7 +16,7 @@ async function openPortfolio(app: AppDriver) {
 async function openDemoPortfolio(app: AppDriver) {
   await app.signInAsDemo();
   await openPortfolio(app);
-  await app.page.getByTestId('allocation-card').waitFor();
+  await app.page.getByTestId('allocation-section').waitFor();
   await app.page.getByTestId('portfolio-chart').waitFor();
 }
 
@@ -44,11 +44,49 @@ async function signUpWithHolding(app: AppDriver, fields?: Partial<TransactionInp
 async function openNewPortfolio(app: AppDriver) {
   await signUpWithHolding(app);
   await openPortfolio(app);
-  await app.page.getByTestId('allocation-card').waitFor();
+  await app.page.getByTestId('allocation-section').waitFor();
 }
 
 export const scenes: Scenes = {
   overview: openDemoPortfolio,
+  async euro(app) {
+    await openDemoPortfolio(app);
+    await selectCurrency(app, 'EUR');
+    await app.navigate('Portfolio');
+    await app.page.getByRole('tab', { name: 'All time' }).click();
+    await app.page.getByTestId('portfolio-chart').waitFor();
+  },
+  async lira(app) {
+    await openDemoPortfolio(app);
+    await selectCurrency(app, 'TRY');
+    await app.navigate('Portfolio');
+    await app.page.getByTestId('portfolio-chart').waitFor();
+  },
+  async currencies(app) {
+    await app.start();
+    await app.navigate('Settings');
+    await app.pressButton(/^Currency/);
+    await app.page.getByTestId('currency-option-EUR').click({ trial: true });
+  },
+  async totals(app) {
+    await openDemoPortfolio(app);
+    await app.page.getByTestId('portfolio-statistics').click();
+    await app.page.getByTestId('cost-basis').click({ trial: true });
+  },
+  async conflict(app) {
+    await app.signUp();
+    const transactionId = await putTransaction(app);
+    await app.acknowledgeCelebrations();
+    await openPortfolio(app);
+    await app.page.getByTestId('allocation-section').waitFor();
+    await app.setOnline(false);
+    await app.navigate('TransactionForm', { transactionId });
+    await submitTransactionForm(app, { quantity: '3' });
+    await app.request('PATCH', `/v1/transactions/${transactionId}`, { changes: { quantity: '2.5' } });
+    await app.setOnline(true);
+    await app.page.getByText(/^Saved version: Buy 2\.5/).waitFor();
+    await app.page.getByTestId('toast').waitFor({ state: 'hidden' });
+  },
   async transactions(app) {
     await openDemoPortfolio(app);
     await app.page.getByTestId('allocation-donut').click();
@@ -71,7 +109,7 @@ export const scenes: Scenes = {
       await putTransaction(app, { coinId, quantity: '1000000', priceUsd: '0' });
     await putTransaction(app, { coinId: 'solana', side: 'sell', quantity: '1000000' });
     await openPortfolio(app);
-    await app.page.getByTestId('allocation-card').waitFor();
+    await app.page.getByTestId('allocation-section').waitFor();
     await app.page.getByTestId('portfolio-chart').waitFor();
   },
   async queue(app) {
@@ -124,7 +162,7 @@ export const scenes: Scenes = {
   async holding(app) {
     await openDemoPortfolio(app);
     await app.navigate('Holding', { coinId: 'solana' });
-    await app.page.getByTestId('average-cost').waitFor();
+    await app.page.getByTestId('holding-chart').waitFor();
   },
   async holdingSoldOut(app) {
     await signUpWithHolding(app);
@@ -152,6 +190,34 @@ export const scenes: Scenes = {
     await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
     await app.pressButton('Save');
     await app.page.getByText('Choose a coin.').waitFor();
+  },
+  async form(app) {
+    await app.signInAsDemo();
+    await app.start();
+    await app.navigate('TransactionForm', { coinId: 'ethereum' });
+    await app.page.getByTestId('quantity-field').fill('0.5');
+  },
+  async formDetails(app) {
+    await app.signUp();
+    const details = {
+      priceUsd: undefined,
+      price: '2750',
+      currency: 'EUR',
+      time: '14:05',
+      note: 'Savings plan',
+    } as const;
+    const transactionId = await putTransaction(app, { ...details, fee: '0.002', feeCoinId: 'ethereum' });
+    await app.acknowledgeCelebrations();
+    await openPortfolio(app);
+    await app.page.getByTestId('allocation-section').waitFor();
+    await app.navigate('TransactionForm', { transactionId });
+    await app.page.getByTestId('fee-field').waitFor();
+  },
+  async formWithdrawal(app) {
+    await scenes.form(app);
+    await app.page.getByRole('tab', { name: 'Other' }).click();
+    await app.pressButton('Withdrawal');
+    await app.page.getByRole('switch').waitFor();
   },
   formEdit: openDemoTransaction,
   async formRefused(app) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Transaction, TransactionInput } from '../../src/api/generated';
+import type { Currency, Transaction, TransactionInput } from '../../src/api/generated';
 import type { AppDriver } from './AppDriver';
 
 /** Records a transaction on the server, as another device would. Resolves to its id. */
@@ -16,6 +16,15 @@ export async function listTransactions(app: AppDriver): Promise<Transaction[]> {
 
 export async function listWatchedCoinIds(app: AppDriver): Promise<string[]> {
   return (await app.request('GET', '/v1/watchlist')).items.map(({ coinId }) => coinId);
+}
+
+/** Chooses the display currency in Settings, which must be in English, and goes back. */
+export async function selectCurrency(app: AppDriver, currency: Currency) {
+  await app.navigate('Settings');
+  await app.pressButton(/^Currency/);
+  await app.page.getByTestId(`currency-option-${currency}`).click();
+  await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await app.pressButton('Back');
 }
 
 /** Fills and submits the open transaction form. */

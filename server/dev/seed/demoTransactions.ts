@@ -7,6 +7,9 @@ import { getSimulatedPrice, roundPriceUsd } from '../prices/simulatedPrices.js';
 
 interface DemoTransaction extends Pick<TransactionFields, 'coinId' | 'side' | 'quantity'> {
   daysAgo: number;
+  kind?: TransactionFields['kind'];
+  /** In USD. */
+  fee?: string;
   note?: string;
   /** The price as a multiple of the current one. Without it, the price is the simulated one of the date. */
   priceRatio?: number;
@@ -20,16 +23,18 @@ const DEMO_TRANSACTIONS: DemoTransaction[] = [
   { daysAgo: 400, coinId: 'chainlink', side: 'buy', quantity: '76', priceRatio: 1.14 },
   { daysAgo: 120, coinId: 'bitcoin', side: 'buy', quantity: '0.02', note: 'Monthly plan' },
   { daysAgo: 90, coinId: 'bitcoin', side: 'buy', quantity: '0.015', note: 'Monthly plan' },
-  { daysAgo: 70, coinId: 'solana', side: 'sell', quantity: '6', note: 'Rebalancing' },
+  { daysAgo: 70, coinId: 'solana', side: 'sell', quantity: '6', fee: '2.4', note: 'Rebalancing' },
+  { daysAgo: 55, coinId: 'solana', side: 'buy', kind: 'reward', quantity: '0.45', note: 'Staking' },
   { daysAgo: 40, coinId: 'ethereum', side: 'buy', quantity: '0.3' },
 ];
 
 export function createDemoTransactions(now: Date): TransactionFields[] {
-  return DEMO_TRANSACTIONS.map(({ daysAgo, priceRatio, note = '', ...fields }) => {
+  return DEMO_TRANSACTIONS.map(({ daysAgo, priceRatio, note = '', kind = 'trade', fee = '0', ...fields }) => {
     const time = subDays(now, daysAgo);
     const priceUsd = priceRatio
       ? toDecimal(roundPriceUsd(priceRatio * Number(getSimulatedPrice(fields.coinId, now))))
       : getSimulatedPrice(fields.coinId, time);
-    return createPlainTrade({ ...fields, note, priceUsd, date: getLocalDate(time, 'UTC') });
+    const trade = createPlainTrade({ ...fields, note, priceUsd, date: getLocalDate(time, 'UTC') });
+    return { ...trade, kind, fee, feeUsd: fee };
   });
 }

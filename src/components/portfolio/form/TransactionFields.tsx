@@ -33,7 +33,7 @@ type TransactionFieldsProps = { transactionId: string; today: string };
 export function TransactionFields({ transactionId, today }: TransactionFieldsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { DatePicker } = useServices();
+  const { DatePicker, TimePicker } = useServices();
   const { control, setValue } = useFormContext<TransactionFormValues>();
   const { errors } = useFormState({ control });
   const [type, isExternal, coinId, price, fee, feeCoinId, date, time, note] = useWatch({
@@ -153,8 +153,7 @@ export function TransactionFields({ transactionId, today }: TransactionFieldsPro
         />
       )}
       {openPicker === 'time' && (
-        <DatePicker
-          mode="time"
+        <TimePicker
           value={shortTime ?? DEFAULT_TIME}
           onConfirm={(pickedTime) => confirmPicker('time', `${pickedTime}:00`)}
           onCancel={closePicker}

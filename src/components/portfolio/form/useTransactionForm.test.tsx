@@ -6,14 +6,14 @@ import { createFakeDevice, flushPromises } from '../../../../test/fakeDevice';
 import { installFakePortfolio } from '../../../../test/fakePortfolio';
 import { renderScreen } from '../../../../test/renderScreen';
 import { refreshMarket } from '../../../store/market';
-import { TransactionPriceField } from './TransactionPriceField';
+import { TransactionFields } from './TransactionFields';
 import { useTransactionForm } from './useTransactionForm';
 
 function NewTransactionForm() {
   const { form, today, hasChanges } = useTransactionForm(undefined, 'ethereum');
   return (
     <FormProvider {...form}>
-      <TransactionPriceField today={today} />
+      <TransactionFields transactionId="new" today={today} />
       <Text testID="has-changes">{String(hasChanges)}</Text>
     </FormProvider>
   );
