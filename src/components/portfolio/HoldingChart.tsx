@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Transaction } from '../../api/generated';
 import { getTimeDomain } from '../../domain/chart/lineGeometry';
+import { appendLivePoint } from '../../domain/chart/liveSeries';
+import { getQuotedAt } from '../../domain/markets/marketData';
 import { createTradeMarks, type TradeMark } from '../../domain/portfolio/tradeMarks';
 import type { ValuedHolding } from '../../domain/portfolio/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useGetCoinChartQuery } from '../../store/api/coinApi';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
-import { useServerClock } from '../../store/hooks';
+import { useAppSelector, useServerClock } from '../../store/hooks';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
 import { LineChart } from '../chart/LineChart';
@@ -36,6 +38,7 @@ export function HoldingChart({ holding: { coinId, averageCost }, transactions }:
   const { convertSeries } = useCurrencyConverter();
   const getServerTimeMs = useServerClock();
   const coin = useCoin(coinId);
+  const quotedAt = useAppSelector(({ marketData }) => getQuotedAt(marketData, coinId));
   const [range, setRange] = useState(() => {
     const ageDayCount = (getServerTimeMs() - Date.parse(transactions.at(-1)?.date ?? '')) / millisecondsInDay;
     return RANGES.find((candidate) => DAY_COUNTS[candidate] > ageDayCount + 1) ?? '1Y';
@@ -45,17 +48,15 @@ export function HoldingChart({ holding: { coinId, averageCost }, transactions }:
   const chart = query.currentData;
 
   const points = useMemo(() => {
-    const storedPoints = chart?.points ?? [];
-    const livePoints =
-      coin && storedPoints.length > 0 ? [{ time: coin.updatedAt, priceUsd: coin.priceUsd }] : [];
-    const earlierPoints = storedPoints.filter(({ time }) => !coin || time < coin.updatedAt);
+    const toPoint = (time: string, priceUsd: string) => ({
+      timeMs: Date.parse(time),
+      value: Number(priceUsd),
+    });
+    const storedPoints = chart?.points.map(({ time, priceUsd }) => toPoint(time, priceUsd)) ?? [];
     return convertSeries(
-      [...earlierPoints, ...livePoints].map(({ time, priceUsd }) => ({
-        timeMs: Date.parse(time),
-        value: Number(priceUsd),
-      })),
+      coin && quotedAt ? [...appendLivePoint(storedPoints, toPoint(quotedAt, coin.priceUsd))] : storedPoints,
     );
-  }, [chart, coin, convertSeries]);
+  }, [chart, coin, quotedAt, convertSeries]);
   const marks = useMemo(
     () => (points.length > 0 ? createTradeMarks(coinId, transactions, getTimeDomain(points)) : []),
     [coinId, transactions, points],

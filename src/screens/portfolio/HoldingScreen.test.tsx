@@ -21,8 +21,7 @@ describe('Holding', () => {
       createTransaction({ date: '2024-03-10' }),
       createTransaction({ side: 'sell', quantity: '0.5', date: '2025-06-01' }),
     ]);
-    const points = [{ time: '2024-01-01T00:00:00.000Z', priceUsd: '2000' }];
-    device.api.on('GET /v1/coins/:id/chart', { ...createCoinChart(), points });
+    device.api.on('GET /v1/coins/:id/chart', createCoinChart([2000], '2024-01-01T00:00:00.000Z'));
     await renderScreen(HoldingScreen, { device, params: { coinId: 'ethereum' } });
     await layOutChart('holding-chart');
     expect(screen.getByRole('img', { name: /^Buy 2\sETH, 10 Mar 2024/ })).toBeOnTheScreen();
