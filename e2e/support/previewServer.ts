@@ -3,11 +3,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 /** Makes a production build of the preview. It loads many times faster than Vite's dev server. */
-export async function buildPreview() {
+export async function buildPreview(checkoutDirectory = path.join(__dirname, '../..')) {
   const { build, preview } = await import('vite');
   const outDir = await mkdtemp(path.join(tmpdir(), 'paperwick-preview-'));
   const config = {
-    configFile: path.join(__dirname, '../../dev/vite.config.mts'),
+    configFile: path.join(checkoutDirectory, 'dev/vite.config.mts'),
+    // The default loader writes a temporary file into the checkout.
+    configLoader: 'runner',
     logLevel: 'error',
     build: { outDir },
   } as const;
@@ -16,8 +18,10 @@ export async function buildPreview() {
   /** Serves the build on a free port. */
   async function startServer(apiUrl: string) {
     const server = await preview({
-      ...config,
-      preview: { port: 0, proxy: { '/v1/': apiUrl, '/dev/': apiUrl } },
+      configFile: false,
+      logLevel: 'error',
+      build: { outDir },
+      preview: { host: '127.0.0.1', port: 0, proxy: { '/v1/': apiUrl, '/dev/': apiUrl } },
     });
     return { url: server.resolvedUrls.local[0], stop: () => server.close() };
   }
