@@ -1,3 +1,5 @@
+import { gzipSync } from 'node:zlib';
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
 const FULL_ROW_LABEL =
@@ -45,27 +47,53 @@ test('acceptance check 11: offline, cached prices show under the stale banner an
   expect((await app.request('GET', '/v1/mock/account')).positions).toEqual([]);
 });
 
-test('the scroll offset survives a refresh and a search, under sticky column headers', async ({
-  app,
-  page,
-}) => {
-  const list = page.getByTestId('market-list');
-  const getScrollOffset = () =>
-    list.evaluate(
-      (element) =>
-        [element, ...element.querySelectorAll('*')].find(({ scrollTop }) => scrollTop > 0)?.scrollTop,
-    );
+test('eight full rows fit above the tab bar', async ({ app, page }) => {
   await app.start();
-  await page.getByTestId('coin-row-bitcoin').hover();
-  await page.mouse.wheel(0, 3000);
-  await expect.poll(getScrollOffset).toBe(3000);
-  await expect(page.getByRole('button', { name: 'Sort by price' }).last()).toBeInViewport();
+  await page.getByTestId('sentiment-card').waitFor();
+  await expect(page.getByRole('button', { name: 'rank 8,' })).toBeInViewport({ ratio: 1 });
+});
 
-  await app.pinPrice('bitcoin', 61_234);
-  await page.getByRole('searchbox').fill(' btc ');
-  await expect(page.getByTestId('coin-search-results').getByTestId('coin-row-bitcoin')).toContainText(
-    '$61,234.00',
-  );
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  expect(await getScrollOffset()).toBe(3000);
+test('a refresh with a second period stays under 27 KB', async ({ page }) => {
+  const response = await page.request.get('/v1/quotes?period=30d');
+  expect(gzipSync(await response.body()).length).toBeLessThan(27_000);
+});
+
+test('a search for "meme" leads to Dogecoin through its category', async ({ app, page }) => {
+  await app.start();
+  await page.getByRole('searchbox').fill('meme');
+  await app.pressButton('Meme');
+  await expect(page.getByTestId('category-coins').getByTestId('coin-row-dogecoin')).toBeVisible();
+});
+
+test.describe('scrolled down the list', () => {
+  const getScrollOffset = (page: Page) =>
+    page
+      .getByTestId('market-list')
+      .evaluate(
+        (list) => [list, ...list.querySelectorAll('*')].find(({ scrollTop }) => scrollTop > 0)?.scrollTop,
+      );
+
+  test.beforeEach(async ({ app, page }) => {
+    await app.start();
+    await page.getByTestId('coin-row-bitcoin').hover();
+    await page.mouse.wheel(0, 3000);
+    await expect.poll(() => getScrollOffset(page)).toBe(3000);
+  });
+
+  test('the column labels stay in view', async ({ page }) => {
+    await expect(page.getByRole('button', { name: 'Sort by price' }).last()).toBeInViewport();
+  });
+
+  test('a sort shows its first row', async ({ page }) => {
+    await page.getByRole('button', { name: 'Sort by market cap' }).last().click();
+    await expect(page.getByTestId('coin-row-bitcoin')).toBeInViewport();
+  });
+
+  test('the scroll offset survives a refresh and a search', async ({ app, page }) => {
+    await app.pinPrice('bitcoin', 61_234);
+    await page.getByRole('searchbox').fill(' btc ');
+    await page.getByTestId('coin-search-results').getByText('$61,234.00').waitFor();
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    expect(await getScrollOffset(page)).toBe(3000);
+  });
 });

@@ -4,15 +4,27 @@ import { createCoinList, createQuoteList } from './marketFactories';
 
 /** Serves `coins` as the list, quoted at the time of each request. Assign to the result's fields to change the market. */
 export function serveMarket(api, coins: Partial<Coin>[] = [{}]) {
-  const market = { coins, unlistedCoins: [] as Partial<Coin>[], serverClockOffsetMs: 0, quoteAgeMs: 0 };
+  const market = {
+    coins,
+    unlistedCoins: [] as Partial<Coin>[],
+    serverClockOffsetMs: 0,
+    quoteAgeMs: 0,
+    redenominations: undefined,
+    categories: [],
+  };
 
   function respond(listedCoins: Partial<Coin>[], toBody) {
     const serverTimeMs = Date.now() + market.serverClockOffsetMs;
     const list = createCoinList(listedCoins, new Date(serverTimeMs - market.quoteAgeMs).toISOString());
-    return new FakeResponse(200, toBody(list), { date: new Date(serverTimeMs).toUTCString() });
+    return new FakeResponse(200, toBody({ ...list, redenominations: market.redenominations }), {
+      date: new Date(serverTimeMs).toUTCString(),
+    });
   }
 
-  api.on('GET /v1/quotes', () => respond(market.coins, createQuoteList));
+  api.on('GET /v1/quotes', ({ query }) =>
+    respond(market.coins, (list) => createQuoteList(list, query.period)),
+  );
+  api.on('GET /v1/categories', () => ({ items: market.categories }));
   api.on('GET /v1/coins', ({ query }) => {
     const requestedCoins = market.unlistedCoins.filter(({ id }) => query.ids?.split(',').includes(id));
     return respond(query.ids ? requestedCoins : market.coins, (list) => list);

@@ -40,9 +40,11 @@ export function createNumberedCoins(coinCount: number): Partial<Coin>[] {
   }));
 }
 
-export function createQuoteList({ coins, quotedAt }: CoinList): QuoteList {
+export function createQuoteList({ coins, quotedAt, redenominations }: CoinList, period = '24h'): QuoteList {
   return {
     quotedAt,
+    redenominations,
+    periodChangesPct: period === '24h' ? undefined : coins.map((coin) => coin[`change${period}Pct`]),
     quotes: coins.map((coin) => [
       coin.id,
       coin.priceUsd,

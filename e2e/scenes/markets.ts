@@ -1,6 +1,15 @@
 import type { AppDriver } from '../support/AppDriver';
 import type { Scenes } from '../support/scenes';
 
+/** Replace the fields of the first coins. */
+const EXTREME_COIN_FIELDS = [
+  { priceUsd: '1234567.89', change24hPct: 1234.5 },
+  { name: 'A coin whose name fills all sixty-four characters of its own field', symbol: 'FIGR_HELOC' },
+  { marketCapUsd: null, volume24hUsd: null, change24hPct: null, sparkline: null, logoUrl: null },
+  { updatedAt: '2020-01-01T00:00:00.000Z' },
+  { priceUsd: '0.000000000172', change24hPct: -99.99, rank: 1000 },
+];
+
 async function openMarkets(app: AppDriver) {
   await app.start();
   await app.page.getByTestId('coin-row-bitcoin').waitFor();
@@ -10,6 +19,12 @@ async function openMarkets(app: AppDriver) {
 async function openTab(app: AppDriver, name: string) {
   await openMarkets(app);
   await app.page.getByRole('tab', { name }).click();
+}
+
+async function openPeriodPicker(app: AppDriver) {
+  await openMarkets(app);
+  await app.pressButton('Choose the period');
+  await app.page.getByRole('button', { name: 'Past 30 days' }).waitFor();
 }
 
 async function searchFor(app: AppDriver, query: string) {
@@ -27,6 +42,37 @@ export const scenes: Scenes = {
   list: openMarkets,
   gainers: (app) => openTab(app, 'Gainers'),
   heatmap: (app) => openTab(app, 'Heatmap'),
+  categories: (app) => openTab(app, 'Categories'),
+  async categoriesError(app) {
+    await app.failRequests('/v1/categories');
+    await openTab(app, 'Categories');
+    await app.page.getByRole('button', { name: 'Retry' }).waitFor();
+  },
+  async category(app) {
+    await openTab(app, 'Categories');
+    await app.page.getByTestId('category-meme').click();
+    await app.page.getByTestId('category-coins').getByTestId('coin-row-dogecoin').waitFor();
+  },
+  async categoryLoading(app) {
+    await app.hangRequests('/v1/categories');
+    await openMarkets(app);
+    await app.navigate('Category', { categoryId: 'meme' });
+    await app.page.getByTestId('category-screen').getByLabel('Loading').waitFor();
+  },
+  periodPicker: openPeriodPicker,
+  async monthlyChange(app) {
+    await openPeriodPicker(app);
+    await app.pressButton('Past 30 days');
+    await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await app.pressButton('Sort by change in 30 days');
+  },
+  async extremes(app) {
+    const list = await app.request('GET', '/v1/coins');
+    const coins = list.coins.map((coin, index) => ({ ...coin, ...EXTREME_COIN_FIELDS[index] }));
+    await app.stubRequests('/v1/coins', { ...list, coins });
+    await openMarkets(app);
+  },
+  searchCategory: (app) => searchFor(app, 'meme'),
   async lowestPrices(app) {
     await openMarkets(app);
     await app.page.getByRole('button', { name: 'Sort by price' }).click();

@@ -7,6 +7,7 @@ import { RedeemLinkScreen } from '../screens/auth/RedeemLinkScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { CoinDetailScreen } from '../screens/coin/CoinDetailScreen';
+import { CategoryScreen } from '../screens/markets/CategoryScreen';
 import { SentimentScreen } from '../screens/markets/SentimentScreen';
 import { ArticleScreen } from '../screens/news/ArticleScreen';
 import { NewsSearchScreen } from '../screens/news/NewsSearchScreen';
@@ -69,6 +70,7 @@ export function RootNavigator() {
       <Stack.Screen name="PortfolioImport" component={PortfolioImportScreen} />
       <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
+      <Stack.Screen name="Category" component={CategoryScreen} />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />
       <Stack.Screen
         name="Position"

@@ -5,7 +5,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LinkRedemption, LinkRequest } from '../api/generated';
+import type { CategoryId, LinkRedemption, LinkRequest } from '../api/generated';
 
 export const PROGRESS_TABS = ['today', 'achievements'] as const;
 
@@ -25,6 +25,7 @@ export type RootRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
 
   CoinDetail: { coinId: string };
+  Category: { categoryId: CategoryId };
   Sentiment: undefined;
 
   Article: { newsItemId: string };

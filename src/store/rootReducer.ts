@@ -8,6 +8,7 @@ import { deviceSlice } from './deviceSlice';
 import { firstUseSlice } from './firstUseSlice';
 import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
+import { marketViewSlice } from './market/marketViewSlice';
 import { recentCoinsSlice } from './market/recentCoinsSlice';
 import { newsSlice } from './news/newsSlice';
 import { pendingRequestsSlice } from './pendingRequests/pendingRequestsSlice';
@@ -37,6 +38,7 @@ export const rootReducer = combineSlices({
   device: deviceSlice.reducer,
   marketData: marketDataReducer,
   marketRefresh: marketRefreshSlice.reducer,
+  marketView: marketViewSlice.reducer,
   notificationDelivery: notificationDeliverySlice.reducer,
   portfolioDisplay: portfolioDisplaySlice.reducer,
   news: scopeToUser(newsSlice.reducer),

@@ -48,7 +48,7 @@ export function createSimulatedPriceSource(clock: Clock, publicUrl: string): Sim
   }
 
   return {
-    name: 'Paperwick Simulator',
+    name: 'Simulator',
     pinnedPrices,
     fetchTopCoins: () => createResult(simulatedCoins),
     fetchCoins: (coinIds) => createResult(simulatedCoins.filter(({ id }) => coinIds.includes(id))),

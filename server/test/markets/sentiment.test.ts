@@ -43,15 +43,15 @@ describe('the Fear & Greed Index', () => {
     await stopRecorder();
   });
 
-  it('changes once an hour', async () => {
+  it.each([
+    [59, 100],
+    [60, 33],
+  ])('%i minutes after a reading of 100, with the market falling, is %i', async (minutes, expectedValue) => {
     setConstantBitcoinHistory();
     await recordWithChange(10);
-    server.clock.advance(59 * MINUTE_MS);
+    server.clock.advance(minutes * MINUTE_MS);
     await recordWithChange(-10);
-    expect((await getSentiment()).value).toBe(100);
-    server.clock.advance(MINUTE_MS);
-    await recordWithChange(-10);
-    expect((await getSentiment()).value).toBe(33);
+    expect((await getSentiment()).value).toBe(expectedValue);
   });
 
   it("is absent without the top coin's history", async () => {

@@ -1,6 +1,6 @@
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { getTextColor, useColors, type ColorName } from '../../theme';
 
 const STROKE_WIDTH = 1.4;
@@ -27,18 +27,13 @@ function buildLinePath(values: readonly number[], width: number, height: number)
 
 export const Sparkline = memo(function Sparkline({ values, color, width = 48, height = 24 }: SparklineProps) {
   const colors = useColors();
-  const gradientId = useId();
   if (!values || values.length < 2) return <View style={{ width, height }} />;
   const linePath = buildLinePath(values, width, height);
+  const isConstant = values.every((value) => value === values[0]);
+  // A gradient would add four native views to each row of a list.
   return (
     <Svg width={width} height={height} aria-hidden>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset={0} stopColor={colors[color]} stopOpacity={0.22} />
-          <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={`${linePath}V${height}H0Z`} fill={`url(#${gradientId})`} />
+      {!isConstant && <Path d={`${linePath}V${height}H0Z`} fill={colors[color]} fillOpacity={0.1} />}
       <Path
         d={linePath}
         fill="none"

@@ -13,17 +13,20 @@ type TabHeaderProps = {
   /** `HeaderAction`s, shown before the settings gear. */
   actions?: ReactNode;
   hasLogo?: boolean;
+  /** Shown after the title. */
+  badge?: ReactNode;
 };
 
-export function TabHeader({ title, actions, hasLogo = false }: TabHeaderProps) {
+export function TabHeader({ title, badge, actions, hasLogo = false }: TabHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
       {hasLogo && <LogoMark height={26} />}
-      <AppText variant="title" role="heading" style={styles.title}>
+      <AppText variant="title" role="heading" style={!badge && styles.title}>
         {title}
       </AppText>
+      {badge}
       <View style={styles.actions}>
         {actions}
         <HeaderAction
@@ -46,5 +49,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center' },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

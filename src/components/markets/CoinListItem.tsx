@@ -1,117 +1,176 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { isCoinStale } from '../../domain/markets/marketData';
-import { useFormatters } from '../../i18n/useFormatters';
+import { Text, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
-import { useCoin } from '../../store/market';
-import { createStyles, sizes, spacing } from '../../theme';
-import {
-  AppText,
-  ChangeBadge,
-  CoinLogo,
-  getChangeColor,
-  PriceText,
-  Sparkline,
-  Tag,
-  Touchable,
-  useIsNarrowLayout,
-} from '../common';
+import { useIsCoinStale, type MarketCoin } from '../../store/market';
+import { createStyles, fontFamilies, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../theme';
+import { CoinLogo, Sparkline, Touchable } from '../common';
+import { usePriceFlash } from '../common/usePriceFlash';
+import type { CoinRowFormatter } from './useCoinRowFormatter';
 
-type CoinListItemProps = { coinId: string; onPress: (coinId: string) => void };
+const SPARKLINE_COLORS = { rising: 'positive', falling: 'negative', neutral: 'textTertiary' } as const;
 
-export const CoinListItem = memo(function CoinListItem({ coinId, onPress }: CoinListItemProps) {
+export const COLUMN_GAP = spacing.sm;
+
+type CoinListItemProps = {
+  coinId: string;
+  formatRow: CoinRowFormatter;
+  /** Drops the sparkline, and lets each of the two lines share its width between its texts. */
+  isNarrow: boolean;
+  onPress: (coinId: string) => void;
+};
+
+/** It renders for every row that scrolls into view, so it uses plain `Text` with precomputed styles and few views. */
+export const CoinListItem = memo(function CoinListItem({
+  coinId,
+  formatRow,
+  isNarrow,
+  onPress,
+}: CoinListItemProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { formatCompactUsd, formatNumber, formatSignedPercent, formatUsdPrice } = useFormatters();
-  // A narrow row drops the sparkline and gives its second line the width under the badge.
-  const isNarrow = useIsNarrowLayout();
-  const coin = useCoin(coinId);
-  const isStale = useAppSelector((state) => isCoinStale(state.marketData, coinId));
+  const coin = useAppSelector(({ marketData }) => marketData.coinsById[coinId]);
+  const isStale = useIsCoinStale(coinId);
   if (!coin) return null;
 
-  const marketCap = formatCompactUsd(coin.marketCapUsd);
-  const volume = formatCompactUsd(coin.volume24hUsd);
-  const badge = <ChangeBadge changePct={coin.change24hPct} />;
-  const summary = t('markets.row.summary', {
-    name: coin.name,
-    symbol: coin.symbol,
-    rank: formatNumber(coin.rank),
-    price: formatUsdPrice(coin.priceUsd),
-    change: formatSignedPercent(coin.change24hPct),
-    marketCap,
-    volume,
-  });
+  const row = formatRow(coin);
+  const title = (
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1} style={styles.name}>
+      <Text style={styles.symbol}>{coin.symbol}</Text>
+      {coin.name === coin.symbol ? '' : ` ${coin.name}`}
+    </Text>
+  );
+  const rank = coin.rank !== null && (
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.rank}>
+      {coin.rank}
+    </Text>
+  );
+  const marketCap = (
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.marketCap}>
+      {row.marketCap}
+    </Text>
+  );
+  const price = <RowPrice coin={coin} text={row.price} isStale={isStale} />;
+  const volume = (
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={isStale ? styles.staleLabel : styles.volume}>
+      {isStale ? row.staleLabel : row.volume}
+    </Text>
+  );
 
   return (
     <Touchable
-      accessibilityLabel={isStale ? `${summary}, ${t('markets.row.stale')}` : summary}
+      accessibilityLabel={isStale ? `${row.summary}, ${row.staleLabel}` : row.summary}
       onPress={() => onPress(coinId)}
       style={styles.row}
       testID={`coin-row-${coinId}`}
     >
       <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} />
-      <View style={styles.lines}>
-        <View style={[styles.line, isNarrow && styles.wrappingLine]}>
-          <AppText weight="semibold" numberOfLines={1} style={styles.symbol}>
-            {coin.symbol}
-          </AppText>
-          <AppText variant="bodySmall" color="textTertiary" numberOfLines={1} style={styles.name}>
-            {coin.name !== coin.symbol && coin.name}
-          </AppText>
-          {!isNarrow && (
-            <View style={styles.sparkline}>
-              <Sparkline
-                values={coin.sparkline}
-                color={getChangeColor(coin.change24hPct)}
-                width={42}
-                height={22}
-              />
-            </View>
-          )}
-          <PriceText
-            coinId={coinId}
-            priceUsd={coin.priceUsd}
-            weight="semibold"
-            align="right"
-            color={isStale ? 'textTertiary' : 'textPrimary'}
-            style={!isNarrow && styles.price}
-          />
-          {isNarrow && badge}
-        </View>
-        <View style={styles.line}>
-          {coin.rank !== null && <Tag label={String(coin.rank)} />}
-          <AppText variant="bodySmall" color="textSecondary" style={styles.grow}>
+      {isNarrow ? (
+        <View style={styles.coinColumn}>
+          <View style={styles.titleLine}>
+            {title}
+            {price}
+          </View>
+          <View style={styles.detailLine}>
+            {rank}
             {marketCap}
-          </AppText>
-          <AppText variant="bodySmall" color={isStale ? 'accent' : 'textTertiary'}>
-            {isStale ? t('markets.row.stale') : t('markets.row.volume', { volume })}
-          </AppText>
+            {volume}
+          </View>
         </View>
-      </View>
-      {!isNarrow && badge}
+      ) : (
+        <>
+          <View style={styles.coinColumn}>
+            {title}
+            <View style={styles.detailLine}>
+              {rank}
+              {marketCap}
+            </View>
+          </View>
+          <Sparkline
+            values={coin.sparkline}
+            color={SPARKLINE_COLORS[isStale ? 'neutral' : row.sparklineDirection]}
+            width={42}
+            height={22}
+          />
+          <View style={styles.priceColumn}>
+            {price}
+            {volume}
+          </View>
+        </>
+      )}
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles[isStale ? 'neutral' : row.direction]}>
+        {row.change}
+      </Text>
     </Touchable>
   );
 });
 
-const useStyles = createStyles((colors) => ({
-  row: {
-    minHeight: sizes.listRow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    marginHorizontal: spacing.screen,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  // With large text, the badge moves down rather than truncating the symbol.
-  wrappingLine: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2 },
-  symbol: { flexShrink: 1 },
-  name: { flex: 1, marginLeft: -2, marginTop: 2 },
-  grow: { flex: 1 },
-  sparkline: { top: 3, marginVertical: -2 },
-  price: { minWidth: 82 },
-}));
+/** A component of its own, so that a flash renders only this text. */
+function RowPrice({ coin, text, isStale }: { coin: MarketCoin; text: string; isStale: boolean }) {
+  const styles = useStyles();
+  const flashColor = usePriceFlash(coin.id, Number(coin.priceUsd));
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles[isStale ? 'stalePrice' : (flashColor ?? 'price')]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const useStyles = createStyles((colors) => {
+  const figure = { fontFamily: fontFamilies.semibold, fontVariant: ['tabular-nums' as const] };
+  const price = { ...typography.bodyMedium, ...figure, textAlign: 'right' } as const;
+  const volume = { ...typography.bodySmall, textAlign: 'right', marginLeft: 'auto' } as const;
+  const badge = {
+    ...typography.bodySmall,
+    ...figure,
+    minWidth: sizes.changeBadgeWidth,
+    overflow: 'hidden',
+    paddingHorizontal: 2,
+    paddingVertical: (sizes.changeBadgeHeight - typography.bodySmall.lineHeight) / 2,
+    borderRadius: radii.badge,
+    textAlign: 'center',
+  } as const;
+  return {
+    row: {
+      minHeight: 59,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: COLUMN_GAP,
+      marginHorizontal: spacing.screen,
+      paddingVertical: spacing.sm,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.divider,
+    },
+    coinColumn: { flex: 1, gap: 1 },
+    priceColumn: { minWidth: 86, gap: 2 },
+    titleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
+    detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+    symbol: { ...typography.bodyMedium, fontFamily: fontFamilies.semibold, color: colors.textPrimary },
+    name: {
+      ...typography.bodySmall,
+      lineHeight: typography.bodyMedium.lineHeight,
+      flexShrink: 1,
+      color: colors.textTertiary,
+    },
+    rank: {
+      ...typography.labelSmall,
+      overflow: 'hidden',
+      paddingHorizontal: 5,
+      paddingVertical: 1,
+      borderRadius: 4,
+      color: colors.textSecondary,
+      backgroundColor: colors.surfaceRaised,
+    },
+    marketCap: { ...typography.bodySmall, color: colors.textSecondary },
+    volume: { ...volume, color: colors.textTertiary },
+    staleLabel: { ...volume, color: colors.accentText },
+    price: { ...price, color: colors.textPrimary },
+    stalePrice: { ...price, color: colors.textTertiary },
+    positive: { ...price, color: colors.positiveText },
+    negative: { ...price, color: colors.negativeText },
+    rising: { ...badge, color: colors.textOnFill, backgroundColor: colors.positive },
+    falling: { ...badge, color: colors.textOnFill, backgroundColor: colors.negative },
+    neutral: { ...badge, color: colors.textSecondary, backgroundColor: colors.surfaceRaised },
+  };
+});

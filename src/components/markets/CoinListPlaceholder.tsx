@@ -5,7 +5,7 @@ import { refreshMarket } from '../../store/market';
 import { ErrorState, SkeletonGroup, SkeletonRows } from '../common';
 import { useCoinListError } from './useCoinListError';
 
-/** Stands in for coin rows until the list has loaded once. */
+/** Replaces the coin rows until the list has loaded once. */
 export function CoinListPlaceholder() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

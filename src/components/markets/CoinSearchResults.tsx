@@ -1,15 +1,20 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { searchCategories } from '../../domain/markets/categories';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { recentCoinsCleared } from '../../store/market/recentCoinsSlice';
+import { useUnlistedCoinSubscription } from '../../store/market/useCoin';
+import { useCategories } from '../../store/market/useCategories';
+import { useChangePeriod } from '../../store/market/useChangePeriod';
 import { spacing } from '../../theme';
-import { RecyclingList, SectionHeader, TextButton } from '../common';
-import { CoinListItem } from './CoinListItem';
+import { AppText, RecyclingList, SectionHeader, TextButton } from '../common';
+import { CategoryChips } from './CategoryChips';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
 import { NoMatchState } from './NoMatchState';
 import { useMatchingCoinIds } from './useCoinIds';
+import { useCoinRowRenderer } from './useCoinRowRenderer';
 
 type CoinSearchResultsProps = {
   query: string;
@@ -17,32 +22,60 @@ type CoinSearchResultsProps = {
   onCoinPress: (coinId: string) => void;
 };
 
+const getItemKey = (coinId: string) => coinId;
+
 /** While `query` is blank, lists the recent coins, or the largest ones when there are none. */
-export function CoinSearchResults({ query, onClearQuery, onCoinPress }: CoinSearchResultsProps) {
+export const CoinSearchResults = memo(function CoinSearchResults({
+  query,
+  onClearQuery,
+  onCoinPress,
+}: CoinSearchResultsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<string>>(null);
   const isLoaded = useAppSelector((state) => state.marketData.quotedAt !== null);
   const recentIds = useAppSelector((state) => state.recentCoins);
-  const matchingIds = useMatchingCoinIds(query);
+  const period = useChangePeriod();
+  const allCategories = useCategories().data?.items;
+  const categories = useMemo(
+    () => searchCategories(allCategories ?? [], query, (id) => t(`markets.categories.${id}.name`)),
+    [allCategories, query, t],
+  );
+  const matchingIds = useMatchingCoinIds(query, categories);
+  const renderCoinRow = useCoinRowRenderer(onCoinPress);
   const isBlank = query.trim() === '';
   const showsRecent = isLoaded && isBlank && recentIds.length > 0;
+  useUnlistedCoinSubscription(recentIds);
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => {
+    if (listRef.current?.getAbsoluteLastScrollOffset())
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   const header = (
-    <View style={styles.header}>
-      <SectionHeader
-        title={showsRecent ? t('markets.search.recent') : t('markets.search.largest')}
-        action={
-          showsRecent && (
-            <TextButton
-              label={t('markets.search.clearRecent')}
-              onPress={() => dispatch(recentCoinsCleared())}
-            />
-          )
-        }
-      />
+    <View style={styles.inset}>
+      {isBlank && (
+        <View style={styles.title}>
+          <SectionHeader
+            title={showsRecent ? t('markets.search.recent') : t('markets.search.largest')}
+            action={
+              showsRecent && (
+                <TextButton
+                  label={t('markets.search.clearRecent')}
+                  onPress={() => dispatch(recentCoinsCleared())}
+                />
+              )
+            }
+          />
+        </View>
+      )}
+      {categories.length > 0 && <CategoryChips categoryIds={categories.map(({ id }) => id)} />}
+      {/* The results have no column labels, so a period other than the default is named. */}
+      {period !== '24h' && matchingIds.length > 0 && (
+        <AppText variant="labelSmall" color="textTertiary" align="right">
+          {t(`markets.periods.${period}.name`)}
+        </AppText>
+      )}
     </View>
   );
 
@@ -50,9 +83,9 @@ export function CoinSearchResults({ query, onClearQuery, onCoinPress }: CoinSear
     <RecyclingList
       ref={listRef}
       data={showsRecent ? recentIds : matchingIds}
-      keyExtractor={(coinId) => coinId}
-      renderItem={({ item }) => <CoinListItem coinId={item} onPress={onCoinPress} />}
-      ListHeaderComponent={isBlank ? header : null}
+      keyExtractor={getItemKey}
+      renderItem={renderCoinRow}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <View style={styles.inset}>
           {isLoaded ? <NoMatchState query={query} onClear={onClearQuery} /> : <CoinListPlaceholder />}
@@ -63,9 +96,9 @@ export function CoinSearchResults({ query, onClearQuery, onCoinPress }: CoinSear
       testID="coin-search-results"
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  title: { paddingBottom: spacing.sm },
   inset: { paddingHorizontal: spacing.screen },
 });

@@ -1,32 +1,24 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import ListFilter from 'lucide-react-native/icons/list-filter';
-import { memo, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  DEFAULT_SORTS,
-  COIN_LIST_TABS,
-  MIN_MOVER_VOLUME_USD,
-  type MarketTab,
-} from '../../domain/markets/marketTabs';
-import type { CoinSort } from '../../domain/markets/sortCoins';
-import { useFormatters } from '../../i18n/useFormatters';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
-import { createStyles, spacing } from '../../theme';
-import { AppText, EmptyNotice, PullToRefresh, RecyclingList, ScreenScroll, TextTabs } from '../common';
+import { spacing } from '../../theme';
+import { PullToRefresh, RecyclingList, ScreenScroll } from '../common';
 import { SentimentCard } from '../sentiment/SentimentCard';
-import { CoinListItem } from './CoinListItem';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
-import { Heatmap } from './Heatmap';
-import { PriceSourceNote } from './PriceSourceNote';
-import { SortHeader } from './SortHeader';
+import { MarketControls } from './MarketControls';
+import { MarketListFooter } from './MarketListFooter';
 import { useTabCoinIds } from './useCoinIds';
 import { useCoinListError } from './useCoinListError';
+import { useCoinRowRenderer } from './useCoinRowRenderer';
 
-/** The first item stands for the tabs and column headers, since only an item can stick. No coin id is empty. */
+/** The first item represents the tabs and column labels, since only an item can be sticky. No coin id is empty. */
 const CONTROLS_ITEM = '';
 const STICKY_INDICES = [0];
+
+const getItemKey = (item: string) => `coin:${item}`;
+const getItemType = (item: string) => (item === CONTROLS_ITEM ? 'controls' : 'coin');
 
 type MarketListProps = {
   onCoinPress: (coinId: string) => void;
@@ -39,27 +31,32 @@ export const MarketList = memo(function MarketList({
   onSentimentPress,
   onRefresh,
 }: MarketListProps) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { formatCompactUsd } = useFormatters();
   const listRef = useRef<FlashListRef<string>>(null);
-  const scrollOffsetRef = useRef(0);
-  const [{ tab, sort }, setView] = useState<{ tab: MarketTab; sort: CoinSort }>({
-    tab: 'all',
-    sort: DEFAULT_SORTS.all,
-  });
-  const isLoaded = useAppSelector((state) => state.marketData.quotedAt !== null);
+  const { tab, sort, period } = useAppSelector((state) => state.marketView);
   const loadError = useCoinListError();
-  const coinIds = useTabCoinIds(tab, sort);
-  const items = useMemo(() => [CONTROLS_ITEM].concat(tab === 'heatmap' ? [] : coinIds), [tab, coinIds]);
+  const coinIds = useTabCoinIds(tab, sort, period);
+  const items = useMemo(() => [CONTROLS_ITEM].concat(coinIds), [coinIds]);
   useScrollToTop(listRef);
 
-  function showView(nextTab: MarketTab, nextSort = DEFAULT_SORTS[nextTab]) {
-    setView({ tab: nextTab, sort: nextSort });
-    const controlsOffset = listRef.current?.getFirstItemOffset() ?? 0;
-    if (scrollOffsetRef.current > controlsOffset)
-      listRef.current?.scrollToOffset({ offset: controlsOffset, animated: false });
-  }
+  useEffect(() => {
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() > list.getFirstItemOffset())
+      list.scrollToOffset({ offset: list.getFirstItemOffset(), animated: false });
+  }, [tab, sort]);
+
+  const renderCoinRow = useCoinRowRenderer(onCoinPress);
+  const renderItem = useCallback(
+    ({ item }: { item: string }) => (item === CONTROLS_ITEM ? <MarketControls /> : renderCoinRow({ item })),
+    [renderCoinRow],
+  );
+  const header = useMemo(
+    () => (
+      <View style={styles.inset}>
+        <SentimentCard onPress={onSentimentPress} />
+      </View>
+    ),
+    [onSentimentPress],
+  );
 
   // The sentiment card mounts again on Retry, which reloads it too.
   if (loadError) {
@@ -70,70 +67,22 @@ export const MarketList = memo(function MarketList({
     );
   }
 
-  const controls = (
-    <View style={styles.controls}>
-      <TextTabs
-        options={COIN_LIST_TABS.map((value) => ({ value, label: t(`markets.tabs.${value}`) }))}
-        value={tab}
-        onChange={showView}
-        contentStyle={styles.tabs}
-      />
-      {tab !== 'heatmap' && <SortHeader sort={sort} onChange={(nextSort) => showView(tab, nextSort)} />}
-    </View>
-  );
-
-  const footer = isLoaded ? (
-    <>
-      {tab === 'heatmap' && <Heatmap onCoinPress={onCoinPress} />}
-      {coinIds.length === 0 && (
-        <EmptyNotice
-          icon={ListFilter}
-          title={t('markets.emptyTab.title')}
-          action={{ label: t('markets.emptyTab.action'), onPress: () => showView('all') }}
-          isCompact
-        />
-      )}
-      {(tab === 'gainers' || tab === 'losers') && (
-        <AppText variant="bodySmall" color="textTertiary" align="center" style={styles.note}>
-          {t('markets.moversNote', { volume: formatCompactUsd(MIN_MOVER_VOLUME_USD) })}
-        </AppText>
-      )}
-    </>
-  ) : (
-    <View style={styles.inset}>
-      <CoinListPlaceholder />
-    </View>
-  );
-
   return (
     <RecyclingList
       ref={listRef}
       data={items}
-      keyExtractor={(item) => `coin:${item}`}
-      getItemType={(item) => (item === CONTROLS_ITEM ? 'controls' : 'coin')}
-      renderItem={({ item }) =>
-        item === CONTROLS_ITEM ? controls : <CoinListItem coinId={item} onPress={onCoinPress} />
-      }
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
       stickyHeaderIndices={STICKY_INDICES}
-      ListHeaderComponent={
-        <View style={styles.inset}>
-          <SentimentCard onPress={onSentimentPress} />
-          <PriceSourceNote />
-        </View>
-      }
-      ListFooterComponent={footer}
+      ListHeaderComponent={header}
+      ListFooterComponent={<MarketListFooter hasRows={coinIds.length > 0} onCoinPress={onCoinPress} />}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      onScroll={({ nativeEvent }) => {
-        scrollOffsetRef.current = nativeEvent.contentOffset.y;
-      }}
       testID="market-list"
     />
   );
 });
 
-const useStyles = createStyles((colors) => ({
-  controls: { backgroundColor: colors.background },
-  tabs: { paddingLeft: spacing.screen },
-  note: { padding: spacing.screen },
+const styles = StyleSheet.create({
   inset: { paddingHorizontal: spacing.screen },
-}));
+});

@@ -1,64 +1,75 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { toggleSort, type CoinSort, type SortColumn } from '../../domain/markets/sortCoins';
-import { sizes, spacing, useColors } from '../../theme';
-import { AppText, Touchable, useIsNarrowLayout } from '../common';
+import { useChangePeriod } from '../../store/market/useChangePeriod';
+import { sizes, spacing } from '../../theme';
+import { AppText, Touchable } from '../common';
+import { ChangePeriodButton } from './ChangePeriodButton';
+import { COLUMN_GAP } from './CoinListItem';
 
-const COLUMNS: SortColumn[] = ['rank', 'marketCapUsd', 'volume24hUsd', 'priceUsd', 'change24hPct'];
-// A narrow row has its volume to the right of its price.
-const NARROW_COLUMNS: SortColumn[] = ['rank', 'marketCapUsd', 'priceUsd', 'volume24hUsd', 'change24hPct'];
+const MAX_LABEL_SCALE = 1.15;
 
 type SortHeaderProps = { sort: CoinSort; onChange: (sort: CoinSort) => void };
 
+/** Each pair of labels stands over the column of `CoinListItem` that holds both values. */
 export function SortHeader({ sort, onChange }: SortHeaderProps) {
-  const colors = useColors();
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
-  const columns = isNarrow ? NARROW_COLUMNS : COLUMNS;
-  const Arrow = sort.isDescending ? ArrowDown : ArrowUp;
-  const direction = sort.isDescending ? t('markets.sortedDescending') : t('markets.sortedAscending');
+  const period = useChangePeriod();
+
+  function renderLabel(column: SortColumn, style?: StyleProp<ViewStyle>) {
+    const isSorted = column === sort.column;
+    const label =
+      column === 'change' ? t(`markets.periods.${period}.label`) : t(`markets.columnLabels.${column}`);
+    const direction = sort.isDescending ? t('markets.sortedDescending') : t('markets.sortedAscending');
+    return (
+      <Touchable
+        accessibilityLabel={t(`markets.sortBy.${column}`, { period: t(`markets.periods.${period}.phrase`) })}
+        aria-selected={isSorted}
+        aria-valuetext={isSorted ? direction : undefined}
+        onPress={() => onChange(toggleSort(sort, column))}
+        style={[styles.target, style]}
+      >
+        <AppText
+          variant="labelSmall"
+          color={isSorted ? 'accent' : 'textTertiary'}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
+          {isSorted ? `${label}\u00a0${sort.isDescending ? '↓' : '↑'}` : label}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  const separator = (
+    <AppText aria-hidden variant="labelSmall" color="textTertiary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      /
+    </AppText>
+  );
+
   return (
     <View style={styles.header}>
-      {columns.map((column) => {
-        const isSorted = column === sort.column;
-        return (
-          <Touchable
-            key={column}
-            accessibilityLabel={t(`markets.sortBy.${column}`)}
-            aria-selected={isSorted}
-            aria-valuetext={isSorted ? direction : undefined}
-            onPress={() => onChange(toggleSort(sort, column))}
-            style={[styles.column, styles[column]]}
-          >
-            <AppText
-              variant="labelSmall"
-              color={isSorted ? 'accent' : 'textTertiary'}
-              maxFontSizeMultiplier={1.15}
-            >
-              {t(`markets.columnLabels.${column}`)}
-            </AppText>
-            {isSorted && <Arrow color={colors.accentText} size={12} />}
-          </Touchable>
-        );
-      })}
+      {renderLabel('rank', styles.rank)}
+      {separator}
+      {renderLabel('marketCapUsd', styles.marketCap)}
+      {renderLabel('priceUsd', styles.price)}
+      {separator}
+      {renderLabel('volume24hUsd', styles.volume)}
+      <View style={styles.changeColumn}>
+        {renderLabel('change', styles.change)}
+        <ChangePeriodButton />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', paddingHorizontal: spacing.screen },
-  column: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-  },
-  rank: {},
-  marketCapUsd: { flexGrow: 1 },
-  volume24hUsd: { justifyContent: 'flex-end', paddingLeft: spacing.sm },
-  priceUsd: { justifyContent: 'flex-end', paddingLeft: spacing.sm },
-  change24hPct: { justifyContent: 'flex-end', flexBasis: sizes.changeBadgeWidth + 10, flexShrink: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  // The outer targets include the screen margin, which brings a short label to the minimum width.
+  rank: { minWidth: sizes.touchTarget, paddingLeft: spacing.screen, paddingRight: 3 },
+  marketCap: { flexGrow: 1, paddingLeft: 3 },
+  price: { minWidth: sizes.touchTarget, alignItems: 'flex-end', paddingRight: 3 },
+  volume: { paddingLeft: 3, paddingRight: COLUMN_GAP },
+  changeColumn: { minWidth: sizes.changeBadgeWidth + spacing.screen, flexDirection: 'row' },
+  change: { flexGrow: 1, minWidth: sizes.touchTarget, alignItems: 'flex-end' },
 });

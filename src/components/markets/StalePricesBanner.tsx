@@ -5,7 +5,7 @@ import { refreshMarket, useIsQuoteStale, useQuotedAt } from '../../store/market'
 import { showErrorToast, StaleBanner } from '../common';
 
 type StalePricesBannerProps = {
-  /** Judges this coin's quote rather than the whole list's. */
+  /** Checks the age of this coin's quote instead of the list's. */
   coinId?: string;
   style?: StyleProp<ViewStyle>;
 };

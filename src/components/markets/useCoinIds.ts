@@ -1,6 +1,9 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
+import type { Category } from '../../api/generated';
+import { getCategoryCoins } from '../../domain/markets/categories';
+import type { ChangePeriod } from '../../domain/markets/changePeriods';
 import { getRankedCoins, type MarketCoin, type MarketData } from '../../domain/markets/marketData';
 import { getTabCoins, type MarketTab } from '../../domain/markets/marketTabs';
 import { searchCoins } from '../../domain/markets/searchCoins';
@@ -16,11 +19,32 @@ function useSelectedCoinIds(selectCoins: (data: MarketData) => MarketCoin[]): st
   return useAppSelector((state) => selectIds(state.marketData), shallowEqual);
 }
 
-export function useTabCoinIds(tab: MarketTab, sort: CoinSort): string[] {
-  return useSelectedCoinIds(useMemo(() => (data) => sortCoins(getTabCoins(data, tab), sort), [tab, sort]));
+export function useTabCoinIds(tab: MarketTab, sort: CoinSort, period: ChangePeriod): string[] {
+  return useSelectedCoinIds(
+    useCallback((data) => sortCoins(getTabCoins(data, tab, period), sort, period), [tab, sort, period]),
+  );
 }
 
-/** All listed coins in rank order while `query` is blank. */
-export function useMatchingCoinIds(query: string): string[] {
-  return useSelectedCoinIds(useMemo(() => (data) => searchCoins(getRankedCoins(data), query), [query]));
+export function useCategoryCoinIds(category: Category, sort: CoinSort, period: ChangePeriod): string[] {
+  return useSelectedCoinIds(
+    useCallback(
+      (data) => sortCoins(getCategoryCoins(data, category), sort, period),
+      [category, sort, period],
+    ),
+  );
+}
+
+/** Includes the coins of `matchingCategories`. All listed coins in rank order while `query` is blank. */
+export function useMatchingCoinIds(query: string, matchingCategories?: Category[]): string[] {
+  return useSelectedCoinIds(
+    useCallback(
+      (data) =>
+        searchCoins(
+          getRankedCoins(data),
+          query,
+          matchingCategories?.flatMap(({ coinIds }) => coinIds),
+        ),
+      [query, matchingCategories],
+    ),
+  );
 }

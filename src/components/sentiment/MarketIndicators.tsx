@@ -6,7 +6,13 @@ import { AppText, Card, Divider, getChangeColor, ProgressBar, SectionHeader, Val
 import { BreadthBar } from './BreadthBar';
 import { IndicatorBlock } from './IndicatorBlock';
 
-export function MarketIndicators({ market }: { market: MarketOverview }) {
+type MarketIndicatorsProps = {
+  market: MarketOverview;
+  /** The rising share at the last hourly reading, if there is one. */
+  breadthScore?: number;
+};
+
+export function MarketIndicators({ market, breadthScore }: MarketIndicatorsProps) {
   const { t } = useTranslation();
   const { formatCompactUsd, formatNumber, formatPercent, formatSignedPercent } = useFormatters();
   const {
@@ -16,6 +22,16 @@ export function MarketIndicators({ market }: { market: MarketOverview }) {
     risingCount,
     fallingCount,
   } = market;
+  const risingSharePct = Math.round(
+    (100 * risingCount) / (risingCount + fallingCount + market.unchangedCount),
+  );
+  const breadthNote =
+    breadthScore === undefined || breadthScore === risingSharePct
+      ? undefined
+      : t('sentiment.indicators.breadthDifference', {
+          current: formatPercent(risingSharePct, 0),
+          hourly: formatPercent(breadthScore, 0),
+        });
   const dominanceName = t('sentiment.indicators.dominance');
   const outperformersName = t('sentiment.indicators.outperformers');
 
@@ -40,7 +56,11 @@ export function MarketIndicators({ market }: { market: MarketOverview }) {
         />
       </Card>
       <Card>
-        <IndicatorBlock name={t('sentiment.indicators.risingAgainstFalling')}>
+        <IndicatorBlock
+          name={t('sentiment.indicators.risingAgainstFalling')}
+          value={formatPercent(risingSharePct, 0)}
+          explanation={breadthNote}
+        >
           <BreadthBar risingCount={risingCount} fallingCount={fallingCount} />
           <View style={styles.counts}>
             <AppText variant="bodySmall" color="positive">

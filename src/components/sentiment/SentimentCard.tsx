@@ -6,12 +6,10 @@ import type { MarketOverview } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStyles, sizes, spacing, useColors } from '../../theme';
 import { AppText, Banner, Card, SignedText, Skeleton, SkeletonGroup, useIsNarrowLayout } from '../common';
-import { BreadthBar } from './BreadthBar';
-import { SENTIMENT_BANDS } from './sentimentBands';
 import { SentimentGauge } from './SentimentGauge';
 import { useSentiment } from './useSentiment';
 
-const CARD_HEIGHT = 88;
+const CARD_HEIGHT = 56;
 
 export function SentimentCard({ onPress }: { onPress: () => void }) {
   const colors = useColors();
@@ -32,30 +30,20 @@ export function SentimentCard({ onPress }: { onPress: () => void }) {
     );
   }
 
-  const { value, band, yesterday, market } = sentiment;
+  const { value, band, market } = sentiment;
   const bandName = band ? t(`sentiment.bands.${band}`) : t('sentiment.pending');
   const label = value === null ? t('sentiment.title') : t('sentiment.summary', { value, band: bandName });
   return (
     <Card onPress={onPress} accessibilityLabel={label} style={styles.card} testID="sentiment-card">
-      <SentimentGauge value={value} width={84} textVariant="title" />
-      <View style={styles.column}>
+      <SentimentGauge value={value} width={60} textVariant="heading" />
+      <View style={styles.reading}>
         <AppText variant="labelSmall" weight="regular" color="textSecondary">
           {t('sentiment.shortName')}
         </AppText>
-        <AppText weight="semibold" color={band ? SENTIMENT_BANDS[band].color : 'textSecondary'}>
-          {bandName}
-        </AppText>
-        {yesterday && (
-          <AppText variant="labelSmall" weight="regular" color="textTertiary">
-            {t('sentiment.yesterdayValue', { value: yesterday.value })}
-          </AppText>
-        )}
+        <AppText weight="semibold">{bandName}</AppText>
       </View>
-      {isNarrow ? (
-        <ChevronRight color={colors.textTertiary} size={sizes.icon} />
-      ) : (
-        <MarketSummary market={market} />
-      )}
+      {!isNarrow && <MarketSummary market={market} />}
+      <ChevronRight color={colors.textTertiary} size={sizes.iconSmall} />
     </Card>
   );
 }
@@ -63,8 +51,8 @@ export function SentimentCard({ onPress }: { onPress: () => void }) {
 function MarketSummary({ market }: { market: MarketOverview }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatCompactUsd, formatPercent, formatSignedPercent } = useFormatters();
-  const coinCount = market.risingCount + market.fallingCount + market.unchangedCount;
+  const { formatCompactUsd, formatSignedPercent } = useFormatters();
+  const changePct = market.totalMarketCapChange24hPct;
   return (
     <View style={styles.summary}>
       <AppText variant="labelSmall" weight="regular" color="textSecondary">
@@ -72,31 +60,25 @@ function MarketSummary({ market }: { market: MarketOverview }) {
       </AppText>
       <View style={styles.marketCap}>
         <AppText weight="semibold">{formatCompactUsd(market.totalMarketCapUsd)}</AppText>
-        <SignedText
-          value={market.totalMarketCapChange24hPct}
-          decimals={1}
-          variant="labelSmall"
-          isNumeric={false}
-        >
-          {formatSignedPercent(market.totalMarketCapChange24hPct, 1)}
+        <SignedText value={changePct} decimals={1} variant="labelSmall" isNumeric={false}>
+          {formatSignedPercent(changePct, 1)}
         </SignedText>
       </View>
-      <BreadthBar
-        risingCount={market.risingCount}
-        fallingCount={market.fallingCount}
-        style={styles.breadth}
-      />
-      <AppText variant="labelSmall" weight="regular" color="textTertiary">
-        {t('sentiment.risingShare', { share: formatPercent((100 * market.risingCount) / coinCount, 0) })}
-      </AppText>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { minHeight: CARD_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
-  column: { flex: 1, gap: 1 },
-  summary: { width: 126, paddingLeft: spacing.md, borderLeftWidth: 1, borderLeftColor: colors.border },
-  breadth: { height: 4, marginVertical: 3 },
+  card: {
+    minHeight: CARD_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  reading: { flex: 1, marginLeft: 2 },
+  summary: { maxWidth: 136, paddingLeft: 10, borderLeftWidth: 1, borderLeftColor: colors.border },
   marketCap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 }));

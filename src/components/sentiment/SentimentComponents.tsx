@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sentiment } from '../../api/generated';
@@ -7,14 +8,22 @@ import { IndicatorBlock } from './IndicatorBlock';
 
 const COMPONENT_NAMES = ['momentum', 'breadth', 'volatility'] as const;
 
-export function SentimentComponents({ components }: { components: NonNullable<Sentiment['components']> }) {
+type SentimentComponentsProps = {
+  components: NonNullable<Sentiment['components']>;
+  indexValue: number | null;
+};
+
+export function SentimentComponents({ components, indexValue }: SentimentComponentsProps) {
   const { t } = useTranslation();
   const { formatNumber, formatPercent, formatSignedPercent } = useFormatters();
   const percents = {
     momentum: formatSignedPercent(components.momentum.inputPct),
-    breadth: formatPercent(components.breadth.inputPct, 0),
+    breadth: formatPercent(components.breadth.score, 0),
     volatility: formatPercent(components.volatility.inputPct, 1),
   };
+  const scores = COMPONENT_NAMES.map((component) => components[component].score);
+  const isExactMean = sum(scores) % scores.length === 0;
+  const equation = `(${scores.join(' + ')}) ÷ ${scores.length} ${isExactMean ? '=' : '≈'} ${formatNumber(indexValue)}`;
 
   return (
     <>
@@ -38,6 +47,9 @@ export function SentimentComponents({ components }: { components: NonNullable<Se
             </Fragment>
           );
         })}
+        <AppText weight="semibold" isNumeric>
+          {equation}
+        </AppText>
         <AppText variant="bodySmall" color="textTertiary">
           {t('sentiment.components.note')}
         </AppText>

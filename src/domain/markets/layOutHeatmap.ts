@@ -1,38 +1,73 @@
 import { min, sum } from 'd3-array';
-import { hierarchy, treemap, treemapSquarify } from 'd3-hierarchy';
 import type { MarketCoin } from './marketData';
 
 const TILE_GAP = 2;
-const TARGET_MIN_TILE_AREA = 50 * 50;
-const MIN_HEIGHT = 360;
-const MAX_HEIGHT = 1200;
+const MIN_TILE_HEIGHT = 44;
+// Fits a change such as "−12.3 %" at the smallest text size.
+const MIN_TILE_WIDTH = 58;
+const SYMBOL_CHARACTER_WIDTH = 9.5;
+const SMALLEST_TILE_AREA = 62 * 50;
+const MAX_TOTAL_HEIGHT = 1200;
 
 export type HeatmapTile = { coin: MarketCoin; left: number; top: number; width: number; height: number };
 
-type HeatmapNode = { coin?: MarketCoin; children?: HeatmapNode[] };
+type Cell = { coin: MarketCoin; area: number };
 
 // On a linear scale the top coin takes half the map and most tiles are too small to read or tap.
 const getWeight = (coin: MarketCoin) => Math.cbrt(Number(coin.marketCapUsd));
 
-/** Lays out `coins`, which must have positive market caps. The map is tall enough for its smallest tile to be tappable. */
+const getMinWidth = ({ symbol }: MarketCoin) =>
+  Math.max(MIN_TILE_WIDTH, symbol.length * SYMBOL_CHARACTER_WIDTH) + TILE_GAP;
+
+const sumAreas = (cells: Cell[]) => sum(cells, ({ area }) => area);
+
+/** True when every cell of `row` is wide enough for its text, and not much higher than wide. */
+function isRowReadable(row: Cell[], width: number): boolean {
+  const height = sumAreas(row) / width;
+  return row.every(({ coin, area }) => area / height >= Math.max(getMinWidth(coin), 0.8 * height));
+}
+
+/** Rows are filled from the smallest cell, so that the incomplete row holds the largest coins. */
+function splitIntoRows(cells: Cell[], width: number): Cell[][] {
+  const rows: Cell[][] = [];
+  for (const cell of [...cells].reverse()) {
+    const [row] = rows;
+    if (row && isRowReadable([cell, ...row], width)) row.unshift(cell);
+    else rows.unshift([cell]);
+  }
+  return rows;
+}
+
+/**
+ * A strip treemap of `coins`, which are in rank order and have positive market caps. Unlike a squarified treemap it
+ * guarantees each tile's minimum width and height.
+ */
 export function layOutHeatmap(
   coins: readonly MarketCoin[],
   width: number,
 ): { tiles: HeatmapTile[]; height: number } {
-  const requiredArea = (TARGET_MIN_TILE_AREA * sum(coins, getWeight)) / (min(coins, getWeight) ?? 1);
-  const height = Math.round(Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, requiredArea / width)));
-  const root = hierarchy<HeatmapNode>({ children: coins.map((coin) => ({ coin })) }).sum(({ coin }) =>
-    coin ? getWeight(coin) : 0,
+  const outerWidth = width + TILE_GAP;
+  const areaPerWeight = Math.min(
+    SMALLEST_TILE_AREA / (min(coins, getWeight) ?? 1),
+    (MAX_TOTAL_HEIGHT * width) / sum(coins, getWeight),
   );
-  const layOut = treemap<HeatmapNode>()
-    .tile(treemapSquarify.ratio(1))
-    .size([width, height])
-    .paddingInner(TILE_GAP)
-    .round(true);
-  const tiles = layOut(root)
-    .leaves()
-    .flatMap(({ data: { coin }, x0, x1, y0, y1 }) =>
-      coin ? [{ coin, left: x0, top: y0, width: x1 - x0, height: y1 - y0 }] : [],
-    );
-  return { tiles, height };
+  const cells = coins.map((coin) => ({ coin, area: getWeight(coin) * areaPerWeight }));
+
+  const tiles: HeatmapTile[] = [];
+  let top = 0;
+  for (const row of splitIntoRows(cells, outerWidth)) {
+    const rowArea = sumAreas(row);
+    const height = Math.max(MIN_TILE_HEIGHT, Math.round(rowArea / outerWidth) - TILE_GAP);
+    const getLeft = (index: number) => Math.round((outerWidth * sumAreas(row.slice(0, index))) / rowArea);
+    for (const [index, { coin }] of row.entries())
+      tiles.push({
+        coin,
+        left: getLeft(index),
+        top,
+        width: getLeft(index + 1) - getLeft(index) - TILE_GAP,
+        height,
+      });
+    top += height + TILE_GAP;
+  }
+  return { tiles, height: Math.max(0, top - TILE_GAP) };
 }

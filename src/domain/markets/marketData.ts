@@ -1,9 +1,13 @@
-import type { Coin, CoinList, QuoteList } from '../../api/generated';
+import type { Coin, CoinList, QuoteList, Redenomination } from '../../api/generated';
+import { CHANGE_FIELDS, type ChangePeriod } from './changePeriods';
 
 export const MAX_QUOTE_AGE_MS = 60_000;
 const MAX_UNLISTED_COIN_COUNT = 300;
 
-/** The quote time is stored apart, so that a coin keeps its identity while its numbers do not change. */
+/**
+ * The quote time is stored apart, so that a coin keeps its identity while its numbers do not change. Of the 1-hour,
+ * 7-day and 30-day changes, only the one selected in Markets follows each refresh; the others date from the last list.
+ */
 export type MarketCoin = Omit<Coin, 'updatedAt'>;
 
 export type MarketData = {
@@ -17,6 +21,8 @@ export type MarketData = {
   /** The snapshot time of the last full list, which alone carries names, logos and sparklines. */
   listQuotedAt: string | null;
   priceSourceName: string | null;
+  /** Those of the last 30 days, oldest first. */
+  redenominations: Redenomination[];
 };
 
 export const INITIAL_MARKET_DATA: MarketData = {
@@ -26,6 +32,7 @@ export const INITIAL_MARKET_DATA: MarketData = {
   quotedAtOverrides: {},
   listQuotedAt: null,
   priceSourceName: null,
+  redenominations: [],
 };
 
 export function getQuotedAt(data: MarketData, coinId: string): string | null {
@@ -52,7 +59,10 @@ function hasSameSparkline(first: MarketCoin, second: MarketCoin): boolean {
 
 const SCALAR_FIELDS = [
   'priceUsd',
+  'change1hPct',
   'change24hPct',
+  'change7dPct',
+  'change30dPct',
   'marketCapUsd',
   'volume24hUsd',
   'rank',
@@ -83,7 +93,10 @@ function keepUnlistedCoins(previous: MarketData, next: MarketData): MarketData {
   return next;
 }
 
-export function applyCoinList(data: MarketData, { coins, quotedAt, priceSourceName }: CoinList): MarketData {
+export function applyCoinList(
+  data: MarketData,
+  { coins, quotedAt, priceSourceName, redenominations = [] }: CoinList,
+): MarketData {
   const next: MarketData = {
     coinsById: {},
     rankedIds: [],
@@ -91,6 +104,7 @@ export function applyCoinList(data: MarketData, { coins, quotedAt, priceSourceNa
     quotedAt,
     listQuotedAt: quotedAt,
     priceSourceName,
+    redenominations,
   };
   for (const { updatedAt, ...coin } of coins) {
     next.coinsById[coin.id] = reuseIfEqual(data.coinsById[coin.id], coin);
@@ -100,14 +114,20 @@ export function applyCoinList(data: MarketData, { coins, quotedAt, priceSourceNa
   return keepUnlistedCoins(data, next);
 }
 
-/** Skips quotes of unknown coins, which only a full list can introduce. */
-export function applyQuotes(data: MarketData, { quotes, quotedAt, staleQuotedAt }: QuoteList): MarketData {
+/** Skips quotes of unknown coins, which only a full list can introduce. `period` is the one that was requested. */
+export function applyQuotes(
+  data: MarketData,
+  { quotes, quotedAt, staleQuotedAt, periodChangesPct, redenominations = [] }: QuoteList,
+  period: ChangePeriod = '24h',
+): MarketData {
+  const periodField = CHANGE_FIELDS[period];
   const next: MarketData = {
     ...data,
     coinsById: {},
     rankedIds: [],
     quotedAtOverrides: { ...staleQuotedAt },
     quotedAt,
+    redenominations,
   };
   quotes.forEach((quote, index) => {
     // Indexing avoids the iterator protocol, which makes array destructuring slow on Hermes.
@@ -115,7 +135,9 @@ export function applyQuotes(data: MarketData, { quotes, quotedAt, staleQuotedAt 
     const coin = data.coinsById[id];
     if (!coin) return;
     const rank = index + 1;
+    const periodChangePct = period === '24h' ? change24hPct : (periodChangesPct?.[index] ?? null);
     const isUnchanged =
+      coin[periodField] === periodChangePct &&
       coin.priceUsd === priceUsd &&
       coin.change24hPct === change24hPct &&
       coin.marketCapUsd === marketCapUsd &&
@@ -123,7 +145,7 @@ export function applyQuotes(data: MarketData, { quotes, quotedAt, staleQuotedAt 
       coin.rank === rank;
     next.coinsById[id] = isUnchanged
       ? coin
-      : { ...coin, priceUsd, change24hPct, marketCapUsd, volume24hUsd, rank };
+      : { ...coin, priceUsd, change24hPct, marketCapUsd, volume24hUsd, rank, [periodField]: periodChangePct };
     next.rankedIds.push(id);
   });
   return keepUnlistedCoins(data, next);

@@ -1,38 +1,39 @@
+import { getCoinDirection, type ChangePeriod } from './changePeriods';
 import { getRankedCoins, isCoinStale, type MarketCoin, type MarketData } from './marketData';
-import { sortCoins, type CoinSort } from './sortCoins';
+import { RANK_SORT, type CoinSort } from './sortCoins';
 
-export const COIN_LIST_TABS = ['all', 'gainers', 'losers', 'mostTraded', 'heatmap'] as const;
-export type MarketTab = (typeof COIN_LIST_TABS)[number];
+export const MARKET_TABS = ['all', 'gainers', 'losers', 'categories', 'heatmap'] as const;
+export type MarketTab = (typeof MARKET_TABS)[number];
 
 export const MIN_MOVER_VOLUME_USD = 50_000;
 const HEATMAP_COIN_COUNT = 50;
-const MOST_TRADED_COIN_COUNT = 100;
 
 export const DEFAULT_SORTS: Record<MarketTab, CoinSort> = {
-  all: { column: 'rank', isDescending: false },
-  gainers: { column: 'change24hPct', isDescending: true },
-  losers: { column: 'change24hPct', isDescending: false },
-  mostTraded: { column: 'volume24hUsd', isDescending: true },
-  heatmap: { column: 'rank', isDescending: false },
+  all: RANK_SORT,
+  gainers: { column: 'change', isDescending: true },
+  losers: { column: 'change', isDescending: false },
+  categories: RANK_SORT,
+  heatmap: RANK_SORT,
 };
 
-export function getTabCoins(data: MarketData, tab: MarketTab): MarketCoin[] {
+export const hasCoinRows = (tab: MarketTab) => tab !== 'categories' && tab !== 'heatmap';
+
+/** The coins that `tab` lists as rows, in rank order. */
+export function getTabCoins(data: MarketData, tab: MarketTab, period: ChangePeriod): MarketCoin[] {
+  if (!hasCoinRows(tab)) return [];
   const coins = getRankedCoins(data);
-  const isLiquid = (coin: MarketCoin) =>
-    Number(coin.volume24hUsd) >= MIN_MOVER_VOLUME_USD && !isCoinStale(data, coin.id);
-  switch (tab) {
-    case 'all':
-      return coins;
-    case 'gainers':
-      return coins.filter((coin) => Number(coin.change24hPct) > 0 && isLiquid(coin));
-    case 'losers':
-      return coins.filter((coin) => Number(coin.change24hPct) < 0 && isLiquid(coin));
-    case 'mostTraded':
-      return sortCoins(
-        coins.filter((coin) => coin.volume24hUsd !== null),
-        DEFAULT_SORTS.mostTraded,
-      ).slice(0, MOST_TRADED_COIN_COUNT);
-    case 'heatmap':
-      return coins.filter((coin) => Number(coin.marketCapUsd) > 0).slice(0, HEATMAP_COIN_COUNT);
-  }
+  if (tab === 'all') return coins;
+  const direction = tab === 'gainers' ? 'rising' : 'falling';
+  return coins.filter(
+    (coin) =>
+      getCoinDirection(coin, period) === direction &&
+      Number(coin.volume24hUsd) >= MIN_MOVER_VOLUME_USD &&
+      !isCoinStale(data, coin.id),
+  );
+}
+
+export function getHeatmapCoins(data: MarketData): MarketCoin[] {
+  return getRankedCoins(data)
+    .filter((coin) => Number(coin.marketCapUsd) > 0)
+    .slice(0, HEATMAP_COIN_COUNT);
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { sentimentApi } from '../../store/api/sentimentApi';
@@ -14,6 +14,7 @@ import {
 } from '../../components/common';
 import { CoinSearchResults } from '../../components/markets/CoinSearchResults';
 import { MarketList } from '../../components/markets/MarketList';
+import { PriceSourceTag } from '../../components/markets/PriceSourceTag';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { TabScreenProps } from '../../routes/routes';
@@ -31,6 +32,8 @@ export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
   /** Null while the search is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
+  // The field shows each keystroke first; the results render afterwards, and a further keystroke interrupts them.
+  const deferredQuery = useDeferredValue(query ?? '');
   useLiveQuotes();
 
   function closeSearch() {
@@ -51,6 +54,7 @@ export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
     },
     [dispatch, openCoin],
   );
+  const clearQuery = useCallback(() => setQuery(''), []);
   const openSentiment = useCallback(() => navigation.navigate('Sentiment'), [navigation]);
   const reloadMarket = useCallback(async () => {
     void dispatch(sentimentApi.util.prefetch('getSentiment', undefined, { force: true }));
@@ -60,8 +64,7 @@ export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
 
   return (
     <ScreenContainer testID="markets-screen">
-      <TabHeader title={t('markets.title')} hasLogo actions={<AlertsBellAction />} />
-      <StalePricesBanner style={styles.banner} />
+      <MarketsHeader />
       <View style={styles.search}>
         <View style={styles.fill}>
           <SearchField
@@ -78,15 +81,15 @@ export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
         {isSearching && <TextButton label={t('common.cancel')} onPress={closeSearch} />}
       </View>
       <View style={styles.fill}>
-        {/* The list stays mounted under the results, so that its tab, sort and scroll offset survive a search. */}
+        {/* The list stays mounted under the results, so that its scroll offset survives a search. */}
         <View style={[styles.fill, isSearching && styles.covered]} aria-hidden={isSearching}>
           <MarketList onCoinPress={openCoin} onSentimentPress={openSentiment} onRefresh={reloadMarket} />
         </View>
         {isSearching && (
           <View style={[StyleSheet.absoluteFill, styles.results]}>
             <CoinSearchResults
-              query={query}
-              onClearQuery={() => setQuery('')}
+              query={deferredQuery}
+              onClearQuery={clearQuery}
               onCoinPress={openSearchResult}
             />
           </View>
@@ -95,6 +98,23 @@ export function CoinListScreen({ navigation }: TabScreenProps<'Markets'>) {
     </ScreenContainer>
   );
 }
+
+/** Memoized, so that a keystroke does not render it. */
+const MarketsHeader = memo(function MarketsHeader() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <>
+      <TabHeader
+        title={t('markets.title')}
+        hasLogo
+        badge={<PriceSourceTag />}
+        actions={<AlertsBellAction />}
+      />
+      <StalePricesBanner style={styles.banner} />
+    </>
+  );
+});
 
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },

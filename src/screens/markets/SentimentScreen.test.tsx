@@ -51,6 +51,24 @@ it('shows the index with its history, its components and the other indicators', 
   expect(screen.getByText('12 of 50')).toBeOnTheScreen();
 });
 
+it('shows how the three scores average to the index', async () => {
+  await renderSentiment(SENTIMENT);
+  expect(screen.getByText('(80 + 95 + 60) ÷ 3 ≈ 78')).toBeOnTheScreen();
+});
+
+it('needs no explanation while the live breadth equals the score', async () => {
+  await renderSentiment(SENTIMENT);
+  expect(screen.queryByText(/^This share is live/)).toBeNull();
+});
+
+it('explains a live breadth that differs from the score', async () => {
+  await renderSentiment({
+    ...SENTIMENT,
+    market: { ...SENTIMENT.market, risingCount: 900, fallingCount: 100 },
+  });
+  expect(screen.getByText(/^This share is live \(90%\).* at that time \(95%\)/)).toBeOnTheScreen();
+});
+
 it('shows the other indicators, and no index, before the first reading', async () => {
   const noReading = {
     value: null,

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../../api/apiError';
 import {
   AppText,
-  ErrorState,
+  QueryPlaceholder,
   ScreenContainer,
   ScreenScroll,
   Skeleton,
@@ -19,39 +18,38 @@ import { useLiveQuotes } from '../../store/market';
 
 export function SentimentScreen() {
   const { t } = useTranslation();
-  const { data: sentiment, error, isFetching, refetch } = useSentiment();
+  const query = useSentiment();
+  const sentiment = query.data;
   useLiveQuotes();
 
-  function renderBody() {
-    if (!sentiment && error && !isFetching)
-      return <ErrorState message={translateError(error, t)} onRetry={refetch} />;
-    if (!sentiment) {
-      return (
-        <SkeletonGroup>
-          <Skeleton height={310} />
-          <Skeleton height={180} />
-          <Skeleton height={180} />
-        </SkeletonGroup>
-      );
-    }
-    return (
-      <>
-        <StalePricesBanner />
-        <SentimentOverview sentiment={sentiment} />
-        <SentimentHistory history={sentiment.history} />
-        {sentiment.components && <SentimentComponents components={sentiment.components} />}
-        <MarketIndicators market={sentiment.market} />
-        <AppText variant="bodySmall" color="textTertiary" align="center">
-          {t('common.disclaimerShort')}
-        </AppText>
-      </>
-    );
-  }
-
+  const skeleton = (
+    <SkeletonGroup>
+      <Skeleton height={310} />
+      <Skeleton height={180} />
+      <Skeleton height={180} />
+    </SkeletonGroup>
+  );
   return (
     <ScreenContainer testID="sentiment-screen">
       <StackHeader title={t('sentiment.title')} />
-      <ScreenScroll onRefresh={refetch}>{renderBody()}</ScreenScroll>
+      <ScreenScroll onRefresh={query.refetch}>
+        {sentiment ? (
+          <>
+            <StalePricesBanner />
+            <SentimentOverview sentiment={sentiment} />
+            <SentimentHistory history={sentiment.history} />
+            {sentiment.components && (
+              <SentimentComponents components={sentiment.components} indexValue={sentiment.value} />
+            )}
+            <MarketIndicators market={sentiment.market} breadthScore={sentiment.components?.breadth.score} />
+            <AppText variant="bodySmall" color="textTertiary" align="center">
+              {t('common.disclaimerShort')}
+            </AppText>
+          </>
+        ) : (
+          <QueryPlaceholder query={query} skeleton={skeleton} />
+        )}
+      </ScreenScroll>
     </ScreenContainer>
   );
 }

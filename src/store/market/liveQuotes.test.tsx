@@ -31,51 +31,80 @@ const advanceSeconds = (seconds: number) => act(() => jest.advanceTimersByTimeAs
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('loads the list once, then only quotes every 30 s', async () => {
-  const { market, countRequests } = await renderProbe();
+it.each([
+  [29, { lists: 1, quotes: 0 }],
+  [61, { lists: 1, quotes: 2 }],
+])('after %i s has sent the requests %j', async (seconds, expectedCounts) => {
+  const { countRequests } = await renderProbe();
+  await advanceSeconds(seconds);
+  expect(countRequests()).toEqual(expectedCounts);
+});
+
+it('shows the price of a refresh', async () => {
+  const { market } = await renderProbe();
   market.coins = [{ priceUsd: '61000' }];
-  await advanceSeconds(29);
-  expect(countRequests()).toEqual({ lists: 1, quotes: 0 });
-  await advanceSeconds(32);
-  expect(countRequests()).toEqual({ lists: 1, quotes: 2 });
+  await advanceSeconds(30);
   expect(screen.getByText('61000 fresh')).toBeOnTheScreen();
 });
 
-it('pauses in the background and refreshes on return', async () => {
-  const { device, countRequests } = await renderProbe();
-  await runAndFlush(() => device.setAppState('background'));
-  await advanceSeconds(120);
-  expect(countRequests().quotes).toBe(0);
-  await runAndFlush(() => device.setAppState('active'));
-  expect(countRequests().quotes).toBe(1);
+describe('after 2 minutes in the background', () => {
+  async function renderInBackground() {
+    const probe = await renderProbe();
+    await runAndFlush(() => probe.device.setAppState('background'));
+    await advanceSeconds(120);
+    return probe;
+  }
+
+  it('has not refreshed', async () => {
+    const { countRequests } = await renderInBackground();
+    expect(countRequests().quotes).toBe(0);
+  });
+
+  it('refreshes on return', async () => {
+    const { device, countRequests } = await renderInBackground();
+    await runAndFlush(() => device.setAppState('active'));
+    expect(countRequests().quotes).toBe(1);
+  });
 });
 
-it('refreshes only while its screen is focused', async () => {
-  const Tab = createBottomTabNavigator();
-  const BlankScreen = () => null;
-  const Tabs = () => (
-    <Tab.Navigator screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Prices" component={QuoteProbe} initialParams={{ coinId: 'bitcoin' }} />
-      <Tab.Screen name="Other" component={BlankScreen} />
-    </Tab.Navigator>
-  );
-  const device = createFakeDevice();
-  serveMarket(device.api);
-  await renderScreen(Tabs, { device });
-  fireEvent.press(screen.getByText('Other'));
-  await advanceSeconds(90);
-  expect(device.api.getRequests('GET /v1/quotes')).toHaveLength(0);
-  await runAndFlush(() => fireEvent.press(screen.getByText('Prices')));
-  await advanceSeconds(1);
-  expect(device.api.getRequests('GET /v1/quotes')).toHaveLength(1);
+describe('after 90 s on another screen', () => {
+  async function renderUnfocused() {
+    const Tab = createBottomTabNavigator();
+    const BlankScreen = () => null;
+    const Tabs = () => (
+      <Tab.Navigator screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Prices" component={QuoteProbe} initialParams={{ coinId: 'bitcoin' }} />
+        <Tab.Screen name="Other" component={BlankScreen} />
+      </Tab.Navigator>
+    );
+    const device = createFakeDevice();
+    serveMarket(device.api);
+    await renderScreen(Tabs, { device });
+    fireEvent.press(screen.getByText('Other'));
+    await advanceSeconds(90);
+    return device;
+  }
+
+  it('has not refreshed', async () => {
+    const device = await renderUnfocused();
+    expect(device.api.getRequests('GET /v1/quotes')).toHaveLength(0);
+  });
+
+  it('refreshes on return', async () => {
+    const device = await renderUnfocused();
+    await runAndFlush(() => fireEvent.press(screen.getByText('Prices')));
+    await advanceSeconds(1);
+    expect(device.api.getRequests('GET /v1/quotes')).toHaveLength(1);
+  });
 });
 
-it('reloads the list when it is 15 minutes old', async () => {
+it.each([
+  [14 * 60 + 45, 1],
+  [15 * 60 + 15, 2],
+])('after %i s has loaded the list %i times', async (seconds, expectedCount) => {
   const { countRequests } = await renderProbe();
-  await advanceSeconds(14 * 60 + 45);
-  expect(countRequests().lists).toBe(1);
-  await advanceSeconds(30);
-  expect(countRequests().lists).toBe(2);
+  await advanceSeconds(seconds);
+  expect(countRequests().lists).toBe(expectedCount);
 });
 
 it('reloads the list when the quotes name an unknown coin', async () => {
@@ -85,13 +114,14 @@ it('reloads the list when the quotes name an unknown coin', async () => {
   expect(store.getState().marketData.rankedIds).toEqual(['bitcoin', 'newcomer']);
 });
 
-it('keeps the last price when refreshes fail, and marks it stale after 60 s', async () => {
+it.each([
+  [60, '60000 fresh'],
+  [62, '60000 stale'],
+])('after %i s of failed refreshes shows "%s"', async (seconds, expectedText) => {
   const { device } = await renderProbe();
   device.api.isReachable = false;
-  await advanceSeconds(60);
-  expect(screen.getByText('60000 fresh')).toBeOnTheScreen();
-  await advanceSeconds(2);
-  expect(screen.getByText('60000 stale')).toBeOnTheScreen();
+  await advanceSeconds(seconds);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('keeps the last price when a response is malformed', async () => {
@@ -112,14 +142,25 @@ it.each([
   },
 );
 
-it('keeps quoting a shown coin after it leaves the list', async () => {
-  const { market } = await renderProbe({ coinId: 'held', coins: [{}, { id: 'held', priceUsd: '2' }] });
-  Object.assign(market, { coins: [{}], unlistedCoins: [{ id: 'held', priceUsd: '3' }] });
-  await advanceSeconds(30);
-  expect(screen.getByText('3 fresh')).toBeOnTheScreen();
-  market.unlistedCoins = [{ id: 'held', priceUsd: '4' }];
-  await advanceSeconds(30);
-  expect(screen.getByText('4 fresh')).toBeOnTheScreen();
+describe('a shown coin that leaves the list', () => {
+  async function renderUnlistedCoin() {
+    const { market } = await renderProbe({ coinId: 'held', coins: [{}, { id: 'held', priceUsd: '2' }] });
+    Object.assign(market, { coins: [{}], unlistedCoins: [{ id: 'held', priceUsd: '3' }] });
+    await advanceSeconds(30);
+    return market;
+  }
+
+  it('is fetched by id', async () => {
+    await renderUnlistedCoin();
+    expect(screen.getByText('3 fresh')).toBeOnTheScreen();
+  });
+
+  it('is part of later refreshes', async () => {
+    const market = await renderUnlistedCoin();
+    market.unlistedCoins = [{ id: 'held', priceUsd: '4' }];
+    await advanceSeconds(30);
+    expect(screen.getByText('4 fresh')).toBeOnTheScreen();
+  });
 });
 
 it('drops a response that a later refresh has overtaken', async () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { zCoin, zCoinList, zQuoteList } from '../../api/generated/zod.gen';
+import { zCoin, zCoinList, zQuoteList, zRedenomination } from '../../api/generated/zod.gen';
 import type { MarketData } from '../../domain/markets/marketData';
 
 // Each of these validates 1,000 rows at a time, which compiled schemas do several times faster on Hermes.
@@ -15,5 +15,6 @@ export const marketDataSchema: z.ZodType<MarketData> = z.compile(
     quotedAtOverrides: z.record(z.string(), z.string()),
     listQuotedAt: z.string().nullable(),
     priceSourceName: z.string().nullable(),
+    redenominations: z.array(zRedenomination),
   }),
 );

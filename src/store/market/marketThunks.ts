@@ -1,6 +1,5 @@
-import type { z } from 'zod';
-import { createClientError, type ApiError } from '../../api/apiError';
-import type { ApiRequest } from '../../api/httpClient';
+import type { ApiError } from '../../api/apiError';
+import { fetchParsed } from '../api/fetchParsed';
 import type { AppThunk } from '../createStore';
 import { coinListReceived, quotesReceived, unlistedCoinsReceived } from './marketDataSlice';
 import { refreshSettled, refreshStarted } from './marketRefreshSlice';
@@ -10,24 +9,12 @@ const REFRESH_INTERVAL_MS = 30_000;
 const MAX_LIST_AGE_MS = 15 * 60_000;
 const MAX_IDS_PER_REQUEST = 100;
 
-type Result<Data> = { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
-
-/** Responses go into the marketData slice, so RTK Query's cache would only hold a second copy. */
-function fetchParsed<Data>(request: ApiRequest, schema: z.ZodType<Data>): AppThunk<Promise<Result<Data>>> {
-  return async (_dispatch, _getState, { sendRequest }) => {
-    const { data, error } = await sendRequest(request);
-    if (error) return { error };
-    const parsed = schema.safeParse(data);
-    return parsed.success ? { data: parsed.data } : { error: createClientError('invalid_response') };
-  };
-}
-
 /** A failure leaves the coins as they were; their quote times show that they are stale. */
 export function fetchUnlistedCoins(coinIds: string[]): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { sendRequest }) => {
     for (let start = 0; start < coinIds.length; start += MAX_IDS_PER_REQUEST) {
       const ids = coinIds.slice(start, start + MAX_IDS_PER_REQUEST).join(',');
-      const { data } = await dispatch(fetchParsed({ url: '/v1/coins', params: { ids } }, coinListSchema));
+      const { data } = await fetchParsed(sendRequest, { url: '/v1/coins', params: { ids } }, coinListSchema);
       if (data) dispatch(unlistedCoinsReceived(data.coins));
     }
   };
@@ -37,15 +24,20 @@ function updateListedCoins(
   isListRequired: boolean,
   isLatestRefresh: () => boolean,
 ): AppThunk<Promise<ApiError | null>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { sendRequest }) => {
     if (!isListRequired) {
-      const { data, error } = await dispatch(fetchParsed({ url: '/v1/quotes' }, quoteListSchema));
+      const { period } = getState().marketView;
+      const { data, error } = await fetchParsed(
+        sendRequest,
+        { url: '/v1/quotes', params: { period } },
+        quoteListSchema,
+      );
       if (error || !isLatestRefresh()) return error ?? null;
-      dispatch(quotesReceived(data));
+      dispatch(quotesReceived({ quoteList: data, period }));
       const hasUnknownCoin = getState().marketData.rankedIds.length < data.quotes.length;
       if (!hasUnknownCoin) return null;
     }
-    const { data, error } = await dispatch(fetchParsed({ url: '/v1/coins' }, coinListSchema));
+    const { data, error } = await fetchParsed(sendRequest, { url: '/v1/coins' }, coinListSchema);
     if (data && isLatestRefresh()) dispatch(coinListReceived(data));
     return error ?? null;
   };

@@ -6,7 +6,7 @@ import { unlistedCoinsSubscribed, unlistedCoinsUnsubscribed } from './marketRefr
 import { fetchUnlistedCoins } from './marketThunks';
 
 /** Loads those of `coinIds` that are outside the list, and includes them in each refresh while the caller is mounted. */
-function useUnlistedCoinSubscription(coinIds: readonly string[]): void {
+export function useUnlistedCoinSubscription(coinIds: readonly string[]): void {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const unlistedIds = useAppSelector(

@@ -1,4 +1,5 @@
 import { alertsApi } from '../api/alertsApi';
+import { categoryApi } from '../api/categoryApi';
 import { coinApi } from '../api/coinApi';
 import { feedbackApi } from '../api/feedbackApi';
 import { portfolioApi } from '../api/portfolioApi';
@@ -10,6 +11,7 @@ import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { displayCurrencySchema, feedRatesSchema, referenceRatesSchema } from '../currency/currencySlices';
 import { firstUseSchema } from '../firstUseSlice';
 import { marketDataSchema } from '../market/marketSchemas';
+import { marketViewSchema } from '../market/marketViewSlice';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
 import { persistedNewsItems } from '../news/persistedNewsItems';
 import { portfolioDisplaySchema } from '../portfolio/portfolioDisplaySlice';
@@ -42,6 +44,8 @@ export const persistedItems: PersistedItem[] = [
   persistSlice('systemLanguage', { version: 1, schema: systemLanguageSchema, isCache: false }),
   persistSlice('appearance', { version: 1, schema: appearanceSchema, isCache: false }),
   persistSlice('marketData', { version: 1, schema: marketDataSchema, isCache: true }),
+  persistSlice('marketView', { version: 1, schema: marketViewSchema, isCache: false }),
+  persistQuery(categoryApi.endpoints.listCategories),
   persistSlice('recentCoins', { version: 1, schema: recentCoinsSchema, isCache: true }),
   persistSlice('chartSettings', { version: 1, schema: chartSettingsSchema, isCache: false }),
   persistQuery(coinApi.endpoints.getCoin, 20),

@@ -44,6 +44,7 @@ const RELEASE_2_SLICES = {
   },
   referenceRates: { dates: ['2026-12-31'], unitsPerUsd: { TRY: [51.8] } },
   appearance: { theme: 'light' },
+  marketView: { tab: 'gainers', sort: { column: 'change', isDescending: true }, period: '7d' },
   systemLanguage: { language: 'en' },
 };
 

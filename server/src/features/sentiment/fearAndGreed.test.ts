@@ -1,5 +1,12 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { calculateFearAndGreed, getSentimentBand, measureSentimentInputs } from './fearAndGreed.js';
+import {
+  calculateComponentScores,
+  calculateFearAndGreed,
+  calculateRoundedScores,
+  getSentimentBand,
+  measureSentimentInputs,
+} from './fearAndGreed.js';
 
 // Their mean is 0 and their squares sum to 24, so the sample standard deviation is 2.
 const RETURNS_PCT = [2, -2, 2, -2, 2, -2, 0];
@@ -58,5 +65,32 @@ describe('measureSentimentInputs', () => {
       measureSentimentInputs([1], RETURNS_PCT.slice(1)),
       measureSentimentInputs([null], RETURNS_PCT),
     ]).toEqual([null, null]);
+  });
+});
+
+describe('calculateRoundedScores', () => {
+  const inputsArbitrary = fc.record({
+    medianChange24hPct: fc.integer({ min: -1200, max: 1200 }).map((value) => value / 100),
+    risingSharePct: fc.integer({ min: 0, max: 1000 }).map((value) => value / 10),
+    dailyVolatilityPct: fc.integer({ min: 0, max: 600 }).map((value) => value / 100),
+  });
+  const checkInputs = (check) => fc.assert(fc.property(inputsArbitrary, check), { seed: 1, numRuns: 2000 });
+
+  it('averages to the index', () => {
+    checkInputs((inputs) => {
+      const { momentum, breadth, volatility } = calculateRoundedScores(inputs);
+      expect(Math.round((momentum + breadth + volatility) / 3)).toBe(calculateFearAndGreed(inputs));
+    });
+  });
+
+  it('keeps each score within 1 of its exact value, and from 0 to 100', () => {
+    checkInputs((inputs) => {
+      const exactScores = calculateComponentScores(inputs);
+      for (const [name, score] of Object.entries(calculateRoundedScores(inputs))) {
+        expect(Math.abs(score - exactScores[name])).toBeLessThanOrEqual(1);
+        expect(score).toBeGreaterThanOrEqual(0);
+        expect(score).toBeLessThanOrEqual(100);
+      }
+    });
   });
 });

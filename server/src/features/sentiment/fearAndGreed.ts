@@ -1,4 +1,4 @@
-import { mean, median, sampleStandardDeviation } from 'simple-statistics';
+import { mean, median, sampleStandardDeviation, sum } from 'simple-statistics';
 import type { SentimentBand } from './schemas.js';
 
 const MOMENTUM_COIN_COUNT = 100;
@@ -33,6 +33,19 @@ export function calculateComponentScores(inputs: SentimentInputs) {
     breadth: clampScore(inputs.risingSharePct),
     volatility: clampScore(100 - 20 * inputs.dailyVolatilityPct),
   };
+}
+
+/**
+ * Integer scores whose rounded mean is the index, which rounding each alone does not guarantee. Breadth is rounded
+ * normally, since it is also shown as a percentage; the other two share the rounding error.
+ */
+export function calculateRoundedScores(inputs: SentimentInputs) {
+  const scores = calculateComponentScores(inputs);
+  const breadth = Math.round(scores.breadth);
+  const remainingTotal = Math.round(sum(Object.values(scores))) - breadth;
+  const roundingError = remainingTotal - scores.momentum - scores.volatility;
+  const momentum = Math.round(scores.momentum + roundingError / 2);
+  return { momentum, breadth, volatility: remainingTotal - momentum };
 }
 
 export function calculateFearAndGreed(inputs: SentimentInputs): number {

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../durations.js';
 import { roundPercent } from '../markets/coinList.js';
-import { calculateComponentScores, getSentimentBand } from './fearAndGreed.js';
+import { calculateRoundedScores, getSentimentBand } from './fearAndGreed.js';
 import type { Sentiment } from './schemas.js';
 import type { SentimentReading } from './tables.js';
 
@@ -22,9 +22,9 @@ function findReadingAt(readings: SentimentReading[], timeMs: number) {
 }
 
 function formatComponents(reading: SentimentReading) {
-  const scores = calculateComponentScores(reading);
+  const scores = calculateRoundedScores(reading);
   const formatComponent = (score: number, inputPct: number) => ({
-    score: Math.round(score),
+    score,
     inputPct: roundPercent(inputPct),
   });
   return {

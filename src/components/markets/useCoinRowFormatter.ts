@@ -1,0 +1,58 @@
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getChangePct, getCoinDirection, type ChangePeriod } from '../../domain/markets/changePeriods';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { MarketCoin } from '../../store/market';
+import { useChangePeriod } from '../../store/market/useChangePeriod';
+
+type Formatters = ReturnType<typeof useFormatters>;
+
+function createCoinRowFormatter(t: TFunction, formatters: Formatters, period: ChangePeriod) {
+  const { formatCompactUsd, formatNumber, formatSignedPercent, formatUsdPrice } = formatters;
+  const periodPhrase = t(`markets.periods.${period}.phrase`);
+  const staleLabel = t('markets.row.stale');
+
+  function formatRow(coin: MarketCoin) {
+    const changePct = getChangePct(coin, period);
+    const figures = {
+      price: formatUsdPrice(coin.priceUsd),
+      change: formatSignedPercent(changePct, Math.abs(changePct ?? 0) >= 100 ? 0 : 2),
+      marketCap: formatCompactUsd(coin.marketCapUsd),
+      volume: formatCompactUsd(coin.volume24hUsd),
+    };
+    const { name, symbol } = coin;
+    return {
+      ...figures,
+      staleLabel,
+      summary: t('markets.row.summary', {
+        ...figures,
+        name,
+        symbol,
+        rank: formatNumber(coin.rank),
+        period: periodPhrase,
+      }),
+      direction: getCoinDirection(coin, period),
+      // The sparkline covers 24 hours whichever period is selected.
+      sparklineDirection: getCoinDirection(coin, '24h'),
+    };
+  }
+
+  // A coin keeps its identity until its quote changes, so each quote is formatted once.
+  const rowsByCoin = new WeakMap<MarketCoin, ReturnType<typeof formatRow>>();
+  return (coin: MarketCoin) => {
+    const row = rowsByCoin.get(coin) ?? formatRow(coin);
+    rowsByCoin.set(coin, row);
+    return row;
+  };
+}
+
+export type CoinRowFormatter = ReturnType<typeof createCoinRowFormatter>;
+
+/** A list calls it once and passes the result to its rows, which then need no translation hook of their own. */
+export function useCoinRowFormatter(): CoinRowFormatter {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const period = useChangePeriod();
+  return useMemo(() => createCoinRowFormatter(t, formatters, period), [t, formatters, period]);
+}
