@@ -60,7 +60,7 @@ it('uses every key in the source, literally or through a template', () => {
   const sources = readSources();
   const literals = new Set(sources.match(/(?<=['"`])\w+(\.\w+)+(?=['"`])/g));
   const templates = (sources.match(/(?<=`)\w+\.[\w.]*(\${[^`]*?}[\w.]*)+(?=`)/g) ?? []).map(
-    (template) => new RegExp(`^${template.replace(/\${.*?}/g, '\\w+').replaceAll('.', '\\.')}$`),
+    (template) => new RegExp(`^${template.replace(/\${.*?}/g, '[\\w-]+').replaceAll('.', '\\.')}$`),
   );
   expect(
     baseKeys.filter((key) => !literals.has(key) && !templates.some((template) => template.test(key))),

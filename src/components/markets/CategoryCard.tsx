@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../api/generated';
 import { summarizeCategory } from '../../domain/markets/categories';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useAppSelector } from '../../store/hooks';
 import { useChangePeriod } from '../../store/market/useChangePeriod';
 import { spacing } from '../../theme';
@@ -14,13 +15,14 @@ const PREVIEW_COIN_COUNT = 4;
 /** With `onPress`, it also previews the largest coins. */
 export function CategoryCard({ category, onPress }: { category: Category; onPress?: () => void }) {
   const { t } = useTranslation();
-  const { formatCompactUsd, formatSignedPercent } = useFormatters();
+  const { formatConvertedCompact, formatSignedPercent } = useFormatters();
   const period = useChangePeriod();
+  const converter = useCurrencyConverter();
   const marketData = useAppSelector((state) => state.marketData);
-  const { coins, marketCapUsd, changePct } = summarizeCategory(marketData, category, period);
+  const { coins, marketCapUsd, changePct } = summarizeCategory(marketData, category, period, converter);
   const name = t(`markets.categories.${category.id}.name`);
   const explanation = t(`markets.categories.${category.id}.explanation`);
-  const marketCap = formatCompactUsd(marketCapUsd);
+  const marketCap = formatConvertedCompact(marketCapUsd);
   const coinCount = t('markets.category.coinCount', { count: coins.length });
   const summary = t('markets.heatmap.tile', {
     name,

@@ -143,7 +143,7 @@ const useStyles = createStyles((colors) => {
       borderBottomColor: colors.divider,
     },
     coinColumn: { flex: 1, gap: 1 },
-    priceColumn: { minWidth: 86, gap: 2 },
+    priceColumn: { minWidth: 94, gap: 2 },
     titleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
     detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
     symbol: { ...typography.bodyMedium, fontFamily: fontFamilies.semibold, color: colors.textPrimary },

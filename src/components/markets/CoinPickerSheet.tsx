@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useCoin, useRankedCoinIds } from '../../store/market';
 import { coinChosen } from '../../store/market/recentCoinsSlice';
@@ -91,8 +92,9 @@ function CoinPicker({ onSelect, selectedCoinIds = [], suggestedCoinIds = [] }: C
 type CoinPickerRowProps = { coinId: string; isSelected: boolean; onSelect: (coinId: string) => void };
 
 function CoinPickerRow({ coinId, isSelected, onSelect }: CoinPickerRowProps) {
-  const { formatUsdPrice, formatSignedPercent } = useFormatters();
+  const { formatConvertedPrice, formatSignedPercent } = useFormatters();
   const coin = useCoin(coinId);
+  const changePct = useCurrencyConverter().convertChangePct(coin?.change24hPct);
   if (!coin) return null;
   return (
     <ListRow
@@ -101,9 +103,9 @@ function CoinPickerRow({ coinId, isSelected, onSelect }: CoinPickerRowProps) {
       titleColor={isSelected ? 'accent' : undefined}
       subtitle={coin.name}
       isTruncated
-      value={formatUsdPrice(coin.priceUsd)}
-      detail={formatSignedPercent(coin.change24hPct)}
-      detailColor={getChangeColor(coin.change24hPct)}
+      value={formatConvertedPrice(coin.priceUsd)}
+      detail={formatSignedPercent(changePct)}
+      detailColor={getChangeColor(changePct)}
       isSelected={isSelected}
       onPress={() => onSelect(coinId)}
       testID={`coin-option-${coinId}`}

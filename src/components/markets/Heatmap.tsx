@@ -5,6 +5,7 @@ import { getChangePct, getCoinDirection, type ChangePeriod } from '../../domain/
 import { layOutHeatmap, type HeatmapTile } from '../../domain/markets/layOutHeatmap';
 import { getHeatmapCoins } from '../../domain/markets/marketTabs';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useAppSelector } from '../../store/hooks';
 import { useIsCoinStale } from '../../store/market';
 import { useChangePeriod } from '../../store/market/useChangePeriod';
@@ -73,17 +74,18 @@ type TileProps = { tile: HeatmapTile; period: ChangePeriod; onPress: (coinId: st
 function Tile({ tile: { coin, ...frame }, period, onPress }: TileProps) {
   const colors = useColors();
   const { t } = useTranslation();
-  const { formatSignedPercent, formatCompactUsd } = useFormatters();
+  const { formatSignedPercent, formatConvertedCompact } = useFormatters();
+  const converter = useCurrencyConverter();
   const isStale = useIsCoinStale(coin.id);
-  const changePct = getChangePct(coin, period);
-  const isNeutral = isStale || getCoinDirection(coin, period) === 'neutral';
+  const changePct = getChangePct(coin, period, converter);
+  const isNeutral = isStale || getCoinDirection(coin, period, converter) === 'neutral';
   const isLarge = Math.min(frame.width, frame.height) >= 100 && coin.symbol.length <= 7;
   const smallTileDecimals = Math.abs(changePct ?? 0) >= 100 ? 0 : 1;
   const summary = t('markets.heatmap.tile', {
     name: coin.name,
     change: formatSignedPercent(changePct),
     period: t(`markets.periods.${period}.phrase`),
-    marketCap: formatCompactUsd(coin.marketCapUsd),
+    marketCap: formatConvertedCompact(coin.marketCapUsd),
   });
 
   return (

@@ -49,5 +49,5 @@ const useStyles = createStyles((colors) => ({
   controls: { backgroundColor: colors.background },
   tabs: { paddingLeft: spacing.screen },
   // The labels' targets overlap the blank space under the tabs and above the first row's text.
-  sortHeader: { marginTop: -spacing.xs, marginBottom: -spacing.md },
+  sortHeader: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 }));

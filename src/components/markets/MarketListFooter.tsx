@@ -20,7 +20,7 @@ export const MarketListFooter = memo(function MarketListFooter({
   onCoinPress,
 }: MarketListFooterProps) {
   const { t } = useTranslation();
-  const { formatCompactUsd } = useFormatters();
+  const { formatConvertedCompact } = useFormatters();
   const dispatch = useAppDispatch();
   const tab = useAppSelector((state) => state.marketView.tab);
   const isLoaded = useAppSelector((state) => state.marketData.quotedAt !== null);
@@ -48,7 +48,7 @@ export const MarketListFooter = memo(function MarketListFooter({
       {hasCoinRows(tab) && !hasRows && emptyNotice}
       {(tab === 'gainers' || tab === 'losers') && (
         <AppText variant="bodySmall" color="textTertiary" align="center">
-          {t('markets.moversNote', { volume: formatCompactUsd(MIN_MOVER_VOLUME_USD) })}
+          {t('markets.moversNote', { volume: formatConvertedCompact(MIN_MOVER_VOLUME_USD) })}
         </AppText>
       )}
       {source && (

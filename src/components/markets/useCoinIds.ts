@@ -8,6 +8,7 @@ import { getRankedCoins, type MarketCoin, type MarketData } from '../../domain/m
 import { getTabCoins, type MarketTab } from '../../domain/markets/marketTabs';
 import { searchCoins } from '../../domain/markets/searchCoins';
 import { sortCoins, type CoinSort } from '../../domain/markets/sortCoins';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useAppSelector } from '../../store/hooks';
 
 /** Selects once per market update, and re-renders only when the ids or their order change. */
@@ -20,8 +21,12 @@ function useSelectedCoinIds(selectCoins: (data: MarketData) => MarketCoin[]): st
 }
 
 export function useTabCoinIds(tab: MarketTab, sort: CoinSort, period: ChangePeriod): string[] {
+  const converter = useCurrencyConverter();
   return useSelectedCoinIds(
-    useCallback((data) => sortCoins(getTabCoins(data, tab, period), sort, period), [tab, sort, period]),
+    useCallback(
+      (data) => sortCoins(getTabCoins(data, tab, period, converter), sort, period),
+      [tab, sort, period, converter],
+    ),
   );
 }
 

@@ -1,25 +1,32 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CurrencyConverter } from '../../domain/currency/currencyConverter';
 import { getChangePct, getCoinDirection, type ChangePeriod } from '../../domain/markets/changePeriods';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import type { MarketCoin } from '../../store/market';
 import { useChangePeriod } from '../../store/market/useChangePeriod';
 
 type Formatters = ReturnType<typeof useFormatters>;
 
-function createCoinRowFormatter(t: TFunction, formatters: Formatters, period: ChangePeriod) {
-  const { formatCompactUsd, formatNumber, formatSignedPercent, formatUsdPrice } = formatters;
+function createCoinRowFormatter(
+  t: TFunction,
+  formatters: Formatters,
+  period: ChangePeriod,
+  converter: CurrencyConverter,
+) {
+  const { formatConvertedCompact, formatNumber, formatSignedPercent, formatConvertedPrice } = formatters;
   const periodPhrase = t(`markets.periods.${period}.phrase`);
   const staleLabel = t('markets.row.stale');
 
   function formatRow(coin: MarketCoin) {
-    const changePct = getChangePct(coin, period);
+    const changePct = getChangePct(coin, period, converter);
     const figures = {
-      price: formatUsdPrice(coin.priceUsd),
+      price: formatConvertedPrice(coin.priceUsd),
       change: formatSignedPercent(changePct, Math.abs(changePct ?? 0) >= 100 ? 0 : 2),
-      marketCap: formatCompactUsd(coin.marketCapUsd),
-      volume: formatCompactUsd(coin.volume24hUsd),
+      marketCap: formatConvertedCompact(coin.marketCapUsd),
+      volume: formatConvertedCompact(coin.volume24hUsd),
     };
     const { name, symbol } = coin;
     return {
@@ -32,9 +39,9 @@ function createCoinRowFormatter(t: TFunction, formatters: Formatters, period: Ch
         rank: formatNumber(coin.rank),
         period: periodPhrase,
       }),
-      direction: getCoinDirection(coin, period),
+      direction: getCoinDirection(coin, period, converter),
       // The sparkline covers 24 hours whichever period is selected.
-      sparklineDirection: getCoinDirection(coin, '24h'),
+      sparklineDirection: getCoinDirection(coin, '24h', converter),
     };
   }
 
@@ -54,5 +61,9 @@ export function useCoinRowFormatter(): CoinRowFormatter {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const period = useChangePeriod();
-  return useMemo(() => createCoinRowFormatter(t, formatters, period), [t, formatters, period]);
+  const converter = useCurrencyConverter();
+  return useMemo(
+    () => createCoinRowFormatter(t, formatters, period, converter),
+    [t, formatters, period, converter],
+  );
 }

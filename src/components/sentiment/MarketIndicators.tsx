@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MarketOverview } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { AppText, Card, Divider, getChangeColor, ProgressBar, SectionHeader, ValueRow } from '../common';
 import { BreadthBar } from './BreadthBar';
 import { IndicatorBlock } from './IndicatorBlock';
@@ -14,14 +15,9 @@ type MarketIndicatorsProps = {
 
 export function MarketIndicators({ market, breadthScore }: MarketIndicatorsProps) {
   const { t } = useTranslation();
-  const { formatCompactUsd, formatNumber, formatPercent, formatSignedPercent } = useFormatters();
-  const {
-    bitcoinComparison30d: comparison,
-    bitcoinDominancePct,
-    totalMarketCapChange24hPct,
-    risingCount,
-    fallingCount,
-  } = market;
+  const { formatConvertedCompact, formatNumber, formatPercent, formatSignedPercent } = useFormatters();
+  const { bitcoinComparison30d: comparison, bitcoinDominancePct, risingCount, fallingCount } = market;
+  const marketCapChangePct = useCurrencyConverter().convertChangePct(market.totalMarketCapChange24hPct);
   const risingSharePct = Math.round(
     (100 * risingCount) / (risingCount + fallingCount + market.unchangedCount),
   );
@@ -41,18 +37,18 @@ export function MarketIndicators({ market, breadthScore }: MarketIndicatorsProps
       <Card variant="list">
         <ValueRow
           label={t('sentiment.indicators.totalMarketCap')}
-          value={formatCompactUsd(market.totalMarketCapUsd)}
+          value={formatConvertedCompact(market.totalMarketCapUsd)}
           hasDivider
         />
         <ValueRow
           label={t('sentiment.indicators.marketCapChange')}
-          value={formatSignedPercent(totalMarketCapChange24hPct)}
-          color={getChangeColor(totalMarketCapChange24hPct)}
+          value={formatSignedPercent(marketCapChangePct)}
+          color={getChangeColor(marketCapChangePct)}
           hasDivider
         />
         <ValueRow
           label={t('sentiment.indicators.totalVolume')}
-          value={formatCompactUsd(market.totalVolume24hUsd)}
+          value={formatConvertedCompact(market.totalVolume24hUsd)}
         />
       </Card>
       <Card>

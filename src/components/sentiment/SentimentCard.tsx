@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MarketOverview } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { createStyles, sizes, spacing, useColors } from '../../theme';
 import { AppText, Banner, Card, SignedText, Skeleton, SkeletonGroup, useIsNarrowLayout } from '../common';
 import { SentimentGauge } from './SentimentGauge';
@@ -51,15 +52,15 @@ export function SentimentCard({ onPress }: { onPress: () => void }) {
 function MarketSummary({ market }: { market: MarketOverview }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatCompactUsd, formatSignedPercent } = useFormatters();
-  const changePct = market.totalMarketCapChange24hPct;
+  const { formatConvertedCompact, formatSignedPercent } = useFormatters();
+  const changePct = useCurrencyConverter().convertChangePct(market.totalMarketCapChange24hPct);
   return (
     <View style={styles.summary}>
       <AppText variant="labelSmall" weight="regular" color="textSecondary">
         {t('sentiment.marketCap')}
       </AppText>
       <View style={styles.marketCap}>
-        <AppText weight="semibold">{formatCompactUsd(market.totalMarketCapUsd)}</AppText>
+        <AppText weight="semibold">{formatConvertedCompact(market.totalMarketCapUsd)}</AppText>
         <SignedText value={changePct} decimals={1} variant="labelSmall" isNumeric={false}>
           {formatSignedPercent(changePct, 1)}
         </SignedText>

@@ -1,5 +1,6 @@
 import { createCoinList } from '../../../test/marketFactories';
 import type { Category, CategoryId } from '../../api/generated';
+import { USD_CONVERTER } from '../currency/currencyConverter';
 import { searchCategories, summarizeCategory } from './categories';
 import { applyCoinList, INITIAL_MARKET_DATA } from './marketData';
 
@@ -26,7 +27,7 @@ describe('summarizeCategory', () => {
   const category = createCategory('meme', ['stale', 'unlisted', 'pepe', 'dogecoin']);
 
   it('lists the known coins in rank order', () => {
-    expect(summarizeCategory(data, category, '24h').coins.map(({ id }) => id)).toEqual([
+    expect(summarizeCategory(data, category, '24h', USD_CONVERTER).coins.map(({ id }) => id)).toEqual([
       'dogecoin',
       'pepe',
       'stale',
@@ -34,7 +35,7 @@ describe('summarizeCategory', () => {
   });
 
   it('sums their market caps', () => {
-    expect(summarizeCategory(data, category, '24h').marketCapUsd).toBe(450);
+    expect(summarizeCategory(data, category, '24h', USD_CONVERTER).marketCapUsd).toBe(450);
   });
 
   // Dogecoin and Pepe total 400 now, 200 + 200 a day ago, and 100 + 100 a week ago.
@@ -43,7 +44,7 @@ describe('summarizeCategory', () => {
     ['7d', 100],
     ['30d', null],
   ] as const)('weights the %s change of the live coins by market cap', (period, expectedPct) => {
-    expect(summarizeCategory(data, category, period).changePct).toBe(expectedPct);
+    expect(summarizeCategory(data, category, period, USD_CONVERTER).changePct).toBe(expectedPct);
   });
 });
 

@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import type { Category, CategoryId } from '../../api/generated';
+import type { CurrencyConverter } from '../currency/currencyConverter';
 import { getChangePct, type ChangePeriod } from './changePeriods';
 import { isCoinStale, type MarketCoin, type MarketData } from './marketData';
 import { toSearchKey } from './searchCoins';
@@ -41,11 +42,15 @@ export function getCategoryCoins(data: MarketData, { coinIds }: Category): Marke
 }
 
 /** Values each coin's current supply at its price at the start of `period`. Null when no change is known. */
-function calculateMarketCapChangePct(coins: MarketCoin[], period: ChangePeriod): number | null {
+function calculateMarketCapChangePct(
+  coins: MarketCoin[],
+  period: ChangePeriod,
+  converter: CurrencyConverter,
+): number | null {
   let currentUsd = 0;
   let previousUsd = 0;
   for (const coin of coins) {
-    const changePct = getChangePct(coin, period);
+    const changePct = getChangePct(coin, period, converter);
     if (changePct === null || changePct <= -100) continue;
     currentUsd += Number(coin.marketCapUsd);
     previousUsd += Number(coin.marketCapUsd) / (1 + changePct / 100);
@@ -54,12 +59,17 @@ function calculateMarketCapChangePct(coins: MarketCoin[], period: ChangePeriod):
 }
 
 /** Computed from the same quotes as the category's rows. A stale coin's change belongs to an earlier period. */
-export function summarizeCategory(data: MarketData, category: Category, period: ChangePeriod) {
+export function summarizeCategory(
+  data: MarketData,
+  category: Category,
+  period: ChangePeriod,
+  converter: CurrencyConverter,
+) {
   const coins = getCategoryCoins(data, category);
   const liveCoins = coins.filter((coin) => !isCoinStale(data, coin.id));
   return {
     coins,
     marketCapUsd: sum(coins, (coin) => Number(coin.marketCapUsd)),
-    changePct: calculateMarketCapChangePct(liveCoins, period),
+    changePct: calculateMarketCapChangePct(liveCoins, period, converter),
   };
 }

@@ -1,4 +1,5 @@
 import { createCoin } from '../../../test/marketFactories';
+import { USD_CONVERTER } from '../currency/currencyConverter';
 import { getCoinDirection } from './changePeriods';
 
 it.each([
@@ -9,5 +10,7 @@ it.each([
   ['a change that rounds to 0.00', -0.001, [0, 15, 7], 'neutral'],
   ['a missing change', null, [0, 15, 7], 'neutral'],
 ])('gives %s its direction', (_name, change24hPct, sparkline, expectedDirection) => {
-  expect(getCoinDirection(createCoin({ change24hPct, sparkline }), '24h')).toBe(expectedDirection);
+  expect(getCoinDirection(createCoin({ change24hPct, sparkline }), '24h', USD_CONVERTER)).toBe(
+    expectedDirection,
+  );
 });

@@ -5,6 +5,7 @@ const TILE_GAP = 2;
 const MIN_TILE_HEIGHT = 44;
 // Fits a change such as "−12.3 %" at the smallest text size.
 const MIN_TILE_WIDTH = 58;
+const MIN_ASPECT_RATIO = 0.8;
 const SYMBOL_CHARACTER_WIDTH = 9.5;
 const SMALLEST_TILE_AREA = 62 * 50;
 const MAX_TOTAL_HEIGHT = 1200;
@@ -21,10 +22,12 @@ const getMinWidth = ({ symbol }: MarketCoin) =>
 
 const sumAreas = (cells: Cell[]) => sum(cells, ({ area }) => area);
 
-/** True when every cell of `row` is wide enough for its text, and not much higher than wide. */
+/** True when each cell of `row` is wide enough for its text, and not much higher than wide. */
 function isRowReadable(row: Cell[], width: number): boolean {
   const height = sumAreas(row) / width;
-  return row.every(({ coin, area }) => area / height >= Math.max(getMinWidth(coin), 0.8 * height));
+  return row.every(
+    ({ coin, area }) => area / height >= Math.max(getMinWidth(coin), MIN_ASPECT_RATIO * height),
+  );
 }
 
 /** Rows are filled from the smallest cell, so that the incomplete row holds the largest coins. */
@@ -35,6 +38,10 @@ function splitIntoRows(cells: Cell[], width: number): Cell[][] {
     if (row && isRowReadable([cell, ...row], width)) row.unshift(cell);
     else rows.unshift([cell]);
   }
+  // A first row much lower than the second would be stretched to the minimum height, which overstates its coins.
+  const [firstRow = [], secondRow = []] = rows;
+  while (secondRow.length > 2 && sumAreas(firstRow) < sumAreas(secondRow) / 2)
+    firstRow.push(...secondRow.splice(0, 1));
   return rows;
 }
 

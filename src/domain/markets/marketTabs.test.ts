@@ -1,4 +1,5 @@
 import { createCoinList } from '../../../test/marketFactories';
+import { USD_CONVERTER } from '../currency/currencyConverter';
 import type { ChangePeriod } from './changePeriods';
 import { applyCoinList, INITIAL_MARKET_DATA } from './marketData';
 import { getHeatmapCoins, getTabCoins, type MarketTab } from './marketTabs';
@@ -25,7 +26,7 @@ it.each<[MarketTab, ChangePeriod, string]>([
   ['gainers', '7d', 'falling'],
   ['losers', '7d', 'rising'],
 ])('lists as %s over %s only the live, liquid coin that moved', (tab, period, expectedId) => {
-  expect(getTabCoins(data, tab, period).map((coin) => coin.id)).toEqual([expectedId]);
+  expect(getTabCoins(data, tab, period, USD_CONVERTER).map((coin) => coin.id)).toEqual([expectedId]);
 });
 
 it('leaves coins without a market cap out of the heatmap', () => {

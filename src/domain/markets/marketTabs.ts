@@ -1,3 +1,4 @@
+import type { CurrencyConverter } from '../currency/currencyConverter';
 import { getCoinDirection, type ChangePeriod } from './changePeriods';
 import { getRankedCoins, isCoinStale, type MarketCoin, type MarketData } from './marketData';
 import { RANK_SORT, type CoinSort } from './sortCoins';
@@ -19,14 +20,19 @@ export const DEFAULT_SORTS: Record<MarketTab, CoinSort> = {
 export const hasCoinRows = (tab: MarketTab) => tab !== 'categories' && tab !== 'heatmap';
 
 /** The coins that `tab` lists as rows, in rank order. */
-export function getTabCoins(data: MarketData, tab: MarketTab, period: ChangePeriod): MarketCoin[] {
+export function getTabCoins(
+  data: MarketData,
+  tab: MarketTab,
+  period: ChangePeriod,
+  converter: CurrencyConverter,
+): MarketCoin[] {
   if (!hasCoinRows(tab)) return [];
   const coins = getRankedCoins(data);
   if (tab === 'all') return coins;
   const direction = tab === 'gainers' ? 'rising' : 'falling';
   return coins.filter(
     (coin) =>
-      getCoinDirection(coin, period) === direction &&
+      getCoinDirection(coin, period, converter) === direction &&
       Number(coin.volume24hUsd) >= MIN_MOVER_VOLUME_USD &&
       !isCoinStale(data, coin.id),
   );

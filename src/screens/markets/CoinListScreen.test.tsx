@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { failWithTimeout } from '../../../test/fakeApi';
 import { createFakeDevice } from '../../../test/fakeDevice';
+import { selectDisplayCurrency } from '../../../test/fakeExchangeRates';
 import { serveMarket } from '../../../test/fakeMarket';
 import { pressButton, pullToRefresh, runAndFlush } from '../../../test/interactions';
 import { createNumberedCoins } from '../../../test/marketFactories';
@@ -122,6 +123,29 @@ describe('with the past 7 days selected', () => {
     await selectPastWeek();
     await pressControl('Heatmap');
     expect(screen.getByTestId('heatmap-tile-toncoin')).toHaveAccessibleName(/−4\.00% in 7 days/);
+  });
+});
+
+describe('in lira, after the lira fell from 40 to 50 per USD in a day', () => {
+  async function renderInLira() {
+    const rendered = await renderMarkets();
+    const getDate = (daysAgo: number) =>
+      new Date(Date.now() - daysAgo * 86_400_000).toISOString().slice(0, 10);
+    await act(() => selectDisplayCurrency(rendered, 'TRY', { [getDate(1)]: 40, [getDate(0)]: 50 }));
+  }
+
+  it("converts a row's figures and includes the currency's move in its change", async () => {
+    await renderInLira();
+    // 0.99 × 1.25 = 1.2375
+    expect(screen.getByTestId('coin-row-bitcoin')).toHaveAccessibleName(
+      /price ₺3,000,000\.00, \+23\.75% in 24 hours, market cap ₺60\.0T/,
+    );
+  });
+
+  it('lists no loser', async () => {
+    await renderInLira();
+    await pressControl('Losers');
+    expect(getListedIds()).toEqual([]);
   });
 });
 

@@ -12,6 +12,7 @@ import {
   TextButton,
   useBackButton,
 } from '../../components/common';
+import { OldRateNote } from '../../components/currency/OldRateNote';
 import { CoinSearchResults } from '../../components/markets/CoinSearchResults';
 import { MarketList } from '../../components/markets/MarketList';
 import { PriceSourceTag } from '../../components/markets/PriceSourceTag';
@@ -112,6 +113,7 @@ const MarketsHeader = memo(function MarketsHeader() {
         actions={<AlertsBellAction />}
       />
       <StalePricesBanner style={styles.banner} />
+      <OldRateNote style={styles.banner} />
     </>
   );
 });
