@@ -64,6 +64,8 @@ export function createTimeFormatters(language: Language, t: TFunction) {
     formatDayMonth: createDateFormatter(DAY_AND_MONTH),
     /** `Jan` */
     formatMonth: createDateFormatter({ month: 'short' }),
+    /** `January 2027` */
+    formatMonthYear: createDateFormatter({ month: 'long', year: 'numeric' }),
     /** `14:02` */
     formatTime: createDateFormatter(TIME_OF_DAY),
     /** `10 Jan, 14:02` */

@@ -23,6 +23,9 @@ import { NotificationSettingsScreen } from '../screens/settings/NotificationSett
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ArchivedTradesScreen } from '../screens/trading/ArchivedTradesScreen';
+import { ClosedTradeScreen } from '../screens/trading/ClosedTradeScreen';
+import { StatisticsScreen } from '../screens/trading/StatisticsScreen';
+import { TradeJournalScreen } from '../screens/trading/TradeJournalScreen';
 import { FeedbackHistoryScreen } from '../screens/trading/FeedbackHistoryScreen';
 import { PositionScreen } from '../screens/trading/PositionScreen';
 import { TradeFeedbackScreen } from '../screens/trading/TradeFeedbackScreen';
@@ -78,6 +81,17 @@ export function RootNavigator() {
         options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="ArchivedTrades" component={ArchivedTradesScreen} />
+      <Stack.Screen
+        name="ClosedTrade"
+        component={ClosedTradeScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="TradeJournal" component={TradeJournalScreen} />
+      <Stack.Screen
+        name="Statistics"
+        component={StatisticsScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="TradeFeedback" component={TradeFeedbackScreen} />
       <Stack.Screen name="FeedbackHistory" component={FeedbackHistoryScreen} />
       <Stack.Screen name="Article" component={ArticleScreen} />

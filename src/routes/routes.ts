@@ -56,7 +56,10 @@ export type RootRouteParams = {
   /** An open position or a closed trade. */
   Position: { tradeId: string };
   ArchivedTrades: undefined;
-  /** Opens the past review `feedbackId`, or else requests one of `tradeIds`, by default the latest 20 trades. */
+  ClosedTrade: { tradeId: string };
+  TradeJournal: { tradeId: string };
+  Statistics: undefined;
+  /** Opens the past feedback `feedbackId`, or else requests one on `tradeIds`, by default the latest 20 trades. */
   TradeFeedback: { feedbackId?: string; tradeIds?: string[] };
   FeedbackHistory: undefined;
 

@@ -6,6 +6,7 @@ import { translateError, parseApiError } from '../../api/apiError';
 import { EmptyNotice } from '../common';
 
 type FeedbackErrorStateProps = {
+  /** Undefined for a request that was lost before it took effect. */
   error: unknown;
   onRetry: () => void;
   onBack: () => void;
@@ -47,7 +48,7 @@ export function FeedbackErrorState({
       icon={CloudAlert}
       color="negative"
       title={t('feedback.failed')}
-      message={code === 'feedback_failed' ? t('feedback.notCounted') : message}
+      message={error === undefined || code === 'feedback_failed' ? t('feedback.notCounted') : message}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -4,7 +4,7 @@ import type { TradeFeedbackQuota } from '../../api/generated';
 import { spacing } from '../../theme';
 import { AppText, StackHeader, useIsNarrowLayout } from '../common';
 
-/** Shows the reviews left today beside `title`, or under it in a narrow layout. */
+/** Shows the feedback requests left today beside `title`, or under it in a narrow layout. */
 export function FeedbackHeader({ title, quota }: { title: string; quota: TradeFeedbackQuota | undefined }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();

@@ -6,16 +6,23 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, getChangeColor, StatCell, StatGroup, Tag } from '../common';
 import { TradeListItem } from '../trading/TradeListItem';
-import { useTradeNavigation } from '../trading/useTradeNavigation';
+import { useOpenClosedTrade } from '../journal/useOpenClosedTrade';
 
 export function FeedbackSummaryCard({ feedback }: { feedback: TradeFeedback }) {
   const colors = useColors();
   const { t } = useTranslation();
   const { formatDayMonth, formatNumber, formatPercent, formatSignedNumber } = useFormatters();
   const { tradeCount, winCount, netPnlUsdt, profitFactor } = feedback.statistics;
-  const openTrade = useTradeNavigation();
+  const { planComparison, earlySignReason } = feedback;
+  const openTrade = useOpenClosedTrade();
   // A win rate and a profit factor say nothing about one trade.
   const singleTrade = tradeCount === 1 ? feedback.trades[0] : undefined;
+  const results = planComparison
+    ? [
+        { label: t('feedback.strategy.planned'), pnlUsdt: planComparison.planned.netPnlUsdt },
+        { label: t('feedback.strategy.unplanned'), pnlUsdt: planComparison.unplanned.netPnlUsdt },
+      ]
+    : [{ label: t('feedback.netResult'), pnlUsdt: netPnlUsdt }];
   return (
     <Card variant="gold">
       <View style={styles.header}>
@@ -36,18 +43,23 @@ export function FeedbackSummaryCard({ feedback }: { feedback: TradeFeedback }) {
         </View>
       ) : (
         <StatGroup>
-          <StatCell
-            label={t('feedback.netResult')}
-            value={formatSignedNumber(netPnlUsdt)}
-            color={getChangeColor(netPnlUsdt)}
-          />
+          {results.map(({ label, pnlUsdt }) => (
+            <StatCell
+              key={label}
+              label={label}
+              value={formatSignedNumber(pnlUsdt)}
+              color={getChangeColor(pnlUsdt)}
+            />
+          ))}
           <StatCell label={t('feedback.winRate')} value={formatPercent((100 * winCount) / tradeCount, 0)} />
-          <StatCell label={t('feedback.profitFactor')} value={formatNumber(profitFactor, 2)} />
+          {!planComparison && (
+            <StatCell label={t('feedback.profitFactor')} value={formatNumber(profitFactor, 2)} />
+          )}
         </StatGroup>
       )}
-      {feedback.isEarlySign && (
+      {earlySignReason && (
         <AppText variant="bodySmall" color="textTertiary">
-          {t('feedback.earlySignHint')}
+          {t(`feedback.earlySignReason.${earlySignReason}`)}
         </AppText>
       )}
     </Card>

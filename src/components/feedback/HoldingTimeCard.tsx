@@ -5,7 +5,11 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { AppText, Card, ProgressBar } from '../common';
 
-export function HoldingTimeCard({ feedback: { statistics, style } }: { feedback: TradeFeedback }) {
+export function HoldingTimeCard({
+  feedback: { statistics, style, isStyleEstablished },
+}: {
+  feedback: TradeFeedback;
+}) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { winCount, lossCount, medianHoldMs, medianWinHoldMs, medianLossHoldMs } = statistics;
@@ -24,14 +28,16 @@ export function HoldingTimeCard({ feedback: { statistics, style } }: { feedback:
       <View accessible style={styles.group}>
         <View style={styles.row}>
           <AppText weight="semibold" style={styles.label}>
-            {t(`feedback.style.${style}`)}
+            {isStyleEstablished
+              ? t(`feedback.style.${style}`)
+              : t('feedback.holding.typical', { count: statistics.tradeCount })}
           </AppText>
           <AppText weight="semibold" isNumeric>
             {formatDuration(medianHoldMs)}
           </AppText>
         </View>
         <AppText variant="bodySmall" color="textTertiary">
-          {t(`feedback.styleHint.${style}`)}
+          {isStyleEstablished ? t(`feedback.styleHint.${style}`) : t('feedback.holding.noStyle')}
         </AppText>
       </View>
       {statistics.tradeCount > 1 &&

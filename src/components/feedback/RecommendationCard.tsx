@@ -1,87 +1,62 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Finding, MockTrade } from '../../api/generated';
-import { useFormatters } from '../../i18n/useFormatters';
-import { createStyles, getTint, radii, spacing } from '../../theme';
-import { AppText, Card, Tag, TextButton, useIsNarrowLayout } from '../common';
-import { TradeListItem } from '../trading/TradeListItem';
-import { useTradeNavigation } from '../trading/useTradeNavigation';
+import type { Finding, TradeFeedback } from '../../api/generated';
+import { createStyles, getTint, radii, sizes, spacing, useColors } from '../../theme';
+import { AppText, Card, Touchable } from '../common';
+import { CounterfactualChart } from './CounterfactualChart';
+import { FindingTrades } from './FindingTrades';
+import { SetGoalButton } from './SetGoalButton';
 
 const RANK_SIZE = 26;
 
-function getImpactKey({ code }: Finding) {
-  if (code === 'benchmark_return') return 'feedback.behindBitcoin';
-  return code === 'low_profit_capture' || code === 'exit_efficiency'
-    ? 'feedback.missedGains'
-    : 'feedback.losses';
-}
+type RecommendationCardProps = { rank: number; finding: Finding; feedback: TradeFeedback };
 
-type RecommendationCardProps = { rank: number; finding: Finding; analyzedTrades: MockTrade[] };
-
-export function RecommendationCard({ rank, finding, analyzedTrades }: RecommendationCardProps) {
+/** Only the first recommendation starts expanded. */
+export function RecommendationCard({ rank, finding, feedback }: RecommendationCardProps) {
+  const colors = useColors();
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { formatUsdtAmount } = useFormatters();
-  const openTrade = useTradeNavigation();
-  const isNarrow = useIsNarrowLayout();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const trades = analyzedTrades.filter(({ id }) => finding.tradeIds.includes(id));
-  // The summary card of a single trade's review already shows that trade and its result.
-  const hasTradeList = analyzedTrades.length > 1;
+  const [isExpanded, setIsExpanded] = useState(rank === 1);
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   return (
-    <Card style={[styles.card, hasTradeList && styles.cardWithFooter]} testID="recommendation">
-      <View style={styles.row}>
+    <Card variant="list" testID="recommendation">
+      <Touchable
+        accessibilityLabel={finding.title}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.header}
+      >
         <View style={styles.rank}>
           <AppText variant="bodySmall" weight="semibold" color="accent">
             {rank}
           </AppText>
         </View>
-        <AppText weight="semibold" role="heading" style={styles.title}>
+        <AppText weight="semibold" style={styles.title}>
           {finding.title}
         </AppText>
-      </View>
-      <View style={[styles.texts, !isNarrow && styles.indentedTexts]}>
-        <AppText>{finding.evidence}</AppText>
-        <AppText color="textSecondary">{finding.advice}</AppText>
-        {hasTradeList && (
-          <View style={styles.footer}>
-            <TextButton
-              label={
-                isExpanded ? t('feedback.hideTrades') : t('feedback.showTrades', { count: trades.length })
-              }
-              icon={isExpanded ? ChevronUp : ChevronDown}
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
-            {Number(finding.impactUsdt) > 0 && (
-              <Tag
-                color="negative"
-                label={t(getImpactKey(finding), { amount: formatUsdtAmount(finding.impactUsdt) })}
-              />
-            )}
+        <Chevron color={colors.textTertiary} size={sizes.icon} />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.body}>
+          <AppText color="textSecondary">
+            <AppText>{finding.evidence}</AppText> {finding.advice}
+          </AppText>
+          {finding.counterfactual && <CounterfactualChart counterfactual={finding.counterfactual} />}
+          <View style={styles.actions}>
+            <SetGoalButton feedbackId={feedback.id} finding={finding} style={styles.goalAction} />
           </View>
-        )}
-      </View>
-      {isExpanded &&
-        trades.map((trade, index) => (
-          <TradeListItem
-            key={trade.id}
-            trade={trade}
-            onPress={openTrade}
-            hasDivider={index < trades.length - 1}
-          />
-        ))}
+          {/* The summary card of a single trade's feedback already shows that trade and its result. */}
+          {feedback.trades.length > 1 && <FindingTrades finding={finding} analyzedTrades={feedback.trades} />}
+        </View>
+      )}
     </Card>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { gap: 0 },
-  cardWithFooter: { paddingBottom: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 14 },
   rank: {
     minWidth: RANK_SIZE,
     minHeight: RANK_SIZE,
@@ -91,14 +66,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: getTint(colors.accent),
   },
   title: { flex: 1 },
-  texts: { gap: spacing.xs, marginTop: spacing.sm },
-  indentedTexts: { marginTop: 0, marginLeft: RANK_SIZE + spacing.md },
-  footer: {
-    flexDirection: 'row',
-    // Without room beside the toggle, the tag wraps above it.
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  body: { gap: spacing.md, marginTop: -spacing.xs, paddingBottom: spacing.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  goalAction: { flexGrow: 3, flexShrink: 1 },
 }));

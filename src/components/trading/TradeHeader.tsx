@@ -7,11 +7,11 @@ import { sizes, spacing } from '../../theme';
 import { AppText, StackHeader, Touchable } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
 
-export function TradeHeader({ trade: { coinId, status } }: { trade: MockTrade }) {
+export function TradeHeader({ trade: { coinId, status }, period }: { trade: MockTrade; period?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useCoin(coinId)?.name ?? coinId;
-  const subtitle = status === 'open' ? t('trading.position.title') : t('trading.trade.title');
+  const subtitle = period ?? (status === 'open' ? t('trading.position.title') : t('trading.trade.title'));
   return (
     <StackHeader>
       <Touchable

@@ -25,7 +25,7 @@ export function FeedbackHistoryScreen({ navigation }: RootScreenProps<'FeedbackH
   const language = useAppLanguage();
   const openFeedback = useOpenFeedback();
   const query = useGetFeedbackHistoryInfiniteQuery({ language });
-  const reviews = usePagedList(query);
+  const history = usePagedList(query);
   const { data: quota } = useGetFeedbackQuotaQuery();
 
   return (
@@ -33,7 +33,7 @@ export function FeedbackHistoryScreen({ navigation }: RootScreenProps<'FeedbackH
       <FeedbackHeader title={t('feedback.past.title')} quota={quota} />
       <StaleQueryBanner subject="data" query={query} style={styles.banner} />
       <PagedListView
-        list={reviews}
+        list={history}
         renderItem={({ id, createdAt, summary }) => (
           <ListRow
             leading={<IconTile icon={Sparkles} />}
@@ -41,7 +41,7 @@ export function FeedbackHistoryScreen({ navigation }: RootScreenProps<'FeedbackH
             subtitle={summary}
             hasChevron
             onPress={() => navigation.navigate('TradeFeedback', { feedbackId: id })}
-            testID="past-review"
+            testID="past-feedback"
           />
         )}
         emptyState={

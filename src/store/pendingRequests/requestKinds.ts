@@ -1,5 +1,6 @@
 import { deletionRequest } from '../accounts/deletionRequest';
+import { feedbackRequest } from '../feedback/feedbackRequest';
 import type { RequestKind } from './requestKind';
 
 /** The kinds that are settled after a lost response or a restart. */
-export const requestKinds: RequestKind<never, unknown>[] = [deletionRequest];
+export const requestKinds: RequestKind<never, unknown>[] = [feedbackRequest, deletionRequest];

@@ -5,6 +5,8 @@ import { feedbackApi } from '../api/feedbackApi';
 import { portfolioApi } from '../api/portfolioApi';
 import { progressApi } from '../api/progressApi';
 import { sentimentApi } from '../api/sentimentApi';
+import { statisticsApi } from '../api/statisticsApi';
+import { journalApi } from '../api/journalApi';
 import { tradingApi } from '../api/tradingApi';
 import { notificationDeliverySchema } from '../alerts/notificationDeliverySlice';
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
@@ -69,6 +71,10 @@ export const persistedItems: PersistedItem[] = [
   persistQuery(tradingApi.endpoints.getEquityCurve),
   persistQuery(tradingApi.endpoints.getMockTrade, 20),
   persistFirstPage(tradingApi.endpoints.getClosedTrades, 2),
+  persistQuery(statisticsApi.endpoints.getTradeStatistics, 3),
+  persistQuery(statisticsApi.endpoints.getDailyResults, 2),
+  persistQuery(journalApi.endpoints.getTradeChart, 10),
+  persistQuery(feedbackApi.endpoints.getPracticeGoal),
   persistQuery(feedbackApi.endpoints.getFeedback, 5),
   persistFirstPage(feedbackApi.endpoints.getFeedbackHistory),
   persistSlice('firstUse', { version: 1, schema: firstUseSchema, isCache: false }),
