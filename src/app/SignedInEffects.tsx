@@ -1,3 +1,4 @@
+import { useFeedbackOutcomeToast } from '../components/feedback/useFeedbackOutcomeToast';
 import { useProfileSync } from '../store/accounts/useProfileSync';
 import { useNotificationDelivery } from '../store/alerts/useNotificationDelivery';
 import { usePermissionPrompt } from '../store/alerts/usePermissionPrompt';
@@ -16,5 +17,6 @@ export function SignedInEffects() {
   useSynchronization();
   useRedenominationRefresh();
   useRequestSettlement(requestKinds);
+  useFeedbackOutcomeToast();
   return null;
 }

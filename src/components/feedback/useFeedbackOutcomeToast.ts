@@ -10,7 +10,8 @@ import { showErrorToast, showToast } from '../common';
 const subscribeToNavigation = (onChange: () => void) => navigationRef.addListener('state', onChange);
 
 const isFeedbackScreenOpen = () =>
-  navigationRef.isReady() && navigationRef.getRootState().routes.some(({ name }) => name === 'TradeFeedback');
+  navigationRef.isReady() &&
+  Boolean(navigationRef.getRootState()?.routes.some(({ name }) => name === 'TradeFeedback'));
 
 /** Reports a feedback request that settles after its screen has closed, as after a restart. */
 export function useFeedbackOutcomeToast(): void {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
 import { Card, Divider, EmptyNotice, getChangeColor, ListRow, SectionHeader, StatCell } from '../common';
-import { useTradeNavigation } from '../trading/useTradeNavigation';
 
 type StatisticsSectionProps = { statistics: ProgressStatistics; onOpenTrading: () => void };
 
@@ -47,7 +47,7 @@ type StatisticsGridProps = {
 function StatisticsGrid({ statistics, bestTrade }: StatisticsGridProps) {
   const { t } = useTranslation();
   const { formatDuration, formatNumber, formatPercent, formatSignedNumber } = useFormatters();
-  const openTrade = useTradeNavigation();
+  const navigation = useNavigation();
   const bestCoin = useCoin(bestTrade.coinId);
   const cells = [
     { label: t('progress.statistics.winRate'), value: formatPercent(statistics.winRatePct, 0) },
@@ -71,15 +71,23 @@ function StatisticsGrid({ statistics, bestTrade }: StatisticsGridProps) {
           subtitle={t('progress.statistics.profitFactorHint')}
           value={formatNumber(statistics.profitFactor, 2)}
         />
+        {Number(bestTrade.pnlUsdt) > 0 && (
+          <ListRow
+            title={t('progress.statistics.bestTrade')}
+            subtitle={bestCoin?.name}
+            value={formatSignedNumber(bestTrade.pnlUsdt)}
+            valueColor={getChangeColor(bestTrade.pnlUsdt)}
+            detail="USDT"
+            hasChevron
+            onPress={() => navigation.navigate('ClosedTrade', { tradeId: bestTrade.id })}
+          />
+        )}
         <ListRow
-          title={t('progress.statistics.bestTrade')}
-          subtitle={bestCoin?.name}
-          value={formatSignedNumber(bestTrade.pnlUsdt)}
-          valueColor={getChangeColor(bestTrade.pnlUsdt)}
-          detail="USDT"
+          title={t('statistics.seeAll')}
+          titleColor="accent"
           hasChevron
           hasDivider={false}
-          onPress={() => openTrade(bestTrade.id)}
+          onPress={() => navigation.navigate('Statistics')}
         />
       </View>
     </>

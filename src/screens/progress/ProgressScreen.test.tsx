@@ -46,7 +46,7 @@ it('opens the best trade', async () => {
   const { onNavigate } = await renderProgress();
   fireEvent.press(await screen.findByText('Best trade'));
   expect(onNavigate.mock.lastCall[0]).toMatchObject({
-    name: 'Position',
+    name: 'ClosedTrade',
     params: { tradeId: createProgress().statistics.bestTrade?.id },
   });
 });

@@ -2,6 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import { useTranslation } from 'react-i18next';
 import type { ProgressOverview, TaskType } from '../../api/generated';
 import { SectionHeader, TextButton } from '../../components/common';
+import { GoalCard } from '../../components/feedback/GoalCard';
 import { AchievementGrid } from '../../components/progress/AchievementGrid';
 import { LeagueCard } from '../../components/progress/LeagueCard';
 import { LeagueResultSheet } from '../../components/progress/LeagueResultSheet';
@@ -58,6 +59,7 @@ function TodaySections({ progress }: { progress: ProgressOverview }) {
         endsAt={progress.tasksEndAt}
         onSelect={(type) => navigation.navigate('Tabs', TASK_DESTINATIONS[type])}
       />
+      <GoalCard />
       {isNewUser && standingCards}
       <SectionHeader
         title={t('progress.achievements.title')}
