@@ -66,6 +66,7 @@ export function createMockAccount(fields: Partial<MockAccount> = {}): MockAccoun
     initialCashUsdt: '50000',
     minBuyUsdt: '1',
     positions: [],
+    orderCount: 0,
     resetCount: 0,
     resetIntervalHours: 168,
     resetAt: null,

@@ -68,7 +68,8 @@ describe('a 1,000:1 redenomination', () => {
   it('converts the quote of an unfilled trigger', async () => {
     const { body: receipt } = await trader.buy('token', { quantity: '5000', stopPriceUsd: '1.9' });
     await publishToken('1.9', 3_000_000);
-    await redenominateToken();
+    await publishToken('1900', 3000);
+    await server.runJobs();
     expect(await trader.getTrade(receipt.trade.id)).toMatchObject({ exitPrice: '1900', pnlUsdt: '-500' });
   });
 

@@ -42,6 +42,7 @@ export async function loadAccountState(
     minBuyUsdt: MIN_BUY_USDT,
     positions: positions.map(serializeTrade),
     limitOrders: limitOrders.map(serializeLimitOrder),
+    orderCount: account.orderCount,
     resetCount: account.resetCount,
     resetIntervalHours: RESET_INTERVAL_HOURS,
     resetAt: account.resetAt?.toISOString() ?? null,

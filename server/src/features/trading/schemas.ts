@@ -103,6 +103,7 @@ export const mockAccountSchema = z
     minBuyUsdt: decimalSchema,
     positions: z.array(mockTradeSchema),
     limitOrders: z.array(limitOrderSchema).meta({ description: 'The waiting ones, oldest first' }),
+    orderCount: z.int().meta({ description: 'Filled orders since the last reset' }),
     resetCount: z.int(),
     resetIntervalHours: z.int(),
     resetAt: timestampSchema.nullable(),
