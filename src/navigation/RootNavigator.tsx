@@ -27,6 +27,8 @@ import { ClosedTradeScreen } from '../screens/trading/ClosedTradeScreen';
 import { StatisticsScreen } from '../screens/trading/StatisticsScreen';
 import { TradeJournalScreen } from '../screens/trading/TradeJournalScreen';
 import { FeedbackHistoryScreen } from '../screens/trading/FeedbackHistoryScreen';
+import { ExitPlanScreen } from '../screens/trading/ExitPlanScreen';
+import { PlanTradeScreen } from '../screens/trading/PlanTradeScreen';
 import { PositionScreen } from '../screens/trading/PositionScreen';
 import { TradeFeedbackScreen } from '../screens/trading/TradeFeedbackScreen';
 import { useAppSelector } from '../store/hooks';
@@ -78,6 +80,16 @@ export function RootNavigator() {
       <Stack.Screen
         name="Position"
         component={PositionScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="PlanTrade"
+        component={PlanTradeScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="ExitPlan"
+        component={ExitPlanScreen}
         options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="ArchivedTrades" component={ArchivedTradesScreen} />

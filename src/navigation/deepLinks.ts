@@ -7,6 +7,7 @@ const URL_PREFIX = 'paperwick://';
 const screens: PathConfigMap<RootRouteParams> = {
   CoinDetail: 'coins/:coinId',
   Article: 'articles/:newsItemId',
+  Position: 'trades/:tradeId',
   Alerts: 'alerts',
   Tabs: 'tabs/:screen(Progress)',
   RedeemLink: 'sign-in',

@@ -5,7 +5,17 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CategoryId, LinkRedemption, LinkRequest } from '../api/generated';
+import type { CategoryId, LinkRedemption, LinkRequest, MockTrade } from '../api/generated';
+
+/** The fields of the buy form, as they pass to Plan this trade and back. */
+export type BuyDraft = {
+  amount?: { value: string; unit: 'usdt' | 'coin' };
+  /** Absent for a buy at the market price. */
+  limitPriceUsd?: string;
+  /** The waiting order that the draft edits. */
+  limitOrderId?: string;
+  plan: Pick<MockTrade, 'stopPriceUsd' | 'targetPriceUsd' | 'setupTag' | 'entryNote'>;
+};
 
 export const PROGRESS_TABS = ['today', 'achievements'] as const;
 
@@ -16,7 +26,7 @@ export type TabRouteParams = {
   Watchlist: undefined;
   News: { coinId?: string } | undefined;
   Portfolio: undefined;
-  Trade: { coinId?: string; side?: 'buy' | 'sell' } | undefined;
+  Trade: { coinId?: string; side?: 'buy' | 'sell'; draft?: BuyDraft } | undefined;
   Progress: { tab?: ProgressTab } | undefined;
 };
 
@@ -55,6 +65,8 @@ export type RootRouteParams = {
 
   /** An open position or a closed trade. */
   Position: { tradeId: string };
+  PlanTrade: { coinId: string; draft: BuyDraft };
+  ExitPlan: { tradeId: string };
   ArchivedTrades: undefined;
   ClosedTrade: { tradeId: string };
   TradeJournal: { tradeId: string };

@@ -43,6 +43,6 @@ export function BuyCautionLine({ account, coin, amountUsdt }: BuyCautionLineProp
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.md },
+  line: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
   text: { flex: 1 },
 });

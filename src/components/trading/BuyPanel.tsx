@@ -1,108 +1,97 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { MockAccount, MockOrderReceipt } from '../../api/generated';
-import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
+import { StyleSheet, View } from 'react-native';
+import type { MockAccount } from '../../api/generated';
+import { addTradeSizes, calculateDistancePct, hasExitPlan } from '../../domain/trading/tradePlan';
 import { useFormatters } from '../../i18n/useFormatters';
+import type { BuyDraft } from '../../routes/routes';
 import type { MarketCoin } from '../../store/market';
-import { createStyles, radii, sizes, spacing, useColors } from '../../theme';
-import { AmountField, AppText, Touchable } from '../common';
+import { spacing } from '../../theme';
+import { AmountField } from '../common';
+import { BuyAmountField } from './BuyAmountField';
 import { BuyCautionLine } from './BuyCautionLine';
 import { CashShareControls } from './CashShareControls';
 import { OrderSubmitButton } from './OrderSubmitButton';
+import { PlanRow } from './plan/PlanRow';
+import { useAccountValuation } from './useAccountValuation';
 import { useBuyForm } from './useBuyForm';
+import type { OrderPlacement } from './useOrderPlacement';
 
 type BuyPanelProps = {
   account: MockAccount;
   coin: MarketCoin;
-  /** A hidden panel keeps its amount. */
+  draft: BuyDraft | undefined;
+  isLimit: boolean;
+  placement: OrderPlacement;
+  /** A hidden panel keeps its fields. */
   isHidden: boolean;
-  onFilled: (receipt: MockOrderReceipt) => void;
 };
 
-export function BuyPanel({ account, coin, isHidden, onFilled }: BuyPanelProps) {
-  const colors = useColors();
-  const styles = useStyles();
+export function BuyPanel({ isHidden, ...formOptions }: BuyPanelProps) {
+  const { account, coin, draft, isLimit, placement } = formOptions;
   const { t } = useTranslation();
-  const { formatQuantity, formatUsdtAmount } = useFormatters();
-  const form = useBuyForm(account, coin, onFilled);
-  const { estimate } = form;
-  const isUsdt = form.unit === 'usdt';
-  const unitLabel = isUsdt ? 'USDT' : coin.symbol;
+  const { formatPercent } = useFormatters();
+  const navigation = useNavigation();
+  const form = useBuyForm(formOptions);
+  const valuation = useAccountValuation(account);
+  const { estimate, limit } = form;
+  const position = account.positions.find(({ coinId }) => coinId === coin.id);
 
-  const unitSwitch = (
-    <Touchable
-      accessibilityLabel={t('trading.order.switchUnit', { unit: isUsdt ? coin.symbol : 'USDT' })}
-      onPress={form.switchUnit}
-      style={styles.unitTarget}
-    >
-      <View style={styles.unit}>
-        <AppText
-          variant="bodySmall"
-          weight="semibold"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.unitLabel}
-        >
-          {unitLabel}
-        </AppText>
-        <ArrowDownUp color={colors.textSecondary} size={12} />
-      </View>
-    </Touchable>
-  );
+  async function openPlan() {
+    const currentDraft = await form.readDraft();
+    if (currentDraft) navigation.navigate('PlanTrade', { coinId: coin.id, draft: currentDraft });
+  }
 
+  const limitLabel = draft?.limitOrderId ? t('trading.limit.save') : t('trading.limit.submit');
   return (
-    <View style={isHidden && styles.hidden}>
-      <AmountField
-        label={t('trading.order.amount')}
-        value={form.text}
-        onChangeText={form.setText}
-        unit={unitLabel}
-        trailing={unitSwitch}
-        // Holds the line of the echo, so that the slider does not move when its first step fills the field.
-        hint={t('trading.order.available', { amount: formatUsdtAmount(account.cashUsdt) })}
-        error={form.errorMessage}
-        isInline
-      />
-      <CashShareControls
-        cashUsdt={account.cashUsdt}
-        amountUsdt={estimate?.amountUsdt}
-        onChange={form.setAmountUsdt}
-      />
-      <View accessible style={styles.estimate}>
-        <AppText color="textSecondary">
-          {isUsdt ? t('trading.order.youGet') : t('trading.order.youPay')}
-        </AppText>
-        <AppText weight="medium" align="right" isNumeric style={styles.estimateValue}>
-          {isUsdt
-            ? formatQuantity(estimate && shortenQuantity(estimate.quantity, FORM_DIGIT_COUNT), coin.symbol)
-            : formatUsdtAmount(estimate?.amountUsdt)}
-        </AppText>
+    <View style={[styles.panel, isHidden && styles.hidden]}>
+      {isLimit && (
+        <AmountField
+          label={t('trading.limit.price')}
+          value={limit.text}
+          onChangeText={form.setLimitText}
+          unit="USDT"
+          hint={
+            limit.priceUsd
+              ? t('trading.limit.distance', {
+                  distance: formatPercent(-calculateDistancePct(limit.priceUsd, coin.priceUsd), 1),
+                })
+              : t('trading.limit.priceHint')
+          }
+          error={limit.error}
+          isInline
+          hasMinimalEcho
+        />
+      )}
+      <View>
+        <BuyAmountField coin={coin} form={form} />
+        <CashShareControls
+          cashUsdt={form.spendableUsdt}
+          amountUsdt={estimate?.amountUsdt}
+          onChange={form.setAmountUsdt}
+        />
       </View>
+      <PlanRow
+        // A buy without an exit plan keeps that of the position.
+        plan={hasExitPlan(form.plan) ? form.plan : (position ?? form.plan)}
+        priceUsd={form.priceUsd}
+        size={addTradeSizes(position, estimate)}
+        equityUsdt={valuation?.equityUsdt}
+        onPress={() => void openPlan()}
+      />
       {estimate && <BuyCautionLine account={account} coin={coin} amountUsdt={estimate.amountUsdt} />}
-      <OrderSubmitButton coin={coin} side="buy" isLoading={form.isPlacing} onPress={form.submitOrder} />
+      <OrderSubmitButton
+        coin={coin}
+        side="buy"
+        label={isLimit ? limitLabel : t('trading.order.submit.buy', { symbol: coin.symbol })}
+        placement={placement}
+        onPress={form.submitOrder}
+      />
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
+  panel: { gap: spacing.sm },
   hidden: { display: 'none' },
-  unitTarget: { minHeight: sizes.touchTarget, maxWidth: '40%', justifyContent: 'center' },
-  unit: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.badge,
-    backgroundColor: colors.border,
-  },
-  unitLabel: { flexShrink: 1 },
-  estimate: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingBottom: spacing.sm,
-  },
-  estimateValue: { flexGrow: 1, flexShrink: 1 },
-}));
+});

@@ -54,8 +54,8 @@ export function CashShareControls({ cashUsdt, amountUsdt = '0', onChange }: Cash
 }
 
 const styles = StyleSheet.create({
-  // The slider's touch target reaches over the field's hint.
+  // The slider's touch target overlaps the captions above it and the chips' padding below.
   controls: { marginTop: -spacing.xs },
-  slider: { height: sizes.touchTarget },
+  slider: { height: sizes.touchTarget, marginBottom: -6 },
   chips: { flexDirection: 'row', gap: spacing.sm },
 });

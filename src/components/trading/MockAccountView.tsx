@@ -1,25 +1,45 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import type { MockAccount, MockTrade } from '../../api/generated';
+import type { MockAccount, MockOrderReceipt, MockTrade } from '../../api/generated';
+import { createLimitOrderDraft } from '../../domain/trading/buyDraft';
+import { hasExitPlan } from '../../domain/trading/tradePlan';
+import type { TabRouteParams } from '../../routes/routes';
+import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
 import { usePagedList } from '../../store/api/usePagedList';
-import type { OrderSide } from '../../domain/trading/orderSize';
 import { spacing } from '../../theme';
-import { AppText, EmptyNotice, PageStatus, PullToRefresh, RecyclingList, useBottomPadding } from '../common';
+import {
+  AppText,
+  EmptyNotice,
+  PageStatus,
+  PullToRefresh,
+  RecyclingList,
+  showToast,
+  TextTabs,
+  useBottomPadding,
+} from '../common';
+import { ClosedTradeActions } from './ClosedTradeActions';
+import { LimitOrderList } from './LimitOrderList';
 import { MockBalanceCard } from './MockBalanceCard';
-import { MockOrderForm, type OrderSelection } from './MockOrderForm';
+import { MockOrderForm } from './MockOrderForm';
+import { OrderStatusBanner } from './OrderStatusBanner';
+import { ReceiptSheet } from './ReceiptSheet';
+import { ResetAccountAction } from './ResetAccountAction';
 import { TradeListItem } from './TradeListItem';
-import { TradeListTabs, type TradeListTab } from './TradeListTabs';
 import { useClosedTradesQuery } from './useClosedTradesQuery';
+import { useOrderPlacement } from './useOrderPlacement';
 import { useTradeNavigation } from './useTradeNavigation';
 
-const DEFAULT_SELECTION: OrderSelection = { coinId: 'bitcoin', side: 'buy' };
-// The height of the slider, chips, preview and submit button under the amount field.
-const KEYBOARD_OFFSET = 240;
+// The height of the slider, chips, plan row and submit button under the amount field.
+const KEYBOARD_OFFSET = 250;
+
+type AccountTab = 'order' | 'open' | 'waiting' | 'closed';
+type InitialOrder = TabRouteParams['Trade'];
 
 const renderScrollView = (props: ScrollViewProps) => (
   <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} {...props} />
@@ -27,8 +47,8 @@ const renderScrollView = (props: ScrollViewProps) => (
 
 type MockAccountViewProps = {
   account: MockAccount;
-  /** Set by another screen. Each new object fills the form and scrolls to it. */
-  requestedOrder: Partial<OrderSelection> | undefined;
+  /** Set by another screen. Each new object fills the form and shows it. */
+  requestedOrder: InitialOrder;
   onRefresh: () => unknown;
 };
 
@@ -37,75 +57,122 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
   const listRef = useRef<FlashListRef<MockTrade>>(null);
   const paddingBottom = useBottomPadding();
   const openTrade = useTradeNavigation();
-  const [tab, setTab] = useState<TradeListTab>('open');
-  const [edit, setEdit] = useState<{ selection: OrderSelection; requestedOrder: typeof requestedOrder }>();
+  const { requestPermissionOnce } = useNotificationPermission();
   const closedTrades = usePagedList(useClosedTradesQuery({ archived: false }));
-  const selection =
-    edit && edit.requestedOrder === requestedOrder
-      ? edit.selection
-      : { ...DEFAULT_SELECTION, ...requestedOrder };
-  const isOpenTab = tab === 'open';
+  const [tab, setTab] = useState<AccountTab>('order');
+  const [form, setForm] = useState({ key: 0, initialOrder: requestedOrder, requestedOrder });
+  const [receipt, setReceipt] = useState<MockOrderReceipt>();
+  const [isReceiptOpen, setIsReceiptOpen] = useState(false);
 
-  useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [requestedOrder]);
-
-  /** Shows the list that the order changed, but stays on the open positions while any remain. */
-  function selectTabAfterFill(side: OrderSide) {
-    const hasOtherPositions = account.positions.some(({ coinId }) => coinId !== selection.coinId);
-    setTab(side === 'buy' || hasOtherPositions ? 'open' : 'closed');
+  function resetForm(initialOrder: InitialOrder, nextTab: AccountTab) {
+    setForm({ key: form.key + 1, initialOrder, requestedOrder });
+    setTab(nextTab);
   }
 
-  const trades = isOpenTab ? account.positions : closedTrades.items;
-  const isEmpty = trades?.length === 0;
+  /** Shows the list that the order changed, but stays on the open positions while any remain. */
+  function showPlacedOrder(nextReceipt: MockOrderReceipt | null) {
+    // The server reports its own fills by notification.
+    if (!nextReceipt || hasExitPlan(nextReceipt.trade)) void requestPermissionOnce();
+    if (!nextReceipt) {
+      showToast({ tone: 'success', message: t('trading.limit.placed') });
+      return resetForm(undefined, 'waiting');
+    }
+    const { order, trade } = nextReceipt;
+    const hasPositions = order.side === 'buy' || account.positions.some(({ id }) => id !== trade.id);
+    setReceipt(nextReceipt);
+    setIsReceiptOpen(true);
+    resetForm({ coinId: trade.coinId }, hasPositions ? 'open' : 'closed');
+  }
+
+  const placement = useOrderPlacement(showPlacedOrder);
+
+  function openForm(initialOrder: InitialOrder) {
+    if (placement.failure) placement.clearFailure();
+    resetForm(initialOrder, 'order');
+  }
+
+  if (form.requestedOrder !== requestedOrder) openForm(requestedOrder);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [form.key]);
+
+  const { positions, limitOrders } = account;
+  const trades = { order: [], open: positions, waiting: [], closed: closedTrades.items }[tab];
+  const isEmpty = (tab === 'waiting' ? limitOrders : trades)?.length === 0;
 
   return (
-    <RecyclingList
-      ref={listRef}
-      data={trades}
-      keyExtractor={(trade) => trade.id}
-      renderItem={({ item }) => <TradeListItem trade={item} onPress={openTrade} />}
-      ListHeaderComponent={
-        <>
-          <View style={styles.cards}>
-            <MockBalanceCard account={account} />
-            <MockOrderForm
-              account={account}
-              selection={selection}
-              onSelectionChange={(next) => setEdit({ selection: next, requestedOrder })}
-              onFilled={selectTabAfterFill}
+    <>
+      <RecyclingList
+        ref={listRef}
+        data={trades}
+        keyExtractor={(trade) => trade.id}
+        renderItem={({ item }) => <TradeListItem trade={item} onPress={openTrade} />}
+        ListHeaderComponent={
+          <>
+            <View style={styles.summary}>
+              <MockBalanceCard account={account} />
+              <OrderStatusBanner placement={placement} />
+            </View>
+            <TextTabs
+              options={[
+                { value: 'order', label: t('trading.list.order') },
+                { value: 'open', label: t('trading.list.open', { positionCount: positions.length }) },
+                { value: 'waiting', label: t('trading.list.waiting', { orderCount: limitOrders.length }) },
+                { value: 'closed', label: t('trading.list.closed') },
+              ]}
+              value={tab}
+              onChange={setTab}
             />
-          </View>
-          <TradeListTabs account={account} value={tab} onChange={setTab} />
-        </>
-      }
-      ListFooterComponent={
-        <>
-          {isEmpty && (
-            <EmptyNotice
-              icon={ChartCandlestick}
-              title={t(`trading.list.empty.${tab}`)}
-              message={t(`trading.list.emptyHint.${tab}`)}
-              isCompact
+            {/* The form stays mounted, so that it keeps its fields while another tab is shown. */}
+            <View style={tab !== 'order' && styles.hidden}>
+              <MockOrderForm
+                key={form.key}
+                account={account}
+                initialOrder={form.initialOrder}
+                placement={placement}
+                onCancelEdit={() => resetForm(undefined, 'waiting')}
+              />
+            </View>
+            <LimitOrderList
+              orders={tab === 'waiting' ? limitOrders : []}
+              onEdit={(order) => openForm({ coinId: order.coinId, draft: createLimitOrderDraft(order) })}
             />
-          )}
-          {!isOpenTab && <PageStatus list={closedTrades} />}
-          <AppText variant="bodySmall" color="textTertiary" align="center" style={styles.disclaimer}>
-            {t('trading.disclaimer')}
-          </AppText>
-        </>
-      }
-      onEndReached={isOpenTab ? undefined : closedTrades.loadNextPage}
-      onEndReachedThreshold={2}
-      renderScrollComponent={renderScrollView}
-      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
-      testID="trade-list"
-    />
+            {tab === 'closed' && <ClosedTradeActions hasArchive={account.resetCount > 0} />}
+          </>
+        }
+        ListFooterComponent={
+          <>
+            {tab !== 'order' && isEmpty && (
+              <EmptyNotice
+                icon={tab === 'waiting' ? Hourglass : ChartCandlestick}
+                title={t(`trading.list.empty.${tab}`)}
+                message={t(`trading.list.emptyHint.${tab}`)}
+                action={{ label: t('trading.list.order'), onPress: () => setTab('order') }}
+                isCompact
+              />
+            )}
+            {tab === 'closed' && <PageStatus list={closedTrades} />}
+            <ResetAccountAction account={account} />
+            <AppText variant="bodySmall" color="textTertiary" align="center">
+              {t('trading.disclaimer')}
+            </AppText>
+          </>
+        }
+        onEndReached={tab === 'closed' ? closedTrades.loadNextPage : undefined}
+        onEndReachedThreshold={2}
+        renderScrollComponent={renderScrollView}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
+        testID="trade-list"
+      />
+      {receipt && (
+        <ReceiptSheet receipt={receipt} isOpen={isReceiptOpen} onClose={() => setIsReceiptOpen(false)} />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.sm },
-  disclaimer: { marginTop: spacing.xl },
+  summary: { gap: spacing.sm, marginBottom: spacing.xs },
+  hidden: { display: 'none' },
 });

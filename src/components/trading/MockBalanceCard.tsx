@@ -1,122 +1,85 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
+import { roundDownToCents } from '../../domain/trading/orderSize';
 import { useFormatters } from '../../i18n/useFormatters';
-import { sizes, spacing } from '../../theme';
-import {
-  AppText,
-  Card,
-  getChangeColor,
-  Sparkline,
-  StatCell,
-  StatGroup,
-  TextButton,
-  Touchable,
-  useIsNarrowLayout,
-} from '../common';
+import { sizes, spacing, useColors } from '../../theme';
+import { AppText, Card, getChangeColor, Sparkline, Touchable, useIsNarrowLayout } from '../common';
 import { PerformanceSheet } from './PerformanceSheet';
-import { ResetAccountSheet } from './ResetAccountSheet';
 import { useAccountPerformance } from './useAccountPerformance';
 
 export function MockBalanceCard({ account }: { account: MockAccount }) {
   const { t } = useTranslation();
-  const { formatNumber, formatSignedNumber, formatSignedPercent } = useFormatters();
-  const [openSheet, setOpenSheet] = useState<'reset' | 'performance' | null>(null);
+  const colors = useColors();
+  const { formatNumber, formatSignedPercent } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const performance = useAccountPerformance(account);
-  const { valuation, points, comparison } = performance;
-  const hasMoved = points.some(({ value }) => value !== Number(account.initialCashUsdt));
+  const { valuation, points } = performance;
   const isNarrow = useIsNarrowLayout();
-  const closeSheet = () => setOpenSheet(null);
+  const returnColor = getChangeColor(valuation?.returnPct);
 
   return (
     <Card variant="gold" style={styles.card}>
-      <View style={styles.row}>
-        <AppText variant="bodySmall" color="textSecondary" style={styles.title}>
+      <View accessible style={styles.figures}>
+        <AppText variant="bodySmall" color="textSecondary">
           {t('trading.balance.title')}
         </AppText>
-        <TextButton
-          label={t('trading.reset.action')}
-          accessibilityLabel={t('trading.reset.title')}
-          icon={RotateCcw}
-          color="textSecondary"
-          onPress={() => setOpenSheet('reset')}
-          style={styles.label}
-        />
-      </View>
-      <View style={[styles.row, styles.totalRow]} testID="mock-balance">
-        <AppText variant="display" isNumeric style={styles.label}>
-          {formatNumber(valuation?.equityUsdt, 2)}
-        </AppText>
-        <View style={[styles.row, styles.unitRow]}>
-          <AppText color="textSecondary" style={styles.unit}>
+        <AppText variant="title" isNumeric testID="mock-balance">
+          {formatNumber(valuation && roundDownToCents(valuation.equityUsdt), 2)}
+          <AppText variant="bodySmall" color="textSecondary">
             {' USDT'}
           </AppText>
-          {hasMoved && (
-            <Touchable
-              accessibilityLabel={t('trading.performance.open', {
-                change: formatSignedPercent(valuation?.returnPct),
-              })}
-              onPress={() => setOpenSheet('performance')}
-              style={styles.curve}
-            >
-              <Sparkline
-                values={points.map(({ value }) => value)}
-                color={getChangeColor(valuation?.returnPct)}
-                width={isNarrow ? 40 : 84}
-                height={32}
-              />
-            </Touchable>
-          )}
-        </View>
+        </AppText>
+        <AppText variant="bodySmall" color="textTertiary" isNumeric>
+          <AppText variant="bodySmall" weight="medium" color={returnColor} isNumeric>
+            {formatSignedPercent(valuation?.returnPct)}
+          </AppText>
+          {` · ${t('trading.balance.cash')} `}
+          <AppText variant="bodySmall" color="textTertiary" isNumeric testID="mock-cash">
+            {formatNumber(roundDownToCents(account.cashUsdt), 2)}
+          </AppText>
+        </AppText>
       </View>
-      <StatGroup>
-        <StatCell
-          label={t('trading.balance.cash')}
-          value={formatNumber(account.cashUsdt, 2)}
-          testID="mock-cash"
-        />
-        <StatCell
-          label={t('trading.balance.unrealized')}
-          value={formatSignedNumber(valuation?.unrealizedPnlUsdt)}
-          color={getChangeColor(valuation?.unrealizedPnlUsdt)}
-        />
-        <StatCell
-          label={t('trading.balance.versusBitcoin')}
-          value={formatSignedPercent(comparison?.differencePct)}
-          color={getChangeColor(comparison?.differencePct)}
-        />
-      </StatGroup>
-      <ResetAccountSheet account={account} isOpen={openSheet === 'reset'} onClose={closeSheet} />
+      {points.length > 0 && (
+        <Touchable
+          accessibilityLabel={t('trading.balance.statistics')}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.statistics}
+        >
+          <Sparkline
+            values={points.map(({ value }) => value)}
+            color={returnColor}
+            width={isNarrow ? 64 : 88}
+            height={32}
+          />
+          <View style={styles.link}>
+            <AppText variant="bodySmall" weight="medium" color="accent">
+              {t('trading.balance.statistics')}
+            </AppText>
+            <ChevronRight color={colors.accentText} size={14} />
+          </View>
+        </Touchable>
+      )}
       <PerformanceSheet
         account={account}
         performance={performance}
-        isOpen={openSheet === 'performance'}
-        onClose={closeSheet}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 0, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.xs },
-  totalRow: {
-    flexWrap: 'wrap',
-    columnGap: 0,
-    marginTop: -spacing.sm,
-    marginBottom: spacing.xs,
-  },
-  // With large text, the unit and the curve wrap together.
-  unitRow: { flexGrow: 1, minHeight: sizes.touchTarget },
-  unit: { paddingTop: spacing.md },
-  title: { flexShrink: 1, paddingVertical: spacing.sm },
-  label: { flexShrink: 1 },
-  curve: {
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  figures: { flex: 1, gap: 2 },
+  statistics: {
     minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
     alignItems: 'flex-end',
     justifyContent: 'center',
+    gap: spacing.xs,
   },
+  link: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,75 +1,106 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { MockAccount, MockOrderReceipt } from '../../api/generated';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { MockAccount } from '../../api/generated';
 import type { OrderSide } from '../../domain/trading/orderSize';
+import type { TabRouteParams } from '../../routes/routes';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
-import { Card, SegmentedControl } from '../common';
+import { Banner, SegmentedControl } from '../common';
 import { CoinListPlaceholder } from '../markets/CoinListPlaceholder';
 import { BuyPanel } from './BuyPanel';
+import { OrderChart } from './OrderChart';
 import { OrderCoinRow } from './OrderCoinRow';
-import { ReceiptSheet } from './ReceiptSheet';
+import { OrderTypeSelect, type OrderType } from './OrderTypeSelect';
 import { SellPanel } from './SellPanel';
+import type { OrderPlacement } from './useOrderPlacement';
 
-export type OrderSelection = { coinId: string; side: OrderSide };
+const DEFAULT_COIN_ID = 'bitcoin';
+/** At the default text size. With less room, the order type moves below Buy and Sell. */
+const MIN_SIDES_WIDTH = 176;
 
 type MockOrderFormProps = {
   account: MockAccount;
-  selection: OrderSelection;
-  onSelectionChange: (selection: OrderSelection) => void;
-  onFilled: (side: OrderSide) => void;
+  initialOrder: TabRouteParams['Trade'];
+  placement: OrderPlacement;
+  onCancelEdit: () => void;
 };
 
-export function MockOrderForm({ account, selection, onSelectionChange, onFilled }: MockOrderFormProps) {
+export function MockOrderForm({ account, initialOrder = {}, placement, onCancelEdit }: MockOrderFormProps) {
   const { t } = useTranslation();
-  const { coinId, side } = selection;
+  const { fontScale } = useWindowDimensions();
+  const { draft } = initialOrder;
+  const [coinId, setCoinId] = useState(initialOrder.coinId ?? DEFAULT_COIN_ID);
+  const [side, setSide] = useState(initialOrder.side ?? 'buy');
+  const [type, setType] = useState<OrderType>(draft?.limitPriceUsd ? 'limit' : 'market');
   const coin = useCoin(coinId);
-  const [receipt, setReceipt] = useState<MockOrderReceipt>();
-  const [isReceiptOpen, setIsReceiptOpen] = useState(false);
   const heldCoinIds = account.positions.map((position) => position.coinId);
   const position = account.positions.find((candidate) => candidate.coinId === coinId);
+  const isEdit = draft?.limitOrderId !== undefined;
 
-  function selectSide(nextSide: OrderSide) {
-    const nextCoinId = nextSide === 'sell' && !position ? (heldCoinIds[0] ?? coinId) : coinId;
-    onSelectionChange({ coinId: nextCoinId, side: nextSide });
+  function selectCoin(nextCoinId: string) {
+    placement.clearFailure();
+    setCoinId(nextCoinId);
   }
 
-  function showReceipt(nextReceipt: MockOrderReceipt) {
-    setReceipt(nextReceipt);
-    setIsReceiptOpen(true);
-    onSelectionChange({ coinId, side: 'buy' });
-    onFilled(nextReceipt.order.side);
+  function selectSide(nextSide: OrderSide) {
+    selectCoin(nextSide === 'sell' && !position ? (heldCoinIds[0] ?? coinId) : coinId);
+    setSide(nextSide);
+  }
+
+  function selectType(nextType: OrderType) {
+    placement.clearFailure();
+    setType(nextType);
   }
 
   return (
-    <Card style={styles.card} testID="order-form">
-      <SegmentedControl
-        options={[
-          { value: 'buy', label: t('common.buy'), color: 'positive' },
-          { value: 'sell', label: t('common.sell'), color: 'negative' },
-        ]}
-        value={side}
-        onChange={selectSide}
-        isOnCard
-      />
-      <OrderCoinRow
-        coinId={coinId}
-        heldCoinIds={heldCoinIds}
-        onSelect={(nextCoinId) => onSelectionChange({ coinId: nextCoinId, side })}
-      />
-      {!coin && <CoinListPlaceholder />}
-      {coin && <BuyPanel account={account} coin={coin} isHidden={side !== 'buy'} onFilled={showReceipt} />}
-      {coin && side === 'sell' && (
-        <SellPanel key={position?.id} position={position} coin={coin} onFilled={showReceipt} />
+    <View style={styles.form} testID="order-form">
+      <View>
+        <OrderCoinRow coinId={coinId} heldCoinIds={heldCoinIds} onSelect={selectCoin} />
+        {coin ? <OrderChart coin={coin} /> : <CoinListPlaceholder />}
+      </View>
+      {isEdit ? (
+        <Banner
+          icon={Pencil}
+          message={t('trading.limit.editing')}
+          action={{ label: t('common.back'), onPress: onCancelEdit }}
+        />
+      ) : (
+        <View style={styles.choices}>
+          <SegmentedControl
+            options={[
+              { value: 'buy', label: t('common.buy'), color: 'positive' },
+              { value: 'sell', label: t('common.sell'), color: 'negative' },
+            ]}
+            value={side}
+            onChange={selectSide}
+            style={[styles.sides, { flexBasis: MIN_SIDES_WIDTH * fontScale }]}
+          />
+          <OrderTypeSelect
+            value={side === 'buy' ? type : 'market'}
+            onChange={selectType}
+            disabled={side === 'sell'}
+          />
+        </View>
       )}
-      {receipt && (
-        <ReceiptSheet receipt={receipt} isOpen={isReceiptOpen} onClose={() => setIsReceiptOpen(false)} />
+      {coin && (
+        <BuyPanel
+          account={account}
+          coin={coin}
+          draft={draft}
+          isLimit={type === 'limit'}
+          placement={placement}
+          isHidden={side !== 'buy'}
+        />
       )}
-    </Card>
+      {coin && side === 'sell' && <SellPanel position={position} coin={coin} placement={placement} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  form: { gap: spacing.sm },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  sides: { flexGrow: 100 },
 });

@@ -38,7 +38,7 @@ export function OrderCoinRow({ coinId, heldCoinIds, onSelect }: OrderCoinRowProp
           weight="semibold"
           testID="order-price"
         />
-        <QuoteAge coinId={coinId} />
+        {coin && <QuoteAge coin={coin} />}
       </View>
       <CoinPickerSheet
         isOpen={isPickerOpen}

@@ -1,29 +1,104 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { useState } from 'react';
-import { useGetCoinQuery } from '../../store/api/coinApi';
-import type { ChartRange, MockTrade } from '../../api/generated';
-import { updateStatistics } from '../../domain/markets/liveStatistics';
-import { getHoldMs } from '../../domain/trading/valuation';
+import { useTranslation } from 'react-i18next';
+import type { MockOrder, MockTrade } from '../../api/generated';
+import { getSinceEntryPeriod } from '../../domain/trading/positionRange';
+import { valuePosition } from '../../domain/trading/valuation';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useServerClock } from '../../store/hooks';
-import { useCoin, useQuotedAt } from '../../store/market';
-import { CoinChartSection } from '../coin/CoinChartSection';
+import type { MarketCoin } from '../../store/market';
+import { LineChart } from '../chart/LineChart';
+import { ChartPlaceholder } from '../coin/ChartPlaceholder';
+import { getChangeColor, SegmentedControl } from '../common';
+import { createPlanZones, usePlanLines } from './plan/usePlanLines';
+import { usePriceHistory } from './usePriceHistory';
 
-function selectCoveringRange(holdMs: number): ChartRange {
-  const dayCount = holdMs / millisecondsInDay;
-  if (dayCount <= 1) return '1D';
-  if (dayCount <= 7) return '7D';
-  return dayCount <= 30 ? '1M' : '1Y';
-}
+const CHART_HEIGHT = 224;
+const RANGES = ['1D', '7D', '1M'] as const;
 
-/** Opens on the shortest range that includes the entry. */
-export function PositionChart({ position }: { position: MockTrade }) {
-  const getServerTimeMs = useServerClock();
-  const coin = useCoin(position.coinId);
-  const updatedAt = useQuotedAt(position.coinId);
-  const { currentData: detail } = useGetCoinQuery(position.coinId);
-  const [range, setRange] = useState(() => selectCoveringRange(getHoldMs(position, getServerTimeMs())));
-  if (!coin || updatedAt === null) return null;
-  const quote = { ...coin, updatedAt };
-  const statistics = detail && updateStatistics(detail, quote);
-  return <CoinChartSection coin={quote} statistics={statistics} range={range} onRangeChange={setRange} />;
+type PositionChartProps = {
+  position: MockTrade;
+  coin: MarketCoin;
+  /** Undefined while they are not loaded. */
+  orders: MockOrder[] | undefined;
+};
+
+/** The price with the position's buys, entry price, stop and target. */
+export function PositionChart({ position, coin, orders }: PositionChartProps) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatPlainPrice } = useFormatters();
+  const [period, setPeriod] = useState<'entry' | (typeof RANGES)[number]>('entry');
+  const entryMs = Date.parse(position.entryAt);
+  const sinceEntry = getSinceEntryPeriod(entryMs, useServerClock()());
+  const { chart, points: rangePoints } = usePriceHistory(
+    coin,
+    period === 'entry' ? sinceEntry.range : period,
+  );
+  const planLines = usePlanLines(position);
+
+  const points = rangePoints?.filter(
+    ({ timeMs }, index) =>
+      period !== 'entry' || timeMs >= sinceEntry.startMs || index >= rangePoints.length - 2,
+  );
+  const startMs = points?.[0]?.timeMs ?? 0;
+  const endMs = points?.at(-1)?.timeMs ?? 0;
+  // A buy can be newer than the last quote.
+  const clampTime = (timeMs: number) => Math.min(timeMs, endMs);
+  const buys = orders ?? [{ filledAt: position.entryAt, priceUsd: position.entryPrice }];
+  const markers = buys
+    .filter(({ filledAt }) => Date.parse(filledAt) >= startMs)
+    .map(({ filledAt, priceUsd }) => ({
+      timeMs: clampTime(Date.parse(filledAt)),
+      value: Number(priceUsd),
+      label: t('trading.position.buyMarker'),
+      color: 'blue' as const,
+      accessibilityLabel: t('trading.position.boughtAt', {
+        price: formatPlainPrice(priceUsd),
+        time: formatDateTime(filledAt),
+      }),
+    }));
+  const entryLabel = t('trading.position.entryLine', { price: formatPlainPrice(position.entryPrice) });
+  const lines = [
+    { value: Number(position.entryPrice), label: entryLabel, color: 'blue' as const },
+    ...planLines,
+  ];
+
+  return (
+    <>
+      {points ? (
+        <LineChart
+          points={points}
+          color={getChangeColor(valuePosition(position, coin.priceUsd).pnlUsdt)}
+          height={CHART_HEIGHT}
+          hasArea={false}
+          formatValue={formatPlainPrice}
+          maxGapMs={chart.series?.maxPointGapMs}
+          highlight={{ fromMs: clampTime(entryMs) }}
+          zones={createPlanZones(planLines, position.entryPrice, clampTime(entryMs))}
+          markers={markers}
+          referenceLines={lines}
+          fitsReferenceLines
+          transitionKey={period}
+          accessibilityLabel={[
+            t('trading.plan.chart', { price: formatPlainPrice(coin.priceUsd) }),
+            ...lines.map(({ label }) => label),
+          ].join(', ')}
+          testID="position-chart"
+        />
+      ) : (
+        <ChartPlaceholder chart={chart} height={CHART_HEIGHT} />
+      )}
+      <SegmentedControl
+        options={[
+          { value: 'entry', label: t('trading.position.sinceEntry') },
+          ...RANGES.map((range) => ({
+            value: range,
+            label: t(`chart.rangeShort.${range}`),
+            accessibilityLabel: t(`chart.range.${range}`),
+          })),
+        ]}
+        value={period}
+        onChange={setPeriod}
+      />
+    </>
+  );
 }

@@ -1,33 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsOnline } from '../../store/hooks';
-import { useIsQuoteStale, useQuoteAgeMs } from '../../store/market';
-import { radii, spacing, useColors } from '../../theme';
-import { AppText } from '../common';
+import { useIsQuoteStale, useQuoteAgeMs, type MarketCoin } from '../../store/market';
+import { AppText, getChangeColor } from '../common';
 
-export function QuoteAge({ coinId }: { coinId: string }) {
-  const colors = useColors();
+/** The 24-hour change and the age of the quote, which is highlighted once it is too old to trade on. */
+export function QuoteAge({ coin }: { coin: MarketCoin }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
-  const ageMs = useQuoteAgeMs(coinId);
-  const isStale = useIsQuoteStale(coinId);
+  const { formatDuration, formatSignedPercent } = useFormatters();
+  const ageMs = useQuoteAgeMs(coin.id);
+  const isStale = useIsQuoteStale(coin.id);
   const isLive = useIsOnline() && !isStale;
   if (ageMs === null) return null;
 
-  const color = isLive ? 'positive' : 'accent';
-  const age = t('format.ago', { duration: formatDuration(ageMs, 1) });
   return (
-    <View style={styles.row}>
-      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-      <AppText variant="labelSmall" color={color} isNumeric>
-        {isLive ? t('trading.order.live', { age }) : age}
+    <AppText
+      variant="labelSmall"
+      color={isLive ? 'textTertiary' : 'accent'}
+      isNumeric
+      testID={isLive ? 'live-quote-age' : 'stale-quote-age'}
+    >
+      <AppText variant="labelSmall" color={getChangeColor(coin.change24hPct)} isNumeric>
+        {formatSignedPercent(coin.change24hPct)}
       </AppText>
-    </View>
+      {` · ${t('format.ago', { duration: formatDuration(ageMs, 1) })}`}
+    </AppText>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  dot: { width: 6, height: 6, borderRadius: radii.pill },
-});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockOrderReceipt } from '../../api/generated';
+import { roundDownToCents } from '../../domain/trading/orderSize';
 import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
@@ -8,6 +9,7 @@ import { spacing } from '../../theme';
 import { AppText, Button, Sheet, ValueRow } from '../common';
 import { useOpenFeedback } from '../feedback/useOpenFeedback';
 import { CoinIcon } from '../markets/CoinIcon';
+import { PlanValueRows } from './plan/PlanValueRows';
 import { PnlRow } from './PnlRow';
 
 type ReceiptSheetProps = { receipt: MockOrderReceipt; isOpen: boolean; onClose: () => void };
@@ -21,6 +23,7 @@ export function ReceiptSheet({
   const { formatDateTime, formatNumber, formatQuantity, formatUsdtAmount } = useFormatters();
   const coin = useCoin(trade.coinId);
   const openFeedback = useOpenFeedback();
+  const isLoss = order.side === 'sell' && Number(trade.pnlUsdt) < 0;
   // Every digit of the fill price, which the price formatters would round.
   const priceDecimalCount = Math.max(2, order.priceUsd.split('.')[1]?.length ?? 0);
 
@@ -52,9 +55,10 @@ export function ReceiptSheet({
             hasDivider
           />
         )}
+        {order.side === 'buy' && <PlanValueRows plan={trade} />}
         <ValueRow
           label={t('trading.balance.cash')}
-          value={formatUsdtAmount(cashUsdt)}
+          value={formatUsdtAmount(roundDownToCents(cashUsdt))}
           hasDivider={xpLines.length > 0}
         />
         {xpLines.map(({ taskType, xp }) => (
@@ -66,16 +70,21 @@ export function ReceiptSheet({
           />
         ))}
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isLoss && styles.reversedActions]}>
         {order.side === 'sell' && (
           <Button
             label={t('feedback.reviewTrade')}
-            variant="secondary"
+            variant={isLoss ? 'primary' : 'secondary'}
             onPress={() => openFeedback([trade.id])}
             style={styles.reviewAction}
           />
         )}
-        <Button label={t('common.done')} onPress={onClose} style={styles.doneAction} />
+        <Button
+          label={t('common.done')}
+          variant={isLoss ? 'secondary' : 'primary'}
+          onPress={onClose}
+          style={styles.doneAction}
+        />
       </View>
     </Sheet>
   );
@@ -84,6 +93,8 @@ export function ReceiptSheet({
 const styles = StyleSheet.create({
   headline: { alignItems: 'center', gap: spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.sm },
+  // The main action is on the right.
+  reversedActions: { flexDirection: 'row-reverse' },
   reviewAction: { flexGrow: 1, flexShrink: 1 },
   doneAction: { flexGrow: 1 },
 });

@@ -1,28 +1,27 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { MockOrderReceipt, MockTrade } from '../../api/generated';
+import { View } from 'react-native';
+import type { MockTrade } from '../../api/generated';
+import { toRequestDecimal } from '../../domain/trading/orderSize';
 import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { MarketCoin } from '../../store/market';
-import { spacing } from '../../theme';
-import { Banner, EmptyNotice, ValueRow } from '../common';
+import { useQuotedAt, type MarketCoin } from '../../store/market';
+import { EmptyNotice, ValueRow } from '../common';
 import { OrderSubmitButton } from './OrderSubmitButton';
 import { PnlRow } from './PnlRow';
-import { useOrderPlacement } from './useOrderPlacement';
+import type { OrderPlacement } from './useOrderPlacement';
 
 type SellPanelProps = {
   position: MockTrade | undefined;
   coin: MarketCoin;
-  onFilled: (receipt: MockOrderReceipt) => void;
+  placement: OrderPlacement;
 };
 
-export function SellPanel({ position, coin, onFilled }: SellPanelProps) {
+export function SellPanel({ position, coin, placement }: SellPanelProps) {
   const { t } = useTranslation();
   const { formatQuantity, formatUsdtAmount, formatUsdtPrice } = useFormatters();
-  const { placeOrder, isPlacing, errorMessage } = useOrderPlacement(coin.id, onFilled);
+  const quotedAt = useQuotedAt(coin.id);
   if (!position) {
     return (
       <EmptyNotice
@@ -54,19 +53,21 @@ export function SellPanel({ position, coin, onFilled }: SellPanelProps) {
         costUsdt={position.costUsdt}
         testID="sell-pnl"
       />
-      {errorMessage && (
-        <Banner icon={CircleAlert} color="negative" message={errorMessage} style={styles.error} />
-      )}
       <OrderSubmitButton
         coin={coin}
         side="sell"
-        isLoading={isPlacing}
-        onPress={() => void placeOrder({ side: 'sell' })}
+        label={t('trading.order.submit.sell', { symbol: coin.symbol })}
+        placement={placement}
+        onPress={() =>
+          quotedAt &&
+          placement.placeOrder({
+            side: 'sell',
+            coinId: coin.id,
+            quotedAt,
+            expectedPriceUsd: toRequestDecimal(coin.priceUsd),
+          })
+        }
       />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { marginBottom: spacing.sm },
-});

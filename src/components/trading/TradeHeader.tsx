@@ -1,23 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockTrade } from '../../api/generated';
+import { getHoldMs } from '../../domain/trading/valuation';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useServerClock } from '../../store/hooks';
 import { useCoin } from '../../store/market';
 import { sizes, spacing } from '../../theme';
-import { AppText, StackHeader, Touchable } from '../common';
+import { AppText, HeaderAction, StackHeader, Touchable } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
 
-export function TradeHeader({ trade: { coinId, status }, period }: { trade: MockTrade; period?: string }) {
+/** `period` replaces the subtitle of an open position. */
+export function TradeHeader({ trade, period }: { trade: MockTrade; period?: string }) {
   const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
   const navigation = useNavigation();
+  const nowMs = useServerClock()();
+  const { coinId } = trade;
   const name = useCoin(coinId)?.name ?? coinId;
-  const subtitle = period ?? (status === 'open' ? t('trading.position.title') : t('trading.trade.title'));
+  const subtitle = period ?? `${t('trading.position.title')} · ${formatDuration(getHoldMs(trade, nowMs), 1)}`;
+  const openCoin = () => navigation.navigate('CoinDetail', { coinId }, { pop: true });
   return (
-    <StackHeader>
+    <StackHeader
+      actions={
+        <HeaderAction
+          icon={ChartLine}
+          accessibilityLabel={t('trading.position.openCoin')}
+          onPress={openCoin}
+        />
+      }
+    >
       <Touchable
         accessibilityLabel={`${name}, ${subtitle}`}
         role="link"
-        onPress={() => navigation.navigate('CoinDetail', { coinId }, { pop: true })}
+        onPress={openCoin}
         style={styles.coin}
       >
         <CoinIcon coinId={coinId} size={28} />

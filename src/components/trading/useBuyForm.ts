@@ -1,87 +1,162 @@
 import Big from 'big.js';
-import { useEffect } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { MockAccount, MockOrderReceipt } from '../../api/generated';
+import type { MockAccount } from '../../api/generated';
 import { zPositiveDecimalInput } from '../../api/generated/zod.gen';
-import { estimateBuy, type AmountUnit } from '../../domain/trading/orderSize';
+import { getSpendableCash } from '../../domain/trading/buyDraft';
+import {
+  estimateBuy,
+  resolveBuyAmount,
+  roundDownToCents,
+  toRequestDecimal,
+  type AmountUnit,
+} from '../../domain/trading/orderSize';
+import { EMPTY_PLAN, type TradePlan } from '../../domain/trading/tradePlan';
 import { useDecimalInput } from '../../i18n/useDecimalInput';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { MarketCoin } from '../../store/market';
-import { useOrderPlacement } from './useOrderPlacement';
+import type { BuyDraft } from '../../routes/routes';
+import { useQuotedAt, type MarketCoin } from '../../store/market';
+import type { OrderPlacement } from './useOrderPlacement';
 
 type Amount = { text: string; unit: AmountUnit };
+type BuyFields = { amount: Amount; limitText: string; plan: TradePlan };
 
-export function useBuyForm(
-  account: MockAccount,
-  coin: MarketCoin,
-  onFilled: (receipt: MockOrderReceipt) => void,
-) {
+interface BuyFormOptions {
+  account: MockAccount;
+  coin: MarketCoin;
+  /** The initial values. */
+  draft: BuyDraft | undefined;
+  isLimit: boolean;
+  placement: OrderPlacement;
+}
+
+const EMPTY_AMOUNT: Amount = { text: '', unit: 'usdt' };
+
+export function useBuyForm({ account, coin, draft, isLimit, placement }: BuyFormOptions) {
   const { t } = useTranslation();
-  const { formatUsdtAmount } = useFormatters();
+  const { formatPlainPrice, formatUsdtAmount } = useFormatters();
   const { parseInput, formatInput, getInputError } = useDecimalInput();
-  const { control, getValues, handleSubmit, reset } = useForm<{ amount: Amount }>({
-    defaultValues: { amount: { text: '', unit: 'usdt' } },
+  const quotedAt = useQuotedAt(coin.id);
+  const { control, getValues, handleSubmit, reset, trigger } = useForm<BuyFields>({
+    defaultValues: {
+      amount: draft?.amount
+        ? { text: formatInput(draft.amount.value), unit: draft.amount.unit }
+        : EMPTY_AMOUNT,
+      limitText: draft?.limitPriceUsd ? formatInput(draft.limitPriceUsd) : '',
+      plan: draft?.plan ?? EMPTY_PLAN,
+    },
   });
-  const placement = useOrderPlacement(coin.id, (receipt) => {
-    reset();
-    onFilled(receipt);
-  });
+  const plan = useWatch({ control, name: 'plan' });
+  const spendableUsdt = getSpendableCash(account, draft?.limitOrderId);
 
-  // An amount in USDT carries over to another coin; a quantity does not.
+  // Only an amount in USDT carries over to another coin.
+  const formCoinId = useRef(coin.id);
   useEffect(() => {
-    if (getValues('amount.unit') === 'coin') reset();
+    if (formCoinId.current === coin.id) return;
+    formCoinId.current = coin.id;
+    const amount = getValues('amount');
+    reset({ amount: amount.unit === 'usdt' ? amount : EMPTY_AMOUNT, limitText: '', plan: EMPTY_PLAN });
   }, [coin.id, getValues, reset]);
+
+  function readValue(text: string): string | undefined {
+    const input = parseInput(text);
+    return input.status === 'valid' ? input.value : undefined;
+  }
+
+  const validateDigits = (value: string) =>
+    zPositiveDecimalInput.safeParse(value).success ? undefined : t('trading.order.tooManyDigits');
+
+  function validateLimit(text: string) {
+    if (!isLimit) return undefined;
+    const input = parseInput(text);
+    if (input.status !== 'valid' && input.status !== 'empty') return getInputError(input);
+    if (input.status === 'empty' || Big(input.value).eq('0') || Big(input.value).gte(coin.priceUsd))
+      return t('trading.plan.stopError', { price: formatPlainPrice(coin.priceUsd) });
+    return validateDigits(input.value);
+  }
+
+  const limit = useController({ control, name: 'limitText', rules: { validate: validateLimit } });
+  const limitPriceUsd =
+    isLimit && !validateLimit(limit.field.value) ? readValue(limit.field.value) : undefined;
+  const priceUsd = limitPriceUsd ?? coin.priceUsd;
 
   // An amount above the cash is left to the server, which holds the current balance.
   function validateAmount({ text, unit }: Amount) {
     const input = parseInput(text);
     if (input.status !== 'valid') return getInputError(input);
-    if (Big(estimateBuy(input.value, unit, coin.priceUsd).amountUsdt).lt(account.minBuyUsdt))
+    if (
+      Big(input.value)
+        .times(unit === 'coin' ? priceUsd : '1')
+        .lt(account.minBuyUsdt)
+    )
       return t('trading.order.belowMinimum', { amount: formatUsdtAmount(account.minBuyUsdt) });
-    return zPositiveDecimalInput.safeParse(input.value).success
-      ? undefined
-      : t('trading.order.tooManyDigits');
+    return validateDigits(input.value);
   }
 
-  const { field, fieldState } = useController({
-    control,
-    name: 'amount',
-    rules: { validate: validateAmount },
-  });
-  const { text, unit } = field.value;
-  const input = parseInput(text);
-  const estimate = input.status === 'valid' ? estimateBuy(input.value, unit, coin.priceUsd) : undefined;
+  const amount = useController({ control, name: 'amount', rules: { validate: validateAmount } });
+  const { text, unit } = amount.field.value;
+  const amountValue = readValue(text);
+  const estimate = amountValue === undefined ? undefined : estimateBuy(amountValue, unit, priceUsd);
 
-  function changeAmount(amount: Amount) {
-    placement.clearError();
-    field.onChange(amount);
+  function changeAmount(nextAmount: Amount) {
+    placement.clearFailure();
+    amount.field.onChange(nextAmount);
   }
 
   function switchUnit() {
-    const nextUnit = unit === 'usdt' ? 'coin' : 'usdt';
-    const value =
-      estimate &&
-      (nextUnit === 'coin' ? estimate.quantity : Big(estimate.amountUsdt).round(2, Big.roundDown));
-    changeAmount({ text: value ? formatInput(value) : '', unit: nextUnit });
+    const value = estimate && (unit === 'usdt' ? estimate.quantity : roundDownToCents(estimate.amountUsdt));
+    changeAmount({ text: value ? formatInput(value) : '', unit: unit === 'usdt' ? 'coin' : 'usdt' });
   }
 
-  async function placeBuy() {
-    if (input.status !== 'valid') return;
-    await placement.placeOrder(
-      unit === 'usdt' ? { side: 'buy', amountUsdt: input.value } : { side: 'buy', quantity: input.value },
-    );
+  function placeBuy() {
+    if (!estimate || quotedAt === null) return;
+    const fields = { ...plan, coinId: coin.id };
+    const amountUsdt = resolveBuyAmount(estimate.amountUsdt, spendableUsdt);
+    if (limitPriceUsd === undefined) {
+      const size = unit === 'coin' && amountValue ? { quantity: amountValue } : { amountUsdt };
+      return placement.placeOrder({
+        ...fields,
+        ...size,
+        side: 'buy',
+        quotedAt,
+        expectedPriceUsd: toRequestDecimal(priceUsd),
+      });
+    }
+    const request = { ...fields, limitPriceUsd, amountUsdt };
+    if (draft?.limitOrderId) void placement.editLimitOrder(draft.limitOrderId, request);
+    else placement.placeOrder(request);
+  }
+
+  /** Undefined, with the field's error shown, while a limit order has no valid limit. */
+  async function readDraft(): Promise<BuyDraft | undefined> {
+    if (!(await trigger('limitText'))) return undefined;
+    return {
+      amount: amountValue === undefined ? undefined : { value: amountValue, unit },
+      limitPriceUsd,
+      limitOrderId: draft?.limitOrderId,
+      plan,
+    };
   }
 
   return {
-    text,
-    unit,
+    amount: { text, unit, error: amount.fieldState.error?.message },
+    limit: { text: limit.field.value, priceUsd: limitPriceUsd, error: limit.fieldState.error?.message },
+    plan,
+    /** The limit, or else the live price. */
+    priceUsd,
+    spendableUsdt,
     estimate,
-    errorMessage: fieldState.error?.message ?? placement.errorMessage,
-    isPlacing: placement.isPlacing,
-    setText: (nextText: string) => changeAmount({ text: nextText, unit }),
+    setAmountText: (nextText: string) => changeAmount({ text: nextText, unit }),
     setAmountUsdt: (amountUsdt: string) => changeAmount({ text: formatInput(amountUsdt), unit: 'usdt' }),
+    setLimitText(nextText: string) {
+      placement.clearFailure();
+      limit.field.onChange(nextText);
+    },
     switchUnit,
+    readDraft,
     submitOrder: () => void handleSubmit(placeBuy)(),
   };
 }
+
+export type BuyForm = ReturnType<typeof useBuyForm>;

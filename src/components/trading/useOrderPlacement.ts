@@ -1,54 +1,89 @@
-import { useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import uuid from 'react-native-uuid';
-import { translateError, isRefusalError, parseApiError } from '../../api/apiError';
-import type { MockOrderReceipt } from '../../api/generated';
-import { usePlaceOrderMutation } from '../../store/api/tradingApi';
+import { parseApiError, translateError } from '../../api/apiError';
+import type { LimitOrderRequest, MockOrderReceipt } from '../../api/generated';
 import { useServices } from '../../services/useServices';
+import { useSaveLimitOrderMutation } from '../../store/api/tradingApi';
 import { useAppDispatch } from '../../store/hooks';
-import { refreshMarket, useQuotedAt } from '../../store/market';
+import { refreshMarket } from '../../store/market';
+import type { RequestOutcome } from '../../store/pendingRequests/requestKind';
+import { usePendingRequest } from '../../store/pendingRequests/usePendingRequest';
+import { applyFillPrice } from '../../store/trading/applyFillPrice';
+import { orderRequest, type OrderPayload } from '../../store/trading/tradingRequests';
 import { useOnlineGuard } from '../common';
 
-type OrderDetails =
-  { side: 'buy'; amountUsdt: string } | { side: 'buy'; quantity: string } | { side: 'sell' };
+const QUOTE_REFUSAL_CODES = [
+  'order_quote_expired',
+  'coin_not_tradable',
+  'price_moved',
+  'limit_not_below_price',
+  'stop_not_below_price',
+  'target_not_above_price',
+];
 
-const QUOTE_REFUSAL_CODES = ['order_quote_expired', 'coin_not_tradable'];
+type OrderFailure = { type: 'notFilled' | 'priceMoved' } | { type: 'refused'; message: string };
 
-export function useOrderPlacement(coinId: string, onFilled: (receipt: MockOrderReceipt) => void) {
+/** `onPlaced` receives a market order's receipt, or null for a limit order. It is called only while the screen is focused. */
+export function useOrderPlacement(onPlaced: (receipt: MockOrderReceipt | null) => void) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const checkOnline = useOnlineGuard();
-  const quotedAt = useQuotedAt(coinId);
-  const [sendOrder, { isLoading }] = usePlaceOrderMutation();
-  const [failure, setFailure] = useState<{ coinId: string; message: string }>();
-  // The id is kept until the server answers, so a double tap or a retry after a lost response fills once.
-  const unansweredOrder = useRef<{ key: string; id: string }>(null);
+  const [failure, setFailure] = useState<OrderFailure>();
+  const [isRefreshingQuote, setIsRefreshingQuote] = useState(false);
+  const [saveLimitOrder, { isLoading: isSavingEdit }] = useSaveLimitOrderMutation();
 
-  async function placeOrder(details: OrderDetails) {
-    if (!checkOnline(t('trading.order.offline')) || quotedAt === null) return;
-    const key = JSON.stringify({ coinId, ...details });
-    if (unansweredOrder.current?.key !== key) unansweredOrder.current = { key, id: uuid.v4() };
+  async function showRefusal(error: unknown) {
+    const code = parseApiError(error)?.code ?? '';
+    if (QUOTE_REFUSAL_CODES.includes(code)) {
+      setIsRefreshingQuote(true);
+      await dispatch(refreshMarket());
+      setIsRefreshingQuote(false);
+    }
+    setFailure(
+      code === 'price_moved'
+        ? { type: 'priceMoved' }
+        : { type: 'refused', message: translateError(error, t) },
+    );
+  }
+
+  function handleOutcome(outcome: RequestOutcome<MockOrderReceipt | null>) {
+    haptics.trigger(outcome.status === 'completed' ? 'success' : 'error');
+    if (outcome.status === 'notExecuted') return setFailure({ type: 'notFilled' });
+    if (outcome.status === 'refused') return void showRefusal(outcome.error);
+    if (outcome.result) dispatch(applyFillPrice(outcome.result));
+    onPlaced(outcome.result);
+  }
+
+  const { submit, isPending, isChecking } = usePendingRequest(
+    orderRequest,
+    useIsFocused() ? handleOutcome : undefined,
+  );
+
+  function placeOrder(payload: OrderPayload) {
+    if (!checkOnline(t('trading.order.offline'))) return;
     setFailure(undefined);
+    submit(payload);
+  }
 
-    const { data: receipt, error } = await sendOrder({
-      id: unansweredOrder.current.id,
-      coinId,
-      quotedAt,
-      ...details,
-    });
-    if (receipt || isRefusalError(error)) unansweredOrder.current = null;
-    haptics.trigger(receipt ? 'success' : 'error');
-    if (receipt) return onFilled(receipt);
-
-    setFailure({ coinId, message: translateError(error, t) });
-    if (QUOTE_REFUSAL_CODES.includes(parseApiError(error)?.code ?? '')) void dispatch(refreshMarket());
+  /** An edit repeats the order's id, so the user can simply save it again after a lost response. */
+  async function editLimitOrder(id: string, request: LimitOrderRequest) {
+    if (!checkOnline(t('trading.order.offline'))) return;
+    setFailure(undefined);
+    const { error } = await saveLimitOrder({ ...request, id });
+    if (error) await showRefusal(error);
+    else onPlaced(null);
   }
 
   return {
     placeOrder,
-    isPlacing: isLoading,
-    errorMessage: failure?.coinId === coinId ? failure.message : undefined,
-    clearError: () => setFailure(undefined),
+    editLimitOrder,
+    isPlacing: (isPending && !isChecking) || isSavingEdit || isRefreshingQuote,
+    isChecking,
+    failure,
+    clearFailure: () => setFailure(undefined),
   };
 }
+
+export type OrderPlacement = ReturnType<typeof useOrderPlacement>;

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { MockAccount, MockTrade } from '../../api/generated';
 
-type TradeSize = Pick<MockTrade, 'quantity' | 'costUsdt'>;
+export type TradeSize = Pick<MockTrade, 'quantity' | 'costUsdt'>;
 
 export const calculateReturnPct = (pnlUsdt: string, costUsdt: string) =>
   (100 * Number(pnlUsdt)) / Number(costUsdt);

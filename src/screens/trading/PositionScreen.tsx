@@ -1,10 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../../api/apiError';
-import type { MockTradeDetail } from '../../api/generated';
-import { useGetMockTradeQuery } from '../../store/api/tradingApi';
+import { StyleSheet } from 'react-native';
 import {
-  ErrorState,
+  QueryPlaceholder,
   ScreenContainer,
   ScreenScroll,
   SectionHeader,
@@ -15,68 +12,77 @@ import {
 } from '../../components/common';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { EntryContextCard } from '../../components/trading/EntryContextCard';
-import { PositionChart } from '../../components/trading/PositionChart';
+import { PositionFooter } from '../../components/trading/PositionFooter';
+import { PositionSections } from '../../components/trading/PositionSections';
 import { TradeActionsFooter } from '../../components/trading/TradeActionsFooter';
 import { TradeHeader } from '../../components/trading/TradeHeader';
 import { TradeResultCard } from '../../components/trading/TradeResultCard';
 import { TradeTimeline } from '../../components/trading/TradeTimeline';
 import type { RootScreenProps } from '../../routes/routes';
+import { useGetMockTradeQuery } from '../../store/api/tradingApi';
 import { useLiveQuotes } from '../../store/market';
-
-const REFRESH_INTERVAL_MS = 30_000;
+import { useLiveAccount } from '../../store/trading/useLiveAccount';
+import { spacing } from '../../theme';
 
 /** An open position or a closed trade. */
 export function PositionScreen({ route }: RootScreenProps<'Position'>) {
   const { t } = useTranslation();
+  const { tradeId } = route.params;
   const refreshQuotes = useLiveQuotes();
-  const {
-    currentData: detail,
-    error,
-    isFetching,
-    refetch,
-  } = useGetMockTradeQuery(route.params.tradeId, {
-    // Keeps an open position's best and worst moment in step with its live P/L.
-    pollingInterval: useIsFocused() ? REFRESH_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
-  });
+  const accountQuery = useLiveAccount();
+  const detailQuery = useGetMockTradeQuery(tradeId);
+  const detail = detailQuery.currentData;
+  // The account's copy is refreshed while the screen is open, and is there offline without the detail.
+  const position = accountQuery.data?.positions.find(({ id }) => id === tradeId);
+  const trade = detail?.trade.status === 'closed' ? detail.trade : (position ?? detail?.trade);
+  const firstOrder = detail?.orders[0];
 
   return (
     <ScreenContainer>
-      {detail ? <TradeHeader trade={detail.trade} /> : <StackHeader title={t('trading.title')} />}
-      <ScreenScroll onRefresh={() => Promise.all([refetch(), refreshQuotes()])}>
-        {detail ? (
-          <TradeSections detail={detail} />
-        ) : error && !isFetching ? (
-          <ErrorState message={translateError(error, t)} onRetry={refetch} />
+      {trade ? <TradeHeader trade={trade} /> : <StackHeader title={t('trading.title')} />}
+      <ScreenScroll
+        onRefresh={() => Promise.all([accountQuery.refetch(), detailQuery.refetch(), refreshQuotes()])}
+      >
+        {trade ? (
+          <>
+            <StalePricesBanner coinId={trade.coinId} />
+            {trade.status === 'open' ? (
+              <PositionSections position={trade} orders={detail?.orders} />
+            ) : (
+              <TradeResultCard trade={trade} />
+            )}
+          </>
         ) : (
-          <SkeletonGroup>
-            <Skeleton height={320} />
-            <SkeletonRows rowCount={4} shape="values" />
-          </SkeletonGroup>
+          <QueryPlaceholder query={detailQuery} skeleton={<PositionSkeleton />} />
+        )}
+        {trade && detail && firstOrder && (
+          <>
+            <SectionHeader title={t('trading.trade.timeline')} />
+            <TradeTimeline detail={{ ...detail, trade }} />
+            <SectionHeader title={t('trading.entry.title')} />
+            <EntryContextCard order={firstOrder} />
+          </>
         )}
       </ScreenScroll>
-      {detail && <TradeActionsFooter detail={detail} />}
+      {trade?.status === 'open' ? (
+        <PositionFooter coinId={trade.coinId} />
+      ) : (
+        detail && <TradeActionsFooter detail={detail} />
+      )}
     </ScreenContainer>
   );
 }
 
-function TradeSections({ detail }: { detail: MockTradeDetail }) {
-  const { t } = useTranslation();
-  const { trade, orders } = detail;
-  const [firstOrder] = orders;
+function PositionSkeleton() {
   return (
-    <>
-      <StalePricesBanner coinId={trade.coinId} />
-      {trade.status === 'open' && <PositionChart position={trade} />}
-      <TradeResultCard trade={trade} />
-      <SectionHeader title={t('trading.trade.timeline')} />
-      <TradeTimeline detail={detail} />
-      {firstOrder && (
-        <>
-          <SectionHeader title={t('trading.entry.title')} />
-          <EntryContextCard order={firstOrder} />
-        </>
-      )}
-    </>
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton width="55%" height={64} />
+      <Skeleton height={224} />
+      <SkeletonRows rowCount={4} shape="values" />
+    </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+});

@@ -4,10 +4,11 @@ import { alertsApi } from '../api/alertsApi';
 import type { PushMessage } from '../../api/generated';
 import { zPushMessageList } from '../../api/generated/zod.gen';
 import { createI18n } from '../../i18n/createI18n';
+import { tradingApi } from '../api/tradingApi';
 import type { AppThunk } from '../createStore';
 import { refreshMarket } from '../market';
 import { deviceTokenCreated, notificationDisplayed } from './notificationDeliverySlice';
-import { getTargetUrl } from './notificationTargets';
+import { getTargetUrl, isMockTradeTarget } from './notificationTargets';
 
 const RESPONSE_TIMEOUT_MS = 15_000;
 
@@ -28,6 +29,7 @@ function displayMessages(messages: PushMessage[], generation: number): AppThunk<
     const { t } = createI18n(getState().preferences.language);
     const channels = {
       coin: { id: 'price_alerts', name: t('alerts.price.title') },
+      mockTrade: { id: 'mock_orders', name: t('trading.title') },
       article: { id: 'breaking_news', name: t('alerts.news.title') },
     };
     for (const { id, title, body, target } of messages) {
@@ -39,7 +41,7 @@ function displayMessages(messages: PushMessage[], generation: number): AppThunk<
         title,
         body,
         url: getTargetUrl(target),
-        channel: channels[target.type],
+        channel: channels[isMockTradeTarget(target) ? 'mockTrade' : target.type],
       };
       await services.notifications.display(notification);
       dispatch(notificationDisplayed(id));
@@ -67,6 +69,8 @@ export function collectNotifications(waitSeconds: number, signal?: AbortSignal):
     if (messages.length === 0) return true;
 
     dispatch(alertsApi.util.invalidateTags(['Alerts', 'Notifications']));
+    if (messages.some(({ target }) => isMockTradeTarget(target)))
+      dispatch(tradingApi.util.invalidateTags(['MockAccount']));
     // The price on screen can be 30 s older than the one that fired the alert.
     const hasPriceAlert = messages.some(({ target }) => target.type === 'coin');
     if (hasPriceAlert && getState().device.isForeground) void dispatch(refreshMarket());

@@ -1,6 +1,10 @@
 import { api } from './api';
 import type {
   EquityCurve,
+  ExitPlanRequest,
+  LimitOrderRequest,
+  MockRequestSettlement,
+  MockTrade,
   MockAccount,
   MockOrderReceipt,
   MockOrderRequest,
@@ -11,26 +15,40 @@ import {
   zEquityCurve,
   zMockAccount,
   zMockOrderReceipt,
+  zMockRequestSettlement,
+  zMockTrade,
   zMockTradeDetail,
   zMockTradePage,
 } from '../../api/generated/zod.gen';
 
+const FILL_TAGS = ['MockHistory', 'MockTrade', 'Progress', 'Me'] as const;
 // A failed write can still have taken effect, so it refreshes the same data as a successful one.
-const ACCOUNT_WRITE_TAGS = ['MockAccount', 'MockTrade', 'Progress', 'Me'] as const;
+const ACCOUNT_WRITE_TAGS = ['MockAccount', ...FILL_TAGS] as const;
 
 export const tradingApi = api
-  .enhanceEndpoints({ addTagTypes: ['MockAccount', 'MockTrade'] })
+  .enhanceEndpoints({ addTagTypes: ['MockAccount', 'MockHistory', 'MockTrade'] })
   .injectEndpoints({
     endpoints: (build) => ({
       getMockAccount: build.query<MockAccount, void>({
         query: () => ({ url: '/v1/mock/account' }),
         responseSchema: zMockAccount,
         providesTags: ['MockAccount'],
+        // The server or another device may have filled an order or reset the account.
+        async onQueryStarted(_argument, { dispatch, getCacheEntry, queryFulfilled }) {
+          const previous = getCacheEntry().data;
+          const next = (await queryFulfilled.catch(() => undefined))?.data;
+          if (
+            previous &&
+            next &&
+            (previous.orderCount !== next.orderCount || previous.resetCount !== next.resetCount)
+          )
+            dispatch(tradingApi.util.invalidateTags([...FILL_TAGS]));
+        },
       }),
       getEquityCurve: build.query<EquityCurve, void>({
         query: () => ({ url: '/v1/mock/equity' }),
         responseSchema: zEquityCurve,
-        providesTags: ['MockAccount'],
+        providesTags: ['MockHistory'],
       }),
       getClosedTrades: build.infiniteQuery<MockTradePage, { archived: boolean }, string | null>({
         infiniteQueryOptions: {
@@ -44,7 +62,7 @@ export const tradingApi = api
           params: { ...queryArg, cursor: pageParam },
         }),
         responseSchema: zMockTradePage,
-        providesTags: ['MockAccount'],
+        providesTags: ['MockHistory'],
       }),
       getMockTrade: build.query<MockTradeDetail, string>({
         query: (tradeId) => ({ url: `/v1/mock/trades/${tradeId}` }),
@@ -56,10 +74,34 @@ export const tradingApi = api
         responseSchema: zMockOrderReceipt,
         invalidatesTags: ACCOUNT_WRITE_TAGS,
       }),
-      resetMockAccount: build.mutation<MockAccount, void>({
-        query: () => ({ url: '/v1/mock/reset', method: 'POST' }),
+      resetMockAccount: build.mutation<MockAccount, { id: string }>({
+        query: (data) => ({ url: '/v1/mock/reset', method: 'POST', data }),
         responseSchema: zMockAccount,
         invalidatesTags: ACCOUNT_WRITE_TAGS,
+      }),
+      settleMockRequest: build.mutation<MockRequestSettlement, string>({
+        query: (id) => ({ url: `/v1/mock/requests/${id}/settlement`, method: 'POST' }),
+        responseSchema: zMockRequestSettlement,
+        invalidatesTags: (settlement) => (settlement ? ACCOUNT_WRITE_TAGS : []),
+      }),
+      saveExitPlan: build.mutation<MockTrade, ExitPlanRequest & { tradeId: string }>({
+        query: ({ tradeId, ...data }) => ({
+          url: `/v1/mock/trades/${tradeId}/exit-plan`,
+          method: 'PUT',
+          data,
+        }),
+        responseSchema: zMockTrade,
+        invalidatesTags: ['MockAccount', 'MockTrade', 'Progress'],
+      }),
+      saveLimitOrder: build.mutation<MockAccount, LimitOrderRequest & { id: string }>({
+        query: ({ id, ...data }) => ({ url: `/v1/mock/limit-orders/${id}`, method: 'PUT', data }),
+        responseSchema: zMockAccount,
+        invalidatesTags: ['MockAccount'],
+      }),
+      cancelLimitOrder: build.mutation<MockAccount, string>({
+        query: (id) => ({ url: `/v1/mock/limit-orders/${id}`, method: 'DELETE' }),
+        responseSchema: zMockAccount,
+        invalidatesTags: ['MockAccount'],
       }),
     }),
   });
@@ -69,6 +111,7 @@ export const {
   useGetEquityCurveQuery,
   useGetClosedTradesInfiniteQuery,
   useGetMockTradeQuery,
-  usePlaceOrderMutation,
-  useResetMockAccountMutation,
+  useSaveExitPlanMutation,
+  useSaveLimitOrderMutation,
+  useCancelLimitOrderMutation,
 } = tradingApi;

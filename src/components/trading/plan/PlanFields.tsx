@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { calculateDistancePct, type ExitLevel } from '../../../domain/trading/tradePlan';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
+import { AmountField, SignedText, useIsNarrowLayout } from '../../common';
+import type { ExitPlanForm } from './useExitPlanForm';
+import { EXIT_LEVELS } from './usePlanLines';
+
+/** Longer text leaves no room for the percentage in a field of half the width. */
+const MAX_HALF_WIDTH_LENGTH = 8;
+
+type PlanFieldsProps = { form: ExitPlanForm; priceUsd: string; unit: string };
+
+/** The stop and the target, each with its distance from `priceUsd`. */
+export function PlanFields({ form, priceUsd, unit }: PlanFieldsProps) {
+  const { t } = useTranslation();
+  const { formatSignedPercent } = useFormatters();
+  // A level is invalid during most of its typing, so the focused field shows no error.
+  const [focusedLevel, setFocusedLevel] = useState<ExitLevel>();
+  const [hasLongText] = useState(() =>
+    Object.values(form.fields).some(({ text }) => text.length > MAX_HALF_WIDTH_LENGTH),
+  );
+  const isStacked = useIsNarrowLayout() || hasLongText;
+
+  return (
+    <View style={[styles.fields, !isStacked && styles.row]}>
+      {EXIT_LEVELS.map(({ level, name }) => {
+        const { text, levelUsd, error } = form.fields[level];
+        const distancePct = levelUsd === null ? null : calculateDistancePct(levelUsd, priceUsd);
+        return (
+          <View key={level} style={!isStacked && styles.half}>
+            <AmountField
+              label={t(`trading.plan.${name}`)}
+              placeholder={t('trading.plan.none')}
+              value={text}
+              onChangeText={(nextText) => form.setText(level, nextText)}
+              onFocus={() => setFocusedLevel(level)}
+              onBlur={() => setFocusedLevel(undefined)}
+              unit={unit}
+              hasMinimalEcho
+              trailing={
+                <SignedText variant="bodySmall" value={distancePct}>
+                  {distancePct === null ? '' : formatSignedPercent(distancePct, 1)}
+                </SignedText>
+              }
+              error={focusedLevel === level ? undefined : error}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  half: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { calculatePlanOutcome, type ExitPlan } from '../../../domain/trading/tradePlan';
+import type { TradeSize } from '../../../domain/trading/valuation';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { Card, IconTile, ListRow } from '../../common';
+import { usePlanLines } from './usePlanLines';
+
+type PlanRowProps = {
+  plan: ExitPlan;
+  priceUsd: string;
+  /** The position that the plan would close, if its size is known. */
+  size: TradeSize | undefined;
+  equityUsdt: string | undefined;
+  onPress: () => void;
+};
+
+/** The summary of a plan in an order form, or the offer to make one. */
+export function PlanRow({ plan, priceUsd, size, equityUsdt, onPress }: PlanRowProps) {
+  const { t } = useTranslation();
+  const { formatPercent, formatUsdtAmount } = useFormatters();
+  const levels = usePlanLines(plan).map(({ label }) => label);
+  const riskUsdt = -Number(calculatePlanOutcome(plan, priceUsd, size).stopPnlUsdt);
+
+  function getSubtitle() {
+    if (levels.length === 0) return t('trading.plan.offer');
+    if (plan.stopPriceUsd === null) return t('trading.plan.noStop');
+    if (riskUsdt <= 0 || !equityUsdt) return t('trading.plan.automatic');
+    return t('trading.plan.riskSummary', {
+      amount: formatUsdtAmount(riskUsdt),
+      share: formatPercent((100 * riskUsdt) / Number(equityUsdt), 1),
+    });
+  }
+
+  return (
+    <Card variant="list">
+      <ListRow
+        leading={<IconTile icon={ShieldCheck} />}
+        title={levels.join(' · ') || t('trading.plan.title')}
+        subtitle={getSubtitle()}
+        hasChevron
+        hasDivider={false}
+        onPress={onPress}
+        testID="plan-row"
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { MockTrade } from '../../../api/generated';
+import {
+  calculatePlanOutcome,
+  hasExitPlan,
+  suggestExitPlan,
+  type ExitPlan,
+} from '../../../domain/trading/tradePlan';
+import { useNotificationPermission } from '../../../store/alerts/useNotificationPermission';
+import { useSaveExitPlanMutation } from '../../../store/api/tradingApi';
+import type { MarketCoin } from '../../../store/market';
+import {
+  Banner,
+  ConfirmDialog,
+  DiscardChangesDialog,
+  ScreenScroll,
+  showErrorToast,
+  useOnlineGuard,
+} from '../../common';
+import { StalePricesBanner } from '../../markets/StalePricesBanner';
+import { CoinPlanEditor } from './CoinPlanEditor';
+import { PlanFooter } from './PlanFooter';
+import { PlanOutcomeCard } from './PlanOutcomeCard';
+import { useDailyMovePct } from './useDailyMovePct';
+import { useExitPlanForm } from './useExitPlanForm';
+import { useFormExit } from './useFormExit';
+
+type PositionPlanFormProps = { position: MockTrade; coin: MarketCoin; onSaved: () => void };
+
+export function PositionPlanForm({ position, coin, onSaved }: PositionPlanFormProps) {
+  const { t } = useTranslation();
+  const checkOnline = useOnlineGuard();
+  const { isExiting, exitForm } = useFormExit();
+  const { requestPermissionOnce } = useNotificationPermission();
+  const [saveExitPlan, { isLoading }] = useSaveExitPlanMutation();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const dailyMovePct = useDailyMovePct(coin.id);
+  const { priceUsd } = coin;
+  const form = useExitPlanForm(
+    hasExitPlan(position) ? position : suggestExitPlan(priceUsd, dailyMovePct),
+    priceUsd,
+  );
+  const isStopLoosened = form.isValid && Number(form.plan.stopPriceUsd) < Number(position.stopPriceUsd);
+
+  async function savePlan(plan: ExitPlan) {
+    const result =
+      checkOnline(t('trading.plan.offline')) && (await saveExitPlan({ ...plan, tradeId: position.id }));
+    setIsConfirmingRemoval(false);
+    if (!result) return;
+    if (result.error) return showErrorToast(result.error, t);
+    if (hasExitPlan(plan)) void requestPermissionOnce();
+    exitForm(onSaved);
+  }
+
+  function submitPlan() {
+    // Leaving a field shows its error.
+    Keyboard.dismiss();
+    if (form.isValid) void savePlan(form.plan);
+  }
+
+  return (
+    <>
+      <ScreenScroll>
+        <StalePricesBanner coinId={coin.id} />
+        <CoinPlanEditor coin={coin} form={form} priceUsd={priceUsd} entryPrice={position.entryPrice} />
+        <PlanOutcomeCard outcome={calculatePlanOutcome(form.plan, priceUsd, position)} />
+        {isStopLoosened && <Banner icon={CircleAlert} message={t('trading.plan.loosenedStop')} />}
+      </ScreenScroll>
+      <PlanFooter
+        submitLabel={t('trading.plan.save')}
+        onSubmit={submitPlan}
+        onRemove={hasExitPlan(position) ? () => setIsConfirmingRemoval(true) : undefined}
+        isLoading={isLoading}
+      />
+      <ConfirmDialog
+        isOpen={isConfirmingRemoval}
+        title={t('trading.plan.removeTitle')}
+        message={t('trading.plan.removeMessage')}
+        confirmLabel={t('trading.plan.removeConfirm')}
+        isDestructive
+        isLoading={isLoading}
+        onConfirm={() => void savePlan({ stopPriceUsd: null, targetPriceUsd: null })}
+        onCancel={() => setIsConfirmingRemoval(false)}
+      />
+      <DiscardChangesDialog hasUnsavedChanges={form.isDirty && !isExiting} />
+    </>
+  );
+}
