@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { buyCoin, closeTrade, openMockTrading } from './support/mockTrading';
+import { buyCoin, closeTrade, openMockTrading, selectTab } from './support/mockTrading';
 
 test.beforeEach(({ app }) => app.signUp());
 
@@ -43,6 +43,7 @@ test('acceptance check 6: selling 0.5 BTC at 66,000 closes with +3,000 and gives
   await buyCoin(app, 'bitcoin', { quantity: '0.5' });
   await openMockTrading(app);
   await app.pinPrice('bitcoin', 66_000);
+  await selectTab(app, 'Open (1)');
   await page.getByTestId('open-trade-bitcoin').click();
   await page.getByRole('button', { name: 'Sell', exact: true }).click();
   await expect(page.getByTestId('sell-pnl')).toHaveText('+3,000.00 (+10.00%)');
@@ -63,6 +64,7 @@ test('acceptance check 9: feedback has a summary and 3 recommendations, and a si
   await closeTrade(app, 'bitcoin');
   await closeTrade(app, 'ethereum');
   await openMockTrading(app);
+  await selectTab(app, 'Closed');
 
   for (const remainingCount of [4, 3, 2, 1, 0]) {
     await page.getByRole('button', { name: 'Review my last 20 trades' }).click();

@@ -1,4 +1,10 @@
-import type { MockAccount, MockOrderReceipt, MockTrade, TradeFeedback } from '../src/api/generated';
+import type {
+  LimitOrder,
+  MockAccount,
+  MockOrderReceipt,
+  MockTrade,
+  TradeFeedback,
+} from '../src/api/generated';
 
 const ENTRY_TIME = '2027-01-05T10:00:00.000Z';
 const EXIT_TIME = '2027-01-05T13:10:00.000Z';
@@ -56,6 +62,23 @@ export function createClosedTrade(fields: Partial<MockTrade> = {}): MockTrade {
     pnlUsdt: '3000',
     ...fields,
   });
+}
+
+/** 5,000 USDT of BTC at 54,000. */
+export function createLimitOrder(fields: Partial<LimitOrder> = {}): LimitOrder {
+  return {
+    id: createUuid(5),
+    coinId: 'bitcoin',
+    limitPriceUsd: '54000',
+    amountUsdt: '5000',
+    stopPriceUsd: null,
+    targetPriceUsd: null,
+    setupTag: null,
+    entryNote: null,
+    createdAt: ENTRY_TIME,
+    expiresAt: '2027-02-04T10:00:00.000Z',
+    ...fields,
+  };
 }
 
 export function createMockAccount(fields: Partial<MockAccount> = {}): MockAccount {

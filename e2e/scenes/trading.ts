@@ -1,5 +1,5 @@
 import type { AppDriver } from '../support/AppDriver';
-import { buyCoin, closeTrade, openMockTrading } from '../support/mockTrading';
+import { buyCoin, closeTrade, openMockTrading, selectTab } from '../support/mockTrading';
 import type { Scenes } from '../support/scenes';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
@@ -43,10 +43,37 @@ async function openDemoReview(app: AppDriver) {
   await app.page.getByTestId('feedback-summary').waitFor();
 }
 
-async function openDemoPosition(app: AppDriver) {
+async function openDemoPosition(app: AppDriver, coinId = 'bitcoin') {
   await openDemoAccount(app);
-  await app.page.getByTestId('open-trade-bitcoin').click();
-  await app.page.getByTestId('coin-chart').waitFor();
+  await selectTab(app, /^Open/);
+  await app.page.getByTestId(`open-trade-${coinId}`).click();
+  await app.page.getByTestId('position-chart').waitFor();
+}
+
+async function openDemoPlan(app: AppDriver, coinId = 'solana') {
+  await openDemoAccount(app, { coinId });
+  await app.pressButton(/^25%$/);
+  await app.page.getByTestId('plan-row').click();
+  await app.page.getByTestId('plan-chart').waitFor();
+}
+
+async function openDemoWaitingOrder(app: AppDriver) {
+  await openDemoAccount(app);
+  await selectTab(app, /^Waiting/);
+  await app.page.getByTestId('waiting-order-solana').click();
+  await waitForText(app, 'Reserved');
+}
+
+async function openDemoExitPlan(app: AppDriver) {
+  await openDemoPosition(app);
+  await app.pressButton('Edit exit plan');
+  await app.page.getByTestId('plan-chart').waitFor();
+}
+
+async function submitBuy(app: AppDriver) {
+  await openNewAccount(app);
+  await app.pressButton(/^10%$/);
+  await app.pressButton('Buy BTC');
 }
 
 const waitForText = (app: AppDriver, text: string) => app.page.getByText(text).last().waitFor();
@@ -101,7 +128,7 @@ export const scenes: Scenes = {
   },
   async performance(app) {
     await openDemoAccount(app);
-    await app.pressButton(/^Show performance/);
+    await app.pressButton('Statistics');
     await app.page.getByText('Holding Bitcoin').waitFor();
   },
   async reset(app) {
@@ -122,7 +149,64 @@ export const scenes: Scenes = {
     await app.page.getByRole('tab', { name: 'Closed' }).click();
     await waitForText(app, 'No closed trades');
   },
-  position: openDemoPosition,
+  async openPositions(app) {
+    await openDemoAccount(app);
+    await selectTab(app, /^Open/);
+  },
+  async waitingOrders(app) {
+    await openDemoAccount(app);
+    await selectTab(app, /^Waiting/);
+  },
+  async noWaitingOrders(app) {
+    await openNewAccount(app);
+    await selectTab(app, /^Waiting/);
+  },
+  waitingOrder: openDemoWaitingOrder,
+  async limitOrderEdit(app) {
+    await openDemoWaitingOrder(app);
+    await app.pressButton('Edit');
+    await waitForText(app, 'below the current price');
+  },
+  async orderType(app) {
+    await openDemoAccount(app);
+    await app.pressButton(/^Order type/);
+    await waitForText(app, 'Waits up to 30 days');
+  },
+  async orderChecking(app) {
+    await app.failRequests('/v1/mock/orders');
+    await app.page.route('**/settlement', (route) => route.abort());
+    await submitBuy(app);
+    await waitForText(app, 'Checking your order');
+  },
+  async orderNotFilled(app) {
+    await app.failRequests('/v1/mock/orders');
+    await submitBuy(app);
+    await waitForText(app, 'Order not filled');
+  },
+  async priceMoved(app) {
+    await app.stubRequests('/v1/mock/orders', { code: 'price_moved', message: '' }, 409);
+    await submitBuy(app);
+    await waitForText(app, 'The price is now');
+  },
+  async plan(app) {
+    await openDemoPlan(app);
+    await app.pressButton('Risk 1%');
+    await app.pressButton('Breakout');
+  },
+  planTinyPrice: (app) => openDemoPlan(app, 'pha'),
+  async planHelp(app) {
+    await openDemoPlan(app);
+    await app.pressButton('How a plan works');
+    await waitForText(app, 'Prices can jump');
+  },
+  async plannedBuy(app) {
+    await openDemoPlan(app);
+    await app.pressButton('Use this plan');
+    await waitForText(app, 'of your balance');
+  },
+  exitPlan: openDemoExitPlan,
+  position: (app) => openDemoPosition(app),
+  positionWithoutPlan: (app) => openDemoPosition(app, 'ethereum'),
   async positionOffline(app) {
     await openDemoPosition(app);
     await goOffline(app);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { MockOrderReceipt } from '../../src/api/generated';
+import type { TradePlan } from '../../src/domain/trading/tradePlan';
 import type { AppDriver } from './AppDriver';
 
 function placeOrder(app: AppDriver, fields: object): Promise<MockOrderReceipt> {
@@ -13,7 +14,7 @@ function placeOrder(app: AppDriver, fields: object): Promise<MockOrderReceipt> {
 export const buyCoin = (
   app: AppDriver,
   coinId: string,
-  size: { amountUsdt: string } | { quantity: string },
+  size: ({ amountUsdt: string } | { quantity: string }) & Partial<TradePlan>,
 ) => placeOrder(app, { coinId, side: 'buy', ...size });
 
 export async function closeTrade(app: AppDriver, coinId: string, amountUsdt = '1000') {
@@ -24,5 +25,8 @@ export async function closeTrade(app: AppDriver, coinId: string, amountUsdt = '1
 export async function openMockTrading(app: AppDriver, params?: object) {
   await app.start();
   await app.navigate('Trade', params);
-  await app.page.getByText(/^Live · /).waitFor();
+  await app.page.getByTestId('live-quote-age').waitFor();
 }
+
+export const selectTab = (app: AppDriver, name: string | RegExp) =>
+  app.page.getByRole('tab', { name }).click();

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createUser } from '../../../test/factories';
+import { failWithNetworkError } from '../../../test/fakeApi';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createCoinList } from '../../../test/marketFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { createClosedTrade, createPosition, createReceipt, createUuid } from '../../../test/tradingFactories';
+import { createTradingDevice } from '../../../test/tradingScreens';
 import type { MockTrade } from '../../api/generated';
 import { PositionScreen } from './PositionScreen';
 
@@ -20,13 +22,45 @@ async function renderTrade(trade: MockTrade, feedbackId: string | null = null) {
   return onNavigate;
 }
 
-it('prefills an exit alert 5% under the current price', async () => {
+it("leads with the position's own P/L", async () => {
+  await renderTrade(createPosition());
+  expect(screen.getByTestId('trade-pnl')).toHaveTextContent('+6,000.00 USDT');
+});
+
+it('shows the P/L at the stop and at the target', async () => {
+  await renderTrade(createPosition({ stopPriceUsd: '57000', targetPriceUsd: '80000' }));
+  expect(screen.getByTestId('exit-plan')).toHaveTextContent(/57,000.00−1,500.00.*80,000.00\+10,000.00/);
+});
+
+it('offers an exit plan for a position without one', async () => {
   const onNavigate = await renderTrade(createPosition());
-  fireEvent.press(screen.getByLabelText('Exit alert'));
+  fireEvent.press(screen.getByTestId('add-exit-plan'));
   expect(onNavigate.mock.lastCall[0]).toMatchObject({
-    name: 'AlertForm',
-    params: { coinId: 'bitcoin', direction: 'below', target: '68400' },
+    name: 'ExitPlan',
+    params: { tradeId: createPosition().id },
   });
+});
+
+it('shows the return of the best moment on the cost at that time', async () => {
+  const maxFavorableExcursion = {
+    pnlUsdt: '1000',
+    returnPct: 33.333,
+    priceUsd: '4000',
+    time: '2027-01-05T12:00:00.000Z',
+  };
+  await renderTrade(createPosition({ costUsdt: '11000', maxFavorableExcursion }));
+  expect(screen.getByText('+1,000.00 (+33.33%)')).toBeOnTheScreen();
+});
+
+it('opens a listed position whose details cannot be loaded', async () => {
+  const device = createTradingDevice({ account: { positions: [createPosition()] } });
+  device.api.on('GET /v1/mock/trades/:id', failWithNetworkError);
+  await renderScreen(PositionScreen, {
+    device,
+    user: createUser(),
+    params: { tradeId: createPosition().id },
+  });
+  expect(await screen.findByText('0.5 BTC')).toBeOnTheScreen();
 });
 
 it('shows the holding time, both excursions and the result of holding until now', async () => {
