@@ -13,6 +13,8 @@ import { createMockAccount, createReceipt } from './tradingFactories';
 
 const ETHEREUM = { id: 'ethereum', symbol: 'ETH', name: 'Ethereum', priceUsd: '3000' };
 
+const user = createUser();
+
 export const getTimeAgo = (ageMs: number) => new Date(Date.now() - ageMs).toISOString();
 
 /** Bitcoin is at 60,000 and Ethereum at 3,000. */
@@ -35,7 +37,7 @@ function TradingWithSettlement(props) {
 }
 
 export async function renderTrading(device = createTradingDevice(), params?: object) {
-  const { onNavigate } = await renderScreen(TradingWithSettlement, { device, user: createUser(), params });
+  const { onNavigate } = await renderScreen(TradingWithSettlement, { device, user, params });
   await screen.findByTestId('mock-balance', { includeHiddenElements: true });
   const getOrders = () => device.api.getRequests('POST /v1/mock/orders').map(({ body }) => body);
   return { device, onNavigate, getOrders };

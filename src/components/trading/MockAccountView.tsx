@@ -95,6 +95,12 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [form.key]);
 
+  // A refusal is shown above the submit button, and can push it below the edge of the screen.
+  const isRefused = placement.failure !== undefined && placement.failure.type !== 'notFilled';
+  useEffect(() => {
+    if (isRefused) listRef.current?.scrollToEnd();
+  }, [isRefused]);
+
   const { positions, limitOrders } = account;
   const trades = { order: [], open: positions, waiting: [], closed: closedTrades.items }[tab];
   const isEmpty = (tab === 'waiting' ? limitOrders : trades)?.length === 0;

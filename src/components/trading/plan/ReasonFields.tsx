@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { zSetupTag, zTradeNote } from '../../../api/generated/zod.gen';
 import type { TradePlan } from '../../../domain/trading/tradePlan';
-import { spacing } from '../../../theme';
 import { AppText, Chip, TextField } from '../../common';
 
 export type TradeReason = Pick<TradePlan, 'setupTag' | 'entryNote'>;
@@ -40,5 +39,5 @@ export function ReasonFields({ reason, onChange }: ReasonFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
