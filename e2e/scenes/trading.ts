@@ -126,11 +126,6 @@ export const scenes: Scenes = {
     await app.pressButton('Sell all ETH');
     await app.page.getByText('Daily task').first().waitFor();
   },
-  async performance(app) {
-    await openDemoAccount(app);
-    await app.pressButton('Statistics');
-    await app.page.getByText('Holding Bitcoin').waitFor();
-  },
   async reset(app) {
     await openDemoAccount(app);
     await app.pressButton('Reset account');

@@ -63,7 +63,7 @@ export type RootRouteParams = {
   Holding: { coinId: string };
   PortfolioImport: undefined;
 
-  /** An open position or a closed trade. */
+  /** Leads on to ClosedTrade if the position has been closed. */
   Position: { tradeId: string };
   PlanTrade: { coinId: string; draft: BuyDraft };
   ExitPlan: { tradeId: string };

@@ -25,5 +25,5 @@ export function SetupTagChips({ value, onChange }: SetupTagChipsProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

@@ -59,7 +59,6 @@ export function BuyAmountField({ coin, form }: { coin: MarketCoin; form: BuyForm
         trailing={unitSwitch}
         error={form.amount.error}
         isInline
-        hasMinimalEcho
       />
       <View style={[styles.captions, !isNarrow && styles.captionRow]}>
         <AppText variant="bodySmall" color="textTertiary" isNumeric>

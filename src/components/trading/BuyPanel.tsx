@@ -8,6 +8,7 @@ import type { BuyDraft } from '../../routes/routes';
 import type { MarketCoin } from '../../store/market';
 import { spacing } from '../../theme';
 import { AmountField } from '../common';
+import { GoalOrderLine } from '../feedback/GoalOrderLine';
 import { BuyAmountField } from './BuyAmountField';
 import { BuyCautionLine } from './BuyCautionLine';
 import { CashShareControls } from './CashShareControls';
@@ -37,6 +38,16 @@ export function BuyPanel({ isHidden, ...formOptions }: BuyPanelProps) {
   const { estimate, limit } = form;
   const position = account.positions.find(({ coinId }) => coinId === coin.id);
 
+  // A buy without an exit plan keeps that of the position.
+  const exitPlan = hasExitPlan(form.plan) ? form.plan : (position ?? form.plan);
+  const goalOrder = estimate && {
+    amountUsdt: Number(estimate.amountUsdt),
+    priceUsd: Number(form.priceUsd),
+    stopPriceUsd: Number(exitPlan.stopPriceUsd) || null,
+    targetPriceUsd: Number(exitPlan.targetPriceUsd) || null,
+    hasReason: Boolean(form.plan.setupTag ?? form.plan.entryNote),
+  };
+
   async function openPlan() {
     const currentDraft = await form.readDraft();
     if (currentDraft) navigation.navigate('PlanTrade', { coinId: coin.id, draft: currentDraft });
@@ -60,7 +71,6 @@ export function BuyPanel({ isHidden, ...formOptions }: BuyPanelProps) {
           }
           error={limit.error}
           isInline
-          hasMinimalEcho
         />
       )}
       <View>
@@ -72,14 +82,14 @@ export function BuyPanel({ isHidden, ...formOptions }: BuyPanelProps) {
         />
       </View>
       <PlanRow
-        // A buy without an exit plan keeps that of the position.
-        plan={hasExitPlan(form.plan) ? form.plan : (position ?? form.plan)}
+        plan={exitPlan}
         priceUsd={form.priceUsd}
         size={addTradeSizes(position, estimate)}
         equityUsdt={valuation?.equityUsdt}
         onPress={() => void openPlan()}
       />
       {estimate && <BuyCautionLine account={account} coin={coin} amountUsdt={estimate.amountUsdt} />}
+      <GoalOrderLine account={account} coinId={coin.id} order={goalOrder ?? null} />
       <OrderSubmitButton
         coin={coin}
         side="buy"

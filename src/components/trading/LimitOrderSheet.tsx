@@ -68,7 +68,7 @@ export function LimitOrderSheet({ order, isOpen, onClose, onEdit }: LimitOrderSh
           {order.setupTag && (
             <ValueRow
               label={t('trading.plan.reason')}
-              value={t(`trading.setupTag.${order.setupTag}`)}
+              value={t(`journal.setupTag.${order.setupTag}`)}
               hasDivider
             />
           )}

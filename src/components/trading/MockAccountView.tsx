@@ -23,6 +23,7 @@ import {
   TextTabs,
   useBottomPadding,
 } from '../common';
+import { useOpenClosedTrade } from '../journal/useOpenClosedTrade';
 import { ClosedTradeActions } from './ClosedTradeActions';
 import { LimitOrderList } from './LimitOrderList';
 import { MockBalanceCard } from './MockBalanceCard';
@@ -56,7 +57,8 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<MockTrade>>(null);
   const paddingBottom = useBottomPadding();
-  const openTrade = useTradeNavigation();
+  const openPosition = useTradeNavigation();
+  const openClosedTrade = useOpenClosedTrade();
   const { requestPermissionOnce } = useNotificationPermission();
   const closedTrades = usePagedList(useClosedTradesQuery({ archived: false }));
   const [tab, setTab] = useState<AccountTab>('order');
@@ -111,7 +113,9 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
         ref={listRef}
         data={trades}
         keyExtractor={(trade) => trade.id}
-        renderItem={({ item }) => <TradeListItem trade={item} onPress={openTrade} />}
+        renderItem={({ item }) => (
+          <TradeListItem trade={item} onPress={item.status === 'open' ? openPosition : openClosedTrade} />
+        )}
         ListHeaderComponent={
           <>
             <View style={styles.summary}>

@@ -1,22 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
 import { roundDownToCents } from '../../domain/trading/orderSize';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useGetEquityCurveQuery } from '../../store/api/tradingApi';
 import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, getChangeColor, Sparkline, Touchable, useIsNarrowLayout } from '../common';
-import { PerformanceSheet } from './PerformanceSheet';
-import { useAccountPerformance } from './useAccountPerformance';
+import { useAccountValuation } from './useAccountValuation';
 
 export function MockBalanceCard({ account }: { account: MockAccount }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatNumber, formatSignedPercent } = useFormatters();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const performance = useAccountPerformance(account);
-  const { valuation, points } = performance;
+  const navigation = useNavigation();
+  const valuation = useAccountValuation(account);
+  const storedPoints = useGetEquityCurveQuery().data?.points ?? [];
+  const curve = [...storedPoints, ...(valuation ? [valuation] : [])].map(({ equityUsdt }) =>
+    Number(equityUsdt),
+  );
   const isNarrow = useIsNarrowLayout();
   const returnColor = getChangeColor(valuation?.returnPct);
 
@@ -42,18 +45,13 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
           </AppText>
         </AppText>
       </View>
-      {points.length > 0 && (
+      {(account.orderCount > 0 || account.resetCount > 0) && (
         <Touchable
           accessibilityLabel={t('trading.balance.statistics')}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => navigation.navigate('Statistics')}
           style={styles.statistics}
         >
-          <Sparkline
-            values={points.map(({ value }) => value)}
-            color={returnColor}
-            width={isNarrow ? 64 : 88}
-            height={32}
-          />
+          <Sparkline values={curve} color={returnColor} width={isNarrow ? 64 : 88} height={32} />
           <View style={styles.link}>
             <AppText variant="bodySmall" weight="medium" color="accent">
               {t('trading.balance.statistics')}
@@ -62,12 +60,6 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
           </View>
         </Touchable>
       )}
-      <PerformanceSheet
-        account={account}
-        performance={performance}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      />
     </Card>
   );
 }

@@ -8,7 +8,6 @@ import { hasExitPlan } from '../../domain/trading/tradePlan';
 import { valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
-import { spacing } from '../../theme';
 import {
   AppText,
   Card,
@@ -17,10 +16,10 @@ import {
   ListRow,
   SectionHeader,
   SignedText,
-  Tag,
   TextButton,
   ValueRow,
 } from '../common';
+import { JournalSection } from '../journal/JournalSection';
 import { ExitPlanCard } from './plan/ExitPlanCard';
 import { PositionChart } from './PositionChart';
 
@@ -33,7 +32,6 @@ export function PositionSections({ position, orders }: PositionSectionsProps) {
   const navigation = useNavigation();
   const coin = useCoin(position.coinId);
   const valuation = coin && valuePosition(position, coin.priceUsd);
-  const { setupTag, entryNote } = position;
   const editPlan = () => navigation.navigate('ExitPlan', { tradeId: position.id });
 
   return (
@@ -104,20 +102,11 @@ export function PositionSections({ position, orders }: PositionSectionsProps) {
         <ValueRow label={t('trading.trade.value')} value={format.formatUsdtAmount(valuation?.valueUsdt)} />
       </View>
 
-      {(setupTag ?? entryNote) && (
-        <>
-          <SectionHeader title={t('trading.plan.reason')} />
-          <Card style={styles.reason}>
-            {setupTag && <Tag label={t(`trading.setupTag.${setupTag}`)} />}
-            {entryNote && <AppText>{entryNote}</AppText>}
-          </Card>
-        </>
-      )}
+      <JournalSection trade={position} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   result: { gap: 2 },
-  reason: { alignItems: 'flex-start', gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-/** A stable handler, so that memoised trade rows do not render again. */
+/** Opens a position. The handler is stable, so that memoized trade rows do not render again. */
 export function useTradeNavigation(): (tradeId: string) => void {
   const navigation = useNavigation();
   return useCallback((tradeId) => navigation.navigate('Position', { tradeId }), [navigation]);

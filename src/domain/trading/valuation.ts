@@ -35,11 +35,5 @@ export function valueAccount(
   };
 }
 
-/** The account against its initial cash held in Bitcoin. `differencePct` is in percentage points. */
-export function compareWithBitcoin(accountReturnPct: number, startPriceUsd: string, currentPriceUsd: string) {
-  const bitcoinReturnPct = 100 * (Number(currentPriceUsd) / Number(startPriceUsd) - 1);
-  return { bitcoinReturnPct, differencePct: accountReturnPct - bitcoinReturnPct };
-}
-
 export const getHoldMs = ({ entryAt, exitAt }: Pick<MockTrade, 'entryAt' | 'exitAt'>, nowMs: number) =>
   Math.max(0, (exitAt === null ? nowMs : Date.parse(exitAt)) - Date.parse(entryAt));

@@ -9,16 +9,16 @@ import {
   StackHeader,
   StaleQueryBanner,
 } from '../../components/common';
+import { useOpenClosedTrade } from '../../components/journal/useOpenClosedTrade';
 import { TradeListItem } from '../../components/trading/TradeListItem';
 import { useClosedTradesQuery } from '../../components/trading/useClosedTradesQuery';
-import { useTradeNavigation } from '../../components/trading/useTradeNavigation';
 import { spacing } from '../../theme';
 
 export function ArchivedTradesScreen() {
   const { t } = useTranslation();
   const query = useClosedTradesQuery({ archived: true });
   const trades = usePagedList(query);
-  const openTrade = useTradeNavigation();
+  const openTrade = useOpenClosedTrade();
   return (
     <ScreenContainer>
       <StackHeader title={t('trading.archive.title')} />

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -10,13 +12,12 @@ import {
   SkeletonRows,
   StackHeader,
 } from '../../components/common';
+import { RedenominationNotice } from '../../components/markets/RedenominationNotice';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { EntryContextCard } from '../../components/trading/EntryContextCard';
 import { PositionFooter } from '../../components/trading/PositionFooter';
 import { PositionSections } from '../../components/trading/PositionSections';
-import { TradeActionsFooter } from '../../components/trading/TradeActionsFooter';
 import { TradeHeader } from '../../components/trading/TradeHeader';
-import { TradeResultCard } from '../../components/trading/TradeResultCard';
 import { TradeTimeline } from '../../components/trading/TradeTimeline';
 import type { RootScreenProps } from '../../routes/routes';
 import { useGetMockTradeQuery } from '../../store/api/tradingApi';
@@ -24,51 +25,51 @@ import { useLiveQuotes } from '../../store/market';
 import { useLiveAccount } from '../../store/trading/useLiveAccount';
 import { spacing } from '../../theme';
 
-/** An open position or a closed trade. */
-export function PositionScreen({ route }: RootScreenProps<'Position'>) {
+/** An open position. The screen replaces itself with the closed trade once that has been sold. */
+export function PositionScreen({ route, navigation }: RootScreenProps<'Position'>) {
   const { t } = useTranslation();
   const { tradeId } = route.params;
   const refreshQuotes = useLiveQuotes();
   const accountQuery = useLiveAccount();
   const detailQuery = useGetMockTradeQuery(tradeId);
   const detail = detailQuery.currentData;
-  // The account's copy is refreshed while the screen is open, and is there offline without the detail.
-  const position = accountQuery.data?.positions.find(({ id }) => id === tradeId);
-  const trade = detail?.trade.status === 'closed' ? detail.trade : (position ?? detail?.trade);
+  const isClosed = detail?.trade.status === 'closed';
+  // The account's copy is refreshed while the screen is open, and is available offline without the detail.
+  const position = isClosed
+    ? undefined
+    : (accountQuery.data?.positions.find(({ id }) => id === tradeId) ?? detail?.trade);
   const firstOrder = detail?.orders[0];
+
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isClosed && isFocused) navigation.replace('ClosedTrade', { tradeId });
+  }, [isClosed, isFocused, navigation, tradeId]);
 
   return (
     <ScreenContainer>
-      {trade ? <TradeHeader trade={trade} /> : <StackHeader title={t('trading.title')} />}
+      {position ? <TradeHeader trade={position} /> : <StackHeader title={t('trading.title')} />}
       <ScreenScroll
         onRefresh={() => Promise.all([accountQuery.refetch(), detailQuery.refetch(), refreshQuotes()])}
       >
-        {trade ? (
+        {position ? (
           <>
-            <StalePricesBanner coinId={trade.coinId} />
-            {trade.status === 'open' ? (
-              <PositionSections position={trade} orders={detail?.orders} />
-            ) : (
-              <TradeResultCard trade={trade} />
-            )}
+            <StalePricesBanner coinId={position.coinId} />
+            <RedenominationNotice coinId={position.coinId} />
+            <PositionSections position={position} orders={detail?.orders} />
           </>
         ) : (
           <QueryPlaceholder query={detailQuery} skeleton={<PositionSkeleton />} />
         )}
-        {trade && detail && firstOrder && (
+        {position && detail && firstOrder && (
           <>
             <SectionHeader title={t('trading.trade.timeline')} />
-            <TradeTimeline detail={{ ...detail, trade }} />
+            <TradeTimeline detail={{ ...detail, trade: position }} />
             <SectionHeader title={t('trading.entry.title')} />
             <EntryContextCard order={firstOrder} />
           </>
         )}
       </ScreenScroll>
-      {trade?.status === 'open' ? (
-        <PositionFooter coinId={trade.coinId} />
-      ) : (
-        detail && <TradeActionsFooter detail={detail} />
-      )}
+      {position && <PositionFooter coinId={position.coinId} />}
     </ScreenContainer>
   );
 }

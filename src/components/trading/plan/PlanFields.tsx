@@ -39,7 +39,6 @@ export function PlanFields({ form, priceUsd, unit }: PlanFieldsProps) {
               onFocus={() => setFocusedLevel(level)}
               onBlur={() => setFocusedLevel(undefined)}
               unit={unit}
-              hasMinimalEcho
               trailing={
                 <SignedText variant="bodySmall" value={distancePct}>
                   {distancePct === null ? '' : formatSignedPercent(distancePct, 1)}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { zSetupTag, zTradeNote } from '../../../api/generated/zod.gen';
+import { View } from 'react-native';
+import { zTradeNote } from '../../../api/generated/zod.gen';
 import type { TradePlan } from '../../../domain/trading/tradePlan';
-import { AppText, Chip, TextField } from '../../common';
+import { AppText, TextField } from '../../common';
+import { SetupTagChips } from '../../journal/SetupTagChips';
 
 export type TradeReason = Pick<TradePlan, 'setupTag' | 'entryNote'>;
 
@@ -15,16 +16,7 @@ export function ReasonFields({ reason, onChange }: ReasonFieldsProps) {
       <AppText variant="bodySmall" weight="medium" color="textSecondary">
         {t('trading.plan.reason')}
       </AppText>
-      <View style={styles.tags}>
-        {zSetupTag.options.map((tag) => (
-          <Chip
-            key={tag}
-            label={t(`trading.setupTag.${tag}`)}
-            isSelected={reason.setupTag === tag}
-            onPress={() => onChange({ ...reason, setupTag: reason.setupTag === tag ? null : tag })}
-          />
-        ))}
-      </View>
+      <SetupTagChips value={reason.setupTag} onChange={(setupTag) => onChange({ ...reason, setupTag })} />
       <TextField
         label={t('trading.plan.note')}
         isLabelHidden
@@ -37,7 +29,3 @@ export function ReasonFields({ reason, onChange }: ReasonFieldsProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});
