@@ -3,6 +3,7 @@ import { alertRoutes } from './features/alerts/routes.js';
 import { findSingleTradeFeedbackId } from './features/feedback/repository.js';
 import { feedbackRoutes } from './features/feedback/routes.js';
 import { healthRoutes } from './features/health/routes.js';
+import { lessonRoutes } from './features/learning/lessons/routes.js';
 import { replayRoutes } from './features/learning/replay/routes.js';
 import { exchangeRateRoutes } from './features/markets/exchangeRates/routes.js';
 import { coinDetailRoutes } from './features/markets/coinDetailRoutes.js';
@@ -38,5 +39,6 @@ export const routes: Route[] = [
   ...statisticsRoutes,
   ...journalRoutes,
   ...feedbackRoutes,
+  ...lessonRoutes,
   ...replayRoutes,
 ];

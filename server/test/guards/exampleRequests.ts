@@ -70,6 +70,7 @@ export function createExampleRequests(ids, now) {
     previewImport: { body: { fileBase64: CSV_BASE64, answers: {} } },
     commitImport: { body: { fileBase64: CSV_BASE64, answers: {}, expectedAddedCount: 1 } },
 
+    saveLessonCompletion: { params: { id: ids.orderId }, body: { lessonId: 'candles' } },
     getRandomReplayScenario: { query: { seed: '7' } },
     getNamedReplayScenario: { params: { scenarioId: 'peak_2017' } },
     listReplayResults: { query: page },
