@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DailyResults } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -9,7 +8,6 @@ type CalendarDayProps = { date: string; result: DailyResults['days'][number] | u
 
 /** The text does not scale, since seven cells share a row; the accessibility label has the exact amount. */
 export function CalendarDay({ date, result }: CalendarDayProps) {
-  const { t } = useTranslation();
   const { formatDayMonth, formatSignedNumber } = useFormatters();
   const styles = useStyles();
   const pnlUsdt = Number(result?.netPnlUsdt ?? 0);
@@ -18,9 +16,8 @@ export function CalendarDay({ date, result }: CalendarDayProps) {
   function formatShortAmount() {
     const magnitude = Math.abs(pnlUsdt);
     if (magnitude < 999.5) return formatSignedNumber(pnlUsdt, magnitude < 1 ? 2 : 0);
-    return t('statistics.calendar.thousands', {
-      value: formatSignedNumber(pnlUsdt / 1000, magnitude < 9950 ? 1 : 0),
-    });
+    // The compact suffixes of some languages, such as `Tsd.`, are too wide for a cell.
+    return `${formatSignedNumber(pnlUsdt / 1000, magnitude < 9950 ? 1 : 0)}k`;
   }
 
   return (

@@ -51,6 +51,20 @@ it('opens the best trade', async () => {
   });
 });
 
+it('does not call a loss the best trade', async () => {
+  const { statistics } = createProgress();
+  const bestTrade = statistics.bestTrade && { ...statistics.bestTrade, pnlUsdt: '-10' };
+  await renderProgress(createProgress({ statistics: { ...statistics, bestTrade } }));
+  await screen.findByTestId('progress-statistics');
+  expect(screen.queryByText('Best trade')).toBeNull();
+});
+
+it('opens the statistics', async () => {
+  const { onNavigate } = await renderProgress();
+  fireEvent.press(await screen.findByText('Charts and more statistics'));
+  expect(onNavigate.mock.lastCall[0]).toMatchObject({ name: 'Statistics' });
+});
+
 it('lists unlocked achievements before locked ones', async () => {
   const progress = createProgress();
   await renderProgress({ ...progress, achievements: [...progress.achievements].reverse() });
