@@ -1,8 +1,7 @@
 import type { AppDriver } from '../support/AppDriver';
 import { buyCoin, closeTrade, openMockTrading, selectTab } from '../support/mockTrading';
+import { goOffline, openDemoRoute, openRoute, UNKNOWN_ID, waitForText } from '../support/sceneSteps';
 import type { Scenes } from '../support/scenes';
-
-const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 async function openDemoAccount(app: AppDriver, params?: object) {
   await app.signInAsDemo();
@@ -21,26 +20,6 @@ async function openDemoClosedTrades(app: AppDriver) {
     .getByTestId(/^closed-trade-/)
     .first()
     .waitFor();
-}
-
-/** Opens the app without the celebrations that the scene's own requests have earned. */
-async function openRoute(app: AppDriver, name: string, params?: object) {
-  await app.acknowledgeCelebrations();
-  await app.start();
-  await app.navigate(name, params);
-}
-
-async function openDemoRoute(app: AppDriver, name: string, params?: object) {
-  await app.signInAsDemo();
-  await app.start();
-  await app.navigate(name, params);
-}
-
-async function openDemoReview(app: AppDriver) {
-  await app.signInAsDemo();
-  const { items } = await app.request('GET', '/v1/feedback');
-  await openDemoRoute(app, 'TradeFeedback', { feedbackId: items[0].id });
-  await app.page.getByTestId('feedback-summary').waitFor();
 }
 
 async function openDemoPosition(app: AppDriver, coinId = 'bitcoin') {
@@ -74,13 +53,6 @@ async function submitBuy(app: AppDriver) {
   await openNewAccount(app);
   await app.pressButton(/^10%$/);
   await app.pressButton('Buy BTC');
-}
-
-const waitForText = (app: AppDriver, text: string) => app.page.getByText(text).last().waitFor();
-
-async function goOffline(app: AppDriver) {
-  await app.setOnline(false);
-  await waitForText(app, 'You’re offline');
 }
 
 export const scenes: Scenes = {
@@ -216,14 +188,6 @@ export const scenes: Scenes = {
     await openDemoRoute(app, 'Position', { tradeId: UNKNOWN_ID });
     await waitForText(app, 'Retry');
   },
-  async closedTrade(app) {
-    await openDemoClosedTrades(app);
-    await app.page
-      .getByTestId(/^closed-trade-/)
-      .first()
-      .click();
-    await app.page.getByTestId('trade-pnl').waitFor();
-  },
   async archive(app) {
     await app.signUp();
     await closeTrade(app, 'bitcoin');
@@ -235,57 +199,6 @@ export const scenes: Scenes = {
   async archiveEmpty(app) {
     await openDemoRoute(app, 'ArchivedTrades');
     await waitForText(app, 'Nothing archived');
-  },
-  feedback: openDemoReview,
-  async feedbackOffline(app) {
-    await openDemoReview(app);
-    await app.page
-      .getByRole('button', { name: /^See (the trade|\d+ trades)$/ })
-      .first()
-      .click();
-    await goOffline(app);
-  },
-  async singleTradeFeedback(app) {
-    await app.signUp();
-    await closeTrade(app, 'bitcoin', '30000');
-    await app.request('POST', '/v1/feedback', {});
-    const { id } = await closeTrade(app, 'ethereum');
-    const feedback = await app.request('POST', '/v1/feedback', { tradeIds: [id] });
-    await openRoute(app, 'TradeFeedback', { feedbackId: feedback.id });
-    await waitForText(app, 'Since your previous review');
-  },
-  async nothingToReview(app) {
-    await app.signUp();
-    await openRoute(app, 'TradeFeedback', {});
-    await waitForText(app, 'Nothing to review yet');
-  },
-  async feedbackLimit(app) {
-    await app.signUp();
-    await closeTrade(app, 'bitcoin');
-    const { dailyLimit } = await app.request('GET', '/v1/feedback/quota');
-    for (let count = 0; count < dailyLimit; count++) await app.request('POST', '/v1/feedback', {});
-    await openRoute(app, 'TradeFeedback', {});
-    await waitForText(app, '0 of 5 left today');
-  },
-  async feedbackFailure(app) {
-    await app.stubRequests('/v1/feedback', { code: 'feedback_failed', message: 'Try again later' }, 503);
-    await openDemoRoute(app, 'TradeFeedback', {});
-    await waitForText(app, 'The review failed');
-  },
-  async feedbackLoading(app) {
-    await app.hangRequests('/v1/feedback');
-    await openDemoRoute(app, 'TradeFeedback', {});
-    await waitForText(app, 'Trade Feedback');
-  },
-  async pastReviews(app) {
-    await openDemoRoute(app, 'FeedbackHistory');
-    await app.page.getByTestId('past-review').first().waitFor();
-  },
-  async pastReviewsEmpty(app) {
-    await app.signUp();
-    await closeTrade(app, 'bitcoin');
-    await openRoute(app, 'FeedbackHistory');
-    await waitForText(app, 'No reviews yet');
   },
   async loading(app) {
     await app.hangRequests('/v1/mock/account');

@@ -17,8 +17,13 @@ export const buyCoin = (
   size: ({ amountUsdt: string } | { quantity: string }) & Partial<TradePlan>,
 ) => placeOrder(app, { coinId, side: 'buy', ...size });
 
-export async function closeTrade(app: AppDriver, coinId: string, amountUsdt = '1000') {
-  await buyCoin(app, coinId, { amountUsdt });
+export async function closeTrade(
+  app: AppDriver,
+  coinId: string,
+  amountUsdt = '1000',
+  plan: Partial<TradePlan> = {},
+) {
+  await buyCoin(app, coinId, { amountUsdt, ...plan });
   return (await placeOrder(app, { coinId, side: 'sell' })).trade;
 }
 
