@@ -7,6 +7,7 @@ export function createPriceAlert(overrides: Partial<PriceAlert> = {}): PriceAler
     coinId: 'bitcoin',
     direction: 'above',
     target: '70000',
+    currency: 'USD',
     active: true,
     firedAt: null,
     firedPriceUsd: null,

@@ -104,8 +104,9 @@ export function createNumberFormatters(language: Language, t: TFunction, display
     /** `$96,412.50`, `$0.3342`, `$0.0₆64` */
     formatUsdPrice: (value: OptionalNumeric) => formatValue(value, renderPrice, usd),
     /** `$0.99995`: every digit, for a price that the user typed. */
-    formatExactUsdPrice: (value: OptionalNumeric) =>
-      formatValue(value, (magnitude) => localizeDigits(toExactPriceDigits(magnitude)), usd),
+    formatExactCurrencyPrice: createCurrencyFormatter((magnitude) =>
+      localizeDigits(toExactPriceDigits(magnitude)),
+    ),
     /** `+$3,215.90`, `−$0.0₆12`: a difference between two prices. */
     formatSignedUsdPrice: (value: OptionalNumeric) =>
       formatValue(value, renderPrice, { ...usd, isSigned: true }),

@@ -5,7 +5,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CategoryId, LinkRedemption, LinkRequest, MockTrade } from '../api/generated';
+import type { Currency, CategoryId, LinkRedemption, LinkRequest, MockTrade } from '../api/generated';
 
 /** The fields of the buy form, as they pass to Plan this trade and back. */
 export type BuyDraft = {
@@ -56,8 +56,16 @@ export type RootRouteParams = {
   NotificationSettings: undefined;
 
   Alerts: undefined;
+  /** A `target` without a `currency` is in USD. */
   AlertForm:
-    { alertId?: string; coinId?: string; direction?: 'above' | 'below'; target?: string } | undefined;
+    | {
+        alertId?: string;
+        coinId?: string;
+        direction?: 'above' | 'below';
+        target?: string;
+        currency?: Currency;
+      }
+    | undefined;
 
   TransactionForm: { transactionId?: string; coinId?: string; refusedWriteId?: string } | undefined;
   Holding: { coinId: string };

@@ -55,7 +55,8 @@ export function formatPrice(price: number, language: Language, currency = 'USD')
   return formatNumber(price, language, {
     style: 'currency',
     currency,
-    currencyDisplay: 'narrowSymbol',
+    // The narrow symbol of these currencies is a bare $.
+    currencyDisplay: ['MXN', 'CAD', 'AUD'].includes(currency) ? 'symbol' : 'narrowSymbol',
     maximumFractionDigits: 20,
   });
 }

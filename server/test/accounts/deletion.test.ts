@@ -10,6 +10,7 @@ import { createAccountClient } from './accountHelpers.js';
 
 /** Tables without a row that belongs to one user. Every other table must be emptied by deleting `users`. */
 const SHARED_TABLES = [
+  'alert_evaluated_rates',
   'categories',
   'coin_profiles',
   'coins',
@@ -116,6 +117,7 @@ describe('DELETE /v1/me', () => {
       const deletion = user.delete('/v1/me');
       await vi.waitUntil(async () => (await listBlockedQueries()).length > 0, { timeout: 20_000 });
       await evaluateAlerts(transaction, {
+        tradableQuotes: [],
         quotedAt: server.clock.now(),
         priceChanges: [{ coinId: 'bitcoin', previousPriceUsd: '69900', priceUsd: '70100' }],
       });

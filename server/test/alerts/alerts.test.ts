@@ -193,7 +193,11 @@ describe('alert evaluation', () => {
     await putAlert(user);
     const priceChanges = [{ coinId: 'bitcoin', previousPriceUsd: '69900', priceUsd: '70100' }];
     const attempt = runInTransaction(server.dependencies.pool, async (transaction) => {
-      await evaluateAlerts(transaction, { quotedAt: server.clock.now(), priceChanges });
+      await evaluateAlerts(transaction, {
+        quotedAt: server.clock.now(),
+        priceChanges,
+        tradableQuotes: priceChanges,
+      });
       transaction.rollback();
     });
     await expect(attempt).rejects.toThrow('Rollback');

@@ -4,18 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { useCoin } from '../../store/market';
 import { useMyCoinIds } from '../../store/portfolio/useMyCoinIds';
 import { spacing } from '../../theme';
-import { AppText, ChangeBadge, PriceText, SelectField } from '../common';
+import { AppText, ChangeBadge, SelectField } from '../common';
+import { usePriceFlash } from '../common/usePriceFlash';
 import { CoinIcon } from '../markets/CoinIcon';
 import { CoinPickerSheet } from '../markets/CoinPickerSheet';
+import type { AlertPrice } from './useAlertPrice';
 import { useIsPriceStale } from './useIsPriceStale';
 
-type AlertCoinFieldProps = { coinId: string; onChange: (coinId: string) => void; error?: string };
+type AlertCoinFieldProps = {
+  coinId: string;
+  price: AlertPrice;
+  onChange: (coinId: string) => void;
+  error?: string;
+};
 
 /** The coin picker, with the selected coin's price under it. */
-export function AlertCoinField({ coinId, onChange, error }: AlertCoinFieldProps) {
+export function AlertCoinField({ coinId, price, onChange, error }: AlertCoinFieldProps) {
   const { t } = useTranslation();
   const coin = useCoin(coinId);
   const isStale = useIsPriceStale(coinId);
+  const flashColor = usePriceFlash(coinId, Number(coin?.priceUsd));
   const myCoinIds = useMyCoinIds();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -29,15 +37,17 @@ export function AlertCoinField({ coinId, onChange, error }: AlertCoinFieldProps)
         error={error}
         onPress={() => setIsPickerOpen(true)}
       />
-      {coin && (
+      {price && (
         <View accessible style={styles.quote}>
           <View>
             <AppText variant="bodySmall" color="textTertiary">
               {isStale ? t('alerts.form.lastKnownPrice') : t('alerts.form.currentPrice')}
             </AppText>
-            <PriceText variant="display" coinId={coinId} priceUsd={coin.priceUsd} />
+            <AppText variant="display" color={flashColor} isNumeric>
+              {price.text}
+            </AppText>
           </View>
-          {!isStale && <ChangeBadge changePct={coin.change24hPct} />}
+          {!isStale && <ChangeBadge changePct={price.change24hPct} />}
         </View>
       )}
       <CoinPickerSheet

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { PriceAlert } from '../../api/generated';
 import { calculateDistancePct, isPastTarget } from '../../domain/alertTargets';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useCoin, useIsCoinStale } from '../../store/market';
+import { useIsCoinStale } from '../../store/market';
 import { ListRow, Switch } from '../common';
 import { CoinIcon } from '../markets/CoinIcon';
+import { useAlertPrice } from './useAlertPrice';
 import { useAlertTitle } from './useAlertTitle';
 
 type AlertListItemProps = {
@@ -18,8 +19,8 @@ type AlertListItemProps = {
 
 export function AlertListItem({ alert, onPress, onToggle, hasDivider }: AlertListItemProps) {
   const { t } = useTranslation();
-  const { formatUsdPrice, formatExactUsdPrice, formatPercent, formatTime, formatDateTime } = useFormatters();
-  const coin = useCoin(alert.coinId);
+  const { formatPercent, formatTime, formatDateTime } = useFormatters();
+  const currentPrice = useAlertPrice(alert.coinId, alert.currency, alert.target);
   const isStale = useIsCoinStale(alert.coinId);
   const title = useAlertTitle(alert);
 
@@ -29,15 +30,12 @@ export function AlertListItem({ alert, onPress, onToggle, hasDivider }: AlertLis
         ? t('alerts.status.firedToday', { time: formatTime(alert.firedAt) })
         : t('alerts.status.fired', { time: formatDateTime(alert.firedAt) });
     }
-    if (!coin) return undefined;
-    // Rounding must not make the price equal the target, or 1, which is a stablecoin's peg.
-    const roundedPrice = formatUsdPrice(coin.priceUsd);
-    const isAmbiguous = [alert.target, '1'].some((level) => formatUsdPrice(level) === roundedPrice);
-    const price = isAmbiguous ? formatExactUsdPrice(coin.priceUsd) : roundedPrice;
+    if (!currentPrice) return undefined;
+    const price = currentPrice.text;
     if (isStale) return t('alerts.status.stale', { price });
     if (!alert.active) return t('alerts.status.off', { price });
-    if (isPastTarget(alert, coin.priceUsd)) return t('alerts.status.pastTarget', { price });
-    const distance = formatPercent(calculateDistancePct(alert.target, coin.priceUsd), 1);
+    if (isPastTarget(alert, currentPrice.value)) return t('alerts.status.pastTarget', { price });
+    const distance = formatPercent(calculateDistancePct(alert.target, currentPrice.value), 1);
     return t('alerts.status.approaching', { price, distance });
   }
 

@@ -6,11 +6,11 @@ import { useCoin } from '../../store/market';
 /** "BTC above $70,000.00"; empty without an alert. */
 export function useAlertTitle(alert: PriceAlert | undefined): string {
   const { t } = useTranslation();
-  const { formatExactUsdPrice } = useFormatters();
+  const { formatExactCurrencyPrice } = useFormatters();
   const coin = useCoin(alert?.coinId ?? '');
   if (!alert) return '';
   return t(`alerts.condition.${alert.direction}`, {
     symbol: coin?.symbol ?? alert.coinId,
-    price: formatExactUsdPrice(alert.target),
+    price: formatExactCurrencyPrice(alert.target, alert.currency),
   });
 }

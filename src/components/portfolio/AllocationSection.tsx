@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: spacing.sm,
   },
-  legendItem: { width: '47%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legendItem: { width: '45%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   fullWidthItem: { width: '100%' },
   swatch: { width: 8, height: 8, borderRadius: radii.pill },
   label: { flex: 1 },

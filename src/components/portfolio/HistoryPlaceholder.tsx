@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { translateError } from '../../api/apiError';
 import { AppText, Skeleton, SkeletonGroup, TextButton } from '../common';
 
-export const CHART_HEIGHT = 184;
+export const CHART_HEIGHT = 172;
 
 type HistoryPlaceholderProps = {
   query: { currentData?: unknown; error?: unknown; refetch: () => unknown };

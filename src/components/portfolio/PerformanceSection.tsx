@@ -38,14 +38,11 @@ type PerformanceSectionProps = { holdings: ValuedHolding[]; summary: PortfolioSu
 /** The total value, with its gain and its chart over the chosen range. */
 export function PerformanceSection({ holdings, summary }: PerformanceSectionProps) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDate, formatDateTime } = useFormatters();
   const { formatCurrencyAmount } = usePrivateFormatters();
   const [range, setRange] = useState<PortfolioRange>('1M');
-  const { query, points, gain, gainPct, earlierOpeningTime, excludedCoinIds } = usePerformance(
-    range,
-    holdings,
-    summary,
-  );
+  const { query, points, gain, gainPct, earlierOpeningTime, chartStartTime, excludedCoinIds } =
+    usePerformance(range, holdings, summary);
   const period = earlierOpeningTime
     ? t('portfolio.history.since', { time: formatDateTime(earlierOpeningTime) })
     : t(`chart.range.${range}`);
@@ -77,6 +74,11 @@ export function PerformanceSection({ holdings, summary }: PerformanceSectionProp
         <HistoryPlaceholder query={query} emptyMessage={t('portfolio.history.empty')} />
       )}
       {excludedCoinIds.length > 0 && <ExcludedCoinsNote coinIds={excludedCoinIds} />}
+      {chartStartTime !== undefined && (
+        <AppText variant="bodySmall" color="textTertiary">
+          {t('portfolio.history.chartStart', { date: formatDate(chartStartTime) })}
+        </AppText>
+      )}
       <RangeSelector ranges={zPortfolioRange.options} value={range} onChange={setRange} />
     </View>
   );

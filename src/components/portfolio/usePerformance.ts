@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 import { useMemo } from 'react';
 import type { PortfolioRange } from '../../api/generated';
 import type { ChartPoint } from '../../domain/chart/lineGeometry';
@@ -11,10 +11,12 @@ import type { PortfolioSummary, ValuedHolding } from '../../domain/portfolio/val
 import { useGetPortfolioHistoryQuery } from '../../store/api/portfolioApi';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useAppSelector } from '../../store/hooks';
-import { selectTransactionsByCoinId } from '../../store/portfolio/selectors';
+import { selectTransactions, selectTransactionsByCoinId } from '../../store/portfolio/selectors';
 import { useIsScreenLive } from '../../store/useIsScreenLive';
 
 const POLLING_INTERVAL_MS = 5 * 60_000;
+// Longer than the interval between the samples of any chart.
+const MAX_FIRST_POINT_DELAY_MS = 3 * millisecondsInWeek;
 
 /** The value chart of `range`, and the gain over it, both in the display currency and ending at the live value. */
 export function usePerformance(range: PortfolioRange, holdings: ValuedHolding[], summary: PortfolioSummary) {
@@ -52,7 +54,16 @@ export function usePerformance(range: PortfolioRange, holdings: ValuedHolding[],
   const historyEndTime = history?.points.at(-1)?.time;
   const isHistoryOld =
     historyEndTime !== undefined && quotedAtMs - Date.parse(historyEndTime) > millisecondsInHour;
+  const firstTime = history?.points[0]?.time;
+  const firstDate = useAppSelector((state) => selectTransactions(state).at(-1)?.date);
+  const isChartShorter =
+    range === 'ALL' &&
+    firstTime &&
+    firstDate &&
+    Date.parse(firstTime) - Date.parse(firstDate) > MAX_FIRST_POINT_DELAY_MS;
   return {
+    /** Set when the stored prices start well after the first transaction. */
+    chartStartTime: isChartShorter ? firstTime : undefined,
     query,
     points,
     gain: rangeGain?.gain ?? null,

@@ -44,6 +44,8 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
     id,
     form,
     coin,
+    currency,
+    price,
     direction,
     condition,
     conflict,
@@ -64,9 +66,9 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
   useLiveQuotes();
 
   function applyPreset(changePct: number) {
-    if (!coin) return;
+    if (!price) return;
     chosenDirection.onChange(null);
-    targetText.field.onChange(formatInput(calculatePresetTarget(coin.priceUsd, changePct)));
+    targetText.field.onChange(formatInput(calculatePresetTarget(price.value, changePct)));
   }
 
   const editLabel = editedAlert?.active ? t('common.save') : t('alerts.form.saveAndEnable');
@@ -89,6 +91,7 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
         <StalePricesBanner coinId={coin?.id} />
         <AlertCoinField
           coinId={coinId.field.value}
+          price={price}
           onChange={coinId.field.onChange}
           error={coinId.fieldState.error && t('alerts.form.chooseCoin')}
         />
@@ -102,7 +105,7 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
         />
         <AmountField
           label={t('alerts.form.target')}
-          unit="USD"
+          unit={currency}
           hint={t('alerts.form.targetHint')}
           value={targetText.field.value}
           onChangeText={targetText.field.onChange}
@@ -114,13 +117,13 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
               key={changePct}
               variant="block"
               label={formatSignedPercent(changePct, 0)}
-              disabled={!coin || isStale}
+              disabled={!price || isStale}
               onPress={() => applyPreset(changePct)}
             />
           ))}
         </View>
-        {coin && condition && (
-          <AlertSummary coin={coin} direction={direction} target={condition.target} isStale={isStale} />
+        {coin && price && condition && (
+          <AlertSummary symbol={coin.symbol} condition={condition} price={price.value} isStale={isStale} />
         )}
       </ScreenScroll>
       <StickyFooter>

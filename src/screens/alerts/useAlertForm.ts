@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useAlertPrice } from '../../components/alerts/useAlertPrice';
 import { alertsApi, useDeleteAlertMutation, useSaveAlertMutation } from '../../store/api/alertsApi';
 import type { AlertDirection, PriceAlert } from '../../api/generated';
 import { zPriceAlertInput } from '../../api/generated/zod.gen';
@@ -11,6 +12,7 @@ import { useDecimalInput } from '../../i18n/useDecimalInput';
 import type { RootRouteParams } from '../../routes/routes';
 import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useCoin } from '../../store/market';
 import { useAlertSave } from './useAlertSave';
 import { useAlertWrite } from './useAlertWrite';
@@ -37,6 +39,8 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
     .useQueryState()
     .data?.items.find((alert) => alert.id === id);
   const initialAlert = editedAlert ?? prefill;
+  const displayCurrency = useCurrencyConverter().currency;
+  const [currency] = useState(initialAlert?.currency ?? (initialAlert?.target ? 'USD' : displayCurrency));
   const form = useForm<AlertFormValues>({
     defaultValues: {
       coinId: initialAlert?.coinId ?? '',
@@ -50,8 +54,9 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
   });
   const coin = useCoin(coinId);
   const target = readTarget(targetText);
-  const direction = chosenDirection ?? (coin && target ? inferDirection(target, coin.priceUsd) : 'above');
-  const condition = coinId && target ? { coinId, direction, target } : undefined;
+  const price = useAlertPrice(coinId, currency, target);
+  const direction = chosenDirection ?? (price && target ? inferDirection(target, price.value) : 'above');
+  const condition = coinId && target ? { coinId, direction, target, currency } : undefined;
   const isFinished = isSaved || deletion.isSuccess;
 
   // In an effect, so that DiscardChangesDialog has received hasUnsavedChanges = false.
@@ -83,6 +88,8 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
     id,
     form,
     coin,
+    currency,
+    price,
     direction,
     condition,
     conflict,

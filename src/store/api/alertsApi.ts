@@ -22,10 +22,10 @@ export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notific
       providesTags: ['Alerts'],
     }),
     saveAlert: build.mutation<PriceAlert, PriceAlertInput & { id: string }>({
-      query: ({ id, coinId, direction, target, active }) => ({
+      query: ({ id, coinId, direction, target, currency, active }) => ({
         url: `/v1/alerts/${id}`,
         method: 'PUT',
-        data: { coinId, direction, target, active },
+        data: { coinId, direction, target, currency, active },
       }),
       responseSchema: zPriceAlert,
       invalidatesTags: ['Alerts', 'Progress'],

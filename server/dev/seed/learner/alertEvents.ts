@@ -44,7 +44,8 @@ export function createAlertEvents(nowMs: number): PastEvent[] {
     ),
     {
       timeMs: quotedAt.getTime(),
-      run: ({ database }) => evaluateAlerts(database, { quotedAt, priceChanges: [crossing] }),
+      run: ({ database }) =>
+        evaluateAlerts(database, { quotedAt, priceChanges: [crossing], tradableQuotes: [crossing] }),
     },
     ...waitingAlerts,
   ];

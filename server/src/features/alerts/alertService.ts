@@ -5,6 +5,7 @@ import { Big } from '../../decimal.js';
 import { ApiError } from '../../http/ApiError.js';
 import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { getCoin } from '../markets/coinRepository.js';
+import { findCurrentRates } from '../markets/exchangeRates/service.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import type { AlertCondition, PriceAlert, PriceAlertInput, PriceAlertUpdate } from './schemas.js';
 import { priceAlerts, type PriceAlertRow } from './tables.js';
@@ -44,8 +45,19 @@ function hasSameCondition(first: AlertCondition, second: AlertCondition): boolea
   return (
     first.coinId === second.coinId &&
     first.direction === second.direction &&
-    new Big(first.target).eq(second.target)
+    new Big(first.target).eq(second.target) &&
+    (first.currency ?? 'USD') === (second.currency ?? 'USD')
   );
+}
+
+/** Refuses an unknown coin, and a currency whose price could never be evaluated. */
+async function checkCondition(
+  transaction: Database,
+  { coinId, currency = 'USD' }: AlertCondition,
+): Promise<void> {
+  await getCoin(transaction, coinId);
+  if (currency !== 'USD' && !(await findCurrentRates(transaction)).has(currency))
+    throw new ApiError(422, 'exchange_rate_unavailable', { currency });
 }
 
 /** Returns the alert of `key`, if there is one, and the user's other alerts. */
@@ -64,13 +76,16 @@ export function saveAlert(
   now: Date,
 ): Promise<PriceAlert> {
   return runInUserTransaction(dependencies, key.userId, async (transaction) => {
-    // Refuses an unknown coin.
-    await getCoin(transaction, input.coinId);
+    await checkCondition(transaction, input);
     const { storedAlert, otherAlerts } = await partitionAlerts(transaction, key);
     checkLimits(otherAlerts, input.active);
 
-    const keepsFiredAt = storedAlert && !input.active && hasSameCondition(storedAlert, input);
-    const fields = keepsFiredAt ? input : { ...input, ...UNFIRED_FIELDS };
+    // The first release's app sends no currency when it switches an alert.
+    const keptCurrency =
+      storedAlert && new Big(storedAlert.target).eq(input.target) ? storedAlert.currency : 'USD';
+    const alert = { currency: keptCurrency, ...input };
+    const keepsFiredAt = storedAlert && !alert.active && hasSameCondition(storedAlert, alert);
+    const fields = keepsFiredAt ? alert : { ...alert, ...UNFIRED_FIELDS };
     const rows = await transaction
       .insert(priceAlerts)
       .values({ ...key, ...fields, createdAt: now })
@@ -90,11 +105,14 @@ export function updateAlert(
   return runInUserTransaction(dependencies, key.userId, async (transaction) => {
     const { storedAlert, otherAlerts } = await partitionAlerts(transaction, key);
     if (!storedAlert) throw new ApiError(404, 'alert_not_found');
-    const newCondition = condition && !hasSameCondition(storedAlert, condition) ? condition : undefined;
+    const newCondition =
+      condition && !hasSameCondition(storedAlert, condition)
+        ? { currency: 'USD' as const, ...condition }
+        : undefined;
     if (!newCondition && active === undefined) return storedAlert;
     if (newCondition && expectedCondition && !hasSameCondition(storedAlert, expectedCondition))
       throw new ApiError(409, 'alert_changed');
-    if (newCondition) await getCoin(transaction, newCondition.coinId);
+    if (newCondition) await checkCondition(transaction, newCondition);
     checkLimits(otherAlerts, active ?? storedAlert.active);
 
     const rows = await transaction

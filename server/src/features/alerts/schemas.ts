@@ -5,12 +5,18 @@ import {
   positiveDecimalInputSchema,
   timestampSchema,
 } from '../../http/schemas.js';
+import { currencySchema } from '../markets/exchangeRates/currencies.js';
 import { ALERT_DIRECTIONS } from './tables.js';
 
 const directionSchema = z.enum(ALERT_DIRECTIONS).meta({ id: 'AlertDirection' });
 
 const alertConditionSchema = z
-  .object({ coinId: coinIdSchema, direction: directionSchema, target: positiveDecimalInputSchema })
+  .object({
+    coinId: coinIdSchema,
+    direction: directionSchema,
+    target: positiveDecimalInputSchema,
+    currency: currencySchema.optional(),
+  })
   .meta({ id: 'AlertCondition' });
 
 export const alertInputSchema = alertConditionSchema
@@ -34,6 +40,7 @@ export const alertSchema = z
     coinId: z.string(),
     direction: directionSchema,
     target: decimalSchema,
+    currency: currencySchema,
     active: z.boolean(),
     firedAt: timestampSchema.nullable(),
     firedPriceUsd: decimalSchema.nullable(),
