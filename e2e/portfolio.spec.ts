@@ -74,12 +74,25 @@ test('applies 20 mixed offline writes exactly once, across a restart and a lost 
   await app.navigate('TransactionForm', { transactionId: deletedId });
   await deleteOpenTransaction(app);
 
-  // 13 watchlist writes: 11 toggles, then an Undo, which adds and reorders.
+  // 13 watchlist writes: 10 toggles, a removal, and its Undo, which adds and reorders.
   await app.navigate('Watchlist');
   await app.pressButton('Add coins');
-  const toggledCoinIds =
-    'bitcoin ethereum solana bitcoin ripple tether bitcoin ripple tether ripple ethereum'.split(' ');
+  const toggledCoinIds = [
+    'bitcoin',
+    'ethereum',
+    'solana',
+    'bitcoin',
+    'ripple',
+    'tether',
+    'bitcoin',
+    'ripple',
+    'tether',
+    'ripple',
+  ];
   for (const coinId of toggledCoinIds) await page.getByTestId(`coin-option-${coinId}`).click();
+  await app.pressButton('Close');
+  await app.pressButton('Reorder');
+  await app.pressButton('Remove Ethereum from watchlist');
   await app.pressButton('Undo');
   await expect(page.getByTestId('watchlist-screen')).toContainText('13 changes are waiting');
 

@@ -49,7 +49,7 @@ it('does not fire a USD alert when a rate changes', async () => {
 it('writes the notification in euros, with the price rounded away from the target', async () => {
   await putAlert(user, EURO_ALERT);
   await publishBitcoinPrices(server, ['75000.001']);
-  const [{ title, body }] = (await user.get('/v1/notifications').set('Accept-Language', 'de')).body.items;
+  const [{ title, body }] = (await user.get('/v1/notifications')).body.items;
   expect(title).toMatch(/60\.000,00\s€/);
   expect(body).toMatch(/60\.000,01\s€/);
 });

@@ -55,8 +55,12 @@ export function useWatchlistActions() {
       });
     }
 
-    const toggleCoin = (coinId: string) =>
-      selectIsCoinWatched(store.getState(), coinId) ? removeCoin(coinId) : addCoin(coinId);
+    // A second tap restores the coin, so this removal needs no Undo.
+    function toggleCoin(coinId: string) {
+      haptics.trigger('selection');
+      const type = selectIsCoinWatched(store.getState(), coinId) ? 'removeWatchItem' : 'addWatchItem';
+      void submitOperation({ type, coinId });
+    }
 
     return { addCoin, removeCoin, toggleCoin, reorderCoins };
   }, [dispatch, haptics, store, t]);

@@ -11,7 +11,12 @@ const SAVE_ROUTE = 'PUT /v1/alerts/:id';
 const UPDATE_ROUTE = 'PATCH /v1/alerts/:id';
 const storedAlert = createPriceAlert({ target: '70000' });
 
-const createCondition = (target: string) => ({ coinId: 'bitcoin', direction: 'above', target });
+const createCondition = (target: string) => ({
+  coinId: 'bitcoin',
+  direction: 'above',
+  target,
+  currency: 'USD',
+});
 const listBodies = (device, route: string) => device.api.getRequests(route).map(({ body }) => body);
 
 async function openForm(params, coinFields = {}) {

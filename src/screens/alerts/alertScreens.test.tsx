@@ -3,6 +3,7 @@ import { createNotification, createPriceAlert } from '../../../test/alertFactori
 import { createUser } from '../../../test/factories';
 import { createErrorResponse, failWithTimeout, FakeResponse } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
+import { selectDisplayCurrency } from '../../../test/fakeExchangeRates';
 import { pressButton, typeText } from '../../../test/interactions';
 import { createCoinList } from '../../../test/marketFactories';
 import { renderScreen } from '../../../test/renderScreen';
@@ -149,6 +150,36 @@ describe('Alerts', () => {
   });
 });
 
+describe('with euros as the display currency', () => {
+  const RATES = { '2024-01-02': 0.9, '2025-01-02': 0.8 };
+
+  async function renderInEuros(Screen, options) {
+    const { device } = await renderWithAlerts(() => null, options);
+    await act(async () => selectDisplayCurrency({ device, store: await device.openStore() }, 'EUR', RATES));
+    screen.unmount();
+    return renderScreen(Screen, { device, params: options.params });
+  }
+
+  it('sets a new alert in euros', async () => {
+    const { device } = await renderInEuros(AlertFormScreen, { params: { coinId: 'bitcoin' } });
+    await pressButton('+10%');
+    await pressButton('Create alert');
+    expect(device.api.getRequests(SAVE_ROUTE)[0].body).toMatchObject({ target: '49280', currency: 'EUR' });
+  });
+
+  it('shows each alert and its distance in the currency that it was set in', async () => {
+    await renderInEuros(AlertsScreen, {
+      alerts: [createPriceAlert(), createPriceAlert({ target: '56000', currency: 'EUR' })],
+    });
+    expect(
+      screen.getByRole('button', { name: /BTC above \$70,000\.00.*\$56,000\.00.*25\.0%/ }),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /BTC above €56,000\.00.*€44,800\.00.*25\.0%/ }),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('the alert form', () => {
   const renderForm = () => renderWithAlerts(AlertFormScreen, { params: { coinId: 'bitcoin' } });
 
@@ -161,8 +192,14 @@ describe('the alert form', () => {
       coinId: 'bitcoin',
       direction: 'below',
       target: '50400',
+      currency: 'USD',
       active: true,
     });
+  });
+
+  it("shows every digit of a price that would round to a stablecoin's peg", async () => {
+    await renderWithAlerts(AlertFormScreen, { params: { coinId: 'tether' } });
+    expect(screen.getByText('$0.99998')).toBeOnTheScreen();
   });
 
   it('asks for no permission before the first alert is saved', async () => {

@@ -16,6 +16,7 @@ import {
   StickyFooter,
 } from '../../components/common';
 import { CoinIcon } from '../../components/markets/CoinIcon';
+import { RedenominationNotice } from '../../components/markets/RedenominationNotice';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { HoldingSummary } from '../../components/portfolio/HoldingSummary';
 import { TransactionRow } from '../../components/portfolio/TransactionRow';
@@ -46,6 +47,7 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
   const header = (
     <View style={styles.header}>
       <StalePricesBanner coinId={coinId} />
+      <RedenominationNotice coinId={coinId} />
       <QueueBanners area="portfolio" />
       {holding && transactions && (
         <>
