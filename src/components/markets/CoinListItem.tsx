@@ -85,7 +85,7 @@ export const CoinListItem = memo(function CoinListItem({
             </View>
           </View>
           <Sparkline
-            values={coin.sparkline}
+            values={row.sparkline}
             color={SPARKLINE_COLORS[isStale ? 'neutral' : row.sparklineDirection]}
             width={42}
             height={22}

@@ -5,6 +5,7 @@ import type { CurrencyConverter } from '../../domain/currency/currencyConverter'
 import { getChangePct, getCoinDirection, type ChangePeriod } from '../../domain/markets/changePeriods';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
+import { useSparklineConverter } from '../../store/currency/useSparklineConverter';
 import type { MarketCoin } from '../../store/market';
 import { useChangePeriod } from '../../store/market/useChangePeriod';
 
@@ -15,6 +16,7 @@ function createCoinRowFormatter(
   formatters: Formatters,
   period: ChangePeriod,
   converter: CurrencyConverter,
+  getSparkline: ReturnType<typeof useSparklineConverter>,
 ) {
   const { formatConvertedCompact, formatNumber, formatSignedPercent, formatConvertedPrice } = formatters;
   const periodPhrase = t(`markets.periods.${period}.phrase`);
@@ -40,6 +42,7 @@ function createCoinRowFormatter(
         period: periodPhrase,
       }),
       direction: getCoinDirection(coin, period, converter),
+      sparkline: getSparkline(coin),
       // The sparkline covers 24 hours whichever period is selected.
       sparklineDirection: getCoinDirection(coin, '24h', converter),
     };
@@ -62,8 +65,9 @@ export function useCoinRowFormatter(): CoinRowFormatter {
   const formatters = useFormatters();
   const period = useChangePeriod();
   const converter = useCurrencyConverter();
+  const getSparkline = useSparklineConverter();
   return useMemo(
-    () => createCoinRowFormatter(t, formatters, period, converter),
-    [t, formatters, period, converter],
+    () => createCoinRowFormatter(t, formatters, period, converter, getSparkline),
+    [t, formatters, period, converter, getSparkline],
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSparklineConverter } from '../../store/currency/useSparklineConverter';
 import type { MarketCoin } from '../../store/market';
 import {
   AppText,
@@ -34,6 +35,7 @@ export function WatchlistRowContent({
 }: WatchlistRowContentProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
+  const getSparkline = useSparklineConverter();
   const hasSparkline = !isReordering && !isWaiting && !isNarrow;
   const symbol = coin?.symbol ?? coinId;
 
@@ -54,7 +56,13 @@ export function WatchlistRowContent({
           </AppText>
         )}
       </View>
-      {hasSparkline && <Sparkline values={coin?.sparkline} color={getChangeColor(changePct)} width={56} />}
+      {hasSparkline && (
+        <Sparkline
+          values={coin && getSparkline(coin)}
+          color={isStale ? 'textTertiary' : getChangeColor(changePct)}
+          width={56}
+        />
+      )}
       {!isReordering && (
         <View style={styles.quote}>
           <View style={hasSparkline && styles.alignedPrice}>

@@ -69,6 +69,7 @@ const SCALAR_FIELDS = [
   'name',
   'symbol',
   'logoUrl',
+  'sparklineRangePct',
 ] as const;
 
 function reuseIfEqual(stored: MarketCoin | undefined, received: MarketCoin): MarketCoin {

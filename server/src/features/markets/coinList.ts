@@ -29,6 +29,7 @@ export function toCoin(coin: ListedCoin): Coin {
     change30dPct: roundOptionalPercent(coin.change30dPct),
     updatedAt: getQuoteTime(coin).toISOString(),
     sparkline: coin.sparkline,
+    sparklineRangePct: coin.sparklineRangePct ?? undefined,
   };
 }
 

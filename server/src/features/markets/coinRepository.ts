@@ -24,6 +24,7 @@ const listColumns = {
   quotedAt: coins.quotedAt,
   feedUpdatedAt: coins.feedUpdatedAt,
   sparkline: sparklines.levels,
+  sparklineRangePct: sparklines.rangePct,
 };
 
 function selectCoins(database: Database, condition: SQL) {

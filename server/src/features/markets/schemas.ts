@@ -66,6 +66,10 @@ const coinSchema = z
       .array(z.number())
       .nullable()
       .meta({ description: 'The last 24 hours, scaled from 0 (low) to 15 (high)' }),
+    sparklineRangePct: z
+      .number()
+      .optional()
+      .meta({ description: "How far the sparkline's high is above its low; absent for a constant line" }),
   })
   .meta({ id: 'Coin' });
 

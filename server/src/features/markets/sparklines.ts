@@ -19,6 +19,12 @@ export function calculateSparkline(prices: number[]): number[] | null {
   return prices.map((price) => Math.round((isFlat ? 0.5 : (price - low) / range) * MAX_LEVEL));
 }
 
+/** Lets the app weigh the line against a currency's move. Null for a constant line. */
+function calculateRangePct(prices: number[]): number | null {
+  const relativeRange = Math.max(...prices) / Math.min(...prices) - 1;
+  return relativeRange >= MIN_RELATIVE_RANGE ? Number((100 * relativeRange).toPrecision(2)) : null;
+}
+
 /** Recomputes the sparkline of one coin or of all, from the last sample in each of the past 24 hours. */
 export async function updateSparklines(database: Database, now: Date, coinId?: string): Promise<void> {
   const end = new Date(getSampleTimeMs(now.getTime()));
@@ -34,11 +40,18 @@ export async function updateSparklines(database: Database, now: Date, coinId?: s
       ORDER BY hour_end
     ) AS prices
     FROM coins WHERE ${coinId === undefined ? sql`true` : sql`id = ${coinId}`} ORDER BY id`);
-  const values = rows.map(({ id, prices }) => ({ id, levels: calculateSparkline(prices) }));
+  const values = rows.map(({ id, prices }) => ({
+    id,
+    levels: calculateSparkline(prices),
+    rangePct: calculateRangePct(prices),
+  }));
   await database
     .insert(sparklines)
     .select(
-      sql`SELECT * FROM json_to_recordset(${JSON.stringify(values)}::json) AS sparkline (id text, levels smallint[])`,
+      sql`SELECT * FROM json_to_recordset(${JSON.stringify(values)}::json) AS sparkline (id text, levels smallint[], "rangePct" float8)`,
     )
-    .onConflictDoUpdate({ target: sparklines.coinId, set: { levels: sql`excluded.levels` } });
+    .onConflictDoUpdate({
+      target: sparklines.coinId,
+      set: { levels: sql`excluded.levels`, rangePct: sql`excluded.range_pct` },
+    });
 }

@@ -57,7 +57,14 @@ export const pricePoints = pgTable(
   (table) => [
     primaryKey({ columns: [table.coinId, table.time] }),
     // Polls scatter a coin's samples over as many pages; with this index a chart reads none of those pages.
-    index('price_points_chart_index').on(table.coinId, table.time, table.priceUsd, table.highUsd, table.lowUsd, table.sourceIntervalMinutes),
+    index('price_points_chart_index').on(
+      table.coinId,
+      table.time,
+      table.priceUsd,
+      table.highUsd,
+      table.lowUsd,
+      table.sourceIntervalMinutes,
+    ),
   ],
 );
 
@@ -81,6 +88,7 @@ export const coinProfiles = pgTable('coin_profiles', {
 export const sparklines = pgTable('sparklines', {
   coinId: text().primaryKey(),
   levels: smallint().array(),
+  rangePct: doublePrecision(),
 });
 
 /** The latest history request for each coin and resolution. */
