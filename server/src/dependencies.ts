@@ -29,6 +29,7 @@ import { createUserRequestQueue, type UserRequestQueue } from './http/userReques
 import { jobs } from './jobs.js';
 import type { Job } from './jobs/defineJob.js';
 import { marketConsumers } from './marketConsumers.js';
+import { createUploadQueue, type UploadQueue } from './http/uploadQueue.js';
 import { createMetrics, type Metrics } from './metrics/metrics.js';
 import { notificationKinds } from './notificationKinds.js';
 import type { UserProgress } from './progressSummary.js';
@@ -54,6 +55,7 @@ export interface Dependencies extends InjectedDependencies {
   /** Keyed by user id; only `runInUserTransaction` acquires it. */
   userMutex: AsyncLock;
   userRequestQueue: UserRequestQueue;
+  uploadQueue: UploadQueue;
   accessTokens: AccessTokens;
   authenticateRequest: ReturnType<typeof createRequestAuthenticator>;
   jobs: Job[];
@@ -92,6 +94,7 @@ export async function createDependencies(injected: InjectedDependencies): Promis
     ...core,
     userMutex: new AsyncLock({ maxPending: Infinity }),
     userProgress: { getSummary: getProgressSummary, releaseLeagueSlot },
+    uploadQueue: createUploadQueue(),
     metrics: createMetrics(),
     notificationKinds,
     followedCoinQueries: [selectWatchedCoinIds, selectHeldCoinIds],

@@ -11,6 +11,7 @@ import { marketRoutes } from './features/markets/routes.js';
 import { newsRoutes } from './features/news/routes.js';
 import { topClustersRoute } from './features/news/topClusters.js';
 import { notificationRoutes } from './features/notifications/routes.js';
+import { importRoutes } from './features/portfolio/import/routes.js';
 import { portfolioRoutes } from './features/portfolio/routes.js';
 import { progressRoutes } from './features/progress/routes.js';
 import { sentimentRoutes } from './features/sentiment/routes.js';
@@ -32,6 +33,7 @@ export const routes: Route[] = [
   topClustersRoute,
   ...watchlistRoutes,
   ...portfolioRoutes,
+  ...importRoutes,
   ...progressRoutes,
   ...alertRoutes,
   ...notificationRoutes,

@@ -11,7 +11,7 @@ const DEFAULT_MAX_BODY_BYTES = 32 * 1024;
 // A phone always revalidates, so that a refresh never comes from its own HTTP cache.
 const SHARED_CACHE_CONTROL = 'public, max-age=0, s-maxage=5';
 
-const compressResponse = compression();
+export const compressResponse = compression();
 
 /** `optional` serves guests too, but refuses a token that is present and invalid. */
 type Access = 'public' | 'optional' | 'user';
@@ -42,8 +42,6 @@ export interface RouteDescription {
   query?: z.ZodObject;
   body?: z.ZodType;
   maxBodyBytes?: number;
-  /** Replaces the general refusal of a body over `maxBodyBytes`, such as to name the limit of the file in it. */
-  createTooLargeError?: () => Error;
   /** Without it the route answers 204. */
   response?: z.ZodType;
   responseContentType?: string;
@@ -121,12 +119,6 @@ export function defineRoute<
   const requestClass = definition.requestClass ?? (definition.method === 'get' ? 'read' : 'write');
   const parseJson = express.json({ limit: definition.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES });
 
-  const readBody = (request: Request, response: Response) =>
-    runMiddleware(parseJson, request, response).catch((error: Error) => {
-      const isTooLarge = 'limit' in error;
-      throw isTooLarge && definition.createTooLargeError ? definition.createTooLargeError() : error;
-    });
-
   const createHandler =
     (dependencies: Dependencies): RequestHandler =>
     async (request, response) => {
@@ -134,7 +126,7 @@ export function defineRoute<
       const user = await userResolvers[definition.access](request, dependencies);
       if (user && (requestClass === 'write' || requestClass === 'expensiveRead'))
         await dependencies.rateLimiter.consume(requestClass, user.id);
-      if (definition.body) await readBody(request, response);
+      if (definition.body) await runMiddleware(parseJson, request, response);
 
       const runHandler = () =>
         handle(

@@ -67,6 +67,7 @@ export function createExampleRequests(ids, now) {
     },
     deleteTransaction: { params: { id: ids.transactionId }, query: write },
     getPortfolioHistory: { query: { range: '1M' } },
+    listImportColumns: { body: { fileBase64: CSV_BASE64 } },
     previewImport: { body: { fileBase64: CSV_BASE64, answers: {} } },
     commitImport: { body: { fileBase64: CSV_BASE64, answers: {}, expectedAddedCount: 1 } },
 

@@ -44,6 +44,7 @@ export async function startProductionServer(variables: Record<string, string>) {
   return {
     url,
     port,
+    pid: child.pid,
     isRunning,
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

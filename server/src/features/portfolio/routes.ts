@@ -4,12 +4,8 @@ import { createPageLimitSchema, idParamsSchema } from '../../http/schemas.js';
 import type { Language } from '../../i18n/languages.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import { writeQuerySchema } from '../writeQueue/applyWriteOnce.js';
-import { createFileTooLargeError } from './csv/readCsvTable.js';
 import { writeTransactionsCsv } from './csv/writeTransactionsCsv.js';
 import { getPortfolioHistory } from './history/getPortfolioHistory.js';
-import { commitImport, previewImport } from './import/importService.js';
-import { importPreviewRequestSchema, importPreviewSchema, importRequestSchema } from './import/schemas.js';
-import { MAX_IMPORT_BYTES } from './limits.js';
 import { findAllTransactions, getPortfolioRevision } from './repository.js';
 import {
   portfolioExportSchema,
@@ -29,12 +25,6 @@ import {
   saveTransaction,
   type PortfolioWriteContext,
 } from './transactionService.js';
-
-// Base64 adds a third to the file; the rest is room for the answers.
-const IMPORT_BODY_LIMIT = {
-  maxBodyBytes: 1.4 * MAX_IMPORT_BYTES,
-  createTooLargeError: createFileTooLargeError,
-};
 
 function createContext(user: AuthenticatedUser, language: Language, writeId?: string): PortfolioWriteContext {
   return { userId: user.id, timeZone: user.timeZone, language, writeId };
@@ -120,34 +110,6 @@ export const portfolioRoutes = [
     async handle({ user }, { database, rateLimiter }) {
       await rateLimiter.consume('portfolioFile', user.id);
       return { csv: writeTransactionsCsv(await findAllTransactions(database, user.id)) };
-    },
-  }),
-  defineRoute({
-    method: 'post',
-    path: '/v1/portfolio/import-previews',
-    operationId: 'previewImport',
-    summary: 'What an import of a CSV file would add and skip, with the questions that the file raises',
-    access: 'user',
-    body: importPreviewRequestSchema,
-    ...IMPORT_BODY_LIMIT,
-    response: importPreviewSchema,
-    async handle({ user, language, body }, dependencies) {
-      await dependencies.rateLimiter.consume('portfolioFile', user.id);
-      return previewImport(dependencies, createContext(user, language), body);
-    },
-  }),
-  defineRoute({
-    method: 'post',
-    path: '/v1/portfolio/imports',
-    operationId: 'commitImport',
-    summary: "Adds a preview's accepted rows in one SQL transaction",
-    access: 'user',
-    body: importRequestSchema,
-    ...IMPORT_BODY_LIMIT,
-    response: transactionWriteResultSchema,
-    async handle({ user, language, body }, dependencies) {
-      await dependencies.rateLimiter.consume('portfolioFile', user.id);
-      return commitImport(dependencies, createContext(user, language), body);
     },
   }),
 ];

@@ -6,4 +6,5 @@ export const FORMAT_NAMES: Record<ImportPreview['format'], string> = {
   kraken: 'Kraken',
   delta: 'Delta',
   paperwick: 'Paperwick',
+  custom: 'CSV',
 };

@@ -16,13 +16,17 @@ export interface ExchangeRates {
   convertFromUsd(amountUsd: string, currency: Currency, date: string): string;
 }
 
-async function loadFeedTable(database: Database): Promise<RateTable> {
+export async function loadFeedTable(database: Database): Promise<RateTable> {
   return createRateTable(await findRatesAfter(database, getReferenceEndDate()), getReferenceTable());
 }
 
 /** One query; the result serves any number of conversions. */
 export async function loadExchangeRates(database: Database): Promise<ExchangeRates> {
-  const feedTable = await loadFeedTable(database);
+  return createExchangeRates(await loadFeedTable(database));
+}
+
+/** For a worker thread, which has no database. */
+export function createExchangeRates(feedTable: RateTable): ExchangeRates {
   const referenceTable = getReferenceTable();
 
   const createConversion =

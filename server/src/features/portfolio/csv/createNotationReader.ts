@@ -3,7 +3,7 @@ export type Readings<Notation extends string> = { notation: Notation; value: str
 
 export type CellResult = { status: 'read'; value: string } | { status: 'invalid' | 'ambiguous' };
 
-interface NotationQuestion<Notation extends string> {
+export interface NotationQuestion<Notation extends string> {
   line: number;
   text: string;
   options: Readings<Notation>;
@@ -15,11 +15,13 @@ const hasOneValue = (readings: Readings<string>) =>
 /**
  * Reads cells that can have several notations, such as 01/02/2024 or 1.234. The file's other cells rule notations
  * out; what remains ambiguous is decided by `answer`, and the first such cell becomes the question to the user.
+ * `defaultNotation` applies without a question when every cell allows it.
  */
 export function createNotationReader<Notation extends string>(
   cells: { line: number; text: string }[],
   getReadings: (text: string) => Readings<Notation>,
   answer: Notation | undefined,
+  defaultNotation?: Notation,
 ): { readCell: (text: string) => CellResult; question: NotationQuestion<Notation> | null } {
   const readingsByText = new Map<string, Readings<Notation>>();
   let commonNotations: Notation[] | undefined;
@@ -32,6 +34,8 @@ export function createNotationReader<Notation extends string>(
       .map(({ notation }) => notation)
       .filter((notation) => commonNotations?.includes(notation) ?? true);
   }
+
+  if (defaultNotation && commonNotations?.includes(defaultNotation)) commonNotations = [defaultNotation];
 
   // A file that mixes notations has no common one, and then rules nothing out.
   const getPossibleReadings = (text: string) =>

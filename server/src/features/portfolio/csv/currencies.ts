@@ -1,7 +1,102 @@
-const USD_EQUIVALENTS = new Set(['USD', 'USDT', 'USDC']);
-const FIAT_CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
+/** Also a coin's ticker, so it counts as money only as a quote or on Binance, where Ronin is RONIN. */
+export const ROMANIAN_LEU = 'RON';
 
-export const isUsdEquivalent = (symbol: string) => USD_EQUIVALENTS.has(symbol);
+// Not every ISO code: MNT, BOB and SOS are coins wherever an exchange lists them.
+const FIAT_CURRENCIES = new Set([
+  ...[
+    'USD',
+    'EUR',
+    'GBP',
+    'CHF',
+    'TRY',
+    'BRL',
+    'MXN',
+    'CAD',
+    'AUD',
+    'AED',
+    'ARS',
+    'BGN',
+    'CLP',
+    'CNY',
+    'COP',
+    'CZK',
+  ],
+  ...[
+    'DKK',
+    'EGP',
+    'GHS',
+    'HKD',
+    'HRK',
+    'HUF',
+    'IDR',
+    'ILS',
+    'INR',
+    'ISK',
+    'JPY',
+    'KES',
+    'KRW',
+    'KZT',
+    'MYR',
+    'NGN',
+  ],
+  ...[
+    'NOK',
+    'NZD',
+    'PEN',
+    'PHP',
+    'PKR',
+    'PLN',
+    'RUB',
+    'SAR',
+    'SEK',
+    'SGD',
+    'THB',
+    'TWD',
+    'UAH',
+    'VND',
+    'ZAR',
+  ],
+  ROMANIAN_LEU,
+]);
 
-/** True for a quote currency whose balance is not tracked as a holding. */
-export const isCash = (symbol: string) => isUsdEquivalent(symbol) || FIAT_CURRENCIES.has(symbol);
+const DOLLAR_STABLECOINS = new Set([
+  ...[
+    'USDT',
+    'USDC',
+    'BUSD',
+    'FDUSD',
+    'TUSD',
+    'USDP',
+    'PAX',
+    'DAI',
+    'PYUSD',
+    'RLUSD',
+    'USD1',
+    'USDS',
+    'USDG',
+    'GUSD',
+  ],
+]);
+
+const CURRENCY_SIGNS: [sign: RegExp, currency: string][] = [
+  [/€/, 'EUR'],
+  [/£/, 'GBP'],
+  [/₺|\bTL\b/, 'TRY'],
+  [/R\$/, 'BRL'],
+  [/CA?\$/, 'CAD'],
+  [/AU?\$/, 'AUD'],
+  [/MX\$/, 'MXN'],
+  [/¥/, 'JPY'],
+  [/₹/, 'INR'],
+  [/ZŁ/, 'PLN'],
+];
+
+export const isFiat = (symbol: string) => FIAT_CURRENCIES.has(symbol);
+
+export const isDollarStablecoin = (symbol: string) => DOLLAR_STABLECOINS.has(symbol);
+
+/** The currency that an amount's sign or code names. A bare `$` names none. */
+export function findSignCurrency(amountText: string): string | undefined {
+  const text = amountText.toUpperCase();
+  return CURRENCY_SIGNS.find(([sign]) => sign.test(text))?.[1] ?? text.match(/[A-Z]+/g)?.find(isFiat);
+}

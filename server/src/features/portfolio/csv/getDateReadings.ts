@@ -2,22 +2,15 @@ import { isExists } from 'date-fns/isExists';
 import { DAY_MS } from '../../../durations.js';
 import { LANGUAGES } from '../../../i18n/languages.js';
 import { MIN_TRANSACTION_DATE } from '../limits.js';
+import { toPlainWords } from './cellText.js';
 import type { Readings } from './createNotationReader.js';
+import { SPREADSHEET_SERIAL_PATTERN, TIME_PATTERN } from './readTimeOfDay.js';
 
 export const DATE_ORDERS = ['day_first', 'month_first', 'year_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MAX_CELL_LENGTH = 80;
-const TIME_PATTERN =
-  /T?\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?\s*(?:[AP]\.?M\.?)?\s*(?:Z|UTC|GMT)?\s*(?:[+-]\d{2}(?::?\d{2})?)?/i;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
-
-const normalizeWord = (word: string) =>
-  word
-    .normalize('NFD')
-    .toLowerCase()
-    .replaceAll('ı', 'i')
-    .replace(/[\p{M}.]/gu, '');
 
 const MONTH_NUMBERS = new Map(
   [...LANGUAGES, 'en-GB'].flatMap((language) =>
@@ -25,7 +18,7 @@ const MONTH_NUMBERS = new Map(
       const formatter = new Intl.DateTimeFormat(language, { month, timeZone: 'UTC' });
       return Array.from(
         { length: 12 },
-        (_, index) => [normalizeWord(formatter.format(Date.UTC(2001, index))), `${index + 1}`] as const,
+        (_, index) => [toPlainWords(formatter.format(Date.UTC(2001, index))), `${index + 1}`] as const,
       );
     }),
   ),
@@ -44,20 +37,20 @@ function toCalendarDate(yearText = '', month = '', day = ''): string | undefined
 function readUnambiguousDate(text: string, numbers: string[]): string | undefined {
   const compactMatch = /^(\d{4})(\d{2})(\d{2})(?:T\d{4,6}Z?)?$/.exec(text);
   if (compactMatch) return toCalendarDate(compactMatch[1], compactMatch[2], compactMatch[3]);
-  if (/^[45]\d{4}([.,]\d+)?$/.test(text)) {
+  if (SPREADSHEET_SERIAL_PATTERN.test(text)) {
     return new Date(SPREADSHEET_EPOCH_MS + parseInt(text, 10) * DAY_MS).toISOString().slice(0, 10);
   }
   // The last name wins, because a leading weekday can spell a month: "mar., 16 ene 2024".
   const month = text
     .match(/\p{L}+/gu)
-    ?.map((word) => MONTH_NUMBERS.get(normalizeWord(word)))
+    ?.map((word) => MONTH_NUMBERS.get(toPlainWords(word)))
     .findLast(Boolean);
   const [first, second] = numbers;
   if (!month || numbers.length !== 2) return undefined;
   return first?.length === 4 ? toCalendarDate(first, month, second) : toCalendarDate(second, month, first);
 }
 
-/** The calendar date as written. The time of day and its zone are ignored. */
+/** The calendar date as written, whatever its time of day and zone. */
 export function getDateReadings(cellText: string): Readings<DateOrder> {
   if (cellText.length > MAX_CELL_LENGTH) return [];
   const text = cellText.replace(TIME_PATTERN, ' ').trim();

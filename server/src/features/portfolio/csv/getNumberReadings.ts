@@ -6,18 +6,13 @@ export const DECIMAL_SEPARATORS = ['point', 'comma'] as const;
 export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
 const MAX_CELL_LENGTH = 80;
-const CURRENCY_PATTERN = /[A-Z]{0,2}\$|\p{Sc}|USD[TC]?|EUR|GBP/u;
+// A symbol or a few letters at either end, as in R$5, kr5 or 5 zł. One trailing letter would be a magnitude, as in 5k.
+const CURRENCY_PATTERN = /[A-Z]{0,2}\p{Sc}|(?<=^[-−–+(]?)\p{L}{1,4}\.?|\p{L}{2,5}\.?(?=\)?$)/u;
 const createNumberPattern = (decimalSeparator: string, groupSeparator: string) =>
   new RegExp(
     `^(?=\\D?\\d)([1-9]\\d{0,2}(?:[${groupSeparator}\\s'’]\\d{2,3})*[${groupSeparator}\\s'’]\\d{3}|\\d*)(?:[${decimalSeparator}](\\d*))?(E[+-]?\\d{1,2})?$`,
   );
 const NUMBER_PATTERNS = { point: createNumberPattern('.', ','), comma: createNumberPattern(',', '.') };
-
-/** True for an amount written with the sign of a currency other than the US dollar. */
-export function hasForeignCurrencySign(text: string): boolean {
-  const sign = CURRENCY_PATTERN.exec(text.toUpperCase())?.[0];
-  return sign !== undefined && !/^(US)?\$$|^USD/.test(sign);
-}
 
 /** Rounds to the stored precision. Returns undefined for a value with more integer digits than are stored. */
 export function toStoredDecimal(value: Big): string | undefined {

@@ -1,0 +1,183 @@
+import { groupBy } from '../../../arrays.js';
+import { Big } from '../../../decimal.js';
+import type { CsvFormatName } from '../csv/formats/csvFormat.js';
+import { FIRST_ENTRY_NUMBER } from '../limits.js';
+import type { Transaction } from '../schemas.js';
+import type { Leg } from './createLegs.js';
+import type { ImportRecord } from './tables.js';
+
+export type StoredTransaction = Omit<Transaction, 'note'> & { symbol: string };
+
+// A spreadsheet that saves a file again drops the seconds and the last digits.
+const IDENTITY_DIGIT_COUNT = 8;
+const MINUTE_TEXT_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+const VERSION_1_USD_CURRENCIES = ['USD', 'USDT', 'USDC'];
+
+const roundForIdentity = (decimal: string) => new Big(decimal).prec(IDENTITY_DIGIT_COUNT).toFixed();
+
+/**
+ * What the file says of a leg, independent of the user's answers and zone. An exchange's reports of one trade agree on
+ * its minute and quantity, but not on its price's currency.
+ */
+export function getIdentity({ movement, amount, isCounter, fields }: Leg, format: CsvFormatName): string {
+  const { date, time, utcMs } = movement.timestamp;
+  const minute = (utcMs === null ? `${date}T${time ?? ''}` : new Date(utcMs).toISOString()).slice(
+    0,
+    MINUTE_TEXT_LENGTH,
+  );
+  const isQuantityDerived = isCounter && movement.counter?.quantity === null;
+  const quantity = roundForIdentity(isQuantityDerived ? movement.asset.quantity : amount.quantity);
+  const price =
+    (utcMs === null || format === 'custom') && movement.price ? roundForIdentity(movement.price.amount) : '';
+  return [minute, fields.kind, fields.side, amount.coinId ?? amount.symbol, quantity, price].join(' ');
+}
+
+/** A leg and a candidate match when their keys are equal. An undefined key matches nothing. */
+interface Pass<Candidate> {
+  getLegKey: (leg: Leg) => string | undefined;
+  getCandidateKey: (candidate: Candidate) => string | undefined;
+}
+
+function createIdentityPasses(legs: Leg[], format: CsvFormatName): Pass<ImportRecord>[] {
+  const identities = new Map(legs.map((leg) => [leg, getIdentity(leg, format)]));
+  return [
+    {
+      getLegKey: (leg) => `${identities.get(leg)} ${leg.movement.rowId}`,
+      getCandidateKey: ({ identity, rowId }) => `${identity} ${rowId}`,
+    },
+    // Different ids tell two rows apart, but older reports have none.
+    {
+      getLegKey: (leg) => identities.get(leg),
+      getCandidateKey: ({ identity, rowId }) => (rowId ? undefined : identity),
+    },
+    {
+      getLegKey: (leg) => (leg.movement.rowId ? undefined : identities.get(leg)),
+      getCandidateKey: ({ identity }) => identity,
+    },
+  ];
+}
+
+// Decimals are stored and parsed in canonical form, so equal values have equal text.
+const getValueKey = ({
+  coinId,
+  kind,
+  side,
+  date,
+  quantity,
+  price,
+  currency,
+}: Omit<Transaction, 'id' | 'entryNumber' | 'note'>) =>
+  [coinId, kind, side, date, quantity, price, currency].join(' ');
+
+/** Version 1 stored a trade under the file's own ticker and date, and estimated every price that was not in USD. */
+function createVersion1Passes(
+  getLegCoin: (leg: Leg) => string,
+  getCoin: (stored: StoredTransaction) => string,
+): Pass<StoredTransaction>[] {
+  const getLegKey = (leg: Leg) =>
+    [
+      getLegCoin(leg),
+      leg.fields.kind,
+      leg.fields.side,
+      leg.movement.timestamp.date,
+      leg.amount.quantity,
+    ].join(' ');
+  const getKey = (stored: StoredTransaction) =>
+    [getCoin(stored), stored.kind, stored.side, stored.date, stored.quantity].join(' ');
+  const hasUsdPrice = ({ isCounter, movement }: Leg) =>
+    !isCounter && VERSION_1_USD_CURRENCIES.includes(movement.price?.currency ?? '');
+  return [
+    {
+      getLegKey: (leg) =>
+        hasUsdPrice(leg)
+          ? `${getLegKey(leg)} ${leg.movement.price?.statedAmount ?? leg.movement.price?.amount}`
+          : undefined,
+      getCandidateKey: (stored) =>
+        stored.time === null ? `${getKey(stored)} ${stored.priceUsd}` : undefined,
+    },
+    {
+      getLegKey: (leg) => (hasUsdPrice(leg) && !leg.fields.isPriceEstimated ? undefined : getLegKey(leg)),
+      getCandidateKey: (stored) =>
+        stored.time === null && (stored.isPriceEstimated || stored.entryNumber < FIRST_ENTRY_NUMBER)
+          ? getKey(stored)
+          : undefined,
+    },
+  ];
+}
+
+/** For transactions that were entered by hand, imported by version 1, or exported by Paperwick. */
+const VALUE_PASSES: Pass<StoredTransaction>[] = [
+  {
+    getLegKey: ({ fields }) => `${getValueKey(fields)} ${fields.time?.slice(0, 5)}`,
+    getCandidateKey: (stored) => `${getValueKey(stored)} ${stored.time?.slice(0, 5)}`,
+  },
+  {
+    getLegKey: ({ fields }) => getValueKey(fields),
+    getCandidateKey: (stored) => (stored.time ? undefined : getValueKey(stored)),
+  },
+  {
+    getLegKey: ({ fields }) => (fields.time ? undefined : getValueKey(fields)),
+    getCandidateKey: getValueKey,
+  },
+  ...createVersion1Passes(
+    ({ coin }) => coin.id,
+    ({ coinId }) => coinId,
+  ),
+  ...createVersion1Passes(
+    ({ amount }) => (amount.coinId ? '' : amount.symbol),
+    ({ symbol }) => symbol.toUpperCase(),
+  ),
+];
+
+/** Pairs one to one, so identical rows count as many times as they occur. */
+function pairInPasses<Candidate>(
+  legs: Leg[],
+  candidates: Candidate[],
+  passes: Pass<Candidate>[],
+): Map<Leg, Candidate> {
+  const matches = new Map<Leg, Candidate>();
+  const unpaired = new Set(candidates);
+  for (const { getLegKey, getCandidateKey } of passes) {
+    if (unpaired.size === 0 || matches.size === legs.length) break;
+    const candidatesByKey = groupBy([...unpaired], (candidate) => getCandidateKey(candidate) ?? '');
+    for (const leg of legs.filter((leg) => !matches.has(leg))) {
+      const key = getLegKey(leg);
+      const candidate = key === undefined ? undefined : candidatesByKey.get(key)?.pop();
+      if (!candidate) continue;
+      matches.set(leg, candidate);
+      unpaired.delete(candidate);
+    }
+  }
+  return matches;
+}
+
+/**
+ * Finds the legs that are already stored: by identity, and otherwise by value among the transactions that no
+ * exchange's file has claimed. `valueMatches` gives the transaction of each leg of the second kind.
+ */
+export function matchStoredTransactions(
+  legs: Leg[],
+  format: CsvFormatName,
+  stored: StoredTransaction[],
+  records: ImportRecord[],
+) {
+  const ownRecords = records.filter(({ source }) => source === format);
+  const identityMatches = pairInPasses(
+    legs,
+    ownRecords,
+    createIdentityPasses(ownRecords.length > 0 ? legs : [], format),
+  );
+
+  // Paperwick's own export lists transactions of every origin.
+  const claimingRecords =
+    format === 'paperwick'
+      ? [...identityMatches.values()]
+      : records.filter(({ source }) => source !== 'paperwick');
+  const claimedIds = new Set(claimingRecords.map(({ transactionId }) => transactionId));
+  const valueMatches = pairInPasses(
+    legs.filter((leg) => !identityMatches.has(leg)),
+    stored.filter(({ id }) => !claimedIds.has(id)),
+    VALUE_PASSES,
+  );
+  return { existingLegs: new Set([...identityMatches.keys(), ...valueMatches.keys()]), valueMatches };
+}
