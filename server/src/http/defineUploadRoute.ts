@@ -50,11 +50,12 @@ export function defineUploadRoute(definition: UploadRouteDefinition): Route {
     ...description,
     method: 'post',
     access: 'user',
+    requestClass: 'upload',
     async handle({ user, language, request }, dependencies) {
       await dependencies.rateLimiter.consume(rateLimit, user.id);
       const declaredBytes = Number(request.headers['content-length'] ?? maxBodyBytes);
       if (declaredBytes > maxBodyBytes) throw createTooLargeError();
-      const json = await dependencies.uploadQueue.runUpload(user.id, declaredBytes, async () => {
+      const json = await dependencies.uploadQueue.runUpload(declaredBytes, async () => {
         const bodyBytes = await readBodyBytes(request, declaredBytes);
         if (!bodyBytes) throw createTooLargeError();
         return handle({ user, language, bodyBytes }, dependencies);

@@ -12,6 +12,8 @@ export const REQUEST_CLASSES = {
   longPoll: { concurrency: Infinity, maxRequestCount: 100 },
   /** `runInUserTransaction` limits a user's writes to one connection. */
   write: { concurrency: Infinity, maxRequestCount: 100 },
+  /** A request with a file, whose body is read only when it runs. */
+  upload: { concurrency: 1, maxRequestCount: 20 },
 };
 
 export type RequestClass = keyof typeof REQUEST_CLASSES;

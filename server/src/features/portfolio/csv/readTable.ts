@@ -11,7 +11,7 @@ import {
   type RowCells,
 } from './formats/csvFormat.js';
 import { createCustomFormat, SUGGESTED_COLUMNS } from './formats/custom.js';
-import { unescapeFormula } from './formulaEscaping.js';
+import { unescapeFormula } from '../../../formulaEscaping.js';
 import { getDateReadings } from './getDateReadings.js';
 import { readRecords } from './readRecords.js';
 import { expandUnixTime } from './readTimeOfDay.js';
