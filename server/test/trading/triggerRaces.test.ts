@@ -1,6 +1,12 @@
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { fillAllTriggers } from '../../src/features/trading/triggers/fillTriggers.js';
-import { mockOrders, mockOrderTriggers, mockTrades } from '../../src/features/trading/tables.js';
+import {
+  mockAccounts,
+  mockOrders,
+  mockOrderTriggers,
+  mockTrades,
+} from '../../src/features/trading/tables.js';
 import { startTestInstance } from '../support/testInstance.js';
 import { publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -68,6 +74,20 @@ describe('a triggered stop', () => {
     await Promise.all([trader.delete('/v1/me'), fillTriggers()]);
     expect(await server.database.$count(mockTrades)).toBe(0);
     expect(await server.database.$count(mockOrderTriggers)).toBe(0);
+  });
+
+  it("fills although another user's fill fails", async () => {
+    const failingTrader = await createTrader(server);
+    await failingTrader.buy('ethereum', { quantity: '1', stopPriceUsd: '90' });
+    const tradeId = await triggerStop();
+    // The next sequence number overflows its column.
+    await server.database
+      .update(mockAccounts)
+      .set({ orderCount: 2 ** 31 - 1 })
+      .where(eq(mockAccounts.userId, failingTrader.id));
+    await expect(fillTriggers()).rejects.toThrow();
+    expect((await trader.getTrade(tradeId)).exitReason).toBe('stop');
+    expect(await server.database.$count(mockOrderTriggers)).toBe(1);
   });
 
   it('is discarded if the stop was lowered while its snapshot was uncommitted', async () => {

@@ -65,6 +65,14 @@ export async function fillOrder(
       ? await fillBuy(transaction, context, terms)
       : await fillSell(transaction, context, terms.type === 'market' ? 'manual' : terms.type);
 
+  const sequenceNumber = account.orderCount + 1;
+  await saveAccount(transaction, {
+    ...account,
+    cashUsdt: fill.cashAfterUsdt,
+    orderCount: sequenceNumber,
+    lastOrderAt: filledAt,
+  });
+
   const order: MockOrderRow = {
     ...fill,
     userId,
@@ -74,7 +82,7 @@ export async function fillOrder(
     triggerPriceUsd,
     tradeId: trade.id,
     resetCount,
-    sequenceNumber: account.orderCount + 1,
+    sequenceNumber,
     priceUsd: quote.priceUsd,
     filledAt,
     isAtLastQuote,
@@ -87,17 +95,12 @@ export async function fillOrder(
       [...positions.filter((position) => position.id !== trade.id), trade],
       market,
     ),
+    // Recorded last, because a user's first XP of the week holds the league's lock until the commit.
     xpLines: [
       ...(await recordActivity(transaction, userId, activity, now)),
       ...(await recordTradePlan(transaction, trade, now)),
     ],
   };
   await insertOrder(transaction, order);
-  await saveAccount(transaction, {
-    ...account,
-    cashUsdt: order.cashAfterUsdt,
-    orderCount: order.sequenceNumber,
-    lastOrderAt: filledAt,
-  });
   return { order, trade };
 }

@@ -17,11 +17,9 @@ export async function insertTrade(
   return getSingleRow(await transaction.insert(mockTrades).values(trade).returning());
 }
 
-export async function updateTrade(
-  transaction: Database,
-  { id, ...columns }: MockTradeRow,
-): Promise<MockTradeRow> {
-  return getSingleRow(
-    await transaction.update(mockTrades).set(columns).where(eq(mockTrades.id, id)).returning(),
-  );
+/** Returns `trade`. */
+export async function updateTrade(transaction: Database, trade: MockTradeRow): Promise<MockTradeRow> {
+  const { id, ...columns } = trade;
+  await transaction.update(mockTrades).set(columns).where(eq(mockTrades.id, id));
+  return trade;
 }

@@ -17,8 +17,10 @@ import type { OrderTriggerRow } from '../tables.js';
 import { runInTradingTransaction, type TradingDependencies } from '../tradingTransaction.js';
 import { deleteTriggers, findTriggeredUserIds } from './triggerRepository.js';
 
-/** Each concurrent user occupies one database connection. */
-const USER_CONCURRENCY = 4;
+const USER_BATCH_SIZE = 100;
+
+/** Shared by the concurrent jobs of a process, so that fills never occupy more than 4 database connections. */
+const fillLimit = pLimit(4);
 
 type TriggeredTerms = { triggerPriceUsd: string } & (
   ({ side: 'buy'; type: 'limit' } & BuyTerms) | { side: 'sell'; type: 'stop' | 'target' }
@@ -114,11 +116,19 @@ export function fillUserTriggers(dependencies: TradingDependencies, userId: stri
 
 /** One user's failure does not delay the others; it is thrown at the end, and its triggers remain. */
 export async function fillAllTriggers(dependencies: TradingDependencies): Promise<void> {
-  const errors: unknown[] = [];
-  await pLimit(USER_CONCURRENCY).map(await findTriggeredUserIds(dependencies.database), (userId) =>
-    fillUserTriggers(dependencies, userId)
-      .catch(ignoreDeletedUser)
-      .catch((error: unknown) => errors.push(error)),
-  );
-  if (errors.length > 0) throw errors[0];
+  const errorsByUserId = new Map<string, unknown>();
+  for (;;) {
+    const userIds = await findTriggeredUserIds(
+      dependencies.database,
+      [...errorsByUserId.keys()],
+      USER_BATCH_SIZE,
+    );
+    if (userIds.length === 0) break;
+    await fillLimit.map(userIds, (userId) =>
+      fillUserTriggers(dependencies, userId)
+        .catch(ignoreDeletedUser)
+        .catch((error: unknown) => errorsByUserId.set(userId, error)),
+    );
+  }
+  if (errorsByUserId.size > 0) throw errorsByUserId.values().next().value;
 }

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
 import type { Snapshot } from '../../markets/marketConsumers.js';
 import { mockOrderTriggers, type OrderTriggerRow } from '../tables.js';
@@ -29,14 +29,20 @@ export async function insertTriggers(
 export const hasTriggers = async (database: Database, userId: string): Promise<boolean> =>
   (await database.$count(mockOrderTriggers, eq(mockOrderTriggers.userId, userId))) > 0;
 
-/** In random order, so that concurrent jobs rarely wait for the same user's lock. */
-export async function findTriggeredUserIds(database: Database): Promise<string[]> {
+/** In random order, so that concurrent jobs rarely select the same user. */
+export async function findTriggeredUserIds(
+  database: Database,
+  excludedIds: string[],
+  limit: number,
+): Promise<string[]> {
   const { userId } = mockOrderTriggers;
   const rows = await database
     .select({ userId })
     .from(mockOrderTriggers)
+    .where(notInArray(userId, excludedIds))
     .groupBy(userId)
-    .orderBy(sql`random()`);
+    .orderBy(sql`random()`)
+    .limit(limit);
   return rows.map((row) => row.userId);
 }
 
