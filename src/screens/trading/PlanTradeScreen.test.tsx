@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { layOutChart } from '../../../test/charts';
+import { createCoinDetail } from '../../../test/coinFactories';
 import { createUser } from '../../../test/factories';
 import { pressButton, runAndFlush, typeText } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
@@ -14,6 +15,7 @@ const AMOUNT = { value: '6000', unit: 'usdt' };
 
 async function renderPlan(draft: object = { amount: AMOUNT, plan: PLAN }, account = {}) {
   const device = createTradingDevice({ account });
+  device.api.on('GET /v1/coins/:id', createCoinDetail({}, { volatility30dPct: 4 * Math.sqrt(365) }));
   const { onNavigate } = await renderScreen(PlanTradeScreen, {
     device,
     user: createUser(),
@@ -28,6 +30,12 @@ it('shows the loss at the stop, the gain at the target and their ratio', async (
   expect(screen.getByTestId('plan-stop-pnl')).toHaveTextContent('−300.00');
   expect(screen.getByTestId('plan-target-pnl')).toHaveTextContent('+600.00');
   expect(screen.getByText('2.0 to 1')).toBeOnTheScreen();
+});
+
+it("suggests a stop of 1.5 times the coin's usual daily move", async () => {
+  await renderPlan({ plan: EMPTY_PLAN });
+  expect(await screen.findByText('BTC usually moves up to 4.0% in a day.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Stop-loss')).toHaveDisplayValue('56400');
 });
 
 it('includes the held position, which the stop would sell too', async () => {

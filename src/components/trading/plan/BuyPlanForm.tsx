@@ -11,7 +11,6 @@ import {
   calculateRiskAmount,
   EMPTY_PLAN,
   hasExitPlan,
-  suggestExitPlan,
 } from '../../../domain/trading/tradePlan';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { BuyDraft } from '../../../routes/routes';
@@ -24,9 +23,9 @@ import { PlanFooter } from './PlanFooter';
 import { PlanOutcomeCard } from './PlanOutcomeCard';
 import { ReasonFields, type TradeReason } from './ReasonFields';
 import { RiskChips } from './RiskChips';
-import { useDailyMovePct } from './useDailyMovePct';
 import { useExitPlanForm } from './useExitPlanForm';
 import { useFormExit } from './useFormExit';
+import { useSuggestedPlan } from './useSuggestedPlan';
 
 type BuyPlanFormProps = {
   account: MockAccount;
@@ -40,12 +39,12 @@ export function BuyPlanForm({ account, coin, draft, onDone }: BuyPlanFormProps) 
   const { formatQuantity, formatUsdtAmount } = useFormatters();
   const { isExiting, exitForm } = useFormExit();
   const equityUsdt = useAccountValuation(account)?.equityUsdt;
-  const dailyMovePct = useDailyMovePct(coin.id);
   const position = account.positions.find(({ coinId }) => coinId === coin.id);
   const priceUsd = draft.limitPriceUsd ?? coin.priceUsd;
 
   const existingPlan = [draft.plan, position ?? EMPTY_PLAN].find(hasExitPlan);
-  const form = useExitPlanForm(existingPlan ?? suggestExitPlan(priceUsd, dailyMovePct), priceUsd);
+  const suggestedPlan = useSuggestedPlan(coin.id, priceUsd);
+  const form = useExitPlanForm(existingPlan ?? suggestedPlan, priceUsd);
   const [initialReason] = useState<TradeReason>({
     setupTag: draft.plan.setupTag ?? position?.setupTag ?? null,
     entryNote: draft.plan.entryNote ?? position?.entryNote ?? null,

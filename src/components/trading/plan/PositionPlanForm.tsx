@@ -3,12 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { MockTrade } from '../../../api/generated';
-import {
-  calculatePlanOutcome,
-  hasExitPlan,
-  suggestExitPlan,
-  type ExitPlan,
-} from '../../../domain/trading/tradePlan';
+import { calculatePlanOutcome, hasExitPlan, type ExitPlan } from '../../../domain/trading/tradePlan';
 import { useNotificationPermission } from '../../../store/alerts/useNotificationPermission';
 import { useSaveExitPlanMutation } from '../../../store/api/tradingApi';
 import type { MarketCoin } from '../../../store/market';
@@ -24,9 +19,9 @@ import { StalePricesBanner } from '../../markets/StalePricesBanner';
 import { CoinPlanEditor } from './CoinPlanEditor';
 import { PlanFooter } from './PlanFooter';
 import { PlanOutcomeCard } from './PlanOutcomeCard';
-import { useDailyMovePct } from './useDailyMovePct';
 import { useExitPlanForm } from './useExitPlanForm';
 import { useFormExit } from './useFormExit';
+import { useSuggestedPlan } from './useSuggestedPlan';
 
 type PositionPlanFormProps = { position: MockTrade; coin: MarketCoin; onSaved: () => void };
 
@@ -37,12 +32,9 @@ export function PositionPlanForm({ position, coin, onSaved }: PositionPlanFormPr
   const { requestPermissionOnce } = useNotificationPermission();
   const [saveExitPlan, { isLoading }] = useSaveExitPlanMutation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const dailyMovePct = useDailyMovePct(coin.id);
   const { priceUsd } = coin;
-  const form = useExitPlanForm(
-    hasExitPlan(position) ? position : suggestExitPlan(priceUsd, dailyMovePct),
-    priceUsd,
-  );
+  const suggestedPlan = useSuggestedPlan(coin.id, priceUsd);
+  const form = useExitPlanForm(hasExitPlan(position) ? position : suggestedPlan, priceUsd);
   const isStopLoosened = form.isValid && Number(form.plan.stopPriceUsd) < Number(position.stopPriceUsd);
 
   async function savePlan(plan: ExitPlan) {

@@ -7,14 +7,18 @@ import { useFormatters } from '../../../i18n/useFormatters';
 
 type LevelTexts = Record<ExitLevel, string>;
 
-/** The typed stop and target, checked against `priceUsd` on each render, since that can move. */
+/**
+ * The typed stop and target, checked against `priceUsd` on each render, since that can move. A field follows
+ * `initialPlan` until the user changes it.
+ */
 export function useExitPlanForm(initialPlan: ExitPlan, priceUsd: string) {
   const { t } = useTranslation();
   const { formatPlainPrice } = useFormatters();
   const { parseInput, formatInput, getInputError } = useDecimalInput();
   const formatLevel = (levelUsd: string | null) => (levelUsd === null ? '' : formatInput(levelUsd));
   const { control, setValue, formState } = useForm<LevelTexts>({
-    defaultValues: {
+    resetOptions: { keepDirtyValues: true },
+    values: {
       stopPriceUsd: formatLevel(initialPlan.stopPriceUsd),
       targetPriceUsd: formatLevel(initialPlan.targetPriceUsd),
     },
