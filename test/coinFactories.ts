@@ -55,3 +55,13 @@ export function createCoinChart(prices: number[], endTime: string, intervalMs = 
     isHistoryPending: false,
   };
 }
+
+/** The response of the candles route for `createCoinChart`'s candles. */
+export function createCandleList(prices: number[], endTime: string, intervalMs = millisecondsInHour) {
+  const { candles } = createCoinChart(prices, endTime, intervalMs);
+  return {
+    candles: candles.map((candle) => ({ ...candle, volumeUsd: null })),
+    intervalMs,
+    isHistoryPending: false,
+  };
+}

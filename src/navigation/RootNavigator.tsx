@@ -6,6 +6,8 @@ import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { RedeemLinkScreen } from '../screens/auth/RedeemLinkScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { CoinChartScreen } from '../screens/coin/CoinChartScreen';
+import { CoinComparisonScreen } from '../screens/coin/CoinComparisonScreen';
 import { CoinDetailScreen } from '../screens/coin/CoinDetailScreen';
 import { CategoryScreen } from '../screens/markets/CategoryScreen';
 import { SentimentScreen } from '../screens/markets/SentimentScreen';
@@ -69,6 +71,16 @@ export function RootNavigator() {
         // A native stack cannot reorder its screens, so navigate with `pop` wherever the coin may be open already.
         getId={({ params }) => params.coinId}
         // A swipe across the chart scrubs it; only one from the screen's edge goes back.
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="CoinChart"
+        component={CoinChartScreen}
+        options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="CoinComparison"
+        component={CoinComparisonScreen}
         options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="Holding" component={HoldingScreen} />

@@ -36,6 +36,8 @@ export type RootRouteParams = {
 
   CoinDetail: { coinId: string };
   Category: { categoryId: CategoryId };
+  CoinChart: { coinId: string };
+  CoinComparison: { coinId: string };
   Sentiment: undefined;
 
   Article: { newsItemId: string };

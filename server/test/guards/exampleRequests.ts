@@ -19,7 +19,7 @@ export function createExampleRequests(ids, now) {
     listCoinCandles: { params: coin, query: { interval: '1d' } },
     getCoinProfile: { params: coin, query: { language: 'de' } },
     getMarketMove: { query: { range: '3M' } },
-    listTopStories: { query: { ...coin, dayCount: '30', language: 'en' } },
+    listTopClusters: { query: { ...coin, dayCount: '30', language: 'en' } },
     getCoinPriceOnDate: { params: coin, query: { date: '2027-01-01' } },
 
     signUp: { body: { ...credentials, ...profile } },

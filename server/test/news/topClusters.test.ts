@@ -11,13 +11,15 @@ const MUSEUM = 'Museum exhibits an early Bitcoin laptop';
 const server = useTestServer();
 
 async function listTitles(query = {}): Promise<string[]> {
-  const request = server.guest.get('/v1/top-stories').query({ coinId: 'bitcoin', dayCount: 1, ...query });
+  const request = server.guest
+    .get('/v1/top-news-clusters')
+    .query({ coinId: 'bitcoin', dayCount: 1, ...query });
   return (await request.expect(200)).body.items.map((cluster: NewsItem) => cluster.title);
 }
 
 beforeEach(() => publishPrices(server, { bitcoin: '60000', ethereum: '3000' }));
 
-describe('GET /v1/top-stories', () => {
+describe('GET /v1/top-news-clusters', () => {
   it('returns the newest story of each fifth of the period', async () => {
     await publishArticles(server, [
       { title: MINERS, ageMinutes: 10 },

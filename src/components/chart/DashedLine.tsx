@@ -1,6 +1,6 @@
 import { DashPathEffect, Path } from '@shopify/react-native-skia';
 
-const DASH_INTERVALS = [3, 4];
+export const DASH_INTERVALS = [3, 4];
 
 type DashedLineProps = { y: number; width: number; color: string };
 

@@ -19,7 +19,7 @@ import { END_DOT_RADIUS, LinePlot, type ChartPeriod, type ChartZone } from './Li
 import { LineReadout } from './LineReadout';
 import { MARKER_SIZE, type ChartMarker } from './MarkerBadge';
 import { ReferenceLineOverlay } from './ReferenceLineOverlay';
-import { ScrubArea } from './ScrubArea';
+import { LineScrubArea } from './ScrubArea';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 import { usePointTimeFormatter } from './usePointTimeFormatter';
 import { mapScrubRange, useScrub, type Scrub } from './useScrub';
@@ -156,7 +156,7 @@ export function LineChart(props: LineChartProps) {
             yBounds={[top, bottom]}
             hasSolidLabels={fitsReferenceLines}
           />
-          <ScrubArea scrub={scrub} xPositions={xPositions} height={plotHeight} />
+          <LineScrubArea scrub={scrub} xPositions={xPositions} height={plotHeight} />
         </>
       )}
     </ChartFrame>

@@ -15,7 +15,7 @@ import { ChartLegend } from './ChartLegend';
 import { DashedLine } from './DashedLine';
 import { LineCrosshair } from './LineCrosshair';
 import { LINE_STROKE } from './LinePlot';
-import { ScrubArea } from './ScrubArea';
+import { LineScrubArea } from './ScrubArea';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 import { usePointTimeFormatter } from './usePointTimeFormatter';
 import { mapScrubRange, useScrub } from './useScrub';
@@ -99,7 +99,7 @@ export function MultiLineChart({
                 .reverse()}
             </Canvas>
             {hasTimeAxis && <TimeAxis geometry={geometry} top={height} plotWidth={width} />}
-            {formatValue && <ScrubArea scrub={scrub} xPositions={geometry.xPositions} height={height} />}
+            {formatValue && <LineScrubArea scrub={scrub} xPositions={geometry.xPositions} height={height} />}
             {scrub.isScrubbing && (
               <LineCrosshair
                 scrub={scrub}

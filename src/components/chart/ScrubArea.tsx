@@ -2,34 +2,40 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
 import { findNearestIndex } from '../../domain/chart/scales';
 import type { Scrub } from './useScrub';
-import { useScrubGestures } from './useScrubGestures';
+import { useScrubGestures, type ScrubGestureOptions } from './useScrubGestures';
 
-type ScrubAreaProps = { scrub: Scrub; xPositions: number[]; height: number; hasHapticTicks?: boolean };
+type ScrubAreaProps = ScrubGestureOptions & { scrub: Scrub; height: number };
 
-/** Covers the plot of a line chart, and moves `scrub` to the element of `xPositions` nearest to the finger. */
-export function ScrubArea({ scrub, xPositions, height, hasHapticTicks }: ScrubAreaProps) {
-  const { dragGesture, longPressGesture } = useScrubGestures(scrub, {
-    hasHapticTicks,
-    getIndexRange: () => {
-      'worklet';
-      return [0, xPositions.length - 1];
-    },
-    findIndex: (x) => {
-      'worklet';
-      return findNearestIndex(xPositions, x);
-    },
-  });
-
+/** Covers a plot. A horizontal drag or a long press moves the crosshair; a vertical drag scrolls the screen. */
+export function ScrubArea({ scrub, height, ...options }: ScrubAreaProps) {
+  const { dragGesture, longPressGesture } = useScrubGestures(scrub, options);
   return (
-    <View style={[styles.container, { height }]}>
+    <View style={[gestureAreaStyles.container, { height }]}>
       <GestureDetector gesture={useCompetingGestures(dragGesture, longPressGesture)}>
-        <View collapsable={false} style={styles.area} testID="scrub-area" />
+        <View collapsable={false} style={gestureAreaStyles.area} testID="scrub-area" />
       </GestureDetector>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+type LineScrubAreaProps = { scrub: Scrub; xPositions: number[]; height: number };
+
+/** A `ScrubArea` that selects the nearest of `xPositions`. */
+export function LineScrubArea({ xPositions, ...areaProps }: LineScrubAreaProps) {
+  function getIndexRange() {
+    'worklet';
+    return [0, xPositions.length - 1] as const;
+  }
+
+  function findIndex(x: number) {
+    'worklet';
+    return findNearestIndex(xPositions, x);
+  }
+
+  return <ScrubArea {...areaProps} getIndexRange={getIndexRange} findIndex={findIndex} />;
+}
+
+export const gestureAreaStyles = StyleSheet.create({
   container: { position: 'absolute', top: 0, left: 0, right: 0 },
   area: { flex: 1 },
 });

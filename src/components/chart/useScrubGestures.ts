@@ -6,15 +6,15 @@ import type { Scrub } from './useScrub';
 
 const HORIZONTAL_ACTIVATION_OFFSET = 6;
 const VERTICAL_FAILURE_OFFSET = 10;
-const LONG_PRESS_DURATION_MS = 200;
+const LONG_PRESS_DURATION_MS = 250;
 
 /** With the screen margin, this leaves the outer 32 points to the system's back gesture. */
 export const CHART_HIT_SLOP = { left: -16 };
 
-export type Position = { x: number; y: number };
+type Position = { x: number; y: number };
 
 /** The functions are worklets. */
-type ScrubGestureOptions = {
+export type ScrubGestureOptions = {
   getIndexRange: () => Interval;
   findIndex: (x: number) => number;
   onMove?: (position: Position) => void;

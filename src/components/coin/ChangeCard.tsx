@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CoinStatistics } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { spacing } from '../../theme';
 import { AppText, Card, getChangeColor, useIsNarrowLayout } from '../common';
 import type { ExplainStatistic } from './statisticNames';
@@ -16,12 +17,13 @@ export function ChangeCard({ change24hPct, statistics, onExplain }: ChangeCardPr
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
   const decimals = useIsNarrowLayout() ? 1 : 2;
+  const { convertChangePct } = useCurrencyConverter();
   const changes = [
     { label: t('coin.period.hour'), changePct: statistics.change1hPct },
-    { label: t('coin.period.day'), changePct: change24hPct },
-    { label: t('coin.period.week'), changePct: statistics.change7dPct },
-    { label: t('coin.period.month'), changePct: statistics.change30dPct },
-    { label: t('coin.period.year'), changePct: statistics.change1yPct },
+    { label: t('coin.period.day'), changePct: convertChangePct(change24hPct, 1) },
+    { label: t('coin.period.week'), changePct: convertChangePct(statistics.change7dPct, 7) },
+    { label: t('coin.period.month'), changePct: convertChangePct(statistics.change30dPct, 30) },
+    { label: t('coin.period.year'), changePct: convertChangePct(statistics.change1yPct, 365) },
   ].map((change) => ({
     ...change,
     text: formatSignedPercent(change.changePct, Math.abs(change.changePct ?? 0) >= 100 ? 0 : decimals),

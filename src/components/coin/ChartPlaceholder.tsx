@@ -3,15 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNotice, Skeleton, SkeletonGroup } from '../common';
 import { SectionError } from './SectionError';
-import type { useCoinChart } from './useCoinChart';
 
-type ChartPlaceholderProps = { chart: ReturnType<typeof useCoinChart>; height: number };
+type ChartPlaceholderProps = {
+  chart: {
+    series?: { isHistoryPending: boolean };
+    error: unknown;
+    isFetching: boolean;
+    refetch: () => unknown;
+  };
+  height: number;
+};
 
-/** Takes the place of a price chart that has no points: loading, failed, or without history. */
-export function ChartPlaceholder({ chart: { series, error, refetch }, height }: ChartPlaceholderProps) {
+/** Replaces a price chart that has nothing to draw: loading, failed, or without history. */
+export function ChartPlaceholder({
+  chart: { series, error, isFetching, refetch },
+  height,
+}: ChartPlaceholderProps) {
   const { t } = useTranslation();
   if (error) return <SectionError section="chart" error={error} onRetry={refetch} height={height} />;
-  if (!series || series.isHistoryPending) {
+  if (!series || series.isHistoryPending || isFetching) {
     return (
       <SkeletonGroup>
         <Skeleton height={height} />

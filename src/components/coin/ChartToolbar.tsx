@@ -1,33 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ChartRange } from '../../api/generated';
-import { chartModeChanged } from '../../store/coin/chartSettingsSlice';
+import { CHART_RANGES } from '../../domain/chart/rangeOpening';
+import { chartModeChanged, chartRangeChanged } from '../../store/coin/chartSettingsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { createStyles, radii, spacing } from '../../theme';
 import { RangeSelector } from '../chart/RangeSelector';
 import { HeaderAction } from '../common';
-import { IndicatorSheet } from './IndicatorSheet';
 
-type ChartToolbarProps = { range: ChartRange; onRangeChange: (range: ChartRange) => void };
-
-export function ChartToolbar({ range, onRangeChange }: ChartToolbarProps) {
-  const styles = useStyles();
+export function ChartToolbar({ coinId }: { coinId: string }) {
   const { t } = useTranslation();
+  const styles = useToolbarStyles();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isLineMode = useAppSelector((state) => state.chartSettings.mode === 'line');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { mode, range } = useAppSelector((state) => state.chartSettings);
+  const isLineMode = mode === 'line';
 
   return (
     <View style={styles.toolbar}>
       <RangeSelector
-        ranges={['1D', '7D', '1M', '3M', '1Y']}
+        ranges={CHART_RANGES}
         value={range}
-        onChange={onRangeChange}
-        style={styles.ranges}
+        onChange={(nextRange) => dispatch(chartRangeChanged(nextRange))}
+        style={styles.selector}
       />
       <HeaderAction
         icon={isLineMode ? ChartCandlestick : ChartLine}
@@ -36,18 +34,17 @@ export function ChartToolbar({ range, onRangeChange }: ChartToolbarProps) {
         style={styles.action}
       />
       <HeaderAction
-        icon={SlidersHorizontal}
-        accessibilityLabel={t('coin.indicators.title')}
-        onPress={() => setIsSheetOpen(true)}
+        icon={Maximize2}
+        accessibilityLabel={t('coin.chart.fullScreen')}
+        onPress={() => navigation.navigate('CoinChart', { coinId })}
         style={styles.action}
       />
-      <IndicatorSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+export const useToolbarStyles = createStyles((colors) => ({
   toolbar: { flexDirection: 'row', gap: spacing.sm },
-  ranges: { flex: 1 },
-  action: { borderRadius: radii.control, backgroundColor: colors.surface },
+  selector: { flex: 1 },
+  action: { borderRadius: radii.control, backgroundColor: colors.segmentTrack },
 }));

@@ -1,89 +1,109 @@
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChartRange, Coin, CoinStatistics } from '../../api/generated';
-import { findRangeExtremes } from '../../domain/chart/rangeExtremes';
-import { findRangeOpening } from '../../domain/chart/rangeOpening';
+import { View } from 'react-native';
+import type { ChartRange, Coin } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useAppSelector } from '../../store/hooks';
 import { LineChart } from '../chart/LineChart';
+import type { ChartMarker } from '../chart/MarkerBadge';
 import { useScrub } from '../chart/useScrub';
 import { ChartPlaceholder } from './ChartPlaceholder';
-import { ChartToolbar } from './ChartToolbar';
-import { CoinCandleChart } from './CoinCandleChart';
+import { ClusterPopover } from './ClusterPopover';
 import { PriceHeader } from './PriceHeader';
+import { RangeCandleChart } from './RangeCandleChart';
 import { useChartHeight } from './useChartHeight';
-import { useCoinChart, type CoinSeries } from './useCoinChart';
+import type { useCoinCandles } from './useCoinCandles';
+import type { RangeHistory } from './useRangeHistory';
 import { useReferenceLines } from './useReferenceLines';
+import type { TopCluster } from './useTopClusters';
 
 type CoinChartSectionProps = {
-  coin: Pick<Coin, 'id' | 'name' | 'priceUsd' | 'change24hPct' | 'updatedAt'>;
-  /** The header shows their changes and the labels include their 24-hour range, to agree with the rest of the screen. */
-  statistics?: CoinStatistics;
+  coin: Coin;
   range: ChartRange;
-  onRangeChange: (range: ChartRange) => void;
+  history: RangeHistory;
+  /** Without it, the chart is a line. */
+  candleChart: ReturnType<typeof useCoinCandles> | undefined;
+  topClusters: TopCluster[];
 };
 
-export function CoinChartSection({ coin, statistics, range, onRangeChange }: CoinChartSectionProps) {
+/** The price with its change, and the line or the candles of `range`. */
+export function CoinChartSection({ coin, range, history, candleChart, topClusters }: CoinChartSectionProps) {
   const { t } = useTranslation();
-  const { formatUsdPrice } = useFormatters();
-  const { mode, indicators } = useAppSelector((state) => state.chartSettings);
+  const { formatCurrencyPrice } = useFormatters();
   const height = useChartHeight();
   const referenceLines = useReferenceLines(coin.id);
   const scrub = useScrub();
-  const chart = useCoinChart(coin, range);
-  const { points = [], candles = [] } = chart.series ?? {};
-  const isCandleMode = mode === 'candles' && candles.length > 0;
-  const cursorPoints = isCandleMode ? candles.map(({ timeMs, close }) => ({ timeMs, value: close })) : points;
-  const changesPct = {
-    '1D': coin.change24hPct,
-    '7D': statistics?.change7dPct,
-    '1M': statistics?.change30dPct,
-    '3M': null,
-    '1Y': statistics?.change1yPct,
-  };
-  const opening = findRangeOpening(coin, range, changesPct[range], points[0]);
+  const [openClusterId, setOpenClusterId] = useState<string>();
+  const { chart, points, opening, changePct = 0, extremes } = history;
+  const candles = candleChart?.series?.candles ?? [];
+  const openCluster = topClusters.find(({ cluster }) => cluster.id === openClusterId)?.cluster;
 
-  function renderChart(series: CoinSeries, openingPrice: number) {
-    const extremes = findRangeExtremes(series, range, statistics);
+  const markers = topClusters.map(({ cluster, timeMs }): ChartMarker => ({
+    timeMs,
+    icon: Newspaper,
+    color: cluster === openCluster ? 'accent' : undefined,
+    accessibilityLabel: t('coin.chart.storyMarker', { title: cluster.title }),
+    onPress: () => setOpenClusterId(cluster === openCluster ? undefined : cluster.id),
+  }));
+
+  function renderChart() {
+    const [firstPoint] = points;
+    if (!chart.series || !firstPoint || !opening) return <ChartPlaceholder chart={chart} height={height} />;
     const accessibilityLabel = t('coin.chart.summary', {
       name: coin.name,
       range: t(`chart.range.${range}`),
-      first: formatUsdPrice(points[0]?.value),
-      last: formatUsdPrice(points.at(-1)?.value),
-      high: formatUsdPrice(extremes.highPoint?.value),
-      low: formatUsdPrice(extremes.lowPoint?.value),
+      first: formatCurrencyPrice(firstPoint.value),
+      last: formatCurrencyPrice(points.at(-1)?.value),
+      high: formatCurrencyPrice(extremes.highPoint?.value),
+      low: formatCurrencyPrice(extremes.lowPoint?.value),
     });
     const chartProps = {
       height,
       scrub,
-      extremes,
-      referenceLines,
+      markers,
       accessibilityLabel,
       transitionKey: range,
       testID: 'coin-chart',
     };
-    if (isCandleMode) return <CoinCandleChart series={series} indicators={indicators} {...chartProps} />;
+
+    if (!candleChart) {
+      return (
+        <LineChart
+          {...chartProps}
+          points={points}
+          openingValue={opening.price}
+          color={changePct >= 0 ? 'positive' : 'negative'}
+          formatValue={formatCurrencyPrice}
+          maxGapMs={chart.series.maxPointGapMs}
+          extremes={extremes}
+          referenceLines={referenceLines}
+          hasAxes
+        />
+      );
+    }
+    if (!candleChart.series || candles.length === 0)
+      return <ChartPlaceholder chart={candleChart} height={height} />;
     return (
-      <LineChart
-        points={points}
-        openingValue={openingPrice}
-        color={Number(coin.priceUsd) >= openingPrice ? 'positive' : 'negative'}
-        formatValue={formatUsdPrice}
-        maxGapMs={series.maxPointGapMs}
-        hasAxes
+      <RangeCandleChart
         {...chartProps}
+        coinId={coin.id}
+        series={candleChart.series}
+        startMs={firstPoint.timeMs}
+        extremes={{ ...extremes, formatValue: formatCurrencyPrice }}
       />
     );
   }
 
+  const cursorPoints = candleChart ? candles.map(({ timeMs, close }) => ({ timeMs, value: close })) : points;
   return (
     <>
       <PriceHeader coin={coin} range={range} opening={opening} cursorPoints={cursorPoints} scrub={scrub} />
-      {chart.series && opening && points.length > 0 ? (
-        renderChart(chart.series, opening.price)
-      ) : (
-        <ChartPlaceholder chart={chart} height={height} />
-      )}
-      <ChartToolbar range={range} onRangeChange={onRangeChange} />
+      <View>
+        {renderChart()}
+        {openCluster && !scrub.isScrubbing && (
+          <ClusterPopover cluster={openCluster} onClose={() => setOpenClusterId(undefined)} />
+        )}
+      </View>
     </>
   );
 }

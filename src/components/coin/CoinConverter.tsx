@@ -3,39 +3,42 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecimalInput } from '../../i18n/useDecimalInput';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { AmountField, Card } from '../common';
 
 const QUANTITY_DECIMALS = 8;
-const USD_DECIMALS = 2;
-const SMALL_USD_SIGNIFICANT_DIGITS = 4;
+const MONEY_DECIMALS = 2;
+const SMALL_MONEY_SIGNIFICANT_DIGITS = 4;
 
 type CoinConverterProps = { symbol: string; priceUsd: string };
 
-function convertToUsd(quantity: string, priceUsd: string): Big {
-  const valueUsd = new Big(quantity).times(priceUsd);
-  return valueUsd.lt('1') ? valueUsd.prec(SMALL_USD_SIGNIFICANT_DIGITS) : valueUsd.round(USD_DECIMALS);
+function convertToMoney(quantity: string, price: Big): Big {
+  const value = new Big(quantity).times(price);
+  return value.lt('1') ? value.prec(SMALL_MONEY_SIGNIFICANT_DIGITS) : value.round(MONEY_DECIMALS);
 }
 
-const convertToQuantity = (valueUsd: string, priceUsd: string) =>
-  new Big(valueUsd).div(priceUsd).round(QUANTITY_DECIMALS);
+const convertToQuantity = (value: string, price: Big) => new Big(value).div(price).round(QUANTITY_DECIMALS);
 
-/** The field typed in last keeps its text, and the other follows the live price. */
+/** The field that was edited last keeps its text, and the other follows the live price. */
 export function CoinConverter({ symbol, priceUsd }: CoinConverterProps) {
   const { t } = useTranslation();
   const { parseInput, formatInput } = useDecimalInput();
-  const { formatQuantity } = useFormatters();
-  const [typed, setTyped] = useState({ text: '1', isUsd: false });
+  const { formatQuantity, formatNumber } = useFormatters();
+  const { currency, convertUsd } = useCurrencyConverter();
+  const [typed, setTyped] = useState({ text: '1', isMoney: false });
   const input = parseInput(typed.text);
-  const convert = typed.isUsd ? convertToQuantity : convertToUsd;
+  const convert = typed.isMoney ? convertToQuantity : convertToMoney;
 
-  // The result is editable, so it is grouped only when the field reads that text back as `value`.
+  // The result is editable, so it is grouped only when the field parses that text as `value`.
   function formatResult(value: Big): string {
-    const groupedText = formatQuantity(value);
+    const hasMoneyDecimals = !typed.isMoney && value.round(MONEY_DECIMALS).eq(value);
+    const groupedText = hasMoneyDecimals ? formatNumber(value, MONEY_DECIMALS) : formatQuantity(value);
     const reading = parseInput(groupedText);
     return reading.status === 'valid' && value.eq(reading.value) ? groupedText : formatInput(value);
   }
 
-  const convertedText = input.status === 'valid' ? formatResult(convert(input.value, priceUsd)) : '';
+  const convertedText =
+    input.status === 'valid' ? formatResult(convert(input.value, convertUsd(priceUsd))) : '';
 
   return (
     <Card>
@@ -43,15 +46,15 @@ export function CoinConverter({ symbol, priceUsd }: CoinConverterProps) {
         label={t('coin.converter.coinAmount', { symbol })}
         unit={symbol}
         selectTextOnFocus
-        value={typed.isUsd ? convertedText : typed.text}
-        onChangeText={(text) => setTyped({ text, isUsd: false })}
+        value={typed.isMoney ? convertedText : typed.text}
+        onChangeText={(text) => setTyped({ text, isMoney: false })}
       />
       <AmountField
-        label={t('coin.converter.usdAmount')}
-        unit="USD"
+        label={t('coin.converter.value', { currency })}
+        unit={currency}
         selectTextOnFocus
-        value={typed.isUsd ? typed.text : convertedText}
-        onChangeText={(text) => setTyped({ text, isUsd: true })}
+        value={typed.isMoney ? typed.text : convertedText}
+        onChangeText={(text) => setTyped({ text, isMoney: true })}
       />
     </Card>
   );

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Coin } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useQuoteAgeMs } from '../../store/market';
 import { AppText } from '../common';
+import { OldRateNote } from '../currency/OldRateNote';
 
 type CoinFootnoteProps = { coin: Coin; sourceName: string | null | undefined };
 
@@ -21,8 +23,13 @@ export function CoinFootnote({ coin, sourceName }: CoinFootnoteProps) {
     t('common.disclaimerShort'),
   ];
   return (
-    <AppText variant="bodySmall" color="textTertiary" align="center">
-      {lines.filter(Boolean).join('\n')}
-    </AppText>
+    <>
+      <OldRateNote style={styles.rateNote} />
+      <AppText variant="bodySmall" color="textTertiary" align="center">
+        {lines.filter(Boolean).join('\n')}
+      </AppText>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ rateNote: { textAlign: 'center' } });

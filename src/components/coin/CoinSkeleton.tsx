@@ -5,13 +5,13 @@ import { useChartHeight } from './useChartHeight';
 export function CoinSkeleton() {
   const chartHeight = useChartHeight();
   return (
-    <SkeletonGroup>
+    <>
       <Skeleton width="55%" height={34} radius={radii.badge} />
       <Skeleton width="40%" height={14} radius={radii.badge} />
       <Skeleton height={chartHeight} />
       <Skeleton height={sizes.touchTarget} />
       <Skeleton height={sizes.listRow} />
-    </SkeletonGroup>
+    </>
   );
 }
 

@@ -1,6 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Coin, CoinStatistics } from '../../api/generated';
+import type { Coin } from '../../api/generated';
+import type { CoinFigures } from '../../domain/coin/coinFigures';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { AppText, SectionHeader, Sheet } from '../common';
 import { ChangeCard } from './ChangeCard';
 import { ChangeSkeleton, StatisticsSkeleton } from './CoinSkeleton';
@@ -13,9 +16,10 @@ import type { StatisticName } from './statisticNames';
 import { SupplyCard } from './SupplyCard';
 
 type CoinStatisticsSectionProps = {
+  /** Supplies the figures of the coin list while `figures` is undefined. */
   coin: Coin;
-  statistics: CoinStatistics | undefined;
-  /** The failure to load `statistics`. */
+  figures: CoinFigures | undefined;
+  /** The failure to load `figures`. */
   error: unknown;
   onRetry: () => unknown;
   /** Shown between the price changes and the other statistics. */
@@ -24,14 +28,19 @@ type CoinStatisticsSectionProps = {
 
 /** Every statistic of a coin; pressing one explains it. */
 export function CoinStatisticsSection({
-  coin,
-  statistics,
+  coin: quote,
+  figures,
   error,
   onRetry,
   children,
 }: CoinStatisticsSectionProps) {
   const { t } = useTranslation();
-  // The name outlives `isOpen`, so that the text stays during the closing animation.
+  const { formatDateTime } = useFormatters();
+  const { currency } = useCurrencyConverter();
+  const { coin = quote, statistics, isCurrent = true } = figures ?? {};
+  const timeCaption = isCurrent ? undefined : t('coin.asOf', { time: formatDateTime(coin.updatedAt) });
+  const usdCaption = currency === 'USD' ? undefined : t('coin.inUsd');
+  // `name` is kept when `isOpen` becomes false, so that the text stays during the closing animation.
   const [explanation, setExplanation] = useState<{ name: StatisticName; isOpen: boolean }>({
     name: 'change',
     isOpen: false,
@@ -53,11 +62,11 @@ export function CoinStatisticsSection({
       <>
         <DayRangeBar priceUsd={coin.priceUsd} {...cardProps} />
         <MarketCard coin={coin} {...cardProps} />
-        <SectionHeader title={t('coin.sections.risk')} />
+        <SectionHeader title={t('coin.sections.risk')} caption={usdCaption} />
         <RiskCard coinId={coin.id} {...cardProps} />
         <SectionHeader title={t('coin.sections.supply')} />
         <SupplyCard symbol={coin.symbol} {...cardProps} />
-        <SectionHeader title={t('coin.sections.records')} />
+        <SectionHeader title={t('coin.sections.records')} caption={usdCaption} />
         <RecordCards {...cardProps} />
       </>
     );
@@ -65,10 +74,11 @@ export function CoinStatisticsSection({
 
   return (
     <>
+      {timeCaption && <SectionHeader title={t('coin.statistics.change.name')} caption={timeCaption} />}
       {cardProps && <ChangeCard change24hPct={coin.change24hPct} {...cardProps} />}
       {!cardProps && !error && <ChangeSkeleton />}
       {children}
-      <SectionHeader title={t('coin.sections.statistics')} />
+      <SectionHeader title={t('coin.sections.statistics')} caption={timeCaption} />
       {renderStatistics()}
       <Sheet
         isOpen={explanation.isOpen}

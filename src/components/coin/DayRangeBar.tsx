@@ -20,14 +20,9 @@ export function DayRangeBar({
 }: DayRangeBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatUsdPrice } = useFormatters();
-  const price = Number(priceUsd);
-  // The live price is newer than the statistics and can have left their range.
-  const bounds =
-    low24hUsd && high24hUsd
-      ? ([Math.min(Number(low24hUsd), price), Math.max(Number(high24hUsd), price)] as const)
-      : undefined;
-  const [lowText, highText] = [formatUsdPrice(bounds?.[0]), formatUsdPrice(bounds?.[1])];
+  const { formatConvertedPrice } = useFormatters();
+  const bounds = low24hUsd && high24hUsd ? [Number(low24hUsd), Number(high24hUsd)] : undefined;
+  const [lowText, highText] = [formatConvertedPrice(bounds?.[0]), formatConvertedPrice(bounds?.[1])];
 
   return (
     <Touchable
@@ -44,7 +39,7 @@ export function DayRangeBar({
         </AppText>
       </View>
       <View style={styles.track}>
-        {bounds && <RangeGradient positionPct={scaleLinear(bounds, [0, 100])(price)} />}
+        {bounds && <RangeGradient positionPct={scaleLinear(bounds, [0, 100])(Number(priceUsd))} />}
       </View>
       <View style={styles.row}>
         <AppText weight="medium" isNumeric>

@@ -25,7 +25,7 @@ export function IndicatorSheet({ isOpen, onClose }: IndicatorSheetProps) {
             style={styles.row}
             trailing={
               <Switch
-                value={indicators[name]}
+                value={indicators[name] ?? false}
                 onValueChange={(isEnabled) => dispatch(indicatorToggled({ name, isEnabled }))}
                 accessibilityLabel={t(`coin.indicators.${name}.name`)}
               />

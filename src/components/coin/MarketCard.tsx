@@ -15,7 +15,7 @@ type MarketCardProps = {
 };
 
 export function MarketCard({ coin, statistics, onExplain }: MarketCardProps) {
-  const { formatCompactUsd, formatPercent, formatNumber } = useFormatters();
+  const { formatConvertedCompact, formatPercent, formatNumber } = useFormatters();
   const formatShare = (sharePct: number | null) =>
     sharePct && sharePct < MIN_DISPLAYED_PCT
       ? `<\u00a0${formatPercent(MIN_DISPLAYED_PCT)}`
@@ -23,13 +23,13 @@ export function MarketCard({ coin, statistics, onExplain }: MarketCardProps) {
   const statisticRows: StatisticRow[] = statistics
     ? [
         { name: 'volumeToMarketCap', value: formatShare(statistics.volumeToMarketCapPct) },
-        { name: 'fullyDilutedValue', value: formatCompactUsd(statistics.fullyDilutedValueUsd) },
+        { name: 'fullyDilutedValue', value: formatConvertedCompact(statistics.fullyDilutedValueUsd) },
         { name: 'dominance', value: formatShare(statistics.dominancePct) },
       ]
     : [];
   const rows: StatisticRow[] = [
-    { name: 'marketCap', value: formatCompactUsd(coin.marketCapUsd) },
-    { name: 'volume', value: formatCompactUsd(coin.volume24hUsd) },
+    { name: 'marketCap', value: formatConvertedCompact(coin.marketCapUsd) },
+    { name: 'volume', value: formatConvertedCompact(coin.volume24hUsd) },
     ...statisticRows,
     { name: 'rank', value: coin.rank === null ? MISSING_VALUE : `#${formatNumber(coin.rank)}` },
   ];

@@ -4,6 +4,7 @@ import type { ChartRange, Coin } from '../../api/generated';
 import type { ChartPoint } from '../../domain/chart/lineGeometry';
 import type { RangeOpening } from '../../domain/chart/rangeOpening';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { spacing, typography } from '../../theme';
 import { ScrubOverlay } from '../chart/ScrubOverlay';
 import { ScrubText } from '../chart/ScrubText';
@@ -14,6 +15,7 @@ import { AppText, getChangeColor, PriceText, useIsNarrowLayout } from '../common
 type PriceHeaderProps = {
   coin: Pick<Coin, 'id' | 'priceUsd'>;
   range: ChartRange;
+  /** In the display currency, as are `cursorPoints`. */
   opening: RangeOpening | undefined;
   /** The price of each chart element that the cursor can select. */
   cursorPoints: readonly ChartPoint[];
@@ -23,22 +25,23 @@ type PriceHeaderProps = {
 /** The live price and its change over the range; while scrubbing, those under the cursor. */
 export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: PriceHeaderProps) {
   const { t } = useTranslation();
-  const { formatUsdPrice, formatSignedUsdPrice, formatSignedPercent, formatDateTime } = useFormatters();
-  // A narrow readout has no room for the change in USD beside the time.
+  const { formatCurrencyPrice, formatSignedCurrencyPrice, formatSignedPercent } = useFormatters();
+  const { currentRate } = useCurrencyConverter();
+  // In a narrow window the absolute change does not fit beside the time.
   const isNarrow = useIsNarrowLayout();
   const formatPointTime = usePointTimeFormatter(cursorPoints);
 
   function describeChange(price: number, openingPrice: number) {
     const changePct = (price / openingPrice - 1) * 100;
     const percentText = formatSignedPercent(changePct);
-    const text = `${formatSignedUsdPrice(price - openingPrice)} (${percentText})`;
+    const text = `${formatSignedCurrencyPrice(price - openingPrice)} (${percentText})`;
     return { text, percentText, color: getChangeColor(changePct) };
   }
 
   function describePeriod({ sinceMs }: RangeOpening) {
     return sinceMs === undefined
       ? t(`chart.range.${range}`)
-      : t('coin.chart.since', { time: formatDateTime(sinceMs) });
+      : t('coin.chart.since', { time: formatPointTime(sinceMs) });
   }
 
   function renderReadout(openingPrice: number) {
@@ -48,7 +51,7 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
         <ScrubText
           scrub={scrub}
           variant="display"
-          texts={mapScrubRange(scrub, cursorPoints, (point) => formatUsdPrice(point.value))}
+          texts={mapScrubRange(scrub, cursorPoints, (point) => formatCurrencyPrice(point.value))}
           testID="scrub-price"
         />
         <View style={styles.readoutRow}>
@@ -71,7 +74,7 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
     );
   }
 
-  const change = opening && describeChange(Number(coin.priceUsd), opening.price);
+  const change = opening && describeChange(Number(coin.priceUsd) * currentRate, opening.price);
   return (
     <ScrubOverlay
       readout={scrub.isScrubbing && opening && renderReadout(opening.price)}

@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CoinStatistics } from '../../api/generated';
+import { toUtcDate } from '../../domain/chart/utcDate';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, useColors } from '../../theme';
 import { AppText, Card, SignedText } from '../common';
@@ -21,7 +22,8 @@ export function RecordCards({ statistics, onExplain }: RecordCardsProps) {
     const label = t(`coin.statistics.${name}.name`);
     const price = formatUsdPrice(record?.priceUsd);
     const distance = record && formatSignedPercent(record.distancePct, record.distancePct >= 1000 ? 0 : 1);
-    const date = record?.time && formatDate(record.time);
+    // The UTC date is that of the daily candle which contains the record.
+    const date = record?.time && formatDate(toUtcDate(record.time));
     return (
       <Card
         key={name}

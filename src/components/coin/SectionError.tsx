@@ -8,14 +8,14 @@ import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, TextButton } from '../common';
 
 type SectionErrorProps = {
-  section: 'chart' | 'statistics' | 'news';
+  section: 'chart' | 'statistics';
   error: unknown;
   onRetry: () => unknown;
   /** Centers the content in a card of this height. */
   height?: number;
 };
 
-/** Stands in for a section that failed to load. Offline it has no Retry, since a query refetches on reconnect. */
+/** Replaces a section that failed to load. Offline it has no Retry, since a query refetches on reconnect. */
 export function SectionError({ section, error, onRetry, height }: SectionErrorProps) {
   const colors = useColors();
   const { t } = useTranslation();

@@ -1,11 +1,18 @@
+import { sum } from 'd3-array';
+import { getIndicatorDefinition, INDICATOR_NAMES } from '../../domain/chart/indicators';
+import { DEFAULT_INDICATORS } from '../../store/coin/chartSettingsSlice';
 import { useAppSelector } from '../../store/hooks';
-import { RSI_PANE_HEIGHT } from '../chart/CandleChart';
-import { LEGEND_ROW_HEIGHT } from './CoinCandleChart';
 
-const PRICE_CHART_HEIGHT = 296;
+const BASE_HEIGHT = 248;
+const LEGEND_HEIGHT_PER_OVERLAY = 10;
 
-/** One height for the line, the candles with their legend and the placeholder, so that the toolbar never moves. */
+/** The line and the default candles have one height, so that switching between them does not move the toolbar. */
 export function useChartHeight(): number {
-  const { rsi, bollingerBands } = useAppSelector((state) => state.chartSettings.indicators);
-  return PRICE_CHART_HEIGHT + (rsi ? RSI_PANE_HEIGHT : 0) + (bollingerBands ? LEGEND_ROW_HEIGHT : 0);
+  const { mode, indicators } = useAppSelector((state) => state.chartSettings);
+  if (mode === 'line') return BASE_HEIGHT;
+  const addedNames = INDICATOR_NAMES.filter((name) => indicators[name] && !DEFAULT_INDICATORS[name]);
+  return (
+    BASE_HEIGHT +
+    sum(addedNames, (name) => getIndicatorDefinition(name).pane?.height ?? LEGEND_HEIGHT_PER_OVERLAY)
+  );
 }

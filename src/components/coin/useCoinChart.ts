@@ -1,33 +1,30 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
+import type { ChartRange, Coin, CoinChart } from '../../api/generated';
+import type { ChartPoint } from '../../domain/chart/lineGeometry';
+import { appendLivePoint } from '../../domain/chart/liveSeries';
+import { trimToRange } from '../../domain/chart/rangeOpening';
+import { USD_CONVERTER, type CurrencyConverter } from '../../domain/currency/currencyConverter';
 import { useGetCoinChartQuery } from '../../store/api/coinApi';
-import type { Candle, ChartRange, Coin, CoinChart } from '../../api/generated';
-import type { ChartCandle } from '../../domain/chart/candleGeometry';
-import { appendLivePoint, applyLiveQuote } from '../../domain/chart/liveSeries';
+import { convertCandles, convertQuote } from './convertSeries';
 import { useHistoryPolling } from './useHistoryPolling';
 
-type LiveQuote = Pick<Coin, 'id' | 'priceUsd' | 'updatedAt'>;
+export type LiveQuote = Pick<Coin, 'id' | 'priceUsd' | 'updatedAt'>;
 
-function toChartCandle({ time, open, high, low, close }: Candle): ChartCandle {
+function createCoinSeries(
+  chart: CoinChart,
+  range: ChartRange,
+  quote: ChartPoint,
+  converter: CurrencyConverter,
+) {
+  const storedPoints = converter.convertSeries(
+    chart.points.map(({ time, priceUsd }) => ({ timeMs: Date.parse(time), value: Number(priceUsd) })),
+  );
+  const points = appendLivePoint(trimToRange(storedPoints, range, quote.timeMs), quote);
+  const startMs = (points[0]?.timeMs ?? Infinity) - chart.candleIntervalMs;
   return {
-    timeMs: Date.parse(time),
-    open: Number(open),
-    high: Number(high),
-    low: Number(low),
-    close: Number(close),
-  };
-}
-
-function createCoinSeries(chart: CoinChart, priceUsd: string, quotedAt: string) {
-  const quote = { timeMs: Date.parse(quotedAt), value: Number(priceUsd) };
-  const points = chart.points.map((point) => ({
-    timeMs: Date.parse(point.time),
-    value: Number(point.priceUsd),
-  }));
-  return {
-    points: appendLivePoint(points, quote),
-    candles: applyLiveQuote(chart.candles.map(toChartCandle), quote, chart.candleIntervalMs),
-    warmupCloses: chart.warmupCandles.map((candle) => Number(candle.close)),
-    candleIntervalMs: chart.candleIntervalMs,
+    points,
+    candles: convertCandles(chart.candles, converter).filter(({ timeMs }) => timeMs > startMs),
     maxPointGapMs: chart.maxPointGapMs,
     isHistoryPending: chart.isHistoryPending,
   };
@@ -35,14 +32,18 @@ function createCoinSeries(chart: CoinChart, priceUsd: string, quotedAt: string) 
 
 export type CoinSeries = ReturnType<typeof createCoinSeries>;
 
-/** A coin's history over `range`, as numbers for drawing, ending at its live quote. */
-export function useCoinChart({ id, priceUsd, updatedAt }: LiveQuote, range: ChartRange) {
-  const query = useGetCoinChartQuery({ coinId: id, range });
-  useHistoryPolling(query);
-  const { currentData: chart, isFetching, error, refetch } = query;
+/** A coin's history over the `range` that ends at its live quote, in the currency of `converter`. */
+export function useCoinChart(coin: LiveQuote | undefined, range: ChartRange, converter = USD_CONVERTER) {
+  const { id: coinId, priceUsd, updatedAt } = coin ?? {};
+  const query = useGetCoinChartQuery(coinId ? { coinId, range } : skipToken);
+  const { currentData: chart, isFetching, error, refetch, fulfilledTimeStamp } = query;
+  useHistoryPolling(query, chart?.isHistoryPending);
   const series = useMemo(
-    () => chart && createCoinSeries(chart, priceUsd, updatedAt),
-    [chart, priceUsd, updatedAt],
+    () =>
+      chart && priceUsd && updatedAt
+        ? createCoinSeries(chart, range, convertQuote({ priceUsd, updatedAt }, converter), converter)
+        : undefined,
+    [chart, range, priceUsd, updatedAt, converter],
   );
-  return { series, error: isFetching ? undefined : error, refetch };
+  return { series, error: isFetching ? undefined : error, isFetching, refetch, fulfilledTimeStamp };
 }

@@ -11,6 +11,11 @@ describe('appendLivePoint', () => {
     expect(appendLivePoint(points, { timeMs: 5, value: 2 })).toEqual(points);
   });
 
+  it('drops the points after a quote that is within the history', () => {
+    const quote = { timeMs: 15, value: 2 };
+    expect(appendLivePoint([...points, { timeMs: 20, value: 3 }], quote)).toEqual([...points, quote]);
+  });
+
   it('invents no history from a quote alone', () => {
     expect(appendLivePoint([], { timeMs: 5, value: 2 })).toEqual([]);
   });
@@ -22,6 +27,12 @@ describe('applyLiveQuote', () => {
   it('extends the open candle', () => {
     expect(applyLiveQuote([candle], { timeMs: 109, value: 7 }, 10)).toEqual([
       { ...candle, high: 7, close: 7 },
+    ]);
+  });
+
+  it('drops a candle that opens after the quote', () => {
+    expect(applyLiveQuote([candle, { ...candle, timeMs: 110 }], { timeMs: 109, value: 5 }, 10)).toEqual([
+      candle,
     ]);
   });
 

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { findRangeExtremes } from './rangeExtremes';
 
 const HALF_DAY_MS = millisecondsInDay / 2;
-const DAY_RANGE = { low24hUsd: '85', high24hUsd: '105' };
+const DAY_RANGE = [85, 105];
 
 const createSeries = (values, candles = []) => ({
   points: values.map((value, index) => ({ timeMs: index * HALF_DAY_MS, value })),

@@ -1,26 +1,25 @@
 import { greatest, least } from 'd3-array';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { ChartRange, CoinStatistics } from '../../api/generated';
-import type { ChartCandle } from './candleGeometry';
+import type { ChartRange } from '../../api/generated';
+import type { ChartCandle } from './candleFrame';
 import type { ChartPoint } from './lineGeometry';
 import { MIN_RANGE_COVERAGE } from './rangeOpening';
+import type { Interval } from './scales';
 
 export type RangeExtremes = { highPoint?: ChartPoint; lowPoint?: ChartPoint };
-
-type DayRange = Pick<CoinStatistics, 'low24hUsd' | 'high24hUsd'>;
 
 const getValue = (point: ChartPoint) => point.value;
 
 /** The 24-hour high and low, each at the time of the nearest sample. Empty unless `points` cover that day. */
-function locateDayExtremes(points: readonly ChartPoint[], dayRange: DayRange | undefined): ChartPoint[] {
+function locateDayExtremes(points: readonly ChartPoint[], dayRange: Interval | undefined): ChartPoint[] {
   const [firstPoint, lastPoint] = [points[0], points.at(-1)];
-  if (!firstPoint || !lastPoint || !dayRange?.low24hUsd || !dayRange.high24hUsd) return [];
+  if (!firstPoint || !lastPoint || !dayRange) return [];
   if (lastPoint.timeMs - firstPoint.timeMs < MIN_RANGE_COVERAGE * millisecondsInDay) return [];
   const dayPoints = points.filter(({ timeMs }) => timeMs >= lastPoint.timeMs - millisecondsInDay);
   return [
-    { ...(greatest(dayPoints, getValue) ?? lastPoint), value: Number(dayRange.high24hUsd) },
-    { ...(least(dayPoints, getValue) ?? lastPoint), value: Number(dayRange.low24hUsd) },
-    // The live price is newer than `dayRange` and can have left it.
+    { ...(greatest(dayPoints, getValue) ?? lastPoint), value: dayRange[1] },
+    { ...(least(dayPoints, getValue) ?? lastPoint), value: dayRange[0] },
+    // The live price is newer than `dayRange` and can be outside it.
     lastPoint,
   ];
 }
@@ -32,7 +31,7 @@ function locateDayExtremes(points: readonly ChartPoint[], dayRange: DayRange | u
 export function findRangeExtremes(
   { points, candles }: { points: readonly ChartPoint[]; candles: readonly ChartCandle[] },
   range: ChartRange,
-  dayRange: DayRange | undefined,
+  dayRange: Interval | undefined,
 ): RangeExtremes {
   const dayExtremes = locateDayExtremes(points, dayRange);
   const candleExtremes = candles.flatMap(({ timeMs, high, low }) => [

@@ -1,6 +1,7 @@
 import {
   fitReferenceLines,
   groupReferenceLines,
+  positionEdgeLabels,
   positionReferenceLines,
   reserveLabelRows,
 } from './referenceLines';
@@ -85,5 +86,17 @@ describe('positionReferenceLines', () => {
         ],
       ),
     ).toMatchObject([{ labelSide: 'left' }]);
+  });
+});
+
+describe('positionEdgeLabels', () => {
+  it('shows the nearest line beyond each edge at that edge, and hides the others', () => {
+    expect(positionEdgeLabels([-300, -40, 100, 260, 900], [10, 190], 200)).toEqual([
+      { top: 0, side: 'above', isVisible: false },
+      { top: 0, side: 'above', isVisible: true },
+      { top: 90, side: 'inside', isVisible: true },
+      { top: 180, side: 'below', isVisible: true },
+      { top: 0, side: 'below', isVisible: false },
+    ]);
   });
 });

@@ -23,7 +23,7 @@ type PositionedReferenceLine = ReferenceLine & { y: number; labelTop: number; la
 
 export const REFERENCE_LABEL_HEIGHT = 20;
 const ESTIMATED_LABEL_WIDTH = 120;
-const MAX_INSIDE_COUNT = 4;
+const MAX_LINE_COUNT = 4;
 const DRAG_MARGIN_RATIO = 0.15;
 
 /** Widens `domain` to include `lines`. Draggable lines get a margin, so that they can be dragged outward. */
@@ -34,17 +34,24 @@ export function fitReferenceLines(domain: Interval, lines: readonly ReferenceLin
   return [Math.max(min - margin, Math.min(min, min / 2)), max + margin];
 }
 
+/** The MAX_LINE_COUNT lines nearest to `value`, the nearest first. */
+export function selectNearestLines(lines: readonly ReferenceLine[], value: number): ReferenceLine[] {
+  const getDistance = (line: ReferenceLine) => Math.abs(line.value - value);
+  return [...lines]
+    .sort((first, second) => getDistance(first) - getDistance(second))
+    .slice(0, MAX_LINE_COUNT);
+}
+
 /** Of the lines outside `[min, max]`, only the nearest on each side is kept. */
 export function groupReferenceLines(
   lines: readonly ReferenceLine[],
   [min, max]: Interval,
 ): ReferenceLineGroups {
-  const getDistance = (line: ReferenceLine) => Math.abs(line.value - (min + max) / 2);
   return {
-    inside: lines
-      .filter(({ value }) => value >= min && value <= max)
-      .sort((first, second) => getDistance(first) - getDistance(second))
-      .slice(0, MAX_INSIDE_COUNT),
+    inside: selectNearestLines(
+      lines.filter(({ value }) => value >= min && value <= max),
+      (min + max) / 2,
+    ),
     above: least(
       lines.filter(({ value }) => value > max),
       (line) => line.value,
@@ -72,20 +79,57 @@ function chooseLabelSide(labelTop: number, { marks, width }: PlotLayout): LabelS
   return rightCount < leftCount ? 'right' : 'left';
 }
 
-/** Positions lines that are inside the plot, and moves their labels apart so that none overlap. */
+/** The top of a label centered on each of the ascending `yPositions`, moved so that none overlap or leave `yBounds`. */
+function spreadLabels(yPositions: readonly number[], yBounds: Interval): number[] {
+  'worklet';
+  let minTop = yBounds[0];
+  return yPositions.map((y, index) => {
+    const maxTop = yBounds[1] - (yPositions.length - index) * REFERENCE_LABEL_HEIGHT;
+    const top = Math.min(maxTop, Math.max(minTop, y - REFERENCE_LABEL_HEIGHT / 2));
+    minTop = top + REFERENCE_LABEL_HEIGHT;
+    return top;
+  });
+}
+
+/** Positions the lines that are inside a line chart's plot, and their labels. */
 export function positionReferenceLines(
   lines: readonly ReferenceLine[],
   layout: PlotLayout,
 ): PositionedReferenceLine[] {
-  const [top, bottom] = layout.yBounds;
-  let minLabelTop = top;
-  return lines
+  const sortedLines = lines
     .map((line) => ({ ...line, y: layout.scaleY(line.value) }))
-    .sort((first, second) => first.y - second.y)
-    .map((line, index) => {
-      const maxLabelTop = bottom - (lines.length - index) * REFERENCE_LABEL_HEIGHT;
-      const labelTop = Math.min(maxLabelTop, Math.max(minLabelTop, line.y - REFERENCE_LABEL_HEIGHT / 2));
-      minLabelTop = labelTop + REFERENCE_LABEL_HEIGHT;
-      return { ...line, labelTop, labelSide: chooseLabelSide(labelTop, layout) };
-    });
+    .sort((first, second) => first.y - second.y);
+  const labelTops = spreadLabels(
+    sortedLines.map((line) => line.y),
+    layout.yBounds,
+  );
+  return sortedLines.map((line, index) => {
+    const labelTop = labelTops[index] ?? 0;
+    return { ...line, labelTop, labelSide: chooseLabelSide(labelTop, layout) };
+  });
+}
+
+export type EdgeLabelPosition = { top: number; side: 'above' | 'inside' | 'below'; isVisible: boolean };
+
+/**
+ * Positions the labels of lines at the ascending `yPositions` within `height`. Of the lines beyond `yRange`, only the
+ * nearest on each side has a visible label.
+ */
+export function positionEdgeLabels(
+  yPositions: readonly number[],
+  yRange: Interval,
+  height: number,
+): EdgeLabelPosition[] {
+  'worklet';
+  // The half point absorbs the rounding of a line at the very edge of the domain.
+  const aboveCount = yPositions.filter((y) => y < yRange[0] - 0.5).length;
+  const firstBelowIndex = yPositions.filter((y) => y <= yRange[1] + 0.5).length;
+  const firstVisibleIndex = Math.max(0, aboveCount - 1);
+  const tops = spreadLabels(yPositions.slice(firstVisibleIndex, firstBelowIndex + 1), [0, height]);
+  return yPositions.map((_, index) => {
+    const top = tops[index - firstVisibleIndex];
+    const outerSide = index < aboveCount ? 'above' : 'below';
+    const isInside = index >= aboveCount && index < firstBelowIndex;
+    return { top: top ?? 0, side: isInside ? 'inside' : outerSide, isVisible: top !== undefined };
+  });
 }

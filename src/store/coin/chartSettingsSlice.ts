@@ -1,25 +1,29 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import type { ChartRange } from '../../api/generated';
-import { INDICATOR_NAMES, type IndicatorName } from '../../domain/chart/indicators';
+import type { CandleInterval, ChartRange } from '../../api/generated';
+import type { IndicatorName } from '../../domain/chart/indicators';
 
+export const CANDLE_INTERVALS = ['30m', '4h', '1d', '1w'] as const satisfies CandleInterval[];
+
+/** An indicator without an entry is off. */
+export const DEFAULT_INDICATORS: Partial<Record<string, boolean>> = { movingAverages: true, volume: true };
+
+/** A record without an indicator or a field takes its default, and an unknown indicator is never read. */
 export const chartSettingsSchema = z.object({
-  mode: z.enum(['line', 'candles']),
+  mode: z.enum(['line', 'candles']).default('line'),
   range: z.enum(['1D', '7D', '1M', '3M', '1Y']).default('1D'),
-  indicators: z.record(z.enum(INDICATOR_NAMES), z.boolean()),
+  interval: z.enum(CANDLE_INTERVALS).default('1d'),
+  indicators: z
+    .record(z.string(), z.boolean())
+    .prefault({})
+    .transform((indicators): typeof DEFAULT_INDICATORS => ({ ...DEFAULT_INDICATORS, ...indicators })),
 });
 
-export type ChartSettings = z.infer<typeof chartSettingsSchema>;
-
-const initialState: ChartSettings = {
-  mode: 'line',
-  range: '1D',
-  indicators: { movingAverages: true, bollingerBands: false, rsi: false },
-};
+type ChartSettings = z.infer<typeof chartSettingsSchema>;
 
 export const chartSettingsSlice = createSlice({
   name: 'chartSettings',
-  initialState,
+  initialState: chartSettingsSchema.parse({}),
   reducers: {
     chartModeChanged(state, { payload }: PayloadAction<ChartSettings['mode']>) {
       state.mode = payload;
@@ -27,12 +31,14 @@ export const chartSettingsSlice = createSlice({
     chartRangeChanged(state, { payload }: PayloadAction<ChartRange>) {
       state.range = payload;
     },
+    candleIntervalChanged(state, { payload }: PayloadAction<CandleInterval>) {
+      state.interval = payload;
+    },
     indicatorToggled(state, { payload }: PayloadAction<{ name: IndicatorName; isEnabled: boolean }>) {
       state.indicators[payload.name] = payload.isEnabled;
-      // Indicators are drawn on candles only.
-      if (payload.isEnabled) state.mode = 'candles';
     },
   },
 });
 
-export const { chartModeChanged, chartRangeChanged, indicatorToggled } = chartSettingsSlice.actions;
+export const { chartModeChanged, chartRangeChanged, candleIntervalChanged, indicatorToggled } =
+  chartSettingsSlice.actions;

@@ -20,7 +20,7 @@ const topClustersQuerySchema = z.object({
 
 const topClustersSchema = z
   .object({ items: z.array(newsItemSchema).meta({ description: 'The most important first' }) })
-  .meta({ id: 'TopStories' });
+  .meta({ id: 'TopClusters' });
 
 /** The most important cluster of each fifth of the period: breaking, then by the number of publishers, then newest. */
 function listTopClusterIds(
@@ -64,8 +64,8 @@ function listTopClusterIds(
 
 export const topClustersRoute = defineRoute({
   method: 'get',
-  path: '/v1/top-stories',
-  operationId: 'listTopStories',
+  path: '/v1/top-news-clusters',
+  operationId: 'listTopClusters',
   summary: "Up to five of a coin's stories, spread over the last `dayCount` days",
   access: 'public',
   isCacheable: true,
