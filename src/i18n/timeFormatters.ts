@@ -66,6 +66,8 @@ export function createTimeFormatters(language: Language, t: TFunction) {
     formatMonth: createDateFormatter({ month: 'short' }),
     /** `January 2027` */
     formatMonthYear: createDateFormatter({ month: 'long', year: 'numeric' }),
+    /** `Jan 2027` */
+    formatShortMonthYear: createDateFormatter({ month: 'short', year: 'numeric' }),
     /** `14:02` */
     formatTime: createDateFormatter(TIME_OF_DAY),
     /** `10 Jan, 14:02` */

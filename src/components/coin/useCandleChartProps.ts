@@ -22,7 +22,9 @@ export function useCandleChartProps(coinId: string, { candles, intervalMs }: Coi
   function formatAxisTime(timeMs: number, stepMs: number): string {
     if (stepMs < millisecondsInDay) return formatters.formatTime(timeMs);
     const time = isDaily ? toUtcDate(timeMs) : timeMs;
-    return stepMs < MIN_MONTH_STEP_MS ? formatters.formatDayMonth(time) : formatters.formatMonthYear(time);
+    return stepMs < MIN_MONTH_STEP_MS
+      ? formatters.formatDayMonth(time)
+      : formatters.formatShortMonthYear(time);
   }
 
   return {

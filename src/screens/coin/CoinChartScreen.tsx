@@ -44,7 +44,7 @@ export function CoinChartScreen({ route, navigation }: RootScreenProps<'CoinChar
   const changePct = converter.convertChangePct(coin.change24hPct);
   const openAlertForm = (target?: string) =>
     requireAccount(t('coin.actions.signInForAlert', { name: coin.name }), () =>
-      navigation.navigate('AlertForm', { coinId, target }),
+      navigation.navigate('AlertForm', { coinId, target, currency: converter.currency }),
     );
 
   return (
