@@ -68,6 +68,23 @@ export const scenes: Scenes = {
     await app.pressButton(/^Currency/);
     await app.page.getByTestId('currency-option-EUR').click({ trial: true });
   },
+  async marketsInLira(app) {
+    await app.start();
+    await selectCurrency(app, 'TRY');
+    await app.page.getByTestId('coin-row-bitcoin').getByText(/₺/).first().waitFor();
+  },
+  async watchlistInLira(app) {
+    await app.signInAsDemo();
+    await app.start();
+    await selectCurrency(app, 'TRY');
+    await app.navigate('Watchlist');
+    await app.page.getByTestId('watchlist-summary').waitFor();
+  },
+  async alertInLira(app) {
+    await scenes.marketsInLira(app);
+    await app.navigate('AlertForm', { coinId: 'bitcoin' });
+    await app.pressButton('+5%');
+  },
   async totals(app) {
     await openDemoPortfolio(app);
     await app.page.getByTestId('portfolio-statistics').click();

@@ -74,6 +74,12 @@ describe('a fee in a coin', () => {
     expect(body.transaction.feeUsd).toBe('70');
   });
 
+  it('is dropped when it is 0', async () => {
+    expect(
+      (await putTransaction(user, { fee: '0.0', feeCoinId: 'bitcoin' })).body.transaction.feeCoinId,
+    ).toBeNull();
+  });
+
   it('is refused when that coin is not held', async () => {
     expect((await putTransaction(user, { fee: '0.001', feeCoinId: 'bitcoin' })).body).toEqual({
       code: 'holding_too_small',
@@ -115,12 +121,15 @@ describe('a request without a price', () => {
   });
 });
 
-it.each([{ kind: 'reward', side: 'sell' }, { isExternal: true }, { time: '24:00' }, { currency: 'JPY' }])(
-  'refuses %o',
-  async (fields) => {
-    expect((await putTransaction(user, fields)).status).toBe(400);
-  },
-);
+it.each([
+  { kind: 'reward', side: 'sell' },
+  { isExternal: true },
+  { time: '24:00' },
+  { currency: 'JPY' },
+  { currency: 'EUR', priceUsd: '100' },
+])('refuses %o', async (fields) => {
+  expect((await putTransaction(user, fields)).status).toBe(400);
+});
 
 it('numbers transactions in the order of entry, and keeps the number through an edit', async () => {
   const firstId = await addTransaction(user, { note: 'first' });

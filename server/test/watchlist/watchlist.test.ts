@@ -46,10 +46,8 @@ it("does not show or change another user's watchlist", async () => {
   const otherUser = await server.createUser();
   await otherUser.delete('/v1/watchlist/items/solana');
   await otherUser.put('/v1/watchlist/order', { coinIds: ['ethereum'] });
-  expect([await listCoinIds(otherUser), await listCoinIds()]).toEqual([
-    [],
-    ['solana', 'bitcoin', 'ethereum'],
-  ]);
+  expect(await listCoinIds(otherUser)).toEqual([]);
+  expect(await listCoinIds()).toEqual(['solana', 'bitcoin', 'ethereum']);
 });
 
 it('refuses an unknown coin', async () => {

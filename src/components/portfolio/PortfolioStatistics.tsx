@@ -71,7 +71,7 @@ export function PortfolioStatistics({ summary }: { summary: PortfolioSummary }) 
           <ValueRow hasDivider {...pnlFigure} testID="unrealized-pnl" />
           <ValueRow hasDivider {...realizedFigure} testID="realized-pnl" />
           <ValueRow hasDivider {...rewardsFigure} testID="rewards" />
-          <ValueRow {...changeFigure} />
+          <ValueRow {...changeFigure} testID="change-24h" />
         </View>
         <AppText color="textSecondary">{t('portfolio.holding.pnlExplanation')}</AppText>
         <AppText color="textSecondary">{t('portfolio.history.gainExplanation')}</AppText>

@@ -41,7 +41,7 @@ export function RefusedWriteCard({ write: { id, operation, refusal } }: { write:
   const discardRefusedWrite = () => void dispatch(discardWrite(id));
   const change = useChangeText(operation);
   const current = useAppSelector((state) =>
-    operation.type === 'editTransaction' ? selectTransaction(state, operation.transaction.id) : undefined,
+    hasTypedInput ? selectTransaction(state, operation.transaction.id) : undefined,
   );
 
   return (

@@ -53,6 +53,13 @@ describe('Portfolio', () => {
     expect(screen.getByTestId('holding-row-ethereum')).toHaveAccessibleName(/\$2,500\.00, stale/i);
   });
 
+  it("leaves a stale coin out of the portfolio's 24-hour change", async () => {
+    const staleCoin = { id: 'ethereum', change24hPct: 40, updatedAt: '2024-03-10T00:00:00.000Z' };
+    await renderWithCoins([createTransaction()], [staleCoin]);
+    await pressButton(/^Total P\/L/);
+    expect(screen.getByTestId('change-24h')).toHaveTextContent('—');
+  });
+
   it("shows a holding's price and its 24-hour change", async () => {
     await renderScreen(PortfolioScreen, await setUpDevice());
     expect(screen.getByTestId('holding-row-ethereum')).toHaveAccessibleName(

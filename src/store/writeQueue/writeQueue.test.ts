@@ -40,13 +40,20 @@ async function restartStore(device) {
 }
 
 describe('the write queue', () => {
-  it('shows an offline write after a restart, and sends it on reconnect', async () => {
+  async function restartWithOfflineWrite() {
     const { device, server, saveTransaction } = await setUpStore();
     device.setOnline(false);
     await saveTransaction({ quantity: '7' });
-    const store = await restartStore(device);
-    expect(selectTransactions(store.getState())).toMatchObject([{ quantity: '7' }]);
+    return { device, server, store: await restartStore(device) };
+  }
 
+  it('shows an offline write after a restart', async () => {
+    const { store } = await restartWithOfflineWrite();
+    expect(selectTransactions(store.getState())).toMatchObject([{ quantity: '7' }]);
+  });
+
+  it('sends a stored write on reconnect, and removes it from storage', async () => {
+    const { device, server, store } = await restartWithOfflineWrite();
     device.setOnline(true);
     await store.dispatch(synchronizeWrites());
     expect(server.transactions).toMatchObject([{ quantity: '7' }]);
@@ -67,52 +74,86 @@ describe('the write queue', () => {
     expect(device.api.getRequests('PUT /v1/watchlist/items/:coinId')).toEqual([]);
   });
 
-  it('keeps a write refused on reconnect with its reason, leaves it out of the holding, and sends later writes', async () => {
-    const { device, server, store, saveTransaction, getQuantity } = await setUpStore({
-      transactions: [createTransaction()],
-    });
-    device.setOnline(false);
-    await saveTransaction({ side: 'sell', quantity: '1' });
-    await store.dispatch(submitWrite({ type: 'addWatchItem', coinId: 'bitcoin' }));
-    device.api.on(PUT_TRANSACTION, createErrorResponse(409, 'sell_exceeds_holding', 'Too much'));
-    device.setOnline(true);
-    await store.dispatch(synchronizeWrites());
+  describe('a write that is refused on reconnect', () => {
+    async function refuseSell() {
+      const context = await setUpStore({ transactions: [createTransaction()] });
+      const { device, store, saveTransaction } = context;
+      device.setOnline(false);
+      await saveTransaction({ side: 'sell', quantity: '1' });
+      await store.dispatch(submitWrite({ type: 'addWatchItem', coinId: 'bitcoin' }));
+      device.api.on(PUT_TRANSACTION, createErrorResponse(409, 'sell_exceeds_holding', 'Too much'));
+      device.setOnline(true);
+      await store.dispatch(synchronizeWrites());
+      return context;
+    }
 
-    expect([getQuantity(), server.coinIds]).toEqual(['2', ['bitcoin']]);
-    expect(selectWrites((await restartStore(device)).getState())).toMatchObject([
-      { refusal: { message: 'Too much' } },
-    ]);
-    expect(device.api.getRequests(PUT_TRANSACTION)).toHaveLength(1);
+    it('does not count in the holding', async () => {
+      expect((await refuseSell()).getQuantity()).toBe('2');
+    });
+
+    it('does not block later writes', async () => {
+      expect((await refuseSell()).server.coinIds).toEqual(['bitcoin']);
+    });
+
+    it('keeps its reason after a restart, and is not sent again', async () => {
+      const { device } = await refuseSell();
+      expect(selectWrites((await restartStore(device)).getState())).toMatchObject([
+        { refusal: { message: 'Too much' } },
+      ]);
+      expect(device.api.getRequests(PUT_TRANSACTION)).toHaveLength(1);
+    });
   });
 
-  it('sends the writes of an expired sign-in when the same user signs in again', async () => {
-    const { device, server, user, store } = await setUpStore();
-    device.accounts.revokeSessions();
-    device.api.on('PUT /v1/watchlist/items/:coinId', createErrorResponse(401, 'unauthorized'));
-    await store.dispatch(submitWrite({ type: 'addWatchItem', coinId: 'bitcoin' }));
-    expect([store.getState().session.user, server.coinIds]).toEqual([null, []]);
+  describe('a write that finds the sign-in expired', () => {
+    async function submitAfterExpiry() {
+      const context = await setUpStore();
+      context.device.accounts.revokeSessions();
+      context.device.api.on('PUT /v1/watchlist/items/:coinId', createErrorResponse(401, 'unauthorized'));
+      await context.store.dispatch(submitWrite({ type: 'addWatchItem', coinId: 'bitcoin' }));
+      return context;
+    }
 
-    const restoredServer = installFakePortfolio(device);
-    await store.dispatch(startSession(device.accounts.createSession(user)));
-    await store.dispatch(synchronizeWrites());
-    expect(restoredServer.coinIds).toEqual(['bitcoin']);
+    it('ends the session without reaching the watchlist', async () => {
+      const { server, store } = await submitAfterExpiry();
+      expect(store.getState().session.user).toBeNull();
+      expect(server.coinIds).toEqual([]);
+    });
+
+    it('is sent when the same user signs in again', async () => {
+      const { device, user, store } = await submitAfterExpiry();
+      const restoredServer = installFakePortfolio(device);
+      await store.dispatch(startSession(device.accounts.createSession(user)));
+      await store.dispatch(synchronizeWrites());
+      expect(restoredServer.coinIds).toEqual(['bitcoin']);
+    });
   });
 
-  it("neither shows nor sends one user's writes for the next user", async () => {
-    const { device, store, saveTransaction } = await setUpStore({
-      coinIds: ['bitcoin'],
-      transactions: [createTransaction()],
-    });
-    device.setOnline(false);
-    await saveTransaction();
-    await store.dispatch(endSession('signedOut'));
-    await store.dispatch(startSession(device.accounts.createSession(createUser())));
-    await store.dispatch(synchronizeWrites());
-    expect([selectTransactions(store.getState()), selectWatchedCoinIds(store.getState())]).toEqual([[], []]);
+  describe('after another user signs in', () => {
+    async function switchUserOffline() {
+      const { device, store, saveTransaction } = await setUpStore({
+        coinIds: ['bitcoin'],
+        transactions: [createTransaction()],
+      });
+      device.setOnline(false);
+      await saveTransaction();
+      await store.dispatch(endSession('signedOut'));
+      await store.dispatch(startSession(device.accounts.createSession(createUser())));
+      await store.dispatch(synchronizeWrites());
+      return { device, store };
+    }
 
-    device.setOnline(true);
-    await store.dispatch(synchronizeWrites());
-    expect(device.api.getRequests(PUT_TRANSACTION)).toEqual([]);
+    it("shows none of the first user's data", async () => {
+      const { store } = await switchUserOffline();
+      expect(selectTransactions(store.getState())).toEqual([]);
+      expect(selectWatchedCoinIds(store.getState())).toEqual([]);
+    });
+
+    it("sends none of the first user's writes", async () => {
+      const { device, store } = await switchUserOffline();
+      device.setOnline(true);
+      await store.dispatch(synchronizeWrites());
+      expect(device.api.getRequests(PUT_TRANSACTION)).toEqual([]);
+    });
   });
 
   it.each([
@@ -128,7 +169,8 @@ describe('the write queue', () => {
   it('reports a write that the phone cannot store, and does not show it', async () => {
     const { device, saveTransaction, getQuantity } = await setUpStore();
     device.services.storage.setItem.mockRejectedValue(new Error('Disk full'));
-    expect([await saveTransaction(), getQuantity()]).toEqual([{ status: 'notStored' }, undefined]);
+    expect(await saveTransaction()).toEqual({ status: 'notStored' });
+    expect(getQuantity()).toBeUndefined();
   });
 
   // Phones hold records in exactly this form. Add cases for later versions; never edit these.
@@ -195,7 +237,8 @@ describe('the stored history', () => {
     device.storedItems.delete('cache/transactions/3');
     device.setOnline(false);
     const state = (await restartStore(device)).getState();
-    expect([selectIsPortfolioLoaded(state), selectHoldings(state)]).toEqual([false, []]);
+    expect(selectIsPortfolioLoaded(state)).toBe(false);
+    expect(selectHoldings(state)).toEqual([]);
   });
 
   it('does not replay the transactions for a price refresh', async () => {

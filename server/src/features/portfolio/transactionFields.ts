@@ -1,4 +1,5 @@
 import { Big } from '../../decimal.js';
+import { InvalidRequestError } from '../../http/ApiError.js';
 import type { TransactionChanges, TransactionEdit, TransactionFields, TransactionInput } from './schemas.js';
 
 /** The fields that a user enters. `price` is absent while it has to be looked up. */
@@ -48,6 +49,8 @@ export function readInput(
   { priceUsd, entryNumber: _entryNumber, ...input }: TransactionInput,
   stored: TransactionFields | undefined,
 ): EnteredFields {
+  if (input.price === undefined && priceUsd !== undefined && (input.currency ?? 'USD') !== 'USD')
+    throw new InvalidRequestError(['price']);
   const usdFields = input.price === undefined && priceUsd !== undefined ? readPriceUsd(priceUsd, stored) : {};
   const resetFields = { price: undefined, isPriceEstimated: false, note: '' };
   return toCanonicalForm({ ...PLAIN_TRADE_DEFAULTS, ...stored, ...resetFields, ...usdFields, ...input });

@@ -44,6 +44,7 @@ export async function valueTransaction(
   const fields = {
     ...entered,
     price,
+    feeCoinId: entered.fee === '0' ? null : entered.feeCoinId,
     isPriceEstimated: entered.isPriceEstimated || entered.price === undefined,
   };
   const { coinId, currency, fee, feeCoinId, date } = fields;
