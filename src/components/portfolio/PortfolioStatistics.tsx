@@ -55,7 +55,7 @@ export function PortfolioStatistics({ summary }: { summary: PortfolioSummary }) 
               <Info color={colors.textTertiary} size={12} />
             </View>
             <AppText weight="semibold" color={pnlFigure.color} isNumeric testID="total-pnl">
-              {formatSignedCurrencyAmount(pnl)}{' '}
+              {`${formatSignedCurrencyAmount(pnl)} `}
               <AppText variant="bodySmall" weight="medium" color={pnlFigure.color} isNumeric>
                 {formatSignedPercent(pnlPct, 1)}
               </AppText>
