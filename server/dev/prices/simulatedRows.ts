@@ -82,7 +82,12 @@ export function calculateVolumeUsd(coin: SimulatedCoin, marketCapUsd: number, no
       ? 0.015 + 0.04 * Math.log10(coin.index + 2) * hashToUnit(coin.index, 10)
       : 10 ** (-3.2 + 2.6 * Math.sqrt(hashToUnit(coin.index, 10)));
   const turnover = coin.id === 'tether' ? 0.65 : generatedTurnover;
-  return Math.round(marketCapUsd * turnover * (1 + 0.25 * sampleValueNoise(-coin.index, nowMs, DAY_MS)));
+  // Volume rises with the size of the day's move, up to three times that of a flat day.
+  const dayChangePct = calculateChangePct(coin, calculatePriceUsd(coin, nowMs), nowMs - DAY_MS);
+  const activity = 0.6 + Math.min(1.2, Math.abs(dayChangePct) / 5);
+  return Math.round(
+    marketCapUsd * turnover * activity * (1 + 0.25 * sampleValueNoise(-coin.index, nowMs, DAY_MS)),
+  );
 }
 
 /** The stale coin's row stopped updating at a fixed hour, up to a day ago. */

@@ -39,6 +39,14 @@ describe('GET /v1/top-news-clusters', () => {
     expect(await listTitles()).toEqual([MINERS, WALLET]);
   });
 
+  it('ranks a report above a newer analysis', async () => {
+    await publishArticles(server, [
+      { title: `Analysis: ${WALLET}`, ageMinutes: 10 },
+      { title: MINERS, ageMinutes: 20 },
+    ]);
+    expect(await listTitles()).toEqual([MINERS]);
+  });
+
   it.each([
     ['before the period', { dayCount: 1 }],
     ['about another coin', { dayCount: 7, coinId: 'ethereum' }],

@@ -1,3 +1,4 @@
+import { extent, greatest } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 import { getTextColor, radii, spacing, useColors, type ColorName } from '../../theme';
 import { AppText } from '../common';
@@ -27,7 +28,11 @@ export function ChartLegend({ items, scrub, hasSwatches = false }: ChartLegendPr
 
   function renderEntry({ label, color, values, formatValue }: LegendItem) {
     const formatEntry = (value: number | null) =>
-      formatValue ? `${label}\u00a0${formatValue(value)}` : label;
+      [label, formatValue?.(value)].filter(Boolean).join('\u00a0');
+    const latestText = formatEntry(values.at(-1) ?? null);
+    // A text on the UI thread cannot resize its entry, so the entry is as wide as the longest that it can show.
+    const extremeTexts = extent(values, (value) => value).map((value) => formatEntry(value ?? null));
+    const longestText = greatest([latestText, ...extremeTexts], (text) => text.length);
     const textProps = hasSwatches
       ? ({ variant: 'bodySmall', color: 'textSecondary' } as const)
       : ({ variant: 'labelSmall', color } as const);
@@ -37,8 +42,13 @@ export function ChartLegend({ items, scrub, hasSwatches = false }: ChartLegendPr
     return (
       <ScrubOverlay readout={readout}>
         <AppText {...textProps} isNumeric style={styles.text}>
-          {formatEntry(values.at(-1) ?? null)}
+          {latestText}
         </AppText>
+        {longestText !== latestText && (
+          <AppText {...textProps} aria-hidden isNumeric style={[styles.text, styles.spacer]}>
+            {longestText}
+          </AppText>
+        )}
       </ScrubOverlay>
     );
   }
@@ -61,6 +71,6 @@ const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 10, height: 3, borderRadius: radii.pill },
-  // The padding also fits a longer value under the crosshair.
-  text: { paddingRight: spacing.md },
+  text: { paddingRight: 10 },
+  spacer: { height: 0, opacity: 0 },
 });

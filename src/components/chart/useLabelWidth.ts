@@ -1,13 +1,18 @@
+import { sum } from 'd3-array';
 import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 
 export const AXIS_LABEL_HEIGHT = 20;
-// The advance of a tabular digit of Inter at the labelSmall size.
+// The advances of Inter at the labelSmall size. A tabular digit is wider than the average letter.
 const DIGIT_WIDTH = 7.2;
+const SEPARATOR_WIDTH = 3.2;
+const SEPARATOR_PATTERN = /[\s.,:]/;
+
+const estimateTextWidth = (text: string) =>
+  sum(text, (character) => (SEPARATOR_PATTERN.test(character) ? SEPARATOR_WIDTH : DIGIT_WIDTH));
 
 /** The width of a `labelSmall` label that fits each of `texts`, with its padding. */
 export function useLabelWidth(texts: readonly string[]): number {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const characterCount = Math.max(0, ...texts.map((text) => text.length));
-  return Math.ceil(characterCount * DIGIT_WIDTH * fontScale) + spacing.sm;
+  return Math.ceil(Math.max(0, ...texts.map(estimateTextWidth)) * fontScale) + spacing.sm;
 }

@@ -4,6 +4,7 @@ import type { NewsItem } from '../../api/generated';
 import { useServerMinute } from '../../store/useServerMinute';
 import { sizes, spacing } from '../../theme';
 import { AppText, Touchable } from '../common';
+import { useAgeFormatter } from '../news/useAgeFormatter';
 import { useClusterLink } from '../news/useClusterLink';
 
 type ClusterHeadlineProps = { cluster: NewsItem; style?: StyleProp<ViewStyle>; testID?: string };
@@ -11,11 +12,13 @@ type ClusterHeadlineProps = { cluster: NewsItem; style?: StyleProp<ViewStyle>; t
 /** A cluster's source, age and title, which open its article. */
 export function ClusterHeadline({ cluster, style, testID }: ClusterHeadlineProps) {
   const { t } = useTranslation();
-  const { byline, linkProps } = useClusterLink(cluster, useServerMinute());
+  const nowMs = useServerMinute();
+  const formatAge = useAgeFormatter();
+  const { linkProps } = useClusterLink(cluster, nowMs);
   return (
     <Touchable {...linkProps} role="link" style={[styles.link, style]} testID={testID}>
       <AppText variant="bodySmall" color="textTertiary">
-        {`${t('coin.market.inTheNews')} · ${byline}`}
+        {[t('coin.market.inTheNews'), cluster.source, formatAge(cluster.publishedAt, nowMs)].join(' · ')}
       </AppText>
       <AppText weight="medium" numberOfLines={3} accessibilityLanguage={cluster.language}>
         {cluster.title}

@@ -16,9 +16,12 @@ type RangeCandleChartProps = ChartProps &
 /** The candles from `startMs` on. The indicators also use the earlier ones, as on the full-screen chart. */
 export function RangeCandleChart({ coinId, series, startMs, ...chartProps }: RangeCandleChartProps) {
   const candleCount = series.candles.filter(({ timeMs }) => timeMs + series.intervalMs > startMs).length;
+  const { indicators, ...candleProps } = useCandleChartProps(coinId, series);
   return (
     <CandleChart
-      {...useCandleChartProps(coinId, series)}
+      {...candleProps}
+      // The volume pane would leave too little height for the prices.
+      indicators={indicators.filter(({ name }) => name !== 'volume')}
       visibleCount={Math.max(MIN_VISIBLE_COUNT, candleCount)}
       {...chartProps}
     />

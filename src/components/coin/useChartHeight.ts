@@ -3,7 +3,7 @@ import { getIndicatorDefinition, INDICATOR_NAMES } from '../../domain/chart/indi
 import { DEFAULT_INDICATORS } from '../../store/coin/chartSettingsSlice';
 import { useAppSelector } from '../../store/hooks';
 
-const BASE_HEIGHT = 248;
+const BASE_HEIGHT = 264;
 const LEGEND_HEIGHT_PER_OVERLAY = 10;
 
 /** The line and the default candles have one height, so that switching between them does not move the toolbar. */

@@ -34,7 +34,7 @@ export function useReferenceLines(coinId: string): ReferenceLine[] {
     const label = t(`trading.plan.line.${name}`, { price: formatConvertedPrice(priceUsd) });
     return priceUsd === null ? [] : [{ value: Number(priceUsd) * currentRate, label, color }];
   });
-  const label = t('coin.chart.entryLine', { price: formatConvertedPrice(position.entryPrice) });
+  const label = t('trading.position.entryLine', { price: formatConvertedPrice(position.entryPrice) });
   return [
     { value: Number(position.entryPrice) * currentRate, label, color: 'blue' },
     ...exitLines,

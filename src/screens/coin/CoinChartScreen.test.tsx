@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { layOutChart, waitForFrame } from '../../../test/charts';
 import { CANDLES_ROUTE, createCoinDevice, selectTab } from '../../../test/coinScreens';
 import { createUser } from '../../../test/factories';
 import { failWithNetworkError } from '../../../test/fakeApi';
+import { selectDisplayCurrency } from '../../../test/fakeExchangeRates';
 import { pressButton, runAndFlush } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { CoinChartScreen } from './CoinChartScreen';
@@ -79,8 +80,13 @@ it('offers Retry when the candles fail to load', async () => {
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-it('starts an alert at the price of a long press', async () => {
-  const { onNavigate } = await openChart({ user: createUser() });
+it.each([
+  ['USD', '55000'],
+  ['EUR', '27500'],
+])('starts an alert in %s at the price of a long press', async (currency, target) => {
+  const result = await openChart({ user: createUser() });
+  const { onNavigate } = result;
+  await act(() => selectDisplayCurrency(result, currency, { [new Date().toISOString().slice(0, 10)]: 0.5 }));
   await layOutChart('full-screen-chart');
   await waitForFrame();
   const gesture = createGestureController('chart-long-press');
@@ -97,7 +103,7 @@ it('starts an alert at the price of a long press', async () => {
   expect(onNavigate).toHaveBeenCalledWith(
     expect.objectContaining({
       name: 'AlertForm',
-      params: expect.objectContaining({ coinId: 'bitcoin', target: '55000' }),
+      params: { coinId: 'bitcoin', target, currency },
     }),
   );
 });

@@ -12,6 +12,7 @@ import { IntervalToolbar } from '../../components/coin/IntervalToolbar';
 import { useCoinCandles } from '../../components/coin/useCoinCandles';
 import { useCoinFigures } from '../../components/coin/useCoinFigures';
 import {
+  AppText,
   CoinLogo,
   HeaderAction,
   PriceText,
@@ -83,19 +84,16 @@ export function CoinChartScreen({ route, navigation }: RootScreenProps<'CoinChar
                   interval={interval}
                   series={chart.series}
                   height={height}
-                  onCreateAlert={(price) =>
-                    openAlertForm(
-                      Big(String(price / converter.currentRate))
-                        .prec(5)
-                        .toFixed(),
-                    )
-                  }
+                  onCreateAlert={(price) => openAlertForm(Big(String(price)).toFixed())}
                 />
               ) : (
                 <ChartPlaceholder chart={chart} height={height} />
               ))}
           </View>
         </View>
+        <AppText variant="labelSmall" weight="regular" color="textTertiary" align="center">
+          {t('coin.chart.gestureHint')}
+        </AppText>
       </View>
       <IntervalToolbar />
     </ScreenContainer>

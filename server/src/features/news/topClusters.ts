@@ -22,7 +22,7 @@ const topClustersSchema = z
   .object({ items: z.array(newsItemSchema).meta({ description: 'The most important first' }) })
   .meta({ id: 'TopClusters' });
 
-/** The most important cluster of each fifth of the period: breaking, then by the number of publishers, then newest. */
+/** The most important cluster of each fifth of the period: breaking, then not analysis, then by the number of publishers, then newest. */
 function listTopClusterIds(
   { database, clock }: Dependencies,
   { coinId, dayCount, language: languages }: z.output<typeof topClustersQuerySchema>,
@@ -34,6 +34,7 @@ function listTopClusterIds(
     .select({
       id: newsClusters.id,
       publishedAt: newsClusters.publishedAt,
+      isAnalysis: newsClusters.isAnalysis,
       segmentIndex: sql`floor(${ageMs} / ${durationMs / SEGMENT_COUNT})`.as('segment_index'),
       wasBreaking: sql`bool_or(${newsItems.meetsBreakingRule})`.as('was_breaking'),
       sourceCount: countDistinct(newsItems.source).as('source_count'),
@@ -50,7 +51,12 @@ function listTopClusterIds(
     )
     .groupBy(newsClusters.id)
     .as('clusters');
-  const importance = [sql`was_breaking DESC`, sql`source_count DESC`, desc(sql`published_at`)];
+  const importance = [
+    sql`was_breaking DESC`,
+    sql`is_analysis`,
+    sql`source_count DESC`,
+    desc(sql`published_at`),
+  ];
   const segmentLeaders = database
     .selectDistinctOn([clusters.segmentIndex])
     .from(clusters)

@@ -15,8 +15,8 @@ const RISING_CANDLES = Array.from({ length: 2000 }, (_, index) => {
   const day = 1000 + index;
   return { timeMs: day * DAY_MS, open: day, low: day, high: day + 1, close: day + 1 };
 });
-// The chart is 360 points wide, less a price axis of 46.
-const PLOT_WIDTH = 314;
+// The chart is 360 points wide, less a price axis of 46 and a gap of 4.
+const PLOT_WIDTH = 310;
 const NO_INDICATORS = [];
 
 const formatDay = (timeMs) => `Day ${timeMs / DAY_MS}`;

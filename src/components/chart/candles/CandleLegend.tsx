@@ -12,13 +12,20 @@ const CANDLE_FIELDS = ['open', 'high', 'low', 'close'] as const;
 
 type FormatValue = (value: number) => string;
 
-const formatOptional = (formatValue: FormatValue) => (value: number | null) =>
-  value === null ? MISSING_VALUE : formatValue(value);
+const formatOptional =
+  (formatValue: FormatValue, missingText = MISSING_VALUE) =>
+  (value: number | null) =>
+    value === null ? missingText : formatValue(value);
 
-export function listLegendItems(indicator: ChartIndicator, formatPrice: FormatValue): LegendItem[] {
-  const formatValue = formatOptional(indicator.formatValue ?? formatPrice);
-  return indicator.plots.flatMap(({ label, color, values }) =>
-    label ? { label, color, values, formatValue } : [],
+/** The bar of an unfinished period has no value, which is not shown as a missing one. */
+export function listLegendItems(
+  { plots, formatValue }: ChartIndicator,
+  formatPrice: FormatValue,
+): LegendItem[] {
+  return plots.flatMap(({ label, color, values, risingFlags }) =>
+    label
+      ? { label, color, values, formatValue: formatOptional(formatValue ?? formatPrice, risingFlags && '') }
+      : [],
   );
 }
 

@@ -55,7 +55,7 @@ export function CandlePanes(props: CandleChartProps & { scrub: Scrub }) {
   const referenceLines = selectNearestLines(props.referenceLines ?? [], lastClose);
   const outerPrices = [min(candles, ({ low }) => low), lastClose, max(candles, ({ high }) => high)];
   const axisWidth = useLabelWidth(outerPrices.map((price) => formatPrice(price ?? 0)));
-  const width = Math.max(1, frameWidth - axisWidth);
+  const width = Math.max(1, frameWidth - axisWidth - spacing.xs);
   const height = props.height - (props.formatAxisTime ? TIME_AXIS_HEIGHT : 0);
   const { pricePane, pricePaneHeight, overlays, panes } = layOutPanes(indicators, {
     height,
