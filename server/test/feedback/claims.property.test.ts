@@ -92,7 +92,10 @@ describe('evidence', () => {
       meanWinUsdt: getMean(getWins(trades).map(getPnl)),
       meanLossUsdt: -getMean(getLosses(trades).map(getPnl)),
     }),
-    frequentLosses: (trades) => ({ count: getLosses(trades).length, tradeCount: trades.length }),
+    frequentLosses: (trades) => ({
+      count: getLosses(trades).length,
+      meanLossPct: getMean(getLosses(trades).map(getLossPct)),
+    }),
     missingStops: (trades) => ({ count: trades.filter((trade) => trade.plannedRiskUsdt === null).length }),
     loweredStops: (trades) => ({
       netPnlUsdt: getSum(trades.filter((trade) => trade.isStopLowered).map(getPnl)),

@@ -15,14 +15,15 @@ export function CounterfactualChart({ counterfactual }: { counterfactual: Counte
   const { rule, sentence, differenceText, differenceUsdt, assumption, actualCurveUsdt, curveUsdt } =
     counterfactual;
   const [textBefore, textAfter] = sentence.split(differenceText);
-  const color = getChangeColor(differenceUsdt);
+  // A red curve is too close to the gold one.
+  const curveColor = Number(differenceUsdt) > 0 ? 'positive' : 'blue';
 
   return (
     <>
       <AppText color="textSecondary" testID="counterfactual">
         {textBefore}
         {textAfter !== undefined && (
-          <AppText weight="semibold" color={color}>
+          <AppText weight="semibold" color={getChangeColor(differenceUsdt)}>
             {differenceText}
           </AppText>
         )}
@@ -31,7 +32,7 @@ export function CounterfactualChart({ counterfactual }: { counterfactual: Counte
       <MultiLineChart
         series={[
           { label: t('feedback.whatIf.actual'), color: 'accent', points: toPoints(actualCurveUsdt) },
-          { label: t(`feedback.whatIf.${rule}`), color, points: toPoints(curveUsdt) },
+          { label: t(`feedback.whatIf.${rule}`), color: curveColor, points: toPoints(curveUsdt) },
         ]}
         baselineValue={0}
         height={CHART_HEIGHT}

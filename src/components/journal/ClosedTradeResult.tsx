@@ -29,7 +29,7 @@ export function ClosedTradeResult({ trade }: { trade: MockTrade }) {
   const { pnlUsdt, costUsdt, exitReason } = trade;
   if (pnlUsdt === null || exitReason === null || exitReason === 'reset') {
     return (
-      <View accessible>
+      <View accessible style={styles.container}>
         <AppText variant="title">{t('trading.trade.closedByReset')}</AppText>
         <AppText color="textSecondary">{t('closedTrade.resetHint')}</AppText>
       </View>
@@ -38,7 +38,7 @@ export function ClosedTradeResult({ trade }: { trade: MockTrade }) {
 
   const planOutcome = getPlanOutcome(trade);
   return (
-    <View accessible>
+    <View accessible style={styles.container}>
       <View style={styles.header}>
         <AppText variant="bodySmall" color="textSecondary">
           {t('trading.trade.realizedPnl')}
@@ -58,6 +58,7 @@ export function ClosedTradeResult({ trade }: { trade: MockTrade }) {
 }
 
 const styles = StyleSheet.create({
+  container: { gap: 2, paddingTop: spacing.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

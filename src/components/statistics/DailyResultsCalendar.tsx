@@ -11,7 +11,7 @@ import { spacing } from '../../theme';
 import { AppText, HeaderAction, QueryPlaceholder, SectionHeader, Skeleton } from '../common';
 import { CalendarDay } from './CalendarDay';
 
-const SKELETON_HEIGHT = 258;
+const SKELETON_HEIGHT = 160;
 
 function WeekRow({ dates, renderDate }: { dates: string[]; renderDate: (date: string) => ReactNode }) {
   return (
@@ -28,11 +28,12 @@ function WeekRow({ dates, renderDate }: { dates: string[]; renderDate: (date: st
 export function DailyResultsCalendar() {
   const { t } = useTranslation();
   const { formatMonthYear, formatWeekdayInitial } = useFormatters();
-  const currentMonth = getMonth(useServerClock()());
+  const nowMs = useServerClock()();
+  const currentMonth = getMonth(nowMs);
   const [month, setMonth] = useState(currentMonth);
   const query = useGetDailyResultsQuery(month);
   const results = query.currentData;
-  const weeks = listCalendarWeeks(month);
+  const weeks = listCalendarWeeks(month, nowMs);
 
   const renderWeekday = (date: string) => (
     <AppText variant="labelSmall" color="textTertiary" align="center" aria-hidden>

@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { layOutChart } from '../../../test/charts';
 import { createUser } from '../../../test/factories';
+import { failWithNetworkError } from '../../../test/fakeApi';
 import { createFakeDevice } from '../../../test/fakeDevice';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, runAndFlush } from '../../../test/interactions';
 import { createCoinList } from '../../../test/marketFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { createClosedTrade, createReceipt, createUuid } from '../../../test/tradingFactories';
 import type { MockTrade } from '../../api/generated';
+import { tradingApi } from '../../store/api/tradingApi';
 import { ClosedTradeScreen } from './ClosedTradeScreen';
 
 const STOPPED_TRADE: Partial<MockTrade> = {
@@ -84,6 +86,20 @@ it('opens the existing feedback on a trade instead of using a slot', async () =>
   const onNavigate = await renderTrade({}, createUuid(4));
   await pressButton('Open its review');
   expect(onNavigate.mock.lastCall[0].params).toEqual({ feedbackId: createUuid(4) });
+});
+
+it('shows a listed trade whose detail cannot be loaded', async () => {
+  const trade = createClosedTrade();
+  const device = createFakeDevice();
+  device.api.on('GET /v1/mock/trades', { items: [trade], nextCursor: null });
+  device.api.on('GET /v1/mock/trades/:id', failWithNetworkError);
+  const { store } = await renderScreen(ClosedTradeScreen, {
+    device,
+    user: createUser(),
+    params: { tradeId: trade.id },
+  });
+  await runAndFlush(() => store.dispatch(tradingApi.endpoints.getClosedTrades.initiate({ archived: false })));
+  expect(await screen.findByTestId('trade-pnl')).toHaveTextContent('+3,000.00 USDT');
 });
 
 it('offers no feedback on a position that a reset closed', async () => {

@@ -23,6 +23,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../routes/routes';
 import { useGetMockTradeQuery } from '../../store/api/tradingApi';
 import { useLiveQuotes } from '../../store/market';
+import { useListedClosedTrade } from '../../store/trading/useListedClosedTrade';
 
 const SKELETON_HEIGHTS = [76, 190, 70, 130];
 
@@ -32,8 +33,12 @@ export function ClosedTradeScreen({ route, navigation }: RootScreenProps<'Closed
   const openFeedback = useOpenFeedback();
   useLiveQuotes();
   const query = useGetMockTradeQuery(route.params.tradeId);
-  // The cache can still hold the trade as an open position.
-  const detail = query.currentData?.trade.status === 'closed' ? query.currentData : undefined;
+  const listedTrade = useListedClosedTrade(route.params.tradeId);
+  // The list's copy is available offline, and while the detail is still cached as an open position.
+  const detail =
+    query.currentData?.trade.status === 'closed'
+      ? query.currentData
+      : listedTrade && { trade: listedTrade, orders: [], feedbackId: null };
   const feedbackId = detail?.feedbackId;
 
   const formatPeriod = ({ entryAt, exitAt }: MockTrade) =>
@@ -82,10 +87,10 @@ function ClosedTradeSections({ detail }: { detail: MockTradeDetail }) {
       <ClosedTradeFigures trade={trade} />
       <JournalSection trade={trade} />
       <ClosedTradeFacts trade={trade} />
-      <SectionHeader title={t('trading.trade.timeline')} />
-      <TradeTimeline detail={detail} />
       {firstOrder && (
         <>
+          <SectionHeader title={t('trading.trade.timeline')} />
+          <TradeTimeline detail={detail} />
           <SectionHeader title={t('trading.entry.title')} />
           <EntryContextCard order={firstOrder} />
         </>

@@ -14,7 +14,7 @@ async function renderStatistics(statistics = createTradeStatistics()) {
   device.api.on('GET /v1/mock/account', createMockAccount({ cashUsdt: '50200' }));
   device.api.on('GET /v1/mock/statistics', statistics);
   device.api.on('GET /v1/mock/daily-results', ({ query }) => ({
-    days: [{ date: `${query.month}-05`, tradeCount: 2, netPnlUsdt: '-1249' }],
+    days: [{ date: `${query.month}-01`, tradeCount: 2, netPnlUsdt: '-1249' }],
     hasEarlierTrades: true,
   }));
   device.api.on('GET /v1/mock/trade-export', { csv: 'Symbol' });
@@ -56,7 +56,7 @@ it('requests the selected period', async () => {
 
 it("shortens a day's P/L, and gives screen readers the exact amount", async () => {
   await renderStatistics();
-  expect(await screen.findByLabelText(/−1,249.00 USDT$/)).toHaveTextContent('5−1.2k');
+  expect(await screen.findByLabelText(/−1,249.00 USDT$/)).toHaveTextContent('1−1.2k');
 });
 
 it('lists the results by exit', async () => {

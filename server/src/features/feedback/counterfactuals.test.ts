@@ -60,6 +60,12 @@ it.each<[FindingCode, string, TradeFields[], number[]]>([
   ],
   ['low_profit_capture', 'sells at +2%', [{ pnlUsdt: -10, bestPnlUsdt: 20 }, { pnlUsdt: 90 }], [0, 20, 40]],
   ['momentum_entry', 'omits the flagged trade', [{ pnlUsdt: -70 }, {}], [0, 0, 10]],
+  [
+    'frequent_losses',
+    'omits the trades without a reason',
+    [{ pnlUsdt: -70 }, { plan: { setupTag: 'dip' } }],
+    [0, 0, 10],
+  ],
   ['benchmark_return', 'holds Bitcoin', [{ exitBitcoinPriceUsd: 90_000 }], [0, 500]],
 ])('for %s %s', (code, _description, trades, curveUsdt) => {
   expect(getCounterfactuals([code], trades)).toMatchObject([{ curveUsdt }]);

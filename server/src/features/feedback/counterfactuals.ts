@@ -7,6 +7,7 @@ import {
   classifyResult,
   getMaxEquitySharePct,
   getRiskPct,
+  hasReason,
   isWin,
   toPercent,
 } from './tradeMetrics.js';
@@ -19,7 +20,6 @@ const STOP_FINDING_CODES: FindingCode[] = [
   'disposition_effect',
   'large_loss',
   'negative_expectancy',
-  'frequent_losses',
   'missing_stop',
 ];
 /** One for each recommendation of a feedback that leads to a stop, so that no what-if appears twice. */
@@ -65,13 +65,23 @@ const firstStopScenario: Scenario = {
       : pnlUsdt,
 };
 
+const reasonScenario: Scenario = {
+  rule: 'reason_only',
+  parameters: {},
+  calculatePnlUsdt: (trade) => (hasReason(trade) ? trade.pnlUsdt : 0),
+};
+
 const bitcoinScenario: Scenario = {
   rule: 'bitcoin',
   parameters: {},
   calculatePnlUsdt: (trade) => calculateBitcoinPnlUsdt(trade) ?? trade.pnlUsdt,
 };
 
-function selectScenario({ code, tradeIds }: Finding, findings: Finding[]): Scenario | null {
+function selectScenario(
+  { code, tradeIds }: Finding,
+  findings: Finding[],
+  trades: AnalyzedTrade[],
+): Scenario | null {
   const stopIndex = findings
     .filter((finding) => STOP_FINDING_CODES.includes(finding.code))
     .findIndex((finding) => finding.code === code);
@@ -94,6 +104,9 @@ function selectScenario({ code, tradeIds }: Finding, findings: Finding[]): Scena
     case 'momentum_entry':
     case 'small_cap_exposure':
       return createSkipScenario(tradeIds);
+    case 'frequent_losses':
+    case 'overtrading':
+      return trades.some(hasReason) ? reasonScenario : null;
     case 'benchmark_return':
       return bitcoinScenario;
     default:
@@ -127,7 +140,7 @@ function calculateCounterfactual(scenario: Scenario, trades: AnalyzedTrade[]): C
 
 export function addCounterfactuals(findings: Finding[], trades: AnalyzedTrade[]): Recommendation[] {
   return findings.map((finding) => {
-    const scenario = selectScenario(finding, findings);
+    const scenario = selectScenario(finding, findings, trades);
     return { ...finding, counterfactual: scenario && calculateCounterfactual(scenario, trades) };
   });
 }

@@ -91,6 +91,15 @@ describe('findings that must be true of the trades', () => {
     });
   });
 
+  it('ranks frequent losses after a habit that explains them', () => {
+    const trades = [1000, 1000, 8000, 9000, 10_000].map((costUsdt) => ({
+      costUsdt,
+      pnlUsdt: -50,
+      gapMinutes: 1,
+    }));
+    expect(getCodes(analyzeHistory(trades).habits)).toEqual(['post_loss_size_increase', 'frequent_losses']);
+  });
+
   it('compares the peak gain with the net result, losses included', () => {
     const { recommendations } = analyzeHistory([{ pnlUsdt: 90, bestPnlUsdt: 120 }, { pnlUsdt: -70 }]);
     expect(recommendations.find(({ code }) => code === 'exit_efficiency')).toMatchObject({

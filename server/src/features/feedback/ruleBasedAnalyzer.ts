@@ -33,6 +33,11 @@ const OVERLAPPING_CODES: FindingCode[][] = [
 
 const compareImpact = (first: Finding, second: Finding) => second.impactUsdt - first.impactUsdt;
 
+/** `frequent_losses` names no cause and its impact is every loss, so it ranks after the habits that explain losses. */
+const compareHabitRank = (first: Finding, second: Finding) =>
+  Number(first.code === 'frequent_losses') - Number(second.code === 'frequent_losses') ||
+  compareImpact(first, second);
+
 const isOverlapping = (first: Finding, second: Finding) =>
   OVERLAPPING_CODES.some((codes) => codes.includes(first.code) && codes.includes(second.code));
 
@@ -44,7 +49,7 @@ function findHabits(trades: AnalyzedTrade[]): Finding<HabitCode>[] {
     if (!result) return [];
     const { evidenceKey, parameters, tradeIds, impactUsdt } = result;
     return [{ code, evidenceKey, parameters, tradeIds, impactUsdt }];
-  }).toSorted(compareImpact);
+  }).toSorted(compareHabitRank);
 }
 
 function findBaselines(trades: AnalyzedTrade[]): Finding[] {

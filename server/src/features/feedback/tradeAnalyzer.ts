@@ -36,6 +36,7 @@ export const COUNTERFACTUAL_RULES = [
   'size_cap',
   'risk_cap',
   'skip',
+  'reason_only',
   'bitcoin',
 ] as const;
 
@@ -152,7 +153,7 @@ export interface HabitChange {
 export interface TradeAnalysis {
   version: typeof ANALYSIS_VERSION;
   statistics: AnalysisStatistics;
-  /** Every triggered habit, by impact. */
+  /** Every triggered habit, in rank order. */
   habits: Finding<HabitCode>[];
   /** Exactly three, of which no two state the same fact. */
   recommendations: Recommendation[];

@@ -5,6 +5,7 @@ import type { AnalysisStatistics, AnalyzedTrade } from './tradeAnalyzer.js';
 export const isWin = (trade: AnalyzedTrade) => trade.pnlUsdt > 0;
 export const isLoss = (trade: AnalyzedTrade) => trade.pnlUsdt < 0;
 export const isVolatileCoin = (trade: AnalyzedTrade) => !STABLECOIN_IDS.has(trade.coinId);
+export const hasReason = (trade: AnalyzedTrade) => trade.setupTag !== null || trade.hasEntryNote;
 export const getHoldMs = (trade: AnalyzedTrade) => trade.exitAt.getTime() - trade.entryAt.getTime();
 export const getMedianHoldMs = (trades: AnalyzedTrade[]) => median(trades.map(getHoldMs));
 export const getTradeIds = (trades: AnalyzedTrade[]) => trades.map((trade) => trade.id);

@@ -1,13 +1,9 @@
 import { POST_LOSS_WINDOW_MS } from '../../trading/limits.js';
 import { isEarlyExit, isRiskExcessive, RISK_LIMIT_PCT } from '../rules/planRules.js';
-import {
-  ADVISED_POSITION_PCT,
-  isSmallCapTrade,
-  SMALL_CAP_RANK,
-} from '../rules/sizingRules.js';
+import { ADVISED_POSITION_PCT, isSmallCapTrade, SMALL_CAP_RANK } from '../rules/sizingRules.js';
 import { isMomentumEntry, MOMENTUM_RISE_PCT } from '../rules/timingRules.js';
 import type { AnalyzedTrade, FindingCode } from '../tradeAnalyzer.js';
-import { getMaxEquitySharePct } from '../tradeMetrics.js';
+import { getMaxEquitySharePct, hasReason } from '../tradeMetrics.js';
 
 export const GOAL_TRADE_COUNT = 5;
 export const GOAL_REQUIRED_COUNT = 4;
@@ -93,7 +89,7 @@ const COMPLIANCE_CHECKS: Record<GoalRule, (trade: AnalyzedTrade, lossExits: Loss
   pause_after_loss: (trade, lossExits) => !hasBuyAfterLoss(trade, lossExits),
   avoid_spike: (trade) => !isMomentumEntry(trade),
   large_coins: (trade) => !isSmallCapTrade(trade),
-  give_reason: (trade) => trade.setupTag !== null || trade.hasEntryNote,
+  give_reason: hasReason,
 };
 
 /** `trades` are the counted trades so far, oldest first, and at most `GOAL_TRADE_COUNT`. */

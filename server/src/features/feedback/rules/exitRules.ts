@@ -1,4 +1,4 @@
-import { median } from 'simple-statistics';
+import { median, sum } from 'simple-statistics';
 import {
   calculateProfitCapture,
   getLossPct,
@@ -101,7 +101,7 @@ export const evaluateFrequentLosses: HabitRule = (trades) => {
     parameters: {
       count: losses.length,
       tradeCount: trades.length,
-      meanLossPct: toPercent(sumLossesUsdt(losses), sumCostUsdt(losses)) || 0,
+      meanLossPct: sum(losses.map(getLossPct)) / Math.max(losses.length, 1),
     },
     ...summarizeFlaggedTrades(losses),
   };
