@@ -52,7 +52,7 @@ describe('signed values', () => {
   });
 
   it('puts the sign before the currency', () => {
-    expect(english.formatSignedUsdAmount('-3725.12')).toBe('−$3,725.12');
+    expect(english.formatSignedCurrencyAmount('-3725.12')).toBe('−$3,725.12');
   });
 
   it('gives no sign to an amount that rounds to zero', () => {
@@ -71,7 +71,7 @@ describe('compact amounts', () => {
     [0, '$0'],
     [4.2e17, '$420,000T'],
   ])('formats %s as %s', (amount, expected) => {
-    expect(english.formatCompactUsd(amount)).toBe(expected);
+    expect(english.formatCompactCurrency(amount)).toBe(expected);
   });
 
   it.each([
@@ -80,7 +80,7 @@ describe('compact amounts', () => {
     ['pt', 3.41e12, 'US$ 3,41 tri'],
     ['tr', 1.2e9, '$1,20 Mr'],
   ] as const)('in %s formats %s as %s', (language, amount, expected) => {
-    expect(normalizeSpaces(getFormattersIn(language).formatCompactUsd(amount))).toBe(expected);
+    expect(normalizeSpaces(getFormattersIn(language).formatCompactCurrency(amount))).toBe(expected);
   });
 });
 
@@ -116,7 +116,7 @@ describe('language conventions', () => {
 
 it('keeps digits that a double would lose', () => {
   expect(english.formatQuantity('12345678901234.12345678')).toBe('12,345,678,901,234.12345678');
-  expect(english.formatUsdAmount('99999999999999.99')).toBe('$99,999,999,999,999.99');
+  expect(english.formatCurrencyAmount('99999999999999.99')).toBe('$99,999,999,999,999.99');
 });
 
 it.each([null, undefined, NaN, Infinity])('formats %s as a dash', (value) => {

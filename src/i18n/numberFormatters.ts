@@ -107,9 +107,6 @@ export function createNumberFormatters(language: Language, t: TFunction, display
     formatExactCurrencyPrice: createCurrencyFormatter((magnitude) =>
       localizeDigits(toExactPriceDigits(magnitude)),
     ),
-    /** `+$3,215.90`, `−$0.0₆12`: a difference between two prices. */
-    formatSignedUsdPrice: (value: OptionalNumeric) =>
-      formatValue(value, renderPrice, { ...usd, isSigned: true }),
     /** `191.36 USDT` */
     formatUsdtPrice: (value: OptionalNumeric) => formatValue(value, renderPrice, usdt),
     /** `92,000.00`: a price without its currency. */
@@ -117,11 +114,6 @@ export function createNumberFormatters(language: Language, t: TFunction, display
     /** `104,000`, `0.0₆64`: a price without currency or trailing zeros. */
     formatAxisPrice: (value: OptionalNumeric) =>
       formatValue(value, (magnitude) => localizeDigits(toPriceDigits(magnitude, 0))),
-    /** `$17,836.31` */
-    formatUsdAmount: (value: OptionalNumeric) => formatValue(value, renderMoney, usd),
-    /** `+$4,701.31` */
-    formatSignedUsdAmount: (value: OptionalNumeric) =>
-      formatValue(value, renderMoney, { ...usd, isSigned: true }),
     /** `50,000.00 USDT` */
     formatUsdtAmount: (value: OptionalNumeric) => formatValue(value, renderMoney, usdt),
     /** `1,240`; with `decimals` 2, `32,400.00` */
@@ -142,8 +134,6 @@ export function createNumberFormatters(language: Language, t: TFunction, display
     /** `+2.34%` for 2.34 */
     formatSignedPercent: (percent: OptionalNumeric, decimals = 2) =>
       formatValue(percent, renderFixed(decimals), { pattern: percentPattern, isSigned: true }),
-    /** `$1.20B` */
-    formatCompactUsd: (value: OptionalNumeric) => formatValue(value, renderCompact, usd),
     /** `19.8M` */
     formatCompactNumber: (value: OptionalNumeric) => formatValue(value, renderCompact),
     /** `3rd` */

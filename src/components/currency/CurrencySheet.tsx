@@ -11,7 +11,7 @@ type CurrencyRowProps = { currency: Currency; isSelected: boolean; onPress: () =
 
 function CurrencyRow({ currency, isSelected, onPress }: CurrencyRowProps) {
   const { t } = useTranslation();
-  const { formatCurrencyPrice, formatUsdAmount } = useFormatters();
+  const { formatCurrencyPrice, formatUsdPrice } = useFormatters();
   const currentRate = useAppSelector((state) => selectConverterOf(state, currency)?.currentRate);
   if (currentRate === undefined) return null;
   return (
@@ -22,7 +22,7 @@ function CurrencyRow({ currency, isSelected, onPress }: CurrencyRowProps) {
           ? currency
           : t('currency.rate', {
               currency,
-              usd: formatUsdAmount(1),
+              usd: formatUsdPrice(1),
               rate: formatCurrencyPrice(currentRate, currency),
             })
       }

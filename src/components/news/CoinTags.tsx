@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useCoin } from '../../store/market';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { AppText, CoinLogo, SignedText, Touchable } from '../common';
@@ -13,9 +14,10 @@ function CoinTag({ coinId }: { coinId: string }) {
   const navigation = useNavigation();
   const { formatSignedPercent } = useFormatters();
   const coin = useCoin(coinId);
+  const changePct = useCurrencyConverter().convertChangePct(coin?.change24hPct);
   if (!coin) return null;
 
-  const change = formatSignedPercent(coin.change24hPct);
+  const change = formatSignedPercent(changePct);
   return (
     <Touchable
       accessibilityLabel={`${coin.name}, ${change}`}
@@ -27,7 +29,7 @@ function CoinTag({ coinId }: { coinId: string }) {
         <AppText variant="bodySmall" weight="medium" numberOfLines={1} style={styles.symbol}>
           {coin.symbol}
         </AppText>
-        <SignedText variant="bodySmall" value={coin.change24hPct}>
+        <SignedText variant="bodySmall" value={changePct}>
           {change}
         </SignedText>
       </View>

@@ -7,15 +7,10 @@ export const CHART_HEIGHT = 172;
 
 type HistoryPlaceholderProps = {
   query: { currentData?: unknown; error?: unknown; refetch: () => unknown };
-  /** Shown when the query has a result, which then has no points. */
-  emptyMessage: string;
 };
 
-/** Takes a chart's space while it is loading, failed or empty. */
-export function HistoryPlaceholder({
-  query: { currentData, error, refetch },
-  emptyMessage,
-}: HistoryPlaceholderProps) {
+/** Replaces the value chart while it is loading, failed or empty. */
+export function HistoryPlaceholder({ query: { currentData, error, refetch } }: HistoryPlaceholderProps) {
   const { t } = useTranslation();
   if (!currentData && !error) {
     return (
@@ -27,7 +22,7 @@ export function HistoryPlaceholder({
   return (
     <View style={styles.placeholder}>
       <AppText variant="bodySmall" color="textTertiary" align="center">
-        {currentData ? emptyMessage : translateError(error, t)}
+        {currentData ? t('portfolio.history.empty') : translateError(error, t)}
       </AppText>
       {!currentData && <TextButton label={t('common.retry')} onPress={() => void refetch()} />}
     </View>

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Transaction } from '../../api/generated';
 import { getTimeDomain } from '../../domain/chart/lineGeometry';
-import { appendLivePoint } from '../../domain/chart/liveSeries';
+import { RANGE_DAY_COUNTS } from '../../domain/chart/rangeOpening';
 import { getQuotedAt } from '../../domain/markets/marketData';
 import { createTradeMarks, type TradeMark } from '../../domain/portfolio/tradeMarks';
 import type { ValuedHolding } from '../../domain/portfolio/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useGetCoinChartQuery } from '../../store/api/coinApi';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useAppSelector, useServerClock } from '../../store/hooks';
 import { useCoin } from '../../store/market';
@@ -17,12 +16,13 @@ import { spacing } from '../../theme';
 import { LineChart } from '../chart/LineChart';
 import type { ChartMarker } from '../chart/MarkerBadge';
 import { RangeSelector } from '../chart/RangeSelector';
-import { useHistoryPolling } from '../coin/useHistoryPolling';
-import { CHART_HEIGHT, HistoryPlaceholder } from './HistoryPlaceholder';
+import { ChartPlaceholder } from '../coin/ChartPlaceholder';
+import { useCoinChart } from '../coin/useCoinChart';
+import { AppText } from '../common';
+import { CHART_HEIGHT } from './HistoryPlaceholder';
 import { usePrivateFormatters } from './usePrivateFormatters';
 
 const RANGES = ['7D', '1M', '3M', '1Y'] as const;
-const DAY_COUNTS = { '7D': 7, '1M': 30, '3M': 90, '1Y': 365 };
 
 type HoldingChartProps = {
   holding: ValuedHolding;
@@ -35,30 +35,19 @@ export function HoldingChart({ holding: { coinId, averageCost }, transactions }:
   const { t } = useTranslation();
   const { formatCurrencyPrice, formatDate } = useFormatters();
   const { formatQuantity } = usePrivateFormatters();
-  const { convertSeries } = useCurrencyConverter();
+  const converter = useCurrencyConverter();
   const getServerTimeMs = useServerClock();
   const coin = useCoin(coinId);
   const quotedAt = useAppSelector(({ marketData }) => getQuotedAt(marketData, coinId));
   const [range, setRange] = useState(() => {
     const ageDayCount = (getServerTimeMs() - Date.parse(transactions.at(-1)?.date ?? '')) / millisecondsInDay;
-    return RANGES.find((candidate) => DAY_COUNTS[candidate] > ageDayCount + 1) ?? '1Y';
+    return RANGES.find((candidate) => RANGE_DAY_COUNTS[candidate] > ageDayCount + 1) ?? '1Y';
   });
-  const query = useGetCoinChartQuery({ coinId, range });
-  useHistoryPolling(query);
-  const chart = query.currentData;
-
-  const points = useMemo(() => {
-    const toPoint = (time: string, priceUsd: string) => ({
-      timeMs: Date.parse(time),
-      value: Number(priceUsd),
-    });
-    const storedPoints = chart?.points.map(({ time, priceUsd }) => toPoint(time, priceUsd)) ?? [];
-    return convertSeries(
-      coin && quotedAt ? [...appendLivePoint(storedPoints, toPoint(quotedAt, coin.priceUsd))] : storedPoints,
-    );
-  }, [chart, coin, quotedAt, convertSeries]);
-  const marks = useMemo(
-    () => (points.length > 0 ? createTradeMarks(coinId, transactions, getTimeDomain(points)) : []),
+  const quote = coin && quotedAt ? { ...coin, updatedAt: quotedAt } : undefined;
+  const chart = useCoinChart(quote, range, converter);
+  const points = chart.series?.points;
+  const { marks, earlierTradeCount } = useMemo(
+    () => createTradeMarks(coinId, points?.length ? transactions : [], getTimeDomain(points ?? [])),
     [coinId, transactions, points],
   );
 
@@ -72,17 +61,17 @@ export function HoldingChart({ holding: { coinId, averageCost }, transactions }:
     };
   }
 
-  const [first, last] = [points[0], points.at(-1)].map((point) => formatCurrencyPrice(point?.value));
+  const [first, last] = [points?.[0], points?.at(-1)].map((point) => formatCurrencyPrice(point?.value));
   const averageLabel = t('portfolio.holding.averageLine', { price: formatCurrencyPrice(averageCost) });
   return (
     <View style={styles.section}>
-      {points.length > 0 ? (
+      {points?.length ? (
         <LineChart
           points={points}
           color="accent"
           height={CHART_HEIGHT}
           hasAxes
-          maxGapMs={chart?.maxPointGapMs}
+          maxGapMs={chart.series?.maxPointGapMs}
           markers={marks.map(createMarker)}
           referenceLines={
             averageCost ? [{ value: Number(averageCost.toFixed()), label: averageLabel, color: 'blue' }] : []
@@ -97,7 +86,12 @@ export function HoldingChart({ holding: { coinId, averageCost }, transactions }:
           testID="holding-chart"
         />
       ) : (
-        <HistoryPlaceholder query={query} emptyMessage={t('portfolio.holding.noHistory')} />
+        <ChartPlaceholder chart={chart} height={CHART_HEIGHT} />
+      )}
+      {earlierTradeCount > 0 && (
+        <AppText variant="bodySmall" color="textTertiary">
+          {t('portfolio.holding.earlierTrades', { count: earlierTradeCount })}
+        </AppText>
       )}
       <RangeSelector ranges={RANGES} value={range} onChange={setRange} />
     </View>

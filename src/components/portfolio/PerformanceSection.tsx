@@ -71,7 +71,7 @@ export function PerformanceSection({ holdings, summary }: PerformanceSectionProp
           testID="portfolio-chart"
         />
       ) : (
-        <HistoryPlaceholder query={query} emptyMessage={t('portfolio.history.empty')} />
+        <HistoryPlaceholder query={query} />
       )}
       {excludedCoinIds.length > 0 && <ExcludedCoinsNote coinIds={excludedCoinIds} />}
       {chartStartTime !== undefined && (

@@ -5,7 +5,7 @@ import { createTradeMarks } from './tradeMarks';
 const TIME_DOMAIN = [new Date(2024, 2, 2).getTime(), new Date(2024, 2, 9, 8).getTime()] as const;
 
 const listMarks = (transactions: Transaction[]) =>
-  createTradeMarks('ethereum', transactions, TIME_DOMAIN).map((mark) => ({
+  createTradeMarks('ethereum', transactions, TIME_DOMAIN).marks.map((mark) => ({
     ...mark,
     quantity: mark.quantity.toFixed(),
   }));
@@ -19,6 +19,12 @@ it('sums the buys of one day and keeps its sell apart', () => {
 
 it('omits rewards and earlier trades', () => {
   expect(listMarks([createBuy(1, '1'), createBuy(3, '1', '100', { kind: 'reward' })])).toEqual([]);
+});
+
+it('counts the trades that precede the chart', () => {
+  expect(
+    createTradeMarks('ethereum', [createBuy(1, '1'), createBuy(3, '1')], TIME_DOMAIN).earlierTradeCount,
+  ).toBe(1);
 });
 
 it("marks this morning's trade without a time at the end of the chart", () => {

@@ -21,9 +21,9 @@ export function createTradeMarks(
   coinId: string,
   transactions: readonly Transaction[],
   [startMs, endMs]: readonly [number, number],
-): TradeMark[] {
+): { marks: TradeMark[]; earlierTradeCount: number } {
   const intervalMs = (endMs - startMs) / MAX_MARK_COUNT_PER_SIDE;
-  const marks = transactions
+  const trades = transactions
     .filter((transaction) => transaction.coinId === coinId && transaction.kind === 'trade')
     .map((trade) => ({
       side: trade.side,
@@ -31,10 +31,13 @@ export function createTradeMarks(
       timeMs: getTimeMs(trade, endMs),
       quantity: new Big(trade.quantity),
     }))
-    .filter(({ timeMs }) => timeMs >= startMs)
     .sort((first, second) => first.timeMs - second.timeMs);
-  return groups(marks, ({ side, timeMs }) => `${side} ${Math.floor((timeMs - startMs) / intervalMs)}`).map(
-    ([, nearMarks]) =>
-      nearMarks.reduce((sum, { quantity }) => ({ ...sum, quantity: sum.quantity.plus(quantity) })),
+  const shownTrades = trades.filter(({ timeMs }) => timeMs >= startMs);
+  const marks = groups(
+    shownTrades,
+    ({ side, timeMs }) => `${side} ${Math.floor((timeMs - startMs) / intervalMs)}`,
+  ).map(([, nearMarks]) =>
+    nearMarks.reduce((sum, { quantity }) => ({ ...sum, quantity: sum.quantity.plus(quantity) })),
   );
+  return { marks, earlierTradeCount: trades.length - shownTrades.length };
 }
