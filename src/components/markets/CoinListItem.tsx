@@ -3,8 +3,9 @@ import { Text, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { useIsCoinStale, type MarketCoin } from '../../store/market';
 import { createStyles, fontFamilies, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../theme';
-import { CoinLogo, Sparkline, Touchable } from '../common';
+import { Sparkline, Touchable } from '../common';
 import { usePriceFlash } from '../common/usePriceFlash';
+import { CoinRowLogo } from './CoinRowLogo';
 import type { CoinRowFormatter } from './useCoinRowFormatter';
 
 const SPARKLINE_COLORS = { rising: 'positive', falling: 'negative', neutral: 'textTertiary' } as const;
@@ -62,7 +63,7 @@ export const CoinListItem = memo(function CoinListItem({
       style={styles.row}
       testID={`coin-row-${coinId}`}
     >
-      <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} />
+      <CoinRowLogo symbol={coin.symbol} logoUrl={coin.logoUrl} />
       {isNarrow ? (
         <View style={styles.coinColumn}>
           <View style={styles.titleLine}>

@@ -9,9 +9,10 @@ import { useUnlistedCoinSubscription } from '../../store/market/useCoin';
 import { useCategories } from '../../store/market/useCategories';
 import { useChangePeriod } from '../../store/market/useChangePeriod';
 import { spacing } from '../../theme';
-import { AppText, RecyclingList, SectionHeader, TextButton } from '../common';
+import { AppText, SectionHeader, TextButton } from '../common';
 import { CategoryChips } from './CategoryChips';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
+import { CoinRowList } from './CoinRowList';
 import { NoMatchState } from './NoMatchState';
 import { useMatchingCoinIds } from './useCoinIds';
 import { useCoinRowRenderer } from './useCoinRowRenderer';
@@ -21,8 +22,6 @@ type CoinSearchResultsProps = {
   onClearQuery: () => void;
   onCoinPress: (coinId: string) => void;
 };
-
-const getItemKey = (coinId: string) => coinId;
 
 /** While `query` is blank, lists the recent coins, or the largest ones when there are none. */
 export const CoinSearchResults = memo(function CoinSearchResults({
@@ -80,10 +79,9 @@ export const CoinSearchResults = memo(function CoinSearchResults({
   );
 
   return (
-    <RecyclingList
+    <CoinRowList
       ref={listRef}
       data={showsRecent ? recentIds : matchingIds}
-      keyExtractor={getItemKey}
       renderItem={renderCoinRow}
       ListHeaderComponent={header}
       ListEmptyComponent={

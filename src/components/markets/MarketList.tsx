@@ -4,9 +4,10 @@ import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { PullToRefresh, RecyclingList, ScreenScroll } from '../common';
+import { PullToRefresh, ScreenScroll } from '../common';
 import { SentimentCard } from '../sentiment/SentimentCard';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
+import { CoinRowList } from './CoinRowList';
 import { MarketControls } from './MarketControls';
 import { MarketListFooter } from './MarketListFooter';
 import { useTabCoinIds } from './useCoinIds';
@@ -17,7 +18,6 @@ import { useCoinRowRenderer } from './useCoinRowRenderer';
 const CONTROLS_ITEM = '';
 const STICKY_INDICES = [0];
 
-const getItemKey = (item: string) => `coin:${item}`;
 const getItemType = (item: string) => (item === CONTROLS_ITEM ? 'controls' : 'coin');
 
 type MarketListProps = {
@@ -68,10 +68,9 @@ export const MarketList = memo(function MarketList({
   }
 
   return (
-    <RecyclingList
+    <CoinRowList
       ref={listRef}
       data={items}
-      keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
       stickyHeaderIndices={STICKY_INDICES}

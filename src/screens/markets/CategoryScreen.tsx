@@ -7,7 +7,6 @@ import {
   EmptyNotice,
   PullToRefresh,
   QueryPlaceholder,
-  RecyclingList,
   ScreenContainer,
   ScreenScroll,
   Skeleton,
@@ -18,6 +17,7 @@ import {
 } from '../../components/common';
 import { CategoryCard } from '../../components/markets/CategoryCard';
 import { CoinListPlaceholder } from '../../components/markets/CoinListPlaceholder';
+import { CoinRowList } from '../../components/markets/CoinRowList';
 import { SortHeader } from '../../components/markets/SortHeader';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { useCategoryCoinIds } from '../../components/markets/useCoinIds';
@@ -81,9 +81,8 @@ function CategoryCoinList({ category, onCoinPress, onRefresh }: CategoryCoinList
   const renderCoinRow = useCoinRowRenderer(onCoinPress);
   const paddingBottom = useBottomPadding();
   return (
-    <RecyclingList
+    <CoinRowList
       data={coinIds}
-      keyExtractor={(coinId) => coinId}
       renderItem={renderCoinRow}
       ListHeaderComponent={
         <>
