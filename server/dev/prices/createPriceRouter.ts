@@ -18,13 +18,13 @@ function getSimulatedCoin(coinId: string) {
   return coin;
 }
 
-/** A move of more than 50% needs a later row to confirm it, which the simulator has a moment later. */
-async function publishAtOnce(dependencies: Dependencies): Promise<void> {
+/** A move of more than 50% needs a later row to confirm it, which the simulator produces once its clock has advanced. */
+async function publishConfirmedPrices(dependencies: Dependencies): Promise<void> {
   const { coins } = await dependencies.priceSource.fetchTopCoins();
   const { pendingCoinIds } = await publishSnapshot(dependencies, coins, dependencies.clock.now());
   if (pendingCoinIds.length === 0) return void (await dependencies.marketCache.reloadValue());
   await setTimeout(2);
-  await publishAtOnce(dependencies);
+  await publishConfirmedPrices(dependencies);
 }
 
 /** Serves the logos, and pins and releases prices. Each change is published before the response. */
@@ -51,13 +51,13 @@ export function createPriceRouter(
       getSimulatedCoin(request.params.coinId).id,
       parseInput(pinSchema, request.body, 'body').priceUsd,
     );
-    await publishAtOnce(dependencies);
+    await publishConfirmedPrices(dependencies);
     response.status(204).end();
   });
 
   router.delete('/dev/prices/:coinId', async (request, response) => {
     pinnedPrices.delete(getSimulatedCoin(request.params.coinId).id);
-    await publishAtOnce(dependencies);
+    await publishConfirmedPrices(dependencies);
     response.status(204).end();
   });
 

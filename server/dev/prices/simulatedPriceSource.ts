@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '../../src/durations.js';
 import { FOREIGN_CURRENCIES } from '../../src/features/markets/exchangeRates/currencies.js';
 import { SAMPLE_INTERVAL_MS } from '../../src/features/markets/historyRules.js';
 import type { PriceSample, PriceSource } from '../../src/gateways/priceSource.js';
-import { ODDITY_INDEXES, simulatedCoins, simulatedCoinsById, type SimulatedCoin } from './catalog.js';
+import { EDGE_CASE_INDEXES, simulatedCoins, simulatedCoinsById, type SimulatedCoin } from './catalog.js';
 import { simulatedCategories } from './simulatedCategories.js';
 import { roundPriceUsd } from './simulatedPrices.js';
 import { getSimulatedRate } from './simulatedRates.js';
@@ -21,9 +21,13 @@ export function createSimulatedHistory(
   dayCount: number,
   intervalMs: number,
 ): PriceSample[] {
-  if (coin.index === ODDITY_INDEXES.noHistory) return [];
+  if (coin.index === EDGE_CASE_INDEXES.noHistory) return [];
   const samples = createSamples(coin, getRowTimeMs(coin, now.getTime()), dayCount, intervalMs);
-  return samples.map(({ timeMs, priceUsd }) => ({ timeMs, priceUsd: roundPriceUsd(priceUsd), volume24hUsd: calculateVolumeUsd(coin, priceUsd * coin.circulatingSupply, timeMs) }));
+  return samples.map(({ timeMs, priceUsd }) => ({
+    timeMs,
+    priceUsd: roundPriceUsd(priceUsd),
+    volume24hUsd: calculateVolumeUsd(coin, priceUsd * coin.circulatingSupply, timeMs),
+  }));
 }
 
 function getSampleIntervalMs(dayCount: number): number {

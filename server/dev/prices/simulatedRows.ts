@@ -2,7 +2,7 @@ import { toDecimal } from '../../src/decimal.js';
 import { DAY_MS, HOUR_MS } from '../../src/durations.js';
 import { floorTimeMs, SAMPLE_INTERVAL_MS } from '../../src/features/markets/historyRules.js';
 import type { FeedCoin, FeedStatistics, PriceSample } from '../../src/gateways/priceSource.js';
-import { ODDITY_INDEXES, type SimulatedCoin } from './catalog.js';
+import { EDGE_CASE_INDEXES, type SimulatedCoin } from './catalog.js';
 import { MISSING_STATISTICS } from './missingStatistics.js';
 import { hashToUnit, sampleValueNoise } from './noise.js';
 import { PEGS_USD } from './referenceValues.js';
@@ -21,7 +21,7 @@ export function createSamples(
   });
 }
 
-/** Finds a coin's lowest and highest sample, and keeps the result for `reuseMs`, since every poll asks. */
+/** Finds a coin's lowest and highest sample, and keeps the result for `reuseMs`, since every poll needs it. */
 function createExtremesFinder(dayCount: number, intervalMs: number, reuseMs: number) {
   const results = new Map<SimulatedCoin, { periodMs: number; low: PriceSample; high: PriceSample }>();
   return (coin: SimulatedCoin, nowMs: number) => {
@@ -92,7 +92,7 @@ export function calculateVolumeUsd(coin: SimulatedCoin, marketCapUsd: number, no
 
 /** The stale coin's row stopped updating at a fixed hour, up to a day ago. */
 export const getRowTimeMs = (coin: SimulatedCoin, nowMs: number) =>
-  coin.index === ODDITY_INDEXES.stale ? floorTimeMs(nowMs, DAY_MS) - HOUR_MS : nowMs;
+  coin.index === EDGE_CASE_INDEXES.stale ? floorTimeMs(nowMs, DAY_MS) - HOUR_MS : nowMs;
 
 export function createFeedRow(
   coin: SimulatedCoin,
@@ -115,7 +115,7 @@ export function createFeedRow(
     feedUpdatedAt: new Date(timeMs),
     statistics: createStatistics(coin, priceUsd, timeMs),
   };
-  return coin.index === ODDITY_INDEXES.missingValues
+  return coin.index === EDGE_CASE_INDEXES.missingValues
     ? { ...row, logoUrl: null, volume24hUsd: null, statistics: MISSING_STATISTICS }
     : row;
 }

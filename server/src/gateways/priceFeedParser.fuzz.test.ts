@@ -26,12 +26,39 @@ it('turns a mutated row into values that PostgreSQL can store, or drops it', () 
   );
 });
 
+it('keeps every mutated row whose id and price are valid', () => {
+  fc.assert(
+    fc.property(mutatedRowArbitrary, (row) => {
+      expect(parseMarketRows([{ ...row, id: 'bitcoin', current_price: 1.5 }])).toMatchObject([
+        { id: 'bitcoin', priceUsd: '1.5' },
+      ]);
+    }),
+    FUZZ_OPTIONS,
+  );
+});
+
+it('keeps a valid sample among any others', () => {
+  fc.assert(
+    fc.property(fc.array(valueArbitrary), (otherSamples) => {
+      expect(parseMarketChart({ prices: [...otherSamples, [1000, 1.5]] })).toContainEqual({
+        timeMs: 1000,
+        priceUsd: 1.5,
+      });
+    }),
+    FUZZ_OPTIONS,
+  );
+});
+
 it('returns only finite positive samples, in time order, from any prices array', () => {
   const pricesArbitrary = fc.array(fc.oneof(fc.tuple(valueArbitrary, valueArbitrary), valueArbitrary));
   fc.assert(
     fc.property(pricesArbitrary, (prices) => {
       const samples = parseMarketChart({ prices });
-      expect(samples.flatMap(Object.values).filter((value) => !(value > 0 && value < Infinity))).toEqual([]);
+      expect(
+        samples
+          .flatMap(({ timeMs, priceUsd }) => [timeMs, priceUsd])
+          .filter((value) => !(value > 0 && value < Infinity)),
+      ).toEqual([]);
       expect(samples).toEqual(samples.toSorted((first, second) => first.timeMs - second.timeMs));
     }),
     FUZZ_OPTIONS,

@@ -89,10 +89,7 @@ describe('GET /v1/coins/{coinId}', () => {
 
   it('answers 404 for an unknown coin without asking the feed', async () => {
     const response = await server.guest.get('/v1/coins/unknown');
-    expect([response.status, response.body.code, server.priceSource.state.historyRequests]).toEqual([
-      404,
-      'coin_not_found',
-      [],
-    ]);
+    expect(response).toMatchObject({ status: 404, body: { code: 'coin_not_found' } });
+    expect(server.priceSource.state.historyRequests).toEqual([]);
   });
 });

@@ -144,7 +144,7 @@ describe('stored samples', () => {
     expect((await findAllPoints()).map(({ priceUsd }) => priceUsd)).toEqual(['60000', '60003']);
   });
 
-  it('thins to 5 minutes for 2 days, hourly for 35 days and daily before that, also when run twice', async () => {
+  it('downsamples to 5 minutes for 2 days, hourly for 35 days and daily before that, also when run twice', async () => {
     const history = createHistory(server.clock.now(), 37 * 288 + 145, 5 * MINUTE_MS, (index) => index + 1);
     await insertPricePoints(
       server.database,
@@ -157,7 +157,9 @@ describe('stored samples', () => {
       points
         .map(({ timeMs }) => (server.clock.now().getTime() - timeMs) / DAY_MS)
         .filter((age) => age > minAgeDays && age <= maxAgeDays).length;
-    expect([countPoints(0, 2), countPoints(2, 35), countPoints(35, 99)]).toEqual([2 * 288, 33 * 24, 3]);
+    expect(countPoints(0, 2)).toBe(2 * 288);
+    expect(countPoints(2, 35)).toBe(33 * 24);
+    expect(countPoints(35, 99)).toBe(3);
     expect(points.slice(0, 3).map(({ priceUsd }) => priceUsd)).toEqual(['1', '289', '577']);
   });
 });

@@ -1,6 +1,6 @@
 import express from 'express';
 import supertest from 'supertest';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createPriceRouter } from '../../dev/prices/createPriceRouter.js';
 import { getSimulatedPrice } from '../../dev/prices/simulatedPrices.js';
 import { createSimulatedPriceSource } from '../../dev/prices/simulatedPriceSource.js';
@@ -72,12 +72,26 @@ describe('the dev server', () => {
     expect((await server.guest.get('/v1/sentiment')).body.history).toHaveLength(31);
   });
 
-  it('publishes a pinned price and its release at once, however large the move', async () => {
-    await createDevClient().put('/dev/prices/ethereum').send({ priceUsd: '3000' }).expect(204);
-    await createDevClient().put('/dev/prices/bitcoin').send({ priceUsd: '600' }).expect(204);
-    expect(await getBitcoinPrice()).toBe('600');
-    await createDevClient().delete('/dev/prices/bitcoin').expect(204);
-    expect(Number(await getBitcoinPrice())).toBeGreaterThan(10_000);
+  describe('with a price pinned far from the simulated one', () => {
+    beforeEach(async () => {
+      await createDevClient().put('/dev/prices/ethereum').send({ priceUsd: '3000' }).expect(204);
+      await createDevClient().put('/dev/prices/bitcoin').send({ priceUsd: '600' }).expect(204);
+    });
+
+    it('publishes it at once', async () => {
+      expect(await getBitcoinPrice()).toBe('600');
+    });
+
+    it('publishes its release at once', async () => {
+      await createDevClient().delete('/dev/prices/bitcoin').expect(204);
+      expect(Number(await getBitcoinPrice())).toBeGreaterThan(10_000);
+    });
+  });
+
+  it('starts with all eight categories', async () => {
+    await seedMarkets(server.dependencies);
+    await server.dependencies.marketCache.reloadValue();
+    expect((await server.guest.get('/v1/categories')).body.items).toHaveLength(8);
   });
 
   it('serves a logo as a PNG', async () => {

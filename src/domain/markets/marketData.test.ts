@@ -42,16 +42,13 @@ describe.each([
 
   it('follows the new rank order', () => {
     const data = applyUpdate({ id: 'b' }, { id: 'a' });
-    expect([data.rankedIds, data.coinsById.a?.rank]).toEqual([['b', 'a'], 2]);
+    expect(data).toMatchObject({ rankedIds: ['b', 'a'], coinsById: { a: { rank: 2 } } });
   });
 
   it('keeps a coin that left the list, unranked and with its last quote time', () => {
     const data = applyUpdate({ id: 'a' });
-    expect([data.rankedIds, data.coinsById.b?.rank, getQuotedAt(data, 'b')]).toEqual([
-      ['a'],
-      null,
-      FIRST_TIME,
-    ]);
+    expect(data).toMatchObject({ rankedIds: ['a'], coinsById: { b: { rank: null } } });
+    expect(getQuotedAt(data, 'b')).toBe(FIRST_TIME);
   });
 });
 
@@ -63,11 +60,8 @@ it('skips the quote of a coin whose name is not known', () => {
 
 it('stores a coin requested by id without listing it', () => {
   const data = applyUnlistedCoins(loaded, [createCoin({ id: 'c', rank: 999, updatedAt: SECOND_TIME })]);
-  expect([data.rankedIds, data.coinsById.c?.rank, getQuotedAt(data, 'c')]).toEqual([
-    ['a', 'b'],
-    null,
-    SECOND_TIME,
-  ]);
+  expect(data).toMatchObject({ rankedIds: ['a', 'b'], coinsById: { c: { rank: null } } });
+  expect(getQuotedAt(data, 'c')).toBe(SECOND_TIME);
 });
 
 it('keeps at most 300 unlisted coins', () => {

@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { Big } from '../../decimal.js';
 import { currencySchema } from '../markets/exchangeRates/currencies.js';
+import { roundQuote } from '../markets/roundQuote.js';
 import { defineNotificationKind } from '../notifications/notificationKind.js';
 import { ALERT_DIRECTIONS } from './tables.js';
-
-const CONVERTED_SIGNIFICANT_DIGIT_COUNT = 5;
 
 const parametersSchema = z.object({
   coinId: z.string(),
@@ -20,14 +18,6 @@ const parametersSchema = z.object({
 
 export type PriceAlertParameters = z.infer<typeof parametersSchema>;
 
-/** A converted price is rounded away from the target, so that it never appears on the wrong side of it. */
-function getShownPrice({ currency = 'USD', price, priceUsd, direction }: PriceAlertParameters): string {
-  if (currency === 'USD' || price === undefined) return priceUsd;
-  const value = new Big(price);
-  const fractionDigitCount = Math.max(2, CONVERTED_SIGNIFICANT_DIGIT_COUNT - 1 - value.e);
-  return value.round(fractionDigitCount, direction === 'above' ? Big.roundUp : Big.roundDown).toFixed();
-}
-
 export const priceAlertNotification = defineNotificationKind({
   code: 'price_alert',
   category: 'priceAlerts',
@@ -39,7 +29,7 @@ export const priceAlertNotification = defineNotificationKind({
     }),
     body: t('notifications.priceAlert.body', {
       name: alert.name,
-      price: formatPrice(getShownPrice(alert), alert.currency),
+      price: formatPrice(roundQuote(alert.price ?? alert.priceUsd, alert.target), alert.currency),
       time: formatTime(createdAt),
     }),
     target: { type: 'coin', coinId: alert.coinId },

@@ -36,7 +36,7 @@ export function appendQuote<Point extends PricePoint>(
   return [...points.filter(({ timeMs }) => timeMs < quote.timeMs), quote];
 }
 
-/** The start of the oldest candle whose samples have not been thinned to a longer interval than `intervalMs`. */
+/** The start of the oldest candle whose samples have not been downsampled to a longer interval than `intervalMs`. */
 function getFirstCandleTimeMs(intervalMs: number, now: Date): number {
   const tier = RETENTION_TIERS.findLast((candidate) => candidate.intervalMs > intervalMs);
   return tier ? getCandleTimeMs(now.getTime() - tier.minAgeMs, intervalMs) + intervalMs : 0;
@@ -64,7 +64,10 @@ export async function listCandles(
   const candles = aggregateCandles(appendQuote(samples, coin, startMs), intervalMs).map((candle) => {
     const endMs = Math.min(candle.timeMs + intervalMs, now.getTime());
     const volumeUsd = sumDailyVolumes(volumesByDayMs, candle.timeMs, endMs);
-    return { ...formatCandle(candle), volumeUsd: volumeUsd === null ? null : toDecimal(Math.round(volumeUsd)) };
+    return {
+      ...formatCandle(candle),
+      volumeUsd: volumeUsd === null ? null : toDecimal(Math.round(volumeUsd)),
+    };
   });
   return { candles, intervalMs, isHistoryPending: !isHistoryStored };
 }

@@ -30,7 +30,7 @@ describe('aggregateCandles', () => {
     ]);
   });
 
-  it("gives a thinned sample's extremes to its own candle only", () => {
+  it("gives a downsampled sample's extremes to its own candle only", () => {
     const samples = [
       { timeMs: 0, priceUsd: '10' },
       { timeMs: DAY_MS, priceUsd: '12', highUsd: '20', lowUsd: '5' },
@@ -62,7 +62,11 @@ describe('selectWarmupCandles', () => {
 });
 
 describe('sumDailyVolumes', () => {
-  const volumesByDayMs = new Map([[0, 10], [DAY_MS, 5], [3 * DAY_MS, 1]]);
+  const volumesByDayMs = new Map([
+    [0, 10],
+    [DAY_MS, 5],
+    [3 * DAY_MS, 1],
+  ]);
 
   it.each([
     ['adds the whole days', 2.5, 15],

@@ -3,14 +3,14 @@ import type pg from 'pg';
 import type { Database } from '../../db/database.js';
 import { runInTransaction } from '../../db/runInTransaction.js';
 import { DAY_MS, MINUTE_MS } from '../../durations.js';
-import { floorTimeMs, type ThinnedSample } from './historyRules.js';
+import { floorTimeMs, type DownsampledSample } from './historyRules.js';
 
 export interface PricePoint {
   timeMs: number;
   priceUsd: string;
 }
 
-/** A sample with the extremes of the samples that thinning merged into it, if there were any. */
+/** A sample with the extremes of the samples that downsampling merged into it, if there were any. */
 export interface PricePeriod extends PricePoint {
   highUsd?: string;
   lowUsd?: string;
@@ -38,7 +38,7 @@ export async function insertPricePoints(database: Database, points: NewPricePoin
 export function mergeBackfill(
   pool: pg.Pool,
   coinId: string,
-  samples: ThinnedSample[],
+  samples: DownsampledSample[],
   intervalMinutes: number,
 ): Promise<void> {
   return runInTransaction(pool, async (transaction) => {

@@ -4,14 +4,14 @@ import type { PriceSample } from '../../gateways/priceSource.js';
 
 export const SAMPLE_INTERVAL_MS = 5 * MINUTE_MS;
 
-/** Samples older than `minAgeMs` are thinned to the first of each `intervalMs`. Coarsest first. */
+/** Samples older than `minAgeMs` are downsampled to the first of each `intervalMs`. Coarsest first. */
 export const RETENTION_TIERS = [
   { minAgeMs: 35 * DAY_MS, intervalMs: DAY_MS },
   { minAgeMs: 2 * DAY_MS, intervalMs: HOUR_MS },
 ];
 
 /** The first sample of a period; with the period's extremes when it had several. */
-export interface ThinnedSample {
+export interface DownsampledSample {
   timeMs: number;
   priceUsd: number;
   highUsd?: number;
@@ -36,10 +36,10 @@ export function downsampleSeries<Sample extends { timeMs: number }>(
 }
 
 /**
- * Moves a feed's samples onto the 5-minute grid and thins them as stored ones are. The current five minutes are left
+ * Moves a feed's samples onto the 5-minute grid and downsamples them as stored ones are. The current five minutes are left
  * to the poll, since a feed's last sample is an unconfirmed live price.
  */
-export function normalizeFeedSamples(samples: PriceSample[], now: Date): ThinnedSample[] {
+export function normalizeFeedSamples(samples: PriceSample[], now: Date): DownsampledSample[] {
   const nowMs = now.getTime();
   const gridSamples = samples
     .map(({ timeMs, priceUsd }) => ({ timeMs: getSampleTimeMs(timeMs + SAMPLE_INTERVAL_MS / 2), priceUsd }))

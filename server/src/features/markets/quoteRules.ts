@@ -46,7 +46,7 @@ function getNewestRowTime({ feedUpdatedAt, pendingFeedUpdatedAt }: QuoteStatus, 
 export const isQuoteExpired = (status: QuoteStatus, now: Date) =>
   getAgeMs(getNewestRowTime(status, now), now) > DAY_MS;
 
-/** True for a row of a slow poll that a later poll has overtaken, and for a row older than the stored one. */
+/** True for a row of a poll that is older than the stored quote, and for a row with an older feed time. */
 export function isRowOutdated(stored: QuoteStatus, row: FeedCoin, quotedAt: Date): boolean {
   if (stored.quotedAt > quotedAt) return true;
   return row.feedUpdatedAt !== null && row.feedUpdatedAt < getNewestRowTime(stored, quotedAt);

@@ -45,7 +45,10 @@ describe('volatility', () => {
   });
 
   it('is medium from 30% and high from 80%', () => {
-    expect([29.99, 30, 79.99, 80].map(getVolatilityLevel)).toEqual(['low', 'medium', 'medium', 'high']);
+    expect(getVolatilityLevel(29.99)).toBe('low');
+    expect(getVolatilityLevel(30)).toBe('medium');
+    expect(getVolatilityLevel(79.99)).toBe('medium');
+    expect(getVolatilityLevel(80)).toBe('high');
   });
 });
 

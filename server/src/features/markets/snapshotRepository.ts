@@ -21,7 +21,7 @@ export interface PendingQuote {
 
 const SNAPSHOT_LOCK_KEY = sql`hashtext('price_snapshot')`;
 
-/** Waits for a running snapshot, and holds back the next one until `transaction` ends. */
+/** Waits for a running snapshot, and blocks the next one until `transaction` ends. */
 export async function blockSnapshots(transaction: Database): Promise<void> {
   await transaction.execute(sql`SELECT pg_advisory_xact_lock_shared(${SNAPSHOT_LOCK_KEY})`);
 }
@@ -54,7 +54,7 @@ export async function lockQuoteStates(transaction: Database): Promise<Map<string
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-/** The rows travel as one JSON parameter: building 1,000 rows of SQL parameters would stall the event loop. */
+/** The rows are sent as one JSON parameter: building 1,000 rows of SQL parameters would block the event loop. */
 export async function upsertQuotes(transaction: Database, quotes: AcceptedQuote[]): Promise<void> {
   await transaction.execute(sql`
     INSERT INTO coins (id, symbol, name, logo_url, price_usd, previous_price_usd, market_cap_usd, volume24h_usd,
@@ -82,7 +82,7 @@ export async function updatePendingQuotes(transaction: Database, quotes: Pending
 
 /**
  * Numbers the listed coins and those of this snapshot by market cap. A coin that the feed has left out for a day
- * sorts last, so it keeps its rank only until another coin can take it.
+ * sorts last, so it leaves the list once 1,000 other coins are quoted.
  */
 export async function updateRanks(transaction: Database, quotedAt: Date): Promise<void> {
   const abandonedBefore = new Date(quotedAt.getTime() - DAY_MS);

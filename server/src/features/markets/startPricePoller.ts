@@ -6,7 +6,7 @@ import { startRepeatingTask } from '../../jobs/startRepeatingTask.js';
 import { pollPrices } from './pollPrices.js';
 
 const FIRST_POLL_WAIT_MS = 5000;
-// Longer than two of the longest poll intervals, since a slow poll makes the leader skip a turn.
+// Longer than two of the longest poll intervals, since a slow poll makes the leader skip one interval.
 const LOCK_IDLE_TIMEOUT_MS = 60_000;
 
 /** Every instance runs the timer, and the one that holds the lock polls. */

@@ -48,7 +48,7 @@ export const pricePoints = pgTable(
     coinId: text().notNull(),
     time: timestampColumn().notNull(),
     priceUsd: numeric().notNull(),
-    /** The extremes from `time` to the next row; null unless thinning has merged other samples into this one. */
+    /** The extremes from `time` to the next row; null unless downsampling has merged other samples into this one. */
     highUsd: numeric(),
     lowUsd: numeric(),
     /** The sample interval of the backfill that wrote the row; 0 for a poll. */
@@ -56,7 +56,7 @@ export const pricePoints = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.coinId, table.time] }),
-    // Polls scatter a coin's samples over as many pages; with this index a chart reads none of those pages.
+    // Each of a coin's polled samples is on a different heap page; this index allows an index-only scan.
     index('price_points_chart_index').on(
       table.coinId,
       table.time,

@@ -36,7 +36,8 @@ describe('getSentimentBand', () => {
     [56, 75, 'greed'],
     [76, 100, 'extreme_greed'],
   ])('maps %i to %i to %s', (min, max, band) => {
-    expect([getSentimentBand(min), getSentimentBand(max)]).toEqual([band, band]);
+    expect(getSentimentBand(min)).toBe(band);
+    expect(getSentimentBand(max)).toBe(band);
   });
 });
 
@@ -60,11 +61,12 @@ describe('measureSentimentInputs', () => {
     expect(measureSentimentInputs([1], [90, ...RETURNS_PCT])?.dailyVolatilityPct).toBeCloseTo(2, 9);
   });
 
-  it('measures nothing without 7 returns or without a known change', () => {
-    expect([
-      measureSentimentInputs([1], RETURNS_PCT.slice(1)),
-      measureSentimentInputs([null], RETURNS_PCT),
-    ]).toEqual([null, null]);
+  it('measures nothing without 7 returns', () => {
+    expect(measureSentimentInputs([1], RETURNS_PCT.slice(1))).toBeNull();
+  });
+
+  it('measures nothing without a known change', () => {
+    expect(measureSentimentInputs([null], RETURNS_PCT)).toBeNull();
   });
 });
 

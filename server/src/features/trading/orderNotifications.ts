@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import { Big } from '../../decimal.js';
 import { formatNumber } from '../../i18n/formats.js';
+import { roundQuote } from '../markets/roundQuote.js';
 import { defineNotificationKind } from '../notifications/notificationKind.js';
 import { insertNotifications } from '../notifications/notificationService.js';
 import { loadQuote } from './orderMarket.js';
@@ -29,7 +30,7 @@ export const orderFillNotification = defineNotificationKind({
     const result = pnlUsdt === null ? 'bought' : Big(pnlUsdt).lt('0') ? 'loss' : 'gain';
     const sentences = [
       t(`notifications.mockOrder.${result}`, {
-        price: formatPrice(priceUsd),
+        price: formatPrice(roundQuote(priceUsd, triggerPriceUsd)),
         amount: formatNumber(Math.abs(Number(pnlUsdt ?? amountUsdt)), language, CENT_DIGITS),
       }),
     ];
