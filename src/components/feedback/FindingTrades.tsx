@@ -60,7 +60,7 @@ export function FindingTrades({
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  container: { marginTop: -spacing.xs, marginBottom: -spacing.md },
   header: {
     flexDirection: 'row',
     // Without room beside the toggle, the tag wraps above it.

@@ -4,6 +4,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useGetTradeChartQuery } from '../../store/api/journalApi';
 import { LineChart } from '../chart/LineChart';
 import { getChangeColor, QueryPlaceholder, Skeleton } from '../common';
+import { usePlanLines } from '../trading/plan/usePlanLines';
 
 const CHART_HEIGHT = 190;
 const MARKER_COLORS = { buy: 'blue', sell: 'accent' } as const;
@@ -11,16 +12,18 @@ const MARKER_COLORS = { buy: 'blue', sell: 'accent' } as const;
 export function ClosedTradeChart({ detail: { trade, orders } }: { detail: MockTradeDetail }) {
   const { t } = useTranslation();
   const { formatDateTime, formatPlainPrice } = useFormatters();
+  const planLines = usePlanLines(trade);
   const query = useGetTradeChartQuery(trade.id);
   const chart = query.currentData;
   if (!chart) return <QueryPlaceholder query={query} skeleton={<Skeleton height={CHART_HEIGHT} />} />;
 
-  const { entryAt, exitAt, entryPrice, exitPrice, stopPriceUsd, firstStopPriceUsd, targetPriceUsd } = trade;
-  const levels = [
-    { name: 'stop', priceUsd: stopPriceUsd, color: 'negative' },
-    { name: 'firstStop', priceUsd: trade.isPlanFollowed ? null : firstStopPriceUsd, color: 'orange' },
-    { name: 'target', priceUsd: targetPriceUsd, color: 'positive' },
-  ] as const;
+  const { entryAt, exitAt, entryPrice, exitPrice, firstStopPriceUsd } = trade;
+  const firstStopLine = {
+    value: Number(firstStopPriceUsd),
+    color: 'orange' as const,
+    label: t('closedTrade.firstStop', { price: formatPlainPrice(firstStopPriceUsd) }),
+  };
+  const isStopLoosened = firstStopPriceUsd !== null && !trade.isPlanFollowed;
   // The sell is marked from the trade, because `orders` omits it after 100 buys.
   const fills = [
     ...orders.filter(({ side }) => side === 'buy'),
@@ -41,21 +44,11 @@ export function ClosedTradeChart({ detail: { trade, orders } }: { detail: MockTr
       markers={fills.map(({ side, filledAt, priceUsd }) => ({
         timeMs: Date.parse(filledAt),
         value: Number(priceUsd),
-        label: t(`closedTrade.marker.${side}`),
+        label: side === 'buy' ? t('trading.position.buyMarker') : t('closedTrade.sellMarker'),
         color: MARKER_COLORS[side],
         accessibilityLabel: `${t(`common.${side}`)}, ${formatPlainPrice(priceUsd)}, ${formatDateTime(filledAt)}`,
       }))}
-      referenceLines={levels.flatMap(({ name, priceUsd, color }) =>
-        priceUsd === null
-          ? []
-          : [
-              {
-                value: Number(priceUsd),
-                color,
-                label: t(`closedTrade.level.${name}`, { price: formatPlainPrice(priceUsd) }),
-              },
-            ],
-      )}
+      referenceLines={isStopLoosened ? [...planLines, firstStopLine] : planLines}
       fitsReferenceLines
       accessibilityLabel={t('closedTrade.chartSummary', {
         entry: formatPlainPrice(entryPrice),

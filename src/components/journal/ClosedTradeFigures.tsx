@@ -3,17 +3,15 @@ import type { MockTrade } from '../../api/generated';
 import { getHoldMs, valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
-import { AppText, Card, getChangeColor, StatCell, StatGroup } from '../common';
+import { Card, getChangeColor, StatCell, StatGroup } from '../common';
 
 /** The result against the planned risk, or the holding time of a trade without one, and the P/L of still holding. */
 export function ClosedTradeFigures({ trade }: { trade: MockTrade }) {
   const { t } = useTranslation();
-  const { formatDuration, formatNumber, formatSignedNumber, formatUsdtPrice } = useFormatters();
+  const { formatDuration, formatNumber, formatSignedNumber } = useFormatters();
   const coin = useCoin(trade.coinId);
   const heldPnlUsdt = coin && valuePosition(trade, coin.priceUsd).pnlUsdt;
-  const { plannedRiskUsdt, rMultiple, exitReason, exitPrice, stopPriceUsd } = trade;
-  const isFilledPastStop =
-    exitReason === 'stop' && formatUsdtPrice(exitPrice) !== formatUsdtPrice(stopPriceUsd);
+  const { plannedRiskUsdt, rMultiple } = trade;
 
   return (
     <Card>
@@ -35,11 +33,6 @@ export function ClosedTradeFigures({ trade }: { trade: MockTrade }) {
           color={getChangeColor(heldPnlUsdt)}
         />
       </StatGroup>
-      {isFilledPastStop && (
-        <AppText variant="bodySmall" color="textTertiary">
-          {t('closedTrade.filledPastStop', { price: formatUsdtPrice(exitPrice) })}
-        </AppText>
-      )}
     </Card>
   );
 }

@@ -73,8 +73,8 @@ export function JournalForm({ trade }: { trade: MockTrade }) {
     <>
       <ScreenScroll isForm>
         <View>
-          <AppText variant="bodySmall" color="textSecondary">
-            {t('journal.reason')}
+          <AppText variant="bodySmall" weight="medium" color="textSecondary">
+            {t('trading.plan.reason')}
           </AppText>
           <Controller
             control={control}
