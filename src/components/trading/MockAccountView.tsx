@@ -122,16 +122,19 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
               <MockBalanceCard account={account} />
               <OrderStatusBanner placement={placement} />
             </View>
-            <TextTabs
-              options={[
-                { value: 'order', label: t('trading.list.order') },
-                { value: 'open', label: t('trading.list.open', { positionCount: positions.length }) },
-                { value: 'waiting', label: t('trading.list.waiting', { orderCount: limitOrders.length }) },
-                { value: 'closed', label: t('trading.list.closed') },
-              ]}
-              value={tab}
-              onChange={setTab}
-            />
+            <View style={styles.tabs}>
+              <TextTabs
+                contentStyle={styles.tabContent}
+                options={[
+                  { value: 'order', label: t('trading.list.order') },
+                  { value: 'open', label: t('trading.list.open', { positionCount: positions.length }) },
+                  { value: 'waiting', label: t('trading.list.waiting', { orderCount: limitOrders.length }) },
+                  { value: 'closed', label: t('trading.list.closed') },
+                ]}
+                value={tab}
+                onChange={setTab}
+              />
+            </View>
             {/* The form stays mounted, so that it keeps its fields while another tab is shown. */}
             <View style={tab !== 'order' && styles.hidden}>
               <MockOrderForm
@@ -184,5 +187,8 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, marginBottom: spacing.xs },
+  // Tabs that do not fit scroll to the edges of the screen.
+  tabs: { marginHorizontal: -spacing.screen },
+  tabContent: { paddingLeft: spacing.screen },
   hidden: { display: 'none' },
 });

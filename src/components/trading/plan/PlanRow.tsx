@@ -19,7 +19,8 @@ type PlanRowProps = {
 export function PlanRow({ plan, priceUsd, size, equityUsdt, onPress }: PlanRowProps) {
   const { t } = useTranslation();
   const { formatPercent, formatUsdtAmount } = useFormatters();
-  const levels = usePlanLines(plan).map(({ label }) => label);
+  // No-break spaces keep each level on one line.
+  const levels = usePlanLines(plan).map(({ label }) => label.replaceAll(' ', '\u00a0'));
   const riskUsdt = -Number(calculatePlanOutcome(plan, priceUsd, size).stopPnlUsdt);
 
   function getSubtitle() {
