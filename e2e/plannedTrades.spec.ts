@@ -41,11 +41,9 @@ test('dragging the stop down raises the loss at the stop', async ({ app, page })
     Number((await page.getByTestId('plan-stop-pnl').innerText()).replace(/[^\d.]/g, ''));
   const initialLoss = await readLoss();
 
-  await page.getByTestId('drag-handle-negative').hover();
-  const handle = (await page.getByTestId('drag-handle-negative').boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(handle.x + handle.width / 2, handle.y + handle.height + 10, { steps: 6 });
-  await page.mouse.up();
+  await page
+    .getByTestId('drag-handle-negative')
+    .dragTo(page.getByRole('textbox', { name: 'Target' }), { steps: 6 });
   await expect.poll(readLoss).toBeGreaterThan(initialLoss);
 });
 

@@ -14,7 +14,7 @@ export function useLiveAccount() {
   });
 
   useEffect(() => {
-    if (isScreenLive) dispatch(tradingApi.util.prefetch('getMockAccount', undefined, { force: true }));
+    if (isScreenLive) void dispatch(tradingApi.util.prefetch('getMockAccount', undefined, { force: true }));
   }, [dispatch, isScreenLive]);
   return query;
 }
