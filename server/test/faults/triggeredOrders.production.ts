@@ -34,19 +34,18 @@ async function openPositions() {
   }
 }
 
-async function expectOneSellPerUser() {
-  await waitUntil(async () =>
-    expect(await selectRows("SELECT FROM mock_trades WHERE status = 'open'")).toEqual([]),
+const RESULT_QUERY = `
+  SELECT cash_usdt::int,
+    (SELECT array_agg(price_usd::int) FROM mock_orders WHERE user_id = account.user_id AND side = 'sell') AS sell_prices,
+    (SELECT count(*)::int FROM notifications WHERE user_id = account.user_id) AS notification_count
+  FROM mock_accounts AS account`;
+
+const expectOneSellPerUser = () =>
+  waitUntil(async () =>
+    expect(await selectRows(RESULT_QUERY)).toEqual(
+      Array(USER_COUNT).fill({ cash_usdt: 49_700, sell_prices: [57_000], notification_count: 1 }),
+    ),
   );
-  const results = await selectRows(`
-    SELECT cash_usdt::int,
-      (SELECT array_agg(price_usd::int) FROM mock_orders WHERE user_id = account.user_id AND side = 'sell') AS sell_prices,
-      (SELECT count(*)::int FROM notifications WHERE user_id = account.user_id) AS notification_count
-    FROM mock_accounts AS account`);
-  expect(results).toEqual(
-    Array(USER_COUNT).fill({ cash_usdt: 49_700, sell_prices: [57_000], notification_count: 1 }),
-  );
-}
 
 it('sells once at the triggering price when the server is killed before the fill and the price recovers', async () => {
   const server = await deployment.startServer();

@@ -50,6 +50,15 @@ describe('a triggered stop', () => {
     expect((await trader.get('/v1/notifications')).body.items).toHaveLength(1);
   });
 
+  it("is notified by the job after the user's own write has filled it", async () => {
+    await triggerStop();
+    await trader.sell('ethereum');
+    await fillTriggers();
+    expect((await trader.get('/v1/notifications')).body.items).toMatchObject([
+      { title: 'Your stop-loss sold ETH' },
+    ]);
+  });
+
   it('cannot be removed before its fill', async () => {
     const tradeId = await triggerStop();
     expect((await trader.saveExitPlan(tradeId, null)).body.code).toBe('position_closed');

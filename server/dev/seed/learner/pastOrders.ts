@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { desc, lte } from 'drizzle-orm';
+import { desc, eq, lte } from 'drizzle-orm';
 import type { Database } from '../../../src/db/database.js';
 import { DAY_MS } from '../../../src/durations.js';
 import { BITCOIN_ID } from '../../../src/features/markets/marketOverview.js';
@@ -8,6 +8,7 @@ import { fillOrder, loadTradingState } from '../../../src/features/trading/fillO
 import type { BuyTerms } from '../../../src/features/trading/fills.js';
 import type { OrderMarket } from '../../../src/features/trading/orderMarket.js';
 import { updateTrade } from '../../../src/features/trading/positionRepository.js';
+import { mockOrders } from '../../../src/features/trading/tables.js';
 import { runInTradingTransaction } from '../../../src/features/trading/tradingTransaction.js';
 import { simulatedCoins } from '../../prices/catalog.js';
 import { getSimulatedPrice } from '../../prices/simulatedPrices.js';
@@ -49,7 +50,7 @@ async function loadPastMarket(database: Database, coinIds: string[], time: Date)
   return { quotes, fearGreedValue: reading?.value ?? null };
 }
 
-/** Fills an order of the demo learner at the simulated prices of `timeMs`. */
+/** Fills an order of the demo learner at the simulated prices of `timeMs`, without a notification. */
 export function createOrderEvent(coinId: string, timeMs: number, terms: PastBuy | PastSell): PastEvent {
   const filledAt = new Date(timeMs);
   return {
@@ -64,6 +65,10 @@ export function createOrderEvent(coinId: string, timeMs: number, terms: PastBuy 
         );
         const order = { ...terms, id: randomUUID(), coinId, isAtLastQuote: false, filledAt };
         const { trade } = await fillOrder(transaction, { account, positions, market }, order, filledAt);
+        await transaction
+          .update(mockOrders)
+          .set({ isNotificationPending: false })
+          .where(eq(mockOrders.tradeId, trade.id));
         if (terms.side === 'sell' && terms.exitNote)
           await updateTrade(transaction, { ...trade, exitNote: terms.exitNote });
       }),

@@ -80,6 +80,7 @@ export async function fillOrder(
     side,
     type,
     triggerPriceUsd,
+    isNotificationPending: type !== 'market',
     tradeId: trade.id,
     resetCount,
     sequenceNumber,

@@ -142,6 +142,8 @@ export const mockOrders = pgTable(
     type: text({ enum: ORDER_TYPES }).notNull().default('market'),
     /** The limit, stop or target that triggered the order. */
     triggerPriceUsd: numeric(),
+    /** True from a triggered fill until its notification has been inserted. */
+    isNotificationPending: boolean().notNull().default(false),
     quantity: numeric().notNull(),
     priceUsd: numeric().notNull(),
     amountUsdt: numeric().notNull(),
@@ -162,6 +164,9 @@ export const mockOrders = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
     index('mock_orders_trade_id_index').on(table.tradeId),
+    index('mock_orders_pending_notification_index')
+      .on(table.filledAt)
+      .where(sql`${table.isNotificationPending}`),
     index('mock_orders_history_index').on(
       table.userId,
       table.resetCount,

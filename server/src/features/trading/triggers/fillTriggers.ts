@@ -5,16 +5,15 @@ import type { Database } from '../../../db/database.js';
 import { Big } from '../../../decimal.js';
 import { ApiError } from '../../../http/ApiError.js';
 import { ignoreDeletedUser } from '../../accounts/userTransaction.js';
-import { insertNotifications } from '../../notifications/notificationService.js';
 import { fillOrder, loadTradingState, type TradingState } from '../fillOrder.js';
 import type { BuyTerms } from '../fills.js';
 import { findLimitOrder, findWaitingOrders, upsertLimitOrder } from '../limitOrders/limitOrderRepository.js';
 import { calculateReservedCash } from '../orderArithmetic.js';
-import { getMarketQuote } from '../orderMarket.js';
-import { notifyOfUnfilledOrder, orderFillNotification } from '../orderNotifications.js';
+import { notifyOfUnfilledOrder } from '../orderNotifications.js';
 import { findReachedExit, readTradePlan } from '../planRules.js';
 import type { OrderTriggerRow } from '../tables.js';
 import { runInTradingTransaction, type TradingDependencies } from '../tradingTransaction.js';
+import { notifyOfFills } from './notifyOfFills.js';
 import { deleteTriggers, findTriggeredUserIds } from './triggerRepository.js';
 
 const USER_BATCH_SIZE = 100;
@@ -38,40 +37,29 @@ async function loadStateAtTrigger(
   return { ...state, market: { ...market, quotes } };
 }
 
-async function fillAndNotify(
+async function fillAtTrigger(
   transaction: Database,
   state: TradingState,
   trigger: OrderTriggerRow,
   terms: TriggeredTerms,
   now: Date,
 ) {
-  const { userId, coinId, priceUsd, quotedAt } = trigger;
+  const { coinId, quotedAt } = trigger;
   // A manual order can fill between a quote's time and the commit of its snapshot; orders stay in time order.
   const filledAt = max([quotedAt, state.account.lastOrderAt ?? quotedAt]);
-  const { order, trade } = await fillOrder(
+  await fillOrder(
     transaction,
     state,
     { ...terms, id: randomUUID(), coinId, isAtLastQuote: false, filledAt },
     now,
   );
-  const parameters = {
-    type: terms.type,
-    tradeId: trade.id,
-    coinId,
-    symbol: getMarketQuote(state.market, coinId).symbol,
-    priceUsd,
-    triggerPriceUsd: terms.triggerPriceUsd,
-    amountUsdt: order.amountUsdt,
-    pnlUsdt: trade.pnlUsdt,
-  };
-  await insertNotifications(transaction, orderFillNotification, [{ userId, parameters }], now);
 }
 
 async function fillExit(transaction: Database, trigger: OrderTriggerRow, now: Date) {
   const state = await loadStateAtTrigger(transaction, trigger);
   const position = state.positions.find(({ id }) => id === trigger.subjectId);
   const exit = position && findReachedExit(position, trigger.priceUsd);
-  if (exit) await fillAndNotify(transaction, state, trigger, { side: 'sell', ...exit }, now);
+  if (exit) await fillAtTrigger(transaction, state, trigger, { side: 'sell', ...exit }, now);
 }
 
 async function fillLimitBuy(transaction: Database, trigger: OrderTriggerRow, now: Date) {
@@ -93,7 +81,7 @@ async function fillLimitBuy(transaction: Database, trigger: OrderTriggerRow, now
     reservedUsdt: calculateReservedCash(await findWaitingOrders(transaction, order.userId, now)),
   };
   try {
-    await fillAndNotify(transaction, await loadStateAtTrigger(transaction, trigger), trigger, terms, now);
+    await fillAtTrigger(transaction, await loadStateAtTrigger(transaction, trigger), trigger, terms, now);
   } catch (error) {
     // The account has reached its limit of positions or orders since the order was placed.
     if (!(error instanceof ApiError)) throw error;
@@ -117,18 +105,16 @@ export function fillUserTriggers(dependencies: TradingDependencies, userId: stri
 /** One user's failure does not delay the others; it is thrown at the end, and its triggers remain. */
 export async function fillAllTriggers(dependencies: TradingDependencies): Promise<void> {
   const errorsByUserId = new Map<string, unknown>();
-  for (;;) {
-    const userIds = await findTriggeredUserIds(
-      dependencies.database,
-      [...errorsByUserId.keys()],
-      USER_BATCH_SIZE,
-    );
-    if (userIds.length === 0) break;
+  let userIds: string[];
+  do {
+    userIds = await findTriggeredUserIds(dependencies.database, [...errorsByUserId.keys()], USER_BATCH_SIZE);
     await fillLimit.map(userIds, (userId) =>
       fillUserTriggers(dependencies, userId)
         .catch(ignoreDeletedUser)
         .catch((error: unknown) => errorsByUserId.set(userId, error)),
     );
-  }
+    // Also after an empty batch, for the fills that a user's own write or a killed instance has made.
+    await notifyOfFills(dependencies);
+  } while (userIds.length > 0);
   if (errorsByUserId.size > 0) throw errorsByUserId.values().next().value;
 }

@@ -1,0 +1,2 @@
+ALTER TABLE "mock_orders" ADD COLUMN "is_notification_pending" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "mock_orders_pending_notification_index" ON "mock_orders" USING btree ("filled_at") WHERE "mock_orders"."is_notification_pending";
