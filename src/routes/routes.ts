@@ -17,7 +17,7 @@ export type BuyDraft = {
   plan: Pick<MockTrade, 'stopPriceUsd' | 'targetPriceUsd' | 'setupTag' | 'entryNote'>;
 };
 
-export const PROGRESS_TABS = ['today', 'achievements'] as const;
+export const PROGRESS_TABS = ['today', 'learn', 'achievements'] as const;
 
 export type ProgressTab = (typeof PROGRESS_TABS)[number];
 

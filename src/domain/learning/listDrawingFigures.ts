@@ -1,0 +1,29 @@
+import { toUsdt } from './figures';
+import type { Drawing, LabeledFigure } from './lesson';
+
+/** Every figure that `drawing` shows, in reading order. */
+export function listDrawingFigures(drawing: Drawing): LabeledFigure[] {
+  switch (drawing.kind) {
+    case 'bars':
+      return drawing.bars;
+    case 'lines':
+      return [...drawing.series, drawing.level];
+    case 'grid':
+      return [drawing.highlighted, drawing.remaining];
+    case 'candle': {
+      const { open, high, low, close } = drawing.candle;
+      const isClosed = drawing.elapsedPrices.length === drawing.prices.length;
+      const openFigure: LabeledFigure = { labelKey: 'label.open', figure: toUsdt(open) };
+      const closeFigure: LabeledFigure = {
+        labelKey: isClosed ? 'label.close' : 'label.latest',
+        figure: toUsdt(close),
+        color: close < open ? 'negative' : 'positive',
+      };
+      return [
+        { labelKey: 'label.high', figure: toUsdt(high) },
+        ...(close < open ? [openFigure, closeFigure] : [closeFigure, openFigure]),
+        { labelKey: 'label.low', figure: toUsdt(low) },
+      ];
+    }
+  }
+}
