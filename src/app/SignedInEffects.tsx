@@ -3,6 +3,7 @@ import { useProfileSync } from '../store/accounts/useProfileSync';
 import { useNotificationDelivery } from '../store/alerts/useNotificationDelivery';
 import { usePermissionPrompt } from '../store/alerts/usePermissionPrompt';
 import { useRedenominationRefresh } from '../store/market/useRedenominationRefresh';
+import { useLessonUpload } from '../store/learning/useLessonUpload';
 import { requestKinds } from '../store/pendingRequests/requestKinds';
 import { useRequestSettlement } from '../store/pendingRequests/useRequestSettlement';
 import { useDailyReminder } from '../store/progress/useDailyReminder';
@@ -13,6 +14,7 @@ export function SignedInEffects() {
   useProfileSync();
   useNotificationDelivery();
   useDailyReminder();
+  useLessonUpload();
   usePermissionPrompt();
   useSynchronization();
   useRedenominationRefresh();

@@ -17,6 +17,7 @@ import { SavedNewsScreen } from '../screens/news/SavedNewsScreen';
 import { HoldingScreen } from '../screens/portfolio/HoldingScreen';
 import { PortfolioImportScreen } from '../screens/portfolio/PortfolioImportScreen';
 import { TransactionFormScreen } from '../screens/portfolio/TransactionFormScreen';
+import { LessonScreen } from '../screens/learning/LessonScreen';
 import { LeaderboardScreen } from '../screens/progress/LeaderboardScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { EmailScreen } from '../screens/settings/EmailScreen';
@@ -86,6 +87,7 @@ export function RootNavigator() {
       <Stack.Screen name="Holding" component={HoldingScreen} />
       <Stack.Screen name="PortfolioImport" component={PortfolioImportScreen} />
       <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
+      <Stack.Screen name="Lesson" component={LessonScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="Category" component={CategoryScreen} />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />

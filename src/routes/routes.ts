@@ -5,7 +5,14 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Currency, CategoryId, LinkRedemption, LinkRequest, MockTrade } from '../api/generated';
+import type {
+  Currency,
+  CategoryId,
+  LessonId,
+  LinkRedemption,
+  LinkRequest,
+  MockTrade,
+} from '../api/generated';
 
 /** The fields of the buy form, as they pass to Plan this trade and back. */
 export type BuyDraft = {
@@ -86,6 +93,7 @@ export type RootRouteParams = {
   FeedbackHistory: undefined;
 
   Leaderboard: undefined;
+  Lesson: { lessonId: LessonId };
 };
 
 export type RootScreenProps<Name extends keyof RootRouteParams> = NativeStackScreenProps<

@@ -6,6 +6,7 @@ import { appearanceSlice } from './appearanceSlice';
 import { displayCurrencySlice, feedRatesSlice, referenceRatesSlice } from './currency/currencySlices';
 import { deviceSlice } from './deviceSlice';
 import { firstUseSlice } from './firstUseSlice';
+import { savedLessonIdsSlice, unsentLessonCompletionsSlice } from './learning/lessonSlices';
 import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
 import { marketViewSlice } from './market/marketViewSlice';
@@ -49,6 +50,8 @@ export const rootReducer = combineSlices({
   recentCoins: scopeToUser(recentCoinsSlice.reducer),
   session: sessionSlice.reducer,
   shownProgress: scopeToUser(shownProgressSlice.reducer),
+  savedLessonIds: scopeToUser(savedLessonIdsSlice.reducer),
+  unsentLessonCompletions: unsentLessonCompletionsSlice.reducer,
   transactions: scopeToUser(transactionsSlice.reducer),
   watchlist: scopeToUser(watchlistSlice.reducer),
   writeQueue: scopeToUser(writeQueueSlice.reducer),

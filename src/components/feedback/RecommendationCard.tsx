@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Finding, TradeFeedback } from '../../api/generated';
 import { createStyles, getTint, radii, sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, Touchable } from '../common';
+import { LessonButton } from '../learning/LessonButton';
 import { CounterfactualChart } from './CounterfactualChart';
 import { FindingTrades } from './FindingTrades';
 import { SetGoalButton } from './SetGoalButton';
@@ -45,6 +46,7 @@ export function RecommendationCard({ rank, finding, feedback }: RecommendationCa
           </AppText>
           {finding.counterfactual && <CounterfactualChart counterfactual={finding.counterfactual} />}
           <View style={styles.actions}>
+            <LessonButton findingCode={finding.code} style={styles.lessonAction} />
             <SetGoalButton feedbackId={feedback.id} finding={finding} style={styles.goalAction} />
           </View>
           {/* The summary card of a single trade's feedback already shows that trade and its result. */}
@@ -68,5 +70,6 @@ const useStyles = createStyles((colors) => ({
   title: { flex: 1 },
   body: { gap: spacing.md, marginTop: -spacing.xs, paddingBottom: spacing.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  lessonAction: { flexGrow: 1 },
   goalAction: { flexGrow: 3, flexShrink: 1 },
 }));

@@ -23,7 +23,7 @@ export function createFigureFormatter(formatters: ReturnType<typeof createNumber
       case 'usdPrice':
         return formatters.formatUsdPrice(value);
       case 'compactUsd':
-        return formatters.formatCompactUsd(value);
+        return formatters.formatCompactCurrency(value, 'USD');
     }
   };
 }

@@ -5,12 +5,14 @@ import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
 import { ScreenContainer, TabHeader, TextTabs } from '../../components/common';
 import { PROGRESS_TABS, type ProgressTab, type TabScreenProps } from '../../routes/routes';
 import { spacing } from '../../theme';
+import { LearnTab } from '../learning/LearnTab';
 import { AchievementsTab } from './AchievementsTab';
 import { TodayTab } from './TodayTab';
 
 /** Each tab loads its own data, scrolls by itself and decides what a guest sees. */
 const TAB_COMPONENTS: Record<ProgressTab, ComponentType> = {
   today: TodayTab,
+  learn: LearnTab,
   achievements: AchievementsTab,
 };
 

@@ -2,7 +2,6 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import { useTranslation } from 'react-i18next';
 import type { ProgressOverview, TaskType } from '../../api/generated';
 import { SectionHeader, TextButton } from '../../components/common';
-import { GoalCard } from '../../components/feedback/GoalCard';
 import { AchievementGrid } from '../../components/progress/AchievementGrid';
 import { LeagueCard } from '../../components/progress/LeagueCard';
 import { LeagueResultSheet } from '../../components/progress/LeagueResultSheet';
@@ -21,8 +20,8 @@ const TASK_DESTINATIONS: Record<TaskType, NavigatorScreenParams<TabRouteParams>>
   make_trade: { screen: 'Trade' },
   close_profit: { screen: 'Trade' },
   plan_trade: { screen: 'Trade' },
-  finish_lesson: { screen: 'Progress' },
-  finish_replay: { screen: 'Progress' },
+  finish_lesson: { screen: 'Progress', params: { tab: 'learn' } },
+  finish_replay: { screen: 'Progress', params: { tab: 'learn' } },
 };
 
 const RECENT_ACHIEVEMENT_COUNT = 2;
@@ -59,7 +58,6 @@ function TodaySections({ progress }: { progress: ProgressOverview }) {
         endsAt={progress.tasksEndAt}
         onSelect={(type) => navigation.navigate('Tabs', TASK_DESTINATIONS[type])}
       />
-      <GoalCard />
       {isNewUser && standingCards}
       <SectionHeader
         title={t('progress.achievements.title')}

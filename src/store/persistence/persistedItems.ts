@@ -12,6 +12,7 @@ import { notificationDeliverySchema } from '../alerts/notificationDeliverySlice'
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { displayCurrencySchema, feedRatesSchema, referenceRatesSchema } from '../currency/currencySlices';
 import { firstUseSchema } from '../firstUseSlice';
+import { savedLessonIdsSchema, unsentLessonCompletionsSchema } from '../learning/lessonSlices';
 import { marketDataSchema } from '../market/marketSchemas';
 import { marketViewSchema } from '../market/marketViewSlice';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
@@ -82,6 +83,15 @@ export const persistedItems: PersistedItem[] = [
   persistQuery(feedbackApi.endpoints.getFeedback, 5),
   persistFirstPage(feedbackApi.endpoints.getFeedbackHistory),
   persistSlice('firstUse', { version: 1, schema: firstUseSchema, isCache: false }),
+  {
+    ...persistSlice('savedLessonIds', { version: 1, schema: savedLessonIdsSchema, isCache: true }),
+    survivesUpdate: true,
+  },
+  persistSlice('unsentLessonCompletions', {
+    version: 1,
+    schema: unsentLessonCompletionsSchema,
+    isCache: false,
+  }),
   persistSlice('dailyReminder', { version: 1, schema: dailyReminderSchema, isCache: false }),
   persistQuery(alertsApi.endpoints.getNotificationPreferences),
   persistQuery(progressApi.endpoints.getProgress),

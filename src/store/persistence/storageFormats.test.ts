@@ -37,6 +37,7 @@ const VERSION_1_RECORDS = {
 const RELEASE_2_SLICES = {
   firstUse: { isNewInstall: false, pendingHints: ['usdt'] },
   dailyReminder: { isEnabled: true, timeOfDay: '07:45' },
+  unsentLessonCompletions: [{ id: 'completion-1', lessonId: 'stop_loss', userId: null }],
   displayCurrency: { currency: 'TRY' },
   feedRates: {
     rateDates: { TRY: '2027-01-11' },
