@@ -7,6 +7,7 @@ import { useLessonUpload } from '../store/learning/useLessonUpload';
 import { requestKinds } from '../store/pendingRequests/requestKinds';
 import { useRequestSettlement } from '../store/pendingRequests/useRequestSettlement';
 import { useDailyReminder } from '../store/progress/useDailyReminder';
+import { useReplayResultUpload } from '../store/replay/useReplayResultUpload';
 import { useSynchronization } from '../store/writeQueue/useSynchronization';
 
 /** Calls the hooks that run on every screen while a user is signed in. */
@@ -20,5 +21,6 @@ export function SignedInEffects() {
   useRedenominationRefresh();
   useRequestSettlement(requestKinds);
   useFeedbackOutcomeToast();
+  useReplayResultUpload();
   return null;
 }

@@ -19,6 +19,7 @@ import { preferencesSlice } from './preferencesSlice';
 import { dailyReminderSlice } from './progress/dailyReminderSlice';
 import { shownProgressSlice } from './progress/shownProgressSlice';
 import { sessionEnded, sessionSlice } from './session/sessionSlice';
+import { replaySlice } from './replay/replaySlice';
 import { systemLanguageSlice } from './systemLanguageSlice';
 import { watchlistSlice } from './watchlist/watchlistSlice';
 import { writeQueueSlice } from './writeQueue/writeQueueSlice';
@@ -48,6 +49,7 @@ export const rootReducer = combineSlices({
   appearance: appearanceSlice.reducer,
   systemLanguage: systemLanguageSlice.reducer,
   recentCoins: scopeToUser(recentCoinsSlice.reducer),
+  replay: replaySlice.reducer,
   session: sessionSlice.reducer,
   shownProgress: scopeToUser(shownProgressSlice.reducer),
   savedLessonIds: scopeToUser(savedLessonIdsSlice.reducer),

@@ -20,6 +20,7 @@ import { persistedNewsItems } from '../news/persistedNewsItems';
 import { portfolioDisplaySchema } from '../portfolio/portfolioDisplaySlice';
 import { transactionItems } from '../portfolio/transactionItems';
 import { dailyReminderSchema } from '../progress/dailyReminderSlice';
+import { replaySchema } from '../replay/replaySlice';
 import { systemLanguageSchema } from '../systemLanguageSlice';
 import { appearanceSchema } from '../appearanceSlice';
 import { preferencesSchema } from '../preferencesSlice';
@@ -44,6 +45,7 @@ const currentUserItem: PersistedItem = {
 export const persistedItems: PersistedItem[] = [
   currentUserItem,
   persistSlice('preferences', { version: 1, schema: preferencesSchema, isCache: false }),
+  persistSlice('replay', { version: 1, schema: replaySchema, isCache: false }),
   persistSlice('systemLanguage', { version: 1, schema: systemLanguageSchema, isCache: false }),
   persistSlice('appearance', { version: 1, schema: appearanceSchema, isCache: false }),
   persistSlice('marketData', { version: 1, schema: marketDataSchema, isCache: true }),

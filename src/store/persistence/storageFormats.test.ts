@@ -46,6 +46,22 @@ const RELEASE_2_SLICES = {
   referenceRates: { dates: ['2026-12-31'], unitsPerUsd: { TRY: [51.8] } },
   appearance: { theme: 'light' },
   marketView: { tab: 'gainers', sort: { column: 'change', isDescending: true }, period: '7d' },
+  replay: {
+    active: {
+      id: 'r1',
+      scenarioId: 'peak_2017',
+      seed: 0.25,
+      candles: [{ date: '2017-09-02', open: 107, high: 108, low: 96, close: 100, volume: 22000 }],
+      decisions: [
+        { day: 0, type: 'buy', amountUsdt: 2500 },
+        { day: 0, type: 'plan', stopPrice: 90, targetPrice: null },
+        { day: 2, type: 'sell' },
+      ],
+      day: 34,
+    },
+    playedScenarioIds: ['peak_2017'],
+    unsentResults: [],
+  },
   systemLanguage: { language: 'en' },
 };
 
