@@ -19,6 +19,8 @@ import { PortfolioImportScreen } from '../screens/portfolio/PortfolioImportScree
 import { TransactionFormScreen } from '../screens/portfolio/TransactionFormScreen';
 import { LessonScreen } from '../screens/learning/LessonScreen';
 import { LeaderboardScreen } from '../screens/progress/LeaderboardScreen';
+import { ReplayHistoryScreen } from '../screens/replay/ReplayHistoryScreen';
+import { ReplayScreen } from '../screens/replay/ReplayScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { EmailScreen } from '../screens/settings/EmailScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
@@ -90,6 +92,8 @@ export function RootNavigator() {
       <Stack.Screen name="Lesson" component={LessonScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="Category" component={CategoryScreen} />
+      <Stack.Screen name="Replay" component={ReplayScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="ReplayHistory" component={ReplayHistoryScreen} />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />
       <Stack.Screen
         name="Position"

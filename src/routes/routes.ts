@@ -94,6 +94,8 @@ export type RootRouteParams = {
 
   Leaderboard: undefined;
   Lesson: { lessonId: LessonId };
+  Replay: undefined;
+  ReplayHistory: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRouteParams> = NativeStackScreenProps<

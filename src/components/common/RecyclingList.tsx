@@ -3,7 +3,6 @@ import { FlashList, useFlashListContext, type FlashListProps, type FlashListRef 
 import { useLayoutEffect, type Ref } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
-import { useAppColorScheme } from '../../theme';
 
 // By default FlashList follows its old top row after a sort or a refresh, leaving the new top rows out of view.
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -33,13 +32,11 @@ function RemountList({ error, resetErrorBoundary }: FallbackProps) {
 }
 
 export function RecyclingList<Item>(props: RecyclingListProps<Item>) {
-  const colorScheme = useAppColorScheme();
   return (
     <ErrorBoundary FallbackComponent={RemountList}>
       <FlashList
         CellRendererComponent={ListCell}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-        indicatorStyle={colorScheme === 'dark' ? 'white' : 'black'}
         {...props}
       />
     </ErrorBoundary>

@@ -28,7 +28,6 @@ export function ScreenScroll({
     <KeyboardAwareScrollView
       bottomOffset={keyboardOffset}
       keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[
         styles.content,

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Coins from 'lucide-react-native/icons/coins';
+import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -30,6 +31,9 @@ import { useAppDispatch, useAppSelector, useCurrentUser } from '../../store/hook
 import { languageChanged } from '../../store/preferencesSlice';
 import { SessionActions } from './SessionActions';
 import { UnconfirmedEmailBanner } from './UnconfirmedEmailBanner';
+
+const REPLAY_SOURCES =
+  'Zielak (mczielinski), Bitcoin Historical Data, Kaggle; github.com/ff137/bitstamp-btcusd-minute-data';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { t } = useTranslation();
@@ -122,6 +126,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
               onPress: () => navigation.navigate('Licenses'),
             },
             { icon: Landmark, title: t('currency.creditTitle'), subtitle: t('currency.credit') },
+            {
+              icon: ChartCandlestick,
+              title: t('replay.creditTitle'),
+              subtitle: t('replay.credit', { sources: REPLAY_SOURCES }),
+            },
             { icon: Info, title: t('settings.version'), subtitle: appVersion },
           ]}
         />
