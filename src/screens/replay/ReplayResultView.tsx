@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from '../../components/chart/LineChart';
@@ -45,14 +45,12 @@ export function ReplayResultView({
     .map(({ date, close }) => ({ timeMs: Date.parse(date), value: close }));
   const formatDay = (day = 0) => formatDayMonth(getCandle(candles, day).date);
 
-  function closeResult() {
-    navigation.goBack();
-    dispatch(replayClosed());
-  }
+  // Closing on unmount keeps the result on screen during the transition, and covers the back gesture.
+  useEffect(() => () => void dispatch(replayClosed()), [dispatch]);
 
   return (
     <>
-      <StackHeader isModal onBack={closeResult} />
+      <StackHeader isModal />
       <ScreenScroll testID="replay-result">
         <View style={styles.heading}>
           <AppText variant="bodySmall" weight="semibold" color="accent">
@@ -126,7 +124,7 @@ export function ReplayResultView({
         </AppText>
       </ScreenScroll>
       <StickyFooter style={styles.footer}>
-        <Button label={t('common.done')} variant="secondary" onPress={closeResult} />
+        <Button label={t('common.done')} variant="secondary" onPress={() => navigation.goBack()} />
         <Button
           label={t('replay.result.playAnother')}
           onPress={() => dispatch(replayClosed())}
