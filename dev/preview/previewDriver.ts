@@ -1,12 +1,14 @@
 import { CommonActions } from '@react-navigation/native';
 import { api } from '../../src/store/api/api';
-import type { Session } from '../../src/api/generated';
+import type { ReplayCandle, ReplayScenarioId, Session } from '../../src/api/generated';
+import { rescaleCandles } from '../../src/domain/replay/candles';
 import type { Language } from '../../src/i18n/languages';
 import { navigationRef } from '../../src/routes/routes';
 import { themeChanged, type ThemePreference } from '../../src/store/appearanceSlice';
 import type { AppStore } from '../../src/store/createStore';
 import { refreshMarket } from '../../src/store/market';
 import { languageChanged, onboardingCompleted } from '../../src/store/preferencesSlice';
+import { replayStarted } from '../../src/store/replay/replaySlice';
 import { startSession } from '../../src/store/session/sessionThunks';
 import { openLink } from '../services/links';
 import { updateSimulatedDevice } from '../services/simulatedDevice';
@@ -63,6 +65,10 @@ export function createPreviewDriver(store: AppStore) {
       store.dispatch(api.internalActions.onFocus());
       await store.dispatch(refreshMarket());
     },
+    startReplay: (scenarioId: ReplayScenarioId, candles: ReplayCandle[]) =>
+      store.dispatch(
+        replayStarted({ id: crypto.randomUUID(), scenarioId, seed: 0.5, candles: rescaleCandles(candles) }),
+      ),
     openLink,
     unmountCoveredScreens,
     updateSimulatedDevice,

@@ -20,6 +20,7 @@ import { TransactionFormScreen } from '../screens/portfolio/TransactionFormScree
 import { LessonScreen } from '../screens/learning/LessonScreen';
 import { LeaderboardScreen } from '../screens/progress/LeaderboardScreen';
 import { ReplayHistoryScreen } from '../screens/replay/ReplayHistoryScreen';
+import { ReplayOrderScreen } from '../screens/replay/ReplayOrderScreen';
 import { ReplayScreen } from '../screens/replay/ReplayScreen';
 import { DisplayNameScreen } from '../screens/settings/DisplayNameScreen';
 import { EmailScreen } from '../screens/settings/EmailScreen';
@@ -93,6 +94,11 @@ export function RootNavigator() {
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="Category" component={CategoryScreen} />
       <Stack.Screen name="Replay" component={ReplayScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen
+        name="ReplayOrder"
+        component={ReplayOrderScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="ReplayHistory" component={ReplayHistoryScreen} />
       <Stack.Screen name="Sentiment" component={SentimentScreen} />
       <Stack.Screen

@@ -95,6 +95,8 @@ export type RootRouteParams = {
   Leaderboard: undefined;
   Lesson: { lessonId: LessonId };
   Replay: undefined;
+  /** A buy, or a change of the position's exit plan. */
+  ReplayOrder: { type: 'buy' | 'plan' };
   ReplayHistory: undefined;
 };
 

@@ -2,6 +2,7 @@ import type { ReplayCandle } from '../../api/generated';
 
 const SHOWN_CANDLE_COUNT = 60;
 const FIRST_CLOSE = 100;
+const PRICE_DECIMAL_PLACES = 2;
 
 /** Day 0 is the last of the candles that are shown from the start, and day 90 is the last one played. */
 export const LAST_DAY = 90;
@@ -14,15 +15,16 @@ export function getCandle(candles: readonly ReplayCandle[], day: number): Replay
   return candle;
 }
 
-/** Scales the prices so that the first close is 100, which hides the period. */
+/** Scales the prices so that the first close is 100, which hides the period. They are rounded as they are shown. */
 export function rescaleCandles(candles: readonly ReplayCandle[]): ReplayCandle[] {
   const factor = FIRST_CLOSE / (candles[0]?.close ?? FIRST_CLOSE);
+  const rescalePrice = (price: number) => Number((price * factor).toFixed(PRICE_DECIMAL_PLACES));
   return candles.map((candle) => ({
     ...candle,
-    open: candle.open * factor,
-    high: candle.high * factor,
-    low: candle.low * factor,
-    close: candle.close * factor,
+    open: rescalePrice(candle.open),
+    high: rescalePrice(candle.high),
+    low: rescalePrice(candle.low),
+    close: rescalePrice(candle.close),
   }));
 }
 

@@ -3,6 +3,7 @@ import { getCandle, LAST_DAY } from './candles';
 
 // Amounts are doubles: prices are rescaled, and no amount reaches an account.
 export const REPLAY_CASH_USDT = 10_000;
+export const MIN_BUY_USDT = 1;
 
 export interface ReplayPlan {
   stopPrice: number | null;
