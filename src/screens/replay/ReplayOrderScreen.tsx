@@ -10,7 +10,7 @@ import { PlanChart } from '../../components/trading/plan/PlanChart';
 import { PlanFields } from '../../components/trading/plan/PlanFields';
 import { PlanFooter } from '../../components/trading/plan/PlanFooter';
 import { PlanOutcomeCard } from '../../components/trading/plan/PlanOutcomeCard';
-import { RiskChips } from '../../components/trading/plan/RiskChips';
+import { RISK_PERCENTS, RiskChips } from '../../components/trading/plan/RiskChips';
 import { useExitPlanForm } from '../../components/trading/plan/useExitPlanForm';
 import { getCandle, getCandleIndex } from '../../domain/replay/candles';
 import { toExitPlan, toReplayPlan } from '../../domain/replay/exitPlan';
@@ -33,7 +33,6 @@ import { replayDecisionMade, type ActiveReplay } from '../../store/replay/replay
 import { useReplayAmount } from './useReplayAmount';
 
 const PLAN_CHART_DAY_COUNT = 30;
-const RISK_PERCENTS = [0.5, 1, 2];
 
 const toDecimalText = (value: number) => value.toFixed(8);
 

@@ -3,6 +3,7 @@ import { getTimeDomain, type ChartPoint } from '../../../domain/chart/lineGeomet
 import { snapLevel, type ExitLevel, type ExitPlan } from '../../../domain/trading/tradePlan';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { LineChart } from '../../chart/LineChart';
+import type { Scrub } from '../../chart/useScrub';
 import { createPlanZones, usePlanLines } from './usePlanLines';
 
 export const PLAN_CHART_HEIGHT = 220;
@@ -18,10 +19,12 @@ type PlanChartProps = {
   /** Where the loss zone meets the gain zone. */
   entryPrice: string;
   onLevelChange: (level: ExitLevel, levelUsd: string) => void;
+  /** With it, the chart shows no readout of its own. */
+  scrub?: Scrub;
 };
 
 /** A price line with a draggable stop and target. */
-export function PlanChart({ points, plan, priceUsd, entryPrice, onLevelChange }: PlanChartProps) {
+export function PlanChart({ points, plan, priceUsd, entryPrice, onLevelChange, scrub }: PlanChartProps) {
   const { t } = useTranslation();
   const { formatPlainPrice } = useFormatters();
   const lines = usePlanLines(plan, (level, value) => onLevelChange(level, snapLevel(level, value, priceUsd)));
@@ -41,6 +44,7 @@ export function PlanChart({ points, plan, priceUsd, entryPrice, onLevelChange }:
         t('trading.plan.chart', { price: formatPlainPrice(priceUsd) }),
         ...lines.map(({ label }) => label),
       ].join(', ')}
+      scrub={scrub}
       testID="plan-chart"
     />
   );

@@ -4,7 +4,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
 import { AppText, Chip } from '../../common';
 
-const RISK_PERCENTS = [0.5, 1, 2];
+export const RISK_PERCENTS = [0.5, 1, 2];
 
 type RiskChipsProps = {
   selectedPct: number | undefined;
