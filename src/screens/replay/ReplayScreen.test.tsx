@@ -34,7 +34,7 @@ async function buyWithSuggestedPlan() {
   await pressButton('Buy at 100.00');
 }
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 it('values the position at the next close', async () => {
   await openReplay({ candles: createFlatCandles({ 1: { high: 104, close: 104 } }) });
@@ -59,7 +59,6 @@ it('refuses an amount above the cash', async () => {
 it('pauses auto-play on the day that the stop sells', async () => {
   await openReplay({ candles: createFlatCandles({ 2: { low: 50 } }) });
   await buyWithSuggestedPlan();
-  jest.useFakeTimers();
   await pressButton('Play automatically');
 
   for (let step = 0; step < 5; step += 1) act(() => jest.advanceTimersByTime(700));
