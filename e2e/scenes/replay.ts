@@ -13,7 +13,7 @@ async function openPosition(app: AppDriver) {
 
 async function finishReplay(app: AppDriver, remainingDayCount: number) {
   await playDays(app, remainingDayCount);
-  await app.page.getByText('Luck or skill?').waitFor();
+  await app.page.getByRole('button', { name: 'Play another', disabled: false }).waitFor();
 }
 
 export const scenes: Scenes = {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScreenScroll } from '../../components/common';
 import { GoalCard } from '../../components/feedback/GoalCard';
 import { LessonGroupList } from '../../components/learning/LessonGroupList';
+import { ReplayCard } from '../../components/replay/ReplayCard';
 import { useFinishedLessons } from '../../store/learning/useFinishedLessons';
 import { useRefreshWhileVisible } from '../progress/useRefreshWhileVisible';
 
@@ -12,6 +13,7 @@ export function LearnTab() {
   useRefreshWhileVisible(query);
   return (
     <ScreenScroll testID="learn-tab">
+      <ReplayCard />
       <GoalCard />
       <LessonGroupList
         finishedIds={finishedIds}

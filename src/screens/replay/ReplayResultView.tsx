@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from '../../components/chart/LineChart';
@@ -26,6 +26,8 @@ import { replayClosed, type ActiveReplay } from '../../store/replay/replaySlice'
 import { spacing } from '../../theme';
 
 const CHART_HEIGHT = 140;
+/** The footer replaces Next day, so a run of fast taps would otherwise dismiss the result. */
+const FOOTER_DELAY_MS = 1200;
 
 export function ReplayResultView({
   replay: { candles, decisions, seed, scenarioId },
@@ -44,6 +46,12 @@ export function ReplayResultView({
     .slice(getCandleIndex(0))
     .map(({ date, close }) => ({ timeMs: Date.parse(date), value: close }));
   const formatDay = (day = 0) => formatDayMonth(getCandle(candles, day).date);
+
+  const [isFooterDisabled, setIsFooterDisabled] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsFooterDisabled(false), FOOTER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   // Closing on unmount keeps the result on screen during the transition, and covers the back gesture.
   useEffect(() => () => void dispatch(replayClosed()), [dispatch]);
@@ -124,9 +132,15 @@ export function ReplayResultView({
         </AppText>
       </ScreenScroll>
       <StickyFooter style={styles.footer}>
-        <Button label={t('common.done')} variant="secondary" onPress={() => navigation.goBack()} />
+        <Button
+          label={t('common.done')}
+          variant="secondary"
+          disabled={isFooterDisabled}
+          onPress={() => navigation.goBack()}
+        />
         <Button
           label={t('replay.result.playAnother')}
+          disabled={isFooterDisabled}
           onPress={() => dispatch(replayClosed())}
           style={styles.mainAction}
         />

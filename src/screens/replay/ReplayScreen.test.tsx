@@ -76,6 +76,25 @@ it('keeps the result open when Next day is pressed once too often', async () => 
   expect(store.getState().replay.unsentResults).toHaveLength(1);
 });
 
+it('ignores a tap that lands on Play another as the result appears', async () => {
+  const { store } = await openReplay();
+  await playDays(store, 90);
+
+  await pressButton('Play another');
+
+  expect(screen.getByTestId('replay-result')).toBeOnTheScreen();
+});
+
+it('returns to the start on Play another', async () => {
+  const { store } = await openReplay();
+  await playDays(store, 90);
+  act(() => jest.advanceTimersByTime(1200));
+
+  await pressButton('Play another');
+
+  expect(screen.getByText('Play a famous period')).toBeOnTheScreen();
+});
+
 it('offers each named period once before it repeats one', async () => {
   const device = createDevice();
   const store = await device.openStore();
