@@ -25,7 +25,7 @@ describe('a database of release 1', () => {
     expect((await ada.get(path)).body).toMatchObject(ada.responses[path]);
   });
 
-  it('lists the same reviews', async () => {
+  it('lists the same feedback', async () => {
     const ada = getUser('ada');
     expect((await ada.get('/v1/feedback')).body.items).toMatchObject(
       ada.responses['/v1/feedback'].items.map(({ id, createdAt }) => ({ id, createdAt })),

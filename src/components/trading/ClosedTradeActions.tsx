@@ -12,11 +12,11 @@ export function ClosedTradeActions({ hasArchive }: { hasArchive: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openFeedback = useOpenFeedback();
-  // closedTradeCount covers the trades that a review can: sold ones, archived or not. While unknown, the server decides.
-  const canReview = useGetProgressQuery().data?.statistics.closedTradeCount !== 0;
+  // closedTradeCount covers the trades that feedback can: sold ones, archived or not. While unknown, the server decides.
+  const hasSoldTrade = useGetProgressQuery().data?.statistics.closedTradeCount !== 0;
   return (
     <View style={styles.row}>
-      {canReview && (
+      {hasSoldTrade && (
         <Chip label={t('feedback.reviewLatest')} icon={Sparkles} onPress={() => openFeedback()} />
       )}
       {hasArchive && (

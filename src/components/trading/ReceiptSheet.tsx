@@ -76,7 +76,7 @@ export function ReceiptSheet({
             label={t('feedback.reviewTrade')}
             variant={isLoss ? 'primary' : 'secondary'}
             onPress={() => openFeedback([trade.id])}
-            style={styles.reviewAction}
+            style={styles.feedbackAction}
           />
         )}
         <Button
@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm },
   // The main action is on the right.
   reversedActions: { flexDirection: 'row-reverse' },
-  reviewAction: { flexGrow: 1, flexShrink: 1 },
+  feedbackAction: { flexGrow: 1, flexShrink: 1 },
   doneAction: { flexGrow: 1 },
 });

@@ -17,7 +17,7 @@ export const TRADED_COIN_IDS = [...ROTATED_COIN_IDS, LATEST_TRADE_COIN_ID];
 
 const ROUND_COUNT = 5;
 const SAMPLE_INTERVAL_MS = 25 * MINUTE_MS;
-// The habits that a review finds in the unplanned trades: early sells of gains, long-held losses and one oversized position.
+// The habits that feedback finds in the unplanned trades: early sells of gains, long-held losses and one oversized position.
 const TAKE_PROFIT_RATIO = 1.018;
 const MAX_HOLD_MS = 72 * HOUR_MS;
 const OVERSIZED_TRADE = { index: 27, amountUsdt: 22_000 };

@@ -90,7 +90,7 @@ function saveAnalysis(dependencies: FeedbackDependencies, key: RequestKey, analy
   return runInUserTransaction(dependencies, userId, async (transaction) => {
     if ((await findFeedbackRequest(transaction, userId, id))?.status !== 'pending') return;
     const now = dependencies.clock.now();
-    await recordActivity(transaction, userId, { type: 'review_read', feedbackId: id }, now);
+    await recordActivity(transaction, userId, { type: 'feedback_read', feedbackId: id }, now);
     for (const { code, trend } of analysis.habitChanges ?? []) {
       if (trend === 'improved')
         await recordActivity(transaction, userId, { type: 'habit_improved', habitCode: code }, now);

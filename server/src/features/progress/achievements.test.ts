@@ -55,7 +55,7 @@ describe('achievements', () => {
       { type: 'lesson_finished', isFirstCompletion: true },
     ],
     ['first_replay', [], { type: 'replay_finished', replayId: 'id' }],
-    ['first_review', [], { type: 'review_read', feedbackId: 'id' }],
+    ['first_review', [], { type: 'feedback_read', feedbackId: 'id' }],
     ['first_improved_habit', [], { type: 'habit_improved', habitCode: 'overtrading' }],
   ])('%s', (code, earlierActivities, lastActivity) => {
     it('is locked below its target', () => {

@@ -19,7 +19,7 @@ export type Activity =
   | { type: 'lesson_finished'; isFirstCompletion: boolean }
   | { type: 'replay_finished'; replayId: string }
   | { type: 'watchlist_visited' }
-  | { type: 'review_read'; feedbackId: string }
+  | { type: 'feedback_read'; feedbackId: string }
   | { type: 'habit_improved'; habitCode: string }
   | { type: 'alert_created' }
   | { type: 'transaction_recorded' };
@@ -33,7 +33,7 @@ export function getDeduplicationKey(activity: Activity): string | null {
       return `plan:${activity.tradeId}`;
     case 'replay_finished':
       return `replay:${activity.replayId}`;
-    case 'review_read':
+    case 'feedback_read':
       return `review:${activity.feedbackId}`;
     case 'habit_improved':
       return `habit:${activity.habitCode}`;

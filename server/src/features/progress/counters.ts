@@ -38,7 +38,7 @@ export function getCounterNames(activity: Activity): CounterName[] {
       return activity.isFirstCompletion ? ['lessonCount'] : [];
     case 'replay_finished':
       return ['replayCount'];
-    case 'review_read':
+    case 'feedback_read':
       return ['reviewCount'];
     case 'habit_improved':
       return ['improvedHabitCount'];

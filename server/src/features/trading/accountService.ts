@@ -18,7 +18,7 @@ import { serializeLimitOrder, serializeTrade } from './serializers.js';
 import type { MockAccountRow } from './tables.js';
 import type { TradingDependencies } from './tradingTransaction.js';
 
-/** About the orders of the 20 trades that a review covers. */
+/** About the orders of the 20 trades that a feedback covers. */
 const RECENT_ORDER_COUNT = 40;
 
 const getNextResetAt = ({ resetAt }: MockAccountRow) => resetAt && addHours(resetAt, RESET_INTERVAL_HOURS);

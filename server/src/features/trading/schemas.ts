@@ -195,7 +195,7 @@ export const tradeDetailSchema = z
   .object({
     trade: mockTradeSchema,
     orders: z.array(mockOrderSchema).meta({ description: 'The first 100, oldest first' }),
-    feedbackId: z.uuid().nullable().meta({ description: 'The latest review of this trade alone' }),
+    feedbackId: z.uuid().nullable().meta({ description: 'The latest feedback on this trade alone' }),
   })
   .meta({ id: 'MockTradeDetail' });
 

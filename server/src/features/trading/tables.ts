@@ -31,7 +31,7 @@ const createPlanColumns = () => ({
   entryNote: text(),
 });
 
-/** Created by the user's first write. Its row lock serialises that user's orders, resets and review requests. */
+/** Created by the user's first write. */
 export const mockAccounts = pgTable(
   'mock_accounts',
   {
