@@ -62,7 +62,7 @@ test('a recommendation becomes a goal that the order form checks, Progress track
 
   for (const amountUsdt of ['5000', '15000', '99', '5000', '5000', '100'])
     await closeTrade(app, 'ethereum', amountUsdt);
-  await openRoute(app, 'Progress');
+  await openRoute(app, 'Progress', { tab: 'learn' });
   await expect(page.getByTestId('goal-card')).toContainText('5/5');
   await app.pressButton(/^Your goal/);
   await app.pressButton('Review and grade');

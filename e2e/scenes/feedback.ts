@@ -21,7 +21,7 @@ async function startGoal(app: AppDriver, amountsUsdt: string[]) {
 
 async function openGoalCard(app: AppDriver, amountsUsdt: string[]) {
   await startGoal(app, amountsUsdt);
-  await openRoute(app, 'Progress');
+  await openRoute(app, 'Progress', { tab: 'learn' });
   await app.page.getByTestId('goal-card').waitFor();
 }
 

@@ -70,6 +70,6 @@ const useStyles = createStyles((colors) => ({
   title: { flex: 1 },
   body: { gap: spacing.md, marginTop: -spacing.xs, paddingBottom: spacing.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  lessonAction: { flexGrow: 1 },
-  goalAction: { flexGrow: 3, flexShrink: 1 },
+  lessonAction: { flexGrow: 1, paddingHorizontal: spacing.md },
+  goalAction: { flexGrow: 3, flexShrink: 1, paddingHorizontal: spacing.md },
 }));
