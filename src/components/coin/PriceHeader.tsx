@@ -17,12 +17,12 @@ type PriceHeaderProps = {
   range: ChartRange;
   /** In the display currency, as are `cursorPoints`. */
   opening: RangeOpening | undefined;
-  /** The price of each chart element that the cursor can select. */
+  /** The price of each chart element that the crosshair can select. */
   cursorPoints: readonly ChartPoint[];
   scrub: Scrub;
 };
 
-/** The live price and its change over the range; while scrubbing, those under the cursor. */
+/** The live price and its change over the range; while scrubbing, those under the crosshair. */
 export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: PriceHeaderProps) {
   const { t } = useTranslation();
   const { formatCurrencyPrice, formatSignedCurrencyPrice, formatSignedPercent } = useFormatters();

@@ -16,7 +16,7 @@ async function restoreItems(services: PlatformServices, items: PersistedItem[], 
         const text = await services.storage.getItem(item.key);
         if (text === null) return;
         const restoredState = restoreItem(item, text, state, services.appVersion);
-        // `select` can throw on a record of the wrong shape, which outside this block would stop the start.
+        // `select` can throw on a record of the wrong shape, and outside this block that would reject `loadState`.
         item.select(restoredState);
         state = restoredState;
       } catch {
@@ -37,7 +37,7 @@ export async function loadState(services: PlatformServices): Promise<RootState> 
   const durableItems = persistedItems.filter(({ key }) => !isCacheKey(key));
   const cacheItems = persistedItems.filter(({ key }) => isCacheKey(key));
 
-  // The session comes before the cache, which is valid only for the user who wrote it.
+  // The session is restored before the cache, which is valid only for the user who wrote it.
   const state = await restoreItems(services, durableItems, defaultState);
   const tokens = await readTokens(services, state.session.user?.id);
   const session = { ...state.session, tokens, user: tokens && state.session.user };

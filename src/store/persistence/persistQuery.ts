@@ -87,7 +87,10 @@ export function persistQuery<Arg>(
   return {
     key: `${CACHE_KEY_PREFIX}query/${endpoint.name}`,
     version: 1,
-    select: createSelector(selectEntries, (entries) => [...truncatePages(entries, maxPageCount)]),
+    select:
+      maxPageCount === undefined
+        ? selectEntries
+        : createSelector(selectEntries, (entries) => truncatePages(entries, maxPageCount)),
     selectRetainedQueries: createSelector(selectEntries, (entries) =>
       entries.map((entry) => ({
         cacheKey: entry.cacheKey,

@@ -7,7 +7,7 @@ import { useTimeLabelWidth } from '../TimeAxis';
 import { useAxisLabels, type AxisLabel } from './useAxisLabels';
 
 // In candles. Most divide a day of 30-minute candles, so their labels are at the same times every day.
-const TICK_STEPS = [1, 2, 3, 4, 6, 8, 12, 16, 24, 48, 72, 96];
+const TICK_STEPS = [1, 2, 3, 4, 6, 8, 12, 16, 24, 32, 48, 72, 96];
 const MAX_LABEL_COUNT = 10;
 
 type CandleTimeAxisProps = {

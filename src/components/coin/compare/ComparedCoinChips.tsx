@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles, radii, sizes, spacing, useColors } from '../../../theme';
-import { AppText, CoinLogo, Touchable } from '../../common';
+import { AppText, CoinLogo, Touchable, useIsNarrowLayout } from '../../common';
 import type { ComparedCoin } from './useComparedCoin';
 
 const LOGO_SIZE = 20;
@@ -20,12 +20,13 @@ export function ComparedCoinChips({ comparedCoins, onRemove, onAdd }: ComparedCo
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
 
   function renderCoin({ coinId, coin }: ComparedCoin) {
     const symbol = coin?.symbol ?? coinId;
     const content = (
       <>
-        <CoinLogo symbol={symbol} imageUrl={coin?.logoUrl ?? null} size={LOGO_SIZE} />
+        {!isNarrow && <CoinLogo symbol={symbol} imageUrl={coin?.logoUrl ?? null} size={LOGO_SIZE} />}
         <AppText weight="semibold" numberOfLines={1} style={styles.symbol}>
           {symbol}
         </AppText>
