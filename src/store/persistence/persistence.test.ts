@@ -88,16 +88,25 @@ it.each(['listNotifications', 'getNewsFeed'])('drops a cached %s result that has
   expect(Object.keys(store.getState().api.queries)).toEqual(['getSentiment(undefined)']);
 });
 
-it('starts when storage and the keychain cannot be read, and overwrites neither', async () => {
-  const { device, user } = await setUpUsedDevice();
-
-  const store = await restartStore(device, ({ storage, keychain }) => {
+describe('when storage and the keychain cannot be read', () => {
+  function failReads({ storage, keychain }) {
     storage.getItem.mockRejectedValue(new Error('Disk I/O error'));
     keychain.readSecret.mockRejectedValue(new Error('Keychain is locked'));
+  }
+
+  it('starts as a guest', async () => {
+    const { device } = await setUpUsedDevice();
+
+    expect((await restartStore(device, failReads)).getState().session.user).toBeNull();
   });
 
-  expect(store.getState().session.user).toBeNull();
-  expect((await restartStore(device)).getState().session.user).toEqual(user);
+  it('overwrites neither', async () => {
+    const { device, user } = await setUpUsedDevice();
+
+    await restartStore(device, failReads);
+
+    expect((await restartStore(device)).getState().session.user).toEqual(user);
+  });
 });
 
 it('keeps the session when only storage cannot be read at one start', async () => {

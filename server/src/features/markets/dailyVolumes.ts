@@ -53,6 +53,13 @@ export async function recordDailyVolumes({ database, clock }: Dependencies): Pro
 
 /** Keyed by the start of each UTC day, in epoch milliseconds. */
 export async function findDailyVolumes(database: Database, coinId: string): Promise<Map<number, number>> {
-  const rows = await database.select().from(dailyVolumes).where(eq(dailyVolumes.coinId, coinId));
-  return new Map(rows.map(({ dayStart, volumeUsd }) => [dayStart.getTime(), volumeUsd]));
+  // Selecting the epoch avoids parsing a timestamp for each row.
+  const rows = await database
+    .select({
+      dayMs: sql<number>`date_part('epoch', ${dailyVolumes.dayStart}) * 1000`,
+      volumeUsd: dailyVolumes.volumeUsd,
+    })
+    .from(dailyVolumes)
+    .where(eq(dailyVolumes.coinId, coinId));
+  return new Map(rows.map(({ dayMs, volumeUsd }) => [dayMs, volumeUsd]));
 }

@@ -12,8 +12,8 @@ export interface PricePoint {
 
 /** A sample with the extremes of the samples that downsampling merged into it, if there were any. */
 export interface PricePeriod extends PricePoint {
-  highUsd?: string;
-  lowUsd?: string;
+  highUsd?: string | null;
+  lowUsd?: string | null;
 }
 
 interface NewPricePoint {
@@ -91,12 +91,13 @@ export async function findPricePeriods(
   { from, to, maxSourceIntervalMs }: { from: Date; to: Date; maxSourceIntervalMs: number },
 ): Promise<PricePeriod[]> {
   const { rows } = await database.execute<{ periods: PricePeriod[] | null }>(sql`
-    SELECT json_strip_nulls(json_agg(period ORDER BY "timeMs")) AS periods FROM (
+    SELECT json_agg(period) AS periods FROM (
       SELECT date_part('epoch', time) * 1000 AS "timeMs", price_usd::text AS "priceUsd",
         high_usd::text AS "highUsd", low_usd::text AS "lowUsd"
       FROM price_points
       WHERE coin_id = ${coinId} AND time BETWEEN ${from} AND ${to}
         AND source_interval_minutes <= ${maxSourceIntervalMs / MINUTE_MS}
+      ORDER BY time
     ) AS period`);
   return rows[0]?.periods ?? [];
 }
