@@ -98,6 +98,20 @@ export const scenes: Scenes = {
     await app.pressButton('Sell all ETH');
     await app.page.getByText('Daily task').first().waitFor();
   },
+  async lossReceipt(app) {
+    await app.signUp();
+    const { order, trade } = await buyCoin(app, 'ethereum', { amountUsdt: '5000' });
+    const sellOrder = { ...order, side: 'sell', amountUsdt: '4750' };
+    await app.stubRequests('/v1/mock/orders', {
+      order: sellOrder,
+      trade: { ...trade, pnlUsdt: '-250' },
+      cashUsdt: '49750',
+      xpLines: [],
+    });
+    await openRoute(app, 'Trade', { coinId: 'ethereum', side: 'sell' });
+    await app.pressButton('Sell all ETH');
+    await waitForText(app, 'Order filled');
+  },
   async reset(app) {
     await openDemoAccount(app);
     await app.pressButton('Reset account');

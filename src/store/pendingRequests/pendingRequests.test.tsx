@@ -115,6 +115,13 @@ it('settles a request that was in flight when the process ended', async () => {
   );
 });
 
+it('settles a request in the storage format of release 2', async () => {
+  device.storedItems.set(`pendingRequests/${user.id}/example`, 'stored-id');
+  device.api.on('GET /requests/stored-id', 'result');
+  await renderRequest();
+  await waitFor(() => expect(onSettled).toHaveBeenCalledWith({ status: 'completed', result: 'result' }));
+});
+
 it("does not settle one user's request for another", async () => {
   await restartDuringRequest();
   await (await device.openStore()).dispatch(endSession('signedOut'));
