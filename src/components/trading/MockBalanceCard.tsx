@@ -65,9 +65,10 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  figures: { flex: 1, gap: 2 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.md },
+  figures: { flexShrink: 1, gap: 2 },
   statistics: {
+    marginLeft: 'auto',
     minHeight: sizes.touchTarget,
     alignItems: 'flex-end',
     justifyContent: 'center',

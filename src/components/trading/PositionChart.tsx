@@ -56,10 +56,16 @@ export function PositionChart({ position, coin, orders }: PositionChartProps) {
         time: formatDateTime(filledAt),
       }),
     }));
-  const entryLabel = t('trading.position.entryLine', { price: formatPlainPrice(position.entryPrice) });
-  const lines = [
-    { value: Number(position.entryPrice), label: entryLabel, color: 'blue' as const },
-    ...planLines,
+  // The label omits the price, so that it ends before the first buy's marker.
+  const entryLine = {
+    value: Number(position.entryPrice),
+    label: t('trading.position.entry'),
+    color: 'blue' as const,
+  };
+  const summary = [
+    t('trading.plan.chart', { price: formatPlainPrice(coin.priceUsd) }),
+    t('trading.position.entryLine', { price: formatPlainPrice(position.entryPrice) }),
+    ...planLines.map(({ label }) => label),
   ];
 
   return (
@@ -75,13 +81,10 @@ export function PositionChart({ position, coin, orders }: PositionChartProps) {
           highlight={{ fromMs: clampTime(entryMs) }}
           zones={createPlanZones(planLines, position.entryPrice, clampTime(entryMs))}
           markers={markers}
-          referenceLines={lines}
+          referenceLines={[entryLine, ...planLines]}
           fitsReferenceLines
           transitionKey={period}
-          accessibilityLabel={[
-            t('trading.plan.chart', { price: formatPlainPrice(coin.priceUsd) }),
-            ...lines.map(({ label }) => label),
-          ].join(', ')}
+          accessibilityLabel={summary.join(', ')}
           testID="position-chart"
         />
       ) : (

@@ -21,7 +21,7 @@ export const fillTriggersJob = {
   schedule: '* * * * *',
 };
 
-export const expireLimitOrdersJob: Job = {
+const expireLimitOrdersJob: Job = {
   name: 'expire_limit_orders',
   schedule: '*/5 * * * *',
   run: expireLimitOrders,
