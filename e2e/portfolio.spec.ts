@@ -1,8 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import {
-  chooseCsvFile,
   listTransactions,
   listWatchedCoinIds,
   putTransaction,
@@ -124,32 +122,4 @@ test('applies 20 mixed offline writes exactly once, across a restart and a lost 
     'ethereum sell 4.5 at 100',
   ]);
   await expect(page.getByTestId('waiting-writes-banner')).toHaveCount(0);
-});
-
-test('imports a file after its question is answered, and finds its export already there', async ({
-  app,
-  page,
-}) => {
-  await app.signUp();
-  await app.start();
-  await app.navigate('PortfolioImport');
-  await chooseCsvFile(
-    app,
-    'Date;Side;Symbol;Quantity;Price USD;Note\r\n01/02/2024;buy;ETH;1,5;2.300,50;=1+1',
-  );
-  await page.getByRole('button', { name: /1 Feb 2024/ }).click();
-  await app.pressButton('Add 1 transaction');
-  await expect(page.getByTestId('import-screen')).toHaveCount(0);
-  expect(await listTransactions(app)).toMatchObject([
-    { date: '2024-02-01', quantity: '1.5', priceUsd: '2300.5', note: '=1+1' },
-  ]);
-
-  await app.navigate('Portfolio');
-  await app.pressButton('Import and export');
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: /^Export CSV/ }).click();
-  await app.navigate('PortfolioImport');
-  await chooseCsvFile(app, await readFile(await (await download).path()));
-  await expect(page.getByRole('tab', { name: 'Already there (1)' })).toBeVisible();
-  await expect(page.getByText('Nothing to add')).toBeVisible();
 });

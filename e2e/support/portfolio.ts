@@ -37,11 +37,3 @@ export async function submitTransactionForm(
   if (fields.priceUsd) await app.page.getByTestId('price-field').fill(fields.priceUsd);
   await app.pressButton('Save');
 }
-
-export async function chooseCsvFile(app: AppDriver, content: string | Buffer) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Choose file');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'trades.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
-}

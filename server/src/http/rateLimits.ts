@@ -24,7 +24,7 @@ export const DEFAULT_RATE_LIMITS = {
   linkPerEmailAndAddress: { requestCount: 5, windowSeconds: 900, isShared: true },
   linkPerEmail: { requestCount: 50, windowSeconds: 900, isShared: true },
   /** Import previews, imports and exports, per user. */
-  portfolioFile: { requestCount: 60, windowSeconds: 300, isShared: false },
+  portfolioFile: { requestCount: 120, windowSeconds: 300, isShared: false },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

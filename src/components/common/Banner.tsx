@@ -13,7 +13,7 @@ type BannerProps = {
   title?: string;
   message: string;
   action?: { label: string; onPress: () => void };
-  color?: 'accent' | 'negative' | 'positive';
+  color?: 'accent' | 'negative' | 'positive' | 'blue';
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };

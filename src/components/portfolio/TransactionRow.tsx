@@ -8,28 +8,22 @@ import { selectHasWaitingTransaction } from '../../store/portfolio/selectors';
 import { CoinIcon } from '../markets/CoinIcon';
 import { getWaitingTag } from '../writeQueue/getWaitingTag';
 import { PortfolioRow } from './PortfolioRow';
-import { usePrivateFormatters } from './usePrivateFormatters';
+import { useFeeTag } from './useFeeTag';
 import { useTransactionTexts } from './useTransactionTexts';
 
 export const TransactionRow = memo(function TransactionRow({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, coinId, fee, feeCoinId, currency, note } = transaction;
+  const { id, coinId, note } = transaction;
   const { estimateTag, ...texts } = useTransactionTexts(transaction, useCoin(coinId)?.symbol ?? coinId);
-  const { formatCurrencyAmount, formatQuantity } = usePrivateFormatters();
-  const feeSymbol = useCoin(feeCoinId ?? undefined)?.symbol ?? feeCoinId;
-  const feeText = feeSymbol ? formatQuantity(fee, feeSymbol) : formatCurrencyAmount(fee, currency);
+  const feeTag = useFeeTag(transaction);
   const isWaiting = useAppSelector((state) => selectHasWaitingTransaction(state, 'id', id));
 
   return (
     <PortfolioRow
       {...texts}
       leading={<CoinIcon coinId={coinId} />}
-      tags={[
-        isWaiting && getWaitingTag(t),
-        fee !== '0' && { label: t('portfolio.row.fee', { fee: feeText }) },
-        estimateTag,
-      ]}
+      tags={[isWaiting && getWaitingTag(t), feeTag, estimateTag]}
       note={note}
       onPress={() => navigation.navigate('TransactionForm', { transactionId: id })}
       testID="transaction-row"

@@ -1,12 +1,15 @@
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, EmptyNotice, ListRow, Monogram, ScreenScroll } from '../../common';
-import { FORMAT_NAMES } from './formatNames';
+import { sizes } from '../../../theme';
+import { AppText, Card, EmptyNotice, IconTile, ListRow, Monogram, ScreenScroll } from '../../common';
+import { useFormatName } from './useFormatName';
 
-const FORMATS = ['coinbase', 'binance', 'kraken', 'delta', 'paperwick'] as const;
+const FORMATS = ['coinbase', 'binance', 'kraken', 'delta', 'paperwick', 'custom'] as const;
 
 export function ImportIntroduction() {
   const { t } = useTranslation();
+  const getFormatName = useFormatName();
   return (
     <ScreenScroll>
       <EmptyNotice
@@ -19,8 +22,14 @@ export function ImportIntroduction() {
         {FORMATS.map((format, index) => (
           <ListRow
             key={format}
-            leading={<Monogram text={FORMAT_NAMES[format]} />}
-            title={FORMAT_NAMES[format]}
+            leading={
+              format === 'custom' ? (
+                <IconTile icon={Columns3} size={sizes.logo} />
+              ) : (
+                <Monogram text={getFormatName(format)} />
+              )
+            }
+            title={getFormatName(format)}
             subtitle={t(`portfolio.import.formats.${format}`)}
             hasDivider={index < FORMATS.length - 1}
           />

@@ -1,146 +1,149 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ImportAnswers, ImportRow, SkippedImportRow } from '../../../api/generated';
+import type {
+  ImportAnswers,
+  ImportHolding,
+  ImportPreview,
+  ImportRow,
+  SkippedImportRow,
+} from '../../../api/generated';
+import { toggleLine } from '../../../domain/portfolio/importAnswers';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
-import {
-  AppText,
-  Banner,
-  Card,
-  IconTile,
-  ListRow,
-  RecyclingList,
-  Switch,
-  TextButton,
-  TextTabs,
-} from '../../common';
-import { FORMAT_NAMES } from './formatNames';
+import { AppText, RecyclingList, TextTabs } from '../../common';
+import { ImportFileCard } from './ImportFileCard';
+import { AddedRowsNotices, HoldingsNotices } from './ImportNotices';
 import { ImportQuestions } from './ImportQuestions';
-import { ImportedRow, SkippedRow } from './ImportRows';
-import { MissingPriceSheet } from './MissingPriceSheet';
-import type { ImportDraft } from './useCsvImport';
+import { ImportTransactionRow } from './ImportTransactionRow';
+import { ResultingHoldingRow } from './ResultingHoldingRow';
+import { SkippedRow } from './SkippedRow';
+import { useRowEditor } from './useRowEditor';
 
-const TABS = ['addedRows', 'skippedRows', 'existingRows'] as const;
+const ROW_TABS = ['addedRows', 'skippedRows', 'existingRows'] as const;
+
+type Tab = 'holdings' | (typeof ROW_TABS)[number];
+type Item = ImportHolding | ImportRow | SkippedImportRow;
 
 type ImportPreviewListProps = {
-  draft: ImportDraft;
-  errorMessage: string | undefined;
-  /** Resolves to true once the preview includes `changes`. */
-  onAnswer: (changes: ImportAnswers) => Promise<boolean>;
+  fileName: string;
+  preview: ImportPreview;
+  answers: ImportAnswers;
+  onChangeAnswers: (answers: ImportAnswers) => void;
   onChangeFile: () => void;
+  onEditColumns: () => void;
 };
 
-export function ImportPreviewList({ draft, errorMessage, onAnswer, onChangeFile }: ImportPreviewListProps) {
+function listItems({ holdingsAfter, addedRows, excludedRows, skippedRows, existingRows }: ImportPreview) {
+  // An unticked row keeps its index in the list.
+  const offeredRows = [...addedRows, ...excludedRows].sort((first, second) => first.line - second.line);
+  return { holdings: holdingsAfter, addedRows: offeredRows, skippedRows, existingRows } satisfies Record<
+    Tab,
+    Item[]
+  >;
+}
+
+export function ImportPreviewList({
+  fileName,
+  onChangeFile,
+  onEditColumns,
+  ...answerProps
+}: ImportPreviewListProps) {
+  const { preview, answers, onChangeAnswers } = answerProps;
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { preview, answers } = draft;
-  const [chosenTab, setChosenTab] = useState<(typeof TABS)[number]>();
-  const tabs = TABS.filter((name) => preview[name].length > 0);
-  const tab = tabs.find((name) => name === chosenTab) ?? tabs[0] ?? 'addedRows';
-  const hasEstimates =
-    answers.skipEstimated || preview.addedRows.some(({ isPriceEstimated }) => isPriceEstimated);
+  const { editRow, sheets } = useRowEditor(answers, onChangeAnswers);
+  const items = useMemo(() => listItems(preview), [preview]);
+  const [chosenTab, setChosenTab] = useState<Tab>('holdings');
+  // The switch for estimates is on addedRows, so that tab stays when the switch has emptied it.
+  const rowTabs = ROW_TABS.filter(
+    (name) => items[name].length > 0 || (name === 'addedRows' && answers.skipEstimated),
+  );
+  const tab = rowTabs.find((name) => name === chosenTab) ?? 'holdings';
 
-  // unpricedRow outlives isPriceSheetOpen, so that the sheet keeps its texts while it closes.
-  const [unpricedRow, setUnpricedRow] = useState<SkippedImportRow>();
-  const [isPriceSheetOpen, setIsPriceSheetOpen] = useState(false);
-
-  function openPriceSheet(row: SkippedImportRow) {
-    // The list stays on this tab after the first row moves to addedRows.
-    setChosenTab('skippedRows');
-    setUnpricedRow(row);
-    setIsPriceSheetOpen(true);
+  function renderHolding(holding: ImportHolding) {
+    const coinKey = preview.addedRows.find(({ coinId }) => coinId === holding.coinId)?.coinKey;
+    return (
+      <ResultingHoldingRow holding={holding} onPress={coinKey ? () => editRow({ coinKey }) : undefined} />
+    );
   }
 
-  async function submitPrice(priceUsd: string) {
-    if (!unpricedRow?.missingPrice) return;
-    const prices = [...(answers.prices ?? []), { ...unpricedRow.missingPrice, priceUsd }];
-    if (await onAnswer({ prices })) setIsPriceSheetOpen(false);
+  function renderItem({ item }: { item: Item }) {
+    if ('quantityBefore' in item) return renderHolding(item);
+    if ('reason' in item) {
+      const { coinKey = item.text, missingPrice } = item;
+      return (
+        <SkippedRow
+          row={item}
+          onPress={item.coinKey || missingPrice ? () => editRow({ coinKey, missingPrice }) : undefined}
+        />
+      );
+    }
+    if (tab === 'existingRows') return <ImportTransactionRow row={item} />;
+    const selection = {
+      isIncluded: !answers.excludedLines?.includes(item.line),
+      onToggle: () => onChangeAnswers(toggleLine(answers, item.line)),
+    };
+    return (
+      <ImportTransactionRow
+        row={item}
+        selection={item.addition ? undefined : selection}
+        onPress={() => editRow(item)}
+      />
+    );
   }
 
   const header = (
     <View style={styles.header}>
-      <Card variant="list">
-        <ListRow
-          leading={<IconTile icon={FileSpreadsheet} />}
-          title={draft.fileName}
-          subtitle={FORMAT_NAMES[preview.format]}
-          isTruncated
-          trailing={<TextButton label={t('portfolio.import.changeFile')} onPress={onChangeFile} />}
-          hasDivider={hasEstimates}
-        />
-        {hasEstimates && (
-          <ListRow
-            title={t('portfolio.import.includeEstimates')}
-            subtitle={t('portfolio.import.estimatesExplanation')}
-            trailing={
-              <Switch
-                accessibilityLabel={t('portfolio.import.includeEstimates')}
-                value={!answers.skipEstimated}
-                onValueChange={(value) => void onAnswer({ skipEstimated: !value })}
-              />
-            }
-            hasDivider={false}
-          />
-        )}
-      </Card>
-      <ImportQuestions draft={draft} onAnswer={onAnswer} />
-      <AppText variant="bodySmall" color="textTertiary">
-        {t('portfolio.import.feesNote')}
-      </AppText>
-      {preview.shortenedNoteCount > 0 && (
-        <Banner
-          icon={Info}
-          message={t('portfolio.import.shortenedNotes', { count: preview.shortenedNoteCount })}
-        />
-      )}
-      <TextTabs
-        options={tabs.map((value) => ({
-          value,
-          label: t(`portfolio.import.tabs.${value}`, { total: formatNumber(preview[value].length) }),
-        }))}
+      <ImportFileCard
+        fileName={fileName}
+        format={preview.format}
+        onChangeFile={onChangeFile}
+        onEditColumns={preview.format === 'custom' ? onEditColumns : undefined}
+      />
+      <ImportQuestions {...answerProps} onSearchCoin={(coinKey) => editRow({ coinKey })} />
+      <TextTabs<Tab>
+        options={[
+          { value: 'holdings', label: t('portfolio.import.tabs.holdings') },
+          ...rowTabs.map((value) => ({
+            value,
+            label: t(`portfolio.import.tabs.${value}`, { total: formatNumber(preview[value].length) }),
+          })),
+        ]}
         value={tab}
         onChange={setChosenTab}
       />
+      {tab === 'holdings' && (
+        <>
+          <AppText variant="bodySmall" color="textSecondary">
+            {t('portfolio.import.holdings.hint')}
+          </AppText>
+          <HoldingsNotices {...answerProps} onShowTab={setChosenTab} />
+        </>
+      )}
+      {tab === 'addedRows' && <AddedRowsNotices {...answerProps} />}
     </View>
   );
 
   return (
     <>
-      <RecyclingList<ImportRow | SkippedImportRow>
-        data={preview[tab]}
+      <RecyclingList<Item>
+        data={items[tab]}
         getItemType={() => tab}
-        renderItem={({ item }) =>
-          'reason' in item ? (
-            <SkippedRow row={item} onEnterPrice={() => openPriceSheet(item)} />
-          ) : (
-            <ImportedRow row={item} />
-          )
-        }
+        renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <AppText color="textTertiary" align="center" style={styles.empty}>
-            {t('portfolio.import.noRows')}
+            {tab === 'holdings' ? t('portfolio.import.holdings.none') : t('portfolio.import.noRows')}
           </AppText>
         }
       />
-      {unpricedRow?.missingPrice && (
-        <MissingPriceSheet
-          isOpen={isPriceSheetOpen}
-          symbol={unpricedRow.text}
-          date={unpricedRow.missingPrice.date}
-          submitError={errorMessage}
-          onSubmit={submitPrice}
-          onClose={() => setIsPriceSheetOpen(false)}
-        />
-      )}
+      {sheets}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
   empty: { padding: spacing.xxl },
 });

@@ -2,13 +2,14 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ImportAnswers } from '../../../api/generated';
+import { View } from 'react-native';
+import type { ImportAnswers, ImportPreview } from '../../../api/generated';
+import { chooseCoin } from '../../../domain/portfolio/importAnswers';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createStyles, sizes, spacing, useColors, withOpacity } from '../../../theme';
 import { AppText, Card, ListRow } from '../../common';
 import { CoinIcon } from '../../markets/CoinIcon';
-import type { ImportDraft } from './useCsvImport';
 
 type Choice = {
   key: string;
@@ -38,19 +39,23 @@ function ChoiceRow({ leading, ...rowProps }: Omit<Choice, 'key'> & { hasDivider:
   );
 }
 
-function QuestionCard({ question, choices }: { question: string; choices: Choice[] }) {
+type QuestionCardProps = { question: string; explanation?: string; choices: Choice[] };
+
+function QuestionCard({ question, explanation, choices }: QuestionCardProps) {
   const styles = useStyles();
   const isAnswered = choices.some(({ isSelected }) => isSelected);
   return (
     <Card variant="list" style={!isAnswered && styles.openCard} testID="import-question">
-      <AppText
-        weight="semibold"
-        color={isAnswered ? 'textSecondary' : 'accent'}
-        role="heading"
-        style={styles.question}
-      >
-        {question}
-      </AppText>
+      <View style={styles.question}>
+        <AppText weight="semibold" color={isAnswered ? 'textSecondary' : 'accent'} role="heading">
+          {question}
+        </AppText>
+        {explanation !== undefined && (
+          <AppText variant="bodySmall" color="textSecondary">
+            {explanation}
+          </AppText>
+        )}
+      </View>
       {choices.map(({ key, ...rowProps }, index) => (
         <ChoiceRow key={key} {...rowProps} hasDivider={index < choices.length - 1} />
       ))}
@@ -58,13 +63,14 @@ function QuestionCard({ question, choices }: { question: string; choices: Choice
   );
 }
 
-export function ImportQuestions({
-  draft: { preview, answers },
-  onAnswer,
-}: {
-  draft: ImportDraft;
-  onAnswer: (changes: ImportAnswers) => void;
-}) {
+type ImportQuestionsProps = {
+  preview: ImportPreview;
+  answers: ImportAnswers;
+  onChangeAnswers: (answers: ImportAnswers) => void;
+  onSearchCoin: (coinKey: string) => void;
+};
+
+export function ImportQuestions({ preview, answers, onChangeAnswers, onSearchCoin }: ImportQuestionsProps) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
   const { formatReading } = useDecimalInput();
@@ -74,10 +80,7 @@ export function ImportQuestions({
   const createCoinChoice = (symbol: string, coinId: string | null) => ({
     key: coinId ?? '',
     isSelected: coinChoices.some((choice) => choice.symbol === symbol && choice.coinId === coinId),
-    onPress: () =>
-      onAnswer({
-        coinChoices: [...coinChoices.filter((choice) => choice.symbol !== symbol), { symbol, coinId }],
-      }),
+    onPress: () => onChangeAnswers(chooseCoin(answers, symbol, coinId)),
   });
 
   return (
@@ -90,7 +93,7 @@ export function ImportQuestions({
             title: formatDate(value),
             subtitle: t(`portfolio.import.notations.${notation}`),
             isSelected: notation === answers.dateOrder,
-            onPress: () => onAnswer({ dateOrder: notation }),
+            onPress: () => onChangeAnswers({ ...answers, dateOrder: notation }),
           }))}
         />
       )}
@@ -105,21 +108,28 @@ export function ImportQuestions({
             title: formatReading(value),
             subtitle: t(`portfolio.import.notations.${notation}`),
             isSelected: notation === answers.decimalSeparator,
-            onPress: () => onAnswer({ decimalSeparator: notation }),
+            onPress: () => onChangeAnswers({ ...answers, decimalSeparator: notation }),
           }))}
         />
       )}
-      {coinQuestions.map(({ symbol, options }) => (
+      {coinQuestions.map(({ symbol, reason, options }) => (
         <QuestionCard
           key={symbol}
           question={t('portfolio.import.coinQuestion', { symbol })}
+          explanation={t(`portfolio.import.coinReasons.${reason}`)}
           choices={[
             ...options.map(({ coinId, name, rank }) => ({
               ...createCoinChoice(symbol, coinId),
               title: name,
-              subtitle: t('portfolio.import.rank', { rank: formatNumber(rank) }),
+              subtitle: rank === null ? undefined : t('portfolio.import.rank', { rank: formatNumber(rank) }),
               leading: <CoinIcon coinId={coinId} />,
             })),
+            {
+              key: 'search',
+              title: t('portfolio.import.anotherCoin'),
+              isSelected: false,
+              onPress: () => onSearchCoin(symbol),
+            },
             { ...createCoinChoice(symbol, null), title: t('portfolio.import.noneOfThese') },
           ]}
         />
@@ -130,5 +140,5 @@ export function ImportQuestions({
 
 const useStyles = createStyles((colors) => ({
   openCard: { borderColor: withOpacity(colors.accent, 0.32) },
-  question: { paddingTop: spacing.lg },
+  question: { gap: spacing.xs, paddingTop: spacing.lg },
 }));

@@ -4,34 +4,42 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { AmountField, AppText, Button, Sheet } from '../../common';
+import { AmountField, AppText, Button, Sheet, TextButton } from '../../common';
 import { createAmountSchema, getAmountError } from '../form/amountSchema';
 
 type MissingPriceSheetProps = {
   isOpen: boolean;
   symbol: string;
   date: string;
-  submitError: string | undefined;
-  onSubmit: (priceUsd: string) => Promise<void>;
+  onSubmit: (priceUsd: string) => void;
+  onSearchCoin: () => void;
   onClose: () => void;
 };
 
 /** Asks for a coin's USD price on a date for which the server has none. */
-export function MissingPriceSheet({ isOpen, symbol, date, onClose, ...formProps }: MissingPriceSheetProps) {
+export function MissingPriceSheet({
+  isOpen,
+  symbol,
+  date,
+  onSubmit,
+  onSearchCoin,
+  onClose,
+}: MissingPriceSheetProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={`${symbol} · ${formatDate(date)}`}>
       <AppText color="textSecondary">{t('portfolio.import.priceExplanation', { symbol })}</AppText>
-      <PriceForm {...formProps} />
+      <PriceForm onSubmit={onSubmit} />
+      <TextButton label={t('portfolio.import.chooseAnotherCoin')} onPress={onSearchCoin} />
     </Sheet>
   );
 }
 
-function PriceForm({ submitError, onSubmit }: Pick<MissingPriceSheetProps, 'submitError' | 'onSubmit'>) {
+function PriceForm({ onSubmit }: Pick<MissingPriceSheetProps, 'onSubmit'>) {
   const { t } = useTranslation();
   const { parseInput } = useDecimalInput();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ priceUsd: createAmountSchema(parseInput) })),
     defaultValues: { priceUsd: '' },
   });
@@ -45,14 +53,10 @@ function PriceForm({ submitError, onSubmit }: Pick<MissingPriceSheetProps, 'subm
         unit="USD"
         value={field.value}
         onChangeText={field.onChange}
-        error={getAmountError(fieldState.error, t) ?? (formState.isSubmitted ? submitError : undefined)}
+        error={getAmountError(fieldState.error, t)}
         testID="price-field"
       />
-      <Button
-        label={t('portfolio.import.usePrice')}
-        isLoading={formState.isSubmitting}
-        onPress={() => void submitPrice()}
-      />
+      <Button label={t('portfolio.import.usePrice')} onPress={() => void submitPrice()} />
     </>
   );
 }
