@@ -1,19 +1,23 @@
 import pLimit from 'p-limit';
 import { ApiError } from './ApiError.js';
 
-const MAX_SMALL_UPLOAD_BYTES = 1024 * 1024;
-const SMALL_UPLOAD_CONCURRENCY = 8;
-// A user has one upload at a time, so one slow connection cannot occupy both slots.
-const LARGE_UPLOAD_CONCURRENCY = 2;
+const MEGABYTE = 1024 * 1024;
 const MAX_PENDING_COUNT = 50;
 
-/** Bounds the number of request bodies in memory. A request that waits leaves its body in the socket. */
+/**
+ * Bounds the request bodies in memory. A request that waits leaves its body in the socket. Each size class has its own
+ * slots, so a slow upload of the largest size delays no file of a usual size.
+ */
 export function createUploadQueue() {
-  const limitSmallUploads = pLimit(SMALL_UPLOAD_CONCURRENCY);
-  const limitLargeUploads = pLimit(LARGE_UPLOAD_CONCURRENCY);
+  const [limitSmallUploads, limitMediumUploads, limitLargeUploads] = [pLimit(6), pLimit(2), pLimit(1)];
+
+  function selectLimit(sizeBytes: number) {
+    if (sizeBytes <= MEGABYTE) return limitSmallUploads;
+    return sizeBytes <= 8 * MEGABYTE ? limitMediumUploads : limitLargeUploads;
+  }
 
   async function runUpload<Result>(sizeBytes: number, run: () => Promise<Result>): Promise<Result> {
-    const limitUploads = sizeBytes <= MAX_SMALL_UPLOAD_BYTES ? limitSmallUploads : limitLargeUploads;
+    const limitUploads = selectLimit(sizeBytes);
     if (limitUploads.pendingCount >= MAX_PENDING_COUNT)
       throw new ApiError(503, 'service_unavailable', {}, { 'Retry-After': '30' });
     return limitUploads(run);

@@ -64,6 +64,19 @@ describe('by identity', () => {
     expect((await previewCsv(user, ledgerCsv)).addedRows).toEqual([]);
   });
 
+  it('recognizes an order whose fills were imported', async () => {
+    await importCsv(
+      user,
+      createBinanceCsv(
+        '2024-01-16 08:00:01,ETHUSDT,BUY,2000,0.4ETH,800USDT,',
+        '2024-01-16 08:00:02,ETHUSDT,BUY,2000,0.6ETH,1200USDT,',
+      ),
+    );
+    const orderCsv =
+      'Time,Pair,Side,Executed,Average Price,Trading total,Status\n2024-01-16 08:00:02,ETHUSDT,BUY,1ETH,2000,2000USDT,FILLED';
+    expect((await previewCsv(user, orderCsv)).addedRows).toEqual([]);
+  });
+
   it('recognizes a file that a spreadsheet has saved without seconds', async () => {
     await importCsv(user, createBinanceCsv('2024-01-16 08:00:41,ETHUSDT,BUY,2000,1ETH,2000USDT,'));
     const savedCsv = createBinanceCsv('16/01/2024 08:00,ETHUSDT,BUY,2000,1ETH,2000USDT,').replaceAll(

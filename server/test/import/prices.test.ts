@@ -89,6 +89,14 @@ describe('an exchange of two coins', () => {
     expect((await previewCsv(user, csv)).addedRows[1]).toMatchObject({ coinId: 'ethereum', priceUsd: '40' });
   });
 
+  it("takes its value from Bitcoin's shipped history, which closed at 4,841.67 on 12 March 2020", async () => {
+    const csv = createBinanceCsv('2020-03-12 10:00:00,ETHBTC,BUY,0.025,4ETH,0.1BTC,');
+    expect((await previewCsv(user, csv)).addedRows[0]).toMatchObject({
+      priceUsd: '121.04175',
+      isPriceEstimated: true,
+    });
+  });
+
   it('derives a quantity that the file omits from the value, as an estimate', async () => {
     await storePrice('bitcoin', '2024-01-16T00:00:00Z', '42000');
     const csv = createCoinbaseCsv(

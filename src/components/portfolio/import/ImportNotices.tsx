@@ -34,57 +34,51 @@ function OptionCard({ value, onValueChange, ...texts }: OptionCardProps) {
   );
 }
 
-/** What can make the holdings differ from those at the exchange. */
-export function HoldingsNotices({
+type OnShowTab = (tab: 'addedRows' | 'skippedRows') => void;
+
+type CountBannerProps = { notice: 'skipped' | 'unpriced' | 'openings'; count: number; onShow: () => void };
+
+function CountBanner({ notice, count, onShow }: CountBannerProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  if (count === 0) return null;
+  return (
+    <Banner
+      icon={notice === 'openings' ? CirclePlus : TriangleAlert}
+      color={notice === 'openings' ? 'blue' : 'accent'}
+      message={t(`portfolio.import.notices.${notice}`, { count, total: formatNumber(count) })}
+      action={{ label: t('portfolio.import.show'), onPress: onShow }}
+    />
+  );
+}
+
+/** What the user should resolve before adding the rows. */
+export function HoldingsWarnings({ preview, onShowTab }: { preview: ImportPreview; onShowTab: OnShowTab }) {
+  const skippedCount = preview.skippedRows.filter(({ reason }) => !HARMLESS_REASONS.includes(reason)).length;
+  const unpricedCount = preview.addedRows.filter(({ missingPrice }) => missingPrice).length;
+  return (
+    <>
+      <CountBanner notice="skipped" count={skippedCount} onShow={() => onShowTab('skippedRows')} />
+      <CountBanner notice="unpriced" count={unpricedCount} onShow={() => onShowTab('addedRows')} />
+    </>
+  );
+}
+
+/** What the holdings assume beyond the file's rows. */
+export function HoldingsAssumptions({
   preview,
   answers,
   onChangeAnswers,
   onShowTab,
-}: NoticesProps & { onShowTab: (tab: 'addedRows' | 'skippedRows') => void }) {
+}: NoticesProps & { onShowTab: OnShowTab }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const { addedRows, skippedRows, replacedOpeningBalanceCount } = preview;
-  const withTotal = (count: number) => ({ count, total: formatNumber(count) });
-  const createAction = (tab: 'addedRows' | 'skippedRows') => ({
-    label: t('portfolio.import.show'),
-    onPress: () => onShowTab(tab),
-  });
-  const skippedCount = skippedRows.filter(({ reason }) => !HARMLESS_REASONS.includes(reason)).length;
+  const { addedRows, replacedOpeningBalanceCount } = preview;
   const openingCount = addedRows.filter(({ addition }) => addition === 'opening_balance').length;
-  const unpricedCount = addedRows.filter(({ missingPrice }) => missingPrice).length;
   const hasWithdrawals = addedRows.some(
     ({ kind, side, isExternal }) => kind === 'transfer' && side === 'sell' && !isExternal,
   );
-
   return (
     <>
-      {skippedCount > 0 && (
-        <Banner
-          icon={TriangleAlert}
-          color="accent"
-          message={t('portfolio.import.notices.skipped', withTotal(skippedCount))}
-          action={createAction('skippedRows')}
-        />
-      )}
-      {unpricedCount > 0 && (
-        <Banner
-          icon={TriangleAlert}
-          color="accent"
-          message={t('portfolio.import.notices.unpriced', withTotal(unpricedCount))}
-          action={createAction('addedRows')}
-        />
-      )}
-      {openingCount > 0 && (
-        <Banner
-          icon={CirclePlus}
-          color="blue"
-          message={t('portfolio.import.notices.openings', withTotal(openingCount))}
-          action={createAction('addedRows')}
-        />
-      )}
-      {replacedOpeningBalanceCount > 0 && (
-        <Banner icon={Info} color="blue" message={t('portfolio.import.notices.replaced')} />
-      )}
       {(hasWithdrawals || answers.areWithdrawalsExternal !== undefined) && (
         <OptionCard
           title={t('portfolio.import.ownWallets')}
@@ -92,6 +86,10 @@ export function HoldingsNotices({
           value={!answers.areWithdrawalsExternal}
           onValueChange={(isOwn) => onChangeAnswers({ ...answers, areWithdrawalsExternal: !isOwn })}
         />
+      )}
+      <CountBanner notice="openings" count={openingCount} onShow={() => onShowTab('addedRows')} />
+      {replacedOpeningBalanceCount > 0 && (
+        <Banner icon={Info} color="blue" message={t('portfolio.import.notices.replaced')} />
       )}
     </>
   );

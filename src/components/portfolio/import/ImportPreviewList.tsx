@@ -13,7 +13,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
 import { AppText, RecyclingList, TextTabs } from '../../common';
 import { ImportFileCard } from './ImportFileCard';
-import { AddedRowsNotices, HoldingsNotices } from './ImportNotices';
+import { AddedRowsNotices, HoldingsAssumptions, HoldingsWarnings } from './ImportNotices';
 import { ImportQuestions } from './ImportQuestions';
 import { ImportTransactionRow } from './ImportTransactionRow';
 import { ResultingHoldingRow } from './ResultingHoldingRow';
@@ -118,7 +118,7 @@ export function ImportPreviewList({
           <AppText variant="bodySmall" color="textSecondary">
             {t('portfolio.import.holdings.hint')}
           </AppText>
-          <HoldingsNotices {...answerProps} onShowTab={setChosenTab} />
+          <HoldingsWarnings preview={preview} onShowTab={setChosenTab} />
         </>
       )}
       {tab === 'addedRows' && <AddedRowsNotices {...answerProps} />}
@@ -132,6 +132,11 @@ export function ImportPreviewList({
         getItemType={() => tab}
         renderItem={renderItem}
         ListHeaderComponent={header}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {tab === 'holdings' && <HoldingsAssumptions {...answerProps} onShowTab={setChosenTab} />}
+          </View>
+        }
         ListEmptyComponent={
           <AppText color="textTertiary" align="center" style={styles.empty}>
             {tab === 'holdings' ? t('portfolio.import.holdings.none') : t('portfolio.import.noRows')}
@@ -145,5 +150,6 @@ export function ImportPreviewList({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+  footer: { gap: spacing.md, padding: spacing.screen },
   empty: { padding: spacing.xxl },
 });

@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { parse } from 'csv-parse/sync';
+import { readBitcoinCandles } from '../../markets/bitcoinCandles.js';
 import type { ReplayCandle, ReplayScenarioId } from './schemas.js';
 
-const CANDLES_URL = new URL('../../../../data/btc_usd_daily.csv', import.meta.url);
 const SHOWN_CANDLE_COUNT = 60;
 const PLAYED_CANDLE_COUNT = 90;
 const TREND_THRESHOLD = 0.1;
@@ -29,14 +27,7 @@ interface History {
 let history: History | undefined;
 
 function readHistory(): History {
-  const candles = parse<Record<string, string>>(readFileSync(CANDLES_URL), { columns: true }).map((row) => ({
-    date: String(row.date),
-    open: Number(row.open),
-    high: Number(row.high),
-    low: Number(row.low),
-    close: Number(row.close),
-    volume: Number(row.volume_btc),
-  }));
+  const candles = readBitcoinCandles();
   const getClose = (index: number) => Number(candles[index]?.close);
   const getChange = (startIndex: number) =>
     getClose(startIndex + PLAYED_CANDLE_COUNT - 1) / getClose(startIndex - 1) - 1;

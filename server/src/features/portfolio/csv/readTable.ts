@@ -3,14 +3,8 @@ import { MAX_NOTE_LENGTH } from '../limits.js';
 import { toHalfWidth } from './cellText.js';
 import { findColumnIndexes, parseColumnName, type Column } from './columns.js';
 import { findAnyTable, findKnownHeader } from './findHeader.js';
-import {
-  MAPPABLE_FIELDS,
-  type CsvFormat,
-  type Field,
-  type MappableField,
-  type RowCells,
-} from './formats/csvFormat.js';
-import { createCustomFormat, SUGGESTED_COLUMNS } from './formats/custom.js';
+import { type CsvFormat, type Field, type MappableField, type RowCells } from './formats/csvFormat.js';
+import { createCustomFormat } from './formats/custom.js';
 import { unescapeFormula } from '../../../formulaEscaping.js';
 import { getDateReadings } from './getDateReadings.js';
 import { readRecords } from './readRecords.js';
@@ -18,8 +12,6 @@ import { expandUnixTime } from './readTimeOfDay.js';
 
 // Longer than any valid cell, so that an overlong note is still reported as shortened.
 const MAX_CELL_LENGTH = MAX_NOTE_LENGTH + 2;
-const SAMPLE_ROW_COUNT = 3;
-const MAX_SAMPLE_CELL_LENGTH = 60;
 
 /** The field of each column of an unknown file, by index. */
 export type ColumnFields = (MappableField | null)[];
@@ -38,7 +30,7 @@ export interface Table {
   rows: TableRow[];
 }
 
-const isDataRow = (cells: string[]) => cells.some((cell) => getDateReadings(expandUnixTime(cell)).length > 0);
+export const isDateCell = (cell: string) => getDateReadings(expandUnixTime(cell)).length > 0;
 
 function mapKnownColumns(format: CsvFormat, columns: Column[]): [Field, number][] {
   return (Object.entries(format.columns) as [Field, string[]][]).flatMap(([field, names]) => {
@@ -73,7 +65,7 @@ export function readTable(bytes: Buffer, columnFields?: ColumnFields): Table {
 
   readRecords(bytes, layout, ({ line, cells }) => {
     if (!header) {
-      const hasHeader = !columnFields || !isDataRow(cells);
+      const hasHeader = !columnFields || !cells.some(isDateCell);
       header = cells.map((cell) => parseColumnName(hasHeader ? cell : ''));
       fieldIndexes = columnFields ? mapChosenColumns(columnFields) : mapKnownColumns(format, header);
       if (hasHeader) return;
@@ -91,33 +83,4 @@ export function readTable(bytes: Buffer, columnFields?: ColumnFields): Table {
   for (const row of rows) row.isMisaligned ||= row.cellCount > maxCellCount;
   const columns = Object.fromEntries(fieldIndexes.map(([field, index]) => [field, header?.[index]]));
   return { format, delimiter: layout.delimiter, columns, rows };
-}
-
-function suggestFields(columns: Column[]): ColumnFields {
-  const fields: ColumnFields = columns.map(() => null);
-  for (const field of MAPPABLE_FIELDS) {
-    const index = findColumnIndexes(columns, SUGGESTED_COLUMNS[field]).find((index) => !fields[index]);
-    if (index !== undefined) fields[index] = field;
-  }
-  return fields;
-}
-
-/** The columns of any file with their first values, for the user to map. */
-export function describeColumns(bytes: Buffer) {
-  const records: string[][] = [];
-  readRecords(bytes, findAnyTable(bytes), ({ cells }) => {
-    if (records.length <= SAMPLE_ROW_COUNT)
-      records.push(cells.map((cell) => cell.slice(0, MAX_SAMPLE_CELL_LENGTH)));
-  });
-  const [firstRecord = []] = records;
-  const hasHeader = !isDataRow(firstRecord);
-  const names = firstRecord.map((cell) => (hasHeader ? cell : ''));
-  const sampleRows = hasHeader ? records.slice(1) : records.slice(0, SAMPLE_ROW_COUNT);
-  const columns = names.map(parseColumnName);
-  const fields = suggestFields(columns);
-  return names.map((name, index) => ({
-    name,
-    samples: sampleRows.map((cells) => cells[index] ?? ''),
-    suggestedField: fields[index] ?? null,
-  }));
 }

@@ -3,7 +3,7 @@ import { ApiError } from '../../../http/ApiError.js';
 import type { RateTable } from '../../markets/exchangeRates/schemas.js';
 import { createExchangeRates } from '../../markets/exchangeRates/service.js';
 import { readMovements } from '../csv/readMovements.js';
-import { describeColumns } from '../csv/readTable.js';
+import { describeColumns } from '../csv/describeColumns.js';
 import { MAX_TRANSACTION_COUNT } from '../limits.js';
 import { parseRequestBody } from './parseRequestBody.js';
 import { planImport, type PlanContext } from './planImport.js';

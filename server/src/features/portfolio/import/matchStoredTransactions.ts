@@ -10,6 +10,7 @@ export type StoredTransaction = Omit<Transaction, 'note'> & { symbol: string };
 
 // A spreadsheet that saves a file again drops the seconds and the last digits.
 const IDENTITY_DIGIT_COUNT = 8;
+const SUM_TOLERANCE = 1e-6;
 const MINUTE_TEXT_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const VERSION_1_USD_CURRENCIES = ['USD', 'USDT', 'USDC'];
 
@@ -152,6 +153,26 @@ function pairInPasses<Candidate>(
 }
 
 /**
+ * Binance lists an order once in its order history and fill by fill elsewhere, with no shared id. The legs of one
+ * minute, side and coin are therefore stored when they add up to its remaining records.
+ */
+function findLegsWithEqualSum(legs: Leg[], records: ImportRecord[], format: CsvFormatName): Leg[] {
+  if (format !== 'binance' || records.length === 0) return [];
+  // The last two words of an identity are its quantity and its price.
+  const getGroupKey = (identity: string) => identity.split(' ').slice(0, -2).join(' ');
+  const sumQuantities = (identities: string[]) =>
+    identities.reduce((sum, identity) => sum + Number(identity.split(' ').at(-2)), 0);
+  const storedGroups = groupBy(
+    records.map(({ identity }) => identity),
+    getGroupKey,
+  );
+  return [...groupBy(legs, (leg) => getGroupKey(getIdentity(leg, format)))].flatMap(([key, group]) => {
+    const sum = sumQuantities(group.map((leg) => getIdentity(leg, format)));
+    return Math.abs(sumQuantities(storedGroups.get(key) ?? []) - sum) <= sum * SUM_TOLERANCE ? group : [];
+  });
+}
+
+/**
  * Finds the legs that are already stored: by identity, and otherwise by value among the transactions that no
  * exchange's file has claimed. `valueMatches` gives the transaction of each leg of the second kind.
  */
@@ -167,17 +188,22 @@ export function matchStoredTransactions(
     ownRecords,
     createIdentityPasses(ownRecords.length > 0 ? legs : [], format),
   );
+  const matchedRecords = new Set(identityMatches.values());
+  const summedLegs = findLegsWithEqualSum(
+    legs.filter((leg) => !identityMatches.has(leg)),
+    ownRecords.filter((record) => !matchedRecords.has(record)),
+    format,
+  );
+  const identifiedLegs = new Set([...identityMatches.keys(), ...summedLegs]);
 
   // Paperwick's own export lists transactions of every origin.
   const claimingRecords =
-    format === 'paperwick'
-      ? [...identityMatches.values()]
-      : records.filter(({ source }) => source !== 'paperwick');
+    format === 'paperwick' ? [...matchedRecords] : records.filter(({ source }) => source !== 'paperwick');
   const claimedIds = new Set(claimingRecords.map(({ transactionId }) => transactionId));
   const valueMatches = pairInPasses(
-    legs.filter((leg) => !identityMatches.has(leg)),
+    legs.filter((leg) => !identifiedLegs.has(leg)),
     stored.filter(({ id }) => !claimedIds.has(id)),
     VALUE_PASSES,
   );
-  return { existingLegs: new Set([...identityMatches.keys(), ...valueMatches.keys()]), valueMatches };
+  return { existingLegs: new Set([...identifiedLegs, ...valueMatches.keys()]), valueMatches };
 }

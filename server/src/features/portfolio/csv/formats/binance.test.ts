@@ -101,6 +101,20 @@ describe('order history', () => {
   });
 });
 
+it('reads the fees of the fills that an older order history lists below an order', () => {
+  const { movements } = createRowReader(
+    'Date(UTC),Pair,Type,Order Price,Order Amount,AvgTrading Price,Filled,Total,status',
+  )(
+    '2020-03-19 17:00:00,ETHUSDT,BUY,0.0,2,120.5,2,241,Filled',
+    ',Date(UTC),Trading Price,Filled,Total,Fee,,,',
+    ',2020-03-19 17:00:00,120.5,2,241,0.015BNB,,,',
+  );
+  expect(movements).toMatchObject([
+    { kind: 'trade', asset: { symbol: 'ETH', quantity: '2' } },
+    { kind: 'fee', asset: { symbol: 'BNB', quantity: '0.015' } },
+  ]);
+});
+
 describe('convert history', () => {
   const readRows = createRowReader('Date,Wallet,Pair,Type,Sell,Buy,Price,Inverse Price,Date Updated,Status');
 
@@ -190,6 +204,8 @@ describe('transaction history', () => {
     ['Simple Earn Flexible Interest,SOL,0.1,', 'reward', 'buy'],
     ['Deposit,SOL,1,', 'transfer', 'buy'],
     ['Withdraw,SOL,-1,', 'transfer', 'sell'],
+    ['Send,SOL,-1,', 'payment', 'sell'],
+    ['P2P Trading,USDT,-100,', 'conversion', 'sell'],
     ['BNB Fee Deduction,BNB,-0.1,', 'fee', 'sell'],
     ['Realized Profit and Loss,USDT,-5,', 'payment', 'sell'],
   ])('reads %s as a %s', (change, kind, side) => {
@@ -200,6 +216,7 @@ describe('transaction history', () => {
     'Simple Earn Flexible Subscription,SOL,-1,',
     'Transfer Between Main and Funding Wallet,SOL,1,',
     'Staking Purchase,DOT,-1,',
+    'Simple Earn Flexible - Rewards Income,SOL,0.1,',
     'Savings distribution,LDBTC,1,',
   ])('skips %s as a move within the exchange', (change) => {
     expect(readChanges(change).skippedRows).toMatchObject([{ reason: 'transfer' }]);

@@ -41,6 +41,15 @@ const marketTradesFormat: CsvFormat = {
   requiredFields: [['date'], ['pair'], ['type'], ['price'], ['quantity'], ['total'], ['feeAsset']],
 };
 
+function adjustOrderCells({ date, pair, type, price, total = '', description: status }: RowCells): RowCells {
+  // An older list follows each order with a header and its fills, whose date and fee are in these columns.
+  if (!date && /^\d/.test(pair ?? ''))
+    return { type: 'fee', date: pair, pair: '', quantity: `-${price}`, price: '', total: '' };
+  if (!date && /^date/i.test(pair ?? '')) return { type: `${type} header`, pair: '' };
+  // A cancelled order counts for the part that was filled.
+  return /^[\d.,]*[1-9]/.test(total) ? {} : { type: status };
+}
+
 const ordersFormat: CsvFormat = {
   ...tradeFileDefaults,
   columns: {
@@ -53,8 +62,8 @@ const ordersFormat: CsvFormat = {
     description: ['Status'],
   },
   requiredFields: [['date'], ['pair'], ['type'], ['price'], ['quantity'], ['total']],
-  // A cancelled order counts for the part that was filled.
-  adjustCells: ({ total = '', description }) => (/^[\d.,]*[1-9]/.test(total) ? {} : { type: description }),
+  typeRules: [...SIDE_RULES, [/^fee$/, 'fee'], [/ header$/, 'internal']],
+  adjustCells: adjustOrderCells,
 };
 
 const conversionsFormat: CsvFormat = {
@@ -88,9 +97,12 @@ const depositsFormat: CsvFormat = {
   adjustCells: ({ fee }) => ({ type: fee === undefined ? 'deposit' : 'deposit or withdrawal' }),
 };
 
-/** Flexible savings used to be booked a second time, as a token with the prefix LD. */
-function adjustLedgerCells({ type = '', asset = '', description }: RowCells): RowCells {
+function adjustLedgerCells({ type = '', asset = '', quantity = '', description }: RowCells): RowCells {
+  // Flexible savings used to be booked a second time, as a token with the prefix LD.
   if (/^LD[A-Z]{2,}/i.test(asset)) return { type: 'savings purchase' };
+  // Binance Pay sends coins to another person.
+  if (/^(send|transfer|c2c transfer)$/i.test(type) && quantity.startsWith('-'))
+    return { type: 'Binance Pay' };
   if (/fee/i.test(type) || /^(buy|sell|transaction)/i.test(type)) return {};
   return { groupId: `${type} ${/small assets/i.test(type) ? description : ''}` };
 }
@@ -107,13 +119,19 @@ const ledgerFormat: CsvFormat = {
   requiredFields: [['date'], ['type'], ['asset'], ['quantity']],
   typeRules: [
     [/^(fee|transaction fee|bnb fee deduction)$/, 'fee'],
-    [/^(buy|sell)\b|^transaction |conver|small assets|otc|auto invest transaction|card spending/, 'trade'],
+    // The Earn account repeats, under this name, a reward that the Spot account also lists.
+    [/^simple earn .* rewards income$/, 'internal'],
+    [/^binance pay$/, 'payment'],
+    [
+      /^(buy|sell|p2p)\b|^transaction |conver|small assets|otc|auto invest transaction|card spending/,
+      'trade',
+    ],
     [/^(eth 2 0|sol|wbeth2 0) staking( purchase| withdrawals?)?$|token redemption|swap (sell|buy)$/, 'trade'],
     [/^swap farming transaction$|^launchpad (subscribe|token distribution)$/, 'trade'],
-    [/^token swap/, 'migration'],
+    [/^token swap|^asset transfer$/, 'migration'],
     [/reward|interest|airdrop|distribution|rebate|commission|kickback|cashback|voucher|earnings/, 'reward'],
     [/crypto box|red packet|bnb mining|realize|funding fee|insurance|asset recovery/, 'reward'],
-    [/^(fiat )?(deposit|withdraw(al)?)$|^(p2p trading|c2c transfer|send|transfer|receive)$/, 'transfer'],
+    [/^(fiat )?(deposit|withdraw(al)?)$|^(c2c transfer|send|transfer|receive)$/, 'transfer'],
     [/transfer|subscri|redemption|purchase|staking|liquid|loan|repayment/, 'internal'],
   ],
   stablecoinsAsCash: 'nowhere',

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readText } from '../../../../../test/import/readText.js';
-import { describeColumns } from '../readTable.js';
+import { describeColumns } from '../describeColumns.js';
 
 describe('describeColumns', () => {
   it('finds the header below title rows, and suggests fields in any language', () => {
@@ -21,6 +21,11 @@ describe('describeColumns', () => {
       samples: ['BTC', 'ETH'],
       suggestedField: null,
     });
+  });
+
+  it('suggests the date and the side by their values', () => {
+    const columns = describeColumns(Buffer.from('45000,2024-01-16,Venda\n46000,2024-01-17,Compra'));
+    expect(columns.map(({ suggestedField }) => suggestedField)).toEqual([null, 'date', 'type']);
   });
 
   it('refuses text without a table', () => {
