@@ -42,6 +42,14 @@ it('adds nothing to the portfolio that it came from', async () => {
   expect((await previewCsv(user, await exportCsv(user))).addedRows).toEqual([]);
 });
 
+it('converts a price again that was edited in the file', async () => {
+  await addTransaction(user, { price: '50000', currency: 'EUR', date: '2021-03-13' });
+  const editedCsv = (await exportCsv(user)).replace(',50000,', ',10000,');
+  expect((await previewCsv(user, editedCsv)).addedRows).toMatchObject([
+    { price: '10000', priceUsd: '11933' },
+  ]);
+});
+
 it('writes a formula note as text', async () => {
   await addTransaction(user, { note: '=1+1' });
   expect(await exportCsv(user)).toContain(",'=1+1,");

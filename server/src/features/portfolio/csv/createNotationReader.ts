@@ -15,7 +15,7 @@ const hasOneValue = (readings: Readings<string>) =>
 /**
  * Reads cells that can have several notations, such as 01/02/2024 or 1.234. The file's other cells rule notations
  * out; what remains ambiguous is decided by `answer`, and the first such cell becomes the question to the user.
- * `defaultNotation` applies without a question when every cell allows it.
+ * `defaultNotation` applies without a question when there is no answer and every cell allows it.
  */
 export function createNotationReader<Notation extends string>(
   cells: { line: number; text: string }[],
@@ -35,7 +35,8 @@ export function createNotationReader<Notation extends string>(
       .filter((notation) => commonNotations?.includes(notation) ?? true);
   }
 
-  if (defaultNotation && commonNotations?.includes(defaultNotation)) commonNotations = [defaultNotation];
+  if (!answer && defaultNotation && commonNotations?.includes(defaultNotation))
+    commonNotations = [defaultNotation];
 
   // A file that mixes notations has no common one, and then rules nothing out.
   const getPossibleReadings = (text: string) =>

@@ -59,6 +59,8 @@ const FIAT_CURRENCIES = new Set([
   ROMANIAN_LEU,
 ]);
 
+const ISO_CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
+
 const DOLLAR_STABLECOINS = new Set([
   ...[
     'USDT',
@@ -92,6 +94,10 @@ const CURRENCY_SIGNS: [sign: RegExp, currency: string][] = [
 ];
 
 export const isFiat = (symbol: string) => FIAT_CURRENCIES.has(symbol);
+
+/** As the currency of a price, any ISO code is money but MNT, in which one exchange quotes coins. */
+export const isQuoteFiat = (symbol: string) =>
+  symbol !== 'MNT' && (isFiat(symbol) || ISO_CURRENCIES.has(symbol));
 
 export const isDollarStablecoin = (symbol: string) => DOLLAR_STABLECOINS.has(symbol);
 

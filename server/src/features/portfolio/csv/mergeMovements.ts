@@ -1,9 +1,9 @@
 import { groupBy } from '../../../arrays.js';
 import { Big } from '../../../decimal.js';
 import { DAY_MS } from '../../../durations.js';
+import { createQuote } from './assets.js';
 import { isDollarStablecoin } from './currencies.js';
 import { getSortTimeMs, type Amount, type Movement } from './movement.js';
-import { createQuote } from './readMovement.js';
 
 const MAX_SIDE_GAP_MS = 10_000;
 const MAX_MIGRATION_GAP_MS = 7 * DAY_MS;

@@ -1,23 +1,14 @@
-import { Big } from '../../../decimal.js';
+import { createAsset, createQuote } from './assets.js';
 import { toPlainWords } from './cellText.js';
 import type { CellResult } from './createNotationReader.js';
-import { isDollarStablecoin, isFiat, ROMANIAN_LEU } from './currencies.js';
 import type { CsvFormat, RowCells, RowKind } from './formats/csvFormat.js';
-import { toStoredDecimal } from './getNumberReadings.js';
-import { shortenCell, type Asset, type Movement, type SkippedRow, type Timestamp } from './movement.js';
+import { shortenCell, type Amount, type Movement, type SkippedRow, type Timestamp } from './movement.js';
 import { readTimeOfDay } from './readTimeOfDay.js';
 
 const FAILED_STATUS_PATTERN =
   /cancel|fail|reject|expire|refund|pending|processing|fall|fehl|echec|echou|annul|iptal/;
-const SYMBOL_ALIASES = new Map([
-  ['XBT', 'BTC'],
-  ['XDG', 'DOGE'],
-  // Staked ether at Coinbase and Kraken.
-  ['ETH2', 'ETH'],
-]);
-// Within these, price × quantity and the total differ by rounding only.
-const TOTAL_ROUNDING_AMOUNT = '0.005';
-const TOTAL_ROUNDING_RATIO = '0.0001';
+// A letter other than an exponent's E, which in a quantity is a unit that is not the row's coin.
+const UNIT_LETTER_PATTERN = /\p{L}(?![+-]?\d)|^\P{N}*\p{L}/u;
 
 const FIXED_DIRECTIONS: Partial<Record<RowKind, Pick<Movement, 'kind' | 'side'>>> = {
   buy: { kind: 'trade', side: 'buy' },
@@ -49,18 +40,6 @@ export function findRowKind(
   return format.typeRules.find(([pattern]) => pattern.test(words))?.[1];
 }
 
-function createAsset(
-  text: string,
-  position: 'base' | 'quote',
-  { name, stablecoinsAsCash }: CsvFormat,
-): Asset {
-  const symbol = shortenCell(SYMBOL_ALIASES.get(text) ?? text);
-  if (isDollarStablecoin(symbol))
-    return { symbol, isCash: stablecoinsAsCash === 'everywhere' || stablecoinsAsCash === position };
-  const isCoin = symbol === ROMANIAN_LEU && position === 'base' && name !== 'binance';
-  return { symbol, isCash: isFiat(symbol) && !isCoin };
-}
-
 function createTimestamp(date: string, cells: RowCells, defaultOffsetMinutes: number | undefined): Timestamp {
   const timeOfDay = readTimeOfDay(cells.time || (cells.date ?? ''));
   if (!timeOfDay) return { date, time: null, utcMs: null };
@@ -70,37 +49,11 @@ function createTimestamp(date: string, cells: RowCells, defaultOffsetMinutes: nu
   return { date, time, utcMs };
 }
 
-/** The total is what was paid, so it overrides a price that contradicts it. */
-function calculateUnitPrice(quantity: string, price: string | undefined, total: string | undefined) {
-  if (total === undefined || (total === '0' && price !== undefined)) return price;
-  const tolerance = new Big(total).times(TOTAL_ROUNDING_RATIO).plus(TOTAL_ROUNDING_AMOUNT);
-  if (price !== undefined && new Big(price).times(quantity).minus(total).abs().lte(tolerance)) return price;
-  return toStoredDecimal(new Big(total).div(quantity));
-}
-
-/** What `quantity` of an asset was exchanged for: a price in money, a quantity of another coin, or both. */
-export function createQuote(
-  quantity: string,
-  quote: Asset,
-  price: string | undefined,
-  total: string | undefined,
-) {
-  const isMoney = quote.isCash || isDollarStablecoin(quote.symbol);
-  const amount = isMoney ? calculateUnitPrice(quantity, price, total) : undefined;
-  const counterQuantity = quote.isCash
-    ? undefined
-    : (total ?? (price && toStoredDecimal(new Big(price).times(quantity))));
-  return {
-    price: amount === undefined ? null : { amount, currency: quote.symbol, statedAmount: price },
-    counter: counterQuantity && counterQuantity !== '0' ? { ...quote, quantity: counterQuantity } : null,
-  };
-}
-
-function readDirection(rowKind: RowKind, isNegative: boolean): Pick<Movement, 'kind' | 'side'> {
-  if (rowKind === 'reward' && isNegative) return { kind: 'payment', side: 'sell' };
-  if (rowKind === 'fee' && !isNegative) return { kind: 'reward', side: 'buy' };
+function readDirection(rowKind: RowKind, isOutgoing: boolean): Pick<Movement, 'kind' | 'side'> {
+  if (rowKind === 'reward' && isOutgoing) return { kind: 'payment', side: 'sell' };
+  if (rowKind === 'fee' && !isOutgoing) return { kind: 'reward', side: 'buy' };
   return (
-    FIXED_DIRECTIONS[rowKind] ?? { kind: rowKind as Movement['kind'], side: isNegative ? 'sell' : 'buy' }
+    FIXED_DIRECTIONS[rowKind] ?? { kind: rowKind as Movement['kind'], side: isOutgoing ? 'sell' : 'buy' }
   );
 }
 
@@ -111,58 +64,121 @@ function getGroupKey(rowKind: RowKind, cells: RowCells, format: CsvFormat): stri
   return canSpanRows && (format.isExchangeExport || cells.groupId) ? (cells.groupId ?? '') : undefined;
 }
 
+function readValues(cells: RowCells, { readDate, readNumber, readDescribedNumber }: RowContext) {
+  const { date = '', quantity = '', price = '', total = '', fee = '', counterQuantity = '' } = cells;
+  return {
+    date: readDate(date),
+    quantity: readNumber(UNIT_LETTER_PATTERN.test(quantity) ? '' : quantity),
+    price: readNumber(price),
+    total: readNumber(total),
+    fee: readNumber(fee),
+    counterQuantity: readDescribedNumber(counterQuantity),
+  };
+}
+
+type RowValues = ReturnType<typeof readValues>;
+
+const isNegative = (result: CellResult) => getValue(result)?.startsWith('-') ?? false;
+
+/** The text of a trade's first cell of money that is filled and has no usable value. */
+function findInvalidMoneyCell(cells: RowCells, { price, total, fee }: RowValues): string | undefined {
+  if (cells.price && (price.status === 'invalid' || isNegative(price))) return cells.price;
+  if (!cells.price && cells.total && total.status === 'invalid') return cells.total;
+  // A dash or a word in place of a fee means none.
+  return fee.status === 'invalid' && /\d/.test(cells.fee ?? '') ? cells.fee : undefined;
+}
+
+function readFee(
+  { asset, feeAsset = '', feeCoinId }: RowCells,
+  { fee }: RowValues,
+  format: CsvFormat,
+): Amount | null {
+  const quantity = getMagnitude(fee);
+  // A ledger refunds a fee with a negative one; elsewhere a fee is written with either sign.
+  if (!quantity || quantity === '0' || (format.isLedger && isNegative(fee))) return null;
+  if (feeCoinId) return { symbol: shortenCell(feeCoinId), isCash: false, coinId: feeCoinId, quantity };
+  return { ...createAsset(feeAsset, feeAsset === asset ? 'base' : 'quote', format), quantity };
+}
+
+/** The kind, price and other coin of a row. */
+function readExchange(
+  kind: Movement['kind'],
+  quantity: string,
+  cells: RowCells,
+  values: RowValues,
+  format: CsvFormat,
+): Pick<Movement, 'kind' | 'price' | 'counter'> {
+  // A conversion's total is net of its spread, and its price is not.
+  const total =
+    kind === 'conversion' && values.price.status === 'read' ? undefined : getMagnitude(values.total);
+  const { price, counter } = createQuote(
+    quantity,
+    createAsset(cells.currency ?? '', 'quote', format),
+    getMagnitude(values.price),
+    total,
+  );
+  if (!cells.counterAsset)
+    return { kind, price, counter: kind === 'trade' && !format.isLedger && cells.currency ? counter : null };
+
+  const counterAsset = createAsset(cells.counterAsset, 'base', format);
+  if (counterAsset.isCash) return { kind: 'trade', price, counter: null };
+  const counterQuantity = getMagnitude(values.counterQuantity) ?? '0';
+  return {
+    kind,
+    price,
+    counter: { ...counterAsset, quantity: counterQuantity === '0' ? null : counterQuantity },
+  };
+}
+
+function readExportedValues(
+  { price, priceUsd = '', fee, feeUsd = '', isPriceEstimated = '' }: RowCells,
+  { readNumber }: RowContext,
+) {
+  // In a sheet with one column for the price or the fee, both of its fields hold that cell.
+  return {
+    priceUsd: priceUsd === price ? undefined : getMagnitude(readNumber(priceUsd)),
+    feeUsd: feeUsd === fee ? undefined : getMagnitude(readNumber(feeUsd)),
+    isPriceEstimated: /^(yes|true|1)$/i.test(isPriceEstimated),
+  };
+}
+
 /** Turns a row's text into values, or names the first cell that has none. */
 export function readMovement(
   line: number,
   cells: RowCells,
   rowKind: RowKind | undefined,
-  { format, utcOffsetMinutes, readDate, readNumber, readDescribedNumber }: RowContext,
+  context: RowContext,
 ): Movement | SkippedRow {
-  const asset = createAsset(cells.asset || (cells.coinId ?? ''), 'base', format);
-  const dateCell = readDate(cells.date ?? '');
-  const hasLetters = /\p{L}(?![+-]?\d)|^\P{N}*\p{L}/u.test(cells.quantity ?? '');
-  const quantityCell: CellResult = hasLetters ? { status: 'invalid' } : readNumber(cells.quantity ?? '');
-  const [date, signedQuantity] = [getValue(dateCell), getValue(quantityCell)];
-  const skipRow = (reason: SkippedRow['reason'], text = '') =>
-    ({
-      line,
-      reason,
-      text: shortenCell(text),
-      date,
-      symbol: asset.symbol,
-      quantity: signedQuantity,
-    }) satisfies SkippedRow;
+  const { format } = context;
+  const values = readValues(cells, context);
+  const date = getValue(values.date);
+  const { symbol, isCash } = createAsset(cells.asset || (cells.coinId ?? ''), 'base', format);
+  const skipRow = (reason: SkippedRow['reason'], text = ''): SkippedRow => ({
+    line,
+    reason,
+    text: shortenCell(text),
+    date,
+    symbol,
+    quantity: getValue(values.quantity),
+  });
 
-  const typeText = [cells.type, cells.subtype, cells.status].filter(Boolean).join(' ');
-  if (!rowKind || rowKind === 'internal') return skipRow(rowKind ? 'transfer' : 'not_a_trade', typeText);
-
-  const priceCell = readNumber(cells.price ?? '');
-  const totalCell = readNumber(cells.total ?? '');
-  const feeCell = readNumber(cells.fee ?? '');
-  const counterCell = readDescribedNumber(cells.counterQuantity ?? '');
-  if (
-    [dateCell, quantityCell, priceCell, totalCell, feeCell, counterCell].some(
-      ({ status }) => status === 'ambiguous',
-    )
-  )
-    return skipRow('needs_answer');
+  if (!rowKind || rowKind === 'internal')
+    return skipRow(
+      rowKind ? 'transfer' : 'not_a_trade',
+      [cells.type, cells.subtype, cells.status].filter(Boolean).join(' '),
+    );
+  if (Object.values(values).some(({ status }) => status === 'ambiguous')) return skipRow('needs_answer');
   if (!date) return skipRow('invalid_date', cells.date);
 
-  const feeAsset = cells.feeCoinId
-    ? { symbol: shortenCell(cells.feeCoinId), isCash: false, coinId: cells.feeCoinId }
-    : createAsset(cells.feeAsset ?? '', cells.feeAsset === cells.asset ? 'base' : 'quote', format);
-  // A ledger refunds a fee with a negative one; elsewhere a fee is written with either sign.
-  const feeQuantity =
-    format.isLedger && getValue(feeCell)?.startsWith('-') ? undefined : getMagnitude(feeCell);
-  const fee = feeQuantity && feeQuantity !== '0' ? { ...feeAsset, quantity: feeQuantity } : null;
+  const fee = readFee(cells, values, format);
+  const quantity = getMagnitude(values.quantity);
   const common = {
     line,
     rowId: cells.id ?? '',
-    timestamp: createTimestamp(date, cells, utcOffsetMinutes),
+    timestamp: createTimestamp(date, cells, context.utcOffsetMinutes),
     note: cells.note ?? '',
   };
-  if (signedQuantity === '0' && fee && format.isLedger) {
-    const groupKey = cells.groupId;
+  if (quantity === '0' && fee && format.isLedger)
     return {
       ...common,
       kind: 'fee',
@@ -171,61 +187,34 @@ export function readMovement(
       counter: null,
       price: null,
       fee: null,
-      groupKey,
+      groupKey: cells.groupId,
     };
-  }
-
   // Exchanges write a sold quantity with either sign; a negative buy has no meaning.
-  const isNegative = signedQuantity?.startsWith('-') ?? false;
-  const quantity = getMagnitude(quantityCell);
-  if (!quantity || quantity === '0' || (isNegative && FIXED_DIRECTIONS[rowKind]?.side === 'buy'))
+  if (
+    !quantity ||
+    quantity === '0' ||
+    (isNegative(values.quantity) && FIXED_DIRECTIONS[rowKind]?.side === 'buy')
+  )
     return skipRow('invalid_quantity', cells.quantity);
 
-  const direction = readDirection(rowKind, isNegative);
-  const isTrade = direction.kind === 'trade' && !format.isLedger;
-  if (isTrade && (getValue(priceCell)?.startsWith('-') || (cells.price && priceCell.status === 'invalid')))
-    return skipRow('invalid_price', cells.price);
-  if (isTrade && !cells.price && cells.total && totalCell.status === 'invalid')
-    return skipRow('invalid_price', cells.total);
-
-  // A conversion's total is net of its spread, and its price is not.
-  const isConversion = direction.kind === 'conversion';
-  const total = isConversion && priceCell.status === 'read' ? undefined : getMagnitude(totalCell);
-  const quote = createQuote(
-    quantity,
-    createAsset(cells.currency ?? '', 'quote', format),
-    getMagnitude(priceCell),
-    total,
-  );
-  const describedCounter = cells.counterAsset ? createAsset(cells.counterAsset, 'quote', format) : undefined;
-  const counterQuantity = getMagnitude(counterCell) ?? '0';
+  const { kind, side } = readDirection(rowKind, isNegative(values.quantity));
+  const invalidMoneyCell =
+    kind === 'trade' && !format.isLedger ? findInvalidMoneyCell(cells, values) : undefined;
+  if (invalidMoneyCell) return skipRow('invalid_price', invalidMoneyCell);
   return {
     ...common,
-    ...direction,
-    // A conversion into money is a plain sell.
-    ...(isConversion && describedCounter?.isCash && { kind: 'trade' }),
+    ...readExchange(kind, quantity, cells, values, format),
+    side,
     asset: {
-      ...asset,
-      isCash: asset.isCash && !cells.coinId,
+      symbol,
+      isCash: isCash && !cells.coinId,
       quantity,
       coinName: cells.coinName,
       coinId: cells.coinId || undefined,
     },
-    price: quote.price,
-    counter:
-      describedCounter && !describedCounter.isCash
-        ? { ...describedCounter, quantity: counterQuantity === '0' ? null : counterQuantity }
-        : isTrade && cells.currency
-          ? quote.counter
-          : null,
-    fee: isConversion ? null : fee,
-    groupKey: direction.kind === 'reward' ? undefined : getGroupKey(rowKind, cells, format),
-    ...(format.name === 'paperwick' && {
-      exported: {
-        priceUsd: cells.priceUsd === cells.price ? undefined : getMagnitude(readNumber(cells.priceUsd ?? '')),
-        feeUsd: cells.feeUsd === cells.fee ? undefined : getMagnitude(readNumber(cells.feeUsd ?? '')),
-        isPriceEstimated: /^(yes|true|1)$/i.test(cells.isPriceEstimated ?? ''),
-      },
-    }),
+    // A conversion's fee is the difference between the values of its two sides.
+    fee: kind === 'conversion' ? null : fee,
+    groupKey: kind === 'reward' ? undefined : getGroupKey(rowKind, cells, format),
+    exported: format.name === 'paperwick' ? readExportedValues(cells, context) : undefined,
   };
 }

@@ -114,6 +114,10 @@ describe('dates', () => {
     expect(dateQuestion?.options.map(({ value }) => value)).toEqual(['2024-02-01', '2024-01-02']);
   });
 
+  it('reads a date with dots as day-first', () => {
+    expect(readRows(['01.02.2024,buy,BTC,1,1,']).movements[0]?.timestamp.date).toBe('2024-02-01');
+  });
+
   it('applies the answered dateOrder', () => {
     expect(
       readRows(['01/02/2024,buy,BTC,1,1,'], { dateOrder: 'month_first' }).movements[0]?.timestamp.date,

@@ -1,5 +1,5 @@
 import { createNotationReader } from './createNotationReader.js';
-import type { Field, RowCells, RowKind } from './formats/csvFormat.js';
+import type { CsvFormat, Field, RowCells, RowKind } from './formats/csvFormat.js';
 import { getDateReadings, type DateOrder } from './getDateReadings.js';
 import { getNumberReadings, type DecimalSeparator } from './getNumberReadings.js';
 import { mergeMovements } from './mergeMovements.js';
@@ -11,6 +11,8 @@ import { splitCompoundCells, splitSides } from './splitCells.js';
 
 // Binance writes 24-01-16 10:00:00, and opened in 2017.
 const BINANCE_SHORT_DATE_PATTERN = /^(1[7-9]|[23]\d)-\d\d-\d\d \d\d:\d\d:\d\d$/;
+// No locale writes 01.02.2024 with the month first.
+const DOTTED_DATE_PATTERN = /^\d{1,2}\.\d{1,2}\.\d/;
 
 export interface ReadOptions {
   /** Binance states the zone of its newer exports only here. */
@@ -51,6 +53,12 @@ function prepareRows({ format, columns, rows }: Table, options: ReadOptions): Ro
     });
 }
 
+function findDefaultDateOrder({ name }: CsvFormat, cells: { text: string }[]): DateOrder | undefined {
+  const matchesAll = (pattern: RegExp) => cells.every(({ text }) => pattern.test(text));
+  if (name === 'binance' && matchesAll(BINANCE_SHORT_DATE_PATTERN)) return 'year_first';
+  return matchesAll(DOTTED_DATE_PATTERN) ? 'day_first' : undefined;
+}
+
 function createReaders(
   { format, delimiter }: Table,
   rows: Row[],
@@ -63,8 +71,6 @@ function createReaders(
   const dateCells = listCells('date');
   const numberCells = listCells('quantity', 'price', 'total', 'fee', 'priceUsd', 'feeUsd');
 
-  const hasShortDates =
-    format.name === 'binance' && dateCells.every(({ text }) => BINANCE_SHORT_DATE_PATTERN.test(text));
   // An exchange writes a decimal point, so only a file that was saved again can have a decimal comma.
   const isAsExported = format.isExchangeExport && delimiter === ',';
   const hasPoint = isAsExported && numberCells.some(({ text }) => text.includes('.'));
@@ -76,7 +82,7 @@ function createReaders(
       dateCells,
       getDateReadings,
       dateOrder,
-      hasShortDates ? 'year_first' : undefined,
+      findDefaultDateOrder(format, dateCells),
     ),
     numbers: createNotationReader(
       numberCells,

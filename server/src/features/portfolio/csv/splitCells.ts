@@ -28,7 +28,7 @@ export function splitPair(
   expectedQuote = '',
   isBinance = false,
 ): { base: string; quote: string } {
-  const pair = text.toUpperCase();
+  const pair = text.toUpperCase().replace(/\.$/, '');
   const [separatedBase = '', separatedQuote] = pair.split(/[/_-]/);
   if (separatedQuote) return { base: separatedBase.trim(), quote: separatedQuote.trim() };
   if (expectedQuote && pair.length > expectedQuote.length && pair.endsWith(expectedQuote))
@@ -40,7 +40,7 @@ export function splitPair(
 /** Splits `SOL (Solana)`. */
 function splitName(text = ''): { symbol: string; name?: string | undefined } {
   const [, symbol = text, name] = /^(.*?)\((.*)\)$/.exec(text) ?? [];
-  return { symbol: symbol.trim().toUpperCase(), name: name?.trim() };
+  return { symbol: symbol.trim().toUpperCase().replace(/\.$/, ''), name: name?.trim() };
 }
 
 const isKnownMoney = (symbol: string) => isFiat(symbol) || isDollarStablecoin(symbol);

@@ -8,7 +8,7 @@ import { skipMovement, type Amount, type Asset } from '../csv/movement.js';
 import type { TransactionFields } from '../schemas.js';
 import type { FindDayPrice } from './dayPrices.js';
 import type { CoinResolution, KnownCoin } from './resolveCoins.js';
-import { toCurrency, type ResolvedMovement } from './resolveMovements.js';
+import { preferExportedUsd, toCurrency, type ResolvedMovement } from './resolveMovements.js';
 import type { SkippedImportRow } from './schemas.js';
 
 /** One of the one or two transactions of a movement. */
@@ -92,8 +92,11 @@ function createMoneyFee(
 ) {
   const currency = toCurrency(fee.symbol);
   if (currency) {
-    const feeUsd =
-      (currency === 'USD' ? undefined : exported?.feeUsd) ?? rates.convertToUsd(fee.quantity, currency, date);
+    const feeUsd = preferExportedUsd(
+      rates.convertToUsd(fee.quantity, currency, date),
+      currency,
+      exported?.feeUsd,
+    );
     const amount =
       currency === value.currency ? fee.quantity : rates.convertFromUsd(feeUsd, value.currency, date);
     return { fee: amount, feeCoinId: null, feeUsd };

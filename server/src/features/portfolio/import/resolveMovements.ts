@@ -8,6 +8,8 @@ import type { MovementFile } from '../csv/readMovements.js';
 import { resolveCoins, type CoinReference, type CoinResolution, type KnownCoin } from './resolveCoins.js';
 import type { ImportAnswers } from './schemas.js';
 
+const MAX_RATE_DRIFT = 0.02;
+
 /** A price per unit, as paid and in USD. */
 export interface UnitPrice {
   price: string;
@@ -42,6 +44,21 @@ export function toCurrency(symbol: string): Currency | undefined {
   return isCurrency(symbol) ? symbol : undefined;
 }
 
+/**
+ * An export's USD value used the rate of the moment, which can differ a little from the day's final one. A larger
+ * difference means that the amount was edited in the file.
+ */
+export function preferExportedUsd(
+  convertedUsd: string,
+  currency: Currency,
+  exportedUsd: string | undefined,
+): string {
+  if (currency === 'USD' || exportedUsd === undefined) return convertedUsd;
+  return Math.abs(Number(exportedUsd) / Number(convertedUsd) - 1) <= MAX_RATE_DRIFT
+    ? exportedUsd
+    : convertedUsd;
+}
+
 function toLocalTime({ date, time, utcMs }: Timestamp, timeZone: string) {
   if (utcMs === null) return { date, time };
   const localText = new TZDate(utcMs, timeZone).toISOString();
@@ -55,12 +72,12 @@ function readStatedPrice(
 ): UnitPrice | undefined {
   const currency = price && toCurrency(price.currency);
   if (!price || !currency) return undefined;
-  const exportedPriceUsd = currency === 'USD' ? undefined : exported?.priceUsd;
-  return {
-    price: price.amount,
+  const priceUsd = preferExportedUsd(
+    rates.convertToUsd(price.amount, currency, date),
     currency,
-    priceUsd: exportedPriceUsd ?? rates.convertToUsd(price.amount, currency, date),
-  };
+    exported?.priceUsd,
+  );
+  return { price: price.amount, currency, priceUsd };
 }
 
 function listReferences({

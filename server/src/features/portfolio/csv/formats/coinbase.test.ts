@@ -28,6 +28,7 @@ describe('transaction history', () => {
     ['kr1400.00', 'NOK'],
     ['"1 400,00 Kč"', 'CZK'],
     ['R$1400.00', 'BRL'],
+    ['৳1400.00', 'BDT'],
   ])('reads the price %s in %s', (price, currency) => {
     expect(readRow(`Buy,SOL,2,${currency},${price},,,`).movements[0]?.price).toMatchObject({
       amount: '1400',
@@ -71,6 +72,12 @@ describe('transaction history', () => {
   it('keeps two equal one-row conversions apart', () => {
     const row = '2025-03-04 08:00:00 UTC,Convert,SOL,-2,USD,$140,,,Converted 2 SOL to 14 DOGE';
     expect(readRows(row, row).movements).toHaveLength(2);
+  });
+
+  it('skips a trade whose fee is not a number', () => {
+    expect(readRow('Buy,SOL,2,USD,$140,,$1.2.3,').skippedRows).toMatchObject([
+      { reason: 'invalid_price', text: '$1.2.3' },
+    ]);
   });
 
   it('skips a conversion whose other coin is not named', () => {

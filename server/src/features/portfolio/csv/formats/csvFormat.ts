@@ -29,6 +29,7 @@ export type Field =
   | 'groupId'
   | 'subtype'
   | 'status'
+  | 'balance'
   | 'description'
   | 'coinId'
   | 'coinName'

@@ -53,6 +53,13 @@ describe('mapped columns', () => {
     expect(movements[0]?.price?.currency).toBe('GBP');
   });
 
+  it('skips a side in a language that it does not know', () => {
+    const { skippedRows } = readText('2024-01-16,Продажа,BTC,1', {
+      columnFields: ['date', 'type', 'asset', 'quantity'],
+    });
+    expect(skippedRows).toMatchObject([{ reason: 'not_a_trade', text: 'Продажа' }]);
+  });
+
   it('splits a pair by its currency column', () => {
     const { movements } = readText('Day,Code,Cur,Price,Qty,Action\n2021-12-12,BTCUSD,USD,44000,1,buy', {
       columnFields: ['date', 'pair', 'currency', 'price', 'quantity', 'type'],

@@ -27,7 +27,7 @@ export function createCustomFormat(fields: (MappableField | null)[]): CsvFormat 
     name: 'custom',
     columns: {},
     requiredFields: [],
-    typeRules: [...COMMON_TYPE_RULES, [/^$/, 'trade']],
+    typeRules: fields.includes('type') ? COMMON_TYPE_RULES : [...COMMON_TYPE_RULES, [/^$/, 'trade']],
     stablecoinsAsCash: hasBothSides ? 'nowhere' : 'quote',
     isExchangeExport: false,
   };

@@ -91,6 +91,11 @@ describe('ledger', () => {
     expect(readEntries(entry).skippedRows).toMatchObject([{ reason: 'transfer' }]);
   });
 
+  it('reads a row whose txid was removed but which has a balance', () => {
+    const text = 'txid,refid,time,type,asset,amount,balance\n,R1,2025-03-04 08:00:00,deposit,DOT,5,5';
+    expect(readText(text).movements).toMatchObject([{ kind: 'transfer' }]);
+  });
+
   it('values a reward by the column amountusd', () => {
     const text =
       'txid,refid,time,type,subtype,asset,amount,fee,amountusd\nL1,R1,2025-03-04 08:00:00,earn,reward,DOT,0.5,0,2.25';

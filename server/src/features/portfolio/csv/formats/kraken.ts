@@ -32,10 +32,14 @@ const tradesFormat: CsvFormat = {
   }),
 };
 
-function adjustLedgerCells({ asset = '', description: ledgerId }: RowCells): RowCells {
+function adjustLedgerCells({ asset = '', description: ledgerId, balance }: RowCells): RowCells {
   const symbol = asset.toUpperCase().replace(BALANCE_SUFFIX_PATTERN, '').replace(PREFIXED_ASSET_PATTERN, '');
-  // A row without a txid is the pending copy of another row.
-  return { asset: symbol, feeAsset: symbol, ...(ledgerId === '' && { type: 'pending', subtype: '' }) };
+  // A row without a txid and a balance is the pending copy of another row.
+  return {
+    asset: symbol,
+    feeAsset: symbol,
+    ...(ledgerId === '' && !balance && { type: 'pending', subtype: '' }),
+  };
 }
 
 const ledgerFormat: CsvFormat = {
@@ -51,6 +55,7 @@ const ledgerFormat: CsvFormat = {
     asset: ['asset'],
     quantity: ['amount'],
     total: ['amountusd'],
+    balance: ['balance'],
     fee: ['fee'],
   },
   requiredFields: [['groupId'], ['date'], ['type'], ['asset'], ['quantity']],
