@@ -52,6 +52,13 @@ export class AppDriver {
     await this.page.waitForFunction(() => window.preview.getRouteNames()?.includes('Tabs'));
   }
 
+  /** Opens a new installation and completes onboarding as a user does, which shows the hints for a new user. */
+  async startAsNewUser() {
+    await this.start({ isOnboardingComplete: false });
+    await this.pressButton('I understand, show the markets');
+    await this.page.getByTestId('starter-card').waitFor();
+  }
+
   /** Ends the process and starts it again, from `link` if one is given. */
   async restart(link?: string) {
     await this.page.goto(link ? `/app.html?link=${encodeURIComponent(link)}` : '/app.html');

@@ -30,6 +30,7 @@ import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ArchivedTradesScreen } from '../screens/trading/ArchivedTradesScreen';
 import { ClosedTradeScreen } from '../screens/trading/ClosedTradeScreen';
+import { FirstTradeScreen } from '../screens/trading/FirstTradeScreen';
 import { StatisticsScreen } from '../screens/trading/StatisticsScreen';
 import { TradeJournalScreen } from '../screens/trading/TradeJournalScreen';
 import { FeedbackHistoryScreen } from '../screens/trading/FeedbackHistoryScreen';
@@ -116,6 +117,7 @@ export function RootNavigator() {
         component={ExitPlanScreen}
         options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen name="FirstTrade" component={FirstTradeScreen} />
       <Stack.Screen name="ArchivedTrades" component={ArchivedTradesScreen} />
       <Stack.Screen
         name="ClosedTrade"

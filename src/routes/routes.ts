@@ -82,6 +82,7 @@ export type RootRouteParams = {
 
   /** Leads on to ClosedTrade if the position has been closed. */
   Position: { tradeId: string };
+  FirstTrade: undefined;
   PlanTrade: { coinId: string; draft: BuyDraft };
   ExitPlan: { tradeId: string };
   ArchivedTrades: undefined;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { PullToRefresh, ScreenScroll } from '../common';
+import { StarterCard } from '../firstUse/StarterCard';
 import { SentimentCard } from '../sentiment/SentimentCard';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
 import { CoinRowList } from './CoinRowList';
@@ -52,7 +53,8 @@ export const MarketList = memo(function MarketList({
   const header = useMemo(
     () => (
       <View style={styles.inset}>
-        <SentimentCard onPress={onSentimentPress} />
+        <StarterCard />
+<SentimentCard onPress={onSentimentPress} />
       </View>
     ),
     [onSentimentPress],

@@ -7,6 +7,7 @@ import { summarizePortfolio } from '../../domain/portfolio/valuation';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { Card, PullToRefresh, RecyclingList, TextTabs, useBottomPadding } from '../common';
+import { TermHint } from '../firstUse/TermHint';
 import { StalePricesBanner } from '../markets/StalePricesBanner';
 import { QueueBanners } from '../writeQueue/QueueBanners';
 import { AllocationSection } from './AllocationSection';
@@ -40,6 +41,7 @@ export function PortfolioOverview({
         <StalePricesBanner />
         <QueueBanners area="portfolio" />
         <PerformanceSection holdings={holdings} summary={summary} />
+        <TermHint term="profitAndLoss" />
         <Card>
           <PortfolioStatistics summary={summary} />
           <AllocationSection holdings={holdings} />

@@ -23,6 +23,7 @@ import {
   TextTabs,
   useBottomPadding,
 } from '../common';
+import { TermHint } from '../firstUse/TermHint';
 import { useOpenClosedTrade } from '../journal/useOpenClosedTrade';
 import { ClosedTradeActions } from './ClosedTradeActions';
 import { LimitOrderList } from './LimitOrderList';
@@ -120,6 +121,7 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
           <>
             <View style={styles.summary}>
               <MockBalanceCard account={account} />
+              <TermHint term={positions.length > 0 ? 'profitAndLoss' : 'usdt'} />
               <OrderStatusBanner placement={placement} />
             </View>
             <View style={styles.tabs}>

@@ -43,6 +43,9 @@ export function OnboardingScreen() {
           <AppText color="textSecondary" align="center" style={styles.tagline}>
             {t('onboarding.tagline', { amount: formatNumber(INITIAL_CASH_USDT) })}
           </AppText>
+          <AppText variant="bodySmall" color="textTertiary" align="center">
+            {t('firstUse.term.usdtShort')}
+          </AppText>
         </View>
         <SectionHeader title={t('onboarding.chooseLanguage')} />
         <LanguageGrid
