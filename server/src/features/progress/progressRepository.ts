@@ -6,7 +6,7 @@ import { users } from '../accounts/tables.js';
 import { insertCelebrations } from './celebrationRepository.js';
 import { createEmptyProgress, type StoredProgress } from './progress.js';
 import type { ProgressUpdate } from './progressRules.js';
-import { EMPTY_STATISTICS } from './statistics.js';
+import { EMPTY_STATISTICS, type Statistics } from './statistics.js';
 import {
   achievements,
   countedActivities,
@@ -43,7 +43,7 @@ async function loadDay(database: Database, userId: string, date: string, endsAt:
   return { date, endsAt, tasks };
 }
 
-async function loadStatistics(database: Database, userId: string): Promise<StoredProgress['statistics']> {
+async function loadStatistics(database: Database, userId: string): Promise<Statistics> {
   const [row] = await database.select().from(userStatistics).where(eq(userStatistics.userId, userId));
   if (!row) return EMPTY_STATISTICS;
   const { userId: _userId, ...statistics } = row;
@@ -51,7 +51,10 @@ async function loadStatistics(database: Database, userId: string): Promise<Store
 }
 
 async function loadUnlockTimes(database: Database, userId: string): Promise<StoredProgress['unlockTimes']> {
-  const rows = await database.select().from(achievements).where(eq(achievements.userId, userId));
+  const rows = await database
+    .select({ code: achievements.code, unlockedAt: achievements.unlockedAt })
+    .from(achievements)
+    .where(eq(achievements.userId, userId));
   return Object.fromEntries(rows.map(({ code, unlockedAt }) => [code, unlockedAt]));
 }
 
@@ -75,6 +78,23 @@ async function saveTasks(transaction: Database, userId: string, { date, tasks }:
     });
 }
 
+/** Updates only the changed columns, which are a few of about 30. */
+async function saveStatistics(
+  transaction: Database,
+  userId: string,
+  stored: Statistics,
+  statistics: Statistics,
+): Promise<void> {
+  const storedValues: Record<string, unknown> = stored;
+  const changes = Object.entries(statistics).filter(([name, value]) => value !== storedValues[name]);
+  if (changes.length === 0) return;
+  const { rowCount } = await transaction
+    .update(userStatistics)
+    .set(Object.fromEntries(changes))
+    .where(eq(userStatistics.userId, userId));
+  if (rowCount === 0) await transaction.insert(userStatistics).values({ ...statistics, userId });
+}
+
 /** Writes only the tables in which `update` differs from `stored`. A repeated `source` of an award rejects. */
 export async function saveProgress(
   transaction: Database,
@@ -91,12 +111,7 @@ export async function saveProgress(
       .onConflictDoUpdate({ target: userProgress.userId, set: row });
   }
   if (!isDeepStrictEqual(day, stored.day)) await saveTasks(transaction, userId, day);
-  if (!isDeepStrictEqual(statistics, stored.statistics)) {
-    await transaction
-      .insert(userStatistics)
-      .values({ ...statistics, userId })
-      .onConflictDoUpdate({ target: userStatistics.userId, set: statistics });
-  }
+  await saveStatistics(transaction, userId, stored.statistics, statistics);
 
   const unlockedRows = celebrations.flatMap((celebration) =>
     celebration.kind === 'achievement' ? { userId, code: celebration.code, unlockedAt: now } : [],
