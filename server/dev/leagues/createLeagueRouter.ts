@@ -5,7 +5,6 @@ import type { Database } from '../../src/db/database.js';
 import { getSingleRow } from '../../src/db/rows.js';
 import { runInTransaction } from '../../src/db/runInTransaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import { users } from '../../src/features/accounts/tables.js';
 import { rollOverLeaguesJob } from '../../src/features/progress/leagues/jobs.js';
 import { getLeagueWeekStart, MAX_GROUP_SIZE } from '../../src/features/progress/leagues/leagueRules.js';
 import { leagueGroups, leagueWeeks } from '../../src/features/progress/leagues/tables.js';

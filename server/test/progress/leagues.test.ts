@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/durations.js';
-import { users } from '../../src/features/accounts/tables.js';
 import { rollOverLeaguesJob } from '../../src/features/progress/leagues/jobs.js';
 import { leagueGroups, leagueWeeks } from '../../src/features/progress/leagues/tables.js';
 import { userProgress } from '../../src/features/progress/tables.js';
