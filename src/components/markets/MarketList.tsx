@@ -54,7 +54,7 @@ export const MarketList = memo(function MarketList({
     () => (
       <View style={styles.inset}>
         <StarterCard />
-<SentimentCard onPress={onSentimentPress} />
+        <SentimentCard onPress={onSentimentPress} />
       </View>
     ),
     [onSentimentPress],

@@ -14,11 +14,10 @@ import {
   StickyFooter,
 } from '../../components/common';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
-import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
 import { useLiveQuotes } from '../../store/market';
 import { sizes } from '../../theme';
 import { AlertList } from './AlertList';
-import { useAlertWrite } from './useAlertWrite';
+import { useNotificationToggle } from './useNotificationToggle';
 
 export function AlertsContent() {
   const { t } = useTranslation();
@@ -28,13 +27,8 @@ export function AlertsContent() {
   const newsPreferences = useGetNewsPreferencesQuery();
   const [updateAlert] = useUpdateAlertMutation();
   const [updateNewsPreferences] = useUpdateNewsPreferencesMutation();
-  const writeAlert = useAlertWrite();
-  const permissionState = useNotificationPermission();
+  const { permissionState, sendToggle } = useNotificationToggle();
   const refreshAll = () => Promise.all([alerts.refetch(), newsPreferences.refetch(), refreshQuotes()]);
-
-  async function sendToggle(isEnabled: boolean, sendChange: () => Promise<{ error?: unknown }>) {
-    if ((await writeAlert(sendChange)) && isEnabled) await permissionState.requestPermissionOnce();
-  }
 
   if (!alerts.data || !newsPreferences.data) {
     const isFetching = alerts.isFetching || newsPreferences.isFetching;

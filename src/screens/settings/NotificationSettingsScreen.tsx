@@ -17,7 +17,6 @@ import {
 import { DailyReminderCard } from '../../components/settings/DailyReminderCard';
 import { SwitchRow } from '../../components/settings/SwitchRow';
 import type { RootScreenProps } from '../../routes/routes';
-import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
 import {
   useGetNotificationPreferencesQuery,
   useUpdateNotificationPreferencesMutation,
@@ -25,7 +24,7 @@ import {
 import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../store/api/newsApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { dailyReminderChanged } from '../../store/progress/dailyReminderSlice';
-import { useAlertWrite } from '../alerts/useAlertWrite';
+import { useNotificationToggle } from '../alerts/useNotificationToggle';
 
 export function NotificationSettingsScreen({ navigation }: RootScreenProps<'NotificationSettings'>) {
   const { t } = useTranslation();
@@ -35,18 +34,13 @@ export function NotificationSettingsScreen({ navigation }: RootScreenProps<'Noti
   const newsPreferences = useGetNewsPreferencesQuery();
   const [updatePreferences] = useUpdateNotificationPreferencesMutation();
   const [updateNewsPreferences] = useUpdateNewsPreferencesMutation();
-  const writeAlert = useAlertWrite();
-  const permissionState = useNotificationPermission();
+  const { permissionState, sendToggle } = useNotificationToggle();
   const hasEnabledCategory = [
     preferences.data?.priceAlerts,
     preferences.data?.orderFills,
     newsPreferences.data?.alertsEnabled,
     reminder.isEnabled,
   ].some(Boolean);
-
-  async function sendToggle(isEnabled: boolean, sendChange: () => Promise<{ error?: unknown }>) {
-    if ((await writeAlert(sendChange)) && isEnabled) await permissionState.requestPermissionOnce();
-  }
 
   async function toggleReminder(isEnabled: boolean) {
     // Nothing is scheduled without the permission, so it is requested first.

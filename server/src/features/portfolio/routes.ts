@@ -106,6 +106,7 @@ export const portfolioRoutes = [
     operationId: 'exportPortfolio',
     summary: 'All transactions as CSV text',
     access: 'user',
+    requestClass: 'expensiveRead',
     response: portfolioExportSchema,
     async handle({ user }, { database, rateLimiter }) {
       await rateLimiter.consume('portfolioFile', user.id);

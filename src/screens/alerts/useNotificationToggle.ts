@@ -1,0 +1,14 @@
+import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
+import { useAlertWrite } from './useAlertWrite';
+
+/** `sendToggle` saves a switch, and then requests the notification permission if the switch is on. */
+export function useNotificationToggle() {
+  const writeAlert = useAlertWrite();
+  const permissionState = useNotificationPermission();
+
+  async function sendToggle(isEnabled: boolean, sendChange: () => Promise<{ error?: unknown }>) {
+    if ((await writeAlert(sendChange)) && isEnabled) await permissionState.requestPermissionOnce();
+  }
+
+  return { permissionState, sendToggle };
+}
