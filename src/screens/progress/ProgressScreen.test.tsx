@@ -42,6 +42,13 @@ it.each([
   expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ params: { screen: tabName } }));
 });
 
+it.each(['finish_lesson', 'finish_replay'] as const)('opens the Learn tab for %s', async (type) => {
+  const tasks = [{ ...createProgress().tasks[0], type }];
+  const { onNavigate } = await renderProgress(createProgress({ tasks }));
+  fireEvent.press(await screen.findByTestId(`task-${type}`));
+  expect(onNavigate.mock.lastCall[0].params).toEqual({ screen: 'Progress', params: { tab: 'learn' } });
+});
+
 it('opens the best trade', async () => {
   const { onNavigate } = await renderProgress();
   fireEvent.press(await screen.findByText('Best trade'));

@@ -5,7 +5,7 @@ import { createLearner, START_TIME } from '../../../test/progress/learner.js';
 import { DAY_MS, HOUR_MS } from '../../durations.js';
 import { addCalendarDays } from '../../localDate.js';
 import type { Activity } from './activity.js';
-import { advanceTasks, createFirstDayTasks, generateTasks, type TaskType } from './dailyTasks.js';
+import { advanceTasks, createFirstDayTasks, generateTasks, TASK_TYPES, type TaskType } from './dailyTasks.js';
 
 const TIME_ZONES = [
   'Pacific/Pago_Pago',
@@ -31,10 +31,8 @@ describe('daily tasks', () => {
       expect(tasks.map(({ xpReward }) => xpReward)).toEqual([10, 15, 25]);
   });
 
-  it('vary in type', () => {
-    expect(new Set(taskSets.flat().map(({ type }) => type))).toEqual(
-      new Set(['check_watchlist', 'read_news', 'make_trade', 'close_profit', 'plan_trade']),
-    );
+  it('include every type', () => {
+    expect(new Set(taskSets.flat().map(({ type }) => type))).toEqual(new Set(TASK_TYPES));
   });
 
   it('never give close_profit the largest reward', () => {

@@ -39,6 +39,7 @@ const TASK_TIERS: { xpReward: number; options: TaskOption[] }[] = [
     options: [
       { type: 'read_news', target: 2 },
       { type: 'close_profit', target: 1 },
+      { type: 'finish_lesson', target: 1 },
     ],
   },
   {
@@ -46,6 +47,7 @@ const TASK_TIERS: { xpReward: number; options: TaskOption[] }[] = [
     options: [
       { type: 'make_trade', target: 3 },
       { type: 'plan_trade', target: 1 },
+      { type: 'finish_replay', target: 1 },
     ],
   },
 ];
