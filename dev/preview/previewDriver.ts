@@ -6,6 +6,7 @@ import type { Language } from '../../src/i18n/languages';
 import { navigationRef } from '../../src/routes/routes';
 import { themeChanged, type ThemePreference } from '../../src/store/appearanceSlice';
 import type { AppStore } from '../../src/store/createStore';
+import { currencyChanged } from '../../src/store/currency/currencySlices';
 import { refreshMarket } from '../../src/store/market';
 import { languageChanged, onboardingCompleted } from '../../src/store/preferencesSlice';
 import { replayStarted } from '../../src/store/replay/replaySlice';
@@ -56,6 +57,7 @@ export function createPreviewDriver(store: AppStore) {
   return {
     completeOnboarding: () => store.dispatch(onboardingCompleted()),
     setLanguage: (language: Language) => store.dispatch(languageChanged(language)),
+    setCurrency: (currency: Currency) => store.dispatch(currencyChanged(currency)),
     setTheme: (theme: ThemePreference) => store.dispatch(themeChanged(theme)),
     startSession: (session: Session) => store.dispatch(startSession(session)),
     getRouteNames: () => (navigationRef.isReady() ? navigationRef.getRootState()?.routeNames : undefined),

@@ -39,7 +39,7 @@ export function createCurrencyConverter(
   { dates, rates }: RateSeries,
   quoteDate: string,
 ): CurrencyConverter {
-  const currentRate = rates.at(-1) ?? 1;
+  const currentRate = rates[rates.length - 1] ?? 1;
   const getRate = (time: RateTime) =>
     rates.length === 0 ? 1 : (rates[Math.max(0, bisectRight(dates, toDate(time)) - 1)] ?? currentRate);
 
@@ -54,7 +54,7 @@ export function createCurrencyConverter(
   return {
     currency,
     currentRate,
-    rateDate: dates.at(-1) ?? null,
+    rateDate: dates[dates.length - 1] ?? null,
     getRate,
     convertUsd: (valueUsd, time) =>
       new Big(String(valueUsd)).times(String(time === undefined ? currentRate : getRate(time))),
