@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { api } from '../../src/store/api/api';
-import type { ReplayCandle, ReplayScenarioId, Session } from '../../src/api/generated';
+import type { Currency, ReplayCandle, ReplayScenarioId, Session } from '../../src/api/generated';
 import { rescaleCandles } from '../../src/domain/replay/candles';
 import type { Language } from '../../src/i18n/languages';
 import { navigationRef } from '../../src/routes/routes';
