@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
 import { roundDownToCents } from '../../domain/trading/orderSize';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -9,6 +9,9 @@ import { useGetEquityCurveQuery } from '../../store/api/tradingApi';
 import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, getChangeColor, Sparkline, Touchable, useIsNarrowLayout } from '../common';
 import { useAccountValuation } from './useAccountValuation';
+
+/** At the default text size. With less room, the link to Statistics moves below the figures. */
+const MIN_FIGURES_WIDTH = 150;
 
 export function MockBalanceCard({ account }: { account: MockAccount }) {
   const { t } = useTranslation();
@@ -20,12 +23,13 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
   const curve = [...storedPoints, ...(valuation ? [valuation] : [])].map(({ equityUsdt }) =>
     Number(equityUsdt),
   );
+  const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowLayout();
   const returnColor = getChangeColor(valuation?.returnPct);
 
   return (
     <Card variant="gold" style={styles.card}>
-      <View accessible style={styles.figures}>
+      <View accessible style={[styles.figures, { flexBasis: MIN_FIGURES_WIDTH * fontScale }]}>
         <AppText variant="bodySmall" color="textSecondary">
           {t('trading.balance.title')}
         </AppText>
@@ -66,7 +70,7 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.md },
-  figures: { flexShrink: 1, gap: 2 },
+  figures: { flexGrow: 1, flexShrink: 1, gap: 2 },
   statistics: {
     marginLeft: 'auto',
     minHeight: sizes.touchTarget,
