@@ -129,17 +129,13 @@ it('drops the cache but not the session after an app update', async () => {
 it('evicts only the cache to store a preference when storage is full', async () => {
   const { device, store } = await setUpUsedDevice();
   device.storedItems.set('user:1:queue', '[]');
+  const durableKeys = [...device.storedItems.keys()].filter((key) => !key.startsWith('cache/'));
   device.services.storage.setItem.mockRejectedValueOnce(new Error('Database or disk is full'));
 
   store.dispatch(languageChanged('fr'));
 
   expect((await restartStore(device)).getState().preferences.language).toBe('fr');
-  expect([...device.storedItems.keys()].sort()).toEqual([
-    'currentUser',
-    'preferences',
-    'systemLanguage',
-    'user:1:queue',
-  ]);
+  expect([...device.storedItems.keys()].sort()).toEqual(durableKeys.sort());
 });
 
 it("removes the user's cache, tokens and notifications on sign-out, and keeps the preferences", async () => {
