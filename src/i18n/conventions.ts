@@ -9,6 +9,8 @@ type Conventions = NumberSeparators & {
   /** Replaces `$` where that alone would be read as the local currency. */
   usdSymbol?: string;
   percentPattern: string;
+  /** Trillions are written as thousands of billions where their abbreviation would be read as "billion". */
+  omitsTrillionUnit?: boolean;
 };
 
 const POINT_DECIMAL = { decimalSeparator: '.', groupingSeparator: ',' };
@@ -19,9 +21,21 @@ export const CONVENTIONS: Record<Language, Conventions> = {
   en: { localeTag: 'en-GB', ...POINT_DECIMAL, currencyPattern: '¤#', percentPattern: '#%' },
   tr: { localeTag: 'tr-TR', ...COMMA_DECIMAL, currencyPattern: '¤#', percentPattern: '%#' },
   es: { localeTag: 'es-ES', ...COMMA_DECIMAL, currencyPattern: '#\u00a0¤', percentPattern: '#\u00a0%' },
-  fr: { localeTag: 'fr-FR', ...SPACE_GROUPED, currencyPattern: '#\u00a0¤', percentPattern: '#\u202f%' },
+  fr: {
+    localeTag: 'fr-FR',
+    ...SPACE_GROUPED,
+    currencyPattern: '#\u00a0¤',
+    percentPattern: '#\u202f%',
+    omitsTrillionUnit: true,
+  },
   de: { localeTag: 'de-DE', ...COMMA_DECIMAL, currencyPattern: '#\u00a0¤', percentPattern: '#\u00a0%' },
-  it: { localeTag: 'it-IT', ...COMMA_DECIMAL, currencyPattern: '#\u00a0¤', percentPattern: '#%' },
+  it: {
+    localeTag: 'it-IT',
+    ...COMMA_DECIMAL,
+    currencyPattern: '#\u00a0¤',
+    percentPattern: '#%',
+    omitsTrillionUnit: true,
+  },
   pt: {
     localeTag: 'pt-BR',
     ...COMMA_DECIMAL,
@@ -29,5 +43,11 @@ export const CONVENTIONS: Record<Language, Conventions> = {
     currencyPattern: '¤\u00a0#',
     percentPattern: '#%',
   },
-  nl: { localeTag: 'nl-NL', ...COMMA_DECIMAL, currencyPattern: '¤\u00a0#', percentPattern: '#%' },
+  nl: {
+    localeTag: 'nl-NL',
+    ...COMMA_DECIMAL,
+    currencyPattern: '¤\u00a0#',
+    percentPattern: '#%',
+    omitsTrillionUnit: true,
+  },
 };

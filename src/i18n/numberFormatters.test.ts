@@ -79,6 +79,11 @@ describe('compact amounts', () => {
     ['de', 3.41e12, '3,41 Bio. $'],
     ['pt', 3.41e12, 'US$ 3,41 tri'],
     ['tr', 1.2e9, '$1,20 Mr'],
+    ['tr', 1200, '$1,20 bin'],
+    ['es', 1.9e12, '1,90 bill. $'],
+    ['fr', 1.9e12, '1 900 Md $'],
+    ['it', 1.9e12, '1.900 Mld $'],
+    ['nl', 1.9e12, '$ 1.900 mld'],
   ] as const)('in %s formats %s as %s', (language, amount, expected) => {
     expect(normalizeSpaces(getFormattersIn(language).formatCompactCurrency(amount))).toBe(expected);
   });

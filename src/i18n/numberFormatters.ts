@@ -25,8 +25,17 @@ type NumberStyle = { pattern?: string; isSigned?: boolean };
  * notation and sign display on iOS. Every formatter returns a dash for a missing value.
  */
 export function createNumberFormatters(language: Language, t: TFunction, display: DisplayCurrency) {
-  const { decimalSeparator, groupingSeparator, currencyPattern, usdSymbol, percentPattern } =
-    CONVENTIONS[language];
+  const {
+    decimalSeparator,
+    groupingSeparator,
+    currencyPattern,
+    usdSymbol,
+    percentPattern,
+    omitsTrillionUnit,
+  } = CONVENTIONS[language];
+  const compactUnits = COMPACT_UNITS.filter(
+    ({ key }) => !omitsTrillionUnit || key !== 'format.compact.trillion',
+  );
 
   function localizeDigits(digits: string): string {
     const [integer = '', fraction] = digits.split('.');
@@ -56,7 +65,7 @@ export function createNumberFormatters(language: Language, t: TFunction, display
 
   function renderCompact(magnitude: Big): string {
     const rounded = magnitude.prec(COMPACT_SIGNIFICANT_DIGITS, Big.roundHalfUp);
-    const unit = COMPACT_UNITS.find(({ exponent }) => rounded.e >= exponent);
+    const unit = compactUnits.find(({ exponent }) => rounded.e >= exponent);
     if (!unit) return localizeDigits(toDigits(rounded, 0, 2));
     const scaled = rounded.times(`1e-${unit.exponent}`);
     const decimals = Math.max(0, COMPACT_SIGNIFICANT_DIGITS - 1 - scaled.e);

@@ -1,4 +1,4 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { createI18n } from './createI18n';
 import type { Language } from './languages';
 import { getFormatters } from './useFormatters';
@@ -30,6 +30,16 @@ it.each([
 ] as const)('formats a relative time in %s as %s', (language, expected) => {
   const text = getFormattersIn(language).formatRelativeTime(NOW_MS - 12.5 * millisecondsInMinute, NOW_MS);
   expect(normalizeSpaces(text)).toBe(expected);
+});
+
+it.each([
+  ['en', 1.5, '1 day ago'],
+  ['en', 2, '2 days ago'],
+  ['de', 2, 'vor 2 Tagen'],
+  ['it', 2, '2 giorni fa'],
+] as const)('in %s formats an age of %s days as %s', (language, dayCount, expected) => {
+  const text = getFormattersIn(language).formatRelativeTime(NOW_MS - dayCount * millisecondsInDay, NOW_MS);
+  expect(text).toBe(expected);
 });
 
 it('formats a time in the future as just now', () => {

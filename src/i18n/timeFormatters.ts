@@ -79,11 +79,13 @@ export function createTimeFormatters(language: Language, t: TFunction) {
     /** `S` */
     formatWeekdayInitial: createDateFormatter({ weekday: 'narrow' }),
     formatDuration,
-    /** `just now`, `12 min ago`, `2 d ago`; the date from 7 days on. */
+    /** `just now`, `12 min ago`, `2 days ago`; the date from 7 days on. */
     formatRelativeTime: (time: TimeValue, nowMs: number): string => {
       const ageMs = nowMs - new Date(time).getTime();
       if (ageMs < millisecondsInSecond) return t('format.justNow');
       if (ageMs >= MAX_RELATIVE_AGE_MS) return formatDate(time);
+      if (ageMs >= millisecondsInDay)
+        return t('format.daysAgo', { count: Math.floor(ageMs / millisecondsInDay) });
       return t('format.ago', { duration: formatDuration(ageMs, 1) });
     },
   };

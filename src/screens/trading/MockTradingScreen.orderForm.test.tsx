@@ -90,7 +90,7 @@ describe('the order form', () => {
   });
 
   it.each([
-    ['', 'Enter an amount.'],
+    ['', 'Enter a number.'],
     ['0', 'The smallest order is 1.00 USDT.'],
     ['0.99', 'The smallest order is 1.00 USDT.'],
   ])('refuses the amount "%s" without a request', async (text, message) => {
