@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { useDeferredValue, type ComponentProps } from 'react';
 import { RecyclingList } from '../common';
 import { IsFlingingContext } from './CoinRowLogo';
 import { useFlingDetection } from './useFlingDetection';
@@ -13,11 +13,13 @@ const getItemKey = (coinId: string) => `coin:${coinId}`;
 /** A list of coin ids, for the rows of `useCoinRowRenderer`. */
 export function CoinRowList(listProps: ComponentProps<typeof RecyclingList<string>>) {
   const { isFlinging, handleScroll } = useFlingDetection();
+  // After mounting, the rows outside the viewport follow in a low-priority render.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <IsFlingingContext value={isFlinging}>
       <RecyclingList
         keyExtractor={getItemKey}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
         overrideProps={OVERRIDE_PROPS}
         onScroll={handleScroll}
         {...listProps}
