@@ -57,7 +57,7 @@ export const scenes: Scenes = {
     await app.hangRequests('/v1/categories');
     await openMarkets(app);
     await app.navigate('Category', { categoryId: 'meme' });
-    await app.page.getByTestId('category-screen').getByLabel('Loading').waitFor();
+    await app.page.getByTestId('category-screen').getByLabel('Loading').first().waitFor();
   },
   periodPicker: openPeriodPicker,
   async monthlyChange(app) {

@@ -12,11 +12,16 @@ const SPARKLINE_COLORS = { rising: 'positive', falling: 'negative', neutral: 'te
 
 export const COLUMN_GAP = spacing.sm;
 
+/**
+ * `columns` centers the sparkline between two columns of text. `lines` moves it into the first line, which leaves
+ * the second line room for long figures. `narrow` is `lines` without a sparkline.
+ */
+export type CoinRowLayout = 'columns' | 'lines' | 'narrow';
+
 type CoinListItemProps = {
   coinId: string;
   formatRow: CoinRowFormatter;
-  /** Drops the sparkline, and lets each of the two lines share its width between its texts. */
-  isNarrow: boolean;
+  layout: CoinRowLayout;
   onPress: (coinId: string) => void;
 };
 
@@ -24,7 +29,7 @@ type CoinListItemProps = {
 export const CoinListItem = memo(function CoinListItem({
   coinId,
   formatRow,
-  isNarrow,
+  layout,
   onPress,
 }: CoinListItemProps) {
   const styles = useStyles();
@@ -34,7 +39,11 @@ export const CoinListItem = memo(function CoinListItem({
 
   const row = formatRow(coin);
   const title = (
-    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1} style={styles.name}>
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      numberOfLines={1}
+      style={[styles.name, layout !== 'columns' && styles.fill]}
+    >
       <Text style={styles.symbol}>{coin.symbol}</Text>
       {coin.name === coin.symbol ? '' : ` ${coin.name}`}
     </Text>
@@ -49,7 +58,15 @@ export const CoinListItem = memo(function CoinListItem({
       {row.marketCap}
     </Text>
   );
-  const price = <RowPrice coin={coin} text={row.price} isStale={isStale} />;
+  const sparkline = (
+    <Sparkline
+      values={row.sparkline}
+      color={SPARKLINE_COLORS[isStale ? 'neutral' : row.sparklineDirection]}
+      width={42}
+      height={layout === 'columns' ? 24 : 20}
+    />
+  );
+  const price = <RowPrice coin={coin} text={row.price} isStale={isStale} hasMinWidth={layout !== 'narrow'} />;
   const volume = (
     <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={isStale ? styles.staleLabel : styles.volume}>
       {isStale ? row.staleLabel : row.volume}
@@ -64,10 +81,11 @@ export const CoinListItem = memo(function CoinListItem({
       testID={`coin-row-${coinId}`}
     >
       <CoinRowLogo symbol={coin.symbol} logoUrl={coin.logoUrl} />
-      {isNarrow ? (
+      {layout !== 'columns' ? (
         <View style={styles.coinColumn}>
           <View style={styles.titleLine}>
             {title}
+            {layout === 'lines' && sparkline}
             {price}
           </View>
           <View style={styles.detailLine}>
@@ -85,12 +103,7 @@ export const CoinListItem = memo(function CoinListItem({
               {marketCap}
             </View>
           </View>
-          <Sparkline
-            values={row.sparkline}
-            color={SPARKLINE_COLORS[isStale ? 'neutral' : row.sparklineDirection]}
-            width={42}
-            height={22}
-          />
+          {sparkline}
           <View style={styles.priceColumn}>
             {price}
             {volume}
@@ -104,14 +117,16 @@ export const CoinListItem = memo(function CoinListItem({
   );
 });
 
+type RowPriceProps = { coin: MarketCoin; text: string; isStale: boolean; hasMinWidth: boolean };
+
 /** A component of its own, so that a flash renders only this text. */
-function RowPrice({ coin, text, isStale }: { coin: MarketCoin; text: string; isStale: boolean }) {
+function RowPrice({ coin, text, isStale, hasMinWidth }: RowPriceProps) {
   const styles = useStyles();
   const flashColor = usePriceFlash(coin.id, Number(coin.priceUsd));
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={styles[isStale ? 'stalePrice' : (flashColor ?? 'price')]}
+      style={[styles[isStale ? 'stalePrice' : (flashColor ?? 'price')], hasMinWidth && styles.alignedPrice]}
     >
       {text}
     </Text>
@@ -143,15 +158,17 @@ const useStyles = createStyles((colors) => {
       borderBottomWidth: 1,
       borderBottomColor: colors.divider,
     },
+    fill: { flex: 1 },
     coinColumn: { flex: 1, gap: 1 },
-    priceColumn: { minWidth: 94, gap: 2 },
-    titleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
+    priceColumn: { gap: 2 },
+    // Keeps the sparklines in one column, except beside an unusually long price.
+    alignedPrice: { minWidth: 94 },
+    titleLine: { flexDirection: 'row', gap: 6 },
     detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
     symbol: { ...typography.bodyMedium, fontFamily: fontFamilies.semibold, color: colors.textPrimary },
     name: {
       ...typography.bodySmall,
       lineHeight: typography.bodyMedium.lineHeight,
-      flexShrink: 1,
       color: colors.textTertiary,
     },
     rank: {

@@ -1,16 +1,28 @@
 import { useCallback } from 'react';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useIsNarrowLayout } from '../common';
-import { CoinListItem } from './CoinListItem';
+import { CoinListItem, type CoinRowLayout } from './CoinListItem';
 import { useCoinRowFormatter } from './useCoinRowFormatter';
+
+// Beside a three-digit rank, the `columns` layout fits "$12.3M" but not "US$ 12,3 mi".
+const MAX_COLUMN_MARKET_CAP_LENGTH = 8;
+const SAMPLE_MARKET_CAP = 12_300_000;
+
+function useCoinRowLayout(): CoinRowLayout {
+  const isNarrow = useIsNarrowLayout();
+  const { formatCompactCurrency } = useFormatters();
+  if (isNarrow) return 'narrow';
+  return formatCompactCurrency(SAMPLE_MARKET_CAP).length > MAX_COLUMN_MARKET_CAP_LENGTH ? 'lines' : 'columns';
+}
 
 /** A `renderItem` for a list of coin ids. It keeps its identity, so the list skips the cells whose id is unchanged. */
 export function useCoinRowRenderer(onPress: (coinId: string) => void) {
   const formatRow = useCoinRowFormatter();
-  const isNarrow = useIsNarrowLayout();
+  const layout = useCoinRowLayout();
   return useCallback(
     ({ item }: { item: string }) => (
-      <CoinListItem coinId={item} formatRow={formatRow} isNarrow={isNarrow} onPress={onPress} />
+      <CoinListItem coinId={item} formatRow={formatRow} layout={layout} onPress={onPress} />
     ),
-    [formatRow, isNarrow, onPress],
+    [formatRow, layout, onPress],
   );
 }

@@ -52,7 +52,7 @@ export function SentimentGauge({ value, width, textVariant }: SentimentGaugeProp
             cx={marker.x}
             cy={marker.y}
             r={5.6}
-            fill={colors.controlThumb}
+            fill={colors.textPrimary}
             stroke={colors.surface}
             strokeWidth={2.2}
           />
