@@ -12,8 +12,8 @@ function flattenCatalog(node: CatalogNode, keyParts: string[] = []): [string, st
   return Object.entries(node).flatMap(([key, child]) => flattenCatalog(child, [...keyParts, key]));
 }
 
-function readCatalog(language: Language): Map<string, string> {
-  const json = readFileSync(path.join(__dirname, 'locales', `${language}.json`), 'utf8');
+function readCatalog(directory: string, language: Language): Map<string, string> {
+  const json = readFileSync(path.join(__dirname, directory, `${language}.json`), 'utf8');
   return new Map(flattenCatalog(JSON.parse(json) as CatalogNode));
 }
 
@@ -25,44 +25,47 @@ function readSources(): string {
 }
 
 const listPlaceholders = (text = '') => [...new Set(text.match(/{{.*?}}/g))].sort().join();
-const english = readCatalog('en');
-const baseKeys = [...new Set([...english.keys()].map((key) => key.replace(PLURAL_SUFFIX, '')))];
 
-describe.each(LANGUAGES)('the %s catalog', (language) => {
-  const catalog = readCatalog(language);
+describe.each(['locales', 'locales/lessons'])('%s', (directory) => {
+  const english = readCatalog(directory, 'en');
+  const baseKeys = [...new Set([...english.keys()].map((key) => key.replace(PLURAL_SUFFIX, '')))];
 
-  it('has exactly the English keys, each plural in the forms of its language', () => {
-    const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
-    const expectedKeys = baseKeys.flatMap((key) =>
-      english.has(key) ? [key] : pluralCategories.map((category) => `${key}_${category}`),
+  describe.each(LANGUAGES)('the %s catalog', (language) => {
+    const catalog = readCatalog(directory, language);
+
+    it('has exactly the English keys, each plural in the forms of its language', () => {
+      const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+      const expectedKeys = baseKeys.flatMap((key) =>
+        english.has(key) ? [key] : pluralCategories.map((category) => `${key}_${category}`),
+      );
+      expect([...catalog.keys()].sort()).toEqual(expectedKeys.sort());
+    });
+
+    it('has the placeholders of the English text', () => {
+      const mismatches = [...catalog].filter(
+        ([key, text]) =>
+          listPlaceholders(text) !== listPlaceholders(english.get(key.replace(/_many$/, '_other'))),
+      );
+      expect(mismatches).toEqual([]);
+    });
+
+    it('has no blank text', () => {
+      expect([...catalog].filter(([, text]) => text.trim() === '')).toEqual([]);
+    });
+  });
+
+  it('puts no suffix on a placeholder in Turkish, where it would depend on the value', () => {
+    expect([...readCatalog(directory, 'tr')].filter(([, text]) => /\}\}['’]?\p{Ll}/u.test(text))).toEqual([]);
+  });
+
+  it('uses every key in the source, literally or through a template', () => {
+    const sources = readSources();
+    const literals = new Set(sources.match(/(?<=['"`])\w+(\.\w+)+(?=['"`])/g));
+    const templates = (sources.match(/(?<=`)\w+\.[\w.]*(\${[^`]*?}[\w.]*)+(?=`)/g) ?? []).map(
+      (template) => new RegExp(`^${template.replace(/\${.*?}/g, '[\\w-]+').replaceAll('.', '\\.')}$`),
     );
-    expect([...catalog.keys()].sort()).toEqual(expectedKeys.sort());
+    expect(
+      baseKeys.filter((key) => !literals.has(key) && !templates.some((template) => template.test(key))),
+    ).toEqual([]);
   });
-
-  it('has the placeholders of the English text', () => {
-    const mismatches = [...catalog].filter(
-      ([key, text]) =>
-        listPlaceholders(text) !== listPlaceholders(english.get(key.replace(/_many$/, '_other'))),
-    );
-    expect(mismatches).toEqual([]);
-  });
-
-  it('has no blank text', () => {
-    expect([...catalog].filter(([, text]) => text.trim() === '')).toEqual([]);
-  });
-});
-
-it('puts no suffix on a placeholder in Turkish, where it would depend on the value', () => {
-  expect([...readCatalog('tr')].filter(([, text]) => /\}\}['’]?\p{Ll}/u.test(text))).toEqual([]);
-});
-
-it('uses every key in the source, literally or through a template', () => {
-  const sources = readSources();
-  const literals = new Set(sources.match(/(?<=['"`])\w+(\.\w+)+(?=['"`])/g));
-  const templates = (sources.match(/(?<=`)\w+\.[\w.]*(\${[^`]*?}[\w.]*)+(?=`)/g) ?? []).map(
-    (template) => new RegExp(`^${template.replace(/\${.*?}/g, '[\\w-]+').replaceAll('.', '\\.')}$`),
-  );
-  expect(
-    baseKeys.filter((key) => !literals.has(key) && !templates.some((template) => template.test(key))),
-  ).toEqual([]);
 });

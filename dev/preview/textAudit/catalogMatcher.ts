@@ -27,9 +27,16 @@ function toPattern(template: string): RegExp {
 
 /** Tells the app's own text from data, such as a coin's name or a headline, which may be truncated by design. */
 export function createCatalogMatcher(language: Language) {
-  const catalog = createI18n(language).getResourceBundle(language, 'translation') as Catalog;
-  const templates = listTemplates(catalog);
-  const fixedTexts = new Set(templates.filter((template) => !PLACEHOLDER.test(template)));
+  const i18n = createI18n(language);
+  void i18n.loadNamespaces('lessons');
+  const catalog = i18n.getResourceBundle(language, 'translation') as Catalog;
+  const lessonCatalog = i18n.getResourceBundle(language, 'lessons') as Catalog;
+  const templates = listTemplates({ catalog, lessonCatalog });
+  const fixedTexts = new Set([
+    ...templates.filter((template) => !PLACEHOLDER.test(template)),
+    // A lesson emphasizes its figures, so each part between two placeholders is a text node of its own.
+    ...listTemplates(lessonCatalog).flatMap((template) => template.split(PLACEHOLDER)),
+  ]);
   // A template with hardly any letters of its own, such as "{{value}}K", would match data too.
   const patterns = templates
     .filter(
@@ -37,7 +44,7 @@ export function createCatalogMatcher(language: Language) {
     )
     .map(toPattern);
   const rawKeyPattern = new RegExp(
-    `(^|\\s)(${Object.keys(catalog).join('|')})\\.[a-z]\\w*(?![\\w.]*\\.(com|test)\\b)|\\{\\{`,
+    `(^|\\s)(${Object.keys({ ...catalog, ...lessonCatalog }).join('|')})\\.[a-z]\\w*(?![\\w.]*\\.(com|test)\\b)|\\{\\{`,
   );
 
   return {

@@ -6,6 +6,8 @@ import { type UserRow } from '../../src/features/accounts/tables.js';
 import { getUser } from '../../src/features/accounts/userRepository.js';
 import { runInUserTransaction } from '../../src/features/accounts/userTransaction.js';
 import { requestFeedback } from '../../src/features/feedback/requestFeedback.js';
+import { saveLessonCompletion } from '../../src/features/learning/lessons/completionService.js';
+import type { LessonId } from '../../src/features/learning/lessons/schemas.js';
 import { deleteCelebrations } from '../../src/features/progress/celebrationRepository.js';
 import { getLeagueWeekStart } from '../../src/features/progress/leagues/leagueRules.js';
 import { leagueWeeks } from '../../src/features/progress/leagues/tables.js';
@@ -27,6 +29,14 @@ import { DEMO_USER_ID } from './seedAccounts.js';
 const WEEK_MS = 7 * DAY_MS;
 const HISTORY_DAY_COUNT = 28;
 const STREAK_DAY_COUNT = 12;
+const FINISHED_LESSON_IDS: LessonId[] = [
+  'market_cap',
+  'candles',
+  'volatility',
+  'scams',
+  'loss_asymmetry',
+  'stop_loss',
+];
 
 function createVisitEvent(timeMs: number, articleCount: number, otherActivities: Activity[] = []): PastEvent {
   const articles = Array.from({ length: articleCount }, (): Activity => ({
@@ -51,6 +61,13 @@ function createStreakEvents({ timeZone }: UserRow, now: Date): PastEvent[] {
     return createVisitEvent(dayStart.getTime() + 19 * HOUR_MS, 4);
   });
   return [...earlierVisits, createVisitEvent(now.getTime(), 0, [{ type: 'transaction_recorded' }])];
+}
+
+function createLessonEvents(startMs: number): PastEvent[] {
+  return FINISHED_LESSON_IDS.map((lessonId, index) => ({
+    timeMs: startMs + index * DAY_MS,
+    run: (dependencies) => saveLessonCompletion(dependencies, DEMO_USER_ID, { id: randomUUID(), lessonId }),
+  }));
 }
 
 /** The learner is alone in each past group and so wins it; only the last two weeks count, to end in Silver. */
@@ -89,6 +106,7 @@ export async function seedLearner(dependencies: Dependencies): Promise<void> {
   await replayEvents(dependencies, [
     ...createTradeEvents(nowMs - HISTORY_DAY_COUNT * DAY_MS, nowMs),
     ...createStreakEvents(learner, now),
+    ...createLessonEvents(nowMs - HISTORY_DAY_COUNT * DAY_MS),
     ...createLeagueResetEvents(now),
     ...createAlertEvents(nowMs),
     {

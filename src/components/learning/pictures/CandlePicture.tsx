@@ -42,7 +42,8 @@ export function CandlePicture({ drawing }: { drawing: CandleDrawing }) {
               key={labelKey}
               points={[0, priceY, bodyRight + spacing.xs, priceY, width, rowY]}
               fill="none"
-              stroke={colors.controlTrack}
+              stroke={colors.textTertiary}
+              strokeOpacity={0.7}
               strokeDasharray="3 3"
             />
           );

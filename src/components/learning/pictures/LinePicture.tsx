@@ -60,7 +60,7 @@ export function LinePicture({ drawing, figures }: { drawing: LineDrawing; figure
   return (
     <>
       <PictureCanvas height={HEIGHT}>{renderPlot}</PictureCanvas>
-      <PictureLegend items={[...series, level]} figures={figures} />
+      <PictureLegend items={[level, ...series]} figures={figures} hasLineColors />
     </>
   );
 }

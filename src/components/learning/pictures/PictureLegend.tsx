@@ -1,14 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import type { Figures } from '../../../domain/learning/figures';
 import type { LabeledFigure } from '../../../domain/learning/lesson';
-import { radii, spacing, useColors } from '../../../theme';
+import { getTextColor, radii, spacing, useColors } from '../../../theme';
 import { AppText } from '../../common';
 import { useLessonText } from '../useLessonText';
 
-type PictureLegendProps = { items: Required<LabeledFigure>[]; figures: Figures };
+type PictureLegendProps = {
+  items: Required<LabeledFigure>[];
+  figures: Figures;
+  /** Matches thin lines, which are darker than fills in the light theme. */
+  hasLineColors?: boolean;
+};
 
 /** Each value has its own line in a column of fixed width, so that the slider below stays in place as values change. */
-export function PictureLegend({ items, figures }: PictureLegendProps) {
+export function PictureLegend({ items, figures, hasLineColors = false }: PictureLegendProps) {
   const colors = useColors();
   const { translate, formatFigure } = useLessonText(figures);
   return (
@@ -16,7 +21,12 @@ export function PictureLegend({ items, figures }: PictureLegendProps) {
       {items.map(({ labelKey, figure, color }) => (
         <View key={labelKey} style={styles.item}>
           <View style={styles.labelRow}>
-            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: hasLineColors ? getTextColor(colors, color) : colors[color] },
+              ]}
+            />
             <AppText variant="bodySmall" color="textSecondary" style={styles.label}>
               {translate(labelKey)}
             </AppText>

@@ -1,4 +1,4 @@
-import { toNumber, toSignedPercent, toUsdt } from '../figures';
+import { toNumber, toSignedPercent, toUsdPrice } from '../figures';
 import type { Lesson } from '../lesson';
 import { calculateChangePct } from '../percentages';
 
@@ -24,19 +24,19 @@ const dayCandle = buildCandle(HOURLY_PRICES);
 export const candlesLesson: Lesson = {
   cardOrder: ['concept', 'picture', 'example', 'takeaway'],
   figures: {
-    open: toUsdt(dayCandle.open),
-    high: toUsdt(dayCandle.high),
-    low: toUsdt(dayCandle.low),
-    close: toUsdt(dayCandle.close),
-    questionOpen: toUsdt(50),
-    questionHigh: toUsdt(55),
-    questionClose: toUsdt(46),
+    open: toUsdPrice(dayCandle.open),
+    high: toUsdPrice(dayCandle.high),
+    low: toUsdPrice(dayCandle.low),
+    close: toUsdPrice(dayCandle.close),
+    questionOpen: toUsdPrice(50),
+    questionHigh: toUsdPrice(55),
+    questionClose: toUsdPrice(46),
   },
   exampleRows: [
-    { labelKey: 'label.open', figure: toUsdt(dayCandle.open) },
-    { labelKey: 'label.high', figure: toUsdt(dayCandle.high) },
-    { labelKey: 'label.low', figure: toUsdt(dayCandle.low) },
-    { labelKey: 'label.close', figure: toUsdt(dayCandle.close), color: 'positive' },
+    { labelKey: 'label.open', figure: toUsdPrice(dayCandle.open) },
+    { labelKey: 'label.high', figure: toUsdPrice(dayCandle.high) },
+    { labelKey: 'label.low', figure: toUsdPrice(dayCandle.low) },
+    { labelKey: 'label.close', figure: toUsdPrice(dayCandle.close), color: 'positive' },
   ],
   picture: {
     slider: { min: 1, max: HOUR_COUNT, step: 1, initialValue: HOUR_COUNT, format: 'number' },

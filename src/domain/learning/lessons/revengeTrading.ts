@@ -30,7 +30,7 @@ export const revengeTradingLesson: Lesson = {
   },
   exampleRows: [...compareSizing(EXAMPLE_LOSS_COUNT)],
   picture: {
-    slider: { min: 1, max: MAX_LOSS_COUNT, step: 1, initialValue: EXAMPLE_LOSS_COUNT, format: 'number' },
+    slider: { min: 1, max: MAX_LOSS_COUNT, step: 1, initialValue: 5, format: 'number' },
     calculate: (lossCount) => ({
       figures: { lostShare: toPercent((100 * sumDoubledLosses(lossCount)) / BALANCE_USDT) },
       drawing: {

@@ -45,7 +45,7 @@ export const rewardRiskLesson: Lesson = {
     { labelKey: 'label.rewardToRisk', figure: toNumber(example.ratio) },
   ],
   picture: {
-    slider: { min: 25, max: 500, step: 25, initialValue: 200, format: 'usdt' },
+    slider: { min: 50, max: 500, step: 50, initialValue: 200, format: 'usdt' },
     calculate(winUsdt) {
       const requiredWinCount = Math.ceil((TRADE_COUNT * LOSS_USDT) / (winUsdt + LOSS_USDT));
       return {

@@ -23,14 +23,17 @@ export const scamsLesson: Lesson = {
   picture: {
     slider: { min: 0.25, max: 2, step: 0.25, initialValue: PROMISED_DAILY_PCT, format: 'percent' },
     calculate(dailyPct) {
-      const values = calculatePromisedValues(dailyPct);
-      const yearValue = values[2].figure;
+      const [start, , afterYear] = calculatePromisedValues(dailyPct);
+      const yearValue = afterYear.figure;
       return {
         figures: { yearValue },
         drawing: {
           kind: 'bars',
           maxValue: Math.max(yearValue.value, applyChange(DEPOSIT_USDT, PROMISED_DAILY_PCT, YEAR_DAY_COUNT)),
-          bars: values.map((value, index) => ({ ...value, color: index === 0 ? 'blue' : 'orange' })),
+          bars: [
+            { ...start, color: 'blue' },
+            { ...afterYear, color: 'orange' },
+          ],
         },
       };
     },

@@ -10,7 +10,7 @@ const QUESTION_MOVE_PCT = 5;
 // prettier-ignore
 const DAILY_DIRECTIONS = [
   1, 1, -1, 1, 1, 1, -1, -1, 1, -1, -1, -1, 1, -1, -1,
-  -1, 1, -1, -1, 1, 1, -1, 1, 1, 1, -1, 1, 1, 1, -1,
+  -1, 1, -1, -1, 1, 1, -1, 1, 1, 1, -1, 1, -1, 1, -1,
 ];
 
 function calculateDailyValues(dailyMovePct: number): number[] {
