@@ -104,6 +104,14 @@ describe('a commit', () => {
     expect(await listTransactions(user)).toMatchObject([{ note: `${'😀'.repeat(99)}…` }]);
   });
 
+  it('stores a row whose overlong id is cut inside a surrogate pair', async () => {
+    await importCsv(
+      user,
+      createCoinbaseCsv(`a${'😀'.repeat(150)},2024-01-10 10:00:00 UTC,Buy,ETH,1,USD,$2000,,`),
+    );
+    expect(await listTransactions(user)).toHaveLength(1);
+  });
+
   it('is refused when the portfolio changed after the preview', async () => {
     await addTransaction(user);
     const body = {

@@ -11,8 +11,8 @@ const SYMBOL_ALIASES = new Map([
   ['ETH2', 'ETH'],
 ]);
 // Within these, price × quantity and the total differ by rounding only.
-const TOTAL_ROUNDING_AMOUNT = '0.005';
-const TOTAL_ROUNDING_RATIO = '0.0001';
+const TOTAL_ROUNDING_AMOUNT = 0.005;
+const TOTAL_ROUNDING_RATIO = 0.0001;
 
 /** `position` is `quote` for the currency of a price, and `base` for what is bought or sold. */
 export function createAsset(
@@ -30,8 +30,9 @@ export function createAsset(
 /** The total is what was paid, so it overrides a price that contradicts it. */
 function calculateUnitPrice(quantity: string, price: string | undefined, total: string | undefined) {
   if (total === undefined || (total === '0' && price !== undefined)) return price;
-  const tolerance = new Big(total).times(TOTAL_ROUNDING_RATIO).plus(TOTAL_ROUNDING_AMOUNT);
-  if (price !== undefined && new Big(price).times(quantity).minus(total).abs().lte(tolerance)) return price;
+  const tolerance = Number(total) * TOTAL_ROUNDING_RATIO + TOTAL_ROUNDING_AMOUNT;
+  if (price !== undefined && Math.abs(Number(price) * Number(quantity) - Number(total)) <= tolerance)
+    return price;
   return toStoredDecimal(new Big(total).div(quantity));
 }
 

@@ -10,6 +10,8 @@ export const DATE_ORDERS = ['day_first', 'month_first', 'year_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MAX_CELL_LENGTH = 80;
+// Far enough from the year 10000 that no zone's offset reaches it.
+const MAX_DATE = '8999-12-31';
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 const MONTH_NUMBERS = new Map(
@@ -28,7 +30,9 @@ function toCalendarDate(yearText = '', month = '', day = ''): string | undefined
   if (![2, 4].includes(yearText.length) || month.length > 2 || day.length > 2) return undefined;
   const year = yearText.padStart(4, '20');
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return isExists(Number(year), Number(month) - 1, Number(day)) && date >= MIN_TRANSACTION_DATE
+  return isExists(Number(year), Number(month) - 1, Number(day)) &&
+    date >= MIN_TRANSACTION_DATE &&
+    date <= MAX_DATE
     ? date
     : undefined;
 }

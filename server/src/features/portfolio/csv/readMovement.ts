@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../durations.js';
 import { createAsset, createQuote } from './assets.js';
 import { toPlainWords } from './cellText.js';
 import type { CellResult } from './createNotationReader.js';
@@ -45,7 +46,7 @@ function createTimestamp(date: string, cells: RowCells, defaultOffsetMinutes: nu
   if (!timeOfDay) return { date, time: null, utcMs: null };
   const { time, utcOffsetMinutes = defaultOffsetMinutes } = timeOfDay;
   const utcMs =
-    utcOffsetMinutes === undefined ? null : Date.parse(`${date}T${time}Z`) - utcOffsetMinutes * 60_000;
+    utcOffsetMinutes === undefined ? null : Date.parse(`${date}T${time}Z`) - utcOffsetMinutes * MINUTE_MS;
   return { date, time, utcMs };
 }
 

@@ -102,11 +102,14 @@ describe('dates', () => {
     expect(readRows([`${date},buy,BTC,1,1,`]).movements[0]?.timestamp.date).toBe('2024-01-16');
   });
 
-  it.each(['2024-02-30', '1999-01-01', 'yesterday', ''])('skips the date "%s" as invalid', (date) => {
-    expect(readRows([`${date},buy,BTC,1,1,`]).skippedRows).toMatchObject([
-      { line: 2, reason: 'invalid_date', text: date },
-    ]);
-  });
+  it.each(['2024-02-30', '1999-01-01', '9999-12-31T23:59:59Z', 'yesterday', ''])(
+    'skips the date "%s" as invalid',
+    (date) => {
+      expect(readRows([`${date},buy,BTC,1,1,`]).skippedRows).toMatchObject([
+        { line: 2, reason: 'invalid_date', text: date },
+      ]);
+    },
+  );
 
   it('asks about a date that could be day-first or month-first', () => {
     const { movements, dateQuestion } = readRows(['01/02/2024,buy,BTC,1,1,']);

@@ -45,11 +45,12 @@ function mapKnownColumns(format: CsvFormat, columns: Column[]): [Field, number][
 const mapChosenColumns = (fields: ColumnFields) =>
   fields.flatMap((field, index): [Field, number][] => (field ? [[field, index]] : []));
 
+/** Copies the start of `cell` without half of a surrogate pair. A slice alone would retain the whole cell. */
+const cutCell = (cell: string) =>
+  structuredClone(cell.slice(0, MAX_CELL_LENGTH).replace(/\p{Surrogate}$/u, ''));
+
 function readCell(field: Field, cell = ''): string {
-  // A slice alone would retain the whole cell.
-  const text = unescapeFormula(
-    cell.length > MAX_CELL_LENGTH ? structuredClone(cell.slice(0, MAX_CELL_LENGTH)) : cell,
-  );
+  const text = unescapeFormula(cell.length > MAX_CELL_LENGTH ? cutCell(cell) : cell);
   // A note is the user's text and stays as it is.
   return field === 'note' ? text : toHalfWidth(text);
 }

@@ -8,7 +8,7 @@ import { skipMovement, type Amount, type Asset } from '../csv/movement.js';
 import type { TransactionFields } from '../schemas.js';
 import type { FindDayPrice } from './dayPrices.js';
 import type { CoinResolution, KnownCoin } from './resolveCoins.js';
-import { preferExportedUsd, toCurrency, type ResolvedMovement } from './resolveMovements.js';
+import { preferExportedUsd, toCurrency, type ResolvedMovement, type UnitPrice } from './resolveMovements.js';
 import type { SkippedImportRow } from './schemas.js';
 
 /** One of the one or two transactions of a movement. */
@@ -129,6 +129,11 @@ function createFee(
   };
 }
 
+function calculateUnitPrice({ amount, currency, amountUsd }: Value, quantity: Big): UnitPrice {
+  const price = toDecimal(amount.div(quantity));
+  return { price, currency, priceUsd: currency === 'USD' ? price : toDecimal(amountUsd.div(quantity)) };
+}
+
 function createLeg(
   movement: ResolvedMovement,
   amount: Amount,
@@ -141,15 +146,15 @@ function createLeg(
   const side = (movement.side === 'buy') === isCounter ? 'sell' : 'buy';
   const isWithdrawal = kind === 'transfer' && side === 'sell';
   const quantity = new Big(amount.quantity).times(resolution.multiplier);
+  // Division is most of the cost of a plan, and the stated price needs none.
+  const statedPrice = isCounter || resolution.multiplier !== '1' ? undefined : movement.statedPrice;
   const fields: TransactionFields = {
     coinId: resolution.coin.id,
     side,
     kind: TRANSACTION_KINDS[kind],
     isExternal: kind === 'payment' || kind === 'fee' || (isWithdrawal && context.areWithdrawalsExternal),
     quantity: toDecimal(quantity),
-    price: toDecimal(value.amount.div(quantity)),
-    currency: value.currency,
-    priceUsd: toDecimal(value.amountUsd.div(quantity)),
+    ...(statedPrice ?? calculateUnitPrice(value, quantity)),
     isPriceEstimated: value.isEstimated,
     ...NO_FEE,
     date,

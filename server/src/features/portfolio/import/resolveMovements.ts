@@ -1,4 +1,5 @@
-import { TZDate } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
+import { MINUTE_MS } from '../../../durations.js';
 import type { CoinDate } from '../../markets/closingPrices.js';
 import { isCurrency, type Currency } from '../../markets/exchangeRates/currencies.js';
 import type { ExchangeRates } from '../../markets/exchangeRates/service.js';
@@ -61,7 +62,7 @@ export function preferExportedUsd(
 
 function toLocalTime({ date, time, utcMs }: Timestamp, timeZone: string) {
   if (utcMs === null) return { date, time };
-  const localText = new TZDate(utcMs, timeZone).toISOString();
+  const localText = new Date(utcMs + tzOffset(timeZone, new Date(utcMs)) * MINUTE_MS).toISOString();
   return { date: localText.slice(0, 10), time: localText.slice(11, 19) };
 }
 
