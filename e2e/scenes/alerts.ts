@@ -30,7 +30,7 @@ export const scenes: Scenes = {
     await app.navigate('Alerts');
     await app.page.getByText('No price alerts yet').waitFor();
   },
-  guest: (app) => openAlerts(app, 'Know when it happens'),
+  guest: (app) => openAlerts(app, 'Stay informed'),
   async loading(app) {
     await app.signUp();
     await app.hangRequests('/v1/alerts');

@@ -123,7 +123,7 @@ it('returns to Sign in, with the reason, when the session expires', async () => 
 
   await act(() => store.dispatch(endSession('expired')));
 
-  expect(await screen.findByText('Your session has ended. Sign in again to carry on.')).toBeOnTheScreen();
+  expect(await screen.findByText('Your session has ended. Sign in again to continue.')).toBeOnTheScreen();
 });
 
 it('fills in the email of an expired session', async () => {

@@ -107,7 +107,7 @@ describe('a waiting order', () => {
     server.clock.advance(30 * DAY_MS);
     await expireLimitOrders(server.dependencies);
     await expireLimitOrders(server.dependencies);
-    expect(await getNotifications()).toMatchObject([{ title: 'Your limit buy of ETH did not fill' }]);
+    expect(await getNotifications()).toMatchObject([{ title: 'Your limit order for ETH was not filled' }]);
   });
 });
 
@@ -162,6 +162,6 @@ describe('a fill', () => {
       .where(eq(mockAccounts.userId, trader.id));
     await moveEthereum('90');
     expect(await trader.getAccount()).toMatchObject({ availableUsdt: '42770.42', limitOrders: [] });
-    expect(await getNotifications()).toMatchObject([{ title: 'Your limit buy of ETH did not fill' }]);
+    expect(await getNotifications()).toMatchObject([{ title: 'Your limit order for ETH was not filled' }]);
   });
 });

@@ -66,7 +66,9 @@ it('explains a live breadth that differs from the score', async () => {
     ...SENTIMENT,
     market: { ...SENTIMENT.market, risingCount: 900, fallingCount: 100 },
   });
-  expect(screen.getByText(/^This share is live \(90%\).* at that time \(95%\)/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^This share is live \(90%\).* at its last hourly update \(95%\)/),
+  ).toBeOnTheScreen();
 });
 
 it('shows the other indicators, and no index, before the first reading', async () => {

@@ -114,7 +114,7 @@ it('welcomes a new user instead of showing zeros', async () => {
   await renderProgress(
     createProgress({ xp: 0, streakDays: 0, statistics, standing: createStanding({ rank: null }) }),
   );
-  expect(await screen.findByText('Your first XP is a tap away')).toBeOnTheScreen();
+  expect(await screen.findByText('Earn your first XP')).toBeOnTheScreen();
   expect(screen.getByText('Start a streak')).toBeOnTheScreen();
   expect(screen.queryByText('Win rate')).toBeNull();
 });

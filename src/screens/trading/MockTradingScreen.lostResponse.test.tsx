@@ -76,7 +76,7 @@ describe('an order without a response', () => {
 
 describe('a reset without a response', () => {
   it.each([
-    [neverRespond, 'We got no answer, and are checking whether your account was reset.'],
+    [neverRespond, 'We got no answer, so we’re checking whether your account was reset.'],
     [{ isExecuted: true, receipt: null }, 'Your account has been reset.'],
     [NOT_EXECUTED, 'Your account was not reset. You can try again.'],
   ])('with the settlement %j says "%s"', async (settlement, expectedText) => {

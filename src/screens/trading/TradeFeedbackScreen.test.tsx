@@ -80,7 +80,7 @@ describe('a request without a response', () => {
     device.api.on('POST /v1/feedback', failWithTimeout);
     device.api.on('POST /v1/feedback/:id/settlement', neverRespond);
     await openFeedbackScreen();
-    expect(await screen.findByText(/are checking on your review/)).toBeOnTheScreen();
+    expect(await screen.findByText(/checking your review/)).toBeOnTheScreen();
   });
 
   it('settles into its feedback without a second request', async () => {
@@ -156,7 +156,7 @@ describe('a past feedback', () => {
 
   it('does not blame few trades for an early sign that chance explains', async () => {
     await renderPastFeedback({ earlySignReason: 'chance_pattern' });
-    expect(screen.getByText(/by chance alone/)).toBeOnTheScreen();
+    expect(screen.getByText(/just by chance/)).toBeOnTheScreen();
     expect(screen.queryByText(/few trades/)).toBeNull();
   });
 

@@ -58,7 +58,7 @@ describe('renderFeedback', () => {
     expect(renderHistory(trades).findings[0]?.counterfactual).toMatchObject({
       sentence:
         'With a stop 5% below each entry, your result would have been 300\u00a0USDT worse. You would have missed 1 win.',
-      assumption: 'This assumes a sale exactly at the stop. A fast fall sells lower.',
+      assumption: 'This assumes a sale exactly at the stop. In a fast fall, the sale price is lower.',
       differenceUsdt: '-300.00',
     });
   });
@@ -66,7 +66,7 @@ describe('renderFeedback', () => {
   it("quotes the user's own numbers", () => {
     const trades = [{}, {}, {}, ...[300, 480, 900].map((holdMinutes) => ({ pnlUsdt: -5, holdMinutes }))];
     expect(renderHistory(trades, 'en').findings[0]?.evidence).toBe(
-      'You typically held a loss for 8\u00a0h and a win for 2\u00a0h, a ratio of 4 to 1.',
+      'You typically held a losing trade for 8\u00a0h and a winning one for 2\u00a0h, a ratio of 4 to 1.',
     );
   });
 });
