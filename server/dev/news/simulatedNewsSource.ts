@@ -51,6 +51,7 @@ export function createSimulatedNewsSource(clock: Clock, publicUrl: string): Simu
         .flatMap(createClusterArticles)
         .filter((article) => article.publisher === feed.name)
         .map(({ path, title, summary, publishedAt }) => ({
+          guid: path,
           url: new URL(path, publicUrl).href,
           title,
           summary,

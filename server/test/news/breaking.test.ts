@@ -62,3 +62,8 @@ it('ignores the move of a coin outside the top 20', async () => {
   });
   expect(await listClusters(server)).toMatchObject([{ coinTags: ['minorium'], breaking: false }]);
 });
+
+it("leaves the publisher's label out of a breaking story's title", async () => {
+  await publishArticles(server, [{ title: 'BREAKING: Fees fall' }]);
+  expect(await listClusters(server)).toMatchObject([{ title: 'Fees fall', breaking: true }]);
+});

@@ -24,6 +24,7 @@ export async function publishArticles(
   server.clock.advance(POLL_INTERVAL_MS);
   const entries = articles.map(({ ageMinutes = 1, ...fields }) => ({
     url: new URL(encodeURIComponent(fields.title), feed.url).href,
+    guid: null,
     summary: '',
     imageUrl: null,
     categories: [],

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { Language } from '../../i18n/languages.js';
-import { findMajorEvent, isAnalysis, isMarkedBreaking } from './classification.js';
+import { findMajorEvent, isAnalysis, isMarkedBreaking, removeBreakingLabel } from './classification.js';
 
 describe('isAnalysis', () => {
   const article = {
@@ -47,6 +47,23 @@ describe('isMarkedBreaking', () => {
     'Record-breaking: fees fall',
   ])('rejects "%s"', (title) => {
     expect(isMarkedBreaking({ title, categories: [] })).toBe(false);
+  });
+});
+
+describe('removeBreakingLabel', () => {
+  it.each([
+    ['BREAKING: Fees fall', 'Fees fall'],
+    ['[Breaking]: Fees fall', 'Fees fall'],
+    ['🚨 JUST IN - Fees fall', 'Fees fall'],
+    ['+++ Eilmeldung +++ Gebühren fallen', 'Gebühren fallen'],
+    ['SON DAKİKA! Flaş: Ücretler düştü', 'Ücretler düştü'],
+    ['Última hora: -5% en un día', '-5% en un día'],
+  ])('shortens "%s"', (title, expected) => {
+    expect(removeBreakingLabel(title)).toBe(expected);
+  });
+
+  it.each(['Breaking down the upgrade: a guide', 'BREAKING:'])('keeps "%s"', (title) => {
+    expect(removeBreakingLabel(title)).toBe(title);
   });
 });
 

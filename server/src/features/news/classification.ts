@@ -64,11 +64,21 @@ const BREAKING_LABELS = new Set(
 );
 /** The text before the first colon, bar, closing bracket, exclamation mark or spaced dash. */
 const TITLE_LABEL_PATTERN = /^(.+?)(?:[:|\])!–—]| - |\s\+{2,})/;
+/** What remains between a label and the headline. A sign before a figure belongs to the headline. */
+const LABEL_SEPARATOR_PATTERN = /^(?:[\s:|!–—]|[-+](?!\d))+/;
 
 /** True for a label such as "BREAKING:" or such a category, not for "Bitcoin is breaking out". */
 export function isMarkedBreaking({ title, categories }: { title: string; categories: string[] }): boolean {
   const label = TITLE_LABEL_PATTERN.exec(title)?.[1] ?? '';
   return [label, ...categories].some((text) => BREAKING_LABELS.has(normalizePhrase(text)));
+}
+
+/** Removes a leading label such as "BREAKING:", which the app shows as a badge and a push has in its title. */
+export function removeBreakingLabel(title: string): string {
+  const [prefix = '', label = ''] = TITLE_LABEL_PATTERN.exec(title) ?? [];
+  if (!BREAKING_LABELS.has(normalizePhrase(label))) return title;
+  const headline = title.slice(prefix.length).replace(LABEL_SEPARATOR_PATTERN, '');
+  return headline === '' ? title : removeBreakingLabel(headline);
 }
 
 const MAJOR_EVENT_MATCHERS = Object.entries({

@@ -1,5 +1,6 @@
 import { groupBy } from '../../arrays.js';
 import { isBreaking } from './breaking/breakingRule.js';
+import { removeBreakingLabel } from './classification.js';
 import type { NewsItem } from './schemas.js';
 import type { NewsItemRow } from './tables.js';
 
@@ -24,7 +25,7 @@ export function selectDisplayedItem(members: NewsItemRow[], now: Date): NewsItem
 
 const toRelatedItem = ({ id, title, source, url, publishedAt }: NewsItemRow) => ({
   id,
-  title,
+  title: removeBreakingLabel(title),
   source,
   url,
   publishedAt: publishedAt.toISOString(),

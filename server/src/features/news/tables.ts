@@ -3,6 +3,7 @@ import { boolean, customType, index, integer, pgTable, primaryKey, text, uuid } 
 import { timestampColumn } from '../../db/columns.js';
 import { LANGUAGES } from '../../i18n/languages.js';
 import { userReference } from '../accounts/userReference.js';
+import { createLinkKeyExpression } from './linkKey.js';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
@@ -47,7 +48,8 @@ export const newsItems = pgTable(
     clusterId: uuid()
       .notNull()
       .references(() => newsClusters.id, { onDelete: 'cascade' }),
-    url: text().notNull().unique(),
+    guid: text(),
+    url: text().notNull(),
     title: text().notNull(),
     summary: text().notNull(),
     imageUrl: text(),
@@ -68,6 +70,8 @@ export const newsItems = pgTable(
   },
   (table) => [
     index('news_items_cluster_id_index').on(table.clusterId),
+    index('news_items_link_key_index').on(createLinkKeyExpression(table.url)),
+    index('news_items_guid_index').on(table.guid),
     index('news_items_published_at_index').on(table.publishedAt),
   ],
 );

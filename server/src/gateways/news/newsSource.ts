@@ -9,6 +9,8 @@ export interface NewsFeed {
 
 /** One article as its feed describes it. All text is plain text. */
 export interface FeedEntry {
+  /** The RSS guid or Atom id. Some feeds repeat one, or change it on each edit. */
+  guid: string | null;
   /** Canonical, and always http or https. */
   url: string;
   title: string;

@@ -10,7 +10,8 @@ const parseItem = (...itemArguments: Parameters<typeof createRssItem>) =>
 
 describe('formats', () => {
   it('reads an RSS item', () => {
-    expect(parseItem({ description: 'Calm trading.', category: 'Markets' })).toEqual({
+    expect(parseItem({ description: 'Calm trading.', category: 'Markets', guid: '42' })).toEqual({
+      guid: '42',
       url: 'https://publisher.example/news/1',
       title: 'Bitcoin steadies',
       summary: 'Calm trading.',
@@ -37,6 +38,7 @@ describe('formats', () => {
       <summary>Cheaper.</summary><category term="eth" label="Ethereum"/></entry></feed>`;
     expect(parseNewsFeed(Buffer.from(xml), FEED_URL)).toEqual([
       {
+        guid: 'urn:1',
         url: 'https://publisher.example/news/1',
         title: 'Fees fall',
         summary: 'Cheaper.',
@@ -94,6 +96,9 @@ describe('text', () => {
     ],
     ['escaped HTML', '&lt;p&gt;It&amp;#8217;s up&lt;/p&gt;', 'It’s up'],
     ['HTML escaped twice', '&amp;lt;p&amp;gt;It&amp;amp;#8217;s up&amp;lt;/p&amp;gt;', 'It’s up'],
+    ['escaped CDATA markers', '&lt;![CDATA[Fund &lt;b&gt;files&lt;/b&gt;]]&gt;', 'Fund files'],
+    ['CDATA markers escaped twice', '&amp;lt;![CDATA[Fund files]]&amp;gt;', 'Fund files'],
+    ['a type parameter', 'Vec&lt;u8&gt; fails&lt;br&gt;again', 'Vec<u8> fails again'],
     ['a script', '<![CDATA[Up<script>alert(1)</script><style>p{}</style>]]>', 'Up'],
     ['comparison signs', 'ETH&lt;BTC and fees &lt; 1%', 'ETH<BTC and fees < 1%'],
     ['invisible characters', ' Bit\u200bcoin\0\u202e\n\t up&#160;', 'Bitcoin up'],
@@ -102,6 +107,12 @@ describe('text', () => {
       title: expected,
       summary: expected,
     });
+  });
+
+  it('keeps the markup characters of an Atom text title', () => {
+    const xml = `<feed xmlns="http://www.w3.org/2005/Atom"><entry><link href="/1"/>
+      <title type="text">Vec&lt;u8&gt;, &lt;b&gt; and &amp;amp;</title></entry></feed>`;
+    expect(parseNewsFeed(Buffer.from(xml), FEED_URL)[0]?.title).toBe('Vec<u8>, <b> and &amp;');
   });
 
   it('stores only the start of a full article', () => {
@@ -113,12 +124,22 @@ describe('text', () => {
 
 describe('links', () => {
   it.each([
-    ['https://a.example/x?utm_source=rss&amp;utm_medium=feed#top', 'https://a.example/x'],
+    ['https://a.example/x?utm_source=rss&amp;utm_medium=feed#ref=rss', 'https://a.example/x'],
+    ['https://a.example/changes#wallet', 'https://a.example/changes#wallet'],
     ['https://a.example/?p=42&amp;utm_campaign=x&amp;q=a%20b', 'https://a.example/?p=42&q=a%20b'],
     ['<![CDATA[https://a.example/x?fbclid=1&amp;id=7]]>', 'https://a.example/x?id=7'],
     ['HTTPS://A.Example:443/Path', 'https://a.example/Path'],
   ])('canonicalizes %s', (link, expected) => {
     expect(parseItem({ link })?.url).toBe(expected);
+  });
+
+  it.each([
+    `<feed xmlns="http://www.w3.org/2005/Atom" xml:base="https://a.example/blog/">
+      <entry xml:base="2027/"><title>Fees</title><link href="fees"/></entry></feed>`,
+    `<rss xml:base="https://a.example/"><channel xml:base="blog/">
+      <item xml:base="2027/"><title>Fees</title><link>fees</link></item></channel></rss>`,
+  ])('resolves a link against each enclosing xml:base (%#)', (xml) => {
+    expect(parseNewsFeed(Buffer.from(xml), FEED_URL)[0]?.url).toBe('https://a.example/blog/2027/fees');
   });
 
   it('uses a permalink guid when there is no link', () => {

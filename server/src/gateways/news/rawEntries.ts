@@ -1,11 +1,20 @@
 import { parseFeed, type AtomFeed, type MediaNs, type RssFeed } from 'feedsmith';
 
+export interface RawText {
+  value?: string;
+  /** "text" when the feed declares plain text. Anything else can contain HTML. */
+  type?: string;
+}
+
 /** The fields of an RSS item or Atom entry under common names, not yet cleaned or validated. */
 export interface RawEntry {
+  guid: string | undefined;
+  xmlBase: string | undefined;
   link: string | undefined;
-  titleHtml: string | undefined;
-  summaryHtml: string | undefined;
-  date: string | undefined;
+  title: RawText | undefined;
+  summary: RawText | undefined;
+  /** In order of preference. */
+  dates: (string | undefined)[];
   categories: (string | undefined)[];
   /** In order of preference. */
   imageUrls: (string | undefined)[];
@@ -29,10 +38,12 @@ function readRssItem(item: RssFeed.Item<string>): RawEntry {
   const { guid } = item;
   const isGuidLink = guid?.isPermaLink !== false && guid?.value?.startsWith('http');
   return {
+    guid: guid?.value,
+    xmlBase: item.xml?.base,
     link: item.feedburner?.origLink ?? item.link ?? (isGuidLink ? guid?.value : undefined),
-    titleHtml: item.title,
-    summaryHtml: item.description ?? item.content?.encoded,
-    date: item.pubDate ?? item.dc?.dates?.[0] ?? item.atom?.updated,
+    title: { value: item.title },
+    summary: { value: item.description ?? item.content?.encoded },
+    dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.updated],
     categories: item.categories?.map(({ name }) => name) ?? item.dc?.subjects ?? [],
     imageUrls: [
       ...listMediaImageUrls(item.media),
@@ -46,10 +57,12 @@ function readRssItem(item: RssFeed.Item<string>): RawEntry {
 function readAtomEntry(entry: AtomFeed.Entry<string>): RawEntry {
   const links = entry.links ?? [];
   return {
+    guid: entry.id,
+    xmlBase: entry.xml?.base,
     link: links.find(({ rel = 'alternate' }) => rel === 'alternate')?.href,
-    titleHtml: entry.title?.value,
-    summaryHtml: entry.summary?.value ?? entry.content?.value,
-    date: entry.published ?? entry.updated,
+    title: entry.title,
+    summary: entry.summary ?? entry.content,
+    dates: [entry.published, entry.updated],
     categories: entry.categories?.map(({ label, term }) => label ?? term) ?? [],
     imageUrls: [
       ...listMediaImageUrls(entry.media),

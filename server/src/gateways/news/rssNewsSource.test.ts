@@ -66,3 +66,11 @@ it('rejects a body that exceeds the size limit once decompressed', async () => {
   );
   await expect(fetchFeed()).rejects.toThrow('maxContentLength');
 });
+
+it('resolves a relative link against the address after redirects', async () => {
+  const fetchFeed = await startPublisher(({ url }, response) => {
+    if (url === '/feed') response.writeHead(301, { Location: '/blog/feed' }).end();
+    else response.end(createRssDocument([createRssItem({ link: 'fees' })]));
+  });
+  expect((await fetchFeed()).entries[0]?.url).toMatch(/:\d+\/blog\/fees$/);
+});

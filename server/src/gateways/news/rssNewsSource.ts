@@ -14,11 +14,15 @@ export function createRssNewsSource(feeds: NewsFeed[], timeoutMs = DEFAULT_TIMEO
   return {
     feeds,
     async fetchFeed(feed, validators) {
+      let finalUrl = feed.url;
       const response = await axios.get<Buffer>(feed.url, {
         responseType: 'arraybuffer',
         // Applies to the decompressed body.
         maxContentLength: MAX_FEED_SIZE_BYTES,
         maxRedirects: MAX_REDIRECT_COUNT,
+        beforeRedirect: ({ href }) => {
+          finalUrl = String(href);
+        },
         // The `timeout` option would not end a body that arrives slowly.
         signal: AbortSignal.timeout(timeoutMs),
         validateStatus: (status) => status === HTTP_OK || status === HTTP_NOT_MODIFIED,
@@ -37,7 +41,7 @@ export function createRssNewsSource(feeds: NewsFeed[], timeoutMs = DEFAULT_TIMEO
       };
       const charset = getHeader('content-type')?.match(CHARSET_PATTERN)?.[1];
       return {
-        entries: parseNewsFeed(response.data, feed.url, charset),
+        entries: parseNewsFeed(response.data, finalUrl, charset),
         validators: { etag: getHeader('etag'), lastModified: getHeader('last-modified') },
       };
     },

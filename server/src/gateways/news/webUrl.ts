@@ -12,11 +12,19 @@ export function parseWebUrl(text: string, baseUrl: string): URL | null {
   return isWebUrl && !hasCredentials && url.href.length <= MAX_URL_LENGTH ? url : null;
 }
 
-/** Removes the fragment and tracking parameters. Other parameters can identify the article. */
-export function canonicalizeArticleUrl(link: string, feedUrl: string): string | null {
-  const url = parseWebUrl(link, feedUrl);
+/** Applies nested xml:base values, outermost first, to `documentUrl`. An unusable value is ignored. */
+export function resolveBaseUrl(documentUrl: string, xmlBases: (string | undefined)[]): string {
+  return xmlBases.reduce<string>(
+    (baseUrl, xmlBase) => parseWebUrl(xmlBase ?? '', baseUrl)?.href ?? baseUrl,
+    documentUrl,
+  );
+}
+
+/** Removes tracking parameters, also from the fragment. Other parameters and anchors can identify the article. */
+export function canonicalizeArticleUrl(link: string, baseUrl: string): string | null {
+  const url = parseWebUrl(link, baseUrl);
   if (!url) return null;
-  url.hash = '';
+  if (url.hash.includes('=')) url.hash = '';
   // URLSearchParams would re-encode the parameters that are kept.
   url.search = url.search
     .slice(1)

@@ -3,7 +3,7 @@ import type { Database } from '../../../db/database.js';
 import { runInTransaction } from '../../../db/runInTransaction.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { insertNotifications } from '../../notifications/notificationService.js';
-import { findMajorEvent } from '../classification.js';
+import { findMajorEvent, removeBreakingLabel } from '../classification.js';
 import { hasMajorCoin } from '../coinRepository.js';
 import { lockNews } from '../repository.js';
 import { newsClusters, newsItems, type NewsItemRow } from '../tables.js';
@@ -55,7 +55,7 @@ export function pushBreakingNews({ pool, clock, followedCoinQueries }: Dependenc
         .where(eq(newsClusters.id, item.clusterId));
       const event = await createEvent(transaction, item);
       const recipients = await claimRecipients(transaction, event, followedCoinQueries, now);
-      const parameters = { newsItemId: item.id, title: item.title, source: item.source };
+      const parameters = { newsItemId: item.id, title: removeBreakingLabel(item.title), source: item.source };
       await insertNotifications(
         transaction,
         breakingNewsNotification,

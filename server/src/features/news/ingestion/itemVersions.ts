@@ -30,6 +30,7 @@ export function createItem(
   return {
     id,
     clusterId: id,
+    guid: entry.guid,
     url: entry.url,
     title: entry.title,
     summary: entry.summary,
@@ -52,6 +53,8 @@ function hasSameContent(stored: NewsItemRow, incoming: NewsItemRow): boolean {
   // An item stored before the first price poll has no tags yet.
   const gainsTags = stored.coinTags.length === 0 && incoming.coinTags.length > 0;
   return (
+    stored.guid === incoming.guid &&
+    stored.url === incoming.url &&
     stored.title === incoming.title &&
     stored.summary === incoming.summary &&
     stored.imageUrl === incoming.imageUrl &&
@@ -60,16 +63,29 @@ function hasSameContent(stored: NewsItemRow, incoming: NewsItemRow): boolean {
 }
 
 /**
- * Combines two versions of one URL. It keeps the one with the newest date, and at equal dates `incoming`.
+ * Combines two versions of one article. It keeps the one with the newest date, and at equal dates `incoming`.
  * Returns null when `stored` stays as it is.
  */
 export function mergeVersions(stored: NewsItemRow, incoming: NewsItemRow): NewsItemRow | null {
   const { title, summary, imageUrl, coinTags, isAnalysis, isMarkedBreaking, storedAt, feedDate } = incoming;
-  const edited = { ...stored, title, summary, imageUrl, coinTags, isAnalysis, isMarkedBreaking, storedAt };
+  // Another publisher's feed can list the same link under a guid of its own.
+  const { guid, url } = stored.source === incoming.source ? incoming : stored;
+  const edited = {
+    ...stored,
+    guid,
+    url,
+    title,
+    summary,
+    imageUrl,
+    coinTags,
+    isAnalysis,
+    isMarkedBreaking,
+    storedAt,
+  };
 
   const isSameDate = stored.feedDate?.getTime() === feedDate?.getTime();
   if (isSameDate || (!stored.hasValidDate && !incoming.hasValidDate)) {
-    return hasSameContent(stored, incoming) ? null : edited;
+    return hasSameContent(stored, edited) ? null : edited;
   }
   if (!incoming.hasValidDate || (stored.hasValidDate && incoming.publishedAt < stored.publishedAt))
     return null;

@@ -1,15 +1,30 @@
-import { and, between, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Database } from '../../../db/database.js';
 import type { Language } from '../../../i18n/languages.js';
+import { createLinkKeyExpression, getLinkKey } from '../linkKey.js';
 import { listClusterMembers } from '../repository.js';
 import { createSearchVector } from '../searchText.js';
 import { getFirstItem, groupByCluster, mergeCoinTags } from '../clusters.js';
 import { newsClusters, newsItems, type NewsItemRow } from '../tables.js';
 
-export function listItemsByUrl(database: Database, urls: string[]): Promise<NewsItemRow[]> {
-  return database.select().from(newsItems).where(inArray(newsItems.url, urls));
+/** The stored items that share a link, a guid or a date with one of `items`. */
+export function listPossibleVersions(database: Database, items: NewsItemRow[]): Promise<NewsItemRow[]> {
+  const linkKeys = items.map(({ url }) => getLinkKey(url));
+  const guids = items.flatMap(({ guid }) => guid ?? []);
+  const dates = items.flatMap(({ feedDate }) => feedDate ?? []);
+  return database
+    .select()
+    .from(newsItems)
+    .where(
+      or(
+        inArray(createLinkKeyExpression(newsItems.url), linkKeys),
+        inArray(newsItems.guid, guids),
+        inArray(newsItems.publishedAt, dates),
+      ),
+    )
+    .orderBy(desc(newsItems.storedAt), newsItems.id);
 }
 
 export function listItemsInPeriod(

@@ -10,8 +10,9 @@ import { CLUSTER_WINDOW_MS, findClusterId } from '../clustering/findCluster.js';
 import { extractHeadlineFeatures } from '../clustering/headlineFeatures.js';
 import { lockNews } from '../repository.js';
 import type { NewsItemRow } from '../tables.js';
+import { matchStoredItems, mergeDuplicates } from './articleIdentity.js';
 import { createItem, mergeVersions, type ImportContext } from './itemVersions.js';
-import { listItemsByUrl, listItemsInPeriod, upsertItems } from './repository.js';
+import { listItemsInPeriod, listPossibleVersions, upsertItems } from './repository.js';
 
 const addFeatures = (item: NewsItemRow) => ({
   ...item,
@@ -39,16 +40,6 @@ async function assignClusters(
     });
 }
 
-/** A feed can list one URL twice. */
-function removeDuplicateUrls(items: NewsItemRow[]): NewsItemRow[] {
-  const itemsByUrl = new Map<string, NewsItemRow>();
-  for (const item of items) {
-    const earlierItem = itemsByUrl.get(item.url);
-    itemsByUrl.set(item.url, earlierItem ? (mergeVersions(earlierItem, item) ?? earlierItem) : item);
-  }
-  return [...itemsByUrl.values()];
-}
-
 /** Adds one feed's new articles and updates its edited ones. Call it inside a SQL transaction. */
 export async function storeEntries(
   transaction: Database,
@@ -56,19 +47,12 @@ export async function storeEntries(
   context: ImportContext,
 ): Promise<void> {
   if (entries.length === 0) return;
-  const items = removeDuplicateUrls(entries.map((entry) => createItem(entry, context)));
+  const items = mergeDuplicates(entries.map((entry) => createItem(entry, context)));
 
   await lockNews(transaction);
-  const storedItems = await listItemsByUrl(
-    transaction,
-    items.map((item) => item.url),
-  );
-  const storedItemsByUrl = new Map(storedItems.map((item) => [item.url, item]));
-  const editedItems = items.flatMap((item) => {
-    const storedItem = storedItemsByUrl.get(item.url);
-    return (storedItem && mergeVersions(storedItem, item)) ?? [];
-  });
-  const newItems = items.filter((item) => !storedItemsByUrl.has(item.url));
+  const storedVersions = matchStoredItems(items, await listPossibleVersions(transaction, items));
+  const editedItems = [...storedVersions].flatMap(([item, stored]) => mergeVersions(stored, item) ?? []);
+  const newItems = items.filter((item) => !storedVersions.has(item));
   await upsertItems(transaction, [
     ...editedItems,
     ...(await assignClusters(transaction, newItems, context.feed.language)),
