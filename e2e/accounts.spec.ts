@@ -24,6 +24,22 @@ test('a new user signs in by email link from a cold start, and the link works on
   await expect(page.getByText('This link has expired')).toBeVisible();
 });
 
+test("a guest's star survives the email link after a restart", async ({ app, page }) => {
+  const suffix = randomUUID().slice(0, 8);
+  const email = `star-${suffix}@example.com`;
+  await app.start();
+  await app.navigate('CoinDetail', { coinId: 'solana' });
+  await app.pressButton(/^Add Solana to/);
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await app.pressButton('Email me a sign-in link');
+
+  await app.restart(await waitForEmailLink(app, email));
+  await page.getByRole('textbox', { name: 'Display name' }).fill(`Ada ${suffix}`);
+  await app.pressButton('Create account');
+
+  await expect(page.getByRole('button', { name: /^Remove Solana from/ })).toBeVisible();
+});
+
 test('an account is created, confirmed, renamed and deleted in the app', async ({ app, page }) => {
   const suffix = randomUUID().slice(0, 8);
   const credentials = { email: `form-${suffix}@example.com`, password: 'correct horse' };

@@ -4,6 +4,7 @@ import { useNotificationDelivery } from '../store/alerts/useNotificationDelivery
 import { usePermissionPrompt } from '../store/alerts/usePermissionPrompt';
 import { useRedenominationRefresh } from '../store/market/useRedenominationRefresh';
 import { useLessonUpload } from '../store/learning/useLessonUpload';
+import { useSavedNewsDownload } from '../store/news/useSavedNewsDownload';
 import { requestKinds } from '../store/pendingRequests/requestKinds';
 import { useRequestSettlement } from '../store/pendingRequests/useRequestSettlement';
 import { useDailyReminder } from '../store/progress/useDailyReminder';
@@ -22,5 +23,6 @@ export function SignedInEffects() {
   useRequestSettlement(requestKinds);
   useFeedbackOutcomeToast();
   useReplayResultUpload();
+  useSavedNewsDownload();
   return null;
 }

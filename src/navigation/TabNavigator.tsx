@@ -9,6 +9,7 @@ import type { TabRouteParams } from '../routes/routes';
 import { TabBar } from './TabBar';
 import { useDeepLinks } from './useDeepLinks';
 import { useDeletionNotice } from './useDeletionNotice';
+import { useInterruptedAction } from './useInterruptedAction';
 import { useSignInAfterExpiry } from './useSignInAfterExpiry';
 
 const Tab = createBottomTabNavigator<TabRouteParams>();
@@ -18,6 +19,7 @@ export function TabNavigator() {
   useDeepLinks();
   useSignInAfterExpiry();
   useDeletionNotice();
+  useInterruptedAction();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

@@ -30,7 +30,7 @@ export type ProgressTab = (typeof PROGRESS_TABS)[number];
 
 export type TabRouteParams = {
   Markets: undefined;
-  Watchlist: undefined;
+  Watchlist: { isPickerOpen?: boolean } | undefined;
   News: { coinId?: string } | undefined;
   Portfolio: undefined;
   Trade: { coinId?: string; side?: 'buy' | 'sell'; draft?: BuyDraft } | undefined;
@@ -100,6 +100,22 @@ export type RootRouteParams = {
   ReplayOrder: { type: 'buy' | 'plan' };
   ReplayHistory: undefined;
 };
+
+/** A route of the root stack with its params. */
+export type RouteTarget = {
+  [Name in keyof RootRouteParams]: { name: Name; params?: RootRouteParams[Name] };
+}[keyof RootRouteParams];
+
+const AUTH_ROUTE_NAMES: string[] = [
+  'SignIn',
+  'SignUp',
+  'LinkSent',
+  'RedeemLink',
+  'Password',
+  'Email',
+] satisfies (keyof RootRouteParams)[];
+
+export const isAuthRoute = ({ name }: { name: string }): boolean => AUTH_ROUTE_NAMES.includes(name);
 
 export type RootScreenProps<Name extends keyof RootRouteParams> = NativeStackScreenProps<
   RootRouteParams,

@@ -18,6 +18,7 @@ import { transactionsSlice } from './portfolio/transactionsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { dailyReminderSlice } from './progress/dailyReminderSlice';
 import { shownProgressSlice } from './progress/shownProgressSlice';
+import { interruptedActionSlice } from './session/interruptedActionSlice';
 import { sessionEnded, sessionSlice } from './session/sessionSlice';
 import { replaySlice } from './replay/replaySlice';
 import { systemLanguageSlice } from './systemLanguageSlice';
@@ -38,6 +39,7 @@ export const rootReducer = combineSlices({
   dailyReminder: scopeToUser(dailyReminderSlice.reducer),
   firstUse: firstUseSlice.reducer,
   device: deviceSlice.reducer,
+  interruptedAction: scopeToUser(interruptedActionSlice.reducer),
   marketData: marketDataReducer,
   marketRefresh: marketRefreshSlice.reducer,
   marketView: marketViewSlice.reducer,

@@ -1,28 +1,39 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useNavigation, type NavigationState } from '@react-navigation/native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { useAppStore } from '../../store/hooks';
+import { actionInterrupted, type AccountAction } from '../../store/session/interruptedActionSlice';
 import { useAuthEntry } from './useAuthEntry';
+import { useRunAccountAction } from './useRunAccountAction';
+
+/** Long enough to request a second email link after the first has expired. */
+export const INTERRUPTED_ACTION_LIFETIME_MS = millisecondsInHour;
+
+function getOrigin(state: NavigationState | undefined) {
+  const route = state?.routes[state.index];
+  return (
+    route && {
+      key: route.key,
+      name: route.name,
+      params: route.params && { ...route.params },
+      isTab: state.type === 'tab',
+    }
+  );
+}
 
 /**
- * The returned function runs `action` at once for a signed-in user. For a guest it opens the form of `useAuthEntry` with the
- * translated sentence `reason`, and runs `action` if the user comes back to this screen signed in.
+ * The returned function runs `action` at once for a signed-in user. For a guest it stores `action` for
+ * `useInterruptedAction`, and opens the form of `useAuthEntry` with the translated sentence `reason`.
  */
-export function useRequireAccount(): (reason: string, action?: () => void) => void {
+export function useRequireAccount(): (reason: string, action?: AccountAction) => void {
   const navigation = useNavigation();
   const store = useAppStore();
   const { routeName } = useAuthEntry();
+  const runAction = useRunAccountAction();
 
-  return useCallback(
-    (reason, action) => {
-      const isSignedIn = () => store.getState().session.user !== null;
-      if (isSignedIn()) return action?.();
-      // The listener belongs to the screen, so it outlives a guest-only component that called this.
-      const unsubscribe = navigation.addListener('focus', () => {
-        unsubscribe();
-        if (isSignedIn()) action?.();
-      });
-      navigation.navigate(routeName, { reason });
-    },
-    [navigation, store, routeName],
-  );
+  return (reason, action) => {
+    if (store.getState().session.user) return action && runAction(action);
+    const expiresAtMs = Date.now() + INTERRUPTED_ACTION_LIFETIME_MS;
+    store.dispatch(actionInterrupted({ action, origin: getOrigin(navigation.getState()), expiresAtMs }));
+    navigation.navigate(routeName, { reason });
+  };
 }

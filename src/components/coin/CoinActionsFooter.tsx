@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRequireAccount } from '../auth/useRequireAccount';
+import type { RouteTarget } from '../../routes/routes';
 import { spacing } from '../../theme';
 import { Button, StickyFooter, useIsNarrowLayout } from '../common';
 
@@ -14,15 +14,24 @@ type CoinActionsFooterProps = { coinId: string; name: string };
 
 export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const requireAccount = useRequireAccount();
   // Three stacked buttons with small labels fit any language at large text sizes.
   const isNarrow = useIsNarrowLayout();
   const secondaryStyle = [styles.secondaryAction, isNarrow && styles.narrowAction];
-  const openAlertForm = () => navigation.navigate('AlertForm', { coinId });
-  const openTransactionForm = () => navigation.navigate('TransactionForm', { coinId });
+  const openRoute = (reason: string, route: RouteTarget) =>
+    requireAccount(reason, { type: 'openRoute', route });
+  const openAlertForm = () =>
+    openRoute(t('coin.actions.signInForAlert', { name }), { name: 'AlertForm', params: { coinId } });
+  const openTransactionForm = () =>
+    openRoute(t('coin.actions.signInForPortfolio', { name }), {
+      name: 'TransactionForm',
+      params: { coinId },
+    });
   const openOrderForm = () =>
-    navigation.navigate('Tabs', { screen: 'Trade', params: { coinId, side: 'buy' } }, { pop: true });
+    openRoute(t('coin.actions.signInForTrade', { name }), {
+      name: 'Tabs',
+      params: { screen: 'Trade', params: { coinId, side: 'buy' } },
+    });
 
   return (
     <StickyFooter style={styles.footer}>
@@ -31,7 +40,7 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
         isStacked
         icon={BellPlus}
         label={t('coin.actions.setAlert')}
-        onPress={() => requireAccount(t('coin.actions.signInForAlert', { name }), openAlertForm)}
+        onPress={openAlertForm}
         style={secondaryStyle}
       />
       <Button
@@ -39,14 +48,14 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
         isStacked
         icon={Wallet}
         label={t('coin.actions.addToPortfolio')}
-        onPress={() => requireAccount(t('coin.actions.signInForPortfolio', { name }), openTransactionForm)}
+        onPress={openTransactionForm}
         style={secondaryStyle}
       />
       <Button
         isStacked={isNarrow}
         icon={isNarrow ? ArrowRightLeft : undefined}
         label={t('coin.actions.mockTrade')}
-        onPress={() => requireAccount(t('coin.actions.signInForTrade', { name }), openOrderForm)}
+        onPress={openOrderForm}
         style={[styles.primaryAction, isNarrow && styles.narrowAction]}
       />
     </StickyFooter>

@@ -8,18 +8,27 @@ import { useGetSavedNewsQuery } from '../../store/api/newsApi';
 import { useServices } from '../../services/useServices';
 import { getDomain } from '../../domain/news/getDomain';
 import { useCurrentUser } from '../../store/hooks';
+import { useRequireAccount } from '../auth/useRequireAccount';
 import { AppText, HeaderAction, showErrorToast, StackHeader } from '../common';
-import { useSaveArticle } from './useSaveArticle';
+import { useSetArticleSaved } from './useSetArticleSaved';
 
 /** `pageUrl` is the page on screen, which differs from the article's after a redirect or a followed link. */
 export function ArticleHeader({ article, pageUrl }: { article: NewsItem; pageUrl: string }) {
   const { t } = useTranslation();
   const { sharing, links } = useServices();
-  const saveArticle = useSaveArticle();
+  const requireAccount = useRequireAccount();
+  const setArticleSaved = useSetArticleSaved();
   const { currentData: savedNews } = useGetSavedNewsQuery(undefined, { skip: useCurrentUser() === null });
-  const isSaved = savedNews?.items.some(({ id }) => id === article.id) ?? false;
+  // The saved article of this story can be another publisher's.
+  const savedItems = savedNews?.items.filter(({ clusterId }) => clusterId === article.clusterId) ?? [];
+  const isSaved = savedItems.length > 0;
   const domain = getDomain(pageUrl);
   const showFailure = (error: unknown) => showErrorToast(error, t);
+
+  function toggleSaved() {
+    if (isSaved) savedItems.forEach((item) => setArticleSaved(item, false));
+    else requireAccount(t('news.saved.signInReason'), { type: 'saveArticle', item: article });
+  }
 
   const actions = (
     <>
@@ -28,7 +37,7 @@ export function ArticleHeader({ article, pageUrl }: { article: NewsItem; pageUrl
         color={isSaved ? 'accent' : undefined}
         isFilled={isSaved}
         accessibilityLabel={isSaved ? t('news.saved.remove') : t('news.saved.add')}
-        onPress={() => saveArticle(article, !isSaved)}
+        onPress={toggleSaved}
       />
       <HeaderAction
         icon={Share}

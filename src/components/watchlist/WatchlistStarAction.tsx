@@ -10,13 +10,13 @@ import { useWatchlistActions } from './useWatchlistActions';
 export function WatchlistStarAction({ coinId }: { coinId: string }) {
   const { t } = useTranslation();
   const requireAccount = useRequireAccount();
-  const { addCoin, removeCoin } = useWatchlistActions();
+  const { removeCoin } = useWatchlistActions();
   const isWatched = useAppSelector((state) => selectIsCoinWatched(state, coinId));
   const name = useCoin(coinId)?.name ?? coinId;
 
   function toggleStar() {
     if (isWatched) removeCoin(coinId);
-    else requireAccount(t('watchlist.signInToAdd', { name }), () => addCoin(coinId));
+    else requireAccount(t('watchlist.signInToAdd', { name }), { type: 'watchCoin', coinId });
   }
 
   return (

@@ -2,15 +2,14 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Target from 'lucide-react-native/icons/target';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { useAuthEntry } from '../../components/auth/useAuthEntry';
+import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { GuestState, ScreenContainer, StackHeader } from '../../components/common';
-import type { RootScreenProps } from '../../routes/routes';
 import { useCurrentUser } from '../../store/hooks';
 import { AlertsContent } from './AlertsContent';
 
-export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>) {
+export function AlertsScreen() {
   const { t } = useTranslation();
-  const authEntry = useAuthEntry();
+  const requireAccount = useRequireAccount();
   const user = useCurrentUser();
   return (
     <ScreenContainer>
@@ -26,7 +25,7 @@ export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>) {
             { icon: Target, title: t('alerts.price.title'), subtitle: t('alerts.price.emptyMessage') },
             { icon: Zap, title: t('alerts.news.title'), subtitle: t('alerts.news.limit') },
           ]}
-          onSignIn={() => navigation.navigate(authEntry.routeName, { reason: t('alerts.guest.reason') })}
+          onSignIn={() => requireAccount(t('alerts.guest.reason'))}
         />
       )}
     </ScreenContainer>

@@ -10,7 +10,6 @@ import { showToast } from '../../components/common';
 import { inferDirection } from '../../domain/alertTargets';
 import { useDecimalInput } from '../../i18n/useDecimalInput';
 import type { RootRouteParams } from '../../routes/routes';
-import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useCoin } from '../../store/market';
@@ -29,7 +28,6 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { parseInput, formatInput } = useDecimalInput();
-  const requireAccount = useRequireAccount();
   const writeAlert = useAlertWrite();
   const { requestPermissionOnce } = useNotificationPermission();
   const [saveAlert] = useSaveAlertMutation();
@@ -94,7 +92,7 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
     condition,
     conflict,
     readTarget,
-    submitForm: () => requireAccount(t('alerts.guest.reason'), () => void saveForm()),
+    submitForm: () => void saveForm(),
     deleteEditedAlert: () => void (editedAlert && deleteWithUndo(latestAlert ?? editedAlert)),
     hasUnsavedChanges: form.formState.isDirty && !isFinished,
   };

@@ -1,14 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import type { RootRouteParams } from '../../routes/routes';
-
-const AUTH_ROUTE_NAMES: (keyof RootRouteParams)[] = [
-  'SignIn',
-  'SignUp',
-  'LinkSent',
-  'RedeemLink',
-  'Password',
-  'Email',
-];
+import { isAuthRoute, type RootRouteParams } from '../../routes/routes';
 
 /** The returned function goes back to the screen that opened the flow, by way of Password if given its params. */
 export function useLeaveAuthFlow() {
@@ -16,7 +7,7 @@ export function useLeaveAuthFlow() {
   return (passwordParams?: RootRouteParams['Password']) =>
     navigation.dispatch((state) => {
       const routes = [
-        ...state.routes.filter(({ name }) => !AUTH_ROUTE_NAMES.includes(name)),
+        ...state.routes.filter((route) => !isAuthRoute(route)),
         ...(passwordParams
           ? [{ key: `Password-${Date.now()}`, name: 'Password', params: passwordParams }]
           : []),

@@ -29,7 +29,7 @@ import { spacing } from '../../theme';
 
 const LOGO_SIZE = 26;
 
-export function CoinChartScreen({ route, navigation }: RootScreenProps<'CoinChart'>) {
+export function CoinChartScreen({ route }: RootScreenProps<'CoinChart'>) {
   const { coinId } = route.params;
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
@@ -44,9 +44,10 @@ export function CoinChartScreen({ route, navigation }: RootScreenProps<'CoinChar
 
   const changePct = converter.convertChangePct(coin.change24hPct);
   const openAlertForm = (target?: string) =>
-    requireAccount(t('coin.actions.signInForAlert', { name: coin.name }), () =>
-      navigation.navigate('AlertForm', { coinId, target, currency: converter.currency }),
-    );
+    requireAccount(t('coin.actions.signInForAlert', { name: coin.name }), {
+      type: 'openRoute',
+      route: { name: 'AlertForm', params: { coinId, target, currency: converter.currency } },
+    });
 
   return (
     <ScreenContainer testID="coin-chart-screen">

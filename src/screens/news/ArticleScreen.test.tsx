@@ -104,3 +104,14 @@ it("shows the server's reason and stays unsaved when saving is refused", async (
   expect(await screen.findByText('Remove one first.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Save article')).toBeOnTheScreen();
 });
+
+it("marks a story whose saved article is another publisher's, and removes that article", async () => {
+  const device = createFakeDevice();
+  device.api.on('GET /v1/news/:id', CLUSTER);
+  device.api.on('GET /v1/saved-news', { items: [{ ...RELATED_ITEM, clusterId: CLUSTER.clusterId }] });
+  device.api.on('DELETE /v1/saved-news/:id', {});
+  await renderScreen(ArticleScreen, { device, user: createUser(), params: { newsItemId: CLUSTER.id } });
+  await screen.findByLabelText('Remove from saved');
+  await pressButton('Remove from saved');
+  expect(device.api.getRequests(`DELETE /v1/saved-news/${RELATED_ITEM.id}`)).toHaveLength(1);
+});

@@ -16,7 +16,7 @@ import {
 import { StaleNewsBanner } from '../../components/news/StaleNewsBanner';
 import { ClusterRow } from '../../components/news/ClusterRow';
 import { ClusterSkeletonRows } from '../../components/news/ClusterSkeleton';
-import { useSaveArticle } from '../../components/news/useSaveArticle';
+import { useSetArticleSaved } from '../../components/news/useSetArticleSaved';
 import type { RootScreenProps } from '../../routes/routes';
 import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { useCurrentUser } from '../../store/hooks';
@@ -29,7 +29,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
   const nowMs = useServerMinute();
   const paddingBottom = useBottomPadding();
   const requireAccount = useRequireAccount();
-  const saveArticle = useSaveArticle();
+  const setArticleSaved = useSetArticleSaved();
   const isGuest = useCurrentUser() === null;
   const query = useGetSavedNewsQuery(undefined, { skip: isGuest });
   const { currentData: savedNews } = query;
@@ -73,7 +73,7 @@ export function SavedNewsScreen({ navigation }: RootScreenProps<'SavedNews'>) {
                 color="accent"
                 isFilled
                 accessibilityLabel={t('news.saved.remove')}
-                onPress={() => saveArticle(item, false)}
+                onPress={() => setArticleSaved(item, false)}
                 style={styles.removeAction}
               />
             }

@@ -93,9 +93,10 @@ export function HoldingScreen({ navigation, route }: RootScreenProps<'Holding'>)
           label={t('portfolio.addTransaction')}
           icon={Plus}
           onPress={() =>
-            requireAccount(t('portfolio.signInReason'), () =>
-              navigation.navigate('TransactionForm', { coinId }),
-            )
+            requireAccount(t('portfolio.signInReason'), {
+              type: 'openRoute',
+              route: { name: 'TransactionForm', params: { coinId } },
+            })
           }
         />
       </StickyFooter>

@@ -35,7 +35,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
   const transactions = useAppSelector(selectTransactions);
   const isLoaded = useAppSelector(selectIsPortfolioLoaded);
   const addTransaction = () =>
-    requireAccount(t('portfolio.signInReason'), () => navigation.navigate('TransactionForm'));
+    requireAccount(t('portfolio.signInReason'), { type: 'openRoute', route: { name: 'TransactionForm' } });
   const importTexts = { title: t('portfolio.menu.import'), subtitle: t('portfolio.menu.importSources') };
 
   function refreshPortfolio() {

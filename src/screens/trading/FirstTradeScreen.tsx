@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,9 +18,7 @@ import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { INITIAL_CASH_USDT } from '../../domain/initialCash';
 import { EMPTY_PLAN, snapLevel } from '../../domain/trading/tradePlan';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { BuyDraft, RootScreenProps } from '../../routes/routes';
-import { hintDismissed } from '../../store/firstUseSlice';
-import { useAppDispatch } from '../../store/hooks';
+import type { BuyDraft } from '../../routes/routes';
 import { useCoin, useLiveQuotes, type MarketCoin } from '../../store/market';
 
 const COIN_ID = 'bitcoin';
@@ -50,8 +47,6 @@ export function FirstTradeScreen() {
 function FirstTradeSteps({ coin }: { coin: MarketCoin }) {
   const { t } = useTranslation();
   const { formatNumber, formatPercent, formatSignedNumber } = useFormatters();
-  const navigation = useNavigation<RootScreenProps<'FirstTrade'>['navigation']>();
-  const dispatch = useAppDispatch();
   const requireAccount = useRequireAccount();
   const [amountUsdt, setAmountUsdt] = useState(1000);
   const [stopDistancePct, setStopDistancePct] = useState(5);
@@ -68,9 +63,10 @@ function FirstTradeSteps({ coin }: { coin: MarketCoin }) {
       amount: { value: String(amountUsdt), unit: 'usdt' },
       plan: { ...EMPTY_PLAN, stopPriceUsd },
     };
-    dispatch(hintDismissed('starterCard'));
-    dispatch(hintDismissed('usdt'));
-    navigation.popTo('Tabs', { screen: 'Trade', params: { coinId: coin.id, draft } });
+    requireAccount(t('trading.guest.reason'), {
+      type: 'finishFirstTradeGuide',
+      route: { name: 'Tabs', params: { screen: 'Trade', params: { coinId: coin.id, draft } } },
+    });
   }
 
   return (
@@ -132,10 +128,7 @@ function FirstTradeSteps({ coin }: { coin: MarketCoin }) {
         </GuideStep>
       </ScreenScroll>
       <StickyFooter>
-        <Button
-          label={t('firstUse.trade.review')}
-          onPress={() => requireAccount(t('trading.guest.reason'), openOrderForm)}
-        />
+        <Button label={t('firstUse.trade.review')} onPress={openOrderForm} />
       </StickyFooter>
     </>
   );

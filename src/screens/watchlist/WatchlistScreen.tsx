@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordWatchlistVisitMutation } from '../../store/api/watchlistApi';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
@@ -10,6 +10,7 @@ import { useWatchlistActions } from '../../components/watchlist/useWatchlistActi
 import { WatchlistList } from '../../components/watchlist/WatchlistList';
 import { SyncPlaceholder } from '../../components/writeQueue/SyncPlaceholder';
 import { useUserDataRefresh } from '../../components/writeQueue/useUserDataRefresh';
+import type { TabScreenProps } from '../../routes/routes';
 import { useIsScreenLive } from '../../store/useIsScreenLive';
 import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { useAppSelector, useCurrentUser } from '../../store/hooks';
@@ -24,7 +25,7 @@ function useVisitReport(userId: string | undefined): void {
   }, [userId, isScreenLive, recordVisit]);
 }
 
-export function WatchlistScreen() {
+export function WatchlistScreen({ navigation, route }: TabScreenProps<'Watchlist'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const requireAccount = useRequireAccount();
@@ -32,8 +33,16 @@ export function WatchlistScreen() {
   const { toggleCoin } = useWatchlistActions();
   const coinIds = useAppSelector(selectWatchedCoinIds);
   const isLoaded = useAppSelector(selectIsWatchlistLoaded);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   useVisitReport(user?.id);
+
+  function openPicker() {
+    const params = { isPickerOpen: true };
+    if (user) return navigation.setParams(params);
+    requireAccount(t('watchlist.signInReason'), {
+      type: 'openRoute',
+      route: { name: 'Tabs', params: { screen: 'Watchlist', params } },
+    });
+  }
 
   function renderBody() {
     if (!user)
@@ -57,19 +66,15 @@ export function WatchlistScreen() {
         title={t('watchlist.title')}
         actions={
           <>
-            <HeaderAction
-              icon={Plus}
-              accessibilityLabel={t('watchlist.addCoins')}
-              onPress={() => requireAccount(t('watchlist.signInReason'), () => setIsPickerOpen(true))}
-            />
+            <HeaderAction icon={Plus} accessibilityLabel={t('watchlist.addCoins')} onPress={openPicker} />
             <AlertsBellAction />
           </>
         }
       />
       {renderBody()}
       <CoinPickerSheet
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
+        isOpen={route.params?.isPickerOpen ?? false}
+        onClose={() => navigation.setParams({ isPickerOpen: false })}
         title={t('watchlist.addCoins')}
         selectedCoinIds={coinIds}
         onSelect={toggleCoin}

@@ -27,6 +27,7 @@ import { preferencesSchema } from '../preferencesSlice';
 import { shownProgressSchema } from '../progress/shownProgressSlice';
 import { CURRENT_USER_KEY } from '../session/credentials';
 import { currentUserSchema } from '../session/currentUser';
+import { interruptedActionSchema } from '../session/interruptedActionSlice';
 import { watchlistStateSchema } from '../watchlist/watchlistSlice';
 import { persistSlice, type PersistedItem } from './persistedItem';
 import { persistFirstPage, persistQuery } from './persistQuery';
@@ -84,6 +85,7 @@ export const persistedItems: PersistedItem[] = [
   persistQuery(feedbackApi.endpoints.getPracticeGoal),
   persistQuery(feedbackApi.endpoints.getFeedback, 5),
   persistFirstPage(feedbackApi.endpoints.getFeedbackHistory),
+  persistSlice('interruptedAction', { version: 1, schema: interruptedActionSchema, isCache: true }),
   persistSlice('firstUse', { version: 1, schema: firstUseSchema, isCache: false }),
   {
     ...persistSlice('savedLessonIds', { version: 1, schema: savedLessonIdsSchema, isCache: true }),

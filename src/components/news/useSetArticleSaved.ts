@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 import type { NewsItem } from '../../api/generated';
 import { useSetArticleSavedMutation } from '../../store/api/newsApi';
 import { useServices } from '../../services/useServices';
-import { useRequireAccount } from '../auth/useRequireAccount';
 import { showErrorToast, showToast, useOnlineGuard } from '../common';
 
 /** Returns a function that saves an article or removes it from the saved ones, with Undo. */
-export function useSaveArticle(): (item: NewsItem, isSaved: boolean) => void {
+export function useSetArticleSaved(): (item: NewsItem, isSaved: boolean) => void {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const checkOnline = useOnlineGuard();
-  const requireAccount = useRequireAccount();
   const [setArticleSaved] = useSetArticleSavedMutation();
 
   async function sendChange(item: NewsItem, isSaved: boolean) {
@@ -25,7 +23,6 @@ export function useSaveArticle(): (item: NewsItem, isSaved: boolean) => void {
   }
 
   return (item, isSaved) => {
-    if (!checkOnline(t('news.saved.offline'))) return;
-    requireAccount(t('news.saved.signInReason'), () => void sendChange(item, isSaved));
+    if (checkOnline(t('news.saved.offline'))) void sendChange(item, isSaved);
   };
 }
