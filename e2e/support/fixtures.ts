@@ -4,7 +4,7 @@ import { getPreviewUrl } from './previewUrls';
 
 export const test = baseTest.extend<{ app: AppDriver }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  baseURL: ({}, runTest, { project }) => runTest(getPreviewUrl(project.name)),
+  baseURL: ({}, runTest, { parallelIndex }) => runTest(getPreviewUrl(parallelIndex)),
   app: async ({ page }, runTest) => {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => {

@@ -4,10 +4,10 @@ import { buildPreview } from './previewServer';
 import { setPreviewUrl } from './previewUrls';
 
 /**
- * Starts a server for each project, so that the prices that one pins never reach another.
+ * Starts a server for each worker, so that the prices that one pins never reach another.
  * E2E_PREVIEW_URL reuses a running preview and the API behind it; E2E_API_URL reuses a running API only.
  */
-export default async function setUpServers({ projects }: FullConfig) {
+export default async function setUpServers({ workers }: FullConfig) {
   if (process.env.E2E_PREVIEW_URL) return undefined;
 
   const previewBuild = await buildPreview();
@@ -23,11 +23,11 @@ export default async function setUpServers({ projects }: FullConfig) {
   }
 
   const results = await Promise.allSettled(
-    projects.map(async ({ name }) => {
+    Array.from({ length: workers }, async (_, parallelIndex) => {
       const apiUrl = process.env.E2E_API_URL || (await startApi());
       const previewServer = await previewBuild.startServer(apiUrl);
       stopFunctions.push(previewServer.stop);
-      setPreviewUrl(name, previewServer.url);
+      setPreviewUrl(parallelIndex, previewServer.url);
     }),
   );
   const failure = results.find((result) => result.status === 'rejected');

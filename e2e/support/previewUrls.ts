@@ -1,8 +1,8 @@
 /** Workers inherit the environment of the global setup. */
-export function setPreviewUrl(projectName: string, url: string) {
-  process.env[`E2E_PREVIEW_URL_${projectName}`] = url;
+export function setPreviewUrl(parallelIndex: number, url: string) {
+  process.env[`E2E_PREVIEW_URL_${parallelIndex}`] = url;
 }
 
-export function getPreviewUrl(projectName: string) {
-  return process.env.E2E_PREVIEW_URL || process.env[`E2E_PREVIEW_URL_${projectName}`];
+export function getPreviewUrl(parallelIndex: number) {
+  return process.env.E2E_PREVIEW_URL || process.env[`E2E_PREVIEW_URL_${parallelIndex}`];
 }

@@ -26,11 +26,11 @@ export function loadScenes() {
 export const sceneTest = test.extend<object, { sceneScale: number; sharedPage: Page }>({
   sceneScale: [1, { scope: 'worker', option: true }],
   sharedPage: [
-    async ({ browser, sceneScale }, runTests, { project }) => {
+    async ({ browser, sceneScale }, runTests, { project, parallelIndex }) => {
       const { locale, timezoneId, contextOptions, actionTimeout } = project.use;
       const page = await browser.newPage({
         ...contextOptions,
-        baseURL: getPreviewUrl(project.name),
+        baseURL: getPreviewUrl(parallelIndex),
         locale,
         timezoneId,
         deviceScaleFactor: sceneScale,

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
 import { TIME_ZONE } from './timeZone';
@@ -21,6 +22,8 @@ export const sharedConfig: PlaywrightTestConfig = {
   globalSetup: path.join(__dirname, 'globalSetup.ts'),
   outputDir: path.join(__dirname, '../../test-results'),
   reporter: 'list',
+  workers: Math.min(3, availableParallelism()),
+  fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
