@@ -39,6 +39,10 @@ const hermesRules = {
       'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
     ].map((selector) => ({ selector, message: HERMES_MESSAGE })),
     {
+      selector: "JSXOpeningElement[name.property.name='Screen'] > JSXAttribute[name.name='component']",
+      message: "Use getComponent, so that Metro's inline requires load the screen when it opens.",
+    },
+    {
       selector: "JSXExpressionContainer > Literal[value=' ']",
       message: 'A phone renders no text outside a Text component, although the preview does.',
     },

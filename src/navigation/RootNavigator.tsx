@@ -44,97 +44,83 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRouteParams>();
 
+// A swipe across a chart scrubs it; only one from the screen's edge goes back.
+const CHART_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** No screen uses a native modal presentation, which would cover sheets and toasts on iOS. */
 export function RootNavigator() {
   const isOnboardingComplete = useAppSelector((state) => state.preferences.isOnboardingComplete);
   if (!isOnboardingComplete) {
     return (
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
       </Stack.Navigator>
     );
   }
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="SignUp" component={SignUpScreen} />
-      <Stack.Screen name="LinkSent" component={LinkSentScreen} />
-      <Stack.Screen name="RedeemLink" component={RedeemLinkScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
-      <Stack.Screen name="Email" component={EmailScreen} />
-      <Stack.Screen name="Password" component={PasswordScreen} />
-      <Stack.Screen name="Licenses" component={LicensesScreen} />
-      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-      <Stack.Screen name="Alerts" component={AlertsScreen} />
-      <Stack.Screen name="AlertForm" component={AlertFormScreen} />
+      <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+      <Stack.Screen name="LinkSent" getComponent={() => LinkSentScreen} />
+      <Stack.Screen name="RedeemLink" getComponent={() => RedeemLinkScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="DisplayName" getComponent={() => DisplayNameScreen} />
+      <Stack.Screen name="Email" getComponent={() => EmailScreen} />
+      <Stack.Screen name="Password" getComponent={() => PasswordScreen} />
+      <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
+      <Stack.Screen name="NotificationSettings" getComponent={() => NotificationSettingsScreen} />
+      <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+      <Stack.Screen name="AlertForm" getComponent={() => AlertFormScreen} />
       <Stack.Screen
         name="CoinDetail"
-        component={CoinDetailScreen}
+        getComponent={() => CoinDetailScreen}
         // A native stack cannot reorder its screens, so navigate with `pop` wherever the coin may be open already.
         getId={({ params }) => params.coinId}
-        // A swipe across the chart scrubs it; only one from the screen's edge goes back.
-        options={{ fullScreenGestureEnabled: false }}
+        options={CHART_SCREEN_OPTIONS}
       />
       <Stack.Screen
         name="CoinChart"
-        component={CoinChartScreen}
-        options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+        getComponent={() => CoinChartScreen}
+        options={{ ...CHART_SCREEN_OPTIONS, animation: 'fade' }}
       />
       <Stack.Screen
         name="CoinComparison"
-        component={CoinComparisonScreen}
-        options={{ fullScreenGestureEnabled: false }}
+        getComponent={() => CoinComparisonScreen}
+        options={CHART_SCREEN_OPTIONS}
       />
-      <Stack.Screen name="Holding" component={HoldingScreen} />
-      <Stack.Screen name="PortfolioImport" component={PortfolioImportScreen} />
-      <Stack.Screen name="TransactionForm" component={TransactionFormScreen} />
-      <Stack.Screen name="Lesson" component={LessonScreen} options={{ fullScreenGestureEnabled: false }} />
-      <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
-      <Stack.Screen name="Category" component={CategoryScreen} />
-      <Stack.Screen name="Replay" component={ReplayScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="Holding" getComponent={() => HoldingScreen} />
+      <Stack.Screen name="PortfolioImport" getComponent={() => PortfolioImportScreen} />
+      <Stack.Screen name="TransactionForm" getComponent={() => TransactionFormScreen} />
+      <Stack.Screen name="Lesson" getComponent={() => LessonScreen} options={CHART_SCREEN_OPTIONS} />
+      <Stack.Screen name="Leaderboard" getComponent={() => LeaderboardScreen} />
+      <Stack.Screen name="Category" getComponent={() => CategoryScreen} />
+      <Stack.Screen name="Replay" getComponent={() => ReplayScreen} options={CHART_SCREEN_OPTIONS} />
       <Stack.Screen
         name="ReplayOrder"
-        component={ReplayOrderScreen}
-        options={{ fullScreenGestureEnabled: false }}
+        getComponent={() => ReplayOrderScreen}
+        options={CHART_SCREEN_OPTIONS}
       />
-      <Stack.Screen name="ReplayHistory" component={ReplayHistoryScreen} />
-      <Stack.Screen name="Sentiment" component={SentimentScreen} />
-      <Stack.Screen
-        name="Position"
-        component={PositionScreen}
-        options={{ fullScreenGestureEnabled: false }}
-      />
-      <Stack.Screen
-        name="PlanTrade"
-        component={PlanTradeScreen}
-        options={{ fullScreenGestureEnabled: false }}
-      />
-      <Stack.Screen
-        name="ExitPlan"
-        component={ExitPlanScreen}
-        options={{ fullScreenGestureEnabled: false }}
-      />
-      <Stack.Screen name="FirstTrade" component={FirstTradeScreen} />
-      <Stack.Screen name="ArchivedTrades" component={ArchivedTradesScreen} />
+      <Stack.Screen name="ReplayHistory" getComponent={() => ReplayHistoryScreen} />
+      <Stack.Screen name="Sentiment" getComponent={() => SentimentScreen} />
+      <Stack.Screen name="Position" getComponent={() => PositionScreen} options={CHART_SCREEN_OPTIONS} />
+      <Stack.Screen name="PlanTrade" getComponent={() => PlanTradeScreen} options={CHART_SCREEN_OPTIONS} />
+      <Stack.Screen name="ExitPlan" getComponent={() => ExitPlanScreen} options={CHART_SCREEN_OPTIONS} />
+      <Stack.Screen name="FirstTrade" getComponent={() => FirstTradeScreen} />
+      <Stack.Screen name="ArchivedTrades" getComponent={() => ArchivedTradesScreen} />
       <Stack.Screen
         name="ClosedTrade"
-        component={ClosedTradeScreen}
-        options={{ fullScreenGestureEnabled: false }}
+        getComponent={() => ClosedTradeScreen}
+        options={CHART_SCREEN_OPTIONS}
       />
-      <Stack.Screen name="TradeJournal" component={TradeJournalScreen} />
-      <Stack.Screen
-        name="Statistics"
-        component={StatisticsScreen}
-        options={{ fullScreenGestureEnabled: false }}
-      />
-      <Stack.Screen name="TradeFeedback" component={TradeFeedbackScreen} />
-      <Stack.Screen name="FeedbackHistory" component={FeedbackHistoryScreen} />
-      <Stack.Screen name="Article" component={ArticleScreen} />
-      <Stack.Screen name="NewsSearch" component={NewsSearchScreen} />
-      <Stack.Screen name="SavedNews" component={SavedNewsScreen} />
+      <Stack.Screen name="TradeJournal" getComponent={() => TradeJournalScreen} />
+      <Stack.Screen name="Statistics" getComponent={() => StatisticsScreen} options={CHART_SCREEN_OPTIONS} />
+      <Stack.Screen name="TradeFeedback" getComponent={() => TradeFeedbackScreen} />
+      <Stack.Screen name="FeedbackHistory" getComponent={() => FeedbackHistoryScreen} />
+      <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+      <Stack.Screen name="NewsSearch" getComponent={() => NewsSearchScreen} />
+      <Stack.Screen name="SavedNews" getComponent={() => SavedNewsScreen} />
     </Stack.Navigator>
   );
 }

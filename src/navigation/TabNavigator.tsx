@@ -23,12 +23,12 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Markets" component={CoinListScreen} />
-      <Tab.Screen name="Watchlist" component={WatchlistScreen} />
-      <Tab.Screen name="News" component={NewsScreen} />
-      <Tab.Screen name="Portfolio" component={PortfolioScreen} />
-      <Tab.Screen name="Trade" component={MockTradingScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Markets" getComponent={() => CoinListScreen} />
+      <Tab.Screen name="Watchlist" getComponent={() => WatchlistScreen} />
+      <Tab.Screen name="News" getComponent={() => NewsScreen} />
+      <Tab.Screen name="Portfolio" getComponent={() => PortfolioScreen} />
+      <Tab.Screen name="Trade" getComponent={() => MockTradingScreen} />
+      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
     </Tab.Navigator>
   );
 }
