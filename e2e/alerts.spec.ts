@@ -30,27 +30,35 @@ test('acceptance check 8: crossing 70,000 sends one push and deactivates the ale
   expect((await app.request('GET', '/v1/notifications')).items).toHaveLength(1);
 });
 
-test('an alert that fires while the app is closed is delivered on the next start', async ({ app, page }) => {
-  await app.signUp();
-  await app.pinPrice('litecoin', 100);
-  await app.request('PUT', `/v1/alerts/${randomUUID()}`, {
-    coinId: 'litecoin',
-    direction: 'below',
-    target: '95',
-    active: true,
-  });
-  const registration = page.waitForResponse('**/v1/push/device');
-  await app.start();
-  await app.setNotificationPermission('granted');
-  await registration;
-  await page.goto('about:blank');
+test.describe('an alert that fires while the app is closed', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.signUp();
+    await app.pinPrice('litecoin', 100);
+    await app.request('PUT', `/v1/alerts/${randomUUID()}`, {
+      coinId: 'litecoin',
+      direction: 'below',
+      target: '95',
+      active: true,
+    });
+    const registration = page.waitForResponse('**/v1/push/device');
+    await app.start();
+    await app.setNotificationPermission('granted');
+    await registration;
+    await page.goto('about:blank');
 
-  await app.pinPrice('litecoin', 94);
-  await app.restart();
-  await expect(page.getByTestId('notification-banner')).toContainText('LTC');
-  await page.getByRole('button', { name: 'Alerts, new notifications' }).dispatchEvent('click');
-  await expect(page.getByText('Recent notifications')).toBeVisible();
-  await expect.poll(async () => (await app.request('GET', '/v1/notifications')).unreadCount).toBe(0);
+    await app.pinPrice('litecoin', 94);
+    await app.restart();
+  });
+
+  test('is delivered on the next start', async ({ page }) => {
+    await expect(page.getByTestId('notification-banner')).toContainText('LTC');
+  });
+
+  test('is marked as read in Alerts', async ({ app, page }) => {
+    await page.getByRole('button', { name: 'Alerts, new notifications' }).dispatchEvent('click');
+    await expect(page.getByText('Recent notifications')).toBeVisible();
+    await expect.poll(async () => (await app.request('GET', '/v1/notifications')).unreadCount).toBe(0);
+  });
 });
 
 test('a deleted alert comes back with Undo', async ({ app, page }) => {
@@ -65,7 +73,7 @@ test('a deleted alert comes back with Undo', async ({ app, page }) => {
   await app.navigate('Alerts');
   await page.getByRole('button', { name: 'SOL above' }).click();
   await page.getByRole('button', { name: 'Delete alert' }).click();
-  await expect(page.getByText('No price alerts yet')).toBeVisible();
+  await page.getByText('No price alerts yet').waitFor();
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(page.getByRole('switch', { name: 'SOL above' })).toBeChecked();
 });

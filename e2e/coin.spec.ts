@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
@@ -6,7 +7,7 @@ test('the header follows the cursor while the chart is scrubbed', async ({ app, 
   const prices = ['41000', '52000', '63000', '74000'];
   const points = prices.map((priceUsd, index) => ({
     priceUsd,
-    time: new Date(Date.now() - (4 - index) * 86_400_000).toISOString(),
+    time: new Date(Date.now() - (4 - index) * millisecondsInDay).toISOString(),
   }));
   await app.stubRequests('/v1/coins/bitcoin/chart', { ...chart, points });
   await app.start();
@@ -43,22 +44,20 @@ test('a chart stays available offline after a reconnect and a restart', async ({
 test.describe('the full-screen chart', () => {
   test.use({ hasTouch: true });
 
-  const DAY_MS = 86_400_000;
-
   /** 2,000 daily candles up to yesterday, each 10 above the one before, that end at the live price. */
   async function openChart(app: AppDriver) {
     const { priceUsd } = await app.request('GET', '/v1/coins/bitcoin');
-    const todayMs = Math.floor(Date.now() / DAY_MS) * DAY_MS;
+    const todayMs = Math.floor(Date.now() / millisecondsInDay) * millisecondsInDay;
     const candles = Array.from({ length: 2000 }, (_, index) => {
       const [low, high] = [2000 - index, 1999 - index].map((dayCount) =>
         String(Math.round(priceUsd) - 10 * dayCount),
       );
-      const time = new Date(todayMs - (2000 - index) * DAY_MS).toISOString();
+      const time = new Date(todayMs - (2000 - index) * millisecondsInDay).toISOString();
       return { time, open: low, low, high, close: high, volumeUsd: '1000' };
     });
     await app.stubRequests('/v1/coins/bitcoin/candles', {
       candles,
-      intervalMs: DAY_MS,
+      intervalMs: millisecondsInDay,
       isHistoryPending: false,
     });
     await app.start();

@@ -9,8 +9,8 @@ test('a story from My coins opens in the app, dims once read, and stays saved af
   await app.start();
   await app.navigate('News');
   await page.getByRole('button', { name: 'My coins' }).click();
-  const leadLink = page.getByTestId('lead-story').getByRole('link');
-  await expect(page.getByTestId('story-row').first()).toContainText('Solana');
+  const leadLink = page.getByTestId('lead-cluster').getByRole('link');
+  await expect(page.getByTestId('cluster-row').first()).toContainText('Solana');
   await expect(page.getByTestId('news-feed')).not.toContainText('Bitcoin');
 
   await leadLink.click();
@@ -23,7 +23,7 @@ test('a story from My coins opens in the app, dims once read, and stays saved af
   await app.setOnline(false);
   await app.restart();
   await app.navigate('SavedNews');
-  await expect(page.getByTestId('story-row')).toContainText(title);
+  await expect(page.getByTestId('cluster-row')).toContainText(title);
 });
 
 test('a breaking story is pushed, and a tap on it opens the article', async ({ app, page }) => {

@@ -1,24 +1,29 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
-test('a price pinned in the panel shows in the phone frame, and its offline switch shows the stale banner', async ({
-  app,
-  page,
-}) => {
-  await app.start();
-  await page.setViewportSize({ width: 1200, height: 900 });
-  await page.goto('/');
-  const phone = page.frameLocator('#phone');
-  await expect(phone.getByText('Ethereum', { exact: true })).toBeVisible();
+test.describe('the panel', () => {
+  const getPhoneText = (page: Page, text: string) => page.frameLocator('#phone').getByText(text);
 
-  await page.getByLabel('Coin id').fill('ethereum');
-  await page.getByLabel('Price in USD').fill('3456.78');
-  await page.getByRole('button', { name: 'Pin' }).click();
-  await expect(phone.getByText('$3,456.78')).toBeVisible();
-  await page.getByRole('button', { name: 'Release' }).click();
-  await expect(phone.getByText('$3,456.78')).toBeHidden();
+  test.beforeEach(async ({ app, page }) => {
+    await app.start();
+    await page.setViewportSize({ width: 1200, height: 900 });
+    await page.goto('/');
+    await page.frameLocator('#phone').getByText('Ethereum', { exact: true }).waitFor();
+  });
 
-  await page.getByLabel('Offline').check();
-  await expect(phone.getByText('Stale prices')).toBeVisible();
+  test('shows a pinned price in the phone frame only until it is released', async ({ page }) => {
+    await page.getByLabel('Coin id').fill('ethereum');
+    await page.getByLabel('Price in USD').fill('3456.78');
+    await page.getByRole('button', { name: 'Pin' }).click();
+    await getPhoneText(page, '$3,456.78').waitFor();
+    await page.getByRole('button', { name: 'Release' }).click();
+    await expect(getPhoneText(page, '$3,456.78')).toBeHidden();
+  });
+
+  test('shows the stale banner when it is switched offline', async ({ page }) => {
+    await page.getByLabel('Offline').check();
+    await expect(getPhoneText(page, 'Stale prices')).toBeVisible();
+  });
 });
 
 test("the language sweep's audit finds each kind of defect", async ({ app, page }) => {

@@ -21,20 +21,24 @@ test('acceptance check 10: a user ranked 3rd in Silver is in Gold after the roll
   await expect.poll(async () => (await app.request('GET', '/v1/progress')).leagueResult).toBeNull();
 });
 
-test('a task leads to where it is done, is celebrated there, and starts a streak and a league week', async ({
-  app,
-  page,
-}) => {
-  await app.signUp();
-  await app.start();
-  await app.navigate('Progress');
-  // The app acknowledges a celebration after showing it. Polling for the brief banner itself could miss it.
-  const acknowledgement = page.waitForRequest('**/v1/progress/acknowledgements');
-  await page.getByTestId('task-check_watchlist').click();
-  await acknowledgement;
-  await expect(page.getByRole('tab', { name: 'Watchlist' })).toHaveAttribute('aria-selected', 'true');
+test.describe('a pressed task', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.signUp();
+    await app.start();
+    await app.navigate('Progress');
+    // The app acknowledges a celebration after showing it. Polling for the brief banner itself could miss it.
+    const acknowledgement = page.waitForRequest('**/v1/progress/acknowledgements');
+    await page.getByTestId('task-check_watchlist').click();
+    await acknowledgement;
+  });
 
-  await page.getByRole('tab', { name: 'Progress' }).click();
-  await expect(page.getByTestId('streak-card')).toContainText(/1\s*day streak/);
-  await expect(page.getByTestId('league-card')).toContainText(/Iron league.* of \d+.*10 \/ 100\sXP/);
+  test('opens the screen on which it is completed and celebrated', async ({ page }) => {
+    await expect(page.getByRole('tab', { name: 'Watchlist' })).toHaveAttribute('aria-selected', 'true');
+  });
+
+  test('starts a streak and a league week', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Progress' }).click();
+    await expect(page.getByTestId('streak-card')).toContainText(/1\s*day streak/);
+    await expect(page.getByTestId('league-card')).toContainText(/Iron league.* of \d+.*10 \/ 100\sXP/);
+  });
 });

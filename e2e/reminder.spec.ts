@@ -11,7 +11,7 @@ test('the daily reminder arrives at the picked time and opens Progress', async (
   const timeOfDay = await page.evaluate(() => new Date(Date.now() + 180_000).toTimeString().slice(0, 5));
   await page.getByTestId('time-picker-input').fill(timeOfDay);
   await page.getByRole('button', { name: 'Done' }).click();
-  await expect(page.getByText(timeOfDay)).toBeVisible();
+  await page.getByText(timeOfDay).waitFor();
 
   await page.clock.fastForward('04:00');
   await page.getByTestId('notification-banner').click();

@@ -19,7 +19,7 @@ test('a restart without a connection keeps the day, the position and the stop', 
   await startReplay(app);
   await buyInReplay(app, { stop: '80' });
   await playDays(app, 34);
-  await expect(page.getByText('Day 34 of 90')).toBeVisible();
+  await page.getByText('Day 34 of 90').waitFor();
   const pnlText = await page.getByTestId('replay-position-pnl').innerText();
   await app.setOnline(false);
 

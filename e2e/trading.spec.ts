@@ -57,14 +57,21 @@ test('acceptance check 6: selling 0.5 BTC at 66,000 closes with +3,000 and gives
   expect((await app.request('GET', '/v1/me')).xp).toBe(5);
 });
 
-test('a reset restores the balance and keeps the old trades readable', async ({ app, page }) => {
-  await buyCoin(app, 'ethereum', { amountUsdt: '1000' });
-  await openMockTrading(app);
-  await page.getByRole('button', { name: 'Reset account' }).click();
-  await page.getByRole('button', { name: 'Reset now' }).click();
-  await expect(page.getByTestId('mock-cash')).toHaveText('50,000.00');
+test.describe('a reset', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await buyCoin(app, 'ethereum', { amountUsdt: '1000' });
+    await openMockTrading(app);
+    await page.getByRole('button', { name: 'Reset account' }).click();
+    await page.getByRole('button', { name: 'Reset now' }).click();
+  });
 
-  await page.getByRole('tab', { name: 'Closed' }).click();
-  await page.getByRole('button', { name: 'Archived trades' }).click();
-  await expect(page.getByTestId('closed-trade-ethereum')).toContainText('Closed by reset');
+  test('restores the balance', async ({ page }) => {
+    await expect(page.getByTestId('mock-cash')).toHaveText('50,000.00');
+  });
+
+  test('keeps the old trades readable', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Closed' }).click();
+    await page.getByRole('button', { name: 'Archived trades' }).click();
+    await expect(page.getByTestId('closed-trade-ethereum')).toContainText('Closed by reset');
+  });
 });

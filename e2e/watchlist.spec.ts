@@ -14,7 +14,7 @@ async function startDrag(page: Page, target: Locator, offset: { x: number; y: nu
   return position;
 }
 
-/** Drags the handle named `handleName` by `offsetY`, and releases it once the row of `coinId` has made room. */
+/** Drags the handle named `handleName` by `offsetY`, and releases it once the row of `coinId` has moved. */
 async function dragPastRow(page: Page, handleName: string, coinId: string, offsetY: number) {
   const row = page.getByTestId(`watchlist-row-${coinId}`);
   const rowTop = await getTop(row);
@@ -50,18 +50,26 @@ test('acceptance check 2: a coin starred on Coin Detail is in the Watchlist, als
   await expect.poll(() => listWatchedCoinIds(app)).toEqual(['ethereum']);
 });
 
-test('stores a swipe and its Undo on the server', async ({ app, page }) => {
-  await app.signUp();
-  for (const coinId of ['bitcoin', 'ethereum', 'solana'])
-    await app.request('PUT', `/v1/watchlist/items/${coinId}`);
-  await app.start();
-  await app.navigate('Watchlist');
+test.describe('a swipe', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.signUp();
+    for (const coinId of ['bitcoin', 'ethereum', 'solana'])
+      await app.request('PUT', `/v1/watchlist/items/${coinId}`);
+    await app.start();
+    await app.navigate('Watchlist');
 
-  await startDrag(page, page.getByTestId('watchlist-row-ethereum'), { x: -180, y: 0 });
-  await page.mouse.up();
-  await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'solana']);
-  await app.pressButton('Undo');
-  await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'ethereum', 'solana']);
+    await startDrag(page, page.getByTestId('watchlist-row-ethereum'), { x: -180, y: 0 });
+    await page.mouse.up();
+  });
+
+  test('removes the coin on the server', async ({ app }) => {
+    await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'solana']);
+  });
+
+  test('is reversed on the server by Undo', async ({ app }) => {
+    await app.pressButton('Undo');
+    await expect.poll(() => listWatchedCoinIds(app)).toEqual(['bitcoin', 'ethereum', 'solana']);
+  });
 });
 
 test.describe('Reorder mode', () => {
@@ -82,7 +90,7 @@ test.describe('Reorder mode', () => {
   test('drags the last coin after an Undo', async ({ app, page }) => {
     await app.pressButton('Remove Bitcoin from watchlist');
     await app.pressButton('Undo');
-    await expect(page.getByTestId('watchlist-row-bitcoin')).toBeVisible();
+    await page.getByTestId('watchlist-row-bitcoin').waitFor();
     await dragPastRow(page, 'Move Solana', 'bitcoin', -150);
     await expect.poll(() => listWatchedCoinIds(app)).toEqual(['solana', 'bitcoin', 'ethereum']);
   });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { runAndFlush } from './interactions';
 
-export const CHART_WIDTH = 360;
+const CHART_WIDTH = 360;
 
 /** Jest lays nothing out, and a chart draws only once its width is known. */
 export async function layOutChart(testID: string) {

@@ -32,6 +32,3 @@ export async function openCoin({ Screen = CoinDetailScreen, device = createCoinD
   await screen.findByText('Rank');
   return result;
 }
-
-export const selectTab = (name: string) =>
-  runAndFlush(() => fireEvent.press(screen.getByRole('tab', { name })));

@@ -32,7 +32,7 @@ export function createFakeApi() {
   const api = {
     isReachable: true,
 
-    /** `handler` is a body, a FakeResponse, or a function of the request that returns either. The latest one wins. */
+    /** `handler` is a body, a FakeResponse, or a function of the request that returns either. It replaces an earlier handler of the route. */
     on(route: string, handler) {
       handlers.unshift({ route, handler });
     },

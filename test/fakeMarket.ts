@@ -13,7 +13,7 @@ export function serveMarket(api, coins: Partial<Coin>[] = [{}]) {
     categories: [],
   };
 
-  function respond(listedCoins: Partial<Coin>[], toBody) {
+  function createResponse(listedCoins: Partial<Coin>[], toBody) {
     const serverTimeMs = Date.now() + market.serverClockOffsetMs;
     const list = createCoinList(listedCoins, new Date(serverTimeMs - market.quoteAgeMs).toISOString());
     return new FakeResponse(200, toBody({ ...list, redenominations: market.redenominations }), {
@@ -22,12 +22,12 @@ export function serveMarket(api, coins: Partial<Coin>[] = [{}]) {
   }
 
   api.on('GET /v1/quotes', ({ query }) =>
-    respond(market.coins, (list) => createQuoteList(list, query.period)),
+    createResponse(market.coins, (list) => createQuoteList(list, query.period)),
   );
   api.on('GET /v1/categories', () => ({ items: market.categories }));
   api.on('GET /v1/coins', ({ query }) => {
     const requestedCoins = market.unlistedCoins.filter(({ id }) => query.ids?.split(',').includes(id));
-    return respond(query.ids ? requestedCoins : market.coins, (list) => list);
+    return createResponse(query.ids ? requestedCoins : market.coins, (list) => list);
   });
   return market;
 }

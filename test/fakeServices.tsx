@@ -7,7 +7,7 @@ const SAFE_AREA_METRICS = {
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
-/** Tests call `emit` to play the system's part. */
+/** Tests call `emit` to simulate a system event. */
 function createEventSource() {
   const listeners = new Set<(event: unknown) => void>();
   return {

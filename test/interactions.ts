@@ -28,6 +28,10 @@ export function runAndFlush(action: () => unknown) {
   });
 }
 
+export function selectTab(name: string | RegExp) {
+  return runAndFlush(() => fireEvent.press(screen.getByRole('tab', { name })));
+}
+
 export function pullToRefresh() {
   return runAndFlush(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 }

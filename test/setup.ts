@@ -19,5 +19,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 setUpTests();
 
-// A loaded machine needs far more than the default of 1 s.
+// The default of 1 s is too short under CPU load.
 configure({ asyncUtilTimeout: 20_000 });

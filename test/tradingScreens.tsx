@@ -43,9 +43,6 @@ export async function renderTrading(device = createTradingDevice(), params?: obj
   return { device, onNavigate, getOrders };
 }
 
-export const selectTab = (name: string) =>
-  runAndFlush(() => fireEvent.press(screen.getByRole('tab', { name })));
-
 export async function submitBuy(text: string) {
   typeText('Amount', text);
   await pressButton('Buy BTC');

@@ -52,7 +52,7 @@ function unmountCoveredScreens() {
   navigationRef.resetRoot({ routes: [{ ...topRoute, state }] });
 }
 
-/** Lets the panel and the end-to-end tests reach a state without tapping through the screens that lead to it. */
+/** Lets the panel and the end-to-end tests set the app's state and route directly. */
 export function createPreviewDriver(store: AppStore) {
   return {
     completeOnboarding: () => store.dispatch(onboardingCompleted()),

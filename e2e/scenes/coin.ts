@@ -129,7 +129,7 @@ export const scenes: Scenes = {
   async news(app) {
     await openLoadedCoin(app);
     await app.page.getByTestId('coin-detail').getByRole('tab', { name: 'News' }).click();
-    await app.page.getByTestId('coin-news').getByTestId('story-row').first().waitFor();
+    await app.page.getByTestId('coin-news').getByTestId('cluster-row').first().waitFor();
   },
   async about(app) {
     await openLoadedCoin(app);

@@ -15,7 +15,7 @@ async function startOnNews(app: AppDriver) {
 
 async function openFeed(app: AppDriver) {
   await startOnNews(app);
-  await app.page.getByTestId('lead-story').getByRole('button').first().waitFor();
+  await app.page.getByTestId('lead-cluster').getByRole('button').first().waitFor();
 }
 
 async function openGroupedCluster(app: AppDriver) {
@@ -66,7 +66,7 @@ export const scenes: Scenes = {
   async coinFilter(app) {
     await app.start();
     await app.navigate('News', { coinId: 'bitcoin' });
-    await app.page.getByTestId('lead-story').waitFor();
+    await app.page.getByTestId('lead-cluster').waitFor();
   },
   async coinPicker(app) {
     await openFeed(app);
@@ -134,7 +134,7 @@ export const scenes: Scenes = {
   searchBlank: (app) => searchFor(app, ''),
   async search(app) {
     await searchFor(app, 'bitcoin');
-    await app.page.getByTestId('story-row').first().waitFor();
+    await app.page.getByTestId('cluster-row').first().waitFor();
   },
   async searchNoMatch(app) {
     await searchFor(app, 'zzzz');

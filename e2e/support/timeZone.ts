@@ -7,7 +7,7 @@ function findZoneAtNoon(): string {
 }
 
 /**
- * Tasks and daily limits change at the user's midnight, so a run takes place where it is about noon.
+ * Tasks and daily limits change at the user's midnight, so a run uses a time zone in which it is about noon.
  * The variable passes the zone to Playwright's workers.
  */
 export const TIME_ZONE = (process.env.E2E_TIME_ZONE ??= findZoneAtNoon());

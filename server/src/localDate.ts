@@ -8,7 +8,7 @@ export function getLocalDate(time: Date, timeZone: string): string {
   return lightFormat(new TZDate(time, timeZone), 'yyyy-MM-dd');
 }
 
-/** The first instant of `date` in `timeZone`: 01:00 where daylight saving time skips midnight. */
+/** The start time of `date` in `timeZone`: 01:00 where daylight saving time skips midnight. */
 export function getStartOfDate(date: string, timeZone: string): Date {
   const utcMidnight = new Date(date);
   const start = new TZDate(

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { AlertCondition } from '../api/generated';
+import { calculateChangePct } from './changePct';
 
 // Each `price` in this file is in the currency of the target.
 
@@ -24,7 +25,7 @@ export function isPastTarget(
 
 /** The unsigned move from `price` to `target`, in percent. For display only. */
 export function calculateDistancePct(target: string, price: string): number {
-  return Math.abs(Number(target) / Number(price) - 1) * 100;
+  return Math.abs(calculateChangePct(Number(price), Number(target)));
 }
 
 /** The direction in which the price has to move to reach `target`. */

@@ -125,7 +125,8 @@ it('keeps digits that a double would lose', () => {
 });
 
 it.each([null, undefined, NaN, Infinity])('formats %s as a dash', (value) => {
-  expect([english.formatUsdPrice(value), english.formatQuantity(value, 'BTC')]).toEqual(['—', '—']);
+  expect(english.formatUsdPrice(value)).toBe('—');
+  expect(english.formatQuantity(value, 'BTC')).toBe('—');
 });
 
 describe('a display currency', () => {

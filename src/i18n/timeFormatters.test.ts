@@ -50,7 +50,7 @@ it('formats a time over a week old as a date', () => {
   expect(english.formatRelativeTime(new Date(2026, 11, 17, 12), NOW_MS)).toBe('17 Dec 2026');
 });
 
-it('formats an instant in the local time zone', () => {
+it('formats a timestamp in the local time zone', () => {
   expect(english.formatTime(NOW_MS)).toBe('14:02');
 });
 

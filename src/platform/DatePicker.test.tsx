@@ -12,7 +12,7 @@ async function renderPicker() {
   return handlers;
 }
 
-/** Plays the user's part on either platform; a null `localTime` cancels. */
+/** Confirms `localTime` in either platform's picker, or cancels if it is null. */
 async function answerPicker(localTime: Date | null) {
   if (Platform.OS === 'android') {
     open.mockResolvedValueOnce(

@@ -27,7 +27,7 @@ export function createBackgroundFetch(crashReporter: CrashReporter): BackgroundF
       runTask,
       finishTask,
     )
-      // iOS rejects when the user has switched Background App Refresh off, which is no fault of the app.
+      // iOS rejects when the user has switched Background App Refresh off, which is not an error to report.
       .catch(() => undefined);
   }
 

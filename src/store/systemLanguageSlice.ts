@@ -19,7 +19,7 @@ export const systemLanguageSlice = createSlice({
   },
 });
 
-/** The latest choice wins: a change in the system's settings replaces the language chosen in the app. */
+/** The latest choice applies: a change in the system's settings replaces the language chosen in the app. */
 export function applySystemLanguage(): AppThunk {
   return (dispatch, getState, { services }) => {
     const language = resolveLanguage(services.locale.getLanguageTags());

@@ -11,7 +11,7 @@ function restartApp() {
   getAppWindow()?.location.reload();
 }
 
-/** As on iOS, the keychain survives. */
+/** As on iOS, the keychain is not cleared. */
 async function reinstallApp() {
   await Promise.all((await storage.getAllKeys()).map((key) => storage.removeItem(key)));
   updateSimulatedDevice({ notificationPermission: 'undetermined' });

@@ -25,7 +25,7 @@ function toPattern(template: string): RegExp {
   return new RegExp(`^${parts.map(toPatternSource).join('')}$`, 's');
 }
 
-/** Tells the app's own text from data, such as a coin's name or a headline, which may be truncated by design. */
+/** Distinguishes the app's own text from data, such as a coin's name or a headline, which may be truncated by design. */
 export function createCatalogMatcher(language: Language) {
   const i18n = createI18n(language);
   void i18n.loadNamespaces('lessons');

@@ -58,7 +58,7 @@ export function findOverlappingPairs(nodes: Text[]): [Text, Text][] {
       const top = Math.max(first.rect.top, second.rect.top);
       const width = Math.min(first.rect.right, second.rect.right) - left;
       const height = Math.min(first.rect.bottom, second.rect.bottom) - top;
-      // A glyph box is taller than its ink, so adjacent lines share a few pixels.
+      // A glyph box is taller than its visible pixels, so adjacent lines share a few pixels.
       if (width <= TOLERANCE_PX || height <= 4 || first.node.parentElement === second.node.parentElement)
         return [];
       return areBothPainted(first.node, second.node, left + width / 2, top + height / 2)

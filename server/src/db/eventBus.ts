@@ -37,7 +37,7 @@ export async function connectEventBus(
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
 
-  async function connect() {
+  async function openConnection() {
     client = new pg.Client({ connectionString: databaseUrl, ...KEEPALIVE_OPTIONS });
     client.on('notification', ({ payload = '' }) => emitter.emit(payload));
     client.on('error', (error) => logger.warn({ error }, 'LISTEN connection lost'));
@@ -59,11 +59,11 @@ export async function connectEventBus(
     if (isClosed) return;
     // A failed attempt emits 'end' too, which schedules the next one.
     reconnectTimer = setTimeout(() => {
-      connect().catch((error: unknown) => logger.warn({ error }, 'LISTEN reconnect failed'));
+      openConnection().catch((error: unknown) => logger.warn({ error }, 'LISTEN reconnect failed'));
     }, RECONNECT_DELAY_MS);
   }
 
-  await connect();
+  await openConnection();
   return {
     subscribe(topic, listener) {
       emitter.on(topic, listener).on(RECONNECT_EVENT, listener);

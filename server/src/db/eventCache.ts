@@ -1,8 +1,9 @@
+import pLimit from 'p-limit';
 import type { Dependencies } from '../dependencies.js';
 
 export interface EventCache<Value> {
   /** The last loaded value, which stays available during a database outage. The first call loads it. */
-  get(): Promise<Value>;
+  getValue(): Promise<Value>;
   /** Resolves once a load that started after this call has finished. */
   reloadValue(): Promise<Value>;
 }
@@ -13,18 +14,17 @@ export function createEventCache<Value>(
   topic: string,
   load: () => Promise<Value>,
 ): EventCache<Value> {
+  const runSerially = pLimit(1);
   let current: { value: Value } | undefined;
-  let lastLoad: Promise<unknown> = Promise.resolve();
   let queuedLoad: Promise<Value> | undefined;
 
   // Loads run one at a time, so an older result never replaces a newer one, and at most one waits.
   function reloadValue(): Promise<Value> {
-    queuedLoad ??= lastLoad.then(async () => {
+    queuedLoad ??= runSerially(async () => {
       queuedLoad = undefined;
       current = { value: await load() };
       return current.value;
     });
-    lastLoad = queuedLoad.catch(() => undefined);
     return queuedLoad;
   }
 
@@ -32,5 +32,5 @@ export function createEventCache<Value>(
     reloadValue().catch((error: unknown) => logger.warn({ error, topic }, 'Cache reload failed'));
   });
 
-  return { get: () => (current ? Promise.resolve(current.value) : reloadValue()), reloadValue };
+  return { getValue: () => (current ? Promise.resolve(current.value) : reloadValue()), reloadValue };
 }

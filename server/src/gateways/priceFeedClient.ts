@@ -62,4 +62,4 @@ export function createPriceFeedClient(config: PriceFeedConfig, clock: Clock) {
   return { listBackoff, selectionBackoff, fetchJson, fetchOptionalJson, describeFailure };
 }
 
-export type PriceFeedClient = ReturnType<typeof createPriceFeedClient>;
+type PriceFeedClient = ReturnType<typeof createPriceFeedClient>;

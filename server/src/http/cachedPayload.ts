@@ -5,7 +5,7 @@ import type { ResponseWriter } from './defineRoute.js';
 
 const compressWithGzip = promisify(gzip);
 
-/** A JSON response that is serialised and compressed once, and sent many times. */
+/** A JSON response that is serialized and compressed once, and sent many times. */
 export interface CachedPayload {
   json: Buffer;
   gzippedJson: Buffer;

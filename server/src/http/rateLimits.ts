@@ -14,7 +14,7 @@ export const DEFAULT_RATE_LIMITS = {
   /** The three sign-in limits count failures only. */
   signInPerAddress: { requestCount: 60, windowSeconds: 900, isShared: true },
   signInPerEmailAndAddress: { requestCount: 10, windowSeconds: 900, isShared: true },
-  /** Far above the limit per address, so that one stranger cannot lock the owner out. */
+  /** Far above the limit per address, so that failures from one address cannot block the owner's sign-in. */
   signInPerEmail: { requestCount: 200, windowSeconds: 900, isShared: true },
   /** Password and email changes, per user. */
   passwordPerAccount: { requestCount: 10, windowSeconds: 900, isShared: true },

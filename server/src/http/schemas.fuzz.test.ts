@@ -16,7 +16,9 @@ it('accepts only amounts from 0 to under 1e20 with at most 20 decimals', () => {
     fc.property(amountArbitrary, (text) => {
       if (!decimalInputSchema.safeParse(text).success) return;
       const amount = new Big(text);
-      expect([amount.gte('0'), amount.lt('1e20'), amount.round(20).eq(amount)]).toEqual([true, true, true]);
+      expect(amount.gte('0')).toBe(true);
+      expect(amount.lt('1e20')).toBe(true);
+      expect(amount.round(20).eq(amount)).toBe(true);
     }),
     FUZZ_OPTIONS,
   );

@@ -11,7 +11,7 @@ export function createMetricsApp({ metrics: { registry }, marketCache, pool, clo
     help: 'Age of the prices that this instance serves',
     registers: [registry],
     async collect() {
-      const state = await marketCache.get();
+      const state = await marketCache.getValue();
       this.set(state ? (clock.now().getTime() - state.quotedAt.getTime()) / 1000 : Infinity);
     },
   });

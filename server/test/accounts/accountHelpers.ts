@@ -11,7 +11,7 @@ export const SIGN_UP_FIELDS = {
 };
 
 export function createAccountClient(server: TestInstance) {
-  const post = (path: string, body: object, accessToken?: string) =>
+  const postAuthRequest = (path: string, body: object, accessToken?: string) =>
     server.guest
       .post(`/v1/auth/${path}`)
       .set(accessToken ? { Authorization: `Bearer ${accessToken}` } : {})
@@ -25,24 +25,25 @@ export function createAccountClient(server: TestInstance) {
     return findLinkUrl(email)?.searchParams.get('code') ?? '';
   }
 
-  const signUp = (fields: object = {}) => post('sign-up', { ...SIGN_UP_FIELDS, ...fields });
-  const requestLink = (fields: object = {}) => post('links', { email: SIGN_UP_FIELDS.email, ...fields });
+  const signUp = (fields: object = {}) => postAuthRequest('sign-up', { ...SIGN_UP_FIELDS, ...fields });
+  const requestLink = (fields: object = {}) =>
+    postAuthRequest('links', { email: SIGN_UP_FIELDS.email, ...fields });
 
   return {
     signUp,
     requestLink,
     receiveLinkCode,
     createSession: async (fields?: object) => sessionSchema.parse((await signUp(fields)).body),
-    signIn: (fields: object = {}) => post('sign-in', { ...SIGN_UP_FIELDS, ...fields }),
-    refresh: (refreshToken: string) => post('refresh', { refreshToken }),
-    signOut: (refreshToken: string) => post('sign-out', { refreshToken }),
+    signIn: (fields: object = {}) => postAuthRequest('sign-in', { ...SIGN_UP_FIELDS, ...fields }),
+    refreshSession: (refreshToken: string) => postAuthRequest('refresh', { refreshToken }),
+    signOut: (refreshToken: string) => postAuthRequest('sign-out', { refreshToken }),
     async obtainLinkCode(fields?: object) {
       await server.runJobs();
       await requestLink(fields);
       return receiveLinkCode();
     },
-    redeem: (fields: { code: string; displayName?: string }, accessToken?: string) =>
-      post('links/redeem', { language: 'en', timeZone: 'UTC', ...fields }, accessToken),
+    redeemLink: (fields: { code: string; displayName?: string }, accessToken?: string) =>
+      postAuthRequest('links/redeem', { language: 'en', timeZone: 'UTC', ...fields }, accessToken),
     getProfile: (accessToken: string) => server.guest.get('/v1/me').auth(accessToken, { type: 'bearer' }),
     setPassword: (accessToken: string, body: object) =>
       server.guest.put('/v1/me/password').auth(accessToken, { type: 'bearer' }).send(body),

@@ -86,14 +86,14 @@ describe('DELETE /v1/me', () => {
     const otherSession = sessionSchema.parse((await client.signIn()).body);
     await deleteAccount(accessToken);
     expect((await client.getProfile(otherSession.accessToken)).status).toBe(401);
-    expect((await client.refresh(refreshToken)).status).toBe(401);
+    expect((await client.refreshSession(refreshToken)).status).toBe(401);
   });
 
   it('tells another device at its next refresh that the account was deleted', async () => {
     const { accessToken } = await client.createSession();
     const otherSession = sessionSchema.parse((await client.signIn()).body);
     await deleteAccount(accessToken);
-    expect((await client.refresh(otherSession.refreshToken)).body.code).toBe('account_deleted');
+    expect((await client.refreshSession(otherSession.refreshToken)).body.code).toBe('account_deleted');
   });
 
   it('cancels an email that is still queued', async () => {

@@ -13,7 +13,8 @@ const passwordHash = await hashPassword(SIGN_UP_FIELDS.password);
 const createOwner = () => server.createUser({ email: SIGN_UP_FIELDS.email, passwordHash });
 const requestChange = (user: TestUser, fields: object = {}) =>
   user.post('/v1/me/email-change', { email: NEW_EMAIL, currentPassword: SIGN_UP_FIELDS.password, ...fields });
-const redeemAs = async (user: TestUser, code: string) => client.redeem({ code }, await user.getAccessToken());
+const redeemAs = async (user: TestUser, code: string) =>
+  client.redeemLink({ code }, await user.getAccessToken());
 
 async function obtainChangeCode(user: TestUser, fields?: object) {
   await requestChange(user, fields);
@@ -53,12 +54,12 @@ describe('its link', () => {
     const user = await createOwner();
     const oldCode = await client.obtainLinkCode();
     await redeemAs(user, await obtainChangeCode(user));
-    expect((await client.redeem({ code: oldCode, displayName: 'Other' })).status).toBe(410);
+    expect((await client.redeemLink({ code: oldCode, displayName: 'Other' })).status).toBe(410);
   });
 
   it('does not sign a guest in', async () => {
     const code = await obtainChangeCode(await createOwner());
-    expect((await client.redeem({ code })).body.code).toBe('link_needs_session');
+    expect((await client.redeemLink({ code })).body.code).toBe('link_needs_session');
   });
 
   it('is refused for another account', async () => {

@@ -21,7 +21,7 @@ it('delivers a redeemable link as HTML and text through a real SMTP server', asy
   expect(linkUrl?.origin).toBe('https://paperwick.example');
   expect(outbox.emails[0]?.html).toContain(`href="${linkUrl?.href}"`);
   const code = linkUrl?.searchParams.get('code') ?? '';
-  expect((await client.redeem({ code, displayName: 'Ada' })).status).toBe(200);
+  expect((await client.redeemLink({ code, displayName: 'Ada' })).status).toBe(200);
 });
 
 it('delivers nothing while SMTP fails', async () => {
@@ -39,7 +39,7 @@ it('retries after an SMTP failure, and the link lasts 15 minutes from the delive
   await server.runDelayedJobs();
   const code = await client.receiveLinkCode();
   server.clock.advance(14 * 60_000);
-  expect((await client.redeem({ code, displayName: 'Ada' })).status).toBe(200);
+  expect((await client.redeemLink({ code, displayName: 'Ada' })).status).toBe(200);
 });
 
 it('sends nothing when the job of a delivered link runs again', async () => {

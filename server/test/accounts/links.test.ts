@@ -23,7 +23,7 @@ describe('a sign-in link', () => {
 
   it('signs in to a confirmed account and keeps its password and sessions', async () => {
     const user = await createConfirmedUser();
-    expect((await client.redeem({ code: await client.obtainLinkCode() })).body).toMatchObject({
+    expect((await client.redeemLink({ code: await client.obtainLinkCode() })).body).toMatchObject({
       user: { id: user.id, hasPassword: true },
       tokens: {},
       passwordPrompt: null,
@@ -34,7 +34,7 @@ describe('a sign-in link', () => {
   it('is redeemed once among concurrent requests', async () => {
     await createConfirmedUser();
     const code = await client.obtainLinkCode();
-    const responses = await Promise.all([client.redeem({ code }), client.redeem({ code })]);
+    const responses = await Promise.all([client.redeemLink({ code }), client.redeemLink({ code })]);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 410]);
   });
 
@@ -45,17 +45,17 @@ describe('a sign-in link', () => {
     await createConfirmedUser();
     const code = await client.obtainLinkCode();
     server.clock.advance(elapsedMs);
-    expect((await client.redeem({ code })).status).toBe(expectedStatus);
+    expect((await client.redeemLink({ code })).status).toBe(expectedStatus);
   });
 
   it('asks a new user for a display name, and stays valid until one is accepted', async () => {
     await server.createUser({ displayName: 'Taken' });
     const code = await client.obtainLinkCode();
-    expect((await client.redeem({ code })).body).toMatchObject({ code: 'display_name_required' });
-    expect((await client.redeem({ code, displayName: 'taken' })).body).toMatchObject({
+    expect((await client.redeemLink({ code })).body).toMatchObject({ code: 'display_name_required' });
+    expect((await client.redeemLink({ code, displayName: 'taken' })).body).toMatchObject({
       code: 'display_name_taken',
     });
-    expect((await client.redeem({ code, displayName: 'Ada' })).body).toMatchObject({
+    expect((await client.redeemLink({ code, displayName: 'Ada' })).body).toMatchObject({
       user: { displayName: 'Ada', isEmailConfirmed: true, hasPassword: false },
     });
   });
@@ -64,14 +64,14 @@ describe('a sign-in link', () => {
     await createConfirmedUser();
     const otherUser = await server.createUser();
     const code = await client.obtainLinkCode();
-    expect((await client.redeem({ code }, await otherUser.getAccessToken())).status).toBe(409);
-    expect((await client.redeem({ code })).status).toBe(200);
+    expect((await client.redeemLink({ code }, await otherUser.getAccessToken())).status).toBe(409);
+    expect((await client.redeemLink({ code })).status).toBe(200);
   });
 
   it('prompts for a new password when it was requested for a forgotten one', async () => {
     await createConfirmedUser();
     const code = await client.obtainLinkCode({ purpose: 'reset_password' });
-    expect((await client.redeem({ code })).body).toMatchObject({ passwordPrompt: 'forgotten' });
+    expect((await client.redeemLink({ code })).body).toMatchObject({ passwordPrompt: 'forgotten' });
   });
 });
 
@@ -79,13 +79,13 @@ describe('a reset link', () => {
   it.each(['reset_password', 'sign_in'])('and a new password void an unused %s link', async (purpose) => {
     await createConfirmedUser();
     const unusedCode = await client.obtainLinkCode({ purpose });
-    const redemption = await client.redeem({
+    const redemption = await client.redeemLink({
       code: await client.obtainLinkCode({ purpose: 'reset_password' }),
     });
     await client
       .setPassword(redemption.body.tokens.accessToken, { newPassword: 'battery staple' })
       .expect(200);
-    expect((await client.redeem({ code: unusedCode })).status).toBe(410);
+    expect((await client.redeemLink({ code: unusedCode })).status).toBe(410);
   });
 
   it('names its purpose, so that the app can renew it', async () => {
@@ -112,7 +112,9 @@ describe('a reset link', () => {
 describe("sign-up's confirmation link", () => {
   it('confirms the email and keeps the password when its own session redeems it', async () => {
     const { accessToken } = await client.createSession();
-    expect((await client.redeem({ code: await client.receiveLinkCode() }, accessToken)).body).toMatchObject({
+    expect(
+      (await client.redeemLink({ code: await client.receiveLinkCode() }, accessToken)).body,
+    ).toMatchObject({
       user: { isEmailConfirmed: true, hasPassword: true },
       tokens: null,
       passwordPrompt: null,
@@ -121,12 +123,12 @@ describe("sign-up's confirmation link", () => {
 
   it('revokes the password and earlier sessions when anyone else redeems it', async () => {
     const earlierSession = await client.createSession();
-    expect((await client.redeem({ code: await client.receiveLinkCode() })).body).toMatchObject({
+    expect((await client.redeemLink({ code: await client.receiveLinkCode() })).body).toMatchObject({
       user: { isEmailConfirmed: true, hasPassword: false },
       passwordPrompt: 'revoked',
     });
     expect((await client.getProfile(earlierSession.accessToken)).status).toBe(401);
-    expect((await client.refresh(earlierSession.refreshToken)).status).toBe(401);
+    expect((await client.refreshSession(earlierSession.refreshToken)).status).toBe(401);
     expect((await client.signIn()).status).toBe(401);
   });
 
@@ -144,7 +146,7 @@ describe("the link's page", () => {
     await createConfirmedUser();
     const code = await client.obtainLinkCode();
     expect((await server.guest.get('/sign-in').query({ code })).status).toBe(200);
-    expect((await client.redeem({ code })).status).toBe(200);
+    expect((await client.redeemLink({ code })).status).toBe(200);
   });
 
   it('forwards a phone to the app', async () => {

@@ -86,7 +86,7 @@ describe('PUT /v1/me/password', () => {
 
   it('refuses a wrong currentPassword although a recent link would make it unnecessary', async () => {
     const { accessToken } = await client.createSession();
-    await client.redeem({ code: await client.receiveLinkCode() }, accessToken).expect(200);
+    await client.redeemLink({ code: await client.receiveLinkCode() }, accessToken).expect(200);
     const response = await client.setPassword(accessToken, { currentPassword: 'wrong', newPassword });
     expect(response).toMatchObject({ status: 403, body: { code: 'current_password_incorrect' } });
   });
@@ -103,7 +103,7 @@ describe('PUT /v1/me/password', () => {
     'without the current password, %i ms after redeeming a link, answers %i',
     async (elapsedMs, expectedStatus) => {
       const user = await createPasswordUser();
-      await client.redeem({ code: await client.obtainLinkCode() }, await user.getAccessToken());
+      await client.redeemLink({ code: await client.obtainLinkCode() }, await user.getAccessToken());
       server.clock.advance(elapsedMs);
       expect((await user.put('/v1/me/password', { newPassword })).status).toBe(expectedStatus);
     },

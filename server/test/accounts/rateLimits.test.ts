@@ -46,9 +46,9 @@ it("does not count one email's links against another", async () => {
 describe('a refresh past the limit of its session', () => {
   async function exceedRefreshLimit() {
     const client = await startLimitedClient('refreshPerSession');
-    const firstResponse = await client.refresh((await client.createSession()).refreshToken);
+    const firstResponse = await client.refreshSession((await client.createSession()).refreshToken);
     const { refreshToken } = sessionTokensSchema.parse(firstResponse.body);
-    return { refreshToken, response: await client.refresh(refreshToken) };
+    return { refreshToken, response: await client.refreshSession(refreshToken) };
   }
 
   it('is refused', async () => {
@@ -58,7 +58,7 @@ describe('a refresh past the limit of its session', () => {
   it('leaves the token unused', async () => {
     const { refreshToken } = await exceedRefreshLimit();
     server.clock.advance(REFRESH_RETRY_GRACE_PERIOD_MS + 1);
-    expect((await createAccountClient(server).refresh(refreshToken)).status).toBe(200);
+    expect((await createAccountClient(server).refreshSession(refreshToken)).status).toBe(200);
   });
 });
 

@@ -18,7 +18,7 @@ const startUserSession = (userId: string) =>
   startSession(server.dependencies, server.database, { id: userId, language: 'en', timeZone: 'UTC' });
 const createTokens = async () => startUserSession((await server.createUser()).id);
 const refreshTokenPair = async (refreshToken: string) =>
-  sessionTokensSchema.parse((await client.refresh(refreshToken)).body);
+  sessionTokensSchema.parse((await client.refreshSession(refreshToken)).body);
 
 describe('refresh', () => {
   it('is needed once the access token is 15 minutes old', async () => {
@@ -60,22 +60,22 @@ describe('refresh', () => {
     const first = await createTokens();
     const second = await refreshTokenPair(first.refreshToken);
     server.clock.advance(REFRESH_RETRY_GRACE_PERIOD_MS + 1);
-    expect((await client.refresh(first.refreshToken)).status).toBe(401);
-    expect((await client.refresh(second.refreshToken)).status).toBe(401);
+    expect((await client.refreshSession(first.refreshToken)).status).toBe(401);
+    expect((await client.refreshSession(second.refreshToken)).status).toBe(401);
     expect((await client.getProfile(second.accessToken)).status).toBe(401);
   });
 
   it('ends the session when a token is reused after its successor was rotated', async () => {
     const first = await createTokens();
     const third = await refreshTokenPair((await refreshTokenPair(first.refreshToken)).refreshToken);
-    expect((await client.refresh(first.refreshToken)).status).toBe(401);
+    expect((await client.refreshSession(first.refreshToken)).status).toBe(401);
     expect((await client.getProfile(third.accessToken)).status).toBe(401);
   });
 
   it('rejects a token that has not been used for its whole lifetime', async () => {
     const { refreshToken } = await createTokens();
     server.clock.advance(REFRESH_TOKEN_LIFETIME_MS);
-    expect((await client.refresh(refreshToken)).body).toMatchObject({ code: 'session_expired' });
+    expect((await client.refreshSession(refreshToken)).body).toMatchObject({ code: 'session_expired' });
   });
 });
 
@@ -85,7 +85,7 @@ describe('sessions', () => {
     const { accessToken, refreshToken } = await startUserSession(user.id);
     expect((await client.signOut(refreshToken)).status).toBe(204);
     expect((await client.getProfile(accessToken)).status).toBe(401);
-    expect((await client.refresh(refreshToken)).status).toBe(401);
+    expect((await client.refreshSession(refreshToken)).status).toBe(401);
     expect((await user.get('/v1/me')).status).toBe(200);
   });
 

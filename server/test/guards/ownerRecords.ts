@@ -8,7 +8,7 @@ import { createTrader } from '../trading/trader.js';
 export async function createOwnerRecords(server) {
   server.dependencies.pushGateway = createOutboxPushGateway(server.dependencies.pool);
   const owner = await createTrader(server);
-  async function send(method, path, body?) {
+  async function sendRequest(method, path, body?) {
     const response = await owner[method](path, body);
     if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${response.text}`);
     return response.body;
@@ -17,20 +17,20 @@ export async function createOwnerRecords(server) {
 
   await publishArticles(server, [{ title: 'Exchange opens a new office' }]);
   const [article] = await listClusters(server);
-  await send('put', `/v1/saved-news/${article.id}`);
-  await send('post', `/v1/news/${article.id}/reads`);
-  await send('patch', '/v1/news/preferences', { alertsEnabled: true, languages: ['nl'] });
+  await sendRequest('put', `/v1/saved-news/${article.id}`);
+  await sendRequest('post', `/v1/news/${article.id}/reads`);
+  await sendRequest('patch', '/v1/news/preferences', { alertsEnabled: true, languages: ['nl'] });
 
   const trade = await owner.closeTrade();
-  const feedback = await send('post', '/v1/feedback', {});
+  const feedback = await sendRequest('post', '/v1/feedback', {});
   await publishPrices(server, { bitcoin: '60000', 'owner-coin': '5' });
   const { body: receipt } = await owner.buy('bitcoin', { id: orderId, quantity: '0.31337' });
   const limitOrderId = randomUUID();
   await owner.saveLimitOrder({ coinId: 'owner-coin', limitPriceUsd: '4', amountUsdt: '10' }, limitOrderId);
 
-  await send('put', '/v1/watchlist/items/bitcoin');
-  await send('put', '/v1/watchlist/items/owner-coin');
-  await send('put', `/v1/transactions/${transactionId}?writeId=${writeId}`, {
+  await sendRequest('put', '/v1/watchlist/items/bitcoin');
+  await sendRequest('put', '/v1/watchlist/items/owner-coin');
+  await sendRequest('put', `/v1/transactions/${transactionId}?writeId=${writeId}`, {
     coinId: 'bitcoin',
     side: 'buy',
     quantity: '7.654321',
@@ -39,8 +39,8 @@ export async function createOwnerRecords(server) {
     note: 'private note',
   });
 
-  await send('put', '/v1/push/device', { token: randomUUID(), platform: 'ios' });
-  await send('put', `/v1/alerts/${alertId}`, {
+  await sendRequest('put', '/v1/push/device', { token: randomUUID(), platform: 'ios' });
+  await sendRequest('put', `/v1/alerts/${alertId}`, {
     coinId: 'bitcoin',
     direction: 'above',
     target: '61234.5',
@@ -48,8 +48,8 @@ export async function createOwnerRecords(server) {
   });
   await publishPrices(server, { bitcoin: '62000' });
   await server.runJobs();
-  const [notification] = (await send('get', '/v1/push/messages')).items;
-  const { leagueGroupId } = await send('get', '/v1/me');
+  const [notification] = (await sendRequest('get', '/v1/push/messages')).items;
+  const { leagueGroupId } = await sendRequest('get', '/v1/me');
 
   return {
     ids: {

@@ -22,7 +22,7 @@ const createSource = (timeoutMs = 30_000) =>
     createLogger('silent'),
   );
 
-const secondPageFault: FeedFault = (url, response) =>
+const failSecondPage: FeedFault = (url, response) =>
   url.searchParams.get('page') === '2' && createStatusFault(500)(url, response);
 
 const countPolledCoins = async () => (await source.fetchTopCoins()).coins.length;
@@ -61,12 +61,12 @@ describe('polling the feed', () => {
   });
 
   it('reports a poll with one failed page as incomplete', async () => {
-    feed.state.fault = secondPageFault;
+    feed.state.fault = failSecondPage;
     expect((await source.fetchTopCoins()).isComplete).toBe(false);
   });
 
   it('returns the other pages without a back-off while one page fails', async () => {
-    feed.state.fault = secondPageFault;
+    feed.state.fault = failSecondPage;
     await source.fetchTopCoins();
     expect(await countPolledCoins()).toBe(750);
   });

@@ -17,20 +17,20 @@ export function ResendButton({ sentAtMs, isLoading, onPress }: ResendButtonProps
   const { formatDuration } = useFormatters();
   const [nowMs, setNowMs] = useState(sentAtMs);
   const remainingMs = COOLDOWN_MS - Math.max(0, nowMs - sentAtMs);
-  const isCoolingDown = remainingMs > 0;
+  const isResendDelayed = remainingMs > 0;
 
   useEffect(() => {
-    if (!isCoolingDown) return;
+    if (!isResendDelayed) return;
     const timer = setInterval(() => setNowMs(Date.now()), 1000);
     return () => clearInterval(timer);
-  }, [isCoolingDown]);
+  }, [isResendDelayed]);
 
   const duration = formatDuration(Math.ceil(remainingMs / 1000) * 1000);
   return (
     <Button
       variant="secondary"
-      label={isCoolingDown ? t('auth.linkSent.resendIn', { duration }) : t('auth.linkSent.resend')}
-      disabled={isCoolingDown}
+      label={isResendDelayed ? t('auth.linkSent.resendIn', { duration }) : t('auth.linkSent.resend')}
+      disabled={isResendDelayed}
       isLoading={isLoading}
       onPress={onPress}
     />

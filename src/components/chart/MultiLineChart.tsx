@@ -21,7 +21,7 @@ import { usePointTimeFormatter } from './usePointTimeFormatter';
 import { mapScrubRange, useScrub } from './useScrub';
 
 /** `points` are in ascending time order. */
-export type ChartSeries = { label: string; color: ColorName; points: readonly ChartPoint[] };
+type ChartSeries = { label: string; color: ColorName; points: readonly ChartPoint[] };
 
 type MultiLineChartProps = ChartProps & {
   /** The crosshair follows the points of the first, which must have at least one. */

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { createStyles, withOpacity } from '../../theme';
 import { AppText } from '../common';
 
@@ -13,7 +14,7 @@ type PlotLabelProps = {
 /** A label near `centerX` that stays inside the plot: the two spacers share the free width in proportion. */
 export function PlotLabel({ text, centerX, top, plotWidth, hasBackground }: PlotLabelProps) {
   const styles = useStyles();
-  const fraction = Math.min(1, Math.max(0, centerX / plotWidth));
+  const fraction = clamp(centerX / plotWidth, 0, 1);
   return (
     <View style={[styles.row, { top, width: plotWidth }]}>
       <View style={{ flexGrow: fraction }} />

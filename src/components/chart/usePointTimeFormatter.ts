@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { toUtcDate } from '../../domain/chart/utcDate';
+import { toUtcDate } from '../../domain/utcDate';
 import { useFormatters } from '../../i18n/useFormatters';
 
 // The first sample of a day can be minutes after midnight.

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ChartRange, Coin } from '../../api/generated';
+import { calculateChangePct } from '../../domain/changePct';
 import type { ChartPoint } from '../../domain/chart/lineGeometry';
 import type { RangeOpening } from '../../domain/chart/rangeOpening';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -32,7 +33,7 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
   const formatPointTime = usePointTimeFormatter(cursorPoints);
 
   function describeChange(price: number, openingPrice: number) {
-    const changePct = (price / openingPrice - 1) * 100;
+    const changePct = calculateChangePct(openingPrice, price);
     const percentText = formatSignedPercent(changePct);
     const text = `${formatSignedCurrencyPrice(price - openingPrice)} (${percentText})`;
     return { text, percentText, color: getChangeColor(changePct) };

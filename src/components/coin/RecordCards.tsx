@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CoinStatistics } from '../../api/generated';
-import { toUtcDate } from '../../domain/chart/utcDate';
+import { toUtcDate } from '../../domain/utcDate';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, useColors } from '../../theme';
 import { AppText, Card, SignedText } from '../common';

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { INDICATOR_NAMES } from '../../domain/chart/indicators';
-import { toUtcDate } from '../../domain/chart/utcDate';
+import { toUtcDate } from '../../domain/utcDate';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { useIndicators } from '../chart/candles/useIndicators';

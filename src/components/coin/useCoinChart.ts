@@ -30,7 +30,7 @@ function createCoinSeries(
   };
 }
 
-export type CoinSeries = ReturnType<typeof createCoinSeries>;
+type CoinSeries = ReturnType<typeof createCoinSeries>;
 
 /** A coin's history over the `range` that ends at its live quote, in the currency of `converter`. */
 export function useCoinChart(coin: LiveQuote | undefined, range: ChartRange, converter = USD_CONVERTER) {

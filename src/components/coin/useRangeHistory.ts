@@ -1,4 +1,5 @@
 import type { ChartRange, Coin, CoinStatistics } from '../../api/generated';
+import { calculateChangePct } from '../../domain/changePct';
 import { findRangeExtremes } from '../../domain/chart/rangeExtremes';
 import { findRangeOpening, RANGE_DAY_COUNTS } from '../../domain/chart/rangeOpening';
 import type { CoinFigures } from '../../domain/coin/coinFigures';
@@ -45,7 +46,7 @@ export function useRangeHistory(coin: Coin | undefined, figures: CoinFigures | u
     chart,
     points,
     opening,
-    changePct: opening && (quote.value / opening.price - 1) * 100,
+    changePct: opening && calculateChangePct(opening.price, quote.value),
     extremes: findRangeExtremes({ points, candles }, range, dayRange),
   };
 }

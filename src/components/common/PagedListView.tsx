@@ -27,7 +27,7 @@ export function PagedListView<Item extends { id: string }>({
       ListFooterComponent={list.items?.length === 0 ? emptyState : <PageStatus list={list} />}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={2}
-      refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+      refreshControl={<PullToRefresh onRefresh={list.refreshList} />}
       contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
     />
   );

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { createStyles, radii, useColors, type ColorName } from '../../theme';
 
 type ProgressBarProps = {
@@ -11,7 +12,7 @@ type ProgressBarProps = {
 export function ProgressBar({ fraction, accessibilityLabel, color = 'accent' }: ProgressBarProps) {
   const colors = useColors();
   const styles = useStyles();
-  const percent = Math.round(100 * Math.min(1, Math.max(0, fraction || 0)));
+  const percent = Math.round(100 * clamp(fraction || 0, 0, 1));
   return (
     <View
       accessible

@@ -9,7 +9,7 @@ type QueryPlaceholderProps = {
   skeleton: ReactNode;
 };
 
-/** Stands in for content that has no data yet: the error of `query` with Retry, or else `skeleton`. */
+/** Replaces content that has no data yet: the error of `query` with Retry, or else `skeleton`. */
 export function QueryPlaceholder({ query: { error, isFetching, refetch }, skeleton }: QueryPlaceholderProps) {
   const { t } = useTranslation();
   if (error && !isFetching) return <ErrorState message={translateError(error, t)} onRetry={refetch} />;

@@ -6,7 +6,7 @@ import { createStyles, spacing } from '../../theme';
 
 type StickyFooterProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
-/** The last child of a stack screen; it stays above the home indicator and rides on the keyboard. */
+/** The last child of a stack screen; it stays above the home indicator and the keyboard. */
 export function StickyFooter({ children, style }: StickyFooterProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();

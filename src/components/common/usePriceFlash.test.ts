@@ -12,10 +12,15 @@ afterEach(() => jest.useRealTimers());
 it.each([
   [11, 'positive'],
   [9, 'negative'],
-])('flashes a move from 10 to %s as %s for 320 ms', (price, expectedColor) => {
+])('flashes a move from 10 to %s as %s', (price, expectedColor) => {
   const { result, rerender } = renderFlash();
   rerender({ coinId: 'bitcoin', price });
   expect(result.current).toBe(expectedColor);
+});
+
+it('ends a flash after 320 ms', () => {
+  const { result, rerender } = renderFlash();
+  rerender({ coinId: 'bitcoin', price: 11 });
   act(() => jest.advanceTimersByTime(320));
   expect(result.current).toBeUndefined();
 });

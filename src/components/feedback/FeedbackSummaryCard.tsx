@@ -15,7 +15,7 @@ export function FeedbackSummaryCard({ feedback }: { feedback: TradeFeedback }) {
   const { tradeCount, winCount, netPnlUsdt, profitFactor } = feedback.statistics;
   const { planComparison, earlySignReason } = feedback;
   const openTrade = useOpenClosedTrade();
-  // A win rate and a profit factor say nothing about one trade.
+  // A win rate and a profit factor are not meaningful for one trade.
   const singleTrade = tradeCount === 1 ? feedback.trades[0] : undefined;
   const results = planComparison
     ? [

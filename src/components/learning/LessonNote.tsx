@@ -36,7 +36,7 @@ const ICON_TILE_SIZE = 64;
 
 type LessonNoteProps = { lessonId: LessonId; cardKey: 'concept' | 'takeaway' };
 
-/** The one sentence that a lesson's first or last card comes down to. */
+/** The one-sentence summary on a lesson's first or last card. */
 export function LessonNote({ lessonId, cardKey }: LessonNoteProps) {
   const { t } = useLessonText();
   const isConcept = cardKey === 'concept';

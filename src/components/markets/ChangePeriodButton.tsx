@@ -7,7 +7,7 @@ import { useChangePeriod, useSelectChangePeriod } from '../../store/market/useCh
 import { createStyles, radii, sizes, spacing, useColors } from '../../theme';
 import { ListRow, Sheet, Touchable } from '../common';
 
-/** Stands at the screen's right edge, and its target includes the screen margin. */
+/** Positioned at the screen's right edge, and its target includes the screen margin. */
 export function ChangePeriodButton() {
   const colors = useColors();
   const styles = useStyles();

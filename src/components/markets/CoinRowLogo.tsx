@@ -8,7 +8,7 @@ export const IsFlingingContext = createContext(false);
 
 /**
  * Requesting and decoding an image is a row's largest cost, so the logo follows the row's text in a later frame, and
- * a row that only passes by in a fling never requests it.
+ * a row that is visible only during a fling never requests it.
  */
 export function CoinRowLogo({ symbol, logoUrl }: { symbol: string; logoUrl: string | null }) {
   const styles = useStyles();

@@ -11,7 +11,7 @@ const MAX_LABEL_SCALE = 1.15;
 
 type SortHeaderProps = { sort: CoinSort; onChange: (sort: CoinSort) => void };
 
-/** Each pair of labels stands over the column of `CoinListItem` that holds both values. */
+/** Each pair of labels is above the column of `CoinListItem` that holds both values. */
 export function SortHeader({ sort, onChange }: SortHeaderProps) {
   const { t } = useTranslation();
   const period = useChangePeriod();

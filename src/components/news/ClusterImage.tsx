@@ -35,7 +35,7 @@ export function ClusterImage({ cluster, logoSize, style }: ClusterImageProps) {
             <Glow color={colors[pickSeriesColorName(cluster.source)]} opacity={0.3} />
           )}
           <Glow color={colors.surfaceRaised} opacity={1} centerX="100%" centerY="100%" radius="150%" />
-          {/* Lifts a black logo off its own dark tint. */}
+          {/* Gives a black logo contrast against its own dark tint. */}
           <Glow color={colors.textPrimary} opacity={0.14} centerX="50%" centerY="50%" radius="55%" />
           {coin ? (
             <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} size={logoSize} />

@@ -39,7 +39,7 @@ export const ClusterRow = memo(function ClusterRow({
       tabIndex={-1}
       onPress={linkProps.onPress}
       style={({ pressed }) => [styles.row, pressed && styles.dimmed]}
-      testID="story-row"
+      testID="cluster-row"
     >
       <View style={styles.content}>
         <Touchable {...linkProps} role="link" style={styles.link}>

@@ -19,7 +19,7 @@ export const LeadClusterCard = memo(function LeadClusterCard({
 }) {
   const { isRead, isBreaking, byline, linkProps } = useClusterLink(cluster, nowMs);
   return (
-    <Card style={styles.card} testID="lead-story">
+    <Card style={styles.card} testID="lead-cluster">
       <Touchable {...linkProps} role="link">
         <ClusterImage
           cluster={cluster}

@@ -27,11 +27,20 @@ async function renderCelebrations(celebrations: Celebration[]) {
   return device;
 }
 
-it('shows celebrations one at a time, and acknowledges each', async () => {
-  const device = await renderCelebrations([TASK, LEVEL]);
+it('shows only the first of two celebrations', async () => {
+  await renderCelebrations([TASK, LEVEL]);
   expect(screen.getByTestId('celebration')).toHaveTextContent('Task completeRead 2 articles+15 XP');
+});
+
+it('shows the second celebration after the first has ended', async () => {
+  await renderCelebrations([TASK, LEVEL]);
   await advanceTime(3000);
   expect(screen.getByTestId('celebration')).toHaveTextContent('Level upLevel 2');
+});
+
+it('acknowledges each celebration that has ended', async () => {
+  const device = await renderCelebrations([TASK, LEVEL]);
+  await advanceTime(3000);
   await advanceTime(3000);
   expect(screen.queryByTestId('celebration')).toBeNull();
   expect(device.api.getRequests(ACKNOWLEDGEMENT_ROUTE).map(({ body }) => body.throughId)).toEqual([1, 2]);

@@ -12,7 +12,7 @@ type EmblemShowcaseProps = {
 
 export const SHOWCASE_EMBLEM_SIZE = 104;
 
-/** Centres a large emblem at the top of a sheet. */
+/** Centers a large emblem at the top of a sheet. */
 export function EmblemShowcase({ children, isCelebrated }: EmblemShowcaseProps) {
   return (
     <View style={styles.showcase}>

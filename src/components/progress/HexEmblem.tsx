@@ -5,7 +5,7 @@ import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useColors } from '../../theme';
 import { EMBLEM_CORE_COLOR, emblemColors, type EmblemColorName } from '../../theme/emblemColors';
 
-// Paths are in a 100 × 100 box centred on the origin.
+// Paths are in a 100 × 100 box centered on the origin.
 const HEXAGON_PATH = 'M0 -46 L40 -23 L40 23 L0 46 L-40 23 L-40 -23 Z';
 const FEATHER_PATHS = [
   'M30 -16 L50 -30 L47 -8 L30 2 Z',

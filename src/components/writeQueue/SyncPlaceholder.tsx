@@ -1,33 +1,32 @@
-import { useTranslation } from 'react-i18next';
-import { translateError } from '../../api/apiError';
+import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSyncError } from '../../store/writeQueue/selectors';
 import { synchronizeUserData } from '../../store/writeQueue/synchronize';
 import { spacing } from '../../theme';
-import { ErrorState, ScreenScroll, Skeleton, SkeletonGroup, SkeletonRows } from '../common';
+import { QueryPlaceholder, ScreenScroll, Skeleton, SkeletonRows } from '../common';
 import { QueueBanners } from './QueueBanners';
 
 type SyncPlaceholderProps = { area: 'watchlist' | 'portfolio'; cardHeights: number[] };
 
 /** A screen's body until its data has been downloaded once: a skeleton of cards and rows, or the error. */
 export function SyncPlaceholder({ area, cardHeights }: SyncPlaceholderProps) {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const error = useAppSelector(selectSyncError);
 
   return (
     <ScreenScroll>
       <QueueBanners area={area} />
-      {error ? (
-        <ErrorState message={translateError(error, t)} onRetry={() => dispatch(synchronizeUserData())} />
-      ) : (
-        <SkeletonGroup style={{ gap: spacing.md }}>
-          {cardHeights.map((height) => (
-            <Skeleton key={height} height={height} />
-          ))}
-          <SkeletonRows shape={area === 'portfolio' ? 'values' : 'quote'} />
-        </SkeletonGroup>
-      )}
+      <QueryPlaceholder
+        query={{ error, refetch: () => dispatch(synchronizeUserData()) }}
+        skeleton={
+          <View style={{ gap: spacing.md }}>
+            {cardHeights.map((height) => (
+              <Skeleton key={height} height={height} />
+            ))}
+            <SkeletonRows shape={area === 'portfolio' ? 'values' : 'quote'} />
+          </View>
+        }
+      />
     </ScreenScroll>
   );
 }

@@ -23,7 +23,7 @@ export type PaneLayout = {
   fixedValues: readonly number[];
 };
 
-export type CandleLayout = {
+type CandleLayout = {
   candles: readonly ChartCandle[];
   width: number;
   pricePane: PaneLayout;

@@ -1,12 +1,18 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { BITCOIN_DAILY_CANDLES } from '../../../test/bitcoinHistory';
 import { calculateIndicator } from './indicators';
 
-const DAY_MS = 86_400_000;
-
 const createCandles = (closes) =>
-  closes.map((close, index) => ({ timeMs: index * DAY_MS, open: close, high: close, low: close, close }));
+  closes.map((close, index) => ({
+    timeMs: index * millisecondsInDay,
+    open: close,
+    high: close,
+    low: close,
+    close,
+  }));
 const createSequence = (length) => Array.from({ length }, (_, index) => index + 1);
-const calculateForCloses = (name, closes) => calculateIndicator(name, createCandles(closes), DAY_MS);
+const calculateForCloses = (name, closes) =>
+  calculateIndicator(name, createCandles(closes), millisecondsInDay);
 
 // The textbook formulas, written without the indicator library.
 const calculateMean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -70,7 +76,7 @@ describe("on 4,324 of Bitcoin's daily candles", () => {
     ['the MACD line', 'macd', 1, macdLine, 1e-6],
     ['the MACD signal', 'macd', 2, signalLine, 1e-6],
   ])('%s matches the formula on every day', (_label, name, plotIndex, expectedValues, tolerance) => {
-    const values = calculateIndicator(name, BITCOIN_DAILY_CANDLES, DAY_MS)[plotIndex];
+    const values = calculateIndicator(name, BITCOIN_DAILY_CANDLES, millisecondsInDay)[plotIndex];
     const errors = subtractSeries(values, expectedValues).map(Math.abs);
 
     expect(values).toHaveLength(4324);
@@ -120,7 +126,7 @@ describe('calculateIndicator', () => {
 
   it('restarts after a missing candle', () => {
     const candles = createCandles(createSequence(15)).filter(({ close }) => close !== 8);
-    const [shortAverage] = calculateIndicator('movingAverages', candles, DAY_MS);
+    const [shortAverage] = calculateIndicator('movingAverages', candles, millisecondsInDay);
     expect(shortAverage.slice(6)).toEqual([4, null, null, null, null, null, null, 12]);
   });
 });

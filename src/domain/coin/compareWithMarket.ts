@@ -1,4 +1,4 @@
-export type MarketComparison =
+type MarketComparison =
   | 'mostRose'
   | 'mostFell'
   | 'similar'

@@ -1,10 +1,11 @@
+import { calculateChangePct } from '../changePct';
 import type { ChartPoint } from '../chart/lineGeometry';
 import type { RangeOpening } from '../chart/rangeOpening';
 
 type PriceHistory = { points: readonly ChartPoint[]; opening: RangeOpening };
 
 const toChangePoints = (points: readonly ChartPoint[], basePrice: number) =>
-  points.map(({ timeMs, value }) => ({ timeMs, value: (value / basePrice - 1) * 100 }));
+  points.map(({ timeMs, value }) => ({ timeMs, value: calculateChangePct(basePrice, value) }));
 
 /**
  * Each history as its change in percent from its opening. When one starts after the range does, all are measured from

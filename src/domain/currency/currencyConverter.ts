@@ -4,9 +4,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Currency } from '../../api/generated';
 import type { DisplayCurrency } from '../../i18n/currencies';
 import type { Numeric } from '../../i18n/digits';
+import { toUtcDate } from '../utcDate';
 
 /** One currency's units per USD on ascending dates. The last one is the current rate. */
-export interface RateSeries {
+interface RateSeries {
   dates: readonly string[];
   rates: readonly number[];
 }
@@ -30,8 +31,7 @@ export interface CurrencyConverter extends DisplayCurrency {
   ) => Change | number;
 }
 
-const toDate = (time: RateTime) =>
-  typeof time === 'string' ? time : new Date(time).toISOString().slice(0, 10);
+const toDate = (time: RateTime) => (typeof time === 'string' ? time : toUtcDate(time));
 
 /** `quoteDate` is the UTC date of the prices whose changes are converted. */
 export function createCurrencyConverter(

@@ -6,7 +6,3 @@ export function calculateShare(amount: number, sharePct: number): number {
 export function applyChange(amount: number, changePct: number, periodCount = 1): number {
   return amount * (1 + changePct / 100) ** periodCount;
 }
-
-export function calculateChangePct(startValue: number, endValue: number): number {
-  return (100 * (endValue - startValue)) / startValue;
-}

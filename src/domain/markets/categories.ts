@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import type { Category, CategoryId } from '../../api/generated';
+import { calculateChangePct } from '../changePct';
 import type { CurrencyConverter } from '../currency/currencyConverter';
 import { getChangePct, type ChangePeriod } from './changePeriods';
 import { isCoinStale, type MarketCoin, type MarketData } from './marketData';
@@ -55,7 +56,7 @@ function calculateMarketCapChangePct(
     currentUsd += Number(coin.marketCapUsd);
     previousUsd += Number(coin.marketCapUsd) / (1 + changePct / 100);
   }
-  return previousUsd > 0 ? (currentUsd / previousUsd - 1) * 100 : null;
+  return previousUsd > 0 ? calculateChangePct(previousUsd, currentUsd) : null;
 }
 
 /** Computed from the same quotes as the category's rows. A stale coin's change belongs to an earlier period. */

@@ -77,7 +77,7 @@ function transferQuantity(
     totals.withdrawnQuantity -= returnedQuantity;
     addQuantity(totals, quantity - returnedQuantity, (quantity - returnedQuantity) * price);
   } else if (isExternal) {
-    // Coins that are given away realize nothing. They leave at that day's value, or at cost when it is unknown.
+    // A withdrawal to someone else realizes no P/L. It counts at that day's price, or at cost without one.
     const cost = removeQuantity(totals, quantity);
     totals.moneyOut += price > 0n ? quantity * price : cost;
   } else totals.withdrawnQuantity += quantity;

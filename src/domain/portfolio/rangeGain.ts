@@ -31,8 +31,8 @@ export function calculateOpeningHoldings(
 }
 
 /**
- * The change in value since `openings`, less the money that went in and plus the money that came out. The percentage
- * is of the opening value and the money that went in. A coin without an entry in `openings` counts from its first
+ * The change in value since `openings`, less the inflows and plus the outflows. The percentage
+ * is of the opening value plus the inflows. A coin without an entry in `openings` counts from its first
  * transaction, and one that lacks its opening or current price is excluded.
  */
 export function calculateRangeGain(holdings: ValuedHolding[], openings: ReadonlyMap<string, OpeningHolding>) {

@@ -15,7 +15,7 @@ const FIELD_GROUPS: (keyof TransactionChanges)[][] = [
   ['note'],
 ];
 
-export interface TransactionEdit {
+interface TransactionEdit {
   /** The transaction as the user saw it before the edit. */
   base: Transaction;
   transaction: Transaction;

@@ -27,5 +27,3 @@ export function rescaleCandles(candles: readonly ReplayCandle[]): ReplayCandle[]
     close: rescalePrice(candle.close),
   }));
 }
-
-export const calculateChangePct = (from: number, to: number) => (to / from - 1) * 100;

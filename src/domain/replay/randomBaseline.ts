@@ -18,7 +18,7 @@ interface TradeShape {
   buys: { dayOffset: number; equityShare: number }[];
 }
 
-export interface RandomBaseline {
+interface RandomBaseline {
   returnsPct: number[];
   /** The share of `returnsPct` below the user's return, from 0 to 100. Ties count half. */
   percentile: number;
@@ -35,7 +35,7 @@ function toTradeShape({ buys, exit, entryEquityUsdt }: ReplayTrade): TradeShape 
   };
 }
 
-export const countHeldDays = (trades: readonly ReplayTrade[]) =>
+const countHeldDays = (trades: readonly ReplayTrade[]) =>
   sum(trades, (trade) => toTradeShape(trade).heldDayCount);
 
 /** Every arrangement of `shapes` that does not overlap is equally likely. */

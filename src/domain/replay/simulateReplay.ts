@@ -40,7 +40,7 @@ export interface ReplayAccount {
   trades: ReplayTrade[];
 }
 
-export interface ReplayState extends ReplayAccount {
+interface ReplayState extends ReplayAccount {
   equityUsdt: number;
   /** The equity at each close, from day 0. */
   dailyEquitiesUsdt: number[];

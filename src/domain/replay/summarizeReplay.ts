@@ -1,10 +1,11 @@
 import { least, range } from 'd3-array';
 import type { ReplayCandle } from '../../api/generated';
-import { calculateChangePct, getCandle, LAST_DAY } from './candles';
+import { calculateChangePct } from '../changePct';
+import { getCandle, LAST_DAY } from './candles';
 import { calculateRandomBaseline } from './randomBaseline';
 import { REPLAY_CASH_USDT, simulateReplay, type ReplayDecision, type ReplayTrade } from './simulateReplay';
 
-/** The deepest fall from an earlier high, as a percentage of 0 or less. */
+/** The largest decline from an earlier high, as a percentage of 0 or less. */
 function calculateMaxDrawdownPct(equities: readonly number[]): number {
   let highestEquity = 0;
   let maxDrawdownPct = 0;

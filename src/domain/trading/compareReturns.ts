@@ -1,4 +1,5 @@
 import type { TradeStatistics } from '../../api/generated';
+import { calculateChangePct } from '../changePct';
 import type { ChartPoint } from '../chart/lineGeometry';
 
 type EquityPoint = TradeStatistics['equityPoints'][number];
@@ -10,7 +11,7 @@ function calculateReturns(points: EquityPoint[], field: 'equityUsdt' | 'bitcoinP
   return points.flatMap((point) =>
     point[field] === null
       ? []
-      : [{ timeMs: Date.parse(point.time), value: 100 * (Number(point[field]) / startValue - 1) }],
+      : [{ timeMs: Date.parse(point.time), value: calculateChangePct(startValue, Number(point[field])) }],
   );
 }
 

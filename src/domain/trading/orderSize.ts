@@ -36,7 +36,7 @@ export function estimateBuy(amount: string, unit: AmountUnit, priceUsd: string) 
   return { quantity: quantity.toFixed(), costUsdt, amountUsdt: unit === 'coin' ? costUsdt : amount };
 }
 
-export type BuyEstimate = ReturnType<typeof estimateBuy>;
+type BuyEstimate = ReturnType<typeof estimateBuy>;
 
 type BuyCaution = { code: 'postLoss' } | { code: 'concentration'; sharePct: number };
 

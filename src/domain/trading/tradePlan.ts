@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { MockTrade } from '../../api/generated';
+import { calculateChangePct } from '../changePct';
 import { roundDownToCents } from './orderSize';
 import { valuePosition, type TradeSize } from './valuation';
 
@@ -37,7 +38,7 @@ export const isLevelValid = (level: ExitLevel, levelUsd: string, priceUsd: strin
   level === 'stopPriceUsd' ? Big(levelUsd).gt('0') && Big(levelUsd).lt(priceUsd) : Big(levelUsd).gt(priceUsd);
 
 export const calculateDistancePct = (levelUsd: string, priceUsd: string) =>
-  100 * (Number(levelUsd) / Number(priceUsd) - 1);
+  calculateChangePct(Number(priceUsd), Number(levelUsd));
 
 /** `value` as a valid level: a multiple of the last of `priceUsd`'s four leading digits, on the level's side of it. */
 export function snapLevel(level: ExitLevel, value: number, priceUsd: string): string {

@@ -127,7 +127,9 @@ export function AlertList({
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={listHeader}
       ListFooterComponent={listFooter}
-      refreshControl={<PullToRefresh onRefresh={() => Promise.all([onRefresh(), notifications.refresh()])} />}
+      refreshControl={
+        <PullToRefresh onRefresh={() => Promise.all([onRefresh(), notifications.refreshList()])} />
+      }
       contentContainerStyle={styles.content}
     />
   );

@@ -6,7 +6,7 @@ import { zAlertCondition } from '../../api/generated/zod.gen';
 import { hasSameCondition } from '../../domain/alertTargets';
 import { useSaveAlertMutation, useUpdateAlertMutation } from '../../store/api/alertsApi';
 
-export type AlertConflict = 'changed' | 'deleted';
+type AlertConflict = 'changed' | 'deleted';
 
 const CONFLICTS_BY_ERROR_CODE: Record<string, AlertConflict> = {
   alert_changed: 'changed',

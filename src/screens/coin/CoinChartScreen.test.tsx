@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { layOutChart, waitForFrame } from '../../../test/charts';
-import { CANDLES_ROUTE, createCoinDevice, selectTab } from '../../../test/coinScreens';
+import { CANDLES_ROUTE, createCoinDevice } from '../../../test/coinScreens';
 import { createUser } from '../../../test/factories';
 import { failWithNetworkError } from '../../../test/fakeApi';
 import { selectDisplayCurrency } from '../../../test/fakeExchangeRates';
-import { pressButton, runAndFlush } from '../../../test/interactions';
+import { pressButton, runAndFlush, selectTab } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { CoinChartScreen } from './CoinChartScreen';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createPriceAlert } from '../../../test/alertFactories';
-import { createCoinDevice, openCoin, selectTab } from '../../../test/coinScreens';
+import { createCoinDevice, openCoin } from '../../../test/coinScreens';
 import { createUser } from '../../../test/factories';
 import { failWithNetworkError } from '../../../test/fakeApi';
-import { pressButton, typeText } from '../../../test/interactions';
+import { pressButton, selectTab, typeText } from '../../../test/interactions';
 import { createCluster } from '../../../test/newsFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { CoinDetailScreen } from './CoinDetailScreen';

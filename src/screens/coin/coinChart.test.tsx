@@ -10,12 +10,11 @@ import {
   createCoinDevice,
   DAY_PRICES,
   openCoin,
-  selectTab,
 } from '../../../test/coinScreens';
 import { createUser } from '../../../test/factories';
 import { failWithNetworkError } from '../../../test/fakeApi';
 import { flushPromises } from '../../../test/fakeDevice';
-import { pressButton, pullToRefresh } from '../../../test/interactions';
+import { pressButton, pullToRefresh, selectTab } from '../../../test/interactions';
 import { CoinDetailScreen } from './CoinDetailScreen';
 
 async function startScrub() {

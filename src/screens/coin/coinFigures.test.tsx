@@ -1,11 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { createCoinChart, createCoinDetail } from '../../../test/coinFactories';
-import { CHART_ROUTE, createCoinDevice, DETAIL_ROUTE, openCoin, selectTab } from '../../../test/coinScreens';
+import { CHART_ROUTE, createCoinDevice, DETAIL_ROUTE, openCoin } from '../../../test/coinScreens';
 import { failWithNetworkError } from '../../../test/fakeApi';
 import { selectDisplayCurrency } from '../../../test/fakeExchangeRates';
-import { pullToRefresh } from '../../../test/interactions';
-
-const DAY_MS = 86_400_000;
+import { pullToRefresh, selectTab } from '../../../test/interactions';
 
 const getPastTime = (ageMs) => new Date(Date.now() - ageMs).toISOString();
 
@@ -13,7 +12,7 @@ describe('with a live price of 60,000 and a chart and statistics from three days
   /** The price was 50,000 a month before the live quote, and 80,000 on every other day. */
   async function openOldMonth() {
     const device = createCoinDevice();
-    const oldTime = getPastTime(3 * DAY_MS + 60_000);
+    const oldTime = getPastTime(3 * millisecondsInDay + 60_000);
     const prices = Array.from({ length: 31 }, (_, index) => (index === 3 ? 50_000 : 80_000));
     const oldQuote = {
       priceUsd: '80000',
@@ -25,7 +24,7 @@ describe('with a live price of 60,000 and a chart and statistics from three days
       DETAIL_ROUTE,
       createCoinDetail(oldQuote, { change30dPct: -5.72, fullyDilutedValueUsd: '1680000000000' }),
     );
-    device.api.on(CHART_ROUTE, createCoinChart(prices, oldTime, DAY_MS));
+    device.api.on(CHART_ROUTE, createCoinChart(prices, oldTime, millisecondsInDay));
     await openCoin({ device });
     await selectTab('Past month');
     return device;
@@ -74,7 +73,10 @@ it('shows no fully diluted value below the market cap', async () => {
 
 it('labels no low above the price when the chart is newer than the quote', async () => {
   const device = createCoinDevice({ quotedAt: getPastTime(30_000) });
-  device.api.on(CHART_ROUTE, createCoinChart([70_000, 65_000, 61_000], getPastTime(0), DAY_MS / 4));
+  device.api.on(
+    CHART_ROUTE,
+    createCoinChart([70_000, 65_000, 61_000], getPastTime(0), millisecondsInDay / 4),
+  );
   await openCoin({ device });
   expect(screen.getByTestId('coin-chart')).toHaveAccessibleName(/low \$60,000\.00/);
 });
@@ -82,7 +84,7 @@ it('labels no low above the price when the chart is newer than the quote', async
 describe('in a currency that has fallen from 40 to 50 per USD since yesterday', () => {
   async function openInLira() {
     const result = await openCoin();
-    const [yesterday, today] = [DAY_MS, 0].map((ageMs) => getPastTime(ageMs).slice(0, 10));
+    const [yesterday, today] = [millisecondsInDay, 0].map((ageMs) => getPastTime(ageMs).slice(0, 10));
     await act(() => selectDisplayCurrency(result, 'TRY', { [yesterday]: 40, [today]: 50 }));
   }
 

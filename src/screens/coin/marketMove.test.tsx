@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { layOutChart } from '../../../test/charts';
-import { createCoinDevice, openCoin, selectTab } from '../../../test/coinScreens';
-import { pressButton } from '../../../test/interactions';
+import { createCoinDevice, openCoin } from '../../../test/coinScreens';
+import { pressButton, selectTab } from '../../../test/interactions';
 import { createCluster } from '../../../test/newsFactories';
 
 /** `createCluster` makes each cluster as many minutes old as its number. */

@@ -82,7 +82,7 @@ describe('the languages that a guest chose', () => {
 
 it('opens a story from a press beside its headline', async () => {
   const { onNavigate } = await renderNews();
-  await runAndFlush(() => fireEvent.press(screen.getAllByTestId('story-row')[0]));
+  await runAndFlush(() => fireEvent.press(screen.getAllByTestId('cluster-row')[0]));
   expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'Article' }));
 });
 

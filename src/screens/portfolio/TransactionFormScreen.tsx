@@ -48,7 +48,7 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
   const { errors, isSubmitting } = form.formState;
   const [isFinished, setIsFinished] = useState(false);
 
-  // Going back is an effect so that the discard guard is off by then.
+  // Navigates back in an effect, after the render that disables DiscardChangesDialog.
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);

@@ -139,7 +139,7 @@ it('shows the stored progress under a banner after an offline restart', async ()
   expect(screen.getByText('Silver league')).toBeOnTheScreen();
 });
 
-it("acknowledges last week's result only when the user closes it", async () => {
+describe("last week's result", () => {
   const leagueResult = {
     groupId: GROUP_ID,
     league: 'gold',
@@ -148,10 +148,20 @@ it("acknowledges last week's result only when the user closes it", async () => {
     rank: 28,
     weekXp: 15,
   } as const;
-  const { device } = await renderProgress(createProgress({ leagueResult }));
-  const listAcknowledgements = () => device.api.getRequests('POST /v1/leaderboard/acknowledgements');
-  expect(await screen.findByText('You finished 28th in the Gold league with 15 XP.')).toBeOnTheScreen();
-  expect(listAcknowledgements()).toEqual([]);
-  fireEvent.press(screen.getByText('Continue'));
-  await waitFor(() => expect(listAcknowledgements()).toMatchObject([{ body: { groupId: GROUP_ID } }]));
+
+  const ACKNOWLEDGEMENT_ROUTE = 'POST /v1/leaderboard/acknowledgements';
+
+  it('is not acknowledged while it is shown', async () => {
+    const { device } = await renderProgress(createProgress({ leagueResult }));
+    expect(await screen.findByText('You finished 28th in the Gold league with 15 XP.')).toBeOnTheScreen();
+    expect(device.api.getRequests(ACKNOWLEDGEMENT_ROUTE)).toEqual([]);
+  });
+
+  it('is acknowledged when the user closes it', async () => {
+    const { device } = await renderProgress(createProgress({ leagueResult }));
+    fireEvent.press(await screen.findByText('Continue'));
+    await waitFor(() =>
+      expect(device.api.getRequests(ACKNOWLEDGEMENT_ROUTE)).toMatchObject([{ body: { groupId: GROUP_ID } }]),
+    );
+  });
 });

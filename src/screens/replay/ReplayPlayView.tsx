@@ -18,7 +18,8 @@ import {
 } from '../../components/common';
 import { ReplayChart } from '../../components/replay/ReplayChart';
 import { ReplayPositionCard } from '../../components/replay/ReplayPositionCard';
-import { calculateChangePct, getCandle, LAST_DAY } from '../../domain/replay/candles';
+import { calculateChangePct } from '../../domain/changePct';
+import { getCandle, LAST_DAY } from '../../domain/replay/candles';
 import { MIN_BUY_USDT, REPLAY_CASH_USDT, simulateReplay } from '../../domain/replay/simulateReplay';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices } from '../../services/useServices';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fakeApi';
-import { pressButton, typeText } from '../../../test/interactions';
+import { pressButton, selectTab, typeText } from '../../../test/interactions';
 import { createLimitOrder, createMockAccount } from '../../../test/tradingFactories';
-import { createTradingDevice, renderTrading, selectTab } from '../../../test/tradingScreens';
+import { createTradingDevice, renderTrading } from '../../../test/tradingScreens';
 
 const SAVE_ROUTE = 'PUT /v1/mock/limit-orders/:id';
 const CANCEL_ROUTE = 'DELETE /v1/mock/limit-orders/:id';

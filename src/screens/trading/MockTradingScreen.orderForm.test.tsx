@@ -1,15 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/fakeApi';
-import { pressButton, typeText } from '../../../test/interactions';
+import { pressButton, selectTab, typeText } from '../../../test/interactions';
 import { createCoinList, createQuoteList } from '../../../test/marketFactories';
 import { createPosition } from '../../../test/tradingFactories';
-import {
-  createTradingDevice,
-  getTimeAgo,
-  renderTrading,
-  selectTab,
-  submitBuy,
-} from '../../../test/tradingScreens';
+import { createTradingDevice, getTimeAgo, renderTrading, submitBuy } from '../../../test/tradingScreens';
 import { EMPTY_PLAN } from '../../domain/trading/tradePlan';
 
 async function selectEthereum() {

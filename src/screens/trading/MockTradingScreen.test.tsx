@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createUser } from '../../../test/factories';
 import { flushPromises } from '../../../test/fakeDevice';
-import { pressButton, runAndFlush } from '../../../test/interactions';
+import { pressButton, runAndFlush, selectTab } from '../../../test/interactions';
 import { createProgress } from '../../../test/progressFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import {
@@ -12,13 +12,7 @@ import {
   createReceipt,
   createUuid,
 } from '../../../test/tradingFactories';
-import {
-  createTradingDevice,
-  getTimeAgo,
-  renderTrading,
-  selectTab,
-  submitBuy,
-} from '../../../test/tradingScreens';
+import { createTradingDevice, getTimeAgo, renderTrading, submitBuy } from '../../../test/tradingScreens';
 import { SheetProvider } from '../../components/common';
 import { CelebrationHost } from '../../components/progress/CelebrationHost';
 import type { TabScreenProps } from '../../routes/routes';
@@ -31,6 +25,16 @@ function TradingWithCelebrations(props: TabScreenProps<'Trade'>) {
       <CelebrationHost />
     </SheetProvider>
   );
+}
+
+async function buyWithCelebration() {
+  const device = createTradingDevice();
+  await renderScreen(TradingWithCelebrations, { device, user: createUser() });
+  await screen.findByTestId('order-form');
+  const celebration = { id: 1, kind: 'achievement', code: 'first_trade' } as const;
+  device.api.on('GET /v1/progress', createProgress({ celebrations: [celebration] }));
+  await submitBuy('100');
+  await act(flushPromises);
 }
 
 async function sellBitcoin(positions = [createPosition()]) {
@@ -52,15 +56,13 @@ describe('a filled order', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('is celebrated only after its receipt has closed', async () => {
-    const device = createTradingDevice();
-    await renderScreen(TradingWithCelebrations, { device, user: createUser() });
-    await screen.findByTestId('order-form');
-    const celebration = { id: 1, kind: 'achievement', code: 'first_trade' } as const;
-    device.api.on('GET /v1/progress', createProgress({ celebrations: [celebration] }));
-    await submitBuy('100');
-    await act(flushPromises);
+  it('is not celebrated while its receipt is open', async () => {
+    await buyWithCelebration();
     expect(screen.queryByTestId('celebration', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('is celebrated after its receipt has closed', async () => {
+    await buyWithCelebration();
     await pressButton('Done');
     expect(await screen.findByTestId('celebration')).toHaveTextContent(/First trade/);
   });

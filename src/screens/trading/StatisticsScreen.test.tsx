@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createUser } from '../../../test/factories';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createTradeStatistics } from '../../../test/feedbackFactories';
-import { pressButton, runAndFlush } from '../../../test/interactions';
+import { pressButton, runAndFlush, selectTab } from '../../../test/interactions';
 import { createCoinList } from '../../../test/marketFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { createMockAccount, createUuid } from '../../../test/tradingFactories';
@@ -22,8 +22,6 @@ async function renderStatistics(statistics = createTradeStatistics()) {
   await screen.findByText(statistics.tradeCount > 0 ? 'Per trade' : 'No closed trades yet');
   return rendered;
 }
-
-const selectTab = (name: string) => runAndFlush(() => fireEvent.press(screen.getByRole('tab', { name })));
 
 it('ends both lines at the current balance and the current price of Bitcoin', async () => {
   await renderStatistics();

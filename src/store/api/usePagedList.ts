@@ -19,7 +19,7 @@ export type PagedList<Item> = {
   pageError: unknown;
   loadNextPage: () => void;
   retry: () => unknown;
-  refresh: () => unknown;
+  refreshList: () => unknown;
 };
 
 /** An infinite query's result in the form that a list and its `PageStatus` need. */
@@ -40,6 +40,6 @@ export function usePagedList<Item>(query: InfiniteQuery<Item>): PagedList<Item> 
     pageError: !isFetching && (!items || isFetchNextPageError) ? query.error : undefined,
     loadNextPage: () => setEndedItems(items),
     retry: items ? fetchNextPage : refetch,
-    refresh: refetch,
+    refreshList: refetch,
   };
 }

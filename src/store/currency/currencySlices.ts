@@ -19,7 +19,7 @@ export const feedRatesSchema = z
   .object({ rateDates: z.record(z.string(), z.string().optional()), feedTable: rateTableSchema })
   .nullable();
 
-export type RateTable = z.infer<typeof rateTableSchema>;
+type RateTable = z.infer<typeof rateTableSchema>;
 type FeedRates = z.infer<typeof feedRatesSchema>;
 
 const initialDisplayCurrency: z.infer<typeof displayCurrencySchema> = { currency: 'USD' };

@@ -5,7 +5,7 @@ import type { MarketCoin } from '../../domain/markets/marketData';
 import { useAppSelector } from '../hooks';
 import { useCurrencyConverter } from './useCurrencyConverter';
 
-/** A refresh keeps a coin's `sparkline` array, so the cached result spares the line a redraw. */
+/** A refresh keeps a coin's `sparkline` array, so the cached result prevents a redraw of the line. */
 function createSparklineConverter(converter: CurrencyConverter, endTime: string | null) {
   const resultsBySparkline = new WeakMap<number[], readonly number[] | null>();
   return (coin: MarketCoin) => {

@@ -43,12 +43,12 @@ async function renderRequest(signedInUser = user) {
     { wrapper: ({ children }: { children: ReactNode }) => <Provider store={store}>{children}</Provider> },
   );
   await act(flushPromises);
-  const submit = () =>
+  const submitRequest = () =>
     act(() => {
       hook.result.current.submit('text');
       return flushPromises();
     });
-  return { ...hook, store, submit };
+  return { ...hook, store, submitRequest };
 }
 
 const getSentIds = () => device.api.getRequests('POST /requests').map(({ body }) => body.id);
@@ -57,8 +57,8 @@ const getStoredKeys = () =>
 
 async function restartDuringRequest() {
   device.api.on('POST /requests', neverRespond);
-  const { submit, unmount } = await renderRequest();
-  await submit();
+  const { submitRequest, unmount } = await renderRequest();
+  await submitRequest();
   unmount();
   await device.restart();
   device.api.on('GET /requests/:id', ({ params }) => params.id);
@@ -91,18 +91,18 @@ it.each([
 
 it('sends no second request while the first is unsettled', async () => {
   device.api.on('POST /requests', failWithTimeout);
-  const { submit, result } = await renderRequest();
-  await submit();
-  await submit();
+  const { submitRequest, result } = await renderRequest();
+  await submitRequest();
+  await submitRequest();
   expect(getSentIds()).toHaveLength(1);
   expect(result.current.isChecking).toBe(true);
 });
 
 it('settles a request on reconnection', async () => {
-  const { submit } = await renderRequest();
+  const { submitRequest } = await renderRequest();
   device.api.on('GET /requests/:id', 'result');
   act(() => device.setOnline(false));
-  await submit();
+  await submitRequest();
   act(() => device.setOnline(true));
   await waitFor(() => expect(onSettled).toHaveBeenCalledWith({ status: 'completed', result: 'result' }));
 });
@@ -131,9 +131,9 @@ it("does not settle one user's request for another", async () => {
 });
 
 it('sends nothing when the request cannot be stored', async () => {
-  const { submit } = await renderRequest();
+  const { submitRequest } = await renderRequest();
   device.services.storage.setItem = () => Promise.reject(new Error('Storage is full'));
-  await submit();
+  await submitRequest();
   expect(getSentIds()).toEqual([]);
   expect(onSettled).toHaveBeenCalledWith({ status: 'notExecuted' });
 });

@@ -33,7 +33,7 @@ function returnFromBackground(device) {
   device.setAppState('active');
 }
 
-function reconnect(device) {
+function toggleConnection(device) {
   device.setOnline(false);
   device.setOnline(true);
 }
@@ -48,7 +48,7 @@ const selectCoin = (store, coinId) => getCoin.select(coinId)(store.getState()).d
 
 describe.each([
   ['a return from the background', returnFromBackground],
-  ['a reconnect', reconnect],
+  ['a reconnect', toggleConnection],
 ])('after %s', (_name, triggerRefetch) => {
   it('keeps the result of a closed screen in the cache', async () => {
     const { device, store } = await setUpStore();

@@ -81,9 +81,9 @@ export function saveAlert(
     checkLimits(otherAlerts, input.active);
 
     // The first release's app sends no currency when it switches an alert.
-    const keptCurrency =
+    const defaultCurrency =
       storedAlert && new Big(storedAlert.target).eq(input.target) ? storedAlert.currency : 'USD';
-    const alert = { currency: keptCurrency, ...input };
+    const alert = { currency: defaultCurrency, ...input };
     const keepsFiredAt = storedAlert && !alert.active && hasSameCondition(storedAlert, alert);
     const fields = keepsFiredAt ? alert : { ...alert, ...UNFIRED_FIELDS };
     const rows = await transaction

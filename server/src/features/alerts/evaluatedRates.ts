@@ -4,7 +4,7 @@ import type { Currency } from '../markets/exchangeRates/currencies.js';
 import { findCurrentRates } from '../markets/exchangeRates/service.js';
 import { evaluatedRates } from './tables.js';
 
-export interface RateChange {
+interface RateChange {
   currency: Currency;
   /** Units per USD at the last evaluation. */
   previousRate: string;

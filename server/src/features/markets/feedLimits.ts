@@ -6,7 +6,7 @@ const MIN_OPTIONAL_REQUEST_COUNT = 2;
 const MAX_CLIENT_SHARE = 0.4;
 
 /** How the feed's requests per minute are divided after the listed coins have had theirs. */
-export interface FeedLimits {
+interface FeedLimits {
   /** Per minute, for coins requested by id and optional requests together. */
   sharedRequestCount: number;
   /** Per minute. It leaves each poll one request for coins by id. */
@@ -50,7 +50,7 @@ export function countAvailableSelectionRequests(limits: FeedLimits, usage: FeedU
   return Math.max(0, Math.min(limits.maxSelectionRequestCount, unusedCount));
 }
 
-/** Optional requests leave room for the next poll's selection requests, and one client gets a share of them. */
+/** Optional requests exclude those reserved for the next poll's selection, and each client is limited to a share. */
 export function countAvailableOptionalRequests(limits: FeedLimits, usage: FeedUsage): number {
   const limit = Math.min(
     limits.maxOptionalRequestCount,

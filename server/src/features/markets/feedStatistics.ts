@@ -1,4 +1,5 @@
 import { toDecimal } from '../../decimal.js';
+import { calculateChangePct } from './changePct.js';
 import { roundPercent } from './coinList.js';
 import type { StoredCoin } from './coinRepository.js';
 import { getQuoteTime } from './quoteRules.js';
@@ -25,7 +26,7 @@ function createPriceRecord(
   return {
     priceUsd: toDecimal(extremeUsd),
     time: extremeUsd === recordUsd ? time : getQuoteTime(coin).toISOString(),
-    distancePct: roundPercent((priceUsd / extremeUsd - 1) * 100),
+    distancePct: roundPercent(calculateChangePct(extremeUsd, priceUsd)),
   };
 }
 

@@ -59,7 +59,7 @@ export function createMarketCache(
 
 /** Throws a 503 before the first snapshot. */
 export async function getMarketState(marketCache: MarketCache): Promise<MarketState> {
-  const state = await marketCache.get();
+  const state = await marketCache.getValue();
   if (!state) throw new ApiError(503, 'prices_unavailable', {}, { 'Retry-After': '5' });
   return state;
 }

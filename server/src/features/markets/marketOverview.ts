@@ -1,5 +1,6 @@
 import { sum } from 'simple-statistics';
 import { toDecimal } from '../../decimal.js';
+import { calculateChangePct } from './changePct.js';
 import { roundPercent } from './coinList.js';
 import type { ListedCoin } from './coinRepository.js';
 
@@ -14,7 +15,10 @@ type OverviewCoin = Pick<
 export const sumUsd = (amountsUsd: (string | null)[]) => toDecimal(Math.round(sum(amountsUsd.map(Number))));
 
 /** Values each coin's current supply at its price before `changePct`. */
-export function calculateMarketCapChangePct<Coin extends { marketCapUsd: string | null }>(coins: Coin[], getChangePct: (coin: Coin) => number | null): number | null {
+export function calculateMarketCapChangePct<Coin extends { marketCapUsd: string | null }>(
+  coins: Coin[],
+  getChangePct: (coin: Coin) => number | null,
+): number | null {
   let currentUsd = 0;
   let previousUsd = 0;
   for (const coin of coins) {
@@ -23,7 +27,7 @@ export function calculateMarketCapChangePct<Coin extends { marketCapUsd: string 
     currentUsd += Number(coin.marketCapUsd);
     previousUsd += Number(coin.marketCapUsd) / (1 + changePct / 100);
   }
-  return previousUsd > 0 ? roundPercent((currentUsd / previousUsd - 1) * 100) : null;
+  return previousUsd > 0 ? roundPercent(calculateChangePct(previousUsd, currentUsd)) : null;
 }
 
 /** Of the 50 largest coins other than Bitcoin, those with a known 30-day change are compared. */

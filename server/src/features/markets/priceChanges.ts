@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.js';
+import { calculateChangePct } from './changePct.js';
 import { roundPercent } from './coinList.js';
 import type { StoredCoin } from './coinRepository.js';
 import { findNearestPrice } from './historyRepository.js';
@@ -38,7 +39,7 @@ export async function getPriceChanges(database: Database, coin: StoredCoin) {
     );
     return startPriceUsd === null
       ? null
-      : roundPercent((Number(coin.priceUsd) / Number(startPriceUsd) - 1) * 100);
+      : roundPercent(calculateChangePct(Number(startPriceUsd), Number(coin.priceUsd)));
   }
 
   return {

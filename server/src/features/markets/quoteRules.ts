@@ -11,7 +11,7 @@ const MAX_UNCONFIRMED_MOVE = 0.5;
 type QuoteTimes = Pick<CoinRow, 'quotedAt' | 'feedUpdatedAt'>;
 
 /** The columns of a coin that decide whether an order can fill. */
-export type QuoteStatus = QuoteTimes & Pick<CoinRow, 'pendingFeedUpdatedAt'>;
+type QuoteStatus = QuoteTimes & Pick<CoinRow, 'pendingFeedUpdatedAt'>;
 
 /** The columns of a coin that a poll's rules read and write. */
 export type QuoteState = QuoteTimes &

@@ -1,5 +1,6 @@
 import { sampleCorrelation, sampleStandardDeviation } from 'simple-statistics';
 import { DAY_MS } from '../../durations.js';
+import { calculateChangePct } from './changePct.js';
 import type { PricePoint } from './historyRepository.js';
 
 const MIN_RETURN_COUNT = 25;
@@ -25,7 +26,7 @@ export function calculateDailyReturns(dailyPrices: PricePoint[], dayCount: numbe
       dayIndex <= getDayIndex(now.getTime()) - dayCount
     )
       return;
-    returns.set(dayIndex, (Number(priceUsd) / Number(previous.priceUsd) - 1) * 100);
+    returns.set(dayIndex, calculateChangePct(Number(previous.priceUsd), Number(priceUsd)));
   });
   return returns;
 }

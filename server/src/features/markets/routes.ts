@@ -59,7 +59,7 @@ export const marketRoutes = [
     access: 'public',
     isCacheable: true,
     response: categoryListSchema,
-    handle: async (_input, { marketCache }) => ({ items: (await marketCache.get())?.categories ?? [] }),
+    handle: async (_input, { marketCache }) => ({ items: (await marketCache.getValue())?.categories ?? [] }),
   }),
   defineRoute({
     method: 'get',

@@ -19,7 +19,7 @@ export function calculateSparkline(prices: number[]): number[] | null {
   return prices.map((price) => Math.round((isFlat ? 0.5 : (price - low) / range) * MAX_LEVEL));
 }
 
-/** Lets the app weigh the line against a currency's move. Null for a constant line. */
+/** The app compares it with a currency's change. Null for a constant line. */
 function calculateRangePct(prices: number[]): number | null {
   const relativeRange = Math.max(...prices) / Math.min(...prices) - 1;
   return relativeRange >= MIN_RELATIVE_RANGE ? Number((100 * relativeRange).toPrecision(2)) : null;

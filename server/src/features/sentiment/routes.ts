@@ -13,7 +13,7 @@ export const sentimentRoutes = [
     response: sentimentSchema,
     async handle(_input, { marketCache, sentimentCache }) {
       const { overview } = await getMarketState(marketCache);
-      return { ...(await sentimentCache.get()), market: overview };
+      return { ...(await sentimentCache.getValue()), market: overview };
     },
   }),
 ];

@@ -25,17 +25,17 @@ async function recordWriteId(database: Database, userId: string, writeId: string
     .values({ userId, writeId })
     .onConflictDoNothing()
     .returning();
-  const isUsersWrite = eq(appliedWrites.userId, userId);
+  const userCondition = eq(appliedWrites.userId, userId);
   const newestExpiredSequenceNumber = database
     .select({ sequenceNumber: appliedWrites.sequenceNumber })
     .from(appliedWrites)
-    .where(isUsersWrite)
+    .where(userCondition)
     .orderBy(desc(appliedWrites.sequenceNumber))
     .offset(RETAINED_WRITE_ID_COUNT)
     .limit(1);
   await database
     .delete(appliedWrites)
-    .where(and(isUsersWrite, lte(appliedWrites.sequenceNumber, newestExpiredSequenceNumber)));
+    .where(and(userCondition, lte(appliedWrites.sequenceNumber, newestExpiredSequenceNumber)));
   return insertedRows.length > 0;
 }
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { Profiler } from 'react';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { BITCOIN_DAILY_CANDLES } from '../../../../test/bitcoinHistory';
@@ -9,17 +10,16 @@ import { INDICATOR_NAMES } from '../../../domain/chart/indicators';
 import { CandleChart } from './CandleChart';
 import { useIndicators } from './useIndicators';
 
-const DAY_MS = 86_400_000;
 /** The candle of day n spans the prices n to n + 1, for n from 1,000 to 2,999. */
 const RISING_CANDLES = Array.from({ length: 2000 }, (_, index) => {
   const day = 1000 + index;
-  return { timeMs: day * DAY_MS, open: day, low: day, high: day + 1, close: day + 1 };
+  return { timeMs: day * millisecondsInDay, open: day, low: day, high: day + 1, close: day + 1 };
 });
 // The chart is 360 points wide, less a price axis of 46 and a gap of 4.
 const PLOT_WIDTH = 310;
 const NO_INDICATORS = [];
 
-const formatDay = (timeMs) => `Day ${timeMs / DAY_MS}`;
+const formatDay = (timeMs) => `Day ${timeMs / millisecondsInDay}`;
 
 async function renderChart({ candles = RISING_CANDLES, indicatorNames = NO_INDICATORS, ...props } = {}) {
   const onRender = jest.fn();
@@ -28,8 +28,8 @@ async function renderChart({ candles = RISING_CANDLES, indicatorNames = NO_INDIC
       <Profiler id="chart" onRender={onRender}>
         <CandleChart
           candles={candles}
-          intervalMs={DAY_MS}
-          indicators={useIndicators(candles, DAY_MS, indicatorNames)}
+          intervalMs={millisecondsInDay}
+          indicators={useIndicators(candles, millisecondsInDay, indicatorNames)}
           visibleCount={50}
           height={500}
           formatPrice={String}

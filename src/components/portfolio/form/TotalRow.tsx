@@ -6,7 +6,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { Card, ValueRow } from '../../common';
 import type { TransactionFormValues } from './transactionFormSchema';
 
-/** What a buy cost or a sell brought in, with a fee paid in money. For any other type, the coins' value. */
+/** The cost of a buy or the proceeds of a sell, with a fee paid in money. For any other type, the coins' value. */
 export function TotalRow() {
   const { t } = useTranslation();
   const { formatCurrencyAmount } = useFormatters();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import type { MockTrade } from '../../../api/generated';
 import { valuePosition } from '../../../domain/trading/valuation';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -21,7 +22,7 @@ export function ExitPlanCard({ position, priceUsd }: ExitPlanCardProps) {
 
   function getTrackOffset(value: string) {
     const ratio = (Number(value) - Number(stopPriceUsd)) / (Number(targetPriceUsd) - Number(stopPriceUsd));
-    return `${100 * Math.min(1, Math.max(0, ratio))}%` as const;
+    return `${100 * clamp(ratio, 0, 1)}%` as const;
   }
 
   return (

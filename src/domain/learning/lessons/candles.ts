@@ -1,6 +1,6 @@
+import { calculateChangePct } from '../../changePct';
 import { toNumber, toSignedPercent, toUsdPrice } from '../figures';
 import type { Lesson } from '../lesson';
-import { calculateChangePct } from '../percentages';
 
 const OPEN_PRICE = 100;
 // prettier-ignore

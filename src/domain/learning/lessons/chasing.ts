@@ -1,6 +1,7 @@
+import { calculateChangePct } from '../../changePct';
 import { toPercent, toSignedPercent, toUsdt } from '../figures';
 import type { Lesson, Point } from '../lesson';
-import { applyChange, calculateChangePct } from '../percentages';
+import { applyChange } from '../percentages';
 
 const START_PRICE = 100;
 const PEAK_PRICE = 150;

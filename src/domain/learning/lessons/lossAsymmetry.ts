@@ -1,6 +1,7 @@
+import { calculateChangePct } from '../../changePct';
 import { toPercent, toSignedPercent, toUsdt } from '../figures';
 import type { Lesson } from '../lesson';
-import { applyChange, calculateChangePct } from '../percentages';
+import { applyChange } from '../percentages';
 
 const BALANCE_USDT = 50_000;
 const EXAMPLE_USDT = 1_000;

@@ -1,6 +1,7 @@
+import { calculateChangePct } from '../../changePct';
 import { toSignedPercent, toSignedUsdt, toUsdt } from '../figures';
 import type { Lesson, Point } from '../lesson';
-import { applyChange, calculateChangePct } from '../percentages';
+import { applyChange } from '../percentages';
 
 const ENTRY_PRICE = 100;
 const STOP_PRICE = 95;

@@ -54,7 +54,7 @@ export const GOAL_RULE_BY_FINDING: Record<FindingCode, GoalRule> = {
   holding_time: 'give_reason',
 };
 
-export interface LossExit {
+interface LossExit {
   tradeId: string;
   exitAt: Date;
 }

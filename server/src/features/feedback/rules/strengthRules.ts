@@ -21,7 +21,7 @@ import {
   SMALL_CAP_RANK,
 } from './sizingRules.js';
 import {
-  findBusiestDayTrades,
+  findPeakDayTrades,
   MIN_OUTCOME_COUNT,
   MIN_PACE_TRADE_COUNT,
   MOMENTUM_RISE_PCT,
@@ -85,7 +85,7 @@ function evaluateSmallPositions(trades: AnalyzedTrade[]) {
 function evaluateMeasuredPace(trades: AnalyzedTrade[]) {
   const medianHoldMs = getMedianHoldMs(trades);
   const isMeasured =
-    medianHoldMs >= HOUR_MS && findBusiestDayTrades(trades).length <= MEASURED_DAILY_CLOSE_COUNT;
+    medianHoldMs >= HOUR_MS && findPeakDayTrades(trades).length <= MEASURED_DAILY_CLOSE_COUNT;
   return trades.length >= MIN_PACE_TRADE_COUNT && isMeasured ? { medianHoldMs } : null;
 }
 

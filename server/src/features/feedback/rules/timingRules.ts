@@ -29,7 +29,7 @@ export const evaluateDispositionEffect: HabitRule = (trades) => {
 const DAILY_CLOSE_LIMIT = 10;
 
 /** The largest set of trades that closed within 24 hours. */
-export function findBusiestDayTrades(trades: AnalyzedTrade[]): AnalyzedTrade[] {
+export function findPeakDayTrades(trades: AnalyzedTrade[]): AnalyzedTrade[] {
   const windows = trades.map((first) =>
     trades.filter((trade) => {
       const offsetMs = trade.exitAt.getTime() - first.exitAt.getTime();
@@ -42,7 +42,7 @@ export function findBusiestDayTrades(trades: AnalyzedTrade[]): AnalyzedTrade[] {
 export const evaluateFrequentCloses: HabitRule = (trades, contextTrades) => {
   // Earlier trades count, so that five more closes on an already busy day are no improvement.
   const earliestExitMs = Math.min(...trades.map((trade) => trade.exitAt.getTime()));
-  const flaggedTrades = findBusiestDayTrades(
+  const flaggedTrades = findPeakDayTrades(
     contextTrades.filter((trade) => trade.exitAt.getTime() >= earliestExitMs - DAY_MS),
   );
   return {

@@ -1,6 +1,7 @@
 import { toDecimal } from '../../../decimal.js';
 import { DAY_MS, HOUR_MS } from '../../../durations.js';
 import type { FeedCoin, FeedStatistics, PriceSample } from '../../../gateways/priceSource.js';
+import { calculateChangePct } from '../changePct.js';
 import { isLargeMove } from '../quoteRules.js';
 import type { Redenomination } from '../tables.js';
 import { getPriceFactor, type UnitRatio } from './convertUnits.js';
@@ -55,7 +56,7 @@ export function convertFeedRow(row: FeedCoin, redenomination: Redenomination, no
   function convertChange(changePct: number | null, periodMs: number) {
     if (changePct === null || ageMs > periodMs) return changePct;
     const growth = 1 + changePct / 100;
-    return includesFactor(growth, priceFactor) ? (growth / priceFactor - 1) * 100 : changePct;
+    return includesFactor(growth, priceFactor) ? calculateChangePct(priceFactor, growth) : changePct;
   }
   const dropOldDayPrice = (priceUsd: number | null) =>
     priceUsd !== null && ageMs <= DAY_MS && includesFactor(Number(row.priceUsd) / priceUsd, priceFactor)
