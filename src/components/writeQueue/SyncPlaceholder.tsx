@@ -1,8 +1,6 @@
-import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSyncError } from '../../store/writeQueue/selectors';
 import { synchronizeUserData } from '../../store/writeQueue/synchronize';
-import { spacing } from '../../theme';
 import { QueryPlaceholder, ScreenScroll, Skeleton, SkeletonRows } from '../common';
 import { QueueBanners } from './QueueBanners';
 
@@ -19,12 +17,12 @@ export function SyncPlaceholder({ area, cardHeights }: SyncPlaceholderProps) {
       <QueryPlaceholder
         query={{ error, refetch: () => dispatch(synchronizeUserData()) }}
         skeleton={
-          <View style={{ gap: spacing.md }}>
+          <>
             {cardHeights.map((height) => (
               <Skeleton key={height} height={height} />
             ))}
             <SkeletonRows shape={area === 'portfolio' ? 'values' : 'quote'} />
-          </View>
+          </>
         }
       />
     </ScreenScroll>

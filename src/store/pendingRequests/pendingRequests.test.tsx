@@ -66,14 +66,14 @@ async function restartDuringRequest() {
 
 it('delivers a response once and removes the stored request', async () => {
   device.api.on('POST /requests', 'result');
-  await (await renderRequest()).submit();
+  await (await renderRequest()).submitRequest();
   expect(onSettled.mock.calls).toEqual([[{ status: 'completed', result: 'result' }]]);
   expect(getStoredKeys()).toEqual([]);
 });
 
 it('delivers a refusal', async () => {
   device.api.on('POST /requests', createErrorResponse(422, 'insufficient_balance'));
-  await (await renderRequest()).submit();
+  await (await renderRequest()).submitRequest();
   expect(onSettled.mock.calls).toMatchObject([
     [{ status: 'refused', error: { code: 'insufficient_balance' } }],
   ]);
@@ -85,7 +85,7 @@ it.each([
 ])('settles a request after %s', async (_name, handler) => {
   device.api.on('POST /requests', handler);
   device.api.on('GET /requests/:id', 'result');
-  await (await renderRequest()).submit();
+  await (await renderRequest()).submitRequest();
   await waitFor(() => expect(onSettled).toHaveBeenCalledWith({ status: 'completed', result: 'result' }));
 });
 
