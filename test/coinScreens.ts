@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { CoinDetailScreen } from '../src/screens/coin/CoinDetailScreen';
 import { createCandleList, createCoinChart, createCoinDetail } from './coinFactories';
 import { createFakeDevice } from './fakeDevice';
-import { runAndFlush } from './interactions';
 import { createCoinList } from './marketFactories';
 import { renderScreen } from './renderScreen';
 

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { MockTradingScreen } from '../src/screens/trading/MockTradingScreen';
 import { requestKinds } from '../src/store/pendingRequests/requestKinds';
 import { useRequestSettlement } from '../src/store/pendingRequests/useRequestSettlement';
 import { createCoinChart, createCoinDetail } from './coinFactories';
 import { createUser } from './factories';
 import { createFakeDevice } from './fakeDevice';
-import { pressButton, runAndFlush, typeText } from './interactions';
+import { pressButton, typeText } from './interactions';
 import { createCoinList } from './marketFactories';
 import { createProgress } from './progressFactories';
 import { renderScreen } from './renderScreen';

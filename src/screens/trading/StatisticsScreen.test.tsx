@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createUser } from '../../../test/factories';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { createTradeStatistics } from '../../../test/feedbackFactories';
-import { pressButton, runAndFlush, selectTab } from '../../../test/interactions';
+import { pressButton, selectTab } from '../../../test/interactions';
 import { createCoinList } from '../../../test/marketFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { createMockAccount, createUuid } from '../../../test/tradingFactories';
