@@ -55,6 +55,10 @@ export function createFakeAccounts(api) {
     'PATCH /v1/me',
     requireUser(({ user, body }) => ({ ...user, ...body })),
   );
+  api.on(
+    'POST /v1/me/deletion-settlement',
+    requireUser(() => new FakeResponse(204)),
+  );
 
   return {
     addUser,

@@ -89,6 +89,7 @@ export const scenes: Scenes = {
   async deleteAccountChecking(app) {
     await openFromSettings(app, 'Delete account', 'Delete your account?');
     await app.failRequests('/v1/me');
+    await app.failRequests('/v1/me/deletion-settlement');
     await app.pressButton('Delete permanently');
     await waitForText(app, 'checking whether');
   },

@@ -6,6 +6,7 @@ import { priceAlerts } from '../../src/features/alerts/tables.js';
 import { lockQuoteStates } from '../../src/features/markets/snapshotRepository.js';
 import { publishBitcoinPrices, putAlert } from '../alerts/alertRequests.js';
 import { useTestServer } from '../support/useTestServer.js';
+import { waitForBlockedQuery } from '../support/waitForBlockedQuery.js';
 import { createAccountClient } from './accountHelpers.js';
 
 /** Tables without a row that belongs to one user. Every other table must be emptied by deleting `users`. */
@@ -106,16 +107,12 @@ describe('DELETE /v1/me', () => {
     await publishBitcoinPrices(server, ['69900']);
     const user = await server.createUser();
     await putAlert(user);
-    const listBlockedQueries = () =>
-      selectNames(
-        "SELECT query AS name FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-      );
 
     const { deletion } = await runInTransaction(server.dependencies.pool, async (transaction) => {
       await lockQuoteStates(transaction);
       await transaction.select().from(priceAlerts).for('no key update');
       const deletion = user.delete('/v1/me');
-      await vi.waitUntil(async () => (await listBlockedQueries()).length > 0, { timeout: 20_000 });
+      await waitForBlockedQuery(server.database);
       await evaluateAlerts(transaction, {
         tradableQuotes: [],
         quotedAt: server.clock.now(),
@@ -124,6 +121,26 @@ describe('DELETE /v1/me', () => {
       return { deletion };
     });
     expect((await deletion).status).toBe(204);
+  });
+
+  it('is settled only after a running deletion has ended', async () => {
+    const user = await server.createUser();
+    const consumeLimit = vi.spyOn(server.dependencies.rateLimiter, 'consume');
+    const { settlement } = await runInTransaction(server.dependencies.pool, async (transaction) => {
+      await lockQuoteStates(transaction);
+      void Promise.resolve(user.delete('/v1/me'));
+      await waitForBlockedQuery(server.database);
+      const settlement = Promise.resolve(user.post('/v1/me/deletion-settlement'));
+      // Each request consumes the write limit once it is authenticated.
+      await vi.waitUntil(() => consumeLimit.mock.calls.length === 2, { timeout: 20_000 });
+      return { settlement };
+    });
+    expect((await settlement).status).toBe(401);
+  });
+
+  it('is settled as not executed while the account exists', async () => {
+    const user = await server.createUser();
+    expect((await user.post('/v1/me/deletion-settlement')).status).toBe(204);
   });
 
   it('leaves other accounts untouched', async () => {

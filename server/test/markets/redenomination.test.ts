@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { HOUR_MS, MINUTE_MS } from '../../src/durations.js';
+import { applyRedenomination } from '../../src/features/markets/redenomination/applyRedenomination.js';
 import { createHistory, publishPrices } from '../support/prices.js';
 import type { TestUser } from '../support/testUser.js';
 import { useTestServer } from '../support/useTestServer.js';
+import { waitForBlockedQuery } from '../support/waitForBlockedQuery.js';
 
 const server = useTestServer();
 let user: TestUser;
@@ -94,6 +97,43 @@ describe('the portfolio', () => {
       (item: { quantity: string }) => item.quantity,
     );
     expect(quantities.sort()).toEqual(['0.03333333333', '0.03333333333', '0.06666666666']);
+  });
+});
+
+describe('an edit that arrives before the redenomination commits', () => {
+  async function patchDuringRedenomination(path: string, body: object) {
+    const { pool, marketConsumers } = server.dependencies;
+    const redenomination = {
+      coinId: 'token',
+      time: server.clock.now(),
+      oldUnitCount: '1000',
+      newUnitCount: '1',
+    };
+    const { response } = await runInTransaction(pool, async (transaction) => {
+      await applyRedenomination(transaction, marketConsumers, redenomination, 'TOKEN');
+      const response = Promise.resolve(user.patch(path, body));
+      await waitForBlockedQuery(server.database);
+      return { response };
+    });
+    return response;
+  }
+
+  it("keeps a transaction's converted quantity and price", async () => {
+    const { body } = await saveTransaction('buy', '5000');
+    await patchDuringRedenomination(`/v1/transactions/${body.transaction.id}`, { changes: { note: 'Gift' } });
+    expect(await getItems('/v1/transactions')).toMatchObject([
+      { quantity: '5', price: '1500', note: 'Gift' },
+    ]);
+  });
+
+  it("is refused for an alert's target in the old unit", async () => {
+    const { body: alert } = await saveAlert('2.5');
+    const expectedCondition = { coinId: 'token', direction: 'above', target: '2.5' };
+    const { body } = await patchDuringRedenomination(`/v1/alerts/${alert.id}`, {
+      condition: { ...expectedCondition, target: '3' },
+      expectedCondition,
+    });
+    expect(body.code).toBe('alert_changed');
   });
 });
 

@@ -90,6 +90,13 @@ describe('setting a plan', () => {
     });
   });
 
+  it("keeps another device's stop when only the target is sent", async () => {
+    const tradeId = await buyEthereum();
+    await trader.saveExitPlan(tradeId, '95', '120');
+    const { body } = await trader.put(`/v1/mock/trades/${tradeId}/exit-plan`, { targetPriceUsd: '130' });
+    expect(body).toMatchObject({ stopPriceUsd: '95', targetPriceUsd: '130', isPlanFollowed: true });
+  });
+
   it('refuses a stop above the current price', async () => {
     expect((await trader.saveExitPlan(await buyEthereum(), '101')).body.code).toBe('stop_not_below_price');
   });

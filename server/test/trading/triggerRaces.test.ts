@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../src/db/runInTransaction.js';
+import { users } from '../../src/features/accounts/tables.js';
 import { fillAllTriggers } from '../../src/features/trading/triggers/fillTriggers.js';
 import {
   mockAccounts,
@@ -10,6 +12,7 @@ import {
 import { startTestInstance } from '../support/testInstance.js';
 import { publishPrices } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
+import { waitForBlockedQuery } from '../support/waitForBlockedQuery.js';
 import { createTrader, publishPricePath, type Trader } from './trader.js';
 
 const server = useTestServer();
@@ -69,6 +72,20 @@ describe('a triggered stop', () => {
     await trader.buy('ethereum', { quantity: '1' });
     await fillTriggers();
     expect((await trader.getAccount()).positions).toMatchObject([{ quantity: '1', stopPriceUsd: null }]);
+  });
+
+  it("fills before a buy that was waiting for the user's lock at its quote", async () => {
+    const { body: receipt } = await trader.buy('ethereum', { quantity: '10', stopPriceUsd: '90' });
+    const { buy } = await runInTransaction(server.dependencies.pool, async (transaction) => {
+      await transaction.select().from(users).for('no key update');
+      const buy = Promise.resolve(trader.buy('ethereum', { quantity: '1' }));
+      await waitForBlockedQuery(server.database);
+      await publishPricePath(server, 'ethereum', ['88', '99']);
+      return { buy };
+    });
+    await buy;
+    await fillTriggers();
+    expect(await trader.getTrade(receipt.trade.id)).toMatchObject({ quantity: '10', pnlUsdt: '-120' });
   });
 
   it('fills before a concurrent reset, and leaves the new account untouched', async () => {

@@ -34,15 +34,19 @@ export function useOrderPlacement(onPlaced: (receipt: MockOrderReceipt | null) =
   const [isRefreshingQuote, setIsRefreshingQuote] = useState(false);
   const [saveLimitOrder, { isLoading: isSavingEdit }] = useSaveLimitOrderMutation();
 
+  /** Resolves to whether the refresh succeeded. */
+  async function refreshQuote(): Promise<boolean> {
+    setIsRefreshingQuote(true);
+    const error = await dispatch(refreshMarket());
+    setIsRefreshingQuote(false);
+    return error === null;
+  }
+
   async function showRefusal(error: unknown) {
     const code = parseApiError(error)?.code ?? '';
-    if (QUOTE_REFUSAL_CODES.includes(code)) {
-      setIsRefreshingQuote(true);
-      await dispatch(refreshMarket());
-      setIsRefreshingQuote(false);
-    }
+    const hasNewQuote = QUOTE_REFUSAL_CODES.includes(code) && (await refreshQuote());
     setFailure(
-      code === 'price_moved'
+      code === 'price_moved' && hasNewQuote
         ? { type: 'priceMoved' }
         : { type: 'refused', message: translateError(error, t) },
     );

@@ -16,6 +16,7 @@ export const EMPTY_PLAN: TradePlan = {
   entryNote: null,
 };
 
+const EXIT_LEVELS: ExitLevel[] = ['stopPriceUsd', 'targetPriceUsd'];
 const LEVEL_SIGNIFICANT_DIGITS = 4;
 const DAYS_PER_YEAR = 365;
 const DEFAULT_DAILY_MOVE_PCT = 3;
@@ -32,6 +33,14 @@ export const getTradePlan = ({
   setupTag,
   entryNote,
 }: TradePlan): TradePlan => ({ stopPriceUsd, targetPriceUsd, setupTag, entryNote });
+
+export const getChangedLevels = (storedPlan: ExitPlan, plan: ExitPlan): Partial<ExitPlan> =>
+  Object.fromEntries(
+    EXIT_LEVELS.filter((level) => !Big(plan[level] ?? '0').eq(storedPlan[level] ?? '0')).map((level) => [
+      level,
+      plan[level],
+    ]),
+  );
 
 /** A stop is valid between 0 and `priceUsd`, and a target above `priceUsd`. */
 export const isLevelValid = (level: ExitLevel, levelUsd: string, priceUsd: string) =>

@@ -53,7 +53,7 @@ it('does the same after a deletion on another device', async () => {
 it('says that it is checking while the server stays unreachable', async () => {
   const { device } = await openSettings();
   device.api.on('DELETE /v1/me', failWithNetworkError);
-  device.api.on('GET /v1/me', failWithNetworkError);
+  device.api.on('POST /v1/me/deletion-settlement', failWithNetworkError);
   await confirmDeletion();
   expect(screen.getByText(/checking whether your account was deleted/)).toBeOnTheScreen();
 });

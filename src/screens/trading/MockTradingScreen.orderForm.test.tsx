@@ -148,6 +148,15 @@ describe('a moved price', () => {
     expect(await screen.findByText('The price is now 75,000.00 USDT')).toBeOnTheScreen();
   });
 
+  it('is not named while the new quote cannot be loaded', async () => {
+    const { device } = await renderTrading();
+    device.api.on('POST /v1/mock/orders', createErrorResponse(409, 'price_moved', 'The price moved.'));
+    device.api.on('GET /v1/quotes', createErrorResponse(503, 'service_unavailable'));
+    await submitBuy('100');
+    expect(await screen.findByText('The price moved.')).toBeOnTheScreen();
+    expect(screen.queryByText(/The price is now/)).toBeNull();
+  });
+
   it('is the expected price of the confirmed order', async () => {
     const { getOrders } = await submitAtMovedPrice();
     await pressButton('Buy at 75,000.00 USDT');

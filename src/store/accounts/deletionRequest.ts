@@ -14,7 +14,7 @@ export const deletionRequest: RequestKind<void, void> = {
   settle:
     () =>
     async (_dispatch, _getState, { sendRequest }) => {
-      const { error } = await sendRequest({ url: '/v1/me' });
+      const { error } = await sendRequest({ url: '/v1/me/deletion-settlement', method: 'POST' });
       return error ? undefined : { status: 'notExecuted' };
     },
 };

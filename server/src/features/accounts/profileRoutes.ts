@@ -53,6 +53,14 @@ export const profileRoutes = [
     handle: ({ user }, dependencies) => deleteAccount(dependencies, user.id),
   }),
   defineRoute({
+    method: 'post',
+    path: '/v1/me/deletion-settlement',
+    operationId: 'settleAccountDeletion',
+    summary: 'Waits for a running deletion of the account, and succeeds if the account still exists',
+    access: 'user',
+    handle: ({ user }, dependencies) => runInUserTransaction(dependencies, user.id, () => Promise.resolve()),
+  }),
+  defineRoute({
     method: 'put',
     path: '/v1/me/password',
     operationId: 'setPassword',

@@ -6,6 +6,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { runInUserTransaction, type UserTransactionDependencies } from '../accounts/userTransaction.js';
 import { getCoin } from '../markets/coinRepository.js';
 import { findCurrentRates } from '../markets/exchangeRates/service.js';
+import { blockRedenominations } from '../markets/redenomination/redenominationLock.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import type { AlertCondition, PriceAlert, PriceAlertInput, PriceAlertUpdate } from './schemas.js';
 import { priceAlerts, type PriceAlertRow } from './tables.js';
@@ -76,6 +77,7 @@ export function saveAlert(
   now: Date,
 ): Promise<PriceAlert> {
   return runInUserTransaction(dependencies, key.userId, async (transaction) => {
+    await blockRedenominations(transaction);
     await checkCondition(transaction, input);
     const { storedAlert, otherAlerts } = await partitionAlerts(transaction, key);
     checkLimits(otherAlerts, input.active);
@@ -103,6 +105,7 @@ export function updateAlert(
   { active, condition, expectedCondition }: PriceAlertUpdate,
 ): Promise<PriceAlert> {
   return runInUserTransaction(dependencies, key.userId, async (transaction) => {
+    await blockRedenominations(transaction);
     const { storedAlert, otherAlerts } = await partitionAlerts(transaction, key);
     if (!storedAlert) throw new ApiError(404, 'alert_not_found');
     const newCondition =

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/ApiError.js';
 import { type UserTransactionDependencies } from '../accounts/userTransaction.js';
+import { blockRedenominations } from '../markets/redenomination/redenominationLock.js';
 import { applyWriteOnce, type WriteIdentity } from '../writeQueue/applyWriteOnce.js';
 import { MAX_TRANSACTION_COUNT } from './limits.js';
 import { getPortfolioRevision, incrementRevision } from './repository.js';
@@ -19,6 +20,7 @@ export function applyPortfolioWrite(
   let isApplied = false;
   return applyWriteOnce(dependencies, write, {
     async apply(sqlTransaction) {
+      await blockRedenominations(sqlTransaction);
       isApplied = await change(sqlTransaction);
       if (isApplied) await incrementRevision(sqlTransaction, write.userId);
     },

@@ -2,14 +2,12 @@ import { and, eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import type { RedenominationStep } from '../markets/marketConsumers.js';
 import { convertPriceSql, convertQuantitySql } from '../markets/redenomination/convertUnits.js';
 import { mockLimitOrders, mockOrders, mockOrderTriggers, mockTrades, priceExtremes } from './tables.js';
-import { lockTradingTransactions } from './tradingTransaction.js';
 
 /** Restates every quantity and price of the coin, closed trades included. No amount in USDT changes. */
 export const redenominateTrades: RedenominationStep = async (transaction, redenomination) => {
   const { coinId } = redenomination;
   const convertPrice = (price: SQLWrapper) => convertPriceSql(price, redenomination);
   const convertQuantity = (quantity: SQLWrapper) => convertQuantitySql(quantity, redenomination);
-  await lockTradingTransactions(transaction);
 
   const trades = await transaction
     .update(mockTrades)

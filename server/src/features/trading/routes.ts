@@ -68,7 +68,7 @@ export const createTradingRoutes = (findFeedbackId: FeedbackIdFinder) => [
     method: 'put',
     path: '/v1/mock/trades/{id}/exit-plan',
     operationId: 'saveExitPlan',
-    summary: 'Set or remove the stop and the target of a position',
+    summary: 'Set or remove the stop and the target of a position; an omitted level stays',
     access: 'user',
     params: idParamsSchema,
     body: exitPlanRequestSchema,

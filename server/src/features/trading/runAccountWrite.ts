@@ -9,7 +9,13 @@ export async function runAccountWrite<Result>(
   userId: string,
   run: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
+  // Checked under the user's lock, since a snapshot can commit while the write waits for it.
+  const outcome = await runInTradingTransaction(dependencies, userId, async (transaction) =>
+    (await hasTriggers(transaction, userId)) ? undefined : { result: await run(transaction) },
+  );
+  if (outcome) return outcome.result;
+
   // The fills commit separately, so they stay if `run` is refused.
-  if (await hasTriggers(dependencies.database, userId)) await fillUserTriggers(dependencies, userId);
-  return runInTradingTransaction(dependencies, userId, run);
+  await fillUserTriggers(dependencies, userId);
+  return runAccountWrite(dependencies, userId, run);
 }

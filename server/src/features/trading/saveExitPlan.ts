@@ -10,11 +10,12 @@ import { serializeTrade } from './serializers.js';
 import { findTradesByIds } from './tradeRepository.js';
 import type { TradingDependencies } from './tradingTransaction.js';
 
+/** A level that `changes` omits stays, so that an edit on one device keeps another device's edit of the other level. */
 export function saveExitPlan(
   dependencies: TradingDependencies,
   userId: string,
   tradeId: string,
-  fields: ExitPlan,
+  changes: Partial<ExitPlan>,
 ): Promise<MockTrade> {
   return runAccountWrite(dependencies, userId, async (transaction) => {
     const trades = await findTradesByIds(transaction, userId, [tradeId]);
@@ -22,7 +23,7 @@ export function saveExitPlan(
     if (!position) throw new ApiError(404, 'not_found');
     if (position.status !== 'open') throw new ApiError(409, 'position_closed');
 
-    const plan = readTradePlan(fields);
+    const plan = readTradePlan({ ...position, ...changes });
     checkExitPlan(plan, (await loadQuote(transaction, position.coinId)).priceUsd);
     const trade = await updateTrade(transaction, replaceExitPlan(position, plan));
     await recordTradePlan(transaction, trade, dependencies.clock.now());

@@ -158,8 +158,8 @@ export const orderReceiptSchema = z
 
 export const exitPlanRequestSchema = z
   .object({
-    stopPriceUsd: positiveDecimalInputSchema.nullable(),
-    targetPriceUsd: positiveDecimalInputSchema.nullable(),
+    stopPriceUsd: positiveDecimalInputSchema.nullish(),
+    targetPriceUsd: positiveDecimalInputSchema.nullish(),
   })
   .meta({ id: 'ExitPlanRequest' });
 

@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { MockTrade } from '../../../api/generated';
-import { calculatePlanOutcome, hasExitPlan, type ExitPlan } from '../../../domain/trading/tradePlan';
+import {
+  calculatePlanOutcome,
+  getChangedLevels,
+  hasExitPlan,
+  type ExitPlan,
+} from '../../../domain/trading/tradePlan';
 import { useNotificationPermission } from '../../../store/alerts/useNotificationPermission';
 import { useSaveExitPlanMutation } from '../../../store/api/tradingApi';
 import type { MarketCoin } from '../../../store/market';
@@ -38,8 +43,8 @@ export function PositionPlanForm({ position, coin, onSaved }: PositionPlanFormPr
   const isStopLoosened = form.isValid && Number(form.plan.stopPriceUsd) < Number(position.stopPriceUsd);
 
   async function savePlan(plan: ExitPlan) {
-    const result =
-      checkOnline(t('trading.plan.offline')) && (await saveExitPlan({ ...plan, tradeId: position.id }));
+    const request = { ...getChangedLevels(position, plan), tradeId: position.id };
+    const result = checkOnline(t('trading.plan.offline')) && (await saveExitPlan(request));
     setIsConfirmingRemoval(false);
     if (!result) return;
     if (result.error) return showErrorToast(result.error, t);

@@ -1,6 +1,7 @@
 import type { Database } from '../../../db/database.js';
 import type { MarketConsumers } from '../marketConsumers.js';
 import type { Redenomination } from '../tables.js';
+import { lockForRedenomination } from './redenominationLock.js';
 import { insertRedenomination } from './redenominationRepository.js';
 
 /** Converts everything stored in the coin's old unit, and notifies each affected user once. */
@@ -10,6 +11,7 @@ export async function applyRedenomination(
   redenomination: Redenomination,
   symbol: string,
 ): Promise<void> {
+  await lockForRedenomination(transaction);
   await insertRedenomination(transaction, redenomination);
   const userIds: string[] = [];
   for (const runStep of redenominationSteps) userIds.push(...(await runStep(transaction, redenomination)));
