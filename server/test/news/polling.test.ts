@@ -31,8 +31,9 @@ it('doubles the delay after each failure up to an hour, and resets it after a su
     server.newsSource.setFeed(feed, response);
     await query('UPDATE graphile_worker._private_jobs SET run_at = now()');
     await runDuePolls();
+    // The worker deletes the finished job, which is still locked, without waiting for the result.
     const jobs = await query(
-      'SELECT extract(epoch FROM run_at - created_at) / 60 AS minutes FROM graphile_worker.jobs',
+      'SELECT extract(epoch FROM run_at - created_at) / 60 AS minutes FROM graphile_worker.jobs WHERE locked_at IS NULL',
     );
     delaysMinutes.push(...jobs.map(({ minutes }) => Number(minutes)));
   }
