@@ -20,7 +20,7 @@ const UNMAPPED_FILE_CODES = ['import_format_unknown', 'import_column_missing', '
 
 type ImportFile = { fileName: string; fileBase64: string };
 
-export type ImportStep =
+type ImportStep =
   | { name: 'introduction' }
   | { name: 'columns'; file: ImportFile; answers: ImportAnswers; columns: ImportColumn[] }
   /** `preview` is the server's result for `previewedAnswers`, which lag behind `answers` until the next one arrives. */

@@ -6,7 +6,7 @@ import { CoinPickerSheet } from '../../markets/CoinPickerSheet';
 import { MissingPriceSheet } from './MissingPriceSheet';
 
 /** The ticker whose coin can be chosen, and the price that can be entered for it. */
-export type EditedRow = { coinKey: string; missingPrice?: CoinDate };
+type EditedRow = { coinKey: string; missingPrice?: CoinDate };
 
 /** The sheets that change a row's coin or price. Render `sheets` once. */
 export function useRowEditor(answers: ImportAnswers, onChangeAnswers: (answers: ImportAnswers) => void) {

@@ -3,7 +3,7 @@ export type Readings<Notation extends string> = { notation: Notation; value: str
 
 export type CellResult = { status: 'read'; value: string } | { status: 'invalid' | 'ambiguous' };
 
-export interface NotationQuestion<Notation extends string> {
+interface NotationQuestion<Notation extends string> {
   line: number;
   text: string;
   options: Readings<Notation>;

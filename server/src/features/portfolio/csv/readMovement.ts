@@ -19,7 +19,7 @@ const FIXED_DIRECTIONS: Partial<Record<RowKind, Pick<Movement, 'kind' | 'side'>>
   payment: { kind: 'payment', side: 'sell' },
 };
 
-export interface RowContext {
+interface RowContext {
   format: CsvFormat;
   /** The zone of a time that states none. Undefined leaves such a time as the user's own. */
   utcOffsetMinutes: number | undefined;

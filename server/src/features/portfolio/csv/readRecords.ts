@@ -21,7 +21,7 @@ export interface TableLayout {
   offset: number;
 }
 
-export interface CsvRecord {
+interface CsvRecord {
   /** The 1-based line of the file on which the record starts. */
   line: number;
   cells: string[];

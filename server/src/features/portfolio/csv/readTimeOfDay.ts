@@ -7,7 +7,7 @@ const UNIX_TIME_PATTERN = /^1\d{9}(?:\d{3}|[.,]\d+)?$/;
 // Binance writes a negative offset in a file name as UTC--6.
 const OFFSET_PATTERN = /([+−-])\s*(\d{1,2})(?::?(\d{2}))?/;
 
-export interface TimeOfDay {
+interface TimeOfDay {
   /** HH:mm:ss */
   time: string;
   utcOffsetMinutes: number | undefined;

@@ -23,11 +23,7 @@ function splitUnit(cell: string, expectedUnits: string[] = []): { text: string; 
 }
 
 /** Splits `BTC/USDT` or `BTCUSDT`. A pair with an unknown quote is returned whole as `base`. */
-export function splitPair(
-  text: string,
-  expectedQuote = '',
-  isBinance = false,
-): { base: string; quote: string } {
+function splitPair(text: string, expectedQuote = '', isBinance = false): { base: string; quote: string } {
   const pair = text.toUpperCase().replace(/\.$/, '');
   const [separatedBase = '', separatedQuote] = pair.split(/[/_-]/);
   if (separatedQuote) return { base: separatedBase.trim(), quote: separatedQuote.trim() };

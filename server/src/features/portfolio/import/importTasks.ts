@@ -28,7 +28,7 @@ interface FileState {
   expectedAddedCount: number | undefined;
 }
 
-export type ReadInput = WithRateTable<MovementContext> & { bodyBytes: Uint8Array; isCommit: boolean };
+type ReadInput = WithRateTable<MovementContext> & { bodyBytes: Uint8Array; isCommit: boolean };
 export type PlanInput = WithRateTable<PlanContext> & { stateBytes: Uint8Array };
 
 const encodeJson = (value: unknown) => new TextEncoder().encode(JSON.stringify(value));

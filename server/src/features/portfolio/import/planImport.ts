@@ -23,7 +23,7 @@ export interface PlanContext extends Omit<MovementContext, 'timeZone'> {
   additionNotes: Record<NonNullable<ImportRow['addition']>, string>;
 }
 
-export interface ImportChanges {
+interface ImportChanges {
   transactions: (TransactionFields & { id: string })[];
   records: ImportRecord[];
   deletedIds: string[];
