@@ -4,6 +4,7 @@ import {
   createBinanceLedgerCsv,
   createCoinbaseCsv,
   createKrakenCsv,
+  createKrakenLedgerCsv,
   previewCsv,
   previewHoldings,
 } from './importRequests.js';
@@ -121,6 +122,15 @@ it('adds a reward without a known price at 0, and offers to enter one', async ()
       missingPrice: { coinId: 'ethereum', date: '2021-01-16' },
     },
   ]);
+});
+
+it('adds a trade whose second fee is in an unknown coin', async () => {
+  const csv = createKrakenLedgerCsv(
+    'L1,R1,2024-01-16 10:00:00,trade,ZEUR,-400,1',
+    'L2,R1,2024-01-16 10:00:00,trade,XXBT,0.01,0',
+    'L3,R1,2024-01-16 10:00:00,trade,KFEE,0,25',
+  );
+  expect(await previewHoldings(user, csv)).toEqual({ bitcoin: '0.01' });
 });
 
 describe('a fee in a coin', () => {

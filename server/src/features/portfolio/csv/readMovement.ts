@@ -163,6 +163,7 @@ export function readMovement(
     quantity: getValue(values.quantity),
   });
 
+  if (!rowKind && isCash) return skipRow('cash', symbol);
   if (!rowKind || rowKind === 'internal')
     return skipRow(
       rowKind ? 'transfer' : 'not_a_trade',

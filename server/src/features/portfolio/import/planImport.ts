@@ -36,14 +36,17 @@ function toImportRow({ movement, coin, coinKey, fields, missingPrice }: Leg): Im
   return { ...rowFields, line: movement.line, symbol: coin.symbol.toUpperCase(), coinKey, missingPrice };
 }
 
-/** The rows that share a line are one exchange, so one skipped row skips them all. */
+/** A trade's second fee shares its line, and is left out when the trade is. */
 function createAllLegs({ movements }: ResolvedFile, context: LegContext) {
-  const results = movements.map((movement) => createLegs(movement, context));
-  const skippedRows = results.filter((result) => 'reason' in result);
-  const skippedLines = new Set(
-    skippedRows.filter(({ reason }) => reason !== 'transfer').map(({ line }) => line),
-  );
-  const legs = results.flatMap((result) => (Array.isArray(result) ? result : []));
+  const legs: Leg[] = [];
+  const skippedRows: SkippedImportRow[] = [];
+  const skippedLines = new Set<number>();
+  for (const movement of movements) {
+    const result = createLegs(movement, context);
+    if (Array.isArray(result)) legs.push(...result);
+    else skippedRows.push(result);
+    if (!Array.isArray(result) && movement.kind !== 'fee') skippedLines.add(movement.line);
+  }
   return { skippedRows, legs: legs.filter(({ movement }) => !skippedLines.has(movement.line)) };
 }
 

@@ -126,7 +126,10 @@ const ledgerFormat: CsvFormat = {
       /^(buy|sell|p2p)\b|^transaction |conver|small assets|otc|auto invest transaction|card spending/,
       'trade',
     ],
-    [/^(eth 2 0|sol|wbeth2 0) staking( purchase| withdrawals?)?$|token redemption|swap (sell|buy)$/, 'trade'],
+    [
+      /^(eth 2 0|sol|wbeth2 0) staking( purchase| withdrawals?)?$|token redemption|wrapping|swap (sell|buy)$/,
+      'trade',
+    ],
     [/^swap farming transaction$|^launchpad (subscribe|token distribution)$/, 'trade'],
     [/^token swap|^asset transfer$/, 'migration'],
     [/reward|interest|airdrop|distribution|rebate|commission|kickback|cashback|voucher|earnings/, 'reward'],

@@ -92,6 +92,7 @@ describe('transaction history', () => {
     ['Sold 2 SOL for 280 USDC on SOL-USDC at 140 USDC/SOL', { symbol: 'USDC', quantity: '280' }],
     ['Sold 2 SOL for 260 EUR on SOL-EUR at 130 EUR/SOL', null],
     ['Sold 2 SOL for $280.00 USD', null],
+    ['Sold 2 SOL for 2900 kr', null],
   ])('reads the other side of "%s"', (note, counter) => {
     expect(readRow(`Advanced Trade Sell,SOL,-2,USD,$140,,,${note}`).movements).toMatchObject([{ counter }]);
   });
@@ -112,6 +113,7 @@ describe('transaction history', () => {
     ['Retail Staking Transfer,ETH', 'transfer'],
     ['Pro Deposit,ETH', 'transfer'],
     ['Deposit,EUR', 'cash'],
+    ['Something New,EUR', 'cash'],
     ['Something New,ETH', 'not_a_trade'],
   ])('skips %s as %s, with its date and quantity', (cells, reason) => {
     expect(readRow(`${cells},5,USD,$1,,,`).skippedRows).toMatchObject([

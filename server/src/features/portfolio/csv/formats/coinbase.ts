@@ -35,7 +35,9 @@ function readNote({
       counterAsset: counter.symbol,
     };
   }
-  const isPaidInMoney = note.split(/[^A-Z\d]+/).includes(currency.toUpperCase());
+  // A short word after the amount is a currency's sign, as in `6500 kr`.
+  const isPaidInMoney =
+    String(target.symbol).length < 3 || note.split(/[^A-Z\d]+/).includes(currency.toUpperCase());
   const [, base, quote] = PAIR_PATTERN.exec(note) ?? [];
   const counterAsset = base === source.symbol ? quote : isPaidInMoney ? '' : target.symbol;
   // An older note states the value in money although the pair's quote is a coin.

@@ -91,6 +91,10 @@ describe('ledger', () => {
     expect(readEntries(entry).skippedRows).toMatchObject([{ reason: 'transfer' }]);
   });
 
+  it('reads an earn row without a subtype as a reward when it has a commission', () => {
+    expect(readEntries('L1,R1,earn,,DOT,0.5,0.1').movements).toMatchObject([{ kind: 'reward' }]);
+  });
+
   it('reads a row whose txid was removed but which has a balance', () => {
     const text = 'txid,refid,time,type,asset,amount,balance\n,R1,2025-03-04 08:00:00,deposit,DOT,5,5';
     expect(readText(text).movements).toMatchObject([{ kind: 'transfer' }]);

@@ -32,14 +32,22 @@ const tradesFormat: CsvFormat = {
   }),
 };
 
-function adjustLedgerCells({ asset = '', description: ledgerId, balance }: RowCells): RowCells {
+function adjustLedgerCells({
+  asset = '',
+  type = '',
+  subtype,
+  fee = '',
+  description: ledgerId,
+  balance,
+}: RowCells): RowCells {
   const symbol = asset.toUpperCase().replace(BALANCE_SUFFIX_PATTERN, '').replace(PREFIXED_ASSET_PATTERN, '');
+  const assetCells = { asset: symbol, feeAsset: symbol };
   // A row without a txid and a balance is the pending copy of another row.
-  return {
-    asset: symbol,
-    feeAsset: symbol,
-    ...(ledgerId === '' && !balance && { type: 'pending', subtype: '' }),
-  };
+  if (ledgerId === '' && !balance) return { ...assetCells, type: 'pending', subtype: '' };
+  // Without a subtype, only Kraken's commission tells a reward from a move between wallets.
+  return /^earn$/i.test(type) && !subtype && /[1-9]/.test(fee)
+    ? { ...assetCells, subtype: 'reward' }
+    : assetCells;
 }
 
 const ledgerFormat: CsvFormat = {
