@@ -109,7 +109,7 @@ test('a user corrects the email address through its link', async ({ app, page })
   await expect(page.getByText(email, { exact: true })).toBeVisible();
 });
 
-test('a phone learns that another device has deleted the account', async ({ app, page }) => {
+test('a phone detects that another device has deleted the account', async ({ app, page }) => {
   await app.signUp();
   await app.request('DELETE', '/v1/me');
   await app.start();

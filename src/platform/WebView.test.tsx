@@ -19,7 +19,7 @@ it.each([
   ['intent://scan#Intent;end', false],
   ['javascript:void(0)', false],
   ['file:///data', false],
-])('answers a load of %s with %j, and hands nothing to the system', (url, expectedIsAllowed) => {
+])('answers a load of %s with %j, and passes nothing to the system', (url, expectedIsAllowed) => {
   const { emitEvent } = renderWebView();
 
   emitEvent('onShouldStartLoadWithRequest', { url, lockIdentifier: 1 });

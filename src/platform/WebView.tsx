@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { WebView as NativeWebView } from 'react-native-webview';
 import type { WebViewProps } from '../services/PlatformServices';
 
-// The library hands a URL outside this list to the system, which would let a page open any app's deep link.
+// The library passes a URL outside this list to the system, which would let a page open any app's deep link.
 const ALL_ORIGINS = ['*'];
 
 const WEB_URL = /^https?:\/\//i;

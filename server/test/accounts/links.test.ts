@@ -48,23 +48,41 @@ describe('a sign-in link', () => {
     expect((await client.redeemLink({ code })).status).toBe(expectedStatus);
   });
 
-  it('asks a new user for a display name, and stays valid until one is accepted', async () => {
-    await server.createUser({ displayName: 'Taken' });
+  it('asks a new user for a display name', async () => {
     const code = await client.obtainLinkCode();
     expect((await client.redeemLink({ code })).body).toMatchObject({ code: 'display_name_required' });
+  });
+
+  it('refuses a display name that is taken', async () => {
+    await server.createUser({ displayName: 'Taken' });
+    const code = await client.obtainLinkCode();
     expect((await client.redeemLink({ code, displayName: 'taken' })).body).toMatchObject({
       code: 'display_name_taken',
     });
+  });
+
+  it('stays valid until a display name is accepted', async () => {
+    await server.createUser({ displayName: 'Taken' });
+    const code = await client.obtainLinkCode();
+    await client.redeemLink({ code });
+    await client.redeemLink({ code, displayName: 'taken' });
     expect((await client.redeemLink({ code, displayName: 'Ada' })).body).toMatchObject({
       user: { displayName: 'Ada', isEmailConfirmed: true, hasPassword: false },
     });
   });
 
-  it('is refused, and stays valid, while another account is signed in', async () => {
+  it('is refused while another account is signed in', async () => {
     await createConfirmedUser();
     const otherUser = await server.createUser();
     const code = await client.obtainLinkCode();
     expect((await client.redeemLink({ code }, await otherUser.getAccessToken())).status).toBe(409);
+  });
+
+  it('stays valid after a refusal for another account', async () => {
+    await createConfirmedUser();
+    const otherUser = await server.createUser();
+    const code = await client.obtainLinkCode();
+    await client.redeemLink({ code }, await otherUser.getAccessToken());
     expect((await client.redeemLink({ code })).status).toBe(200);
   });
 
@@ -142,7 +160,7 @@ describe("sign-up's confirmation link", () => {
 });
 
 describe("the link's page", () => {
-  it('does not spend the code', async () => {
+  it('does not consume the code', async () => {
     await createConfirmedUser();
     const code = await client.obtainLinkCode();
     expect((await server.guest.get('/sign-in').query({ code })).status).toBe(200);

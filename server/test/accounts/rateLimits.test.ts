@@ -63,7 +63,7 @@ describe('a refresh past the limit of its session', () => {
 });
 
 describe('with the default limits', () => {
-  const STRANGER_HEADERS = { 'X-Forwarded-For': '192.0.2.1' };
+  const OTHER_NETWORK_HEADERS = { 'X-Forwarded-For': '192.0.2.1' };
   const OWNER_HEADERS = { 'X-Forwarded-For': '198.51.100.1' };
 
   async function startProxiedClient() {
@@ -75,17 +75,18 @@ describe('with the default limits', () => {
     return client;
   }
 
-  it("a stranger's wrong passwords block only the stranger's network", async () => {
+  it('wrong passwords block only the network that sent them', async () => {
     const client = await startProxiedClient();
-    for (let index = 0; index < 10; index++) await client.signIn({ password: 'wrong' }).set(STRANGER_HEADERS);
-    expect((await client.signIn().set(STRANGER_HEADERS)).status).toBe(429);
+    for (let index = 0; index < 10; index++)
+      await client.signIn({ password: 'wrong' }).set(OTHER_NETWORK_HEADERS);
+    expect((await client.signIn().set(OTHER_NETWORK_HEADERS)).status).toBe(429);
     expect((await client.signIn().set(OWNER_HEADERS)).status).toBe(200);
   });
 
-  it("a stranger's link requests block only the stranger's network", async () => {
+  it('link requests block only the network that sent them', async () => {
     const client = await startProxiedClient();
-    for (let index = 0; index < 5; index++) await client.requestLink().set(STRANGER_HEADERS);
-    expect((await client.requestLink().set(STRANGER_HEADERS)).status).toBe(429);
+    for (let index = 0; index < 5; index++) await client.requestLink().set(OTHER_NETWORK_HEADERS);
+    expect((await client.requestLink().set(OTHER_NETWORK_HEADERS)).status).toBe(429);
     expect((await client.requestLink().set(OWNER_HEADERS)).status).toBe(204);
   });
 });

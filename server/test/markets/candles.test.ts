@@ -21,9 +21,15 @@ const findCandle = async (interval: string, date: string) =>
 
 async function storeRandomHistory(dayCount: number, intervalMs: number) {
   const sampleCount = (dayCount * DAY_MS) / intervalMs;
-  const prices = fc.sample(fc.noBias(fc.integer({ min: 1, max: 1_000_000 })), { seed: 1, numRuns: sampleCount });
+  const prices = fc.sample(fc.noBias(fc.integer({ min: 1, max: 1_000_000 })), {
+    seed: 1,
+    numRuns: sampleCount,
+  });
   const history = createHistory(server.clock.now(), sampleCount, intervalMs, (index) => prices[index] ?? 1);
-  await insertPricePoints(server.database, history.map((sample) => ({ coinId: 'bitcoin', ...sample })));
+  await insertPricePoints(
+    server.database,
+    history.map((sample) => ({ coinId: 'bitcoin', ...sample })),
+  );
   return history;
 }
 
@@ -33,10 +39,13 @@ describe('GET /v1/coins/{coinId}/candles', () => {
     ['4h', 210],
     ['1d', 41],
     ['1w', 7],
-  ])('gives %s candles for as long as 40 days of samples stay dense enough', async (interval, expectedCount) => {
-    await storeRandomHistory(40, 30 * MINUTE_MS);
-    expect(await listCandles(interval)).toHaveLength(expectedCount);
-  });
+  ])(
+    'gives %s candles for as long as 40 days of samples stay dense enough',
+    async (interval, expectedCount) => {
+      await storeRandomHistory(40, 30 * MINUTE_MS);
+      expect(await listCandles(interval)).toHaveLength(expectedCount);
+    },
+  );
 
   it('gives daily candles beyond a year, oldest first, ending at the quote', async () => {
     setFeedHistory(700, DAY_MS);
@@ -62,7 +71,7 @@ describe('GET /v1/coins/{coinId}/candles', () => {
   });
 });
 
-describe('thinning', () => {
+describe('downsampling', () => {
   it.each(['4h', '1d', '1w'])('changes no %s candle', async (interval) => {
     await storeRandomHistory(40, 15 * MINUTE_MS);
     const expectedCandles = await listCandles(interval);
@@ -72,7 +81,7 @@ describe('thinning', () => {
     expect(await listCandles(interval)).toEqual(expectedCandles);
   });
 
-  it("keeps a day's high and low when the day is thinned in several runs", async () => {
+  it("keeps a day's high and low when the day is downsampled in several runs", async () => {
     const history = await storeRandomHistory(36, 15 * MINUTE_MS);
     const dayPrices = history
       .filter(({ timeMs }) => timeMs >= Date.parse('2026-12-02') && timeMs <= Date.parse('2026-12-03'))
@@ -95,7 +104,12 @@ describe('thinning', () => {
       timeMs: Date.parse(`2026-11-${time}Z`),
       priceUsd,
     }));
-    expect(await findCandle('1d', '2026-11-01')).toMatchObject({ open: '100', high: '130', low: '80', close: '110' });
+    expect(await findCandle('1d', '2026-11-01')).toMatchObject({
+      open: '100',
+      high: '130',
+      low: '80',
+      close: '110',
+    });
   });
 });
 

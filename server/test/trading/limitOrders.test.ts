@@ -74,7 +74,7 @@ describe('a waiting order', () => {
     expect((await cancelOrder()).body).toMatchObject({ availableUsdt: '50000', limitOrders: [] });
   });
 
-  it('is not revived by a late edit after its cancellation', async () => {
+  it('is not reactivated by a late edit after its cancellation', async () => {
     await saveOrder();
     await cancelOrder();
     expect((await saveOrder()).body.code).toBe('limit_order_ended');

@@ -44,11 +44,16 @@ describe('quote age', () => {
     expect((await trader.sell('ethereum')).body.code).toBe('coin_not_tradable');
   });
 
-  it('sells, but does not buy, at the last quote after 24 hours without an update', async () => {
+  it('refuses a buy after 24 hours without an update', async () => {
+    await trader.buy('ethereum', { quantity: '1' });
+    server.clock.advance(DAY_MS + 1);
+    expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe('coin_not_tradable');
+  });
+
+  it('sells at the last quote after 24 hours without an update', async () => {
     await trader.buy('ethereum', { quantity: '1' });
     const quotedAt = server.clock.now().toISOString();
     server.clock.advance(DAY_MS + 1);
-    expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe('coin_not_tradable');
     expect((await trader.sell('ethereum', { quotedAt })).body.order).toMatchObject({
       priceUsd: '100',
       isAtLastQuote: true,
@@ -64,7 +69,7 @@ describe('fill price', () => {
     expect((await trader.buy('ethereum', { quantity: '1', quotedAt })).body.order.priceUsd).toBe('104');
   });
 
-  it('ignores a spike that the next poll takes back', async () => {
+  it('ignores a spike that the next poll reverses', async () => {
     await trader.buy('bitcoin', { quantity: '0.1' });
     server.clock.advance(15_000);
     const now = server.clock.now();
@@ -81,23 +86,35 @@ describe('fill price', () => {
     });
   });
 
-  it('keeps polling and selling a held coin that falls to rank 1001', async () => {
-    await trader.buy('ethereum', { quantity: '1' });
-    const largerCoins = Array.from({ length: 999 }, (_, index) => [
-      `coin-${index}`,
-      { priceUsd: '1', marketCapUsd: 2000 },
-    ]);
-    await publishPrices(server, {
-      ...Object.fromEntries(largerCoins),
-      bitcoin: { priceUsd: '60000', marketCapUsd: 3000 },
-      ethereum: { priceUsd: '90', marketCapUsd: 1000 },
+  describe('a held coin that falls to rank 1001', () => {
+    beforeEach(async () => {
+      await trader.buy('ethereum', { quantity: '1' });
+      const largerCoins = Array.from({ length: 999 }, (_, index) => [
+        `coin-${index}`,
+        { priceUsd: '1', marketCapUsd: 2000 },
+      ]);
+      await publishPrices(server, {
+        ...Object.fromEntries(largerCoins),
+        bitcoin: { priceUsd: '60000', marketCapUsd: 3000 },
+        ethereum: { priceUsd: '90', marketCapUsd: 1000 },
+      });
     });
-    expect(await findTrackedCoinIds(server.dependencies)).toEqual(['ethereum']);
-    expect((await trader.sell('ethereum')).body).toMatchObject({
-      trade: { pnlUsdt: '-10' },
-      order: { coinRank: null },
+
+    it('is still polled', async () => {
+      expect(await findTrackedCoinIds(server.dependencies)).toEqual(['ethereum']);
     });
-    expect(await findTrackedCoinIds(server.dependencies)).toEqual([]);
+
+    it('can be sold', async () => {
+      expect((await trader.sell('ethereum')).body).toMatchObject({
+        trade: { pnlUsdt: '-10' },
+        order: { coinRank: null },
+      });
+    });
+
+    it('is not polled after its sell', async () => {
+      await trader.sell('ethereum');
+      expect(await findTrackedCoinIds(server.dependencies)).toEqual([]);
+    });
   });
 });
 

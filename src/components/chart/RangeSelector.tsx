@@ -6,7 +6,6 @@ type RangeSelectorProps<Range> = {
   ranges: readonly Range[];
   value: Range;
   onChange: (range: Range) => void;
-  isOnCard?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 

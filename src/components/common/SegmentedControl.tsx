@@ -13,8 +13,6 @@ type SegmentedControlProps<Value extends string> = {
   }[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Darkens the track, for use inside a card or sheet. */
-  isOnCard?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -22,13 +20,12 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  isOnCard = false,
   style,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.track, isOnCard && styles.trackOnCard, style]}>
+    <View role="tablist" style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const selectedTextColor = option.color ? 'textOnFill' : 'textPrimary';
@@ -64,7 +61,6 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.segmentTrack },
-  trackOnCard: { backgroundColor: colors.background },
   target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.badge + 1 },
 }));

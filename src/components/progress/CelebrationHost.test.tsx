@@ -46,7 +46,7 @@ it('acknowledges each celebration that has ended', async () => {
   expect(device.api.getRequests(ACKNOWLEDGEMENT_ROUTE).map(({ body }) => body.throughId)).toEqual([1, 2]);
 });
 
-it('holds a celebration back while the app is in the background', async () => {
+it('defers a celebration while the app is in the background', async () => {
   const device = await renderCelebrations([LEVEL]);
   act(() => device.setAppState('background'));
   await advanceTime(10_000);

@@ -16,7 +16,7 @@ describe('appendLivePoint', () => {
     expect(appendLivePoint([...points, { timeMs: 20, value: 3 }], quote)).toEqual([...points, quote]);
   });
 
-  it('invents no history from a quote alone', () => {
+  it('creates no history from a quote alone', () => {
     expect(appendLivePoint([], { timeMs: 5, value: 2 })).toEqual([]);
   });
 });

@@ -14,7 +14,7 @@ it('rises at midnight for a flat coin while the lira falls', () => {
   expect(convertSparkline({ sparkline: [8, 8, 8] }, END_MS, createLira(50))).toEqual([40, 40, 50]);
 });
 
-it("weighs the coin's own range against the currency's move", () => {
+it("compares the coin's own range with the currency's move", () => {
   expect(convertSparkline({ sparkline: [0, 15, 0], sparklineRangePct: 50 }, END_MS, createLira(50))).toEqual([
     40, 60, 50,
   ]);

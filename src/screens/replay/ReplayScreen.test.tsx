@@ -76,7 +76,7 @@ it('keeps the result open when Next day is pressed once too often', async () => 
   expect(store.getState().replay.unsentResults).toHaveLength(1);
 });
 
-it('ignores a tap that lands on Play another as the result appears', async () => {
+it('ignores a tap on Play another as the result appears', async () => {
   const { store } = await openReplay();
   await playDays(store, 90);
 

@@ -5,7 +5,7 @@ import { pressButton, typeText } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { PasswordScreen } from './PasswordScreen';
 
-it("asks for the current password once a link's authorization has lapsed", async () => {
+it("asks for the current password once a link's authorization has expired", async () => {
   const { device } = await renderScreen(PasswordScreen, {
     user: createUser(),
     params: { prompt: 'forgotten' },

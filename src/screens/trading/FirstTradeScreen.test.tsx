@@ -19,7 +19,7 @@ it('shows the loss at the stop for the chosen amount and distance', async () => 
   expect(screen.getByText('−75.00 USDT')).toBeOnTheScreen();
 });
 
-it('hands the amount and the stop to the order form', async () => {
+it('passes the amount and the stop to the order form', async () => {
   const { onNavigate } = await chooseTrade();
   fireEvent.press(screen.getByText('Review the order'));
   expect(onNavigate.mock.lastCall[0].params).toMatchObject({

@@ -25,7 +25,7 @@ const COIN_ID = 'bitcoin';
 const AMOUNTS_USDT = [500, 1000, 2500];
 const STOP_DISTANCES_PCT = [3, 5, 10];
 
-/** Explains a buy with a stop, and hands it to the order form. It places no order itself. */
+/** Explains a buy with a stop, and passes it to the order form. It places no order itself. */
 export function FirstTradeScreen() {
   const { t } = useTranslation();
   const coin = useCoin(COIN_ID);

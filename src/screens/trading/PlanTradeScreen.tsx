@@ -8,7 +8,7 @@ import type { RootScreenProps } from '../../routes/routes';
 import { useGetMockAccountQuery } from '../../store/api/tradingApi';
 import { useCoin, useLiveQuotes } from '../../store/market';
 
-/** Plans a buy that has not been placed, and hands the plan back to the order form. */
+/** Plans a buy that has not been placed, and returns the plan to the order form. */
 export function PlanTradeScreen({ route, navigation }: RootScreenProps<'PlanTrade'>) {
   const { t } = useTranslation();
   const { coinId, draft } = route.params;

@@ -154,7 +154,7 @@ describe('a past feedback', () => {
     expect(screen.queryByText('Scalper')).toBeNull();
   });
 
-  it('does not blame few trades for an early sign that chance explains', async () => {
+  it('does not attribute an early sign that chance explains to the trade count', async () => {
     await renderPastFeedback({ earlySignReason: 'chance_pattern' });
     expect(screen.getByText(/just by chance/)).toBeOnTheScreen();
     expect(screen.queryByText(/few trades/)).toBeNull();

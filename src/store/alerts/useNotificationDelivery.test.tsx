@@ -26,7 +26,7 @@ const advanceSeconds = (seconds: number) => act(() => jest.advanceTimersByTimeAs
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('backs off to 30 s while requests fail, and starts over after a success', async () => {
+it('backs off to 30 s while requests fail, and resets the delay after a success', async () => {
   const failures = Array.from({ length: 5 }, () => failWithNetworkError);
   const { requestTimesMs } = await renderProbe([...failures, () => ({ items: [] }), failWithNetworkError]);
   await advanceSeconds(120);

@@ -53,7 +53,7 @@ describe('decideQuote', () => {
     expect(replayPrices(['100', 0], ['900', 15], ['1', 30]).at(-1)).toBe('100');
   });
 
-  it('forgets a spike once a normal row follows it', () => {
+  it('discards a spike once a normal row follows it', () => {
     expect(replayPrices(['100', 0], ['900', 15], ['101', 30], ['900', 45]).at(-1)).toBe('101');
   });
 

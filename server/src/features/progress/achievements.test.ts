@@ -107,7 +107,7 @@ describe('achievements', () => {
     expect(learner.listUnlockedCodes().includes('first_profitable_month')).toBe(isUnlocked);
   });
 
-  it('judge each month by its own P/L, where 0 is not a profit', () => {
+  it('evaluate each month by its own P/L, where 0 is not a profit', () => {
     const learner = createLearner();
     for (const pnlValues of [['-100'], ['10', '-10'], ['1'], []]) {
       learner.applyActivities(createClosedTrades(...pnlValues));
