@@ -42,6 +42,15 @@ it.each([
   expect(text).toBe(expected);
 });
 
+it.each([
+  ['en', 0.5, '12 h'],
+  ['en', 1, '1 day'],
+  ['de', 6.5, '6 Tagen'],
+] as const)('in %s formats %s remaining days as %s', (language, dayCount, expected) => {
+  const text = getFormattersIn(language).formatRemainingTime(dayCount * millisecondsInDay);
+  expect(normalizeSpaces(text)).toBe(expected);
+});
+
 it('formats a time in the future as just now', () => {
   expect(english.formatRelativeTime(NOW_MS + millisecondsInMinute, NOW_MS)).toBe('just now');
 });

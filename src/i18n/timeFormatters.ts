@@ -79,6 +79,11 @@ export function createTimeFormatters(language: Language, t: TFunction) {
     /** `S` */
     formatWeekdayInitial: createDateFormatter({ weekday: 'narrow' }),
     formatDuration,
+    /** `9 h`, `6 days`: declined to follow "in", as German needs. */
+    formatRemainingTime: (remainingMs: number): string =>
+      remainingMs >= millisecondsInDay
+        ? t('format.remainingDays', { count: Math.floor(remainingMs / millisecondsInDay) })
+        : formatDuration(remainingMs, 1),
     /** `just now`, `12 min ago`, `2 days ago`; the date from 7 days on. */
     formatRelativeTime: (time: TimeValue, nowMs: number): string => {
       const ageMs = nowMs - new Date(time).getTime();

@@ -3,7 +3,7 @@ import { useServerMinute } from '../../store/useServerMinute';
 
 /** The time until `endsAt` by the server's clock, such as `9 h`; null once it has passed. */
 export function useRemainingTime(endsAt: string): string | null {
-  const { formatDuration } = useFormatters();
+  const { formatRemainingTime } = useFormatters();
   const remainingMs = Date.parse(endsAt) - useServerMinute();
-  return remainingMs > 0 ? formatDuration(remainingMs, 1) : null;
+  return remainingMs > 0 ? formatRemainingTime(remainingMs) : null;
 }
