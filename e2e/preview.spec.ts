@@ -8,7 +8,7 @@ test.describe('the panel', () => {
     await app.start();
     await page.setViewportSize({ width: 1200, height: 900 });
     await page.goto('/');
-    await page.frameLocator('#phone').getByText('Ethereum', { exact: true }).waitFor();
+    await page.frameLocator('#phone').getByTestId('coin-row-ethereum').waitFor();
   });
 
   test('shows a pinned price in the phone frame only until it is released', async ({ page }) => {
