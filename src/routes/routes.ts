@@ -11,6 +11,7 @@ import type {
   LessonId,
   LinkRedemption,
   LinkRequest,
+  LimitOrder,
   MockTrade,
 } from '../api/generated';
 
@@ -19,8 +20,8 @@ export type BuyDraft = {
   amount?: { value: string; unit: 'usdt' | 'coin' };
   /** Absent for a buy at the market price. */
   limitPriceUsd?: string;
-  /** The waiting order that the draft edits. */
-  limitOrderId?: string;
+  /** The waiting order that the draft edits, as it was when the edit began. */
+  editedOrder?: LimitOrder;
   plan: Pick<MockTrade, 'stopPriceUsd' | 'targetPriceUsd' | 'setupTag' | 'entryNote'>;
 };
 

@@ -29,6 +29,22 @@ async function moveEthereum(priceUsd: string) {
   await server.runJobs();
 }
 
+describe('an edit that names the previous order', () => {
+  it('is refused instead of restoring the limit that another device has changed', async () => {
+    const [previous] = (await saveOrder()).body.limitOrders;
+    await saveOrder({ limitPriceUsd: '85' });
+    expect((await saveOrder({ amountUsdt: '500', previous })).body.code).toBe('limit_order_changed');
+  });
+
+  it('is accepted again after a lost response', async () => {
+    const [previous] = (await saveOrder({ stopPriceUsd: '80.50', entryNote: 'Dip' })).body.limitOrders;
+    await saveOrder({ amountUsdt: '500.00', previous });
+    expect((await saveOrder({ amountUsdt: '500.00', previous })).body.limitOrders).toMatchObject([
+      { amountUsdt: '500' },
+    ]);
+  });
+});
+
 describe('a waiting order', () => {
   it('reserves its amount, which cashUsdt still includes', async () => {
     expect((await saveOrder()).body).toMatchObject({

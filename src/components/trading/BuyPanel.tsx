@@ -53,7 +53,7 @@ export function BuyPanel({ isHidden, ...formOptions }: BuyPanelProps) {
     if (currentDraft) navigation.navigate('PlanTrade', { coinId: coin.id, draft: currentDraft });
   }
 
-  const limitLabel = draft?.limitOrderId ? t('trading.limit.save') : t('trading.limit.submit');
+  const limitLabel = draft?.editedOrder ? t('trading.limit.save') : t('trading.limit.submit');
   return (
     <View style={[styles.panel, isHidden && styles.hidden]}>
       {isLimit && (

@@ -37,7 +37,7 @@ export function MockOrderForm({ account, initialOrder = {}, placement, onCancelE
   const coin = useCoin(coinId);
   const heldCoinIds = account.positions.map((position) => position.coinId);
   const position = account.positions.find((candidate) => candidate.coinId === coinId);
-  const isEdit = draft?.limitOrderId !== undefined;
+  const isEdit = draft?.editedOrder !== undefined;
 
   function selectCoin(nextCoinId: string) {
     placement.clearFailure();

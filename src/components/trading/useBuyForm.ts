@@ -48,7 +48,7 @@ export function useBuyForm({ account, coin, draft, isLimit, placement }: BuyForm
     },
   });
   const plan = useWatch({ control, name: 'plan' });
-  const spendableUsdt = getSpendableCash(account, draft?.limitOrderId);
+  const spendableUsdt = getSpendableCash(account, draft?.editedOrder?.id);
 
   // Only an amount in USDT carries over to another coin.
   const formCoinId = useRef(coin.id);
@@ -124,7 +124,7 @@ export function useBuyForm({ account, coin, draft, isLimit, placement }: BuyForm
       });
     }
     const request = { ...fields, limitPriceUsd, amountUsdt };
-    if (draft?.limitOrderId) void placement.editLimitOrder(draft.limitOrderId, request);
+    if (draft?.editedOrder) void placement.editLimitOrder(draft.editedOrder, request);
     else placement.placeOrder(request);
   }
 
@@ -134,7 +134,7 @@ export function useBuyForm({ account, coin, draft, isLimit, placement }: BuyForm
     return {
       amount: amountValue === undefined ? undefined : { value: amountValue, unit },
       limitPriceUsd,
-      limitOrderId: draft?.limitOrderId,
+      editedOrder: draft?.editedOrder,
       plan,
     };
   }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseApiError, translateError } from '../../api/apiError';
-import type { LimitOrderRequest, MockOrderReceipt } from '../../api/generated';
+import type { LimitOrder, LimitOrderRequest, MockOrderReceipt } from '../../api/generated';
 import { useServices } from '../../services/useServices';
 import { useSaveLimitOrderMutation } from '../../store/api/tradingApi';
 import { useAppDispatch } from '../../store/hooks';
@@ -72,10 +72,10 @@ export function useOrderPlacement(onPlaced: (receipt: MockOrderReceipt | null) =
   }
 
   /** An edit repeats the order's id, so the user can simply save it again after a lost response. */
-  async function editLimitOrder(id: string, request: LimitOrderRequest) {
+  async function editLimitOrder(previous: LimitOrder, request: LimitOrderRequest) {
     if (!checkOnline(t('trading.order.offline'))) return;
     setFailure(undefined);
-    const { error } = await saveLimitOrder({ ...request, id });
+    const { error } = await saveLimitOrder({ ...request, id: previous.id, previous });
     if (error) await showRefusal(error);
     else onPlaced(null);
   }

@@ -6,7 +6,7 @@ import { getTradePlan } from './tradePlan';
 export const createLimitOrderDraft = (order: LimitOrder): BuyDraft => ({
   amount: { value: order.amountUsdt, unit: 'usdt' },
   limitPriceUsd: order.limitPriceUsd,
-  limitOrderId: order.id,
+  editedOrder: order,
   plan: getTradePlan(order),
 });
 

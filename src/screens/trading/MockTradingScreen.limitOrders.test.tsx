@@ -60,7 +60,13 @@ it('edits an order under its id, with its plan and its own reserved cash', async
   expect(device.api.getRequests(SAVE_ROUTE)).toMatchObject([
     {
       params: { id: order.id },
-      body: { amountUsdt: '50000', limitPriceUsd: '54000', stopPriceUsd: '50000', entryNote: 'Held twice' },
+      body: {
+        amountUsdt: '50000',
+        limitPriceUsd: '54000',
+        stopPriceUsd: '50000',
+        entryNote: 'Held twice',
+        previous: order,
+      },
     },
   ]);
 });

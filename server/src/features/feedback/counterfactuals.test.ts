@@ -1,17 +1,20 @@
 import { expect, it } from 'vitest';
 import { createHistory, type TradeFields } from '../../../test/feedback/analyzedTrades.js';
 import { addCounterfactuals } from './counterfactuals.js';
-import type { FindingCode } from './tradeAnalyzer.js';
+import type { Finding, FindingCode } from './tradeAnalyzer.js';
 
-/** Each finding flags the first trade. The trades are passed newest first, as the repository returns them. */
+/** The finding flags the first trade. */
+const createFinding = (code: FindingCode): Finding => ({
+  code,
+  evidenceKey: 'positionSize',
+  parameters: {},
+  tradeIds: ['trade-0'],
+  impactUsdt: 0,
+});
+
+/** The trades are passed newest first, as the repository returns them. */
 function getCounterfactuals(codes: FindingCode[], trades: TradeFields[]) {
-  const finding = {
-    evidenceKey: 'positionSize' as const,
-    parameters: {},
-    tradeIds: ['trade-0'],
-    impactUsdt: 0,
-  };
-  const findings = codes.map((code) => ({ ...finding, code }));
+  const findings = codes.map(createFinding);
   return addCounterfactuals(findings, createHistory(trades).reverse()).map((item) => item.counterfactual);
 }
 
@@ -69,6 +72,22 @@ it.each<[FindingCode, string, TradeFields[], number[]]>([
   ['benchmark_return', 'holds Bitcoin', [{ exitBitcoinPriceUsd: 90_000 }], [0, 500]],
 ])('for %s %s', (code, _description, trades, curveUsdt) => {
   expect(getCounterfactuals([code], trades)).toMatchObject([{ curveUsdt }]);
+});
+
+it('gives no first-stop what-if when a lowered stop was above the entry price', () => {
+  const trades = [
+    { pnlUsdt: 300, worstPnlUsdt: -50, plan: { isStopLowered: true, plannedRiskUsdt: 40 } },
+    { pnlUsdt: -900, plan: { isStopLowered: true, plannedRiskUsdt: null } },
+  ];
+  expect(getCounterfactuals(['stop_lowered'], trades)).toEqual([null]);
+});
+
+it('gives no first-stop what-if when a trade with a lowered stop has a second buy', () => {
+  const [trade] = createHistory([{ pnlUsdt: -200, plan: { isStopLowered: true, plannedRiskUsdt: 40 } }]);
+  const trades = [{ ...trade, buys: [...trade.buys, ...trade.buys] }];
+  expect(addCounterfactuals([createFinding('stop_lowered')], trades)).toMatchObject([
+    { counterfactual: null },
+  ]);
 });
 
 it('is null when the rule changes no trade', () => {

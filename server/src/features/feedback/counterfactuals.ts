@@ -65,6 +65,10 @@ const firstStopScenario: Scenario = {
       : pnlUsdt,
 };
 
+/** After a second buy, or for a stop above the entry price, the worst return does not show whether the stop was reached. */
+const isFirstStopOutcomeKnown = ({ isStopLowered, plannedRiskUsdt, buys }: AnalyzedTrade) =>
+  !isStopLowered || (plannedRiskUsdt !== null && buys.length === 1);
+
 const reasonScenario: Scenario = {
   rule: 'reason_only',
   parameters: {},
@@ -90,7 +94,7 @@ function selectScenario(
 
   switch (code) {
     case 'stop_lowered':
-      return firstStopScenario;
+      return trades.every(isFirstStopOutcomeKnown) ? firstStopScenario : null;
     case 'low_profit_capture':
       return createTargetScenario(MIN_PEAK_GAIN_PCT);
     case 'exit_efficiency':

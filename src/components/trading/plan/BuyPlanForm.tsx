@@ -54,7 +54,7 @@ export function BuyPlanForm({ account, coin, draft, onDone }: BuyPlanFormProps) 
 
   // While a risk is selected, the amount follows the stop.
   const { stopPriceUsd } = form.plan;
-  const availableUsdt = getSpendableCash(account, draft.limitOrderId);
+  const availableUsdt = getSpendableCash(account, draft.editedOrder?.id);
   const riskAmount =
     riskPct && stopPriceUsd && equityUsdt
       ? calculateRiskAmount({ riskPct, equityUsdt, availableUsdt, priceUsd, stopPriceUsd })

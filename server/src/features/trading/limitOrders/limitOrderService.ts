@@ -13,7 +13,7 @@ import { notifyOfUnfilledOrder } from '../orderNotifications.js';
 import { checkBuyLimits } from '../orderRules.js';
 import { checkExitPlan, readTradePlan } from '../planRules.js';
 import { runAccountWrite } from '../runAccountWrite.js';
-import type { LimitOrderRequest, MockAccount } from '../schemas.js';
+import type { LimitOrder, LimitOrderRequest, MockAccount } from '../schemas.js';
 import type { TradingDependencies } from '../tradingTransaction.js';
 import {
   findLimitOrder,
@@ -23,6 +23,21 @@ import {
   upsertLimitOrder,
 } from './limitOrderRepository.js';
 
+const TERM_FIELDS = [
+  'coinId',
+  'limitPriceUsd',
+  'amountUsdt',
+  'stopPriceUsd',
+  'targetPriceUsd',
+  'setupTag',
+  'entryNote',
+] as const;
+
+type LimitOrderTerms = Pick<LimitOrder, (typeof TERM_FIELDS)[number]>;
+
+const hasSameTerms = (first: LimitOrderTerms, second: LimitOrderTerms) =>
+  TERM_FIELDS.every((field) => first[field] === second[field]);
+
 /** Creates the order, or replaces it while it waits. An edit keeps the expiry. */
 export function saveLimitOrder(
   dependencies: TradingDependencies,
@@ -30,10 +45,10 @@ export function saveLimitOrder(
   id: string,
   request: LimitOrderRequest,
 ): Promise<MockAccount> {
-  const { coinId } = request;
+  const { coinId, previous } = request;
   const limitPriceUsd = Big(request.limitPriceUsd).toFixed();
   const amountUsdt = Big(request.amountUsdt).toFixed();
-  const plan = readTradePlan(request);
+  const terms = { ...readTradePlan(request), coinId, limitPriceUsd, amountUsdt };
 
   return runAccountWrite(dependencies, userId, async (transaction) => {
     const now = dependencies.clock.now();
@@ -41,13 +56,16 @@ export function saveLimitOrder(
     if (stored?.status === 'filled') throw new ApiError(409, 'limit_order_filled');
     if (stored && (stored.status !== 'waiting' || stored.expiresAt <= now))
       throw new ApiError(409, 'limit_order_ended');
+    // A repeated edit finds its own terms stored.
+    if (stored && previous && !hasSameTerms(stored, previous) && !hasSameTerms(stored, terms))
+      throw new ApiError(409, 'limit_order_changed');
     await checkRequestNotCanceled(transaction, userId, id);
 
     const { account, positions, market } = await loadTradingState(transaction, userId, coinId);
     const quote = getMarketQuote(market, coinId);
     if (!isQuoteTradable(quote, now)) throw new ApiError(409, 'coin_not_tradable');
     if (Big(limitPriceUsd).gte(quote.priceUsd)) throw new ApiError(422, 'limit_not_below_price');
-    checkExitPlan(plan, limitPriceUsd);
+    checkExitPlan(terms, limitPriceUsd);
     checkBuyLimits(account, positions, coinId);
 
     const otherOrders = (await findWaitingOrders(transaction, userId, now)).filter(
@@ -65,13 +83,10 @@ export function saveLimitOrder(
     const createdAt = stored?.createdAt ?? now;
     const expiresAt = addMilliseconds(createdAt, LIMIT_ORDER_LIFETIME_MS);
     await upsertLimitOrder(transaction, {
-      ...plan,
+      ...terms,
       userId,
       id,
-      coinId,
       status: 'waiting',
-      limitPriceUsd,
-      amountUsdt,
       createdAt,
       expiresAt,
     });
