@@ -8,7 +8,9 @@ import {
   isFrequentWord,
   isLocalWord,
   isOrdinaryWord,
+  LEADING_CONTEXT_WORDS,
   NON_COIN_TERMS,
+  NOUN_FIRST_LANGUAGES,
 } from './vocabulary.js';
 
 /** The words that spell a name or symbol, with their surroundings. */
@@ -28,6 +30,7 @@ const MAX_MAJOR_RANK = 60;
 const MAX_SHORT_SYMBOL_RANK = 350;
 const MIN_UNAMBIGUOUS_LENGTH = 3;
 const CLAUSE_BOUNDARY_PATTERN = /[.:;!?|–—‘“"«¿¡]| [-']/;
+const NON_ASCII_PATTERN = /\P{ASCII}/u;
 const LIST_SEPARATOR_PATTERN = /^(, | & |\/)$/;
 
 export const isCapitalized = ({ text }: Word): boolean => !/^\p{Ll}/u.test(text);
@@ -36,8 +39,10 @@ const isLowerCase = (text: string) => text === text.toLowerCase();
 const startsClause = ({ previous, words }: Mention) =>
   !previous || CLAUSE_BOUNDARY_PATTERN.test(words[0].separator);
 
-/** "Sonic price", "Render-Kurs" */
-function hasCoinContext({ next }: Mention): boolean {
+/** "Sonic price", "Render-Kurs", "el token Sonic" */
+function hasCoinContext({ previous, words, next, language }: Mention): boolean {
+  const followsNoun = words[0].separator === ' ' && LEADING_CONTEXT_WORDS.has(previous?.folded ?? '');
+  if (followsNoun && NOUN_FIRST_LANGUAGES.includes(language)) return true;
   return next !== undefined && /^[ -]$/.test(next.separator) && COIN_CONTEXT_WORDS.has(next.folded);
 }
 
@@ -70,6 +75,8 @@ export function isNameMention({ coin, text, isAlias }: CoinName, mention: Mentio
   const isOrdinary = words.every((word) => isOrdinaryWord(word.folded, language));
 
   if (!coin) return true;
+  // Turkish "adı" folds to the name ADI, but is a word of its own.
+  if (!hasCapital && NON_ASCII_PATTERN.test(writtenText) && !NON_ASCII_PATTERN.test(text)) return false;
   if (isAlias) return hasCapital || !isOrdinary || isLowerCase(text);
   // "Stellar (XLM)"
   if (next?.separator.includes('(') && next.folded === foldText(coin.symbol)) return true;
@@ -116,7 +123,13 @@ export function isSymbolMention(coin: TaggableCoin, mention: Mention): boolean {
   if (!isUpperCase(text)) return !isOrdinary && isWellKnown && /^\p{Lu}{2}/u.test(text);
   if (hasCoinContext(mention)) return true;
   if (text.length < MIN_UNAMBIGUOUS_LENGTH) return isWellKnown && isListItem(mention);
-  if (isOrdinary) return isWellKnown && !isEmphasized(mention);
+  // In a sentence-case headline, a local word in capitals is rarely that word: "el airdrop de LUNA".
+  const isLocalWordAsSymbol =
+    mention.language !== 'en' &&
+    mention.isCapitalizationSignificant &&
+    text.length > MIN_UNAMBIGUOUS_LENGTH &&
+    isLocalWord(folded, mention.language);
+  if (isOrdinary) return (isWellKnown || isLocalWordAsSymbol) && !isEmphasized(mention);
   // Most three-letter abbreviations are also the symbol of some minor coin.
   return text.length > MIN_UNAMBIGUOUS_LENGTH || coin.rank <= MAX_SHORT_SYMBOL_RANK;
 }

@@ -18,11 +18,15 @@ const index = buildCoinIndex(
       [25, 'dai', 'Dai', 'DAI'],
       [30, 'sui', 'Sui', 'SUI'],
       [31, 'near', 'NEAR Protocol', 'NEAR'],
+      [35, 'aptos', 'Aptos', 'APT'],
+      [70, 'adi', 'ADI', 'ADI'],
       [80, 'just', 'JUST', 'JST'],
       [100, 'dash', 'Dash', 'DASH'],
       [280, 'aethir', 'Aethir', 'ATH'],
       [300, 'gas', 'Gas', 'GAS'],
       [400, 'nvidia-tokenized', 'NVIDIA (Tokenized Stock)', 'NVDAON'],
+      [500, 'nano', 'Nano', 'XNO'],
+      [530, 'terra', 'Terra', 'LUNA'],
       [650, 'harmony', 'Harmony', 'ONE'],
       [660, 'tokamak', 'Tokamak Network', 'TON'],
       [700, 'minor', 'Minorium', 'UOB'],
@@ -52,6 +56,8 @@ describe('tagCoins', () => {
     ['BİTCOİN rekor kırdı', 'tr', ['bitcoin']],
     ['Bitcoin-Kurs steigt, Bitcoin-Cash-Kurs fällt', 'de', ['bitcoin', 'bitcoin-cash']],
     ["L'Ethereum dépasse ses records", 'fr', ['ethereum']],
+    ['Reparten un millón de tokens UOB', 'es', ['minor']],
+    ['Los usuarios esperan el reparto de LUNA', 'es', ['terra']],
     ['SUI vola sui mercati', 'it', ['sui']],
   ])('tags "%s"', (title, language, expected) => {
     expect(tagTitle(title, language)).toEqual(expected);
@@ -66,9 +72,15 @@ describe('tagCoins', () => {
     ['Sui mercati Bitcoin riparte dai minimi', 'it'],
     ['Sol y playa: pagar con Bitcoin bajo el sol', 'es'],
     ['Ada ülkesi bir ton Bitcoin aldı', 'tr'],
+    ['Yeni rekabetin adı Bitcoin', 'tr'],
+    ['Bancos aptos para guardar bitcoin en un Ledger Nano', 'es'],
     ['Bitcoin-Miner sparen beim Gas', 'de'],
   ])('tags only Bitcoin in "%s"', (title, language) => {
     expect(tagTitle(title, language)).toEqual(['bitcoin']);
+  });
+
+  it("does not tag a publisher's name", () => {
+    expect(tagTitle('BTC-ECHO sucht Verstärkung', 'de')).toEqual([]);
   });
 
   it('tags a category that is a coin, but not a section that mentions one', () => {

@@ -28,12 +28,16 @@ export const COIN_ALIASES: Record<string, string[]> = {
   'fetch-ai': ['Fetch.ai'],
   'lido-dao': ['Lido'],
   'curve-dao-token': ['Curve Finance'],
+  terrausd: ['Terra USD', 'TerraUSD'],
   eigenlayer: ['EigenLayer'],
 };
 
 /** Phrases that contain a coin's name and mean something else. */
 export const NON_COIN_PHRASES = [
   'Bitcoin Hyper',
+  'BTC-ECHO',
+  'Gate.io',
+  'Ledger Nano',
   'Little Pepe',
   'Maxi Doge',
   'Ripple Effect',
@@ -54,6 +58,12 @@ export const COIN_CONTEXT_WORDS = createWordSet(`
   airdrop staking holders whales tvl
   fiyatı ağı tokeni kurs preis netzwerk koers prijs netwerk`);
 
+/** The same for Spanish, French, Italian and Portuguese, which put the noun before the name. */
+export const LEADING_CONTEXT_WORDS = createWordSet(`
+  token tokens jeton criptomoneda criptomoeda criptovaluta cryptomonnaie`);
+
+export const NOUN_FIRST_LANGUAGES: readonly Language[] = ['es', 'fr', 'it', 'pt'];
+
 const ENGLISH_WORDS = new Set([...wordLists.english, ...wordLists['english/american']]);
 
 const FREQUENT_ENGLISH_WORDS = new Set([...wordLists['english/10'], ...wordLists['english/20']]);
@@ -69,11 +79,11 @@ export const CONJUNCTIONS = createWordSet('and or vs ve y et und e en');
 const LOCAL_WORDS: Record<Language, ReadonlySet<string>> = {
   en: createWordSet('luna terra brett aurora sierra sahara orizon dora joe bob'),
   tr: createWordSet('ada sol ton kas mina hat tek dolar ara'),
-  es: createWordSet('sol luna mina velo mira vana dia red ultima linea tia lista sierra'),
+  es: createWordSet('sol luna mina velo mira vana dia red ultima linea tia lista sierra aptos'),
   fr: createWordSet('sol ton velo sei mina'),
   de: createWordSet('sei ton tag kava'),
   it: createWordSet('sui sei dai sol luna terra velo mira vana ultima linea lista ora'),
-  pt: createWordSet('sol sei terra mina mira dia ultima tia lista rei sai bora'),
+  pt: createWordSet('sol sei terra mina mira dia ultima tia lista rei sai bora aptos'),
   nl: createWordSet('ton pol kas vet'),
 };
 
