@@ -26,6 +26,13 @@ const options = {
 const { status } = spawnSync(
   'playwright',
   ['test', '--config', 'e2e/screenshots/playwright.config.ts', '--grep', namePatterns.join('|') || '.'],
-  { stdio: 'inherit', env: { ...process.env, SCREENSHOT_OPTIONS: JSON.stringify(options) } },
+  {
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      SCREENSHOT_OPTIONS: JSON.stringify(options),
+      PREVIEW_FONT_SCALE: values['font-scale'],
+    },
+  },
 );
 process.exit(status ?? 1);
