@@ -22,7 +22,7 @@ async function openRefusedLink(app: AppDriver, code: string, text: string) {
   await openScreen(app, 'RedeemLink', text, { code: 'code' });
 }
 
-async function openFromSettings(app: AppDriver, buttonName: string, text: string) {
+async function openFromSettings(app: AppDriver, buttonName: string | RegExp, text: string) {
   await openSignedIn(app, 'Settings', 'Preferences');
   await app.pressButton(buttonName);
   await waitForText(app, text);
@@ -82,7 +82,8 @@ export const scenes: Scenes = {
   },
   settings: (app) => openSignedIn(app, 'Settings', 'Confirm your email'),
   settingsGuest: (app) => openScreen(app, 'Settings', 'browsing as a guest'),
-  language: (app) => openFromSettings(app, 'Language', 'Nederlands'),
+  language: (app) => openFromSettings(app, /^Language/, 'Nederlands'),
+  theme: (app) => openFromSettings(app, /^Theme/, 'System'),
   disclaimer: (app) => openFromSettings(app, 'Risk disclaimer', 'financial advice'),
   signOut: (app) => openFromSettings(app, 'Sign out', 'Sign out?'),
   deleteAccount: (app) => openFromSettings(app, 'Delete account', 'Delete your account?'),
@@ -115,7 +116,7 @@ export const scenes: Scenes = {
   licenses: (app) => openScreen(app, 'Licenses', 'built with these projects'),
   async licenseText(app) {
     await openScreen(app, 'Licenses', 'built with these projects');
-    await app.pressButton('@gorhom/bottom-sheet');
+    await app.pressButton(/^@gorhom\/bottom-sheet/);
     await waitForText(app, 'Permission is hereby granted');
   },
   async crash(app) {

@@ -1,4 +1,4 @@
-import { colorsByScheme, fillColors, getTextColor } from './colors';
+import { colorsByScheme, fillColors, getLineColor, getTextColor } from './colors';
 
 /** WCAG 2 relative luminance. */
 function getLuminance(hexColor: string): number {
@@ -20,6 +20,12 @@ describe.each(Object.entries(colorsByScheme))('in the %s theme', (_scheme, color
   describe.each(['background', 'surface', 'surfaceRaised', 'surfaceFloating'])('on %s', (surface) => {
     it.each(TEXT_COLOR_NAMES)('%s text has a contrast of 4.5', (name) => {
       expect(getContrast(getTextColor(colors, name), colors[surface])).toBeGreaterThanOrEqual(4.5);
+    });
+  });
+
+  describe.each(['background', 'surface'])('in a chart on %s', (surface) => {
+    it.each(Object.keys(fillColors))('a %s line has a contrast of 3', (name) => {
+      expect(getContrast(getLineColor(colors, name), colors[surface])).toBeGreaterThanOrEqual(3);
     });
   });
 

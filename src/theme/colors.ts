@@ -24,6 +24,7 @@ const darkColors = {
   divider: 'rgba(255, 255, 255, 0.06)',
   backdrop: 'rgba(0, 0, 0, 0.64)',
   shadow: 'rgba(0, 0, 0, 0.64)',
+  skeleton: '#1C1F26',
   controlTrack: '#343A44',
   controlThumb: '#FFFFFF',
   segmentTrack: '#13151A',
@@ -41,6 +42,15 @@ const darkColors = {
   orangeText: fillColors.orange,
   yellowText: fillColors.yellow,
   limeText: fillColors.lime,
+  accentLine: fillColors.accent,
+  positiveLine: fillColors.positive,
+  negativeLine: fillColors.negative,
+  blueLine: fillColors.blue,
+  violetLine: fillColors.violet,
+  tealLine: fillColors.teal,
+  orangeLine: fillColors.orange,
+  yellowLine: fillColors.yellow,
+  limeLine: fillColors.lime,
 };
 
 export type Colors = Readonly<typeof darkColors>;
@@ -56,6 +66,7 @@ const lightColors: Colors = {
   divider: 'rgba(0, 0, 0, 0.07)',
   backdrop: 'rgba(18, 21, 26, 0.4)',
   shadow: 'rgba(18, 21, 26, 0.16)',
+  skeleton: '#DFE3E9',
   controlTrack: '#C4CAD3',
   controlThumb: '#FFFFFF',
   segmentTrack: '#ECEEF2',
@@ -73,6 +84,15 @@ const lightColors: Colors = {
   orangeText: '#A14C06',
   yellowText: '#756400',
   limeText: '#44710F',
+  accentLine: '#B8850F',
+  positiveLine: '#0FA068',
+  negativeLine: '#EB4D47',
+  blueLine: '#2F86EB',
+  violetLine: '#8F6BF5',
+  tealLine: '#129E97',
+  orangeLine: '#DB7318',
+  yellowLine: '#A38E12',
+  limeLine: '#629F21',
 };
 
 export const colorsByScheme = { dark: darkColors, light: lightColors } satisfies Record<string, Colors>;
@@ -81,9 +101,14 @@ export type ColorScheme = keyof typeof colorsByScheme;
 
 const isFillColorName = (name: ColorName): name is FillColorName => name in fillColors;
 
-/** The variant of `name` for text, icons and thin lines. It is darker than the fill in the light theme. */
+/** The variant of `name` for text, icons and borders. It is darker than the fill in the light theme. */
 export function getTextColor(colors: Colors, name: ColorName): string {
   return colors[isFillColorName(name) ? (`${name}Text` as const) : name];
+}
+
+/** The variant of `name` for a chart's lines. They need a contrast of 3, so it is between the fill and the text variant. */
+export function getLineColor(colors: Colors, name: ColorName): string {
+  return colors[isFillColorName(name) ? (`${name}Line` as const) : name];
 }
 
 export const SERIES_COLOR_NAMES = ['accent', 'blue', 'violet', 'teal', 'orange'] as const;

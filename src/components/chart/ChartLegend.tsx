@@ -1,6 +1,6 @@
 import { extent, greatest } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
-import { getTextColor, radii, spacing, useColors, type ColorName } from '../../theme';
+import { getLineColor, radii, spacing, useColors, type ColorName } from '../../theme';
 import { AppText } from '../common';
 import { ScrubOverlay } from './ScrubOverlay';
 import { ScrubText } from './ScrubText';
@@ -58,7 +58,7 @@ export function ChartLegend({ items, scrub, hasSwatches = false }: ChartLegendPr
       {items.map((item, index) => (
         <View key={index} style={styles.entry}>
           {hasSwatches && (
-            <View style={[styles.swatch, { backgroundColor: getTextColor(colors, item.color) }]} />
+            <View style={[styles.swatch, { backgroundColor: getLineColor(colors, item.color) }]} />
           )}
           {renderEntry(item)}
         </View>

@@ -13,7 +13,7 @@ type ExtremeLabelsProps = {
   extremes?: RangeExtremes;
   formatValue: (value: number) => string;
   plotWidth: number;
-  /** Keeps the labels readable where indicator lines cross them. */
+  /** Keeps the labels readable where indicator lines or marker connectors cross them. */
   hasBackground?: boolean;
 };
 

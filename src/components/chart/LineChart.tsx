@@ -9,12 +9,12 @@ import {
   type ReferenceLine,
 } from '../../domain/chart/referenceLines';
 import { getValueDomain, type Interval } from '../../domain/chart/scales';
-import { getTextColor, useColors, type ColorName } from '../../theme';
+import { getLineColor, useColors, type ColorName } from '../../theme';
 import { ChartFrame, type ChartProps } from './ChartFrame';
 import { DragHandle } from './DragHandle';
 import { EXTREME_LABEL_HEIGHT, ExtremeLabels } from './ExtremeLabels';
 import { LineCrosshair } from './LineCrosshair';
-import { LineMarkers } from './LineMarkers';
+import { LineMarkerConnectors, LineMarkers } from './LineMarkers';
 import { END_DOT_RADIUS, LinePlot, type ChartPeriod, type ChartZone } from './LinePlot';
 import { LineReadout } from './LineReadout';
 import { MARKER_SIZE, type ChartMarker } from './MarkerBadge';
@@ -88,6 +88,7 @@ export function LineChart(props: LineChartProps) {
   });
   const { scaleY, xPositions, yPositions } = geometry;
   const plot = { geometry, width, height: plotHeight };
+  const hasIconMarkers = markers.some((marker) => marker.icon);
   const openingY = props.openingValue === undefined ? yPositions[0] : scaleY(props.openingValue);
   const scrubTexts = {
     valueTexts: mapScrubRange(scrub, points, (point) => formatValue(point.value)),
@@ -113,7 +114,7 @@ export function LineChart(props: LineChartProps) {
       {scrub.isScrubbing && (
         <LineCrosshair
           scrub={scrub}
-          dotColor={getTextColor(colors, color)}
+          dotColor={getLineColor(colors, color)}
           {...plot}
           {...(hasAxes && scrubTexts)}
         />
@@ -141,12 +142,14 @@ export function LineChart(props: LineChartProps) {
             zones={zones}
             openingY={hasAxes ? openingY : undefined}
           />
+          {hasIconMarkers && <LineMarkerConnectors markers={markers} points={points} {...plot} />}
           {hasAxes && (
             <ExtremeLabels
               geometry={geometry}
               extremes={props.extremes}
               formatValue={formatValue}
               plotWidth={width}
+              hasBackground={hasIconMarkers}
             />
           )}
           {hasAxes && <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />}

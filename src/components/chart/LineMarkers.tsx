@@ -15,43 +15,56 @@ type LineMarkersProps = {
   height: number;
 };
 
-/** The markers within the time domain of a line chart. An icon has a dashed line up to its point. */
-export function LineMarkers({ markers, points, geometry, width, height }: LineMarkersProps) {
-  const colors = useColors();
+/** Omits the markers outside the time domain. An icon's badge is at the bottom of the plot, any other at its point. */
+function positionMarkers({ markers, points, geometry, height }: LineMarkersProps) {
   const { timeDomain, scaleX, scaleY } = geometry;
-  const iconY = height - MARKER_SIZE / 2;
-  const positionedMarkers = markers
+  return markers
     .filter(({ timeMs }) => timeMs >= timeDomain[0] && timeMs <= timeDomain[1])
-    .map((marker) => ({
-      marker,
-      x: scaleX(marker.timeMs),
-      y: scaleY(marker.value ?? interpolateValue(points, marker.timeMs)),
-    }));
+    .map((marker) => {
+      const pointY = scaleY(marker.value ?? interpolateValue(points, marker.timeMs));
+      const badgeY = marker.icon ? height - MARKER_SIZE / 2 : pointY;
+      return { marker, x: scaleX(marker.timeMs), pointY, badgeY };
+    });
+}
 
+/** A dashed line from each icon marker up to its point. */
+export function LineMarkerConnectors(props: LineMarkersProps) {
+  const colors = useColors();
   return (
-    <>
-      <View style={styles.connectors}>
-        <Svg width={width} height={height}>
-          {positionedMarkers
-            .filter(({ marker }) => marker.icon)
-            .map(({ x, y }, index) => (
-              <Fragment key={index}>
-                <Line x1={x} x2={x} y1={y} y2={iconY} stroke={colors.textTertiary} strokeDasharray="2 3" />
-                <Circle cx={x} cy={y} r={DOT_RADIUS} fill={colors.textPrimary} stroke={colors.background} />
-              </Fragment>
-            ))}
-        </Svg>
-      </View>
-      {positionedMarkers.map(({ marker, x, y }, index) => (
-        <View
-          key={index}
-          style={[styles.anchor, { transform: [{ translateX: x }, { translateY: marker.icon ? iconY : y }] }]}
-        >
-          <MarkerBadge marker={marker} />
-        </View>
-      ))}
-    </>
+    <View style={styles.connectors}>
+      <Svg width={props.width} height={props.height}>
+        {positionMarkers(props)
+          .filter(({ marker }) => marker.icon)
+          .map(({ x, pointY, badgeY }, index) => (
+            <Fragment key={index}>
+              <Line
+                x1={x}
+                x2={x}
+                y1={pointY}
+                y2={badgeY}
+                stroke={colors.textTertiary}
+                strokeDasharray="2 3"
+              />
+              <Circle
+                cx={x}
+                cy={pointY}
+                r={DOT_RADIUS}
+                fill={colors.textPrimary}
+                stroke={colors.background}
+              />
+            </Fragment>
+          ))}
+      </Svg>
+    </View>
   );
+}
+
+export function LineMarkers(props: LineMarkersProps) {
+  return positionMarkers(props).map(({ marker, x, badgeY }, index) => (
+    <View key={index} style={[styles.anchor, { transform: [{ translateX: x }, { translateY: badgeY }] }]}>
+      <MarkerBadge marker={marker} />
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({

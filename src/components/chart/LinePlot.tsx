@@ -1,6 +1,6 @@
 import { Canvas, Circle, Group, LinearGradient, Path, Rect } from '@shopify/react-native-skia';
 import type { LineGeometry } from '../../domain/chart/lineGeometry';
-import { getTextColor, useColors, withOpacity, type ColorName } from '../../theme';
+import { getLineColor, useColors, withOpacity, type ColorName } from '../../theme';
 import { DashedLine } from './DashedLine';
 
 export const END_DOT_RADIUS = 3.5;
@@ -41,7 +41,7 @@ export function LinePlot({
 }: LinePlotProps) {
   const colors = useColors();
   const { linePath, areaPath, xPositions, yPositions, scaleX, scaleY } = geometry;
-  const lineColor = getTextColor(colors, color);
+  const lineColor = getLineColor(colors, color);
 
   function getHorizontalBounds({ fromMs, toMs }: ChartPeriod) {
     const x = Math.max(0, scaleX(fromMs));

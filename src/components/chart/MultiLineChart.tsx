@@ -9,7 +9,7 @@ import {
 } from '../../domain/chart/lineGeometry';
 import { getValueDomain } from '../../domain/chart/scales';
 import { MISSING_VALUE } from '../../i18n/numberFormatters';
-import { getTextColor, spacing, useColors, withOpacity, type ColorName } from '../../theme';
+import { getLineColor, spacing, useColors, withOpacity, type ColorName } from '../../theme';
 import { ChartFrame, type ChartProps } from './ChartFrame';
 import { ChartLegend } from './ChartLegend';
 import { DashedLine } from './DashedLine';
@@ -93,7 +93,7 @@ export function MultiLineChart({
                     key={index}
                     path={calculateGeometry(points).linePath}
                     {...LINE_STROKE}
-                    color={getTextColor(colors, color)}
+                    color={getLineColor(colors, color)}
                   />
                 ))
                 .reverse()}

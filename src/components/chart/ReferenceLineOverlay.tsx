@@ -8,7 +8,7 @@ import {
   type ReferenceLineGroups,
 } from '../../domain/chart/referenceLines';
 import type { Interval, Scale } from '../../domain/chart/scales';
-import { createStyles, getTextColor, radii, useColors } from '../../theme';
+import { createStyles, getLineColor, radii, useColors } from '../../theme';
 import { Tag } from '../common';
 import { ReferenceLabel } from './ReferenceLabel';
 
@@ -41,7 +41,7 @@ export function ReferenceLineOverlay(props: ReferenceLineOverlayProps) {
             x2={width}
             y1={y}
             y2={y}
-            stroke={getTextColor(colors, color)}
+            stroke={getLineColor(colors, color)}
             strokeDasharray="3 4"
           />
         ))}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { createStyles, sizes } from '../../theme';
 import { Monogram } from './Monogram';
 
@@ -24,5 +24,10 @@ export function CoinLogo({ symbol, imageUrl, size = sizes.logo }: CoinLogoProps)
 }
 
 const useStyles = createStyles((colors) => ({
-  logo: { backgroundColor: colors.surfaceRaised },
+  // The border outlines a white logo in the light theme, and a black one in the dark theme.
+  logo: {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+  },
 }));

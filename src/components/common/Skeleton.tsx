@@ -77,7 +77,7 @@ export function SkeletonRows({ rowCount = 6, shape = 'quote' }: SkeletonRowsProp
 }
 
 const useStyles = createStyles((colors) => ({
-  block: { backgroundColor: colors.surfaceRaised },
+  block: { backgroundColor: colors.skeleton },
   group: { gap: spacing.md },
   row: {
     height: sizes.listRow,

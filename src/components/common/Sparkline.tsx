@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { getTextColor, useColors, type ColorName } from '../../theme';
+import { getLineColor, useColors, type ColorName } from '../../theme';
 
 const STROKE_WIDTH = 1.4;
 
@@ -37,7 +37,7 @@ export const Sparkline = memo(function Sparkline({ values, color, width = 48, he
       <Path
         d={linePath}
         fill="none"
-        stroke={getTextColor(colors, color)}
+        stroke={getLineColor(colors, color)}
         strokeWidth={STROKE_WIDTH}
         strokeLinejoin="round"
       />

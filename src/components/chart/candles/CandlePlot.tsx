@@ -9,7 +9,7 @@ import {
   createSeparatorPath,
 } from '../../../domain/chart/candlePaths';
 import type { ReferenceLine } from '../../../domain/chart/referenceLines';
-import { getTextColor, useColors, withOpacity, type Colors } from '../../../theme';
+import { getLineColor, useColors, withOpacity, type Colors } from '../../../theme';
 import { DASH_INTERVALS } from '../DashedLine';
 import type { IndicatorPane } from './layOutPanes';
 import type { AxisLabel } from './useAxisLabels';
@@ -51,7 +51,7 @@ function LinePlot({ frame, paneIndex, plot: { values, color }, colors }: PlotPro
       style="stroke"
       strokeWidth={1.25}
       strokeJoin="round"
-      color={getTextColor(colors, color)}
+      color={getLineColor(colors, color)}
     />
   );
 }
@@ -123,10 +123,10 @@ export function CandlePlot(props: CandlePlotProps) {
             frame={frame}
             values={[value]}
             width={width}
-            color={getTextColor(colors, color)}
+            color={getLineColor(colors, color)}
           />
         ))}
-        <Levels frame={frame} values={[candles.at(-1)?.close ?? 0]} width={width} color={colors.accentText} />
+        <Levels frame={frame} values={[candles.at(-1)?.close ?? 0]} width={width} color={colors.accentLine} />
       </Group>
       {props.panes.map(({ indicator, top }, paneIndex) => (
         <Group key={indicator.name}>
