@@ -155,6 +155,7 @@ export function LineChart(props: LineChartProps) {
           {hasAxes && <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />}
           <ReferenceLineOverlay
             {...plot}
+            height={hasIconMarkers ? plotHeight - MARKER_SIZE : plotHeight}
             lines={lineGroups}
             yBounds={[top, bottom]}
             hasSolidLabels={fitsReferenceLines}

@@ -23,7 +23,7 @@ export function Banner({ icon: Icon, title, message, action, color = 'accent', s
   const colors = useColors();
   return (
     <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }, style]} testID={testID}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, title !== undefined && styles.centeredIcon]}>
         <Icon color={getTextColor(colors, color)} size={ICON_SIZE} />
       </View>
       <View style={styles.content}>
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   icon: { height: sizes.touchTarget, justifyContent: 'center' },
+  centeredIcon: { alignSelf: 'center' },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -41,8 +41,9 @@ export function Button({
   testID,
 }: ButtonProps) {
   const colors = useColors();
-  const surface = useSurfaceStyles()[variant];
-  const contentColor = CONTENT_COLORS[variant];
+  const appearance = disabled && !isLoading && variant !== 'plain' ? 'disabled' : variant;
+  const surface = useSurfaceStyles()[appearance];
+  const contentColor = appearance === 'disabled' ? 'textTertiary' : CONTENT_COLORS[variant];
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -75,6 +76,8 @@ const useSurfaceStyles = createStyles((colors) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   destructive: { backgroundColor: getTint(colors.negative) },
   plain: {},
+  // Opaque, because the label of a disabled button often says how to enable it.
+  disabled: { backgroundColor: colors.surfaceRaised, opacity: 1 },
 }));
 
 const styles = StyleSheet.create({

@@ -5,11 +5,17 @@ import { radii, sizes, spacing, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { getChangeColor } from './SignedText';
 
-export function ChangeBadge({ changePct }: { changePct: OptionalNumeric }) {
+type ChangeBadgeProps = {
+  changePct: OptionalNumeric;
+  /** Gray whatever the sign, such as for a stale quote. */
+  isMuted?: boolean;
+};
+
+export function ChangeBadge({ changePct, isMuted = false }: ChangeBadgeProps) {
   const colors = useColors();
   const { formatSignedPercent } = useFormatters();
   const color = getChangeColor(changePct);
-  const isNeutral = color === 'textSecondary';
+  const isNeutral = isMuted || color === 'textSecondary';
   const decimals = Math.abs(Number(changePct)) >= 100 ? 0 : 2;
   return (
     <View style={[styles.badge, { backgroundColor: colors[isNeutral ? 'surfaceRaised' : color] }]}>

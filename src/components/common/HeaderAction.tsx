@@ -36,7 +36,7 @@ export function HeaderAction({
     >
       <Icon
         color={getTextColor(colors, color)}
-        fill={isFilled ? getTextColor(colors, color) : 'none'}
+        fill={isFilled ? colors[color] : 'none'}
         size={sizes.iconLarge}
         strokeWidth={1.8}
       />

@@ -13,7 +13,7 @@ export function Touchable({ accessibilityLabel, role = 'button', style, ...press
       {...pressableProps}
       role={role}
       accessibilityLabel={expandSubscriptZeros(accessibilityLabel)}
-      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [pressableProps.disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
 }

@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { NewsItem } from '../../api/generated';
 import { useCoin } from '../../store/market';
-import { createStyles, pickSeriesColorName, radii, useColors } from '../../theme';
+import { colorsByScheme, createStyles, pickSeriesColorName, radii, useColors } from '../../theme';
 import { CoinLogo, Glow } from '../common';
 
 const LOGO_BLUR_RADIUS = 30;
+/** Light in both themes, because a dark glow turns a pale tint gray. */
+const LOGO_GLOW_COLOR = colorsByScheme.dark.textPrimary;
 
 type ClusterImageProps = { cluster: NewsItem; logoSize: number; style: StyleProp<ViewStyle> };
 
@@ -36,7 +38,7 @@ export function ClusterImage({ cluster, logoSize, style }: ClusterImageProps) {
           )}
           <Glow color={colors.surfaceRaised} opacity={1} centerX="100%" centerY="100%" radius="150%" />
           {/* Gives a black logo contrast against its own dark tint. */}
-          <Glow color={colors.textPrimary} opacity={0.14} centerX="50%" centerY="50%" radius="55%" />
+          <Glow color={LOGO_GLOW_COLOR} opacity={0.14} centerX="50%" centerY="50%" radius="55%" />
           {coin ? (
             <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} size={logoSize} />
           ) : (

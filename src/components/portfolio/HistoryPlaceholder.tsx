@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { translateError } from '../../api/apiError';
-import { AppText, Skeleton, SkeletonGroup, TextButton } from '../common';
+import { AppText, Card, Skeleton, SkeletonGroup, TextButton } from '../common';
 
 export const CHART_HEIGHT = 172;
 
@@ -20,12 +20,12 @@ export function HistoryPlaceholder({ query: { currentData, error, refetch } }: H
     );
   }
   return (
-    <View style={styles.placeholder}>
-      <AppText variant="bodySmall" color="textTertiary" align="center">
+    <Card style={styles.placeholder}>
+      <AppText variant="bodySmall" color="textSecondary" align="center">
         {currentData ? t('portfolio.history.empty') : translateError(error, t)}
       </AppText>
       {!currentData && <TextButton label={t('common.retry')} onPress={() => void refetch()} />}
-    </View>
+    </Card>
   );
 }
 

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getCoinDirection } from '../../domain/markets/changePeriods';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useSparklineConverter } from '../../store/currency/useSparklineConverter';
 import type { MarketCoin } from '../../store/market';
 import {
@@ -36,6 +38,8 @@ export function WatchlistRowContent({
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const getSparkline = useSparklineConverter();
+  const converter = useCurrencyConverter();
+  const isMuted = isStale || !coin || getCoinDirection(coin, '24h', converter) === 'neutral';
   const hasSparkline = !isReordering && !isWaiting && !isNarrow;
   const symbol = coin?.symbol ?? coinId;
 
@@ -59,7 +63,7 @@ export function WatchlistRowContent({
       {hasSparkline && (
         <Sparkline
           values={coin && getSparkline(coin)}
-          color={isStale ? 'textTertiary' : getChangeColor(changePct)}
+          color={isMuted ? 'textTertiary' : getChangeColor(changePct)}
           width={56}
         />
       )}
@@ -79,7 +83,7 @@ export function WatchlistRowContent({
               </AppText>
             )}
           </View>
-          <ChangeBadge changePct={changePct} />
+          <ChangeBadge changePct={changePct} isMuted={isMuted} />
         </View>
       )}
     </>
