@@ -118,7 +118,7 @@ export const scenes: Scenes = {
   async sentimentLoading(app) {
     await app.hangRequests('/v1/sentiment');
     await openSentiment(app);
-    await app.page.getByTestId('sentiment-screen').getByLabel('Loading').waitFor();
+    await app.page.getByTestId('sentiment-screen').getByLabel('Loading').first().waitFor();
   },
   async sentimentError(app) {
     await app.failRequests('/v1/sentiment');

@@ -1,6 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { getTextColor, getTint, radii, sizes, spacing, typography, useColors } from '../../theme';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  getTextColor,
+  getTint,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useColors,
+} from '../../theme';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
 
@@ -21,13 +30,14 @@ type BannerProps = {
 /** The action sits beside the text, and below it only when it would leave the text less than `MIN_TEXT_WIDTH`. */
 export function Banner({ icon: Icon, title, message, action, color = 'accent', style, testID }: BannerProps) {
   const colors = useColors();
+  const minTextWidth = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }, style]} testID={testID}>
       <View style={[styles.icon, title !== undefined && styles.centeredIcon]}>
         <Icon color={getTextColor(colors, color)} size={ICON_SIZE} />
       </View>
       <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite" style={styles.texts}>
+        <View accessible role="alert" aria-live="polite" style={[styles.texts, { flexBasis: minTextWidth }]}>
           {title !== undefined && (
             <AppText variant="bodySmall" weight="semibold" color={color}>
               {title}
@@ -61,7 +71,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: VERTICAL_PADDING,
   },
-  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, gap: 2 },
+  texts: { flexGrow: 1, gap: 2 },
   // The touch target overlaps the padding, which keeps the banner short.
   action: { marginVertical: -VERTICAL_PADDING },
 });

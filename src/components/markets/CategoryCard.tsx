@@ -7,15 +7,18 @@ import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter'
 import { useAppSelector } from '../../store/hooks';
 import { useChangePeriod } from '../../store/market/useChangePeriod';
 import { spacing } from '../../theme';
-import { AppText, Card, ChangeBadge, CoinLogo, IconTile } from '../common';
+import { AppText, Card, ChangeBadge, CoinLogo, IconTile, useIsNarrowLayout } from '../common';
 import { CATEGORY_STYLES } from './categoryStyles';
 
 const PREVIEW_COIN_COUNT = 4;
+// Below this width, the icon leaves too little room for a long word of the name.
+const MIN_ICON_WINDOW_WIDTH = 290;
 
 /** With `onPress`, it also previews the largest coins. */
 export function CategoryCard({ category, onPress }: { category: Category; onPress?: () => void }) {
   const { t } = useTranslation();
   const { formatConvertedCompact, formatSignedPercent } = useFormatters();
+  const hasIcon = !useIsNarrowLayout(MIN_ICON_WINDOW_WIDTH);
   const period = useChangePeriod();
   const converter = useCurrencyConverter();
   const marketData = useAppSelector((state) => state.marketData);
@@ -37,7 +40,7 @@ export function CategoryCard({ category, onPress }: { category: Category; onPres
   return (
     <Card {...pressProps} style={styles.card} testID={`category-${category.id}`}>
       <View style={styles.line}>
-        <IconTile {...CATEGORY_STYLES[category.id]} />
+        {hasIcon && <IconTile {...CATEGORY_STYLES[category.id]} />}
         <View style={styles.fill}>
           <AppText weight="semibold">{name}</AppText>
           <AppText variant="bodySmall" color="textSecondary">

@@ -14,9 +14,10 @@ export const COLUMN_GAP = spacing.sm;
 
 /**
  * `columns` centers the sparkline between two columns of text. `lines` moves it into the first line, which leaves
- * the second line room for long figures. `narrow` is `lines` without a sparkline.
+ * the second line room for long figures. `narrow` is `lines` without a sparkline. `stacked` is `narrow` with the
+ * change badge below the price.
  */
-export type CoinRowLayout = 'columns' | 'lines' | 'narrow';
+export type CoinRowLayout = 'columns' | 'lines' | 'narrow' | 'stacked';
 
 type CoinListItemProps = {
   coinId: string;
@@ -66,10 +67,16 @@ export const CoinListItem = memo(function CoinListItem({
       height={layout === 'columns' ? 24 : 20}
     />
   );
-  const price = <RowPrice coin={coin} text={row.price} isStale={isStale} hasMinWidth={layout !== 'narrow'} />;
+  const isAligned = layout === 'columns' || layout === 'lines';
+  const price = <RowPrice coin={coin} text={row.price} isStale={isStale} hasMinWidth={isAligned} />;
   const volume = (
     <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={isStale ? styles.staleLabel : styles.volume}>
       {isStale ? row.staleLabel : row.volume}
+    </Text>
+  );
+  const badge = (
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles[isStale ? 'neutral' : row.direction]}>
+      {row.change}
     </Text>
   );
 
@@ -88,11 +95,24 @@ export const CoinListItem = memo(function CoinListItem({
             {layout === 'lines' && sparkline}
             {price}
           </View>
-          <View style={styles.detailLine}>
-            {rank}
-            {marketCap}
-            {volume}
-          </View>
+          {layout === 'stacked' ? (
+            <View style={styles.badgeLine}>
+              <View style={styles.stackedDetails}>
+                <View style={styles.detailLine}>
+                  {rank}
+                  {marketCap}
+                </View>
+                {volume}
+              </View>
+              {badge}
+            </View>
+          ) : (
+            <View style={styles.detailLine}>
+              {rank}
+              {marketCap}
+              {volume}
+            </View>
+          )}
         </View>
       ) : (
         <>
@@ -110,9 +130,7 @@ export const CoinListItem = memo(function CoinListItem({
           </View>
         </>
       )}
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles[isStale ? 'neutral' : row.direction]}>
-        {row.change}
-      </Text>
+      {layout !== 'stacked' && badge}
     </Touchable>
   );
 });
@@ -165,6 +183,13 @@ const useStyles = createStyles((colors) => {
     alignedPrice: { minWidth: 94 },
     titleLine: { flexDirection: 'row', gap: 6 },
     detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+    badgeLine: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: COLUMN_GAP,
+    },
+    stackedDetails: { flexShrink: 1 },
     symbol: { ...typography.bodyMedium, fontFamily: fontFamilies.semibold, color: colors.textPrimary },
     name: {
       ...typography.bodySmall,
