@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getCoinDirection } from '../../domain/markets/changePeriods';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useSparklineConverter } from '../../store/currency/useSparklineConverter';
 import type { MarketCoin } from '../../store/market';
+import { MAX_FONT_SCALE } from '../../theme';
 import {
   AppText,
   ChangeBadge,
@@ -15,6 +16,9 @@ import {
   useIsNarrowLayout,
 } from '../common';
 import { getWaitingTag } from '../writeQueue/getWaitingTag';
+
+/** Fits a symbol of four letters at a fontScale of 1. */
+const MIN_NAME_WIDTH = 44;
 
 type WatchlistRowContentProps = {
   coinId: string;
@@ -37,6 +41,7 @@ export function WatchlistRowContent({
 }: WatchlistRowContentProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
+  const minNameWidth = MIN_NAME_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const getSparkline = useSparklineConverter();
   const converter = useCurrencyConverter();
   const isMuted = isStale || !coin || getCoinDirection(coin, '24h', converter) === 'neutral';
@@ -46,7 +51,7 @@ export function WatchlistRowContent({
   return (
     <>
       <CoinLogo symbol={symbol} imageUrl={coin?.logoUrl} />
-      <View style={isWaiting ? styles.taggedNames : styles.names}>
+      <View style={isWaiting ? styles.taggedNames : [styles.names, { minWidth: minNameWidth }]}>
         <AppText weight="semibold" numberOfLines={1}>
           {symbol}
         </AppText>
@@ -91,7 +96,7 @@ export function WatchlistRowContent({
 }
 
 const styles = StyleSheet.create({
-  names: { flex: 1, minWidth: 44, gap: 2 },
+  names: { flex: 1, gap: 2 },
   taggedNames: { flexGrow: 1, gap: 2 },
   // The badge wraps under the price when large text leaves no room beside the symbol.
   quote: {
