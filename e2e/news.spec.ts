@@ -1,29 +1,40 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
-test('a story from My coins opens in the app, dims once read, and stays saved after an offline restart', async ({
-  app,
-  page,
-}) => {
-  await app.signUp();
-  await app.request('PUT', '/v1/watchlist/items/solana', {});
-  await app.start();
-  await app.navigate('News');
-  await page.getByRole('button', { name: 'My coins' }).click();
-  const leadLink = page.getByTestId('lead-cluster').getByRole('link');
-  await expect(page.getByTestId('cluster-row').first()).toContainText('Solana');
-  await expect(page.getByTestId('news-feed')).not.toContainText('Bitcoin');
+test.describe('My coins', () => {
+  const getLeadLink = (page: Page) => page.getByTestId('lead-cluster').getByRole('link');
 
-  await leadLink.click();
-  const title = await page.frameLocator('iframe').getByRole('heading').innerText();
-  await page.getByRole('button', { name: 'Save article' }).click();
-  await expect(page.getByText('Article saved')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(leadLink).toHaveAccessibleName(/, Read$/);
+  test.beforeEach(async ({ app, page }) => {
+    await app.signUp();
+    await app.request('PUT', '/v1/watchlist/items/solana', {});
+    await app.start();
+    await app.navigate('News');
+    await page.getByRole('button', { name: 'My coins' }).click();
+    await expect(page.getByTestId('cluster-row').first()).toContainText('Solana');
+  });
 
-  await app.setOnline(false);
-  await app.restart();
-  await app.navigate('SavedNews');
-  await expect(page.getByTestId('cluster-row')).toContainText(title);
+  test('omits the clusters of other coins', async ({ page }) => {
+    await expect(page.getByTestId('news-feed')).not.toContainText('Bitcoin');
+  });
+
+  test('marks an opened article as read', async ({ page }) => {
+    await getLeadLink(page).click();
+    await page.frameLocator('iframe').getByRole('heading').waitFor();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(getLeadLink(page)).toHaveAccessibleName(/, Read$/);
+  });
+
+  test('keeps a saved article after an offline restart', async ({ app, page }) => {
+    await getLeadLink(page).click();
+    const title = await page.frameLocator('iframe').getByRole('heading').innerText();
+    await page.getByRole('button', { name: 'Save article' }).click();
+    await page.getByText('Article saved').waitFor();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await app.setOnline(false);
+    await app.restart();
+    await app.navigate('SavedNews');
+    await expect(page.getByTestId('cluster-row')).toContainText(title);
+  });
 });
 
 test('a breaking story is pushed, and a tap on it opens the article', async ({ app, page }) => {

@@ -61,7 +61,7 @@ describe('a known ticker', () => {
   });
 });
 
-describe('a doubtful ticker', () => {
+describe('an uncertain ticker', () => {
   it.each([
     ['shared_ticker', createSheetCsv('2026-09-01,buy,TON,1,2,')],
     ['reused_ticker', createBinanceCsv(createBinanceBuy('2021-03-01', 'BTT'))],

@@ -45,7 +45,7 @@ describe('different articles', () => {
     expect(await listSortedTitles()).toEqual(['First', 'Second', 'Third']);
   });
 
-  it('are told apart by their anchors in a feed without guids', async () => {
+  it('are distinguished by their anchors in a feed without guids', async () => {
     await publishArticles(server, [
       { url: `${url}#first`, title: 'First' },
       { url: `${url}#second`, title: 'Second' },

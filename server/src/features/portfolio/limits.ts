@@ -11,6 +11,7 @@ export const MAX_INPUT_ENTRY_NUMBER = 1_000_000_000;
 /** Holds the largest export: MAX_TRANSACTION_COUNT rows, each with a full note of 3-byte characters. */
 export const MAX_IMPORT_MEGABYTES = 25;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+/** @alias */
 export const MAX_IMPORT_ROW_COUNT = MAX_TRANSACTION_COUNT;
 
 /** The most coins whose missing price history one request fetches from the feed. */

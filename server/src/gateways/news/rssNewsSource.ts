@@ -3,14 +3,14 @@ import type { NewsFeed, NewsSource } from './newsSource.js';
 import { parseNewsFeed } from './parseNewsFeed.js';
 
 export const MAX_FEED_SIZE_BYTES = 5 * 1024 * 1024;
-const DEFAULT_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_REDIRECT_COUNT = 5;
 const HTTP_OK = 200;
 const HTTP_NOT_MODIFIED = 304;
 const CHARSET_PATTERN = /charset="?([\w-]+)/i;
 
 /** Reads publishers' RSS and Atom feeds over HTTP. */
-export function createRssNewsSource(feeds: NewsFeed[], timeoutMs = DEFAULT_TIMEOUT_MS): NewsSource {
+export function createRssNewsSource(feeds: NewsFeed[]): NewsSource {
   return {
     feeds,
     async fetchFeed(feed, validators) {
@@ -24,7 +24,7 @@ export function createRssNewsSource(feeds: NewsFeed[], timeoutMs = DEFAULT_TIMEO
           finalUrl = String(href);
         },
         // The `timeout` option would not end a body that arrives slowly.
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
         validateStatus: (status) => status === HTTP_OK || status === HTTP_NOT_MODIFIED,
         headers: {
           Accept: 'application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.5',

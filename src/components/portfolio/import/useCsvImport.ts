@@ -57,7 +57,7 @@ export function useCsvImport() {
   }
 
   async function fetchPreviewStep(file: ImportFile, answers: ImportAnswers): Promise<PreviewStep> {
-    // The preview compares the file with the server's transactions, so the waiting writes go first.
+    // The preview compares the file with the server's transactions, so the waiting writes are sent first.
     await dispatch(synchronizeWrites());
     const preview = await requestPreview({ ...file, answers }).unwrap();
     return { name: 'preview', file, answers, previewedAnswers: answers, preview };

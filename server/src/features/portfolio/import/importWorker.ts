@@ -4,7 +4,7 @@ import { listTransferables } from './listTransferables.js';
 
 export type TaskName = keyof typeof importTasks;
 
-/** A thrown error loses its class and fields between threads, so a refusal travels as a value. */
+/** A thrown error loses its class and fields between threads, so a refusal is returned as a value. */
 export type TaskOutcome =
   { result: unknown } | { refusal: Pick<ApiError, 'status' | 'code' | 'parameters' | 'fields'> };
 
@@ -16,7 +16,7 @@ export function runTask({ name, input }: { name: TaskName; input: never }): Task
     const { status, code, parameters, fields } = error;
     return { refusal: { status, code, parameters, fields } };
   } finally {
-    // The clone takes over the bytes and is freed by the next minor collection. The originals would await a major one.
+    // The clone owns the bytes and is freed by the next minor collection; the originals would need a major one.
     const buffers = listTransferables(input);
     structuredClone(buffers, { transfer: buffers });
   }

@@ -17,7 +17,7 @@ const VERSION_1_USD_CURRENCIES = ['USD', 'USDT', 'USDC'];
 const roundForIdentity = (decimal: string) => new Big(decimal).prec(IDENTITY_DIGIT_COUNT).toFixed();
 
 /**
- * What the file says of a leg, independent of the user's answers and zone. An exchange's reports of one trade agree on
+ * A leg's identity in the file, independent of the user's answers and zone. An exchange's reports of one trade agree on
  * its minute and quantity, but not on its price's currency.
  */
 export function getIdentity({ movement, amount, isCounter, fields }: Leg, format: CsvFormatName): string {
@@ -46,7 +46,7 @@ function createIdentityPasses(legs: Leg[], format: CsvFormatName): Pass<ImportRe
       getLegKey: (leg) => `${identities.get(leg)} ${leg.movement.rowId}`,
       getCandidateKey: ({ identity, rowId }) => `${identity} ${rowId}`,
     },
-    // Different ids tell two rows apart, but older reports have none.
+    // Different ids distinguish two rows, but older reports have none.
     {
       getLegKey: (leg) => identities.get(leg),
       getCandidateKey: ({ identity, rowId }) => (rowId ? undefined : identity),

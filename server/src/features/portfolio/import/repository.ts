@@ -1,14 +1,12 @@
 import { and, eq, getTableColumns, notExists, sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database.js';
+import { selectStatistic } from '../../markets/coinRepository.js';
 import { coins } from '../../markets/tables.js';
 import { transactions } from '../tables.js';
 import type { KnownCoin } from './resolveCoins.js';
 import { importRecords, type ImportRecord } from './tables.js';
 
 const { userId: _userId, ...recordColumns } = getTableColumns(importRecords);
-
-const selectStatistic = (name: 'allTimeLowUsd' | 'allTimeHighUsd' | 'change1yPct') =>
-  sql<number | null>`(${coins.statistics} ->> ${name})::float8`;
 
 /** In rank order, with unlisted coins last. */
 export function findKnownCoins(database: Database): Promise<KnownCoin[]> {

@@ -45,7 +45,7 @@ const findRule = ({ asset, date }: CoinReference, format: CsvFormatName) =>
     ({ before, formats }) => (!before || date < before) && (formats?.includes(format) ?? true),
   );
 
-/** Tells apart the mentions of one ticker that can mean different coins. */
+/** Distinguishes the mentions of one ticker that can mean different coins. */
 function getVariant(reference: CoinReference, format: CsvFormatName): string {
   const before = findRule(reference, format)?.before;
   return reference.asset.coinId ?? reference.asset.coinName ?? (before ? `< ${before}` : '');

@@ -98,7 +98,7 @@ const depositsFormat: CsvFormat = {
 };
 
 function adjustLedgerCells({ type = '', asset = '', quantity = '', description }: RowCells): RowCells {
-  // Flexible savings used to be booked a second time, as a token with the prefix LD.
+  // Older ledgers list flexible savings a second time, as a token with the prefix LD.
   if (/^LD[A-Z]{2,}/i.test(asset)) return { type: 'savings purchase' };
   // Binance Pay sends coins to another person.
   if (/^(send|transfer|c2c transfer)$/i.test(type) && quantity.startsWith('-'))
