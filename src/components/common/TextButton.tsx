@@ -9,6 +9,8 @@ type TextButtonProps = {
   onPress: () => void;
   icon?: LucideIcon;
   color?: ColorName;
+  /** Aligns a label that is shorter than the touch target with the right margin. */
+  isTrailing?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -20,6 +22,7 @@ export function TextButton({
   onPress,
   icon: Icon,
   color = 'accent',
+  isTrailing = false,
   disabled,
   accessibilityLabel = label,
   style,
@@ -30,7 +33,7 @@ export function TextButton({
       accessibilityLabel={accessibilityLabel}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, style]}
+      style={[styles.button, isTrailing && styles.trailing, style]}
     >
       {Icon && <Icon color={getTextColor(colors, color)} size={sizes.iconSmall} />}
       <AppText variant="bodySmall" weight="semibold" color={color} style={styles.label}>
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  trailing: { justifyContent: 'flex-end' },
   label: { flexShrink: 1 },
 });

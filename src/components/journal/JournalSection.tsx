@@ -32,6 +32,7 @@ export function JournalSection({ trade }: { trade: MockTrade }) {
         title={t('journal.title')}
         action={
           <TextButton
+            isTrailing
             label={t('common.edit')}
             accessibilityLabel={t('journal.edit')}
             onPress={() => navigation.navigate('TradeJournal', { tradeId: trade.id })}

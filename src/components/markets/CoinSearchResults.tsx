@@ -60,6 +60,7 @@ export const CoinSearchResults = memo(function CoinSearchResults({
             action={
               showsRecent && (
                 <TextButton
+                  isTrailing
                   label={t('markets.search.clearRecent')}
                   onPress={() => dispatch(recentCoinsCleared())}
                 />

@@ -60,6 +60,7 @@ export function PositionSections({ position, orders }: PositionSectionsProps) {
         action={
           hasExitPlan(position) && (
             <TextButton
+              isTrailing
               label={t('common.edit')}
               accessibilityLabel={t('trading.plan.edit')}
               onPress={editPlan}

@@ -63,6 +63,7 @@ function TodaySections({ progress }: { progress: ProgressOverview }) {
         title={t('progress.achievements.title')}
         action={
           <TextButton
+            isTrailing
             label={t('common.seeAll')}
             onPress={() =>
               navigation.navigate('Tabs', { screen: 'Progress', params: { tab: 'achievements' } })
