@@ -61,5 +61,3 @@ export function createPriceFeedClient(config: PriceFeedConfig, clock: Clock) {
 
   return { listBackoff, selectionBackoff, fetchJson, fetchOptionalJson, describeFailure };
 }
-
-type PriceFeedClient = ReturnType<typeof createPriceFeedClient>;

@@ -30,8 +30,6 @@ function createCoinSeries(
   };
 }
 
-type CoinSeries = ReturnType<typeof createCoinSeries>;
-
 /** A coin's history over the `range` that ends at its live quote, in the currency of `converter`. */
 export function useCoinChart(coin: LiveQuote | undefined, range: ChartRange, converter = USD_CONVERTER) {
   const { id: coinId, priceUsd, updatedAt } = coin ?? {};

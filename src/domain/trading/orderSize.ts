@@ -36,8 +36,6 @@ export function estimateBuy(amount: string, unit: AmountUnit, priceUsd: string) 
   return { quantity: quantity.toFixed(), costUsdt, amountUsdt: unit === 'coin' ? costUsdt : amount };
 }
 
-type BuyEstimate = ReturnType<typeof estimateBuy>;
-
 type BuyCaution = { code: 'postLoss' } | { code: 'concentration'; sharePct: number };
 
 /** At most one caution, and none for a buy that the cash cannot pay for. `heldValueUsdt` is the coin's open position. */
