@@ -65,7 +65,7 @@ export const scenes: Scenes = {
     await app.page.getByTestId('progress-statistics').scrollIntoViewIfNeeded();
   },
   unlockedAchievement: (app) => openAchievement(app, 'streak_7'),
-  lockedAchievement: (app) => openAchievement(app, 'planned_trades_10'),
+  lockedAchievement: (app) => openAchievement(app, 'streak_30'),
   longestLeagueName: (app) =>
     openDemoProgress(app, ({ standing }) => ({
       xp: 123_456,

@@ -21,7 +21,11 @@ export function StreakCard({
   return (
     <Card style={styles.card} testID="streak-card">
       <View accessible style={styles.summary}>
-        <Flame color={colors.orangeText} fill={isTodayDone ? colors.orangeText : 'none'} size={26} />
+        <Flame
+          color={isTodayDone ? colors.orange : colors.orangeText}
+          fill={isTodayDone ? colors.orange : 'none'}
+          size={26}
+        />
         <View style={styles.texts}>
           <AppText variant={hasStreak ? 'heading' : 'bodyMedium'} weight="semibold">
             {hasStreak ? formatNumber(streakDays) : t('progress.streak.start')}

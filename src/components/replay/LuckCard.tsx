@@ -26,25 +26,31 @@ function ReturnHistogram({ returnsPct, returnPct }: { returnsPct: number[]; retu
   const groupReturns = bin().domain([lowestPct, highestPct]).thresholds(thresholds);
   const counts = groupReturns(returnsPct).map((group) => group.length);
   const ownIndex = groupReturns([returnPct]).findIndex((group) => group.length > 0);
-  const scaleCount = (count: number) => (MAX_BAR_HEIGHT * count) / (max(counts) ?? 1);
+  const barHeights = counts.map((count, index) =>
+    Math.max(
+      index === ownIndex ? MIN_OWN_BAR_HEIGHT : MIN_BAR_HEIGHT,
+      (MAX_BAR_HEIGHT * count) / (max(counts) ?? 1),
+    ),
+  );
+  // The label is wider than its bar, so it sits above the adjacent bars too.
+  const labelBottom = Math.max(...barHeights.slice(Math.max(0, ownIndex - 1), ownIndex + 2));
 
   return (
     <View aria-hidden style={styles.histogram}>
       <View style={styles.bars}>
-        {counts.map((count, index) => (
+        {barHeights.map((height, index) => (
           <View key={index} style={styles.column}>
             {index === ownIndex && (
-              <AppText variant="labelSmall" color="accent" align="center" style={styles.ownLabel}>
+              <AppText
+                variant="labelSmall"
+                color="accent"
+                align="center"
+                style={[styles.ownLabel, { marginBottom: labelBottom - height }]}
+              >
                 {t('replay.result.you')}
               </AppText>
             )}
-            <View
-              style={[
-                styles.bar,
-                { height: Math.max(MIN_BAR_HEIGHT, scaleCount(count)) },
-                index === ownIndex && styles.ownBar,
-              ]}
-            />
+            <View style={[styles.bar, { height }, index === ownIndex && styles.ownBar]} />
           </View>
         ))}
       </View>
@@ -75,7 +81,9 @@ export function LuckCard({ summary: { randomBaseline, returnPct, trades } }: { s
     );
   }
 
-  const { returnsPct, percentile } = randomBaseline;
+  const { returnsPct } = randomBaseline;
+  // The verdict and its odds use the displayed percentile, so that the two sentences agree.
+  const percentile = Math.floor(randomBaseline.percentile);
   function getVerdict() {
     if (percentile < ORDINARY_PERCENTILES.min) return t('replay.luck.low');
     if (percentile <= ORDINARY_PERCENTILES.max) return t('replay.luck.ordinary');
@@ -88,7 +96,7 @@ export function LuckCard({ summary: { randomBaseline, returnPct, trades } }: { s
       <ReturnHistogram returnsPct={returnsPct} returnPct={returnPct} />
       <AppText>
         {t('replay.luck.rank', {
-          share: formatPercent(Math.floor(percentile), 0),
+          share: formatPercent(percentile, 0),
           total: formatNumber(RANDOM_TRADER_COUNT),
         })}
       </AppText>
@@ -109,7 +117,7 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: 3,
     backgroundColor: colors.controlTrack,
   },
-  ownBar: { minHeight: MIN_OWN_BAR_HEIGHT, backgroundColor: colors.accent },
+  ownBar: { backgroundColor: colors.accent },
   ownLabel: { width: 44, maxWidth: 44 },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

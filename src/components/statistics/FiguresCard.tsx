@@ -60,6 +60,11 @@ export function FiguresCard({ statistics }: { statistics: TradeStatistics }) {
       >
         <AppText variant="title" color={explained?.color} isNumeric>
           {explained?.value}
+          {explained?.isAmount && (
+            <AppText variant="bodySmall" color="textSecondary">
+              {' USDT'}
+            </AppText>
+          )}
         </AppText>
         <AppText color="textSecondary">{t(`statistics.explanation.${explainedName}`)}</AppText>
         {explainedTrade && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -25,6 +26,7 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
   );
   const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowLayout();
+  const reservedUsdt = new Big(account.cashUsdt).minus(account.availableUsdt);
   const returnColor = getChangeColor(valuation?.returnPct);
 
   return (
@@ -48,6 +50,11 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
             {formatNumber(roundDownToCents(account.cashUsdt), 2)}
           </AppText>
         </AppText>
+        {reservedUsdt.gt(0) && (
+          <AppText variant="bodySmall" color="textTertiary" isNumeric>
+            {t('trading.balance.reserved', { amount: formatNumber(reservedUsdt, 2) })}
+          </AppText>
+        )}
       </View>
       {(account.orderCount > 0 || account.resetCount > 0) && (
         <Touchable

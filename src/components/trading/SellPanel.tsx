@@ -1,12 +1,13 @@
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MockTrade } from '../../api/generated';
 import { toRequestDecimal } from '../../domain/trading/orderSize';
 import { FORM_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQuantity';
 import { valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useQuotedAt, type MarketCoin } from '../../store/market';
+import { spacing } from '../../theme';
 import { EmptyNotice, ValueRow } from '../common';
 import { OrderSubmitButton } from './OrderSubmitButton';
 import { PnlRow } from './PnlRow';
@@ -35,24 +36,26 @@ export function SellPanel({ position, coin, placement }: SellPanelProps) {
 
   const { valueUsdt, pnlUsdt } = valuePosition(position, coin.priceUsd);
   return (
-    <View>
-      <ValueRow
-        label={t('trading.order.wholePosition')}
-        value={formatQuantity(shortenQuantity(position.quantity, FORM_DIGIT_COUNT), coin.symbol)}
-        hasDivider
-      />
-      <ValueRow
-        label={t('trading.trade.entryPrice')}
-        value={formatUsdtPrice(position.entryPrice)}
-        hasDivider
-      />
-      <ValueRow label={t('trading.order.youGet')} value={formatUsdtAmount(valueUsdt)} hasDivider />
-      <PnlRow
-        label={t('trading.trade.pnl')}
-        pnlUsdt={pnlUsdt}
-        costUsdt={position.costUsdt}
-        testID="sell-pnl"
-      />
+    <View style={styles.panel}>
+      <View>
+        <ValueRow
+          label={t('trading.order.wholePosition')}
+          value={formatQuantity(shortenQuantity(position.quantity, FORM_DIGIT_COUNT), coin.symbol)}
+          hasDivider
+        />
+        <ValueRow
+          label={t('trading.trade.entryPrice')}
+          value={formatUsdtPrice(position.entryPrice)}
+          hasDivider
+        />
+        <ValueRow label={t('trading.order.youGet')} value={formatUsdtAmount(valueUsdt)} hasDivider />
+        <PnlRow
+          label={t('trading.trade.pnl')}
+          pnlUsdt={pnlUsdt}
+          costUsdt={position.costUsdt}
+          testID="sell-pnl"
+        />
+      </View>
       <OrderSubmitButton
         coin={coin}
         side="sell"
@@ -71,3 +74,5 @@ export function SellPanel({ position, coin, placement }: SellPanelProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ panel: { gap: spacing.sm } });

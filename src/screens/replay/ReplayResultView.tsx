@@ -45,6 +45,7 @@ export function ReplayResultView({
   const points = candles
     .slice(getCandleIndex(0))
     .map(({ date, close }) => ({ timeMs: Date.parse(date), value: close }));
+  const isWithinOneYear = summary.startDate.slice(0, 4) === summary.endDate.slice(0, 4);
   const formatDay = (day = 0) => formatDayMonth(getCandle(candles, day).date);
 
   const [isFooterDisabled, setIsFooterDisabled] = useState(true);
@@ -63,7 +64,7 @@ export function ReplayResultView({
         <View style={styles.heading}>
           <AppText variant="bodySmall" weight="semibold" color="accent">
             {t('replay.result.period', {
-              start: formatDate(summary.startDate),
+              start: isWithinOneYear ? formatDayMonth(summary.startDate) : formatDate(summary.startDate),
               end: formatDate(summary.endDate),
             })}
           </AppText>

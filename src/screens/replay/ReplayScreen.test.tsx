@@ -72,7 +72,7 @@ it('keeps the result open when Next day is pressed once too often', async () => 
 
   await playDays(store, 91);
 
-  expect(screen.getByText('11 Jan 2020 to 9 Apr 2020')).toBeOnTheScreen();
+  expect(screen.getByText('11 Jan to 9 Apr 2020')).toBeOnTheScreen();
   expect(store.getState().replay.unsentResults).toHaveLength(1);
 });
 

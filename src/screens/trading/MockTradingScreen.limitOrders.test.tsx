@@ -35,6 +35,11 @@ it('leaves reserved cash out of the available cash', async () => {
   expect(screen.getByText('Available 45,000.00')).toBeOnTheScreen();
 });
 
+it('shows the reserved part of the cash on the balance card', async () => {
+  await renderWithWaitingOrder();
+  expect(screen.getByText('5,000.00 of it is reserved')).toBeOnTheScreen();
+});
+
 it('places a limit order and leads to Waiting', async () => {
   const device = await renderWithWaitingOrder();
   await placeLimitOrder('55000');

@@ -9,7 +9,6 @@ import {
   QueryPlaceholder,
   ScreenContainer,
   ScreenScroll,
-  Skeleton,
   StackHeader,
   StaleQueryBanner,
 } from '../../components/common';
@@ -18,12 +17,11 @@ import { EquityComparisonCard } from '../../components/statistics/EquityComparis
 import { ExportTradesAction } from '../../components/statistics/ExportTradesAction';
 import { FiguresCard } from '../../components/statistics/FiguresCard';
 import { ResultBreakdown } from '../../components/statistics/ResultBreakdown';
+import { StatisticsSkeleton } from '../../components/statistics/StatisticsSkeleton';
 import type { RootScreenProps } from '../../routes/routes';
 import { useGetTradeStatisticsQuery } from '../../store/api/statisticsApi';
 import { useGetMockAccountQuery } from '../../store/api/tradingApi';
 import { useLiveQuotes } from '../../store/market';
-
-const SKELETON_HEIGHTS = [200, 190, 240];
 
 export function StatisticsScreen({ navigation }: RootScreenProps<'Statistics'>) {
   const { t } = useTranslation();
@@ -44,14 +42,7 @@ export function StatisticsScreen({ navigation }: RootScreenProps<'Statistics'>) 
       <ScreenScroll onRefresh={() => Promise.all([query.refetch(), refetchAccount(), refreshQuotes()])}>
         {statistics && <StaleQueryBanner subject="data" query={query} />}
         <RangeSelector ranges={zStatisticsPeriod.options} value={period} onChange={setPeriod} />
-        {!statistics && (
-          <QueryPlaceholder
-            query={query}
-            skeleton={SKELETON_HEIGHTS.map((height) => (
-              <Skeleton key={height} height={height} />
-            ))}
-          />
-        )}
+        {!statistics && <QueryPlaceholder query={query} skeleton={<StatisticsSkeleton />} />}
         {statistics && account && <EquityComparisonCard account={account} points={statistics.equityPoints} />}
         {statistics?.tradeCount === 0 && (
           <EmptyNotice

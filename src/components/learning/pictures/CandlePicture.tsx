@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Polyline, Rect } from 'react-native-svg';
 import type { CandleDrawing, Point } from '../../../domain/learning/lesson';
 import { listDrawingFigures } from '../../../domain/learning/listDrawingFigures';
-import { getTextColor, spacing, useColors } from '../../../theme';
+import { getLineColor, spacing, useColors } from '../../../theme';
 import { AppText } from '../../common';
 import { useLessonText } from '../useLessonText';
 import { PictureCanvas } from './PictureCanvas';
@@ -49,19 +49,19 @@ export function CandlePicture({ drawing }: { drawing: CandleDrawing }) {
           );
         })}
         <PriceLine points={scalePrices(prices)} color={colors.textTertiary} isFaint />
-        <PriceLine points={scalePrices(elapsedPrices)} color={colors.accentText} />
+        <PriceLine points={scalePrices(elapsedPrices)} color={getLineColor(colors, 'accent')} />
         <Circle
           cx={scaleX(elapsedPrices.length - 1)}
           cy={scaleY(candle.close)}
           r={4}
-          fill={colors.accentText}
+          fill={getLineColor(colors, 'accent')}
         />
         <Line
           x1={wickX}
           x2={wickX}
           y1={scaleY(candle.high)}
           y2={scaleY(candle.low)}
-          stroke={getTextColor(colors, candleColorName)}
+          stroke={getLineColor(colors, candleColorName)}
           strokeWidth={2.5}
           strokeLinecap="round"
         />

@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { Circle, G, Line } from 'react-native-svg';
 import type { Figures } from '../../../domain/learning/figures';
 import type { LineDrawing, Point } from '../../../domain/learning/lesson';
-import { getTextColor, useColors } from '../../../theme';
+import { getLineColor, useColors } from '../../../theme';
 import { PictureCanvas } from './PictureCanvas';
 import { PictureLegend } from './PictureLegend';
 import { PriceLine } from './PriceLine';
@@ -30,12 +30,12 @@ export function LinePicture({ drawing, figures }: { drawing: LineDrawing; figure
           x2={width}
           y1={levelY}
           y2={levelY}
-          stroke={getTextColor(colors, level.color)}
+          stroke={getLineColor(colors, level.color)}
           strokeWidth={1.5}
           strokeDasharray="4 4"
         />
         {series.map(({ labelKey, points, inactivePoints, marker, color: colorName }) => {
-          const color = getTextColor(colors, colorName);
+          const color = getLineColor(colors, colorName);
           return (
             <G key={labelKey}>
               {inactivePoints && <PriceLine points={scalePoints(inactivePoints)} color={color} isFaint />}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Figures } from '../../../domain/learning/figures';
 import type { LabeledFigure } from '../../../domain/learning/lesson';
-import { getTextColor, radii, spacing, useColors } from '../../../theme';
+import { getLineColor, radii, spacing, useColors } from '../../../theme';
 import { AppText } from '../../common';
 import { useLessonText } from '../useLessonText';
 
@@ -24,7 +24,7 @@ export function PictureLegend({ items, figures, hasLineColors = false }: Picture
             <View
               style={[
                 styles.swatch,
-                { backgroundColor: hasLineColors ? getTextColor(colors, color) : colors[color] },
+                { backgroundColor: hasLineColors ? getLineColor(colors, color) : colors[color] },
               ]}
             />
             <AppText variant="bodySmall" color="textSecondary" style={styles.label}>
