@@ -8,6 +8,7 @@ import { hasExitPlan } from '../../domain/trading/tradePlan';
 import { valuePosition } from '../../domain/trading/valuation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCoin } from '../../store/market';
+import { spacing } from '../../theme';
 import {
   AppText,
   Card,
@@ -109,5 +110,5 @@ export function PositionSections({ position, orders }: PositionSectionsProps) {
 }
 
 const styles = StyleSheet.create({
-  result: { gap: 2 },
+  result: { gap: 2, paddingTop: spacing.xs },
 });
