@@ -9,7 +9,7 @@ import type { LessonId } from '../../api/generated';
 import { findNextLessonId, LESSON_GROUPS } from '../../domain/learning/lessonIds';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStyles, getTint, radii, sizes, spacing, useColors } from '../../theme';
-import { AppText, Card, SectionHeader, Touchable } from '../common';
+import { AppText, Card, SectionHeader, Touchable, useIsNarrowLayout } from '../common';
 import { useLessonText } from './useLessonText';
 
 const LESSON_DURATION_MS = 2 * millisecondsInMinute;
@@ -65,6 +65,7 @@ function LessonRow({ lessonId, status, onPress }: LessonRowProps) {
   const styles = useStyles();
   const { t } = useLessonText();
   const { formatDuration } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const { Icon, color } = STATUS_ICONS[status];
   const title = t(`lesson.${lessonId}.title`);
   const duration = formatDuration(LESSON_DURATION_MS);
@@ -79,16 +80,18 @@ function LessonRow({ lessonId, status, onPress }: LessonRowProps) {
       <View style={[styles.icon, styles[status]]}>
         <Icon color={colors[color]} size={sizes.iconSmall} />
       </View>
-      <AppText
-        weight="medium"
-        color={status === 'finished' ? 'textSecondary' : 'textPrimary'}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      <AppText variant="bodySmall" color="textTertiary">
-        {duration}
-      </AppText>
+      <View style={[styles.texts, !isNarrow && styles.textRow]}>
+        <AppText
+          weight="medium"
+          color={status === 'finished' ? 'textSecondary' : 'textPrimary'}
+          style={!isNarrow && styles.title}
+        >
+          {title}
+        </AppText>
+        <AppText variant="bodySmall" color="textTertiary">
+          {duration}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -106,5 +109,7 @@ const useStyles = createStyles((colors) => ({
   finished: { backgroundColor: getTint(colors.positive) },
   next: { backgroundColor: colors.accent },
   unfinished: { backgroundColor: colors.surfaceRaised },
+  texts: { flex: 1 },
+  textRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 }));
