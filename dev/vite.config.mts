@@ -1,13 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
-import { createFontScalePlugin } from './vite/fontScalePlugin.mts';
 import { createWorkletsPlugin } from './vite/workletsPlugin.mts';
 
 const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 const apiUrl = `http://127.0.0.1:${process.env.PORT || 4000}`;
-// Set by `npm run screenshots -- --font-scale`.
-const fontScale = Number(process.env.PREVIEW_FONT_SCALE || 1);
 
 // The libraries' own web builds come first, and some ship JSX in .js files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -20,7 +17,7 @@ export default defineConfig(({ mode }) => {
     cacheDir: resolvePath('../node_modules/.vite'),
     clearScreen: false,
     define,
-    plugins: [createWorkletsPlugin(), fontScale !== 1 && createFontScalePlugin(fontScale)],
+    plugins: [createWorkletsPlugin()],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     oxc: { jsx: { runtime: 'automatic' } },
     optimizeDeps: {

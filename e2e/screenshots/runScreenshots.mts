@@ -26,13 +26,6 @@ const options = {
 const { status } = spawnSync(
   'playwright',
   ['test', '--config', 'e2e/screenshots/playwright.config.ts', '--grep', namePatterns.join('|') || '.'],
-  {
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      SCREENSHOT_OPTIONS: JSON.stringify(options),
-      PREVIEW_FONT_SCALE: values['font-scale'],
-    },
-  },
+  { stdio: 'inherit', env: { ...process.env, SCREENSHOT_OPTIONS: JSON.stringify(options) } },
 );
 process.exit(status ?? 1);
