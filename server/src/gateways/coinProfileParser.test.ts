@@ -4,7 +4,9 @@ import { parseCoinProfile } from './coinProfileParser.js';
 describe('parseCoinProfile', () => {
   it('converts HTML to plain text and keeps the paragraphs', () => {
     const en = 'A <a href="https://example.com">coin</a> &amp; more.\r\n\r\n<script>alert(1)</script>Second.';
-    expect(parseCoinProfile({ description: { en } }).descriptions).toEqual({ en: 'A coin & more.\n\nSecond.' });
+    expect(parseCoinProfile({ description: { en } }).descriptions).toEqual({
+      en: 'A coin & more.\n\nSecond.',
+    });
   });
 
   it('omits a language that is empty, unsupported or a copy of the English text', () => {
@@ -31,12 +33,16 @@ describe('parseCoinProfile', () => {
     ]);
   });
 
-  it.each(['javascript:alert(1)', 'paperwick://sign-in', 'coin.example', 'https://a:b@coin.example', 'https://', 7])(
-    'drops the link %j',
-    (url) => {
-      expect(parseCoinProfile({ links: { homepage: [url] } }).links).toEqual([]);
-    },
-  );
+  it.each([
+    'javascript:alert(1)',
+    'paperwick://sign-in',
+    'coin.example',
+    'https://a:b@coin.example',
+    'https://',
+    7,
+  ])('drops the link %j', (url) => {
+    expect(parseCoinProfile({ links: { homepage: [url] } }).links).toEqual([]);
+  });
 
   it.each([{}, { description: null, links: null }, { description: 'text', links: [] }])(
     'returns an empty profile for %j',

@@ -92,7 +92,11 @@ describe('parseMarketChart', () => {
 
   it('gives each sample the valid volume of its time', () => {
     const samples = parseMarketChart({
-      prices: [[1000, 1], [2000, 2], [3000, 3]],
+      prices: [
+        [1000, 1],
+        [2000, 2],
+        [3000, 3],
+      ],
       total_volumes: [[3000, 30], [2000, null], 'x'],
     });
     expect(samples.map(({ volume24hUsd }) => volume24hUsd)).toEqual([undefined, undefined, 30]);

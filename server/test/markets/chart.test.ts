@@ -32,7 +32,13 @@ describe('GET /v1/coins/{coinId}/chart', () => {
       candleIntervalMs: DAY_MS,
     },
     {
-      range: '3M', sampleCount: 200, intervalMs: DAY_MS, pointCount: 92, candleCount: 91, candleIntervalMs: DAY_MS },
+      range: '3M',
+      sampleCount: 200,
+      intervalMs: DAY_MS,
+      pointCount: 92,
+      candleCount: 91,
+      candleIntervalMs: DAY_MS,
+    },
     {
       range: '1Y',
       sampleCount: 700,
@@ -48,7 +54,7 @@ describe('GET /v1/coins/{coinId}/chart', () => {
       const { points, candles, warmupCandles, candleIntervalMs } = await getChart(range);
       expect({ pointCount: points.length, candleCount: candles.length, candleIntervalMs }).toEqual(expected);
       expect(warmupCandles).toHaveLength(40);
-expect(warmupCandles.at(-1)?.close).toBe(candles[0]?.open);
+      expect(warmupCandles.at(-1)?.close).toBe(candles[0]?.open);
     },
   );
 
@@ -58,7 +64,7 @@ expect(warmupCandles.at(-1)?.close).toBe(candles[0]?.open);
     await publishPrices(server, { bitcoin: '61000' });
     const { points, candles } = await getChart('1D');
     expect(points.at(-1)).toEqual({ time: '2027-01-06T12:00:45.000Z', priceUsd: '61000' });
-expect(candles.at(-1)?.close).toBe('61000');
+    expect(candles.at(-1)?.close).toBe('61000');
   });
 
   it('has one point for a coin without history', async () => {

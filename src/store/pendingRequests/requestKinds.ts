@@ -4,4 +4,9 @@ import { orderRequest, resetRequest } from '../trading/tradingRequests';
 import type { RequestKind } from './requestKind';
 
 /** The kinds that are settled after a lost response or a restart. */
-export const requestKinds: RequestKind<never, unknown>[] = [feedbackRequest, deletionRequest, orderRequest, resetRequest];
+export const requestKinds: RequestKind<never, unknown>[] = [
+  feedbackRequest,
+  deletionRequest,
+  orderRequest,
+  resetRequest,
+];

@@ -19,12 +19,9 @@ export const feedbackRequestSchema = z
       .toLowerCase()
       .optional()
       .meta({ description: 'A repeated id returns the first result and uses no slot' }),
-    preferExisting: z
-      .boolean()
-      .optional()
-      .meta({
-        description: 'Returns the latest feedback on the same trades, if there is one, and uses no slot',
-      }),
+    preferExisting: z.boolean().optional().meta({
+      description: 'Returns the latest feedback on the same trades, if there is one, and uses no slot',
+    }),
     tradeIds: z
       .array(z.uuid().toLowerCase())
       .min(1)

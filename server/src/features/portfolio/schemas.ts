@@ -45,11 +45,9 @@ const transactionChangesSchema = z
 export const transactionInputSchema = transactionChangesSchema
   .required({ coinId: true, side: true, quantity: true, date: true })
   .extend({
-    priceUsd: decimalInputSchema
-      .optional()
-      .meta({
-        description: "Read when `price` is absent. With neither, a reward or transfer takes its day's price.",
-      }),
+    priceUsd: decimalInputSchema.optional().meta({
+      description: "Read when `price` is absent. With neither, a reward or transfer takes its day's price.",
+    }),
     entryNumber: entryNumberSchema.min(0).max(MAX_INPUT_ENTRY_NUMBER).optional(),
   })
   .meta({ id: 'TransactionInput' });

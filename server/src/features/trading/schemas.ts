@@ -169,11 +169,9 @@ export const limitOrderRequestSchema = z
     limitPriceUsd: positiveDecimalInputSchema,
     amountUsdt: positiveDecimalInputSchema,
     ...planRequestFields,
-    previous: limitOrderSchema
-      .optional()
-      .meta({
-        description: 'The order that the edit started from; the edit is refused if it has changed since',
-      }),
+    previous: limitOrderSchema.optional().meta({
+      description: 'The order that the edit started from; the edit is refused if it has changed since',
+    }),
   })
   .meta({ id: 'LimitOrderRequest' });
 

@@ -44,12 +44,10 @@ export async function listReplayResults(
     .orderBy(desc(replayResults.createdAt), desc(replayResults.id))
     .limit(limit + 1);
   return {
-    items: rows
-      .slice(0, limit)
-      .map(({ userId: _userId, createdAt, ...result }) => ({
-        ...result,
-        createdAt: createdAt.toISOString(),
-      })),
+    items: rows.slice(0, limit).map(({ userId: _userId, createdAt, ...result }) => ({
+      ...result,
+      createdAt: createdAt.toISOString(),
+    })),
     nextCursor: createNextCursor(rows, limit, (row) => [row.createdAt, row.id]),
   };
 }

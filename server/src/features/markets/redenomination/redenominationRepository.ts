@@ -35,6 +35,10 @@ export async function insertRedenomination(
   await transaction.insert(redenominations).values(redenomination);
   await transaction
     .update(pricePoints)
-    .set({ priceUsd: convertPriceSql(pricePoints.priceUsd, redenomination), highUsd: convertPriceSql(pricePoints.highUsd, redenomination), lowUsd: convertPriceSql(pricePoints.lowUsd, redenomination) })
+    .set({
+      priceUsd: convertPriceSql(pricePoints.priceUsd, redenomination),
+      highUsd: convertPriceSql(pricePoints.highUsd, redenomination),
+      lowUsd: convertPriceSql(pricePoints.lowUsd, redenomination),
+    })
     .where(eq(pricePoints.coinId, redenomination.coinId));
 }

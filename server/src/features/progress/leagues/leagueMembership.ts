@@ -108,16 +108,14 @@ async function joinGroup(
   const weekStart = settledCount > 0 ? getNextWeekStart(currentWeekStart) : currentWeekStart;
 
   const groupId = await reserveGroupSlot(transaction, league, weekStart);
-  await transaction
-    .insert(leagueWeeks)
-    .values({
-      userId,
-      weekStart,
-      groupId,
-      league,
-      ...addWeekScore(EMPTY_WEEK_SCORE, awards),
-      reachedAt: now,
-    });
+  await transaction.insert(leagueWeeks).values({
+    userId,
+    weekStart,
+    groupId,
+    league,
+    ...addWeekScore(EMPTY_WEEK_SCORE, awards),
+    reachedAt: now,
+  });
   return { league, leagueGroupId: groupId };
 }
 

@@ -10,12 +10,10 @@ export const journalSchema = z
   })
   .meta({ id: 'TradeJournal' });
 
-export const journalChangesSchema = journalSchema
-  .partial()
-  .meta({
-    id: 'TradeJournalChanges',
-    description: 'An omitted field keeps its value; null or blank text clears it',
-  });
+export const journalChangesSchema = journalSchema.partial().meta({
+  id: 'TradeJournalChanges',
+  description: 'An omitted field keeps its value; null or blank text clears it',
+});
 
 export const tradeChartSchema = z
   .object({ points: z.array(z.object({ time: timestampSchema, priceUsd: decimalSchema })) })
