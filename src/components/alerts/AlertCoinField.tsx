@@ -47,7 +47,7 @@ export function AlertCoinField({ coinId, price, onChange, error }: AlertCoinFiel
               {price.text}
             </AppText>
           </View>
-          {!isStale && <ChangeBadge changePct={price.change24hPct} />}
+          {!isStale && <ChangeBadge changePct={price.change24hPct} isMuted={price.direction === 'neutral'} />}
         </View>
       )}
       <CoinPickerSheet

@@ -1,4 +1,5 @@
 import type { Currency } from '../../api/generated';
+import { getCoinDirection } from '../../domain/markets/changePeriods';
 import { useFormatters } from '../../i18n/useFormatters';
 import { selectConverterOf } from '../../store/currency/selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -22,6 +23,7 @@ export function useAlertPrice(coinId: string, currency: Currency, target: string
     value: price.toFixed(),
     text: isAmbiguous ? formatExactCurrencyPrice(exactPrice, currency) : roundedText,
     change24hPct: converter.convertChangePct(coin.change24hPct),
+    direction: getCoinDirection(coin, '24h', converter),
   };
 }
 

@@ -8,8 +8,9 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useCoin, useRankedCoinIds } from '../../store/market';
 import { coinChosen } from '../../store/market/recentCoinsSlice';
 import { spacing } from '../../theme';
-import { CoinLogo, getChangeColor, ListRow, SearchField, Sheet, useBottomPadding } from '../common';
+import { CoinLogo, ListRow, SearchField, Sheet, useBottomPadding } from '../common';
 import { CoinListPlaceholder } from './CoinListPlaceholder';
+import { getCoinChangeColor } from './getCoinChangeColor';
 import { NoMatchState } from './NoMatchState';
 import { useMatchingCoinIds } from './useCoinIds';
 
@@ -94,7 +95,7 @@ type CoinPickerRowProps = { coinId: string; isSelected: boolean; onSelect: (coin
 function CoinPickerRow({ coinId, isSelected, onSelect }: CoinPickerRowProps) {
   const { formatConvertedPrice, formatSignedPercent } = useFormatters();
   const coin = useCoin(coinId);
-  const changePct = useCurrencyConverter().convertChangePct(coin?.change24hPct);
+  const converter = useCurrencyConverter();
   if (!coin) return null;
   return (
     <ListRow
@@ -104,8 +105,8 @@ function CoinPickerRow({ coinId, isSelected, onSelect }: CoinPickerRowProps) {
       subtitle={coin.name}
       isTruncated
       value={formatConvertedPrice(coin.priceUsd)}
-      detail={formatSignedPercent(changePct)}
-      detailColor={getChangeColor(changePct)}
+      detail={formatSignedPercent(converter.convertChangePct(coin.change24hPct))}
+      detailColor={getCoinChangeColor(coin, converter)}
       isSelected={isSelected}
       onPress={() => onSelect(coinId)}
       testID={`coin-option-${coinId}`}

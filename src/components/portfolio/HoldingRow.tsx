@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ZERO } from '../../domain/portfolio/holdings';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useAppSelector } from '../../store/hooks';
 import { useIsCoinStale } from '../../store/market';
 import { selectHasWaitingTransaction } from '../../store/portfolio/selectors';
 import { createStyles, sizes, spacing } from '../../theme';
-import { AppText, CoinLogo, getChangeColor, SignedText, Tag, Touchable, useIsNarrowLayout } from '../common';
+import { AppText, CoinLogo, getChangeColor, Tag, Touchable, useIsNarrowLayout } from '../common';
+import { getCoinChangeColor } from '../markets/getCoinChangeColor';
 import { getWaitingTag } from '../writeQueue/getWaitingTag';
 import { usePrivateFormatters } from './usePrivateFormatters';
 import type { HoldingWithCoin } from './useValuedHoldings';
@@ -64,6 +66,7 @@ export function HoldingRow({ holding }: { holding: HoldingWithCoin }) {
   const { coinId, coin, change24hPct } = holding;
   const isWaiting = useAppSelector((state) => selectHasWaitingTransaction(state, 'coinId', coinId));
   const isStale = useIsCoinStale(coinId);
+  const converter = useCurrencyConverter();
 
   const symbol = coin?.symbol ?? coinId;
   const quantity = holding.quantity.eq(ZERO)
@@ -100,9 +103,14 @@ export function HoldingRow({ holding }: { holding: HoldingWithCoin }) {
               {change}
             </AppText>
           ) : (
-            <SignedText variant="bodySmall" value={change24hPct}>
+            <AppText
+              variant="bodySmall"
+              weight="medium"
+              color={coin ? getCoinChangeColor(coin, converter) : 'textSecondary'}
+              isNumeric
+            >
               {change}
-            </SignedText>
+            </AppText>
           )}
           {isWaiting && <Tag {...getWaitingTag(t)} />}
         </View>

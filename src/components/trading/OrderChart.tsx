@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { USD_CONVERTER } from '../../domain/currency/currencyConverter';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MarketCoin } from '../../store/market';
 import { LineChart } from '../chart/LineChart';
-import { AppText, getChangeColor, Skeleton, SkeletonGroup } from '../common';
+import { AppText, Skeleton, SkeletonGroup } from '../common';
+import { getCoinChangeColor } from '../markets/getCoinChangeColor';
 import { usePriceHistory } from './usePriceHistory';
 
 export const ORDER_CHART_HEIGHT = 68;
@@ -18,7 +20,7 @@ export function OrderChart({ coin }: { coin: MarketCoin }) {
     return (
       <LineChart
         points={points}
-        color={getChangeColor(coin.change24hPct)}
+        color={getCoinChangeColor(coin, USD_CONVERTER)}
         height={ORDER_CHART_HEIGHT}
         formatValue={formatPlainPrice}
         maxGapMs={chart.series?.maxPointGapMs}

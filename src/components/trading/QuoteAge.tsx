@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { USD_CONVERTER } from '../../domain/currency/currencyConverter';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsOnline } from '../../store/hooks';
 import { useIsQuoteStale, useQuoteAgeMs, type MarketCoin } from '../../store/market';
-import { AppText, getChangeColor } from '../common';
+import { AppText } from '../common';
+import { getCoinChangeColor } from '../markets/getCoinChangeColor';
 
 /** The 24-hour change and the age of the quote, which is highlighted once it is too old to trade on. */
 export function QuoteAge({ coin }: { coin: MarketCoin }) {
@@ -20,7 +22,7 @@ export function QuoteAge({ coin }: { coin: MarketCoin }) {
       isNumeric
       testID={isLive ? 'live-quote-age' : 'stale-quote-age'}
     >
-      <AppText variant="labelSmall" color={getChangeColor(coin.change24hPct)} isNumeric>
+      <AppText variant="labelSmall" color={getCoinChangeColor(coin, USD_CONVERTER)} isNumeric>
         {formatSignedPercent(coin.change24hPct)}
       </AppText>
       {` · ${t('format.ago', { duration: formatDuration(ageMs, 1) })}`}

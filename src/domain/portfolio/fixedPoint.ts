@@ -15,6 +15,8 @@ export function toFixedPoint(decimal: string): bigint {
   );
 }
 
+export const getMinimum = (first: bigint, second: bigint) => (first < second ? first : second);
+
 export const toQuantity = (fixedPoint: bigint) => new Big(`${fixedPoint}e-${FRACTION_DIGIT_COUNT}`);
 
 /** `product` is that of two fixed-point values, such as a quantity and a price. */

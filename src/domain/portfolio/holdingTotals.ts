@@ -1,6 +1,6 @@
 import type { Transaction } from '../../api/generated';
 import type { CurrencyConverter } from '../currency/currencyConverter';
-import { FIXED_ONE, toFixedPoint } from './fixedPoint';
+import { FIXED_ONE, getMinimum, toFixedPoint } from './fixedPoint';
 
 export type DayRates = Pick<CurrencyConverter, 'currency' | 'getRate'>;
 
@@ -17,8 +17,6 @@ export const createTotals = () => ({
 });
 
 export type Totals = ReturnType<typeof createTotals>;
-
-const getMinimum = (first: bigint, second: bigint) => (first < second ? first : second);
 
 const getCoinFee = (coinId: string, { fee, feeCoinId }: Transaction) =>
   feeCoinId === coinId ? toFixedPoint(fee) : 0n;

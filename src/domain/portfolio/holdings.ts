@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { Transaction } from '../../api/generated';
 import { USD_CONVERTER } from '../currency/currencyConverter';
-import { toAmount, toQuantity } from './fixedPoint';
+import { getMinimum, toAmount, toQuantity } from './fixedPoint';
 import {
   applyTransaction,
   createTotals,
@@ -9,8 +9,8 @@ import {
   type DayRates,
   type Totals,
 } from './holdingTotals';
-import { groupByDateInOrder } from './transactionOrder';
-import { getAffectedCoinIds } from './transactions';
+import { groupByDateInOrder, type OrderedFields } from './transactionOrder';
+import { getAffectedCoinIds, getTransactionType } from './transactions';
 
 /** Amounts of money are in the display currency. */
 export interface Holding {
@@ -42,11 +42,18 @@ export function groupByAffectedCoin(transactions: readonly Transaction[]): Map<s
 }
 
 /** A transaction that the holding does not cover waits for the rest of its date. Returns false if it stays uncovered. */
-function applyDate(totals: Totals, coinId: string, transactions: Transaction[], rates: DayRates): boolean {
+function applyDate(
+  totals: Totals,
+  coinId: string,
+  transactions: Transaction[],
+  rates: DayRates,
+  onBeforeApply?: (transaction: Transaction) => void,
+): boolean {
   function applyIfCovered(transaction: Transaction): boolean {
-    const isCovered = getRequiredQuantity(coinId, transaction) <= totals.quantity;
-    if (isCovered) applyTransaction(totals, coinId, transaction, rates);
-    return isCovered;
+    if (getRequiredQuantity(coinId, transaction) > totals.quantity) return false;
+    onBeforeApply?.(transaction);
+    applyTransaction(totals, coinId, transaction, rates);
+    return true;
   }
   const deferredTransactions = transactions.filter((transaction) => !applyIfCovered(transaction));
   return deferredTransactions.every(applyIfCovered);
@@ -78,18 +85,42 @@ export function calculateHolding(
   };
 }
 
-/** The most that a new sell on `date` can take without leaving a later sell uncovered. */
+const EMPTY_SELL = {
+  side: 'sell',
+  kind: 'trade',
+  isExternal: false,
+  quantity: '0',
+  price: '0',
+  currency: 'USD',
+  priceUsd: '0',
+  isPriceEstimated: false,
+  fee: '0',
+  feeCoinId: null,
+  feeUsd: '0',
+  note: '',
+} as const;
+
+/** The most that `sell` can take without leaving a later sell or withdrawal uncovered. `transactions` excludes it. */
 export function calculateSellableQuantity(
   coinId: string,
   transactions: readonly Transaction[],
-  date: string,
+  sell: OrderedFields,
 ): Big {
+  const emptySell: Transaction = { ...EMPTY_SELL, ...sell, coinId };
   const totals = createTotals();
-  let minQuantity = 0n;
-  for (const items of groupByDateInOrder(transactions)) {
-    if (!applyDate(totals, coinId, items, USD_CONVERTER)) return ZERO;
-    if (items.every((item) => item.date <= date) || totals.quantity < minQuantity)
-      minQuantity = totals.quantity;
+  const spareQuantities: bigint[] = [];
+  let isAfterSell = false;
+
+  // A withdrawal to the user's own wallet needs its quantity to be held, but does not reduce the holding by it.
+  function recordSpareQuantity(transaction: Transaction): void {
+    isAfterSell ||= transaction === emptySell;
+    if (isAfterSell && getTransactionType(transaction) === 'withdrawal' && !transaction.isExternal)
+      spareQuantities.push(totals.quantity - getRequiredQuantity(coinId, transaction));
   }
-  return toQuantity(minQuantity);
+
+  for (const items of groupByDateInOrder([...transactions, emptySell])) {
+    if (!applyDate(totals, coinId, items, USD_CONVERTER, recordSpareQuantity)) return ZERO;
+    if (isAfterSell) spareQuantities.push(totals.quantity);
+  }
+  return toQuantity(spareQuantities.reduce(getMinimum));
 }

@@ -1,7 +1,7 @@
 import { ascending, group } from 'd3-array';
 import type { Transaction } from '../../api/generated';
 
-type OrderedFields = Pick<Transaction, 'id' | 'date' | 'time' | 'entryNumber'>;
+export type OrderedFields = Pick<Transaction, 'id' | 'date' | 'time' | 'entryNumber'>;
 
 const compareByDateAndEntry = (first: OrderedFields, second: OrderedFields) =>
   ascending(first.date, second.date) ||

@@ -75,6 +75,12 @@ it('rescales prices so that the first close is 100', () => {
   expect(rescaled[80].low / rescaled[0].close).toBeCloseTo(candles[80].low / candles[0].close, 3);
 });
 
+it("keeps the Covid period's change of −11.0496% in the rescaled prices", () => {
+  const rescaled = rescaleCandles(getRealCandles('2020-01-10'));
+
+  expect(100 * (rescaled[149].close / rescaled[59].close - 1)).toBeCloseTo(-11.0496, 4);
+});
+
 describe('for any decisions', () => {
   const day = fc.integer({ min: 0, max: 90 });
   const price = fc.option(fc.integer({ min: 50, max: 160 }));

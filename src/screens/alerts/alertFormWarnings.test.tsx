@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createPriceAlert } from '../../../test/alertFactories';
 import { createUser } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakeApi';
@@ -6,6 +6,7 @@ import { createFakeDevice } from '../../../test/fakeDevice';
 import { pressButton, typeText } from '../../../test/interactions';
 import { createCoinList } from '../../../test/marketFactories';
 import { navigate, renderApp } from '../../../test/renderApp';
+import { colorsByScheme } from '../../theme/colors';
 
 const SAVE_ROUTE = 'PUT /v1/alerts/:id';
 const UPDATE_ROUTE = 'PATCH /v1/alerts/:id';
@@ -85,4 +86,21 @@ it('labels a stale price, and computes nothing from it', async () => {
   expect(screen.getByText('Last known price')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '+5%' })).toBeDisabled();
   expect(screen.queryByText(/from here/)).toBeNull();
+});
+
+describe("a stablecoin's change of −0.02%", () => {
+  const stablecoinFields = { priceUsd: '0.9998', change24hPct: -0.02, sparkline: [32, 32, 32, 32] };
+  const neutralStyle = { color: colorsByScheme.dark.textSecondary };
+
+  it('is neutral beside the price', async () => {
+    await openForm({ coinId: 'bitcoin' }, stablecoinFields);
+    expect(screen.getByText(/0\.02%$/)).toHaveStyle(neutralStyle);
+  });
+
+  it('is neutral in the coin picker', async () => {
+    await openForm({ coinId: 'bitcoin' }, stablecoinFields);
+    await pressButton(/^Coin/);
+    const option = await screen.findByTestId('coin-option-bitcoin');
+    expect(within(option).getByText(/0\.02%$/)).toHaveStyle(neutralStyle);
+  });
 });

@@ -10,6 +10,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { CoinChartScreen } from './CoinChartScreen';
 
 const CHART_HEIGHT = 480;
+const GESTURE_HINT = /^Hold to read a price/;
 
 async function openChart({ device = createCoinDevice(), ...options } = {}) {
   const result = await renderScreen(CoinChartScreen, { device, params: { coinId: 'bitcoin' }, ...options });
@@ -78,6 +79,18 @@ it('offers Retry when the candles fail to load', async () => {
   device.api.on(CANDLES_ROUTE, failWithNetworkError);
   await openChart({ device });
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('explains the gestures under the candles', async () => {
+  await openChart();
+  expect(screen.getByText(GESTURE_HINT)).toBeOnTheScreen();
+});
+
+it('explains no gestures without candles', async () => {
+  const device = createCoinDevice();
+  device.api.on(CANDLES_ROUTE, failWithNetworkError);
+  await openChart({ device });
+  expect(screen.queryByText(GESTURE_HINT)).toBeNull();
 });
 
 it.each([

@@ -17,9 +17,9 @@ import {
   HeaderAction,
   PriceText,
   ScreenContainer,
-  SignedText,
   StackHeader,
 } from '../../components/common';
+import { getCoinChangeColor } from '../../components/markets/getCoinChangeColor';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../routes/routes';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
@@ -42,6 +42,7 @@ export function CoinChartScreen({ route }: RootScreenProps<'CoinChart'>) {
   useLiveQuotes();
   if (!coin) return <CoinPlaceholder query={query} />;
 
+  const series = chart.series?.candles.length ? chart.series : undefined;
   const changePct = converter.convertChangePct(coin.change24hPct);
   const openAlertForm = (target?: string) =>
     requireAccount(t('coin.actions.signInForAlert', { name: coin.name }), {
@@ -64,9 +65,9 @@ export function CoinChartScreen({ route }: RootScreenProps<'CoinChart'>) {
         <CoinLogo symbol={coin.symbol} imageUrl={coin.logoUrl} size={LOGO_SIZE} />
         <View style={styles.quote}>
           <PriceText coinId={coinId} priceUsd={coin.priceUsd} variant="heading" role="heading" />
-          <SignedText value={changePct} variant="bodySmall">
+          <AppText variant="bodySmall" weight="medium" color={getCoinChangeColor(coin, converter)} isNumeric>
             {formatSignedPercent(changePct)}
-          </SignedText>
+          </AppText>
         </View>
       </StackHeader>
       <View style={styles.body}>
@@ -78,12 +79,12 @@ export function CoinChartScreen({ route }: RootScreenProps<'CoinChart'>) {
         >
           <View style={StyleSheet.absoluteFill}>
             {height > 0 &&
-              (chart.series?.candles.length ? (
+              (series ? (
                 <FullScreenChart
                   key={interval}
                   coin={coin}
                   interval={interval}
-                  series={chart.series}
+                  series={series}
                   height={height}
                   onCreateAlert={(price) => openAlertForm(Big(String(price)).toFixed())}
                 />
@@ -92,9 +93,11 @@ export function CoinChartScreen({ route }: RootScreenProps<'CoinChart'>) {
               ))}
           </View>
         </View>
-        <AppText variant="labelSmall" weight="regular" color="textTertiary" align="center">
-          {t('coin.chart.gestureHint')}
-        </AppText>
+        {series && (
+          <AppText variant="labelSmall" weight="regular" color="textTertiary" align="center">
+            {t('coin.chart.gestureHint')}
+          </AppText>
+        )}
       </View>
       <IntervalToolbar />
     </ScreenContainer>

@@ -4,7 +4,7 @@ import { useController, useFormContext, useFormState, useWatch } from 'react-hoo
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateSellableQuantity } from '../../../domain/portfolio/holdings';
-import { FIELDS_BY_TYPE } from '../../../domain/portfolio/transactions';
+import { FIELDS_BY_TYPE, getNextEntryNumber } from '../../../domain/portfolio/transactions';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useAppSelector } from '../../../store/hooks';
 import { useCoin } from '../../../store/market';
@@ -25,18 +25,23 @@ export function QuantityField({ transactionId }: { transactionId: string }) {
     fieldState,
   } = useController({ control, name: 'quantity' });
   const { errors } = useFormState({ control });
-  const [type, coinId, date] = useWatch({ control, name: ['type', 'coinId', 'date'] });
+  const [type, coinId, date, time] = useWatch({ control, name: ['type', 'coinId', 'date', 'time'] });
   const symbol = useCoin(coinId || undefined)?.symbol ?? '';
   const transactions = useAppSelector((state) => selectTransactionsByCoinId(state).get(coinId));
 
   const sellableQuantity = useMemo(() => {
     if (FIELDS_BY_TYPE[type].side !== 'sell' || !coinId) return undefined;
-    return calculateSellableQuantity(
-      coinId,
-      transactions?.filter(({ id }) => id !== transactionId) ?? [],
+    const otherTransactions = transactions?.filter(({ id }) => id !== transactionId) ?? [];
+    const entryNumber =
+      transactions?.find(({ id }) => id === transactionId)?.entryNumber ??
+      getNextEntryNumber(otherTransactions);
+    return calculateSellableQuantity(coinId, otherTransactions, {
+      id: transactionId,
       date,
-    );
-  }, [type, coinId, transactions, transactionId, date]);
+      time,
+      entryNumber,
+    });
+  }, [type, coinId, transactions, transactionId, date, time]);
 
   // A fee in the same coin leaves on top of the quantity.
   function fillMaximum(maxQuantity: Big) {

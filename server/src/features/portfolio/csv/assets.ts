@@ -27,11 +27,21 @@ export function createAsset(
   return { symbol, isCash: isFiat(symbol) && (symbol !== ROMANIAN_LEU || name === 'binance') };
 }
 
+const getTolerance = (total: string) => Number(total) * TOTAL_ROUNDING_RATIO + TOTAL_ROUNDING_AMOUNT;
+
+/** True when `total` differs from `price` × `quantity` by `fee`, rather than by rounding. */
+export function isFeeInTotal(quantity: string, price: string, total: string, fee: string): boolean {
+  const difference = Math.abs(Number(price) * Number(quantity) - Number(total));
+  return difference > getTolerance(total) && Math.abs(difference - Number(fee)) <= getTolerance(total);
+}
+
 /** The total is what was paid, so it overrides a price that contradicts it. */
 function calculateUnitPrice(quantity: string, price: string | undefined, total: string | undefined) {
   if (total === undefined || (total === '0' && price !== undefined)) return price;
-  const tolerance = Number(total) * TOTAL_ROUNDING_RATIO + TOTAL_ROUNDING_AMOUNT;
-  if (price !== undefined && Math.abs(Number(price) * Number(quantity) - Number(total)) <= tolerance)
+  if (
+    price !== undefined &&
+    Math.abs(Number(price) * Number(quantity) - Number(total)) <= getTolerance(total)
+  )
     return price;
   return toStoredDecimal(new Big(total).div(quantity));
 }

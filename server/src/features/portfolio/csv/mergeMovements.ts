@@ -89,6 +89,16 @@ function pairSides(received: Movement[], sent: Movement[]): [Movement[], Movemen
   return isPairedInOrder ? [received, sent] : undefined;
 }
 
+/** One fee for each index of `exchanges`, or their sum on the largest fill, since it can exceed the smallest one. */
+function distributeFees(exchanges: Movement[], fees: Movement[]): (Movement | undefined)[] {
+  if (fees.length === exchanges.length) return fees.toSorted(compareQuantities);
+  const [feeSum] = sumMovements(fees);
+  // The fills of one pair are in ascending order of size.
+  const payingExchange =
+    exchanges.findLast(({ asset }) => asset.symbol === feeSum?.asset.symbol) ?? exchanges[0];
+  return exchanges.map((exchange) => (exchange === payingExchange ? feeSum : undefined));
+}
+
 /** Gives each exchange one fee, preferring a fee in money. The remaining fees in coins become payments. */
 function attachFees(exchanges: Movement[], fees: Movement[]): Movement[] {
   const feesBySymbol = [...groupBy(fees, ({ asset }) => asset.symbol).values()];
@@ -96,10 +106,7 @@ function attachFees(exchanges: Movement[], fees: Movement[]): Movement[] {
     ([first], [second]) => Number(second?.asset.isCash) - Number(first?.asset.isCash),
   );
   if (exchanges.length === 0) return fees;
-  const feesByIndex =
-    attachedFees.length === exchanges.length
-      ? attachedFees.toSorted(compareQuantities)
-      : sumMovements(attachedFees);
+  const feesByIndex = distributeFees(exchanges, attachedFees);
   return [
     ...exchanges.map((exchange, index) => ({ ...exchange, fee: feesByIndex[index]?.asset ?? null })),
     ...otherFees.flatMap(sumMovements).map((fee) => ({ ...fee, line: exchanges[0]?.line ?? fee.line })),

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../../durations.js';
-import { createAsset, createQuote } from './assets.js';
+import { createAsset, createQuote, isFeeInTotal } from './assets.js';
 import { toPlainWords } from './cellText.js';
 import type { CellResult } from './createNotationReader.js';
 import type { CsvFormat, RowCells, RowKind } from './formats/csvFormat.js';
@@ -101,6 +101,23 @@ function readFee(
   return { ...createAsset(feeAsset, feeAsset === asset ? 'base' : 'quote', format), quantity };
 }
 
+/** The value of `quantity` before fees. Undefined when only the row's price gives it. */
+function readTotal(
+  kind: Movement['kind'],
+  quantity: string,
+  cells: RowCells,
+  values: RowValues,
+  format: CsvFormat,
+): string | undefined {
+  const [price, total, fee] = [values.price, values.total, values.fee].map(getMagnitude);
+  if (price === undefined || total === undefined) return total;
+  // A conversion's total is net of its spread, and its price is not.
+  if (kind === 'conversion') return undefined;
+  // The known exchange formats map a total that excludes the fee; any other file's can include it.
+  const canIncludeFee = !format.isExchangeExport && fee !== undefined && cells.feeAsset === cells.currency;
+  return canIncludeFee && isFeeInTotal(quantity, price, total, fee) ? undefined : total;
+}
+
 /** The kind, price and other coin of a row. */
 function readExchange(
   kind: Movement['kind'],
@@ -109,14 +126,11 @@ function readExchange(
   values: RowValues,
   format: CsvFormat,
 ): Pick<Movement, 'kind' | 'price' | 'counter'> {
-  // A conversion's total is net of its spread, and its price is not.
-  const total =
-    kind === 'conversion' && values.price.status === 'read' ? undefined : getMagnitude(values.total);
   const { price, counter } = createQuote(
     quantity,
     createAsset(cells.currency ?? '', 'quote', format),
     getMagnitude(values.price),
-    total,
+    readTotal(kind, quantity, cells, values, format),
   );
   if (!cells.counterAsset)
     return { kind, price, counter: kind === 'trade' && !format.isLedger && cells.currency ? counter : null };

@@ -172,6 +172,20 @@ describe('transaction history', () => {
     ]);
   });
 
+  it('gives the summed fee to the largest fill when a fill has no fee row', () => {
+    const { movements } = readChanges(
+      'Transaction Buy,ADA,5000,',
+      'Transaction Spend,USDT,-2500,',
+      'Transaction Fee,ADA,-5,',
+      'Transaction Buy,ADA,0.1,',
+      'Transaction Spend,USDT,-0.05,',
+    );
+    expect(movements).toMatchObject([
+      { asset: { quantity: '5000' }, fee: { quantity: '5' } },
+      { asset: { quantity: '0.1' }, fee: null },
+    ]);
+  });
+
   it('treats a stablecoin as a holding', () => {
     expect(readChanges('Transaction Sold,ETH,-1,', 'Transaction Revenue,USDT,2000,').movements).toMatchObject(
       [{ side: 'sell', asset: { symbol: 'ETH' }, counter: { symbol: 'USDT', quantity: '2000' } }],

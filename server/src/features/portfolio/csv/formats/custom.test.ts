@@ -53,6 +53,17 @@ describe('mapped columns', () => {
     expect(movements[0]?.price?.currency).toBe('GBP');
   });
 
+  it.each([
+    ["a buy's total that includes it", 'buy,2,100,203', '100'],
+    ["a sell's total that is net of it", 'sell,2,100,197', '100'],
+    ['a total that differs from the price for another reason', 'buy,2,100,210', '105'],
+  ])('counts the fee once beside %s', (_name, cells, expectedPrice) => {
+    const { movements } = readText(`Date,Coin,Side,Qty,Price,Total,Fee\n2024-01-16,SOL,${cells},3`, {
+      columnFields: ['date', 'asset', 'type', 'quantity', 'price', 'total', 'fee'],
+    });
+    expect(movements).toMatchObject([{ price: { amount: expectedPrice }, fee: { quantity: '3' } }]);
+  });
+
   it('skips a side in a language that it does not know', () => {
     const { skippedRows } = readText('2024-01-16,Продажа,BTC,1', {
       columnFields: ['date', 'type', 'asset', 'quantity'],
