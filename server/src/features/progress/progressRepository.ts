@@ -125,6 +125,14 @@ export async function saveProgress(
   await insertCelebrations(transaction, userId, celebrations);
 }
 
+export async function saveMembership(
+  transaction: Database,
+  userId: string,
+  membership: Pick<StoredProgress, 'league' | 'leagueGroupId'>,
+): Promise<void> {
+  await transaction.update(userProgress).set(membership).where(eq(userProgress.userId, userId));
+}
+
 /** The dates from `firstDate` on that have a completed task. */
 export async function findStreakDates(
   database: Database,

@@ -16,10 +16,10 @@ import { runInTradingTransaction, type TradingDependencies } from '../tradingTra
 import { notifyOfFills } from './notifyOfFills.js';
 import { deleteTriggers, findTriggeredUserIds } from './triggerRepository.js';
 
-const USER_BATCH_SIZE = 100;
+const USER_BATCH_SIZE = 500;
 
-/** Shared by the concurrent jobs of a process, so that fills never occupy more than 4 database connections. */
-const fillLimit = pLimit(4);
+/** Shared by the concurrent jobs of a process, so that fills never occupy more than 6 database connections. */
+const fillLimit = pLimit(6);
 
 type TriggeredTerms = { triggerPriceUsd: string } & (
   ({ side: 'buy'; type: 'limit' } & BuyTerms) | { side: 'sell'; type: 'stop' | 'target' }
