@@ -29,6 +29,13 @@ it('does not count a buy within the range as gain', () => {
   expect(getGain([earlierBuy, createBuy(6, '50', '100')], '100').gain).toBe('0');
 });
 
+it.each([
+  ['after the opening from the price paid', '23:59:00', '2'],
+  ['before the opening from the opening price', '00:00:00', '10'],
+])("measures a buy on the opening's date %s", (_name, time, expectedGain) => {
+  expect(getGain([createBuy(4, '1', '108', { time })], '110').gain).toBe(expectedGain);
+});
+
 it('does not count a deposit within the range as gain', () => {
   expect(getGain([earlierBuy, createBuy(6, '50', '100', { kind: 'transfer' })], '100').gain).toBe('0');
 });

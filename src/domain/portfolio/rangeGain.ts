@@ -9,17 +9,24 @@ export type OpeningHolding = Pick<Holding, 'moneyIn' | 'moneyOut'> & { value: Bi
 
 const EMPTY_OPENING: OpeningHolding = { value: ZERO, moneyIn: ZERO, moneyOut: ZERO };
 
-/** A transaction counts from the start of its date, so those of the opening's own date precede the range. */
+type Opening = NonNullable<PortfolioHistory['opening']>;
+
+/** `time` is local. A transaction without one counts from the start of its date. */
+function precedesOpening({ date, time }: Transaction, opening: Opening): boolean {
+  if (date !== opening.date || time === null) return date <= opening.date;
+  return new Date(`${date}T${time}`) <= new Date(opening.time);
+}
+
 export function calculateOpeningHoldings(
   transactionsByCoinId: ReadonlyMap<string, Transaction[]>,
-  opening: NonNullable<PortfolioHistory['opening']>,
+  opening: Opening,
   converter: CurrencyConverter,
 ): Map<string, OpeningHolding> {
   const pricesUsd = new Map(opening.prices.map(({ coinId, priceUsd }) => [coinId, priceUsd]));
   const entries = Array.from(transactionsByCoinId, ([coinId, transactions]): [string, OpeningHolding] => {
     const holding = calculateHolding(
       coinId,
-      transactions.filter(({ date }) => date <= opening.date),
+      transactions.filter((transaction) => precedesOpening(transaction, opening)),
       converter,
     );
     const priceUsd = holding?.quantity.eq(ZERO) ? 0 : pricesUsd.get(coinId);
