@@ -86,7 +86,7 @@ test.describe('a language chosen in Settings', () => {
 
   test('applies at once and reaches the account', async ({ app, page }) => {
     await expect(page.getByRole('heading', { name: 'Ayarlar' })).toBeVisible();
-    await expect.poll(async () => (await app.request('GET', '/v1/me')).language).toBe('tr');
+    await expect.poll(async () => (await app.sendRequest('GET', '/v1/me')).language).toBe('tr');
   });
 
   test('is restored after a restart', async ({ app, page }) => {
@@ -111,7 +111,7 @@ test('a user corrects the email address through its link', async ({ app, page })
 
 test('a phone detects that another device has deleted the account', async ({ app, page }) => {
   await app.signUp();
-  await app.request('DELETE', '/v1/me');
+  await app.sendRequest('DELETE', '/v1/me');
   await app.start();
   await expect(page.getByTestId('toast')).toContainText('Your account has been deleted.');
 });

@@ -27,14 +27,14 @@ test('acceptance check 8: crossing 70,000 sends one push and deactivates the ale
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(alertSwitch).not.toBeChecked();
   await expect(page.getByText(/^Reached /)).toBeVisible();
-  expect((await app.request('GET', '/v1/notifications')).items).toHaveLength(1);
+  expect((await app.sendRequest('GET', '/v1/notifications')).items).toHaveLength(1);
 });
 
 test.describe('an alert that fires while the app is closed', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.signUp();
     await app.pinPrice('litecoin', 100);
-    await app.request('PUT', `/v1/alerts/${randomUUID()}`, {
+    await app.sendRequest('PUT', `/v1/alerts/${randomUUID()}`, {
       coinId: 'litecoin',
       direction: 'below',
       target: '95',
@@ -57,13 +57,13 @@ test.describe('an alert that fires while the app is closed', () => {
   test('is marked as read in Alerts', async ({ app, page }) => {
     await page.getByRole('button', { name: 'Alerts, new notifications' }).dispatchEvent('click');
     await expect(page.getByText('Recent notifications')).toBeVisible();
-    await expect.poll(async () => (await app.request('GET', '/v1/notifications')).unreadCount).toBe(0);
+    await expect.poll(async () => (await app.sendRequest('GET', '/v1/notifications')).unreadCount).toBe(0);
   });
 });
 
 test('a deleted alert comes back with Undo', async ({ app, page }) => {
   await app.signUp();
-  await app.request('PUT', `/v1/alerts/${randomUUID()}`, {
+  await app.sendRequest('PUT', `/v1/alerts/${randomUUID()}`, {
     coinId: 'solana',
     direction: 'above',
     target: '9000',

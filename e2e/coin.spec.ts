@@ -2,8 +2,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
-test('the header follows the cursor while the chart is scrubbed', async ({ app, page }) => {
-  const chart = await app.request('GET', '/v1/coins/bitcoin/chart?range=7D');
+/** Opens a chart of four daily prices and presses it. Returns a function that drags to a fraction of its width. */
+async function startScrubbing(app: AppDriver) {
+  const { page } = app;
+  const chart = await app.sendRequest('GET', '/v1/coins/bitcoin/chart?range=7D');
   const prices = ['41000', '52000', '63000', '74000'];
   const points = prices.map((priceUsd, index) => ({
     priceUsd,
@@ -18,9 +20,19 @@ test('the header follows the cursor while the chart is scrubbed', async ({ app, 
   const { x, y, width } = await page.getByTestId('coin-chart').boundingBox();
   await page.mouse.move(x + 40, y + 100);
   await page.mouse.down();
-  await page.mouse.move(x + width / 4, y + 100, { steps: 4 });
+  return (widthFraction: number) => page.mouse.move(x + width * widthFraction, y + 100, { steps: 4 });
+}
+
+test('the header shows the price at the cursor while the chart is scrubbed', async ({ app, page }) => {
+  const moveCursor = await startScrubbing(app);
+  await moveCursor(0.25);
   await expect(page.getByTestId('scrub-price')).toHaveValue('$52,000.00');
-  await page.mouse.move(x + width / 2, y + 100, { steps: 4 });
+});
+
+test('the header follows the cursor to a later price', async ({ app, page }) => {
+  const moveCursor = await startScrubbing(app);
+  await moveCursor(0.25);
+  await moveCursor(0.5);
   await expect(page.getByTestId('scrub-price')).toHaveValue('$63,000.00');
 });
 
@@ -46,7 +58,7 @@ test.describe('the full-screen chart', () => {
 
   /** 2,000 daily candles up to yesterday, each 10 above the one before, that end at the live price. */
   async function openChart(app: AppDriver) {
-    const { priceUsd } = await app.request('GET', '/v1/coins/bitcoin');
+    const { priceUsd } = await app.sendRequest('GET', '/v1/coins/bitcoin');
     const todayMs = Math.floor(Date.now() / millisecondsInDay) * millisecondsInDay;
     const candles = Array.from({ length: 2000 }, (_, index) => {
       const [low, high] = [2000 - index, 1999 - index].map((dayCount) =>
@@ -73,6 +85,18 @@ test.describe('the full-screen chart', () => {
     await page.mouse.up();
   }
 
+  const waitForTickChange = ({ page }: AppDriver, previousTick: string) =>
+    expect(page.getByTestId('time-tick').first()).not.toHaveValue(previousTick);
+
+  /** Holds the pointer down until the crosshair has a price, and returns that text. */
+  async function pressUntilCrosshair({ page }: AppDriver) {
+    await page.mouse.move(150, 300);
+    await page.mouse.down();
+    await expect(page.getByTestId('crosshair-value')).toHaveValue(/\d/);
+    await page.mouse.up();
+    return page.getByTestId('crosshair-value').inputValue();
+  }
+
   const getTickTexts = ({ page }: AppDriver) =>
     page.getByTestId('time-tick').evaluateAll((inputs) => inputs.map((input) => input.value));
 
@@ -85,7 +109,7 @@ test.describe('the full-screen chart', () => {
   test('a double tap returns to the newest candles', async ({ app, page }) => {
     const firstTick = await openChart(app);
     await dragRight(app);
-    await expect(page.getByTestId('time-tick').first()).not.toHaveValue(firstTick);
+    await waitForTickChange(app, firstTick);
 
     await page.mouse.dblclick(150, 300);
 
@@ -108,14 +132,15 @@ test.describe('the full-screen chart', () => {
     await expect.poll(async () => (await getTickTexts(app))[0]).toMatch(/^\w+ 20\d\d$/);
   });
 
+  test("a long press shows the crosshair's price", async ({ app }) => {
+    await openChart(app);
+    expect(await pressUntilCrosshair(app)).toMatch(/^\d+,\d+\.00$/);
+  });
+
   test("a long press starts an alert at the crosshair's price", async ({ app, page }) => {
     await app.signUp();
     await openChart(app);
-    await page.mouse.move(150, 300);
-    await page.mouse.down();
-    await expect(page.getByTestId('crosshair-value')).toHaveValue(/^\d+,\d+\.00$/);
-    await page.mouse.up();
-    const price = await page.getByTestId('crosshair-value').inputValue();
+    const price = await pressUntilCrosshair(app);
 
     await app.pressButton('Set an alert at this price');
 

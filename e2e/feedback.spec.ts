@@ -77,5 +77,5 @@ test("a closed trade's note is shown after it is saved, and is exported", async 
   await app.pressButton('Save');
 
   await expect(page.getByTestId('journal')).toContainText(/Dip.*Sold too soon/);
-  expect((await app.request('GET', '/v1/mock/trade-export')).csv).toContain('dip,,Sold too soon');
+  expect((await app.sendRequest('GET', '/v1/mock/trade-export')).csv).toContain('dip,,Sold too soon');
 });

@@ -33,9 +33,9 @@ test('a guest takes a lesson and signs up, and the account has that lesson', asy
   await app.pressButton('Done');
   await expect(page.getByRole('button', { name: /^Why losses weigh more.*Finished/ })).toBeVisible();
 
-  app.session = await app.request('POST', '/v1/auth/sign-in', credentials);
+  app.session = await app.sendRequest('POST', '/v1/auth/sign-in', credentials);
   await expect
-    .poll(() => app.request('GET', '/v1/finished-lessons'))
+    .poll(() => app.sendRequest('GET', '/v1/finished-lessons'))
     .toEqual({ lessonIds: ['loss_asymmetry'] });
 });
 
@@ -49,5 +49,5 @@ test('a lesson finished offline reaches the account after a restart and a reconn
   await app.restart();
   await app.setOnline(true);
 
-  await expect.poll(() => app.request('GET', '/v1/finished-lessons')).toEqual({ lessonIds: ['candles'] });
+  await expect.poll(() => app.sendRequest('GET', '/v1/finished-lessons')).toEqual({ lessonIds: ['candles'] });
 });

@@ -44,7 +44,7 @@ test('acceptance check 11: offline, cached prices show under the stale banner an
   await app.setOnline(false);
   await page.getByRole('button', { name: 'Buy BTC' }).click();
   await expect(page.getByTestId('toast')).toContainText('You’re offline');
-  expect((await app.request('GET', '/v1/mock/account')).positions).toEqual([]);
+  expect((await app.sendRequest('GET', '/v1/mock/account')).positions).toEqual([]);
 });
 
 test('eight full rows fit above the tab bar', async ({ app, page }) => {

@@ -6,7 +6,7 @@ test.describe('My coins', () => {
 
   test.beforeEach(async ({ app, page }) => {
     await app.signUp();
-    await app.request('PUT', '/v1/watchlist/items/solana', {});
+    await app.sendRequest('PUT', '/v1/watchlist/items/solana', {});
     await app.start();
     await app.navigate('News');
     await page.getByRole('button', { name: 'My coins' }).click();
@@ -37,15 +37,15 @@ test.describe('My coins', () => {
   });
 });
 
-test('a breaking story is pushed, and a tap on it opens the article', async ({ app, page }) => {
+test('a breaking cluster is pushed, and a tap on it opens the article', async ({ app, page }) => {
   await app.signUp();
-  await app.request('PATCH', '/v1/news/preferences', { alertsEnabled: true });
+  await app.sendRequest('PATCH', '/v1/news/preferences', { alertsEnabled: true });
   const registration = page.waitForResponse('**/v1/push/device');
   await app.start();
   await app.setNotificationPermission('granted');
   await registration;
 
-  await app.request('POST', '/dev/news/breaking', { language: 'en' });
+  await app.sendRequest('POST', '/dev/news/breaking', { language: 'en' });
   await page.getByTestId('notification-banner').first().click();
   await expect(page.frameLocator('iframe').getByRole('heading')).toContainText(
     'withdrawals after wallet breach',

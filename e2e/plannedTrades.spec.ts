@@ -81,7 +81,7 @@ test('a buy whose response is lost shows its receipt after a restart, and fills 
   await app.restart();
   await app.navigate('Trade');
   await expect(page.getByRole('dialog', { name: 'Order filled' })).toContainText('1,000.00 USDT');
-  expect((await app.request('GET', '/v1/mock/account')).orderCount).toBe(1);
+  expect((await app.sendRequest('GET', '/v1/mock/account')).orderCount).toBe(1);
 });
 
 test('the Trade tab shows an order from another device when the user returns to it', async ({

@@ -96,7 +96,7 @@ for (const { language, currency, addFee, save } of CASES) {
       expect.objectContaining({ price: '11.25', currency, fee: '1.5' }),
     );
 
-    const { rates } = await app.request('GET', '/v1/exchange-rates');
+    const { rates } = await app.sendRequest('GET', '/v1/exchange-rates');
     const figures = calculateFigures(currency, Number(rates[currency]));
     const formatAmount = (amount: number, signDisplay: 'auto' | 'always' = 'auto') =>
       amount.toLocaleString(language, { style: 'currency', currency, signDisplay }).replace('-', '−');

@@ -18,7 +18,7 @@ test('acceptance check 10: a user ranked 3rd in Silver is in Gold after the roll
   await expect(page.getByRole('dialog')).toContainText('You moved up to the Gold league');
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(leagueCard).toContainText(/Gold league.*Not ranked yet/);
-  await expect.poll(async () => (await app.request('GET', '/v1/progress')).leagueResult).toBeNull();
+  await expect.poll(async () => (await app.sendRequest('GET', '/v1/progress')).leagueResult).toBeNull();
 });
 
 test.describe('a pressed task', () => {

@@ -34,7 +34,7 @@ test('a restart without a connection keeps the day, the position and the stop', 
 test("half of the balance, held throughout, earns half of Bitcoin's change", async ({ app, page }) => {
   await app.signUp();
   await app.start();
-  const { candles } = await app.request('GET', '/v1/replay-scenarios/recovery_2019');
+  const { candles } = await app.sendRequest('GET', '/v1/replay-scenarios/recovery_2019');
   const expectedReturnPct = 50 * (candles[149].close / candles[59].close - 1);
   await startReplay(app, 'recovery_2019');
   await buyInReplay(app);
@@ -43,6 +43,6 @@ test("half of the balance, held throughout, earns half of Bitcoin's change", asy
 
   await expect(page.getByTestId('replay-return')).toHaveText(`+${expectedReturnPct.toFixed(1)}%`);
   await expect
-    .poll(async () => (await app.request('GET', '/v1/replay-results')).items)
+    .poll(async () => (await app.sendRequest('GET', '/v1/replay-results')).items)
     .toMatchObject([{ scenarioId: 'recovery_2019', returnPct: expect.closeTo(expectedReturnPct, 1) }]);
 });

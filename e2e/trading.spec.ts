@@ -54,7 +54,7 @@ test('acceptance check 6: selling 0.5 BTC at 66,000 closes with +3,000 and gives
   await expect(receipt).toContainText('+5 XP');
   await receipt.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByTestId('closed-trade-bitcoin')).toContainText('+3,000.00');
-  expect((await app.request('GET', '/v1/me')).xp).toBe(5);
+  expect((await app.sendRequest('GET', '/v1/me')).xp).toBe(5);
 });
 
 test.describe('a reset', () => {

@@ -54,7 +54,7 @@ test.describe('a swipe', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.signUp();
     for (const coinId of ['bitcoin', 'ethereum', 'solana'])
-      await app.request('PUT', `/v1/watchlist/items/${coinId}`);
+      await app.sendRequest('PUT', `/v1/watchlist/items/${coinId}`);
     await app.start();
     await app.navigate('Watchlist');
 
@@ -76,7 +76,7 @@ test.describe('Reorder mode', () => {
   test.beforeEach(async ({ app }) => {
     await app.signUp();
     for (const coinId of ['bitcoin', 'ethereum', 'solana'])
-      await app.request('PUT', `/v1/watchlist/items/${coinId}`);
+      await app.sendRequest('PUT', `/v1/watchlist/items/${coinId}`);
     await app.start();
     await app.navigate('Watchlist');
     await app.pressButton('Reorder');

@@ -51,7 +51,7 @@ export const scenes: Scenes = {
   },
   async sessionExpired(app) {
     await app.signUp();
-    await app.request('POST', '/v1/auth/sign-out', { refreshToken: app.session?.refreshToken });
+    await app.sendRequest('POST', '/v1/auth/sign-out', { refreshToken: app.session?.refreshToken });
     await app.start();
     await waitForText(app, 'Your session has ended');
   },

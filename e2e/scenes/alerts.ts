@@ -60,8 +60,8 @@ export const scenes: Scenes = {
   async formDuplicate(app) {
     const condition = { coinId: 'tether', direction: 'below', target: '0.99995' };
     await app.signUp();
-    await app.request('PUT', `/v1/alerts/${randomUUID()}`, { ...condition, active: true });
-    await app.request('POST', '/v1/progress/acknowledgements', { throughId: Number.MAX_SAFE_INTEGER });
+    await app.sendRequest('PUT', `/v1/alerts/${randomUUID()}`, { ...condition, active: true });
+    await app.sendRequest('POST', '/v1/progress/acknowledgements', { throughId: Number.MAX_SAFE_INTEGER });
     await app.start();
     await app.navigate('AlertForm', condition);
     await app.page.getByText('already have this alert').waitFor();
@@ -69,7 +69,7 @@ export const scenes: Scenes = {
   async formConflict(app) {
     await openDemoAlerts(app);
     await app.page.getByText('to go').first().click();
-    const { items } = await app.request('GET', '/v1/alerts');
+    const { items } = await app.sendRequest('GET', '/v1/alerts');
     for (const { id } of items)
       await app.stubRequests(`/v1/alerts/${id}`, { code: 'alert_changed', message: '' }, 409);
     await app.page.getByRole('button', { name: 'Save', exact: true }).click();

@@ -111,7 +111,7 @@ export const scenes: Scenes = {
   },
   stablecoin: (app) => openChart(app, 'Past day', 'tether'),
   async noHistory(app) {
-    const chart = await app.request('GET', '/v1/coins/dimitra/chart?range=1D');
+    const chart = await app.sendRequest('GET', '/v1/coins/dimitra/chart?range=1D');
     await app.stubRequests('/v1/coins/dimitra/chart', {
       ...chart,
       points: [],
@@ -152,7 +152,7 @@ export const scenes: Scenes = {
   comparisonTinyPrice: (app) => openComparison(app, 'pha'),
   nullStatistics: (app) => openLoadedCoin(app, 'xana'),
   async oldStatistics(app) {
-    const detail = await app.request('GET', '/v1/coins/bitcoin');
+    const detail = await app.sendRequest('GET', '/v1/coins/bitcoin');
     await app.stubRequests('/v1/coins/bitcoin', {
       ...detail,
       updatedAt: new Date(Date.now() - 3 * 86_400_000),

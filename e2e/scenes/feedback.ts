@@ -5,7 +5,7 @@ import { goOffline, openDemoRoute, openRoute, waitForText } from '../support/sce
 
 async function openDemoFeedback(app: AppDriver) {
   await app.signInAsDemo();
-  const { items } = await app.request('GET', '/v1/feedback');
+  const { items } = await app.sendRequest('GET', '/v1/feedback');
   await openDemoRoute(app, 'TradeFeedback', { feedbackId: items[0].id });
   await app.page.getByTestId('feedback-summary').waitFor();
 }
@@ -14,8 +14,8 @@ async function openDemoFeedback(app: AppDriver) {
 async function startGoal(app: AppDriver, amountsUsdt: string[]) {
   await app.signUp();
   await closeTrade(app, 'bitcoin', '30000');
-  const { id } = await app.request('POST', '/v1/feedback', {});
-  await app.request('PUT', '/v1/practice-goal', { feedbackId: id, code: 'position_concentration' });
+  const { id } = await app.sendRequest('POST', '/v1/feedback', {});
+  await app.sendRequest('PUT', '/v1/practice-goal', { feedbackId: id, code: 'position_concentration' });
   for (const amountUsdt of amountsUsdt) await closeTrade(app, 'ethereum', amountUsdt);
 }
 
@@ -39,9 +39,9 @@ export const scenes: Scenes = {
   async singleTrade(app) {
     await app.signUp();
     await closeTrade(app, 'bitcoin', '30000');
-    await app.request('POST', '/v1/feedback', {});
+    await app.sendRequest('POST', '/v1/feedback', {});
     const { id } = await closeTrade(app, 'ethereum');
-    const feedback = await app.request('POST', '/v1/feedback', { tradeIds: [id] });
+    const feedback = await app.sendRequest('POST', '/v1/feedback', { tradeIds: [id] });
     await openRoute(app, 'TradeFeedback', { feedbackId: feedback.id });
     await waitForText(app, 'Since your previous review');
   },
@@ -58,8 +58,8 @@ export const scenes: Scenes = {
   async limit(app) {
     await app.signUp();
     await closeTrade(app, 'bitcoin');
-    const { dailyLimit } = await app.request('GET', '/v1/feedback/quota');
-    for (let count = 0; count < dailyLimit; count++) await app.request('POST', '/v1/feedback', {});
+    const { dailyLimit } = await app.sendRequest('GET', '/v1/feedback/quota');
+    for (let count = 0; count < dailyLimit; count++) await app.sendRequest('POST', '/v1/feedback', {});
     await closeTrade(app, 'ethereum');
     await openRoute(app, 'TradeFeedback', {});
     await waitForText(app, '0 of 5 left today');
@@ -106,7 +106,7 @@ export const scenes: Scenes = {
   },
   async goalGrade(app) {
     await startGoal(app, FIVE_AMOUNTS_USDT);
-    const { id } = await app.request('POST', '/v1/feedback', {});
+    const { id } = await app.sendRequest('POST', '/v1/feedback', {});
     await openRoute(app, 'TradeFeedback', { feedbackId: id });
     await waitForText(app, 'Goal met');
   },

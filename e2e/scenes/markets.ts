@@ -67,7 +67,7 @@ export const scenes: Scenes = {
     await app.pressButton('Sort by change in 30 days');
   },
   async extremes(app) {
-    const list = await app.request('GET', '/v1/coins');
+    const list = await app.sendRequest('GET', '/v1/coins');
     const coins = list.coins.map((coin, index) => ({ ...coin, ...EXTREME_COIN_FIELDS[index] }));
     await app.stubRequests('/v1/coins', { ...list, coins });
     await openMarkets(app);
@@ -132,7 +132,7 @@ export const scenes: Scenes = {
     await app.page.getByTestId('sentiment-screen').getByTestId('stale-prices-banner').waitFor();
   },
   async sentimentPending(app) {
-    const { market } = await app.request('GET', '/v1/sentiment');
+    const { market } = await app.sendRequest('GET', '/v1/sentiment');
     const readings = {
       value: null,
       band: null,

@@ -5,7 +5,7 @@ import type { Scenes } from '../support/scenes';
 const EMPTY_PAGE: NewsPage = { items: [], nextCursor: null };
 
 async function fetchClusters(app: AppDriver): Promise<NewsItem[]> {
-  return (await app.request('GET', '/v1/news?language=en')).items;
+  return (await app.sendRequest('GET', '/v1/news?language=en')).items;
 }
 
 async function startOnNews(app: AppDriver) {
@@ -105,7 +105,7 @@ export const scenes: Scenes = {
   async offline(app) {
     await app.signUp();
     // With chosen languages, the cached feed stays on screen when the app's language changes.
-    await app.request('PATCH', '/v1/news/preferences', { languages: ['en'] });
+    await app.sendRequest('PATCH', '/v1/news/preferences', { languages: ['en'] });
     await openFeed(app);
     await app.setOnline(false);
     await app.page.getByTestId('stale-news-banner').waitFor();
@@ -143,7 +143,7 @@ export const scenes: Scenes = {
   async saved(app) {
     await app.signUp();
     for (const { id } of (await fetchClusters(app)).slice(0, 4))
-      await app.request('PUT', `/v1/saved-news/${id}`);
+      await app.sendRequest('PUT', `/v1/saved-news/${id}`);
     await openSavedNews(app, 'Demo');
   },
   async savedEmpty(app) {

@@ -87,7 +87,7 @@ export const scenes: Scenes = {
     await app.setOnline(false);
     await app.navigate('TransactionForm', { transactionId });
     await submitTransactionForm(app, { quantity: '3' });
-    await app.request('PATCH', `/v1/transactions/${transactionId}`, { changes: { quantity: '2.5' } });
+    await app.sendRequest('PATCH', `/v1/transactions/${transactionId}`, { changes: { quantity: '2.5' } });
     await app.setOnline(true);
     await app.page.getByText(/^Saved version: Buy 2\.5/).waitFor();
     await app.page.getByTestId('toast').waitFor({ state: 'hidden' });

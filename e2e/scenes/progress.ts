@@ -21,7 +21,7 @@ async function openDemoProgress(
   getChanges?: (progress: ProgressOverview) => Partial<ProgressOverview>,
 ) {
   await app.signInAsDemo();
-  const progress = await app.request('GET', '/v1/progress');
+  const progress = await app.sendRequest('GET', '/v1/progress');
   await app.stubRequests('/v1/progress', {
     ...progress,
     leagueResult: null,
@@ -137,7 +137,7 @@ export const scenes: Scenes = {
   },
   async leaderboardAlone(app) {
     await app.signInAsDemo();
-    const { standing } = await app.request('GET', '/v1/leaderboard');
+    const { standing } = await app.sendRequest('GET', '/v1/leaderboard');
     const row = { rank: 1, displayName: 'demo', weekXp: 10, movement: 'up' };
     await app.stubRequests('/v1/leaderboard', {
       standing: { ...standing, ...row, rankedCount: 1 },
@@ -151,7 +151,7 @@ export const scenes: Scenes = {
   },
   async leaderboardGrandmaster(app) {
     await app.signInAsDemo();
-    const { standing, rows } = await app.request('GET', '/v1/leaderboard');
+    const { standing, rows } = await app.sendRequest('GET', '/v1/leaderboard');
     const longRow = { rank: 6, displayName: 'W'.repeat(20), weekXp: 5, movement: 'down' };
     await app.stubRequests('/v1/leaderboard', {
       standing: { ...standing, league: 'grandmaster' },

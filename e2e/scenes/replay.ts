@@ -75,7 +75,7 @@ export const scenes: Scenes = {
         randomBaselinePercentile,
         tradeCount: 2,
       };
-      await app.request('PUT', `/v1/replay-results/${randomUUID()}`, result);
+      await app.sendRequest('PUT', `/v1/replay-results/${randomUUID()}`, result);
     }
     await app.acknowledgeCelebrations();
     await app.start();

@@ -11,7 +11,7 @@ async function openDemoStatistics(app: AppDriver) {
 
 async function openDemoTrade(app: AppDriver, routeName: string, isMatch: (trade: MockTrade) => boolean) {
   await app.signInAsDemo();
-  const { items }: { items: MockTrade[] } = await app.request('GET', '/v1/mock/trades');
+  const { items }: { items: MockTrade[] } = await app.sendRequest('GET', '/v1/mock/trades');
   await openDemoRoute(app, routeName, { tradeId: items.find(isMatch)?.id });
 }
 
@@ -63,7 +63,7 @@ export const scenes: Scenes = {
   async resetTrade(app) {
     await app.signUp();
     const { trade } = await buyCoin(app, 'pha', { amountUsdt: '1000' });
-    await app.request('POST', '/v1/mock/reset');
+    await app.sendRequest('POST', '/v1/mock/reset');
     await openRoute(app, 'ClosedTrade', { tradeId: trade.id });
     await app.page.getByTestId('closed-trade-chart').waitFor();
   },

@@ -119,7 +119,7 @@ export const scenes: Scenes = {
   },
   async resetUnavailable(app) {
     await app.signUp();
-    await app.request('POST', '/v1/mock/reset');
+    await app.sendRequest('POST', '/v1/mock/reset');
     await openMockTrading(app);
     await app.pressButton('Reset account');
     await waitForText(app, 'once every 7 days');
@@ -206,7 +206,7 @@ export const scenes: Scenes = {
     await app.signUp();
     await closeTrade(app, 'bitcoin');
     await buyCoin(app, 'ethereum', { amountUsdt: '1000' });
-    await app.request('POST', '/v1/mock/reset');
+    await app.sendRequest('POST', '/v1/mock/reset');
     await openRoute(app, 'ArchivedTrades');
     await waitForText(app, 'Closed by reset');
   },

@@ -9,7 +9,7 @@ async function openWatchlist(app: AppDriver) {
 /** Completes and acknowledges the watchlist's daily task, whose celebration would cover the scene. */
 async function signUpAsVisitor(app: AppDriver) {
   await app.signUp();
-  await app.request('POST', '/v1/watchlist/visits');
+  await app.sendRequest('POST', '/v1/watchlist/visits');
   await app.acknowledgeCelebrations();
 }
 
@@ -52,7 +52,8 @@ export const scenes: Scenes = {
   },
   async offline(app) {
     await signUpAsVisitor(app);
-    for (const coinId of ['pha', 'xana', 'ox-fun']) await app.request('PUT', `/v1/watchlist/items/${coinId}`);
+    for (const coinId of ['pha', 'xana', 'ox-fun'])
+      await app.sendRequest('PUT', `/v1/watchlist/items/${coinId}`);
     await openWatchlist(app);
     await app.page.getByTestId('watchlist-row-pha').getByText('$').waitFor();
     await app.setOnline(false);

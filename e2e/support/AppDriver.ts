@@ -15,7 +15,7 @@ export class AppDriver {
   constructor(readonly page: Page) {}
 
   /** Sends a request as the signed-in user, and returns its JSON body. Throws unless the status is 2xx. */
-  async request(method: string, path: string, data?: object) {
+  async sendRequest(method: string, path: string, data?: object) {
     const headers = this.session && { Authorization: `Bearer ${this.session.accessToken}` };
     const response = await this.page.request.fetch(path, { method, data, headers, failOnStatusCode: true });
     const body = await response.text();
@@ -27,18 +27,18 @@ export class AppDriver {
     const suffix = randomUUID().slice(0, 8);
     this.credentials = { email: `user-${suffix}@example.com`, password: 'correct horse battery' };
     const profile = { displayName: `user_${suffix}`, language: 'en', timeZone: TIME_ZONE };
-    this.session = await this.request('POST', '/v1/auth/sign-up', { ...this.credentials, ...profile });
+    this.session = await this.sendRequest('POST', '/v1/auth/sign-up', { ...this.credentials, ...profile });
   }
 
   /** The seeded demo learner is shared by all tests, so do not change its records. */
   async signInAsDemo() {
     this.credentials = DEMO_LOGIN;
-    this.session = await this.request('POST', '/v1/auth/sign-in', DEMO_LOGIN);
+    this.session = await this.sendRequest('POST', '/v1/auth/sign-in', DEMO_LOGIN);
   }
 
   /** Keeps the app from celebrating what the test's own requests have earned. */
   acknowledgeCelebrations() {
-    return this.request('POST', '/v1/progress/acknowledgements', { throughId: 1000 });
+    return this.sendRequest('POST', '/v1/progress/acknowledgements', { throughId: 1000 });
   }
 
   /** Opens a new installation in English, past onboarding unless told otherwise. */
@@ -103,12 +103,12 @@ export class AppDriver {
   /** Publishes the price at once and makes a running app fetch it. It is released when the test ends. */
   async pinPrice(coinId: string, priceUsd: number | string) {
     this.pinnedCoinIds.add(coinId);
-    await this.request('PUT', `/dev/prices/${coinId}`, { priceUsd: String(priceUsd) });
+    await this.sendRequest('PUT', `/dev/prices/${coinId}`, { priceUsd: String(priceUsd) });
     await this.page.evaluate(() => window.preview?.refreshData());
   }
 
   async releasePrices() {
-    for (const coinId of this.pinnedCoinIds) await this.request('DELETE', `/dev/prices/${coinId}`);
+    for (const coinId of this.pinnedCoinIds) await this.sendRequest('DELETE', `/dev/prices/${coinId}`);
   }
 
   /** Leaves the app's requests to `path` unanswered, for a loading state. */

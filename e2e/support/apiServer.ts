@@ -38,7 +38,7 @@ export async function startApiServer() {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
-  async function stop() {
+  async function stopServer() {
     child.kill('SIGKILL');
     await exit;
     await promisify(execFile)(process.execPath, ['--import', 'tsx', 'dev/resetDatabase.ts'], options);
@@ -52,8 +52,8 @@ export async function startApiServer() {
     });
   });
   if (!isReady) {
-    await stop();
+    await stopServer();
     throw new Error(`server/dev/main.ts exited with code ${child.exitCode} before it was ready`);
   }
-  return { url: `http://127.0.0.1:${port}`, stop };
+  return { url: `http://127.0.0.1:${port}`, stop: stopServer };
 }

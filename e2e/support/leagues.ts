@@ -3,8 +3,8 @@ import type { AppDriver } from './AppDriver';
 /** Signs up a user who is 3rd in a full Silver group of their own, and returns a function that ends that group's week. */
 export async function signUpInSilverGroup(app: AppDriver) {
   await app.signUp();
-  const { groupId } = await app.request('POST', '/dev/leagues/silver-group', {
+  const { groupId } = await app.sendRequest('POST', '/dev/leagues/silver-group', {
     userId: app.session?.user.id,
   });
-  return () => app.request('POST', '/dev/leagues/end-week', { groupId });
+  return () => app.sendRequest('POST', '/dev/leagues/end-week', { groupId });
 }

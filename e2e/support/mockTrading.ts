@@ -4,7 +4,7 @@ import type { TradePlan } from '../../src/domain/trading/tradePlan';
 import type { AppDriver } from './AppDriver';
 
 function placeOrder(app: AppDriver, fields: object): Promise<MockOrderReceipt> {
-  return app.request('POST', '/v1/mock/orders', {
+  return app.sendRequest('POST', '/v1/mock/orders', {
     id: randomUUID(),
     quotedAt: new Date().toISOString(),
     ...fields,

@@ -5,7 +5,9 @@ import type { AppDriver } from './AppDriver';
 export async function waitForEmailLink(app: AppDriver, recipient: string, emailCount = 1): Promise<string> {
   let emails: { to: string; deepLink: string }[] = [];
   await expect(async () => {
-    emails = (await app.request('GET', '/dev/outbox')).filter(({ to }: { to: string }) => to === recipient);
+    emails = (await app.sendRequest('GET', '/dev/outbox')).filter(
+      ({ to }: { to: string }) => to === recipient,
+    );
     expect(emails).toHaveLength(emailCount);
   }).toPass({ intervals: [100] });
   return emails[0]?.deepLink ?? '';

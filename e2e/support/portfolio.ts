@@ -6,16 +6,16 @@ import type { AppDriver } from './AppDriver';
 export async function putTransaction(app: AppDriver, fields: Partial<TransactionInput> = {}) {
   const id = randomUUID();
   const defaults = { coinId: 'ethereum', side: 'buy', quantity: '2', priceUsd: '3000', date: '2024-03-10' };
-  await app.request('PUT', `/v1/transactions/${id}`, { ...defaults, ...fields });
+  await app.sendRequest('PUT', `/v1/transactions/${id}`, { ...defaults, ...fields });
   return id;
 }
 
 export async function listTransactions(app: AppDriver): Promise<Transaction[]> {
-  return (await app.request('GET', '/v1/transactions')).items;
+  return (await app.sendRequest('GET', '/v1/transactions')).items;
 }
 
 export async function listWatchedCoinIds(app: AppDriver): Promise<string[]> {
-  return (await app.request('GET', '/v1/watchlist')).items.map(({ coinId }) => coinId);
+  return (await app.sendRequest('GET', '/v1/watchlist')).items.map(({ coinId }) => coinId);
 }
 
 /** Chooses the display currency in Settings, which must be in English, and goes back. */

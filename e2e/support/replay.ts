@@ -2,7 +2,7 @@ import type { AppDriver } from './AppDriver';
 
 /** Starts the named period `scenarioId` instead of the one that the app draws. */
 export async function startReplay(app: AppDriver, scenarioId = 'covid_crash_2020') {
-  const scenario = await app.request('GET', `/v1/replay-scenarios/${scenarioId}`);
+  const scenario = await app.sendRequest('GET', `/v1/replay-scenarios/${scenarioId}`);
   await app.page.evaluate(({ scenarioId, candles }) => window.preview.startReplay(scenarioId, candles), {
     scenarioId,
     candles: scenario.candles,

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { pino, type Logger, type LoggerOptions } from 'pino';
 
 const EMAIL_PATTERN = /[^\s<>"'@/]+@[^\s<>"'@/]+/g;
 
@@ -17,10 +17,12 @@ function serializeError(error: unknown): object {
   };
 }
 
+export const REDACTION_OPTIONS: LoggerOptions = {
+  errorKey: 'error',
+  serializers: { error: serializeError, err: serializeError },
+};
+
 /** Log an error as `logger.error({ error }, 'message')`; the `error` key selects the redacting serializer. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino(
-    { level, errorKey: 'error', serializers: { error: serializeError, err: serializeError } },
-    destination,
-  );
+export function createLogger(level: string): Logger {
+  return pino({ ...REDACTION_OPTIONS, level });
 }

@@ -7,6 +7,7 @@ import { ApiError } from '../../src/http/ApiError.js';
 import { parseInput } from '../../src/http/parseInput.js';
 import { positiveDecimalInputSchema } from '../../src/http/schemas.js';
 import { simulatedCoinsById } from './catalog.js';
+import { findPendingRows } from './findPendingRows.js';
 import { renderLogo } from './renderLogo.js';
 import type { SimulatedPriceSource } from './simulatedPriceSource.js';
 
@@ -21,8 +22,9 @@ function getSimulatedCoin(coinId: string) {
 /** A move of more than 50% needs a later row to confirm it, which the simulator produces once its clock has advanced. */
 async function publishConfirmedPrices(dependencies: Dependencies): Promise<void> {
   const { coins } = await dependencies.priceSource.fetchTopCoins();
-  const { pendingCoinIds } = await publishSnapshot(dependencies, coins, dependencies.clock.now());
-  if (pendingCoinIds.length === 0) return void (await dependencies.marketCache.reloadValue());
+  await publishSnapshot(dependencies, coins, dependencies.clock.now());
+  const pendingRows = await findPendingRows(dependencies.database, coins);
+  if (pendingRows.length === 0) return void (await dependencies.marketCache.reloadValue());
   await setTimeout(2);
   await publishConfirmedPrices(dependencies);
 }

@@ -12,7 +12,7 @@ export interface EventCache<Value> {
 export function createEventCache<Value>(
   { eventBus, logger }: Pick<Dependencies, 'eventBus' | 'logger'>,
   topic: string,
-  load: () => Promise<Value>,
+  loadValue: () => Promise<Value>,
 ): EventCache<Value> {
   const runSerially = pLimit(1);
   let current: { value: Value } | undefined;
@@ -22,7 +22,7 @@ export function createEventCache<Value>(
   function reloadValue(): Promise<Value> {
     queuedLoad ??= runSerially(async () => {
       queuedLoad = undefined;
-      current = { value: await load() };
+      current = { value: await loadValue() };
       return current.value;
     });
     return queuedLoad;

@@ -13,7 +13,7 @@ async function triggerAlertAndFill(changes: object) {
   const trader = await createTrader(server);
   await publishPrices(server, { bitcoin: '60000' });
   await trader.patch(PATH, changes);
-  await trader.buy('bitcoin', { amountUsdt: '500', stopPriceUsd: '57000' });
+  await trader.buyCoin('bitcoin', { amountUsdt: '500', stopPriceUsd: '57000' });
   await trader.put(`/v1/alerts/${randomUUID()}`, {
     coinId: 'bitcoin',
     direction: 'below',

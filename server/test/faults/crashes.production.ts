@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import supertest from 'supertest';
 import { expect, it } from 'vitest';
 import { expectReconciled } from './reconcile.js';
 import { useDeployment, waitUntil } from './useDeployment.js';
@@ -31,7 +32,22 @@ it('loses and doubles no acknowledged write when the server is killed repeatedly
   await expectReconciled(deployment.pool, stream.log);
 });
 
-it('serves cached prices and refuses writes with 503 while PostgreSQL restarts, then recovers', async () => {
+it.each([
+  ['is down', 'stop'],
+  ['hangs', 'stopForwarding'],
+] as const)('serves cached prices while PostgreSQL %s', async (_name, proxyMethod) => {
+  const server = await deployment.startServer();
+  await waitUntil(async () => expect((await server.getQuotes()).quotes).toHaveLength(7));
+  const requestLink = () =>
+    supertest(server.url).post('/v1/auth/links').send({ email: 'learner@example.com' });
+
+  deployment.databaseProxy[proxyMethod]();
+  await waitUntil(async () => expect((await requestLink()).status).toBe(503));
+
+  expect((await server.getQuotes()).quotes).toHaveLength(7);
+});
+
+it('refuses writes with 503 while PostgreSQL restarts, then recovers', async () => {
   deployment.alternateBitcoinPrice();
   const server = await deployment.startServer();
   const stream = startWriteStream(await createUsers(), () => server.url);
@@ -39,8 +55,6 @@ it('serves cached prices and refuses writes with 503 while PostgreSQL restarts, 
     await waitForOrders(stream.log);
     deployment.databaseProxy.stop();
     await setTimeout(OUTAGE_DURATION_MS);
-    expect((await server.getQuotes()).quotes).toHaveLength(7);
-
     await deployment.databaseProxy.restart();
     // A newer snapshot requires both the poll lock and LISTEN.
     const restartTime = new Date().toISOString();
@@ -59,8 +73,6 @@ it('refuses writes with 503 while PostgreSQL hangs, then recovers on new connect
   await waitForOrders(stream.log);
   deployment.databaseProxy.stopForwarding();
   await waitUntil(() => expect(stream.log.statuses).toContain(503));
-  expect((await server.getQuotes()).quotes).toHaveLength(7);
-
   deployment.databaseProxy.forwardNewConnections();
   // The hung sessions hold the poll lock and row locks until PostgreSQL times them out.
   const recoveryTime = new Date().toISOString();

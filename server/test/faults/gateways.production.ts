@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { startSmtpOutbox } from '../../dev/mail/smtpOutbox.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
 import { FEED_FAULTS, TWO_PAGES_OF_ROWS } from './feedFaults.js';
@@ -8,9 +8,9 @@ import { useDeployment, waitUntil } from './useDeployment.js';
 
 const deployment = useDeployment();
 
-it.each(Object.entries(FEED_FAULTS))(
-  'stops orders while the feed %s, and resumes them afterwards',
-  async (_name, fault) => {
+describe.each(Object.entries(FEED_FAULTS))('a feed that %s', (_name, fault) => {
+  /** Starts a server that accepts orders, injects `fault` and waits until an order is refused. */
+  async function startFeedFault() {
     const { feed, observer } = deployment;
     feed.state.rows = TWO_PAGES_OF_ROWS;
     const server = await deployment.startServer();
@@ -34,11 +34,20 @@ it.each(Object.entries(FEED_FAULTS))(
     await waitUntil(async () => expect(await sendBuy()).toBe(200));
     feed.state.fault = fault;
     await waitUntil(async () => expect(await sendBuy()).toBe(409));
+    return { server, sendBuy };
+  }
+
+  it('leaves the last quotes readable while orders are refused', async () => {
+    const { server } = await startFeedFault();
     expect((await server.getQuotes()).quotes).toHaveLength(TWO_PAGES_OF_ROWS.length);
-    feed.state.fault = undefined;
+  });
+
+  it('lets orders resume when it recovers', async () => {
+    const { sendBuy } = await startFeedFault();
+    deployment.feed.state.fault = undefined;
     await waitUntil(async () => expect(await sendBuy()).toBe(200));
-  },
-);
+  });
+});
 
 it('delivers a link once when SMTP returns', async () => {
   const outbox = await startSmtpOutbox();

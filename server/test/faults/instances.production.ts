@@ -18,16 +18,20 @@ async function startTwoServers() {
 const waitForPrice = (server: Awaited<ReturnType<typeof deployment.startServer>>, priceUsd: string) =>
   waitUntil(async () => expect((await server.getQuotes()).quotes[0]?.[1]).toBe(priceUsd));
 
-it('polls from one instance and serves the same prices from both', async () => {
-  const { leader, follower } = await startTwoServers();
+it('polls from one instance', async () => {
+  await startTwoServers();
   const countPolls = () =>
     deployment.feed.state.requests.filter(({ url }) => url.searchParams.get('page') === '1').length;
   deployment.feed.state.requests = [];
   const startTimeMs = Date.now();
-  deployment.setBitcoinPrice(61_000);
   await waitUntil(() => expect(countPolls()).toBeGreaterThanOrEqual(8));
   // One instance polls at most once a second.
   expect(countPolls()).toBeLessThanOrEqual((Date.now() - startTimeMs) / 1000 + 2);
+});
+
+it('serves the same prices from both instances', async () => {
+  const { leader, follower } = await startTwoServers();
+  deployment.setBitcoinPrice(61_000);
   await waitForPrice(follower, '61000');
   await waitUntil(async () => expect(await follower.getQuotes()).toEqual(await leader.getQuotes()));
 });

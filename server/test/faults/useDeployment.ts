@@ -62,7 +62,7 @@ async function startDeployment() {
     };
   }
 
-  async function stop() {
+  async function stopDeployment() {
     await Promise.all(servers.map((server) => server.stop('SIGKILL')));
     feed.stop();
     databaseProxy.stop();
@@ -80,7 +80,7 @@ async function startDeployment() {
     createUserWithDevice,
     setBitcoinPrice,
     alternateBitcoinPrice,
-    stop,
+    stop: stopDeployment,
   };
 }
 

@@ -61,13 +61,13 @@ describe('a feedback', () => {
   it('gives the analyzer the market context of each buy', async () => {
     const reading = { value: 68, medianChange24hPct: 0, risingSharePct: 0, dailyVolatilityPct: 0 };
     await server.database.insert(sentimentReadings).values({ hour: server.clock.now(), ...reading });
-    await trader.buy('ethereum', { quantity: '10' });
+    await trader.buyCoin('ethereum', { quantity: '10' });
     await publishPrices(server, {
       bitcoin: { priceUsd: '61000', marketCapUsd: 2000 },
       ethereum: { priceUsd: '120', marketCapUsd: 1000, change24hPct: 12.5 },
     });
-    await trader.buy('ethereum', { quantity: '5' });
-    await trader.sell('ethereum');
+    await trader.buyCoin('ethereum', { quantity: '5' });
+    await trader.sellCoin('ethereum');
     await requestFeedback();
     expect(server.tradeAnalyzer.state.receivedTrades[0]?.[0]?.buys[1]).toMatchObject({
       amountUsdt: 600,
@@ -94,13 +94,13 @@ describe('a feedback', () => {
   });
 
   it('needs a trade that was sold', async () => {
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     await trader.post('/v1/mock/reset');
     expect((await requestFeedback()).body.code).toBe('feedback_needs_closed_trade');
   });
 
   it('is refused, without using a slot, for a trade that a reset closed', async () => {
-    const { body } = await trader.buy('ethereum', { quantity: '1' });
+    const { body } = await trader.buyCoin('ethereum', { quantity: '1' });
     await trader.post('/v1/mock/reset');
     expect((await requestFeedback({ tradeIds: [body.trade.id] })).body.code).toBe(
       'feedback_needs_closed_trade',

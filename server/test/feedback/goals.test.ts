@@ -45,9 +45,9 @@ describe('a goal on position size', () => {
 
   it('counts a buy of 100 USDT whose quantity was rounded down', async () => {
     await publishPrices(server, { bitcoin: '60000' });
-    await trader.buy('bitcoin', { amountUsdt: '100' });
+    await trader.buyCoin('bitcoin', { amountUsdt: '100' });
     server.clock.advance(1);
-    await trader.sell('bitcoin');
+    await trader.sellCoin('bitcoin');
     expect((await getGoal()).results).toHaveLength(1);
   });
 

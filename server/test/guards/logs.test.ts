@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
+import { pino } from 'pino';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createLogger } from '../../src/logger.js';
+import { REDACTION_OPTIONS } from '../../src/logger.js';
 import { useTestServer } from '../support/useTestServer.js';
 
 const credentials = { email: 'ada@example.com', password: 'correct horse battery' };
@@ -8,7 +9,7 @@ const signUpBody = { ...credentials, displayName: 'ada', language: 'en', timeZon
 
 let logLines = [];
 const server = useTestServer(() => ({
-  logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+  logger: pino({ ...REDACTION_OPTIONS, level: 'debug' }, { write: (line) => logLines.push(line) }),
 }));
 const findLoggedValues = (values) => values.filter((value) => logLines.join().includes(value));
 

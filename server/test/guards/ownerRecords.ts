@@ -24,7 +24,7 @@ export async function createOwnerRecords(server) {
   const trade = await owner.closeTrade();
   const feedback = await sendRequest('post', '/v1/feedback', {});
   await publishPrices(server, { bitcoin: '60000', 'owner-coin': '5' });
-  const { body: receipt } = await owner.buy('bitcoin', { id: orderId, quantity: '0.31337' });
+  const { body: receipt } = await owner.buyCoin('bitcoin', { id: orderId, quantity: '0.31337' });
   const limitOrderId = randomUUID();
   await owner.saveLimitOrder({ coinId: 'owner-coin', limitPriceUsd: '4', amountUsdt: '10' }, limitOrderId);
 

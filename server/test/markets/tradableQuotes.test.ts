@@ -33,7 +33,7 @@ async function pollBitcoin(priceUsd: string, { rowAgeMs = 0, delayMs = POLL_INTE
 }
 
 const getBitcoin = async () => (await server.guest.get('/v1/coins?ids=bitcoin')).body.coins[0];
-const buyBitcoin = async () => (await trader.buy('bitcoin', { quantity: '0.1' })).body;
+const buyBitcoin = async () => (await trader.buyCoin('bitcoin', { quantity: '0.1' })).body;
 
 describe('a move of more than 50% that awaits confirmation', () => {
   it('refuses a buy', async () => {
@@ -44,20 +44,20 @@ describe('a move of more than 50% that awaits confirmation', () => {
   it('refuses a sell', async () => {
     await buyBitcoin();
     await pollBitcoin('10000');
-    expect((await trader.sell('bitcoin')).body.code).toBe('coin_not_tradable');
+    expect((await trader.sellCoin('bitcoin')).body.code).toBe('coin_not_tradable');
   });
 
   it('refuses a sell at a last quote that is over 24 hours old', async () => {
     await buyBitcoin();
     await pollBitcoin('10000', { delayMs: 2 * DAY_MS });
-    expect((await trader.sell('bitcoin')).body.code).toBe('coin_not_tradable');
+    expect((await trader.sellCoin('bitcoin')).body.code).toBe('coin_not_tradable');
   });
 
   it('allows that sell once the unconfirmed row is 24 hours old too', async () => {
     await buyBitcoin();
     await pollBitcoin('10000');
     server.clock.advance(DAY_MS + 1);
-    expect((await trader.sell('bitcoin')).body.order).toMatchObject({ isAtLastQuote: true });
+    expect((await trader.sellCoin('bitcoin')).body.order).toMatchObject({ isAtLastQuote: true });
   });
 
   it('is not withdrawn by a row that is older than it', async () => {

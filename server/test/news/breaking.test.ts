@@ -34,7 +34,7 @@ it.each([
   expect(await listBreakingFlags()).toEqual([expected]);
 });
 
-it('shows a story by its breaking article when the first one is too old', async () => {
+it('shows a cluster by its breaking article when the first one is too old', async () => {
   await publishArticles(server, [{ title: HACK_TITLE, ageMinutes: 120 }]);
   await publishArticles(server, [{ title: HACK_TITLE }], createFeed('ledger'));
   expect(await listClusters(server)).toMatchObject([{ source: 'ledger', breaking: true }]);
@@ -45,7 +45,7 @@ it.each([
   [-5, true],
   [4.9, false],
 ])(
-  "given an hourly move of %d%%, marks two publishers' story on a top coin: %s",
+  "given an hourly move of %d%%, marks two publishers' cluster on a top coin: %s",
   async (change1hPct, expected) => {
     await publishAroundPrices('Bitcoin order books thin out', { bitcoin: { statistics: { change1hPct } } });
     expect(await listBreakingFlags()).toEqual([expected]);
@@ -63,7 +63,7 @@ it('ignores the move of a coin outside the top 20', async () => {
   expect(await listClusters(server)).toMatchObject([{ coinTags: ['minorium'], breaking: false }]);
 });
 
-it("leaves the publisher's label out of a breaking story's title", async () => {
+it("leaves the publisher's label out of a breaking cluster's title", async () => {
   await publishArticles(server, [{ title: 'BREAKING: Fees fall' }]);
   expect(await listClusters(server)).toMatchObject([{ title: 'Fees fall', breaking: true }]);
 });

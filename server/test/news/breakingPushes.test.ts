@@ -36,7 +36,7 @@ async function listSends(user: TestUser) {
   return server.pushGateway.sends.filter((send) => send.userId === user.id);
 }
 
-it('pushes a breaking story, with its article as the target, only to users who switched it on', async () => {
+it('pushes a breaking cluster, with its article as the target, only to users who switched it on', async () => {
   const subscriber = await createSubscriber();
   const others = [await server.createUser(), await createSubscriber({}, { alertsEnabled: false })];
   await publishTitles([TITLE, 'Fees fall']);
@@ -57,7 +57,7 @@ it("pushes nothing from a feed's first import", async () => {
   expect(await listSends(user)).toEqual([]);
 });
 
-it('pushes a story once, whatever the number of publishers and instances', async () => {
+it('pushes a cluster once, whatever the number of publishers and instances', async () => {
   const user = await createSubscriber();
   await publishTitles([TITLE]);
   await publishTitles([TITLE], 'ledger');
@@ -71,7 +71,7 @@ it.each<[Language, Language[] | null, number]>([
   ['en', ['de'], 1],
   ['de', ['en', 'tr'], 0],
 ])(
-  'given a German story, a user in %s who reads %j gets %d push',
+  'given a German cluster, a user in %s who reads %j gets %d push',
   async (language, languages, expectedCount) => {
     const user = await createSubscriber({ language }, { languages });
     await publishTitles(['Eilmeldung: Gebühren sinken'], 'kurier', 'de');

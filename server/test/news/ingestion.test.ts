@@ -69,7 +69,7 @@ describe('one item per article', () => {
   });
 });
 
-describe('stories', () => {
+describe('clusters', () => {
   it("shows two publishers' articles once, with both sources", async () => {
     await publishArticles(server, [{ title: 'Acme Bank opens custody desk in Oslo' }]);
     await publishArticles(server, [{ title: 'Oslo gets custody desk from Acme Bank' }], createFeed('ledger'));

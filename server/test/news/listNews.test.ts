@@ -49,7 +49,7 @@ it('returns the newest matches of a word with more matches than it sorts directl
   expect(await listTitles(server, { search: 'fees', limit: 1 })).toEqual([`Fees ${matchCount}?`]);
 });
 
-it('neither repeats nor skips a story while new items arrive', async () => {
+it('neither repeats nor skips a cluster while new items arrive', async () => {
   const titles = ['A', 'B', 'C', 'D', 'E'].map(
     (letter) => `Acme${letter} Bank${letter} opens desk ${letter.charCodeAt(0) ** 3}`,
   );

@@ -8,7 +8,7 @@ import { createFeed, listTitles } from './publishArticles.js';
 const server = useTestServer();
 const feed = createFeed('wire');
 
-const query = async (text: string) => (await server.dependencies.pool.query(text)).rows;
+const runQuery = async (text: string) => (await server.dependencies.pool.query(text)).rows;
 
 /** What an instance does at start-up and each minute. */
 async function runDuePolls() {
@@ -29,10 +29,10 @@ it('doubles the delay after each failure up to an hour, and resets it after a su
   const delaysMinutes = [];
   for (const response of [failure, failure, failure, failure, [], failure]) {
     server.newsSource.setFeed(feed, response);
-    await query('UPDATE graphile_worker._private_jobs SET run_at = now()');
+    await runQuery('UPDATE graphile_worker._private_jobs SET run_at = now()');
     await runDuePolls();
     // The worker deletes the finished job, which is still locked, without waiting for the result.
-    const jobs = await query(
+    const jobs = await runQuery(
       'SELECT extract(epoch FROM run_at - created_at) / 60 AS minutes FROM graphile_worker.jobs WHERE locked_at IS NULL',
     );
     delaysMinutes.push(...jobs.map(({ minutes }) => Number(minutes)));
@@ -59,7 +59,7 @@ it('does not bring a waiting poll forward', async () => {
 it('resumes a feed whose poll a killed process has left locked', async () => {
   server.newsSource.setFeed(feed, []);
   await scheduleNewsFeedsJob.run(server.dependencies, {});
-  await query(
+  await runQuery(
     "UPDATE graphile_worker._private_jobs SET locked_by = 'killed', locked_at = now(), attempts = 1",
   );
   await runDuePolls();
@@ -71,5 +71,5 @@ it('stops polling a feed that is no longer configured', async () => {
   await scheduleNewsFeedsJob.run(server.dependencies, {});
   server.newsSource.feeds.pop();
   await runDuePolls();
-  expect(await query('SELECT FROM graphile_worker.jobs')).toEqual([]);
+  expect(await runQuery('SELECT FROM graphile_worker.jobs')).toEqual([]);
 });

@@ -10,7 +10,7 @@ const server = useTestServer(() => ({
   newsSource: createSimulatedNewsSource(createFakeClock(), 'http://127.0.0.1'),
 }));
 
-it('gives every language one breaking story, grouped stories and analysis pieces', async () => {
+it('gives every language one breaking cluster, grouped clusters and analysis pieces', async () => {
   for (const feed of server.dependencies.newsSource.feeds) await importFeed(server.dependencies, feed);
   for (const language of LANGUAGES) {
     const clusters = await listClusters(server, { language, limit: 100 });

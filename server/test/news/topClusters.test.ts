@@ -20,7 +20,7 @@ async function listTitles(query = {}): Promise<string[]> {
 beforeEach(() => publishPrices(server, { bitcoin: '60000', ethereum: '3000' }));
 
 describe('GET /v1/top-news-clusters', () => {
-  it('returns the newest story of each fifth of the period', async () => {
+  it('returns the newest cluster of each fifth of the period', async () => {
     await publishArticles(server, [
       { title: MINERS, ageMinutes: 10 },
       { title: WALLET, ageMinutes: 20 },
@@ -29,7 +29,7 @@ describe('GET /v1/top-news-clusters', () => {
     expect(await listTitles()).toEqual([MINERS, MUSEUM]);
   });
 
-  it('ranks a story with more publishers above newer ones', async () => {
+  it('ranks a cluster with more publishers above newer ones', async () => {
     await publishArticles(server, [
       { title: WALLET, ageMinutes: 10 },
       { title: MUSEUM, ageMinutes: 590 },

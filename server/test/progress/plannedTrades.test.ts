@@ -21,17 +21,17 @@ beforeEach(async () => {
 it('lists the XP of plan_trade on the receipt of a buy with a stop', async () => {
   while (!(await getProgress()).tasks.some(({ type }) => type === 'plan_trade')) server.clock.advance(DAY_MS);
   await publishPrices(server, { bitcoin: '60000' });
-  const receipt = (await trader.buy('bitcoin', { amountUsdt: '500', stopPriceUsd: '57000' })).body;
+  const receipt = (await trader.buyCoin('bitcoin', { amountUsdt: '500', stopPriceUsd: '57000' })).body;
   expect(receipt.xpLines).toEqual([{ taskType: 'plan_trade', xp: 25 }]);
 });
 
 it('does not count a buy that has only a target', async () => {
-  await trader.buy('bitcoin', { amountUsdt: '500', targetPriceUsd: '66000' });
+  await trader.buyCoin('bitcoin', { amountUsdt: '500', targetPriceUsd: '66000' });
   expect(await getPlannedTradeCount()).toBe(0);
 });
 
 it('counts a position once, however often its stop is set', async () => {
-  const { trade } = (await trader.buy('bitcoin', { amountUsdt: '500' })).body;
+  const { trade } = (await trader.buyCoin('bitcoin', { amountUsdt: '500' })).body;
   await saveStop(trade.id, '57000');
   await saveStop(trade.id, '58000');
   expect(await getPlannedTradeCount()).toBe(1);

@@ -1,3 +1,4 @@
+import { findPendingRows } from '../../dev/prices/findPendingRows.js';
 import { MISSING_STATISTICS } from '../../dev/prices/missingStatistics.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { floorTimeMs } from '../../src/features/markets/historyRules.js';
@@ -38,15 +39,17 @@ export async function publishPrices(
   { dependencies }: { dependencies: Dependencies },
   prices: Record<string, string | FeedCoinFields>,
 ): Promise<void> {
-  const { clock, marketCache } = dependencies;
+  const { clock, database, marketCache } = dependencies;
   const now = clock.now();
   const rows = Object.entries(prices).map(([id, fields]) =>
     createFeedCoin(id, now, typeof fields === 'string' ? { priceUsd: fields } : fields),
   );
-  const { pendingCoinIds } = await publishSnapshot(dependencies, rows, now);
-  const confirmingRows = rows
-    .filter(({ id }) => pendingCoinIds.includes(id))
-    .map((row) => ({ ...row, feedUpdatedAt: new Date(Number(row.feedUpdatedAt) + 1) }));
+  await publishSnapshot(dependencies, rows, now);
+  const pendingRows = await findPendingRows(database, rows);
+  const confirmingRows = pendingRows.map((row) => ({
+    ...row,
+    feedUpdatedAt: new Date(Number(row.feedUpdatedAt) + 1),
+  }));
   if (confirmingRows.length > 0) await publishSnapshot(dependencies, confirmingRows, now);
   await marketCache.reloadValue();
 }

@@ -30,7 +30,7 @@ async function listAllTrades(query = ''): Promise<MockTrade[]> {
 describe('reset', () => {
   it('restores 50000 USDT and archives all trades, open ones without P/L', async () => {
     const closedTrade = await trader.closeTrade('90');
-    await trader.buy('bitcoin', { quantity: '0.1' });
+    await trader.buyCoin('bitcoin', { quantity: '0.1' });
     server.clock.advance(MINUTE_MS);
     expect((await resetAccount()).body).toMatchObject({ cashUsdt: '50000', positions: [], resetCount: 1 });
     expect(await listAllTrades()).toEqual([]);
@@ -42,7 +42,7 @@ describe('reset', () => {
 
   it('leaves XP as it was', async () => {
     await trader.closeTrade();
-    await trader.buy('bitcoin', { quantity: '0.1' });
+    await trader.buyCoin('bitcoin', { quantity: '0.1' });
     const { xp } = (await trader.get('/v1/me')).body;
     await resetAccount();
     expect((await trader.get('/v1/me')).body.xp).toBe(xp);
@@ -70,14 +70,14 @@ describe('reset', () => {
 describe('closed trades', () => {
   it('pages newest first and leaves out open positions', async () => {
     const closedTrades = [await trader.closeTrade(), await trader.closeTrade(), await trader.closeTrade()];
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     expect(await listAllTrades()).toEqual(closedTrades.reverse());
   });
 
   it('pages through trades with one exit time without a gap or a repeat', async () => {
     for (let index = 0; index < 5; index++) {
-      await trader.buy('ethereum', { quantity: '1' });
-      await trader.sell('ethereum');
+      await trader.buyCoin('ethereum', { quantity: '1' });
+      await trader.sellCoin('ethereum');
     }
     const tradeIds = (await listAllTrades()).map(({ id }) => id);
     expect(tradeIds).toHaveLength(5);
@@ -100,7 +100,7 @@ describe('equity curve', () => {
   const getCurve = async () => (await trader.get('/v1/mock/equity')).body;
 
   it('values the quantities held at each time at the prices of that time', async () => {
-    await trader.buy('ethereum', { quantity: '100' });
+    await trader.buyCoin('ethereum', { quantity: '100' });
     for (const [ethereum, shouldSell] of [
       ['110', false],
       ['90', true],
@@ -108,7 +108,7 @@ describe('equity curve', () => {
     ] as const) {
       server.clock.advance(HOUR_MS);
       await publishPrices(server, { ethereum });
-      if (shouldSell) await trader.sell('ethereum');
+      if (shouldSell) await trader.sellCoin('ethereum');
     }
     server.clock.advance(HOUR_MS);
     const { points, bitcoinStartPriceUsd } = await getCurve();

@@ -29,10 +29,10 @@ const createPlan = (priceUsd: string) => ({
 });
 
 const actions = {
-  buyAmount: (trader: Trader, { coinId, size }: Step) => trader.buy(coinId, { amountUsdt: size }),
-  buyQuantity: (trader: Trader, { coinId, size }: Step) => trader.buy(coinId, { quantity: size }),
+  buyAmount: (trader: Trader, { coinId, size }: Step) => trader.buyCoin(coinId, { amountUsdt: size }),
+  buyQuantity: (trader: Trader, { coinId, size }: Step) => trader.buyCoin(coinId, { quantity: size }),
   buyWithPlan: (trader: Trader, { coinId, size, priceUsd }: Step) =>
-    trader.buy(coinId, { amountUsdt: size, ...createPlan(priceUsd) }),
+    trader.buyCoin(coinId, { amountUsdt: size, ...createPlan(priceUsd) }),
   placeLimitOrder: (trader: Trader, { coinId, size, priceUsd }: Step) =>
     trader.saveLimitOrder({
       coinId,
@@ -44,7 +44,7 @@ const actions = {
     const [order] = (await trader.getAccount()).limitOrders;
     return trader.delete(`/v1/mock/limit-orders/${order?.id ?? trader.id}`);
   },
-  sell: (trader: Trader, { coinId }: Step) => trader.sell(coinId),
+  sell: (trader: Trader, { coinId }: Step) => trader.sellCoin(coinId),
   reset: (trader: Trader) => trader.post('/v1/mock/reset'),
 };
 

@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 async function buyEthereum(plan: object = { stopPriceUsd: '90', targetPriceUsd: '120' }): Promise<string> {
-  return (await trader.buy('ethereum', { quantity: '10', ...plan })).body.trade.id;
+  return (await trader.buyCoin('ethereum', { quantity: '10', ...plan })).body.trade.id;
 }
 
 async function moveEthereum(...prices: string[]) {
@@ -48,7 +48,7 @@ describe('setting a plan', () => {
     [{ stopPriceUsd: '0' }, 'invalid_request'],
     [{ entryNote: 'a'.repeat(501) }, 'invalid_request'],
   ])('refuses a buy at 100 with %o', async (plan, expectedCode) => {
-    expect((await trader.buy('ethereum', { quantity: '1', ...plan })).body.code).toBe(expectedCode);
+    expect((await trader.buyCoin('ethereum', { quantity: '1', ...plan })).body.code).toBe(expectedCode);
   });
 
   it('keeps the plan when a second buy brings none', async () => {

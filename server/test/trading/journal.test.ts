@@ -22,9 +22,9 @@ beforeEach(async () => {
   await publishPrices(server, { bitcoin: '60000', ethereum: '100' });
   trader = await createTrader(server);
   const plan = { stopPriceUsd: '90', targetPriceUsd: '130', setupTag: 'dip', entryNote: 'Held twice' };
-  tradeId = (await trader.buy('ethereum', { quantity: '10', ...plan })).body.trade.id;
+  tradeId = (await trader.buyCoin('ethereum', { quantity: '10', ...plan })).body.trade.id;
   await publishHourlyPrices(['108', '95']);
-  await trader.sell('ethereum');
+  await trader.sellCoin('ethereum');
 });
 
 describe('the journal', () => {
@@ -100,7 +100,7 @@ describe('the export', () => {
 
   it('includes archived trades and omits open positions', async () => {
     await trader.post('/v1/mock/reset');
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     expect(await exportRows()).toMatchObject([{ Archived: 'yes' }]);
   });
 

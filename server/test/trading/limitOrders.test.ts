@@ -56,7 +56,7 @@ describe('a waiting order', () => {
 
   it('makes a buy of 6000 fail while it reserves 45000', async () => {
     await saveOrder({ amountUsdt: '45000' });
-    expect((await trader.buy('bitcoin', { amountUsdt: '6000' })).body.message).toBe(
+    expect((await trader.buyCoin('bitcoin', { amountUsdt: '6000' })).body.message).toBe(
       'Insufficient virtual balance',
     );
   });
@@ -170,7 +170,7 @@ describe('a fill', () => {
   });
 
   it('is rejected, with a notification, when the account has reached its order limit', async () => {
-    await trader.buy('bitcoin', { quantity: '1' });
+    await trader.buyCoin('bitcoin', { quantity: '1' });
     await saveOrder();
     await server.database
       .update(mockAccounts)

@@ -24,7 +24,7 @@ async function replayFall() {
 
 describe('the fall of 12 March 2020', () => {
   it('sells once, at 6699.98, for a stop at 7000', async () => {
-    const { body: receipt } = await trader.buy('bitcoin', { quantity: '1', stopPriceUsd: '7000' });
+    const { body: receipt } = await trader.buyCoin('bitcoin', { quantity: '1', stopPriceUsd: '7000' });
     await replayFall();
     expect((await trader.get(`/v1/mock/trades/${receipt.trade.id}`)).body).toMatchObject({
       trade: {

@@ -21,7 +21,7 @@ describe('quote age', () => {
     [MINUTE_MS, undefined],
     [MINUTE_MS + 1, 'order_quote_expired'],
   ])("answers an app's quote aged %d ms with code %s", async (ageMs, expectedCode) => {
-    const { body } = await trader.buy('ethereum', {
+    const { body } = await trader.buyCoin('ethereum', {
       quantity: '1',
       quotedAt: getTimeAgo(ageMs).toISOString(),
     });
@@ -33,28 +33,28 @@ describe('quote age', () => {
     [MINUTE_MS + 1, 'coin_not_tradable'],
   ])("answers with the server's quote aged %d ms with code %s", async (ageMs, expectedCode) => {
     server.clock.advance(ageMs);
-    expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe(expectedCode);
+    expect((await trader.buyCoin('ethereum', { quantity: '1' })).body.code).toBe(expectedCode);
   });
 
   it('refuses a buy and a sell when the feed row is over 15 minutes old', async () => {
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     server.clock.advance(16 * MINUTE_MS);
     await publishPrices(server, { ethereum: { priceUsd: '100', feedUpdatedAt: getTimeAgo(16 * MINUTE_MS) } });
-    expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe('coin_not_tradable');
-    expect((await trader.sell('ethereum')).body.code).toBe('coin_not_tradable');
+    expect((await trader.buyCoin('ethereum', { quantity: '1' })).body.code).toBe('coin_not_tradable');
+    expect((await trader.sellCoin('ethereum')).body.code).toBe('coin_not_tradable');
   });
 
   it('refuses a buy after 24 hours without an update', async () => {
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     server.clock.advance(DAY_MS + 1);
-    expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe('coin_not_tradable');
+    expect((await trader.buyCoin('ethereum', { quantity: '1' })).body.code).toBe('coin_not_tradable');
   });
 
   it('sells at the last quote after 24 hours without an update', async () => {
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     const quotedAt = server.clock.now().toISOString();
     server.clock.advance(DAY_MS + 1);
-    expect((await trader.sell('ethereum', { quotedAt })).body.order).toMatchObject({
+    expect((await trader.sellCoin('ethereum', { quotedAt })).body.order).toMatchObject({
       priceUsd: '100',
       isAtLastQuote: true,
     });
@@ -66,11 +66,11 @@ describe('fill price', () => {
     const quotedAt = server.clock.now().toISOString();
     server.clock.advance(20_000);
     await publishPrices(server, { ethereum: '104' });
-    expect((await trader.buy('ethereum', { quantity: '1', quotedAt })).body.order.priceUsd).toBe('104');
+    expect((await trader.buyCoin('ethereum', { quantity: '1', quotedAt })).body.order.priceUsd).toBe('104');
   });
 
   it('ignores a spike that the next poll reverses', async () => {
-    await trader.buy('bitcoin', { quantity: '0.1' });
+    await trader.buyCoin('bitcoin', { quantity: '0.1' });
     server.clock.advance(15_000);
     const now = server.clock.now();
     await publishSnapshot(
@@ -80,7 +80,7 @@ describe('fill price', () => {
     );
     server.clock.advance(15_000);
     await publishPrices(server, { bitcoin: '60000' });
-    expect((await trader.sell('bitcoin')).body.trade).toMatchObject({
+    expect((await trader.sellCoin('bitcoin')).body.trade).toMatchObject({
       pnlUsdt: '0',
       maxFavorableExcursion: { pnlUsdt: '0' },
     });
@@ -88,7 +88,7 @@ describe('fill price', () => {
 
   describe('a held coin that falls to rank 1001', () => {
     beforeEach(async () => {
-      await trader.buy('ethereum', { quantity: '1' });
+      await trader.buyCoin('ethereum', { quantity: '1' });
       const largerCoins = Array.from({ length: 999 }, (_, index) => [
         `coin-${index}`,
         { priceUsd: '1', marketCapUsd: 2000 },
@@ -105,14 +105,14 @@ describe('fill price', () => {
     });
 
     it('can be sold', async () => {
-      expect((await trader.sell('ethereum')).body).toMatchObject({
+      expect((await trader.sellCoin('ethereum')).body).toMatchObject({
         trade: { pnlUsdt: '-10' },
         order: { coinRank: null },
       });
     });
 
     it('is not polled after its sell', async () => {
-      await trader.sell('ethereum');
+      await trader.sellCoin('ethereum');
       expect(await findTrackedCoinIds(server.dependencies)).toEqual([]);
     });
   });
@@ -127,12 +127,12 @@ describe('expectedPriceUsd of 100', () => {
     ['sell', '97.99', 'price_moved'],
     ['sell', '130', undefined],
   ])('answers a %s at %s with code %s', async (side, priceUsd, expectedCode) => {
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     await publishPrices(server, { ethereum: priceUsd });
     const fields = { expectedPriceUsd: '100' };
     const { body } = await (side === 'buy'
-      ? trader.buy('ethereum', { ...fields, quantity: '1' })
-      : trader.sell('ethereum', fields));
+      ? trader.buyCoin('ethereum', { ...fields, quantity: '1' })
+      : trader.sellCoin('ethereum', fields));
     expect(body.code).toBe(expectedCode);
   });
 });
@@ -149,9 +149,9 @@ describe('excursions', () => {
   }
 
   it('records the best and worst P/L with their prices and times, until the sell', async () => {
-    await trader.buy('ethereum', { quantity: '2' });
+    await trader.buyCoin('ethereum', { quantity: '2' });
     const times = await publishEthereumPrices(['110', '120', '95', '90', '105']);
-    const { body } = await trader.sell('ethereum');
+    const { body } = await trader.sellCoin('ethereum');
     await publishEthereumPrices(['140']);
     expect((await trader.get(`/v1/mock/trades/${body.trade.id}`)).body.trade).toMatchObject({
       maxFavorableExcursion: { pnlUsdt: '40', priceUsd: '120', time: times[1] },
@@ -161,9 +161,9 @@ describe('excursions', () => {
 
   it('keeps the return of the best moment when a later buy raises the cost', async () => {
     await publishEthereumPrices(['3000']);
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     await publishEthereumPrices(['4000']);
-    const { body } = await trader.buy('ethereum', { quantity: '2' });
+    const { body } = await trader.buyCoin('ethereum', { quantity: '2' });
     expect(body.trade.maxFavorableExcursion).toMatchObject({
       pnlUsdt: '1000',
       returnPct: expect.closeTo(33.33),
@@ -171,9 +171,9 @@ describe('excursions', () => {
   });
 
   it('includes in an open position only the quotes since its own entry', async () => {
-    await (await createTrader(server)).buy('ethereum', { quantity: '1' });
+    await (await createTrader(server)).buyCoin('ethereum', { quantity: '1' });
     await publishEthereumPrices(['140', '80', '100']);
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     await publishEthereumPrices(['110', '95', '105']);
     expect((await trader.getAccount()).positions).toMatchObject([
       { maxFavorableExcursion: { priceUsd: '110' }, maxAdverseExcursion: { priceUsd: '95' } },
@@ -181,9 +181,9 @@ describe('excursions', () => {
   });
 
   it('does not value a later buy at a high from before it', async () => {
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     await publishEthereumPrices(['120', '80']);
-    await trader.buy('ethereum', { quantity: '100' });
-    expect((await trader.sell('ethereum')).body.trade.maxFavorableExcursion.pnlUsdt).toBe('20');
+    await trader.buyCoin('ethereum', { quantity: '100' });
+    expect((await trader.sellCoin('ethereum')).body.trade.maxFavorableExcursion.pnlUsdt).toBe('20');
   });
 });

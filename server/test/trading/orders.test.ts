@@ -24,7 +24,7 @@ describe('buying', () => {
   });
 
   it('moves the exact cost from cash into a position', async () => {
-    const { body } = await trader.buy('bitcoin', { quantity: '0.5' });
+    const { body } = await trader.buyCoin('bitcoin', { quantity: '0.5' });
     expect(body).toMatchObject({ cashUsdt: '20000', order: { priceUsd: '60000', amountUsdt: '30000' } });
     expect(await trader.getAccount()).toMatchObject({
       cashUsdt: '20000',
@@ -34,24 +34,24 @@ describe('buying', () => {
 
   it('buys 1.66666666 with all cash at 30000 and leaves cash positive', async () => {
     await publishPrices(server, { bitcoin: '30000' });
-    const { body } = await trader.buy('bitcoin', { amountUsdt: '50000' });
+    const { body } = await trader.buyCoin('bitcoin', { amountUsdt: '50000' });
     expect(body).toMatchObject({ cashUsdt: '0.0002', trade: { quantity: '1.66666666' } });
   });
 
   it('refuses a buy above cashUsdt and changes nothing', async () => {
-    await trader.buy('ethereum', { amountUsdt: '49900' });
+    await trader.buyCoin('ethereum', { amountUsdt: '49900' });
     const before = await trader.getAccount();
-    const { status, body } = await trader.buy('bitcoin', { amountUsdt: '150' });
+    const { status, body } = await trader.buyCoin('bitcoin', { amountUsdt: '150' });
     expect(status).toBe(422);
     expect(body.message).toBe('Insufficient virtual balance');
     expect(await trader.getAccount()).toEqual(before);
   });
 
   it('joins a second buy to the position at the weighted price and the first entry time', async () => {
-    const { body: first } = await trader.buy('ethereum', { quantity: '1' });
+    const { body: first } = await trader.buyCoin('ethereum', { quantity: '1' });
     server.clock.advance(MINUTE_MS);
     await publishPrices(server, { ethereum: '140' });
-    await trader.buy('ethereum', { quantity: '3' });
+    await trader.buyCoin('ethereum', { quantity: '3' });
     expect((await trader.getAccount()).positions).toMatchObject([
       { id: first.trade.id, quantity: '4', costUsdt: '520', entryPrice: '130', entryAt: first.trade.entryAt },
     ]);
@@ -62,9 +62,9 @@ describe('buying', () => {
       toncoin: { priceUsd: '5', symbol: 'TON' },
       tokamak: { priceUsd: '2', symbol: 'TON' },
     });
-    await trader.buy('toncoin', { quantity: '1' });
-    await trader.buy('tokamak', { quantity: '1' });
-    await trader.sell('tokamak');
+    await trader.buyCoin('toncoin', { quantity: '1' });
+    await trader.buyCoin('tokamak', { quantity: '1' });
+    await trader.sellCoin('tokamak');
     expect((await trader.getAccount()).positions).toMatchObject([{ coinId: 'toncoin' }]);
   });
 
@@ -77,15 +77,15 @@ describe('buying', () => {
     [{ amountUsdt: '0.99' }, 422],
     [{ amountUsdt: '100', coinId: 'unknown' }, 404],
   ])('answers a buy of %o with %d', async (fields, expectedStatus) => {
-    expect((await trader.buy('ethereum', fields)).status).toBe(expectedStatus);
+    expect((await trader.buyCoin('ethereum', fields)).status).toBe(expectedStatus);
   });
 });
 
 describe('selling', () => {
   it('closes the whole position with its P/L and gives exactly 5 XP', async () => {
-    await trader.buy('bitcoin', { quantity: '0.5' });
+    await trader.buyCoin('bitcoin', { quantity: '0.5' });
     await publishPrices(server, { bitcoin: '66000' });
-    expect((await trader.sell('bitcoin')).body).toMatchObject({
+    expect((await trader.sellCoin('bitcoin')).body).toMatchObject({
       cashUsdt: '53000',
       trade: { status: 'closed', exitPrice: '66000', pnlUsdt: '3000' },
       xpLines: [{ taskType: null, xp: 5 }],
@@ -94,9 +94,9 @@ describe('selling', () => {
   });
 
   it('lists task XP on a line of its own', async () => {
-    await trader.buy('bitcoin', { quantity: '0.1' });
-    await trader.buy('bitcoin', { quantity: '0.1' });
-    const { body } = await trader.sell('bitcoin');
+    await trader.buyCoin('bitcoin', { quantity: '0.1' });
+    await trader.buyCoin('bitcoin', { quantity: '0.1' });
+    const { body } = await trader.sellCoin('bitcoin');
     expect(body.xpLines).toMatchObject([{ taskType: null, xp: 5 }, { taskType: 'make_trade' }]);
   });
 
@@ -105,42 +105,42 @@ describe('selling', () => {
   });
 
   it('refuses a sell without a position', async () => {
-    expect((await trader.sell('bitcoin')).body.code).toBe('no_open_position');
+    expect((await trader.sellCoin('bitcoin')).body.code).toBe('no_open_position');
   });
 
   it('refuses a sell that names a quantity, rather than selling more than it asks', async () => {
-    await trader.buy('bitcoin', { quantity: '0.5' });
-    expect((await trader.sell('bitcoin', { quantity: '0.1' })).status).toBe(400);
+    await trader.buyCoin('bitcoin', { quantity: '0.5' });
+    expect((await trader.sellCoin('bitcoin', { quantity: '0.1' })).status).toBe(400);
   });
 });
 
 describe('concurrency and retries', () => {
   it('fills one of two concurrent buys of 80 with cash at 100', async () => {
-    await trader.buy('ethereum', { amountUsdt: '49900' });
-    const responses = await Promise.all([1, 2].map(() => trader.buy('ethereum', { amountUsdt: '80' })));
+    await trader.buyCoin('ethereum', { amountUsdt: '49900' });
+    const responses = await Promise.all([1, 2].map(() => trader.buyCoin('ethereum', { amountUsdt: '80' })));
     expect(getStatuses(responses)).toEqual([200, 422]);
     expect((await trader.getAccount()).cashUsdt).toBe('20');
   });
 
   it('fills concurrent requests with one id once, also as the first order of an account', async () => {
     const fields = { id: randomUUID(), quantity: '1' };
-    const responses = await Promise.all([1, 2, 3].map(() => trader.buy('ethereum', fields)));
+    const responses = await Promise.all([1, 2, 3].map(() => trader.buyCoin('ethereum', fields)));
     expect(getStatuses(responses)).toEqual([200, 200, 200]);
     expect(await trader.getAccount()).toMatchObject({ cashUsdt: '49900', positions: [{ quantity: '1' }] });
   });
 
   it('returns the first receipt to a retry whose quote has since expired', async () => {
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     const fields = { id: randomUUID(), quotedAt: server.clock.now().toISOString() };
-    const first = await trader.sell('ethereum', fields);
+    const first = await trader.sellCoin('ethereum', fields);
     server.clock.advance(5 * MINUTE_MS);
-    expect((await trader.sell('ethereum', fields)).body).toEqual(first.body);
+    expect((await trader.sellCoin('ethereum', fields)).body).toEqual(first.body);
     expect(await trader.getXp()).toBe(5);
   });
 
   it('closes a position once for two concurrent sells', async () => {
-    await trader.buy('ethereum', { quantity: '1' });
-    const responses = await Promise.all([trader.sell('ethereum'), trader.sell('ethereum')]);
+    await trader.buyCoin('ethereum', { quantity: '1' });
+    const responses = await Promise.all([trader.sellCoin('ethereum'), trader.sellCoin('ethereum')]);
     expect(getStatuses(responses)).toEqual([200, 409]);
     expect((await trader.getAccount()).cashUsdt).toBe('50000');
     expect(await trader.getXp()).toBe(5);
@@ -148,15 +148,15 @@ describe('concurrency and retries', () => {
 
   it('refuses an id that was used for another coin', async () => {
     const fields = { id: randomUUID(), amountUsdt: '100' };
-    await trader.buy('ethereum', fields);
-    expect((await trader.buy('bitcoin', fields)).body.code).toBe('order_id_reused');
+    await trader.buyCoin('ethereum', fields);
+    expect((await trader.buyCoin('bitcoin', fields)).body.code).toBe('order_id_reused');
   });
 
   it('fills the orders of two users who send the same id', async () => {
     const otherTrader = await createTrader(server);
     const id = randomUUID();
-    await trader.buy('ethereum', { id, amountUsdt: '100' });
-    expect((await otherTrader.buy('ethereum', { id, amountUsdt: '200' })).body.cashUsdt).toBe('49800');
+    await trader.buyCoin('ethereum', { id, amountUsdt: '100' });
+    expect((await otherTrader.buyCoin('ethereum', { id, amountUsdt: '200' })).body.cashUsdt).toBe('49800');
   });
 });
 
@@ -186,17 +186,17 @@ describe('limits', () => {
     });
 
     it('refuses a new position', async () => {
-      expect((await trader.buy('bitcoin', { amountUsdt: '1' })).body.code).toBe('position_limit_reached');
+      expect((await trader.buyCoin('bitcoin', { amountUsdt: '1' })).body.code).toBe('position_limit_reached');
     });
 
     it('adds to an open position', async () => {
-      expect((await trader.buy('coin-0', { amountUsdt: '1' })).status).toBe(200);
+      expect((await trader.buyCoin('coin-0', { amountUsdt: '1' })).status).toBe(200);
     });
   });
 
   describe('at MAX_ORDER_COUNT', () => {
     beforeEach(async () => {
-      await trader.buy('ethereum', { quantity: '1' });
+      await trader.buyCoin('ethereum', { quantity: '1' });
       await server.database
         .update(mockAccounts)
         .set({ orderCount: MAX_ORDER_COUNT })
@@ -204,11 +204,11 @@ describe('limits', () => {
     });
 
     it('refuses a buy', async () => {
-      expect((await trader.buy('ethereum', { quantity: '1' })).body.code).toBe('order_limit_reached');
+      expect((await trader.buyCoin('ethereum', { quantity: '1' })).body.code).toBe('order_limit_reached');
     });
 
     it('fills a sell', async () => {
-      expect((await trader.sell('ethereum')).status).toBe(200);
+      expect((await trader.sellCoin('ethereum')).status).toBe(200);
     });
   });
 });

@@ -25,13 +25,16 @@ beforeEach(async () => {
 
 describe('a 1,000:1 redenomination', () => {
   it('leaves 50000 USDT worth 50000', async () => {
-    await trader.buy('token', { amountUsdt: '50000' });
+    await trader.buyCoin('token', { amountUsdt: '50000' });
     await redenominateToken();
-    expect((await trader.sell('token')).body).toMatchObject({ cashUsdt: '50000', trade: { pnlUsdt: '0' } });
+    expect((await trader.sellCoin('token')).body).toMatchObject({
+      cashUsdt: '50000',
+      trade: { pnlUsdt: '0' },
+    });
   });
 
   it('converts the exit plan and triggers no exit', async () => {
-    await trader.buy('token', { quantity: '5000', stopPriceUsd: '1.8', targetPriceUsd: '2.5' });
+    await trader.buyCoin('token', { quantity: '5000', stopPriceUsd: '1.8', targetPriceUsd: '2.5' });
     await redenominateToken();
     expect((await trader.getAccount()).positions).toMatchObject([
       { quantity: '5', stopPriceUsd: '1800', targetPriceUsd: '2500', plannedRiskUsdt: '1000' },
@@ -52,7 +55,7 @@ describe('a 1,000:1 redenomination', () => {
   });
 
   it('converts the excursions and the orders', async () => {
-    const { body: receipt } = await trader.buy('token', { quantity: '5000' });
+    const { body: receipt } = await trader.buyCoin('token', { quantity: '5000' });
     await publishToken('1.9', 3_000_000);
     await publishToken('2', 3_000_000);
     await redenominateToken();
@@ -66,7 +69,7 @@ describe('a 1,000:1 redenomination', () => {
   });
 
   it('converts the quote of an unfilled trigger', async () => {
-    const { body: receipt } = await trader.buy('token', { quantity: '5000', stopPriceUsd: '1.9' });
+    const { body: receipt } = await trader.buyCoin('token', { quantity: '5000', stopPriceUsd: '1.9' });
     await publishToken('1.9', 3_000_000);
     await publishToken('1900', 3000);
     await server.runJobs();
@@ -74,7 +77,7 @@ describe('a 1,000:1 redenomination', () => {
   });
 
   it('keeps the equity curve flat', async () => {
-    await trader.buy('token', { amountUsdt: '50000' });
+    await trader.buyCoin('token', { amountUsdt: '50000' });
     await publishToken('2', 3_000_000);
     await redenominateToken();
     server.clock.advance(HOUR_MS);
@@ -85,7 +88,7 @@ describe('a 1,000:1 redenomination', () => {
   });
 
   it('is notified to the holder of a position', async () => {
-    await trader.buy('token', { quantity: '5000' });
+    await trader.buyCoin('token', { quantity: '5000' });
     await redenominateToken();
     expect((await trader.get('/v1/notifications')).body.items).toMatchObject([
       { title: 'TOKEN has a new unit' },

@@ -17,7 +17,7 @@ const id = randomUUID();
 const settleRequest = async () => (await trader.post(`/v1/mock/requests/${id}/settlement`)).body;
 
 const requests = {
-  buy: () => trader.buy('ethereum', { id, amountUsdt: '100' }),
+  buy: () => trader.buyCoin('ethereum', { id, amountUsdt: '100' }),
   'limit order': () =>
     trader.saveLimitOrder({ coinId: 'ethereum', limitPriceUsd: '90', amountUsdt: '100' }, id),
   reset: () => trader.post('/v1/mock/reset', { id }),
@@ -48,6 +48,6 @@ describe.each(Object.entries(requests))('a %s', (_name, sendRequest) => {
 });
 
 it('returns the receipt of a filled order', async () => {
-  const { body: receipt } = await requests.buy();
+  const { body: receipt } = await requests.buyCoin();
   expect((await settleRequest()).receipt).toEqual(receipt);
 });

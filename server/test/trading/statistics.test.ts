@@ -60,17 +60,17 @@ describe('the statistics', () => {
   });
 
   it('count the fall of a position that later recovered as a drawdown', async () => {
-    await trader.buy('ethereum', { quantity: '100' });
+    await trader.buyCoin('ethereum', { quantity: '100' });
     for (const ethereum of ['50', '100']) {
       server.clock.advance(HOUR_MS);
       await publishPrices(server, { ethereum });
     }
-    await trader.sell('ethereum');
+    await trader.sellCoin('ethereum');
     expect((await getStatistics()).maxDrawdownPct).toBe(10);
   });
 
   it('group the results by setup tag, coin and exit, highest first', async () => {
-    await trader.buy('bitcoin', { quantity: '0.1', setupTag: 'dip', stopPriceUsd: '59000' });
+    await trader.buyCoin('bitcoin', { quantity: '0.1', setupTag: 'dip', stopPriceUsd: '59000' });
     await trader.closeTrade('110');
     await publishPrices(server, { bitcoin: '58000' });
     await server.runJobs();

@@ -10,13 +10,13 @@ export async function createTrader(server: TestInstance, userFields?: TestUserFi
   const user = await server.createUser(userFields);
   const sendOrder = (fields: object) =>
     user.post('/v1/mock/orders', { id: randomUUID(), quotedAt: server.clock.now().toISOString(), ...fields });
-  const buy = (coinId: string, fields: object) => sendOrder({ coinId, side: 'buy', ...fields });
-  const sell = (coinId: string, fields: object = {}) => sendOrder({ coinId, side: 'sell', ...fields });
+  const buyCoin = (coinId: string, fields: object) => sendOrder({ coinId, side: 'buy', ...fields });
+  const sellCoin = (coinId: string, fields: object = {}) => sendOrder({ coinId, side: 'sell', ...fields });
 
   return {
     ...user,
-    buy,
-    sell,
+    buyCoin,
+    sellCoin,
     saveExitPlan: (tradeId: string, stopPriceUsd: string | null, targetPriceUsd: string | null = null) =>
       user.put(`/v1/mock/trades/${tradeId}/exit-plan`, { stopPriceUsd, targetPriceUsd }),
     saveLimitOrder: (fields: object, id: string = randomUUID()) =>
@@ -28,10 +28,10 @@ export async function createTrader(server: TestInstance, userFields?: TestUserFi
     /** Buys Ethereum at 100 and sells it one minute later at `exitPrice`. */
     async closeTrade(exitPrice = '101', amountUsdt = '1000'): Promise<MockTrade> {
       await publishPrices(server, { ethereum: '100' });
-      await buy('ethereum', { amountUsdt });
+      await buyCoin('ethereum', { amountUsdt });
       server.clock.advance(MINUTE_MS);
       await publishPrices(server, { ethereum: exitPrice });
-      return (await sell('ethereum')).body.trade;
+      return (await sellCoin('ethereum')).body.trade;
     },
   };
 }

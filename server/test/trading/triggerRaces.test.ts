@@ -27,7 +27,7 @@ const fillTriggers = () => fillAllTriggers(server.dependencies);
 
 /** A position whose stop at 90 a quote of 88 has triggered; the price is back at 99 and no job has run. */
 async function triggerStop(): Promise<string> {
-  const { body } = await trader.buy('ethereum', { quantity: '10', stopPriceUsd: '90' });
+  const { body } = await trader.buyCoin('ethereum', { quantity: '10', stopPriceUsd: '90' });
   await publishPricePath(server, 'ethereum', ['88', '99']);
   return body.trade.id;
 }
@@ -35,7 +35,7 @@ async function triggerStop(): Promise<string> {
 describe('a triggered stop', () => {
   it('closes once, for 5 XP, in a race with a manual sell', async () => {
     const tradeId = await triggerStop();
-    await Promise.all([trader.sell('ethereum'), fillTriggers()]);
+    await Promise.all([trader.sellCoin('ethereum'), fillTriggers()]);
     expect(await trader.getTrade(tradeId)).toMatchObject({ exitReason: 'stop', exitPrice: '88' });
     expect((await trader.getAccount()).cashUsdt).toBe('49880');
     expect(await trader.getXp()).toBe(5);
@@ -55,7 +55,7 @@ describe('a triggered stop', () => {
 
   it("is notified by the job after the user's own write has filled it", async () => {
     await triggerStop();
-    await trader.sell('ethereum');
+    await trader.sellCoin('ethereum');
     await fillTriggers();
     expect((await trader.get('/v1/notifications')).body.items).toMatchObject([
       { title: 'Your stop-loss sold ETH' },
@@ -69,16 +69,16 @@ describe('a triggered stop', () => {
 
   it('sells only the quantity held at its quote when the user buys again', async () => {
     await triggerStop();
-    await trader.buy('ethereum', { quantity: '1' });
+    await trader.buyCoin('ethereum', { quantity: '1' });
     await fillTriggers();
     expect((await trader.getAccount()).positions).toMatchObject([{ quantity: '1', stopPriceUsd: null }]);
   });
 
   it("fills before a buy that was waiting for the user's lock at its quote", async () => {
-    const { body: receipt } = await trader.buy('ethereum', { quantity: '10', stopPriceUsd: '90' });
+    const { body: receipt } = await trader.buyCoin('ethereum', { quantity: '10', stopPriceUsd: '90' });
     const { buy } = await runInTransaction(server.dependencies.pool, async (transaction) => {
       await transaction.select().from(users).for('no key update');
-      const buy = Promise.resolve(trader.buy('ethereum', { quantity: '1' }));
+      const buy = Promise.resolve(trader.buyCoin('ethereum', { quantity: '1' }));
       await waitForBlockedQuery(server.database);
       await publishPricePath(server, 'ethereum', ['88', '99']);
       return { buy };
@@ -104,7 +104,7 @@ describe('a triggered stop', () => {
 
   it("fills although another user's fill fails", async () => {
     const failingTrader = await createTrader(server);
-    await failingTrader.buy('ethereum', { quantity: '1', stopPriceUsd: '90' });
+    await failingTrader.buyCoin('ethereum', { quantity: '1', stopPriceUsd: '90' });
     const tradeId = await triggerStop();
     // The next sequence number overflows its column.
     await server.database

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
+import { clamp } from '../../domain/clamp';
 import { createStyles, radii, useColors } from '../../theme';
 import { AXIS_LABEL_HEIGHT } from './useLabelWidth';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { clamp } from 'react-native-reanimated';
+import { clamp } from '../../domain/clamp';
 import { calculateLineGeometry, getTimeDomain, type ChartPoint } from '../../domain/chart/lineGeometry';
 import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
 import {

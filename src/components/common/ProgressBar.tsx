@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
+import { clamp } from '../../domain/clamp';
 import { createStyles, radii, useColors, type ColorName } from '../../theme';
 
 type ProgressBarProps = {

@@ -13,15 +13,15 @@ type LessonCardProps = { lessonId: LessonId; cardKey: CardKey };
 
 export function LessonCard({ lessonId, cardKey }: LessonCardProps) {
   const lesson = LESSONS[lessonId];
-  const { translate } = useLessonText(lesson.figures);
+  const { translateText } = useLessonText(lesson.figures);
   return (
     <>
       <View style={styles.texts}>
         <AppText variant="bodySmall" weight="semibold" color="accent">
-          {translate(`lesson.${lessonId}.title`)}
+          {translateText(`lesson.${lessonId}.title`)}
         </AppText>
         <AppText variant="title" role="heading">
-          {translate(`lesson.${lessonId}.${cardKey}.title`)}
+          {translateText(`lesson.${lessonId}.${cardKey}.title`)}
         </AppText>
         <LessonText
           textKey={`lesson.${lessonId}.${cardKey}.body`}
@@ -39,13 +39,13 @@ export function LessonCard({ lessonId, cardKey }: LessonCardProps) {
 }
 
 function ExampleTable({ lesson: { figures, exampleRows } }: { lesson: Lesson }) {
-  const { translate, formatFigure } = useLessonText(figures);
+  const { translateText, formatFigure } = useLessonText(figures);
   return (
     <Card variant="list">
       {exampleRows.map(({ labelKey, figure, color }, index) => (
         <ValueRow
           key={labelKey}
-          label={translate(labelKey)}
+          label={translateText(labelKey)}
           value={formatFigure(figure)}
           color={color}
           hasDivider={index < exampleRows.length - 1}

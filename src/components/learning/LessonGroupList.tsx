@@ -27,7 +27,7 @@ type LessonGroupListProps = { finishedIds: LessonId[]; onSelect: (lessonId: Less
 export function LessonGroupList({ finishedIds, onSelect }: LessonGroupListProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { translate } = useLessonText();
+  const { translateText } = useLessonText();
   const nextId = findNextLessonId(finishedIds);
 
   function getStatus(lessonId: LessonId): LessonStatus {
@@ -38,7 +38,7 @@ export function LessonGroupList({ finishedIds, onSelect }: LessonGroupListProps)
   return LESSON_GROUPS.map(({ id, lessonIds }) => (
     <Fragment key={id}>
       <SectionHeader
-        title={translate(`group.${id}`)}
+        title={translateText(`group.${id}`)}
         caption={t('progress.countOfTotal', {
           value: lessonIds.filter((lessonId) => finishedIds.includes(lessonId)).length,
           total: lessonIds.length,

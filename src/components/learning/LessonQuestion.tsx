@@ -29,7 +29,7 @@ export function LessonQuestion({ lessonId, questionKey, selectedOptions, onSelec
   const styles = useStyles();
   const { haptics } = useServices();
   const { figures, correctOptions } = LESSONS[lessonId];
-  const { t, translate } = useLessonText(figures);
+  const { t, translateText } = useLessonText(figures);
   const correctOption = correctOptions[questionKey];
   const isSolved = selectedOptions.includes(correctOption);
 
@@ -37,8 +37,8 @@ export function LessonQuestion({ lessonId, questionKey, selectedOptions, onSelec
     const isSelected = selectedOptions.includes(option);
     const outcome = option === correctOption ? 'correct' : 'incorrect';
     const { Icon, color } = OPTION_STATES[isSelected ? outcome : 'unselected'];
-    const answer = translate(`lesson.${lessonId}.${questionKey}.${option}.answer`);
-    const explanation = translate(`lesson.${lessonId}.${questionKey}.${option}.explanation`);
+    const answer = translateText(`lesson.${lessonId}.${questionKey}.${option}.answer`);
+    const explanation = translateText(`lesson.${lessonId}.${questionKey}.${option}.explanation`);
     const verdict = t(`step.${outcome}`);
 
     function selectOption() {
@@ -84,7 +84,7 @@ export function LessonQuestion({ lessonId, questionKey, selectedOptions, onSelec
           })}
         </AppText>
         <AppText variant="title" role="heading">
-          {translate(`lesson.${lessonId}.${questionKey}.prompt`)}
+          {translateText(`lesson.${lessonId}.${questionKey}.prompt`)}
         </AppText>
       </View>
       {OPTION_KEYS.map(renderOption)}

@@ -10,8 +10,8 @@ type LessonTextProps = Omit<AppTextProps, 'children'> & { textKey: LessonTextKey
 
 /** A sentence in the secondary color, with its figures emphasized. */
 export function LessonText({ textKey, figures, variant, ...textProps }: LessonTextProps) {
-  const { translate, formatFigure } = useLessonText(figures);
-  const parts = translate(
+  const { translateText, formatFigure } = useLessonText(figures);
+  const parts = translateText(
     textKey,
     (figure) => FIGURE_DELIMITER + formatFigure(figure) + FIGURE_DELIMITER,
   ).split(FIGURE_DELIMITER);

@@ -12,10 +12,13 @@ export function useLessonText(figures: Figures = {}) {
   const { t } = useTranslation('lessons');
   const formatFigure = createFigureFormatter(useFormatters());
 
-  function translate(key: LessonTextKey, renderFigure: (figure: Figure) => string = formatFigure): string {
+  function translateText(
+    key: LessonTextKey,
+    renderFigure: (figure: Figure) => string = formatFigure,
+  ): string {
     const texts = Object.entries(figures).map(([name, figure]) => [name, renderFigure(figure)] as const);
     return t(key, { replace: Object.fromEntries(texts) });
   }
 
-  return { t, translate, formatFigure };
+  return { t, translateText, formatFigure };
 }

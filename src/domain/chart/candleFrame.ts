@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { widenValueDomain, type Interval } from './scales';
 
 // The functions of this file run on the UI thread, where d3's scales are unavailable.
@@ -60,7 +61,7 @@ export function getCandleX({ originX, spacing }: CandleFrame, index: number): nu
 /** The index of the visible candle nearest to `x`. */
 export function findCandleIndex({ originX, spacing, firstIndex, lastIndex }: CandleFrame, x: number): number {
   'worklet';
-  return Math.min(lastIndex, Math.max(firstIndex, Math.round((x - originX) / spacing)));
+  return clamp(Math.round((x - originX) / spacing), firstIndex, lastIndex);
 }
 
 export function getValueY({ domain, yRange }: ValueAxis, value: number): number {
@@ -113,7 +114,7 @@ export function getMaxOffset(candleCount: number, visibleCount: number): number 
 
 export function clampOffset(offset: number, candleCount: number, visibleCount: number): number {
   'worklet';
-  return Math.min(getMaxOffset(candleCount, visibleCount), Math.max(0, offset));
+  return clamp(offset, 0, getMaxOffset(candleCount, visibleCount));
 }
 
 /** Magnifies `viewport` by `scale`. The candle at `focalX` stays there unless the first or last candle is reached. */
@@ -124,7 +125,7 @@ export function zoomViewport(
   { width, candleCount }: { width: number; candleCount: number },
 ): Viewport {
   'worklet';
-  const maxCount = Math.min(width / MIN_SPACING, Math.max(candleCount, viewport.count));
+  const maxCount = clamp(candleCount, viewport.count, width / MIN_SPACING);
   const count = Math.max(MIN_VISIBLE_COUNT, Math.min(maxCount, viewport.count / scale));
   const offset = viewport.offset + (viewport.count - count) * (1 - focalX / width);
   return { count, offset: clampOffset(offset, candleCount, count) };

@@ -1,4 +1,5 @@
 import { greatest, least } from 'd3-array';
+import { clamp } from '../clamp';
 import type { ColorName } from '../../theme';
 import type { Interval, Scale } from './scales';
 
@@ -85,7 +86,7 @@ function spreadLabels(yPositions: readonly number[], yBounds: Interval): number[
   let minTop = yBounds[0];
   return yPositions.map((y, index) => {
     const maxTop = yBounds[1] - (yPositions.length - index) * REFERENCE_LABEL_HEIGHT;
-    const top = Math.min(maxTop, Math.max(minTop, y - REFERENCE_LABEL_HEIGHT / 2));
+    const top = clamp(y - REFERENCE_LABEL_HEIGHT / 2, minTop, maxTop);
     minTop = top + REFERENCE_LABEL_HEIGHT;
     return top;
   });

@@ -7,7 +7,7 @@ const createPage = (numbers: number[], nextCursor: string | null = 'next') => ({
   nextCursor,
 });
 
-it('leads with the breaking story, once', () => {
+it('leads with the breaking cluster, once', () => {
   const items = [createCluster(1), createCluster(2, { breaking: true }), createCluster(3)];
   expect(orderClusters([{ items, nextCursor: null }]).map(({ title }) => title)).toEqual([
     'Story 2',
@@ -16,7 +16,7 @@ it('leads with the breaking story, once', () => {
   ]);
 });
 
-it('ends the breaking state of a cached story after 60 minutes', () => {
+it('ends the breaking state of a cached cluster after 60 minutes', () => {
   const cluster = createCluster(0, { breaking: true, publishedAt: '2027-01-06T12:00:00.000Z' });
   expect(isStillBreaking(cluster, Date.parse('2027-01-06T12:59:59Z'))).toBe(true);
   expect(isStillBreaking(cluster, Date.parse('2027-01-06T13:00:00Z'))).toBe(false);

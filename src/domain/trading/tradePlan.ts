@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { clamp } from '../clamp';
 import type { MockTrade } from '../../api/generated';
 import { calculateChangePct } from '../changePct';
 import { roundDownToCents } from './orderSize';
@@ -68,7 +69,7 @@ export const calculateDailyMovePct = (annualVolatilityPct: number) =>
 /** Starting values for the form: a stop beyond the usual daily move, and a target twice as far away. */
 export function suggestExitPlan(priceUsd: string, dailyMovePct = DEFAULT_DAILY_MOVE_PCT): ExitPlan {
   const { min, max } = SUGGESTED_STOP_PCT_RANGE;
-  const stopRatio = Math.min(max, Math.max(min, SUGGESTED_STOP_DAILY_MOVES * dailyMovePct)) / 100;
+  const stopRatio = clamp(SUGGESTED_STOP_DAILY_MOVES * dailyMovePct, min, max) / 100;
   const price = Number(priceUsd);
   return {
     stopPriceUsd: snapLevel('stopPriceUsd', price * (1 - stopRatio), priceUsd),

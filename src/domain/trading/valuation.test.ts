@@ -15,7 +15,6 @@ describe('valueAccount', () => {
       valueAccount(account, { bitcoin: { priceUsd: '66000' }, tiny: { priceUsd: '0.0000000003' } }),
     ).toEqual({
       equityUsdt: '53000.2',
-      unrealizedPnlUsdt: '3000.2',
       returnPct: expect.closeTo(6.0004, 6),
     });
   });

@@ -12,7 +12,7 @@ export function valuePosition({ quantity, costUsdt }: TradeSize, priceUsd: strin
   return { valueUsdt: valueUsdt.toFixed(), pnlUsdt, returnPct: calculateReturnPct(pnlUsdt, costUsdt) };
 }
 
-type AccountValuation = { equityUsdt: string; unrealizedPnlUsdt: string; returnPct: number };
+type AccountValuation = { equityUsdt: string; returnPct: number };
 
 /** Null while a position's price is unknown: a partial total would look like a loss. */
 export function valueAccount(
@@ -20,17 +20,13 @@ export function valueAccount(
   coinsById: Record<string, { priceUsd: string } | undefined>,
 ): AccountValuation | null {
   let equityUsdt = Big(cashUsdt);
-  let unrealizedPnlUsdt = Big('0');
   for (const position of positions) {
     const coin = coinsById[position.coinId];
     if (!coin) return null;
-    const { valueUsdt, pnlUsdt } = valuePosition(position, coin.priceUsd);
-    equityUsdt = equityUsdt.plus(valueUsdt);
-    unrealizedPnlUsdt = unrealizedPnlUsdt.plus(pnlUsdt);
+    equityUsdt = equityUsdt.plus(valuePosition(position, coin.priceUsd).valueUsdt);
   }
   return {
     equityUsdt: equityUsdt.toFixed(),
-    unrealizedPnlUsdt: unrealizedPnlUsdt.toFixed(),
     returnPct: calculateReturnPct(equityUsdt.minus(initialCashUsdt).toFixed(), initialCashUsdt),
   };
 }

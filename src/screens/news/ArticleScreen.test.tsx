@@ -105,7 +105,7 @@ it("shows the server's reason and stays unsaved when saving is refused", async (
   expect(screen.getByLabelText('Save article')).toBeOnTheScreen();
 });
 
-it("marks a story whose saved article is another publisher's, and removes that article", async () => {
+it("marks a cluster whose saved article is another publisher's, and removes that article", async () => {
   const device = createFakeDevice();
   device.api.on('GET /v1/news/:id', CLUSTER);
   device.api.on('GET /v1/saved-news', { items: [{ ...RELATED_ITEM, clusterId: CLUSTER.clusterId }] });

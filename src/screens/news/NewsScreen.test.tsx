@@ -80,7 +80,7 @@ describe('the languages that a guest chose', () => {
   });
 });
 
-it('opens a story from a press beside its headline', async () => {
+it('opens a cluster from a press beside its headline', async () => {
   const { onNavigate } = await renderNews();
   await runAndFlush(() => fireEvent.press(screen.getAllByTestId('cluster-row')[0]));
   expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'Article' }));
@@ -100,7 +100,7 @@ it('combines the coin of the route with the Analysis section', async () => {
   expect(getLastQuery(device)).toMatchObject({ coinId: 'bitcoin', analysis: 'true' });
 });
 
-describe('when new stories arrive', () => {
+describe('when new clusters arrive', () => {
   async function waitForPill() {
     const { device } = await renderNews();
     await loadSecondPage();
@@ -122,7 +122,7 @@ describe('when new stories arrive', () => {
   });
 });
 
-it('keeps the stories and explains a failed pull-to-refresh', async () => {
+it('keeps the clusters and explains a failed pull-to-refresh', async () => {
   const { device } = await renderNews();
   await loadSecondPage();
   device.api.on('GET /v1/news', failWithTimeout);

@@ -42,7 +42,7 @@ async function openUpdatedApp(copiedRecords: string[], queuedRecords: string[] =
   const store = await device.openStore();
   await store.dispatch(synchronizeUserData());
 
-  async function reconnect() {
+  async function reconnectDevice() {
     device.setOnline(true);
     await store.dispatch(synchronizeUserData());
   }
@@ -50,7 +50,7 @@ async function openUpdatedApp(copiedRecords: string[], queuedRecords: string[] =
     const holding = selectHolding(store.getState(), 'ethereum');
     return { averageCost: holding?.averageCost?.toFixed(), realizedPnl: holding?.realizedPnl.toFixed() };
   }
-  return { device, server, reconnect, getFigures };
+  return { device, server, reconnectDevice, getFigures };
 }
 
 // The first release applied buys before sells; in the order of entry the figures would be 90 and 500.
@@ -62,8 +62,8 @@ it("shows the phone's copy with its old figures while offline", async () => {
 });
 
 it('downloads the transactions again although the revision is the same', async () => {
-  const { device, reconnect } = await openUpdatedApp([BUY]);
-  await reconnect();
+  const { device, reconnectDevice } = await openUpdatedApp([BUY]);
+  await reconnectDevice();
   expect(device.api.getRequests('GET /v1/transactions')).toHaveLength(1);
 });
 
@@ -73,8 +73,8 @@ it('shows queued writes with their old figures while offline', async () => {
 });
 
 it('keeps those figures once the server has the queued writes', async () => {
-  const { server, reconnect, getFigures } = await openUpdatedApp([], [BUY, SELL, SAME_DAY_BUY]);
-  await reconnect();
+  const { server, reconnectDevice, getFigures } = await openUpdatedApp([], [BUY, SELL, SAME_DAY_BUY]);
+  await reconnectDevice();
   expect(server.transactions).toHaveLength(3);
   expect(getFigures()).toEqual(FIRST_RELEASE_FIGURES);
 });

@@ -20,7 +20,7 @@ async function setUpOfflineDevice() {
       store.dispatch(submitWrite({ type: 'editTransaction', base, transaction: { ...base, ...changes } })),
     changeOnOtherDevice: (transactions: Transaction[]) =>
       Object.assign(server, { transactions, revision: server.revision + 1 }),
-    async reconnect() {
+    async reconnectDevice() {
       device.setOnline(true);
       await store.dispatch(synchronizeUserData());
     },
@@ -29,9 +29,9 @@ async function setUpOfflineDevice() {
 
 describe('an offline edit', () => {
   it('sends only the changed field and its previous value', async () => {
-    const { device, editTransaction, reconnect } = await setUpOfflineDevice();
+    const { device, editTransaction, reconnectDevice } = await setUpOfflineDevice();
     await editTransaction(buy, { note: 'Ledger' });
-    await reconnect();
+    await reconnectDevice();
     expect(device.api.getRequests('PATCH /v1/transactions/:id')[0].body).toEqual({
       changes: { note: 'Ledger' },
       previous: { note: '' },
@@ -39,28 +39,28 @@ describe('an offline edit', () => {
   });
 
   it("keeps another device's correction of another field", async () => {
-    const { store, editTransaction, changeOnOtherDevice, reconnect } = await setUpOfflineDevice();
+    const { store, editTransaction, changeOnOtherDevice, reconnectDevice } = await setUpOfflineDevice();
     await editTransaction(buy, { note: 'Ledger' });
     changeOnOtherDevice([{ ...buy, quantity: '25' }]);
-    await reconnect();
+    await reconnectDevice();
     expect(selectTransactions(store.getState())).toMatchObject([{ quantity: '25', note: 'Ledger' }]);
   });
 
   it('stays as a refused write when another device deleted the transaction', async () => {
-    const { store, editTransaction, changeOnOtherDevice, reconnect } = await setUpOfflineDevice();
+    const { store, editTransaction, changeOnOtherDevice, reconnectDevice } = await setUpOfflineDevice();
     await editTransaction(buy, { note: 'Ledger' });
     changeOnOtherDevice([]);
-    await reconnect();
+    await reconnectDevice();
     expect(selectTransactions(store.getState())).toEqual([]);
     expect(selectWrites(store.getState())).toMatchObject([{ refusal: { code: 'transaction_deleted' } }]);
   });
 
   it('leaves one refused write for two edits of a field that another device changed', async () => {
-    const { store, editTransaction, changeOnOtherDevice, reconnect } = await setUpOfflineDevice();
+    const { store, editTransaction, changeOnOtherDevice, reconnectDevice } = await setUpOfflineDevice();
     await editTransaction(buy, { quantity: '21' });
     await editTransaction({ ...buy, quantity: '21' }, { note: 'Ledger' });
     changeOnOtherDevice([{ ...buy, quantity: '25' }]);
-    await reconnect();
+    await reconnectDevice();
     expect(selectWrites(store.getState())).toMatchObject([
       {
         operation: { base: { quantity: '20', note: '' }, transaction: { quantity: '21', note: 'Ledger' } },
@@ -85,18 +85,18 @@ describe('a sell of 15 that the server refuses on reconnect', () => {
   }
 
   it('is saved as its offline correction to 3, and leaves no refused write', async () => {
-    const { device, store, editTransaction, reconnect } = await queueSell();
+    const { device, store, editTransaction, reconnectDevice } = await queueSell();
     await editTransaction(sell, { quantity: '3' });
-    await reconnect();
+    await reconnectDevice();
     expect(selectTransactions(store.getState())).toMatchObject([{ side: 'sell', quantity: '3' }, buy]);
     expect(selectWrites(store.getState())).toEqual([]);
     expect([...device.storedItems.keys()].filter((key) => key.startsWith('writeQueue/'))).toEqual([]);
   });
 
   it('leaves no refused write when it was deleted offline', async () => {
-    const { store, reconnect } = await queueSell();
+    const { store, reconnectDevice } = await queueSell();
     await store.dispatch(submitWrite({ type: 'deleteTransaction', transaction: sell }));
-    await reconnect();
+    await reconnectDevice();
     expect(selectWrites(store.getState())).toEqual([]);
   });
 });

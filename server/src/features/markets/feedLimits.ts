@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp.js';
 import { ConfigError, type Config } from '../../config.js';
 import { TOP_COINS_REQUEST_COUNT } from '../../gateways/priceSource.js';
 
@@ -47,7 +48,7 @@ export function calculateFeedLimits(
 
 export function countAvailableSelectionRequests(limits: FeedLimits, usage: FeedUsage): number {
   const unusedCount = limits.sharedRequestCount - usage.selectionCount - usage.optionalCount;
-  return Math.max(0, Math.min(limits.maxSelectionRequestCount, unusedCount));
+  return clamp(unusedCount, 0, limits.maxSelectionRequestCount);
 }
 
 /** Optional requests exclude those reserved for the next poll's selection, and each client is limited to a share. */

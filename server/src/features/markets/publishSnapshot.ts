@@ -57,9 +57,9 @@ export function publishSnapshot(
   { pool, marketConsumers }: Pick<Dependencies, 'pool' | 'marketConsumers'>,
   rows: FeedCoin[],
   quotedAt: Date,
-): Promise<{ pendingCoinIds: string[] }> {
+): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
-    const { accepted, pending, redenominated } = await storeQuotes(transaction, rows, quotedAt);
+    const { accepted, redenominated } = await storeQuotes(transaction, rows, quotedAt);
     await updateRanks(transaction, quotedAt);
     for (const { redenomination, symbol } of redenominated)
       await applyRedenomination(transaction, marketConsumers, redenomination, symbol);
@@ -75,6 +75,5 @@ export function publishSnapshot(
     const snapshot = { quotedAt, tradableQuotes, priceChanges: findPriceChanges(freshQuotes) };
     for (const runStep of marketConsumers.snapshotSteps) await runStep(transaction, snapshot);
     await publishEvents(transaction, [SNAPSHOT_TOPIC]);
-    return { pendingCoinIds: pending.map(({ id }) => id) };
   });
 }

@@ -19,7 +19,7 @@ export function applyPortfolioWrite(
 ) {
   let isApplied = false;
   return applyWriteOnce(dependencies, write, {
-    async apply(sqlTransaction) {
+    async applyWrite(sqlTransaction) {
       await blockRedenominations(sqlTransaction);
       isApplied = await change(sqlTransaction);
       if (isApplied) await incrementRevision(sqlTransaction, write.userId);

@@ -1,4 +1,5 @@
 import { mean, median, sampleStandardDeviation, sum } from 'simple-statistics';
+import { clamp } from '../../clamp.js';
 import type { SentimentBand } from './schemas.js';
 
 const MOMENTUM_COIN_COUNT = 100;
@@ -10,7 +11,7 @@ interface SentimentInputs {
   dailyVolatilityPct: number;
 }
 
-const clampScore = (score: number) => Math.min(100, Math.max(0, score));
+const clampScore = (score: number) => clamp(score, 0, 100);
 
 /** `changes24hPct` is in rank order and `topCoinReturnsPct` oldest first. Null when a component cannot be measured. */
 export function measureSentimentInputs(

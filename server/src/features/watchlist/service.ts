@@ -27,10 +27,10 @@ export async function getWatchlist(database: Database, userId: string) {
 function applyWatchlistWrite(
   dependencies: UserTransactionDependencies,
   write: WriteIdentity,
-  apply: (database: Database) => Promise<void>,
+  applyWrite: (database: Database) => Promise<void>,
 ) {
   return applyWriteOnce(dependencies, write, {
-    apply,
+    applyWrite,
     readResult: (sqlTransaction) => getWatchlist(sqlTransaction, write.userId),
   });
 }

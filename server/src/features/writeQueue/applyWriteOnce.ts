@@ -40,19 +40,20 @@ async function recordWriteId(database: Database, userId: string, writeId: string
 }
 
 /**
- * Runs `apply` and then `readResult` in one user transaction.
- * `apply` is skipped for a known writeId: repeating even an idempotent PUT could undo a later write.
+ * Runs `applyWrite` and then `readResult` in one user transaction.
+ * `applyWrite` is skipped for a known writeId: repeating even an idempotent PUT could undo a later write.
  */
 export function applyWriteOnce<Result>(
   dependencies: UserTransactionDependencies,
   { userId, writeId }: WriteIdentity,
   steps: {
-    apply: (database: Database) => Promise<void>;
+    applyWrite: (database: Database) => Promise<void>;
     readResult: (database: Database) => Promise<Result>;
   },
 ): Promise<Result> {
   return runInUserTransaction(dependencies, userId, async (sqlTransaction) => {
-    if (!writeId || (await recordWriteId(sqlTransaction, userId, writeId))) await steps.apply(sqlTransaction);
+    if (!writeId || (await recordWriteId(sqlTransaction, userId, writeId)))
+      await steps.applyWrite(sqlTransaction);
     return steps.readResult(sqlTransaction);
   });
 }

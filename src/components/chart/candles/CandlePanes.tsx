@@ -1,7 +1,8 @@
 import { max, min, ticks } from 'd3-array';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clamp, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { clamp } from '../../../domain/clamp';
 import { calculateCandleFrame, findCandleIndex, getValueAtY } from '../../../domain/chart/candleFrame';
 import { selectNearestLines } from '../../../domain/chart/referenceLines';
 import type { Interval } from '../../../domain/chart/scales';

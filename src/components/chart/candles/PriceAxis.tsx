@@ -1,10 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useDerivedValue,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { clamp } from '../../../domain/clamp';
 import { getValueY, type CandleFrame } from '../../../domain/chart/candleFrame';
 import { createStyles, radii } from '../../../theme';
 import { AppText } from '../../common';

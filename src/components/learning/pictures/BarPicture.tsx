@@ -24,7 +24,7 @@ export function BarPicture({
   drawing: BarDrawing;
   figures: Figures;
 }) {
-  const { translate, formatFigure } = useLessonText(figures);
+  const { translateText, formatFigure } = useLessonText(figures);
   return (
     <View style={styles.columns}>
       {bars.map(({ labelKey, figure, color }) => (
@@ -39,7 +39,7 @@ export function BarPicture({
             />
           </View>
           <AppText variant="bodySmall" color="textSecondary" align="center">
-            {translate(labelKey)}
+            {translateText(labelKey)}
           </AppText>
         </View>
       ))}

@@ -19,7 +19,7 @@ const LEADER_WIDTH = 26;
 /** A day's price line, the candle that it has formed so far, and a label for each of the candle's four prices. */
 export function CandlePicture({ drawing }: { drawing: CandleDrawing }) {
   const colors = useColors();
-  const { translate, formatFigure } = useLessonText();
+  const { translateText, formatFigure } = useLessonText();
   const { prices, elapsedPrices, candle } = drawing;
   const labels = listDrawingFigures(drawing);
   const candleColorName = candle.close < candle.open ? 'negative' : 'positive';
@@ -86,7 +86,7 @@ export function CandlePicture({ drawing }: { drawing: CandleDrawing }) {
         {labels.map(({ labelKey, figure, color }) => (
           <View key={labelKey} style={styles.label}>
             <AppText variant="bodySmall" color="textTertiary">
-              {translate(labelKey)}
+              {translateText(labelKey)}
             </AppText>
             <AppText variant="bodySmall" weight="semibold" color={color} isNumeric>
               {formatFigure(figure)}

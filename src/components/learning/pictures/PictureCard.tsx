@@ -25,11 +25,11 @@ export function PictureCard({ lessonId }: { lessonId: LessonId }) {
   const [sliderValue, setSliderValue] = useState(initialValue);
   const { drawing, figures: pictureFigures } = picture.calculate(sliderValue);
   const figures = { ...lessonFigures, ...pictureFigures };
-  const { translate, formatFigure } = useLessonText(figures);
-  const sliderLabel = translate(`lesson.${lessonId}.picture.slider`);
+  const { translateText, formatFigure } = useLessonText(figures);
+  const sliderLabel = translateText(`lesson.${lessonId}.picture.slider`);
   const sliderText = formatFigure({ value: sliderValue, format });
   const summary = listDrawingFigures(drawing)
-    .map(({ labelKey, figure }) => `${translate(labelKey)}, ${formatFigure(figure)}`)
+    .map(({ labelKey, figure }) => `${translateText(labelKey)}, ${formatFigure(figure)}`)
     .join('. ');
 
   function changeValue(value: number) {

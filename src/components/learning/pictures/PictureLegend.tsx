@@ -15,7 +15,7 @@ type PictureLegendProps = {
 /** Each value has its own line in a column of fixed width, so that the slider below stays in place as values change. */
 export function PictureLegend({ items, figures, hasLineColors = false }: PictureLegendProps) {
   const colors = useColors();
-  const { translate, formatFigure } = useLessonText(figures);
+  const { translateText, formatFigure } = useLessonText(figures);
   return (
     <View style={styles.legend}>
       {items.map(({ labelKey, figure, color }) => (
@@ -28,7 +28,7 @@ export function PictureLegend({ items, figures, hasLineColors = false }: Picture
               ]}
             />
             <AppText variant="bodySmall" color="textSecondary" style={styles.label}>
-              {translate(labelKey)}
+              {translateText(labelKey)}
             </AppText>
           </View>
           <AppText weight="semibold" isNumeric>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
+import { clamp } from '../../../domain/clamp';
 import type { MockTrade } from '../../../api/generated';
 import { valuePosition } from '../../../domain/trading/valuation';
 import { useFormatters } from '../../../i18n/useFormatters';

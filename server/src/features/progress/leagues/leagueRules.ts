@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+import { clamp } from '../../../clamp.js';
 import { addCalendarDays, getUtcDate, getWeekStartDate } from '../../../localDate.js';
 import { LEAGUES, type League } from '../../../progressSummary.js';
 import { DAILY_TASK_XP } from '../dailyTasks.js';
@@ -31,9 +32,7 @@ export const EMPTY_WEEK_SCORE: WeekScore = { weekXp: 0, taskXp: 0 };
 export function addWeekScore(score: WeekScore, awards: XpAward[]): WeekScore {
   let { weekXp, taskXp } = score;
   for (const award of awards) {
-    const countedXp = award.taskType
-      ? Math.min(award.weekXp, Math.max(0, MAX_WEEK_TASK_XP - taskXp))
-      : award.weekXp;
+    const countedXp = award.taskType ? clamp(MAX_WEEK_TASK_XP - taskXp, 0, award.weekXp) : award.weekXp;
     weekXp += countedXp;
     if (award.taskType) taskXp += countedXp;
   }
