@@ -48,6 +48,6 @@ describe.each(Object.entries(requests))('a %s', (_name, sendRequest) => {
 });
 
 it('returns the receipt of a filled order', async () => {
-  const { body: receipt } = await requests.buyCoin();
+  const { body: receipt } = await requests.buy();
   expect((await settleRequest()).receipt).toEqual(receipt);
 });
