@@ -34,5 +34,6 @@ export async function insertCelebrations(
   const newest = added.at(-1);
   if (!newest) return;
   await transaction.insert(celebrations).values(added.map(({ id, ...content }) => ({ userId, id, content })));
-  await deleteCelebrations(transaction, userId, newest.id - MAX_PENDING_CELEBRATION_COUNT);
+  if (newest.id > MAX_PENDING_CELEBRATION_COUNT)
+    await deleteCelebrations(transaction, userId, newest.id - MAX_PENDING_CELEBRATION_COUNT);
 }

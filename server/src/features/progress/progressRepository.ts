@@ -88,11 +88,13 @@ async function saveStatistics(
   const storedValues: Record<string, unknown> = stored;
   const changes = Object.entries(statistics).filter(([name, value]) => value !== storedValues[name]);
   if (changes.length === 0) return;
-  const { rowCount } = await transaction
-    .update(userStatistics)
-    .set(Object.fromEntries(changes))
-    .where(eq(userStatistics.userId, userId));
-  if (rowCount === 0) await transaction.insert(userStatistics).values({ ...statistics, userId });
+  // `loadStatistics` returns this constant only for a user without a row.
+  if (stored === EMPTY_STATISTICS) await transaction.insert(userStatistics).values({ ...statistics, userId });
+  else
+    await transaction
+      .update(userStatistics)
+      .set(Object.fromEntries(changes))
+      .where(eq(userStatistics.userId, userId));
 }
 
 /** Writes only the tables in which `update` differs from `stored`. A repeated `source` of an award rejects. */

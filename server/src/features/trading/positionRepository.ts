@@ -17,9 +17,9 @@ export async function insertTrade(
   return getSingleRow(await transaction.insert(mockTrades).values(trade).returning());
 }
 
-/** Returns `trade`. */
+/** Writes the columns that can change, and returns `trade`. */
 export async function updateTrade(transaction: Database, trade: MockTradeRow): Promise<MockTradeRow> {
-  const { id, ...columns } = trade;
+  const { id, userId, coinId, resetCount, entryAt, ...columns } = trade;
   await transaction.update(mockTrades).set(columns).where(eq(mockTrades.id, id));
   return trade;
 }
