@@ -5,6 +5,7 @@ import { CoinListPlaceholder } from '../../components/markets/CoinListPlaceholde
 import { PlanHeader } from '../../components/trading/plan/PlanHeader';
 import { PlanSkeleton } from '../../components/trading/plan/PlanSkeleton';
 import { PositionPlanForm } from '../../components/trading/plan/PositionPlanForm';
+import { useCanSuggestPlan } from '../../components/trading/plan/useSuggestedPlan';
 import type { RootScreenProps } from '../../routes/routes';
 import { useCoin, useLiveQuotes } from '../../store/market';
 import { useLiveAccount } from '../../store/trading/useLiveAccount';
@@ -15,11 +16,12 @@ export function ExitPlanScreen({ route, navigation }: RootScreenProps<'ExitPlan'
   const query = useLiveAccount();
   const position = query.data?.positions.find(({ id }) => id === route.params.tradeId);
   const coin = useCoin(position?.coinId);
+  const canSuggestPlan = useCanSuggestPlan(position?.coinId);
   const goBack = () => navigation.goBack();
   useLiveQuotes();
 
   function renderPlaceholder() {
-    if (!query.data) return <QueryPlaceholder query={query} skeleton={<PlanSkeleton />} />;
+    if (!query.data || coin) return <QueryPlaceholder query={query} skeleton={<PlanSkeleton />} />;
     if (position) return <CoinListPlaceholder />;
     return (
       <EmptyNotice
@@ -33,7 +35,7 @@ export function ExitPlanScreen({ route, navigation }: RootScreenProps<'ExitPlan'
   return (
     <ScreenContainer>
       <PlanHeader title={t('trading.plan.exitPlan')} />
-      {position && coin ? (
+      {position && coin && canSuggestPlan ? (
         <PositionPlanForm position={position} coin={coin} onSaved={goBack} />
       ) : (
         <ScreenScroll>{renderPlaceholder()}</ScreenScroll>

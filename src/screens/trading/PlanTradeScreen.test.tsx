@@ -2,11 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { layOutChart } from '../../../test/charts';
 import { createCoinDetail } from '../../../test/coinFactories';
 import { createUser } from '../../../test/factories';
+import { failWithTimeout, neverRespond } from '../../../test/fakeApi';
 import { pressButton, runAndFlush, typeText } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { createPosition } from '../../../test/tradingFactories';
 import { createTradingDevice } from '../../../test/tradingScreens';
 import { EMPTY_PLAN } from '../../domain/trading/tradePlan';
+import { coinApi } from '../../store/api/coinApi';
 import { PlanTradeScreen } from './PlanTradeScreen';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
@@ -36,6 +38,39 @@ it("suggests a stop of 1.5 times the coin's usual daily move", async () => {
   await renderPlan({ plan: EMPTY_PLAN });
   expect(await screen.findByText('BTC usually moves up to 4.0% in a day.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Stop-loss')).toHaveDisplayValue('56400');
+});
+
+describe("without the coin's volatility", () => {
+  async function renderWithCoinHandler(handler) {
+    const device = createTradingDevice({});
+    device.api.on('GET /v1/coins/:id', handler);
+    const params = { coinId: 'bitcoin', draft: { plan: EMPTY_PLAN } };
+    const { store } = await renderScreen(PlanTradeScreen, { device, user: createUser(), params });
+    return async function refetchCoin(nextHandler) {
+      device.api.on('GET /v1/coins/:id', nextHandler);
+      await runAndFlush(() =>
+        store.dispatch(coinApi.endpoints.getCoin.initiate('bitcoin', { forceRefetch: true })),
+      );
+    };
+  }
+
+  it('shows no stop while its request is pending', async () => {
+    await renderWithCoinHandler(neverRespond);
+    expect(screen.queryByLabelText('Stop-loss')).toBeNull();
+  });
+
+  it('keeps the default stop of 4.5% when a retry succeeds', async () => {
+    const refetchCoin = await renderWithCoinHandler(failWithTimeout);
+    await refetchCoin(createCoinDetail({}, { volatility30dPct: 4 * Math.sqrt(365) }));
+    expect(screen.getByLabelText('Stop-loss')).toHaveDisplayValue('57300');
+  });
+
+  it('keeps the typed stop during a retry', async () => {
+    const refetchCoin = await renderWithCoinHandler(failWithTimeout);
+    typeText('Stop-loss', '58000');
+    await refetchCoin(neverRespond);
+    expect(screen.getByLabelText('Stop-loss')).toHaveDisplayValue('58000');
+  });
 });
 
 it('includes the held position, which the stop would sell too', async () => {

@@ -4,6 +4,7 @@ import { CoinListPlaceholder } from '../../components/markets/CoinListPlaceholde
 import { BuyPlanForm } from '../../components/trading/plan/BuyPlanForm';
 import { PlanHeader } from '../../components/trading/plan/PlanHeader';
 import { PlanSkeleton } from '../../components/trading/plan/PlanSkeleton';
+import { useCanSuggestPlan } from '../../components/trading/plan/useSuggestedPlan';
 import type { RootScreenProps } from '../../routes/routes';
 import { useGetMockAccountQuery } from '../../store/api/tradingApi';
 import { useCoin, useLiveQuotes } from '../../store/market';
@@ -14,12 +15,13 @@ export function PlanTradeScreen({ route, navigation }: RootScreenProps<'PlanTrad
   const { coinId, draft } = route.params;
   const query = useGetMockAccountQuery();
   const coin = useCoin(coinId);
+  const canSuggestPlan = useCanSuggestPlan(coinId);
   useLiveQuotes();
 
   return (
     <ScreenContainer>
       <PlanHeader title={t('trading.plan.title')} />
-      {query.data && coin ? (
+      {query.data && coin && canSuggestPlan ? (
         <BuyPlanForm
           account={query.data}
           coin={coin}
