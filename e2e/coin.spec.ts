@@ -14,8 +14,8 @@ async function startScrubbing(app: AppDriver) {
   await app.stubRequests('/v1/coins/bitcoin/chart', { ...chart, points });
   await app.start();
   await app.navigate('CoinDetail', { coinId: 'bitcoin' });
-  await page.getByRole('tab', { name: 'Past week' }).click();
-  await page.getByRole('img', { name: 'Past week' }).getByTestId('scrub-area').waitFor();
+  await page.getByRole('tab', { name: 'Past 7 days' }).click();
+  await page.getByRole('img', { name: 'Past 7 days' }).getByTestId('scrub-area').waitFor();
 
   const { x, y, width } = await page.getByTestId('coin-chart').boundingBox();
   await page.mouse.move(x + 40, y + 100);

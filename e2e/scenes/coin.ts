@@ -52,16 +52,16 @@ async function openComparison(app: AppDriver, coinId: string) {
 
 export const scenes: Scenes = {
   async overview(app) {
-    await openChart(app, 'Past day', 'ethereum');
+    await openChart(app, 'Past 24 hours', 'ethereum');
     await app.page.getByTestId('market-move-card').waitFor();
   },
-  line: (app) => openChart(app, 'Past week'),
+  line: (app) => openChart(app, 'Past 7 days'),
   async scrubbing(app) {
-    await openChart(app, 'Past week');
+    await openChart(app, 'Past 7 days');
     await dragAcrossChart(app);
   },
   async headline(app) {
-    await openChart(app, 'Past day');
+    await openChart(app, 'Past 24 hours');
     await app.page.getByRole('button', { name: 'Story: ' }).first().click();
     await app.page.getByTestId('cluster-popover').waitFor();
   },
@@ -109,7 +109,7 @@ export const scenes: Scenes = {
     await app.page.getByRole('button', { name: 'Fully diluted value' }).click();
     await app.page.getByRole('dialog').waitFor();
   },
-  stablecoin: (app) => openChart(app, 'Past day', 'tether'),
+  stablecoin: (app) => openChart(app, 'Past 24 hours', 'tether'),
   async noHistory(app) {
     const chart = await app.sendRequest('GET', '/v1/coins/dimitra/chart?range=1D');
     await app.stubRequests('/v1/coins/dimitra/chart', {
@@ -188,7 +188,7 @@ export const scenes: Scenes = {
     await app.page.getByText('More statistics will load').waitFor();
   },
   async offline(app) {
-    await openChart(app, 'Past day');
+    await openChart(app, 'Past 24 hours');
     await app.setOnline(false);
     await app.page.getByTestId('coin-detail').getByTestId('stale-prices-banner').waitFor();
   },

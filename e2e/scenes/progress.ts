@@ -39,7 +39,7 @@ async function openDemoLeaderboard(app: AppDriver) {
 async function openDemoAchievements(app: AppDriver) {
   await openDemoProgress(app);
   await app.page.getByRole('button', { name: 'See all' }).click();
-  await app.page.getByText('Still to earn').waitFor();
+  await app.page.getByText('Still to unlock').waitFor();
 }
 
 async function openAchievement(app: AppDriver, code: string) {

@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, textKey, Icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? colors.accentText : colors.textTertiary;

@@ -47,7 +47,7 @@ async function addSolana() {
 it('starts with the largest other coin, and shows the changes that the coin list shows', async () => {
   await openComparison();
   expect(screen.getByTestId('comparison-chart')).toHaveAccessibleName(
-    'Comparison chart. Past day: ETH −25.00%, BTC +20.00%.',
+    'Comparison chart. Past 24 hours: ETH −25.00%, BTC +20.00%.',
   );
 });
 
@@ -58,7 +58,7 @@ it('shows the statistics side by side', async () => {
 
 it('measures every coin from the start of the shortest history', async () => {
   await openComparison();
-  await selectTab('Past week');
+  await selectTab('Past 7 days');
   expect(screen.getByTestId('comparison-chart')).toHaveAccessibleName(
     /Since .*: ETH \+50\.00%, BTC \+100\.00%/,
   );
@@ -80,7 +80,7 @@ it('removes a coin, but not the last one', async () => {
   await openComparison();
   await pressButton('Remove Ethereum');
   expect(screen.getByTestId('comparison-chart')).toHaveAccessibleName(
-    'Comparison chart. Past day: BTC +20.00%.',
+    'Comparison chart. Past 24 hours: BTC +20.00%.',
   );
   expect(screen.queryByRole('button', { name: 'Remove Bitcoin' })).toBeNull();
 });

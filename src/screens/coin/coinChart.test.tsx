@@ -38,7 +38,7 @@ describe('the chart', () => {
   it('has a text summary', async () => {
     await openCoin({ device: createCoinDevice({ statistics: { low24hUsd: '45000', high24hUsd: '65000' } }) });
     expect(await screen.findByTestId('coin-chart')).toHaveAccessibleName(
-      'Bitcoin price chart. Past day: from $50,000.00 to $60,000.00, high $65,000.00, low $45,000.00.',
+      'Bitcoin price chart. Past 24 hours: from $50,000.00 to $60,000.00, high $65,000.00, low $45,000.00.',
     );
   });
 

@@ -48,13 +48,13 @@ describe('with a live price of 60,000 and a chart and statistics from three days
 
   it('includes the live price in the low of the chart', async () => {
     await openOldMonth();
-    await selectTab('Past week');
+    await selectTab('Past 7 days');
     expect(screen.getByTestId('coin-chart')).toHaveAccessibleName(/low \$60,000\.00/);
   });
 
   it('draws no chart of the past day', async () => {
     await openOldMonth();
-    await selectTab('Past day');
+    await selectTab('Past 24 hours');
     expect(screen.queryByTestId('coin-chart')).toBeNull();
   });
 });

@@ -21,7 +21,7 @@ function AchievementSections({ achievements }: { achievements: Achievement[] }) 
       {unlocked.length > 0 && (
         <>
           <SectionHeader
-            title={t('progress.achievements.earnedSection')}
+            title={t('progress.achievements.unlockedSection')}
             caption={t('progress.countOfTotal', { value: unlocked.length, total: achievements.length })}
           />
           <AchievementGrid achievements={unlocked} />

@@ -92,7 +92,7 @@ it("shows a locked achievement's goal and progress", async () => {
 it('shows the progress of a locked achievement on the Achievements tab', async () => {
   await renderProgress();
   fireEvent.press(screen.getByRole('tab', { name: 'Achievements' }));
-  expect(await screen.findByText('Still to earn')).toBeOnTheScreen();
+  expect(await screen.findByText('Still to unlock')).toBeOnTheScreen();
   expect(screen.getByTestId('achievement-league_gold')).toHaveTextContent('Going for gold2/3');
 });
 

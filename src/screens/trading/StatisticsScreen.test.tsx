@@ -48,7 +48,7 @@ it('opens the worst trade', async () => {
 
 it('requests the selected period', async () => {
   const { device } = await renderStatistics();
-  await selectTab('Past week');
+  await selectTab('Past 7 days');
   expect(device.api.getRequests('GET /v1/mock/statistics').at(-1)).toMatchObject({ query: { period: '7D' } });
 });
 
