@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { runAndFlush } from './interactions';
 
 const CHART_WIDTH = 360;
@@ -16,5 +17,19 @@ export const waitForFrame = () => act(() => new Promise((resolve) => requestAnim
 export const getAnimatedTexts = (testID: string) =>
   screen
     .getAllByTestId(testID, { includeHiddenElements: true })
+    .map((input) => input.props.jestAnimatedProps.value.text)
+    .filter(Boolean);
+
+/** Whether an animated style sets the opacity of a view around `element` to 0. */
+export function isHiddenByAnimation(element: ReactTestInstance | null): boolean {
+  if (!element) return false;
+  return element.props.jestAnimatedStyle?.value.opacity === 0 || isHiddenByAnimation(element.parent);
+}
+
+/** The result of `getAnimatedTexts`, without the texts that `isHiddenByAnimation`. */
+export const getVisibleAnimatedTexts = (testID: string) =>
+  screen
+    .getAllByTestId(testID, { includeHiddenElements: true })
+    .filter((input) => !isHiddenByAnimation(input))
     .map((input) => input.props.jestAnimatedProps.value.text)
     .filter(Boolean);

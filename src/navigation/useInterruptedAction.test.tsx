@@ -8,6 +8,7 @@ import { INTERRUPTED_ACTION_LIFETIME_MS } from '../components/auth/useRequireAcc
 import { navigationRef } from '../routes/routes';
 
 const CLUSTER = createCluster(1);
+const SIGN_IN_LABEL = /Sign in/;
 const SAVE_ROUTE = `PUT /v1/saved-news/${CLUSTER.id}`;
 
 async function startAsGuest(passwordPrompt = null) {
@@ -72,6 +73,26 @@ it('opens a route with its params after a restart', async () => {
   await restartApp(device);
   await redeemLink();
   expect(getCurrentRoute()).toMatchObject({ name: 'Watchlist', params: { isPickerOpen: true } });
+});
+
+it('returns to Settings after a restart', async () => {
+  const device = await startAsGuest();
+  await navigate('Settings');
+  await pressButton(SIGN_IN_LABEL);
+  await restartApp(device);
+  await redeemLink();
+  expect(listRouteNames()).toEqual(['Tabs', 'Settings']);
+});
+
+it("returns to a lesson's end after a restart", async () => {
+  const device = await startAsGuest();
+  await navigate('Lesson', { lessonId: 'loss_asymmetry' });
+  for (const label of [...Array(4).fill('Continue'), '300%', 'Continue', '750 USDT', 'Finish lesson'])
+    await pressButton(label);
+  await pressButton(SIGN_IN_LABEL);
+  await restartApp(device);
+  await redeemLink();
+  expect(screen.getByRole('button', { name: 'Next lesson' })).toBeOnTheScreen();
 });
 
 it('does not repeat the action after a second restart and link', async () => {

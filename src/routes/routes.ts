@@ -95,7 +95,8 @@ export type RootRouteParams = {
   FeedbackHistory: undefined;
 
   Leaderboard: undefined;
-  Lesson: { lessonId: LessonId };
+  /** With a `completionId`, the lesson's end is shown. */
+  Lesson: { lessonId: LessonId; completionId?: string };
   Replay: undefined;
   /** A buy, or a change of the position's exit plan. */
   ReplayOrder: { type: 'buy' | 'plan' };

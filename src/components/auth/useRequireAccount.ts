@@ -23,8 +23,9 @@ function getOrigin(state: NavigationState | undefined) {
 /**
  * The returned function runs `action` at once for a signed-in user. For a guest it stores `action` for
  * `useInterruptedAction`, and opens the form of `useAuthEntry` with the translated sentence `reason`.
+ * Every button that opens sign-in calls it, so that the user returns to its screen, also after a restart.
  */
-export function useRequireAccount(): (reason: string, action?: AccountAction) => void {
+export function useRequireAccount(): (reason?: string, action?: AccountAction) => void {
   const navigation = useNavigation();
   const store = useAppStore();
   const { routeName } = useAuthEntry();

@@ -1,10 +1,17 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
+import type { Bounds } from '../../domain/chart/bounds';
 import { clamp } from '../../domain/clamp';
 import { createStyles, radii, useColors } from '../../theme';
 import { AXIS_LABEL_HEIGHT } from './useLabelWidth';
+import type { Scrub } from './useScrub';
 
 const DASH_PATTERN = '3 3';
 const TIME_LABEL_MARGIN = 2;
@@ -19,7 +26,16 @@ export const CROSSHAIR_TEXT_PROPS = {
 
 type CrosshairLabel = { content: ReactNode; width: number };
 
+function Label({ bounds, width, content }: CrosshairLabel & { bounds: DerivedValue<Bounds> }) {
+  const styles = useStyles();
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: bounds.get().left }, { translateY: bounds.get().top }],
+  }));
+  return <Animated.View style={[styles.label, { width }, positionStyle]}>{content}</Animated.View>;
+}
+
 type CrosshairProps = {
+  scrub: Scrub;
   x: DerivedValue<number>;
   y: DerivedValue<number>;
   width: number;
@@ -30,23 +46,33 @@ type CrosshairProps = {
   timeLabel?: CrosshairLabel;
 };
 
-export function Crosshair({ x, y, width, height, valueLabel, timeLabel }: CrosshairProps) {
+export function Crosshair({ scrub, x, y, width, height, valueLabel, timeLabel }: CrosshairProps) {
   const styles = useStyles();
   const lineProps = { stroke: useColors().textSecondary, strokeDasharray: DASH_PATTERN };
-  const valueLabelLeft = width - (valueLabel?.width ?? 0);
+  const { labelBounds } = scrub;
+  const valueLabelWidth = valueLabel?.width ?? 0;
   const timeLabelWidth = timeLabel?.width ?? 0;
+
+  const valueLabelBounds = useDerivedValue(() => ({
+    left: x.get() > width - valueLabelWidth ? 0 : width - valueLabelWidth,
+    top: y.get() - AXIS_LABEL_HEIGHT / 2,
+    width: valueLabelWidth,
+    height: AXIS_LABEL_HEIGHT,
+  }));
+  const timeLabelBounds = useDerivedValue(() => ({
+    left: clamp(x.get() - timeLabelWidth / 2, 0, width - timeLabelWidth),
+    top: height + TIME_LABEL_MARGIN,
+    width: timeLabelWidth,
+    height: AXIS_LABEL_HEIGHT,
+  }));
+  useAnimatedReaction(
+    () => [valueLabelBounds.get(), timeLabelBounds.get()],
+    (allBounds) => labelBounds.set(allBounds.filter((bounds) => bounds.width > 0)),
+  );
+  useEffect(() => () => labelBounds.set([]), [labelBounds]);
 
   const verticalStyle = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
   const horizontalStyle = useAnimatedStyle(() => ({ transform: [{ translateY: y.get() }] }));
-  const valueLabelStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: x.get() > valueLabelLeft ? 0 : valueLabelLeft },
-      { translateY: y.get() - AXIS_LABEL_HEIGHT / 2 },
-    ],
-  }));
-  const timeLabelStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: clamp(x.get() - timeLabelWidth / 2, 0, width - timeLabelWidth) }],
-  }));
 
   return (
     <View style={styles.crosshair}>
@@ -62,18 +88,10 @@ export function Crosshair({ x, y, width, height, valueLabel, timeLabel }: Crossh
               <Line x1={0} x2={width} y1={0.5} y2={0.5} {...lineProps} />
             </Svg>
           </Animated.View>
-          <Animated.View style={[styles.label, { width: valueLabel.width }, valueLabelStyle]}>
-            {valueLabel.content}
-          </Animated.View>
+          <Label {...valueLabel} bounds={valueLabelBounds} />
         </>
       )}
-      {timeLabel && (
-        <Animated.View
-          style={[styles.label, { top: height + TIME_LABEL_MARGIN, width: timeLabelWidth }, timeLabelStyle]}
-        >
-          {timeLabel.content}
-        </Animated.View>
-      )}
+      {timeLabel && <Label {...timeLabel} bounds={timeLabelBounds} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { RangeExtremes } from '../../domain/chart/rangeExtremes';
 import type { Scale } from '../../domain/chart/scales';
 import { spacing } from '../../theme';
 import { PlotLabel } from './PlotLabel';
+import type { Scrub } from './useScrub';
 
 /** The space that a plot leaves above its high and below its low for these labels. */
 export const EXTREME_LABEL_HEIGHT = 20;
@@ -15,6 +16,7 @@ type ExtremeLabelsProps = {
   plotWidth: number;
   /** Keeps the labels readable where indicator lines or marker connectors cross them. */
   hasBackground?: boolean;
+  scrub: Scrub;
 };
 
 export function ExtremeLabels({
@@ -23,6 +25,7 @@ export function ExtremeLabels({
   formatValue,
   plotWidth,
   hasBackground,
+  scrub,
 }: ExtremeLabelsProps) {
   const { highPoint, lowPoint, scaleX, scaleY } = geometry;
   const renderLabel = ({ timeMs, value }: ChartPoint, top: number) => (
@@ -32,6 +35,7 @@ export function ExtremeLabels({
       top={top}
       plotWidth={plotWidth}
       hasBackground={hasBackground}
+      scrub={scrub}
     />
   );
   return (

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState } from 'react';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { layOutChart } from '../../../test/charts';
+import { isHiddenByAnimation, layOutChart } from '../../../test/charts';
 import { runAndFlush } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { LineChart } from './LineChart';
@@ -33,6 +33,18 @@ describe('LineChart', () => {
     await renderLineChart({ markers: [{ timeMs: -1, label: 'B', accessibilityLabel: 'Buy' }] });
 
     expect(screen.queryByText('B')).toBeNull();
+  });
+
+  it("hides only the labels under the crosshair's value", async () => {
+    const referenceLines = [{ value: 101, label: 'Alert', color: 'accent' }];
+    await renderLineChart({ hasAxes: true, referenceLines });
+    const gesture = createGestureController('chart-scrub');
+
+    await runAndFlush(() => gesture.begin({ x: 0 }));
+    await runAndFlush(() => gesture.activate({ x: 0 }));
+
+    await waitFor(() => expect(isHiddenByAnimation(screen.getByText('Alert'))).toBe(true));
+    expect(isHiddenByAnimation(screen.getByText('120'))).toBe(false);
   });
 
   it('keeps the value axis fixed while a reference line is dragged', async () => {

@@ -150,15 +150,17 @@ export function LineChart(props: LineChartProps) {
               formatValue={formatValue}
               plotWidth={width}
               hasBackground={hasIconMarkers}
+              scrub={scrub}
             />
           )}
-          {hasAxes && <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} />}
+          {hasAxes && <TimeAxis geometry={geometry} top={plotHeight} plotWidth={width} scrub={scrub} />}
           <ReferenceLineOverlay
             {...plot}
             height={hasIconMarkers ? plotHeight - MARKER_SIZE : plotHeight}
             lines={lineGroups}
             yBounds={[top, bottom]}
             hasSolidLabels={fitsReferenceLines}
+            scrub={scrub}
           />
           <LineScrubArea scrub={scrub} xPositions={xPositions} height={plotHeight} />
         </>

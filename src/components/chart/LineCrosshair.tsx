@@ -42,6 +42,7 @@ export function LineCrosshair(props: LineCrosshairProps) {
   return (
     <>
       <Crosshair
+        scrub={scrub}
         x={x}
         y={y}
         width={width}

@@ -98,7 +98,7 @@ export function MultiLineChart({
                 ))
                 .reverse()}
             </Canvas>
-            {hasTimeAxis && <TimeAxis geometry={geometry} top={height} plotWidth={width} />}
+            {hasTimeAxis && <TimeAxis geometry={geometry} top={height} plotWidth={width} scrub={scrub} />}
             {formatValue && <LineScrubArea scrub={scrub} xPositions={geometry.xPositions} height={height} />}
             {scrub.isScrubbing && (
               <LineCrosshair

@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import { clamp } from '../../domain/clamp';
-import { createStyles, withOpacity } from '../../theme';
+import { createStyles, typography, withOpacity } from '../../theme';
 import { AppText } from '../common';
+import { CoverableLabel } from './CoverableLabel';
+import { useLabelWidth } from './useLabelWidth';
+import type { Scrub } from './useScrub';
 
 type PlotLabelProps = {
   text: string;
@@ -9,14 +12,22 @@ type PlotLabelProps = {
   top: number;
   plotWidth: number;
   hasBackground?: boolean;
+  scrub: Scrub;
 };
 
 /** A label near `centerX` that stays inside the plot: the two spacers share the free width in proportion. */
-export function PlotLabel({ text, centerX, top, plotWidth, hasBackground }: PlotLabelProps) {
+export function PlotLabel({ text, centerX, top, plotWidth, hasBackground, scrub }: PlotLabelProps) {
   const styles = useStyles();
   const fraction = clamp(centerX / plotWidth, 0, 1);
+  const width = useLabelWidth([text]);
+  const bounds = {
+    left: fraction * (plotWidth - width),
+    top,
+    width,
+    height: typography.labelSmall.lineHeight,
+  };
   return (
-    <View style={[styles.row, { top, width: plotWidth }]}>
+    <CoverableLabel scrub={scrub} bounds={bounds} style={[styles.row, { top, width: plotWidth }]}>
       <View style={{ flexGrow: fraction }} />
       <AppText
         variant="labelSmall"
@@ -28,7 +39,7 @@ export function PlotLabel({ text, centerX, top, plotWidth, hasBackground }: Plot
         {text}
       </AppText>
       <View style={{ flexGrow: 1 - fraction }} />
-    </View>
+    </CoverableLabel>
   );
 }
 

@@ -1,9 +1,12 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { Bounds } from '../../domain/chart/bounds';
 import type { Interval, Scale } from '../../domain/chart/scales';
 import { calculateTimeTicks } from '../../domain/chart/timeTicks';
 import { useFormatters } from '../../i18n/useFormatters';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from '../common';
+import { CoverableLabel } from './CoverableLabel';
+import type { Scrub } from './useScrub';
 
 export const TIME_AXIS_HEIGHT = 24;
 // Fits the longest label, Portuguese "30 de mar.".
@@ -13,9 +16,20 @@ export function useTimeLabelWidth(): number {
   return LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }
 
-type TimeAxisProps = { geometry: { timeDomain: Interval; scaleX: Scale }; top: number; plotWidth: number };
+/** `top` is that of the axis. */
+export function getTimeLabelBounds(left: number, top: number, width: number): Bounds {
+  'worklet';
+  return { left, top: top + spacing.xs, width, height: TIME_AXIS_HEIGHT - spacing.xs };
+}
 
-export function TimeAxis({ geometry: { timeDomain, scaleX }, top, plotWidth }: TimeAxisProps) {
+type TimeAxisProps = {
+  geometry: { timeDomain: Interval; scaleX: Scale };
+  top: number;
+  plotWidth: number;
+  scrub: Scrub;
+};
+
+export function TimeAxis({ geometry: { timeDomain, scaleX }, top, plotWidth, scrub }: TimeAxisProps) {
   const { formatTime, formatDayMonth, formatMonth } = useFormatters();
   const formatters = { minute: formatTime, hour: formatTime, day: formatDayMonth, month: formatMonth };
   const width = useTimeLabelWidth();
@@ -26,17 +40,16 @@ export function TimeAxis({ geometry: { timeDomain, scaleX }, top, plotWidth }: T
     // A label can extend `spacing.md` beyond the plot, into the screen margin.
     if (left < -spacing.md || left + width > plotWidth + spacing.md) return null;
     return (
-      <AppText
+      <CoverableLabel
         key={timeMs}
-        variant="labelSmall"
-        weight="regular"
-        color="textTertiary"
-        align="center"
-        isNumeric
+        scrub={scrub}
+        bounds={getTimeLabelBounds(left, top, width)}
         style={[styles.label, { top, left, width }]}
       >
-        {formatters[unit](timeMs)}
-      </AppText>
+        <AppText variant="labelSmall" weight="regular" color="textTertiary" align="center" isNumeric>
+          {formatters[unit](timeMs)}
+        </AppText>
+      </CoverableLabel>
     );
   });
 }

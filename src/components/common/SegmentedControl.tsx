@@ -10,6 +10,8 @@ type SegmentedControlProps<Value extends string> = {
     accessibilityLabel?: string;
     /** The fill while selected, as for Buy and Sell. */
     color?: 'positive' | 'negative';
+    /** For a label much longer than the others: its segment is as wide as it needs. */
+    isWide?: boolean;
   }[];
   value: Value;
   onChange: (value: Value) => void;
@@ -36,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             accessibilityLabel={option.accessibilityLabel ?? option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, option.isWide ? styles.wideTarget : styles.equalTarget]}
           >
             <View
               style={[
@@ -45,6 +47,7 @@ export function SegmentedControl<Value extends string>({
               ]}
             >
               <AppText
+                style={option.isWide && styles.wideLabel}
                 weight="semibold"
                 align="center"
                 color={isSelected ? selectedTextColor : 'textSecondary'}
@@ -61,6 +64,9 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.segmentTrack },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  target: { minHeight: sizes.touchTarget, padding: spacing.xs },
+  equalTarget: { flex: 1 },
+  wideTarget: { maxWidth: '55%' },
+  wideLabel: { paddingHorizontal: spacing.sm },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.badge + 1 },
 }));

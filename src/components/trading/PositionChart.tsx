@@ -92,7 +92,7 @@ export function PositionChart({ position, coin, orders }: PositionChartProps) {
       )}
       <SegmentedControl
         options={[
-          { value: 'entry', label: t('trading.position.sinceEntry') },
+          { value: 'entry', label: t('trading.position.sinceEntry'), isWide: true },
           ...RANGES.map((range) => ({
             value: range,
             label: t(`chart.rangeShort.${range}`),

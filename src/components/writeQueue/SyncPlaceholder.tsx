@@ -1,13 +1,14 @@
+import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSyncError } from '../../store/writeQueue/selectors';
 import { synchronizeUserData } from '../../store/writeQueue/synchronize';
-import { QueryPlaceholder, ScreenScroll, Skeleton, SkeletonRows } from '../common';
+import { QueryPlaceholder, ScreenScroll } from '../common';
 import { QueueBanners } from './QueueBanners';
 
-type SyncPlaceholderProps = { area: 'watchlist' | 'portfolio'; cardHeights: number[] };
+type SyncPlaceholderProps = { area: 'watchlist' | 'portfolio'; skeleton: ReactNode };
 
-/** A screen's body until its data has been downloaded once: a skeleton of cards and rows, or the error. */
-export function SyncPlaceholder({ area, cardHeights }: SyncPlaceholderProps) {
+/** A screen's body until its data has been downloaded once: `skeleton`, or the error. */
+export function SyncPlaceholder({ area, skeleton }: SyncPlaceholderProps) {
   const dispatch = useAppDispatch();
   const error = useAppSelector(selectSyncError);
 
@@ -16,14 +17,7 @@ export function SyncPlaceholder({ area, cardHeights }: SyncPlaceholderProps) {
       <QueueBanners area={area} />
       <QueryPlaceholder
         query={{ error, refetch: () => dispatch(synchronizeUserData()) }}
-        skeleton={
-          <>
-            {cardHeights.map((height) => (
-              <Skeleton key={height} height={height} />
-            ))}
-            <SkeletonRows shape={area === 'portfolio' ? 'values' : 'quote'} />
-          </>
-        }
+        skeleton={skeleton}
       />
     </ScreenScroll>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LessonId } from '../../api/generated';
 import { useAuthEntry } from '../../components/auth/useAuthEntry';
+import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import {
   AppText,
   Button,
@@ -97,12 +98,12 @@ export function LessonFinish({ lessonId, completionId, onOpenLesson }: LessonFin
 /** The XP that the completion earned, or why it is only on this phone. `useLessonUpload` sends it. */
 function CompletionStatus({ completionId }: { completionId: string }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { t } = useTranslation();
   const { t: tLessons } = useLessonText();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const authEntry = useAuthEntry();
+  const requireAccount = useRequireAccount();
   const [, { data: completion, isError }] = useSaveLessonCompletionMutation({ fixedCacheKey: completionId });
 
   if (completion) {
@@ -124,13 +125,7 @@ function CompletionStatus({ completionId }: { completionId: string }) {
       <AppText variant="bodySmall" color="textSecondary">
         {user ? tLessons('finish.unsentNote') : tLessons('finish.guestNote')}
       </AppText>
-      {!user && (
-        <Button
-          label={authEntry.label}
-          variant="secondary"
-          onPress={() => navigation.navigate(authEntry.routeName)}
-        />
-      )}
+      {!user && <Button label={authEntry.label} variant="secondary" onPress={() => requireAccount()} />}
     </View>
   );
 }

@@ -9,37 +9,41 @@ import { lessonFinished } from '../../store/learning/lessonSlices';
 import { LessonFinish } from './LessonFinish';
 import { LessonSteps } from './LessonSteps';
 
+/** The end is a param of the route, so that a sign-in that starts there returns there after a restart. */
 export function LessonScreen({ navigation, route }: RootScreenProps<'Lesson'>) {
-  const { lessonId } = route.params;
+  const { lessonId, completionId } = route.params;
   return (
     <ScreenContainer testID="lesson-screen">
-      <LessonAttempt
-        key={lessonId}
-        lessonId={lessonId}
-        onOpenLesson={(nextId) => navigation.setParams({ lessonId: nextId })}
-      />
+      {completionId ? (
+        <LessonFinish
+          lessonId={lessonId}
+          completionId={completionId}
+          onOpenLesson={(nextId) => navigation.replaceParams({ lessonId: nextId })}
+        />
+      ) : (
+        <LessonAttempt
+          key={lessonId}
+          lessonId={lessonId}
+          onFinish={(id) => navigation.setParams({ completionId: id })}
+        />
+      )}
     </ScreenContainer>
   );
 }
 
-type LessonAttemptProps = { lessonId: LessonId; onOpenLesson: (lessonId: LessonId) => void };
+type LessonAttemptProps = { lessonId: LessonId; onFinish: (completionId: string) => void };
 
-function LessonAttempt({ lessonId, onOpenLesson }: LessonAttemptProps) {
+function LessonAttempt({ lessonId, onFinish }: LessonAttemptProps) {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const userId = useCurrentUser()?.id ?? null;
   const [completionId] = useState(() => uuid.v4());
-  const [isFinished, setIsFinished] = useState(false);
 
   function finishLesson() {
     dispatch(lessonFinished({ id: completionId, lessonId, userId }));
     haptics.trigger('success');
-    setIsFinished(true);
+    onFinish(completionId);
   }
 
-  return isFinished ? (
-    <LessonFinish lessonId={lessonId} completionId={completionId} onOpenLesson={onOpenLesson} />
-  ) : (
-    <LessonSteps lessonId={lessonId} onFinish={finishLesson} />
-  );
+  return <LessonSteps lessonId={lessonId} onFinish={finishLesson} />;
 }

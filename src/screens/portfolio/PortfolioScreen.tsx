@@ -18,6 +18,7 @@ import {
 } from '../../components/common';
 import { PortfolioMenuAction } from '../../components/portfolio/PortfolioMenuAction';
 import { PortfolioOverview } from '../../components/portfolio/PortfolioOverview';
+import { PortfolioSkeleton } from '../../components/portfolio/PortfolioSkeleton';
 import { QueueBanners } from '../../components/writeQueue/QueueBanners';
 import { SyncPlaceholder } from '../../components/writeQueue/SyncPlaceholder';
 import { useUserDataRefresh } from '../../components/writeQueue/useUserDataRefresh';
@@ -59,7 +60,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>) {
         />
       );
     }
-    if (!isLoaded) return <SyncPlaceholder area="portfolio" cardHeights={[290, 44, 150]} />;
+    if (!isLoaded) return <SyncPlaceholder area="portfolio" skeleton={<PortfolioSkeleton />} />;
     if (transactions.length > 0)
       return <PortfolioOverview transactions={transactions} onRefresh={refreshPortfolio} />;
     return (

@@ -13,6 +13,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuthEntry } from '../../components/auth/useAuthEntry';
+import { useRequireAccount } from '../../components/auth/useRequireAccount';
 import { CurrencySheet } from '../../components/currency/CurrencySheet';
 import { OldRateNote } from '../../components/currency/OldRateNote';
 import { useServices } from '../../services/useServices';
@@ -41,6 +42,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const authEntry = useAuthEntry();
+  const requireAccount = useRequireAccount();
   const language = useAppLanguage();
   const theme = useAppSelector((state) => state.appearance.theme);
   const { currency } = useCurrencyConverter();
@@ -66,10 +68,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         {user ? (
           <ProfileCard user={user} />
         ) : (
-          <GuestProfileCard
-            label={authEntry.label}
-            onPress={() => navigation.navigate(authEntry.routeName)}
-          />
+          <GuestProfileCard label={authEntry.label} onPress={() => requireAccount()} />
         )}
         {user && !user.isEmailConfirmed && <UnconfirmedEmailBanner />}
         <SettingsSection

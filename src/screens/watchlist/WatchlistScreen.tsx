@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordWatchlistVisitMutation } from '../../store/api/watchlistApi';
 import { AlertsBellAction } from '../../components/alerts/AlertsBellAction';
-import { HeaderAction, ScreenContainer, TabHeader } from '../../components/common';
+import { HeaderAction, ScreenContainer, Skeleton, SkeletonRows, TabHeader } from '../../components/common';
 import { CoinPickerSheet } from '../../components/markets/CoinPickerSheet';
 import { EmptyWatchlist } from '../../components/watchlist/EmptyWatchlist';
 import { useWatchlistActions } from '../../components/watchlist/useWatchlistActions';
@@ -24,6 +24,13 @@ function useVisitReport(userId: string | undefined): void {
     if (userId && isScreenLive) void recordVisit();
   }, [userId, isScreenLive, recordVisit]);
 }
+
+const SKELETON = (
+  <>
+    <Skeleton height={64} />
+    <SkeletonRows />
+  </>
+);
 
 export function WatchlistScreen({ navigation, route }: TabScreenProps<'Watchlist'>) {
   const { t } = useTranslation();
@@ -52,7 +59,7 @@ export function WatchlistScreen({ navigation, route }: TabScreenProps<'Watchlist
           onRefresh={refreshUserData}
         />
       );
-    if (!isLoaded) return <SyncPlaceholder area="watchlist" cardHeights={[64]} />;
+    if (!isLoaded) return <SyncPlaceholder area="watchlist" skeleton={SKELETON} />;
     return coinIds.length > 0 ? (
       <WatchlistList coinIds={coinIds} onRefresh={refreshUserData} />
     ) : (

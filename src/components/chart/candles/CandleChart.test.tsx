@@ -3,7 +3,13 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { Profiler } from 'react';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { BITCOIN_DAILY_CANDLES } from '../../../../test/bitcoinHistory';
-import { getAnimatedTexts, layOutChart, waitForFrame } from '../../../../test/charts';
+import {
+  getAnimatedTexts,
+  getVisibleAnimatedTexts,
+  isHiddenByAnimation,
+  layOutChart,
+  waitForFrame,
+} from '../../../../test/charts';
 import { runAndFlush } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { INDICATOR_NAMES } from '../../../domain/chart/indicators';
@@ -141,6 +147,28 @@ describe('the crosshair', () => {
     await renderChart({ isZoomable: false });
     await startGesture('chart-scrub', { x: 1, y: 238 });
     await waitFor(() => expect(getAnimatedTexts('crosshair-value')).toEqual(['2951']));
+  });
+
+  it('hides only the price tick under its label', async () => {
+    await renderChart();
+    await startGesture('chart-long-press', { x: 1, y: 200 });
+    await waitFor(() =>
+      expect(getVisibleAnimatedTexts('price-tick')).toEqual(['2950', '2960', '2970', '2990']),
+    );
+  });
+
+  it('hides the last price under its label', async () => {
+    await renderChart();
+    await startGesture('chart-long-press', { x: 1, y: 20 });
+    await waitFor(() => expect(isHiddenByAnimation(screen.getByText('3000'))).toBe(true));
+  });
+
+  it('hides the time tick under its label until it disappears', async () => {
+    await renderChart();
+    await startGesture('chart-long-press', { x: PLOT_WIDTH / 2, y: 238 });
+    await waitFor(() => expect(getVisibleAnimatedTexts('time-tick')).toEqual(['Day 2960', 'Day 2992']));
+    await startGesture('chart-tap');
+    await waitFor(() => expect(getVisibleAnimatedTexts('time-tick')).toContain('Day 2976'));
   });
 
   it('is hidden by a tap', async () => {

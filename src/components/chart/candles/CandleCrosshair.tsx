@@ -42,6 +42,7 @@ export function CandleCrosshair(props: CandleCrosshairProps) {
   return (
     <>
       <Crosshair
+        scrub={scrub}
         x={x}
         y={y}
         width={props.width}

@@ -3,16 +3,18 @@ import { scaleLinear } from 'd3-scale';
 import { getCandleX, getValueY, type CandleFrame, type ChartCandle } from '../../../domain/chart/candleFrame';
 import type { RangeExtremes } from '../../../domain/chart/rangeExtremes';
 import { ExtremeLabels } from '../ExtremeLabels';
+import type { Scrub } from '../useScrub';
 
 type CandleExtremeLabelsProps = {
   frame: CandleFrame;
   candles: readonly ChartCandle[];
   extremes: RangeExtremes & { formatValue: (price: number) => string };
   width: number;
+  scrub: Scrub;
 };
 
 /** The labels of `extremes`, above the highest visible wick and below the lowest. */
-export function CandleExtremeLabels({ frame, candles, extremes, width }: CandleExtremeLabelsProps) {
+export function CandleExtremeLabels({ frame, candles, extremes, width, scrub }: CandleExtremeLabelsProps) {
   const visibleCandles = candles.slice(frame.firstIndex, frame.lastIndex + 1);
   const highCandle = greatest(visibleCandles, (candle) => candle.high);
   const lowCandle = least(visibleCandles, (candle) => candle.low);
@@ -33,6 +35,7 @@ export function CandleExtremeLabels({ frame, candles, extremes, width }: CandleE
       formatValue={extremes.formatValue}
       plotWidth={width}
       hasBackground
+      scrub={scrub}
     />
   );
 }

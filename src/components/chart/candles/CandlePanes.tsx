@@ -157,6 +157,7 @@ export function CandlePanes(props: CandleChartProps & { scrub: Scrub }) {
               frame={calculateCandleFrame(layout, { count: visibleCount, offset: 0 })}
               candles={candles}
               extremes={props.extremes}
+              scrub={scrub}
               width={width}
             />
           )}
@@ -165,7 +166,9 @@ export function CandlePanes(props: CandleChartProps & { scrub: Scrub }) {
             labels={priceLabels}
             lastPrice={{ value: lastClose, text: formatPrice(lastClose) }}
             panes={panes}
+            left={frameWidth - axisWidth}
             width={axisWidth}
+            scrub={scrub}
           />
           {props.formatAxisTime && (
             <CandleTimeAxis
@@ -174,6 +177,7 @@ export function CandlePanes(props: CandleChartProps & { scrub: Scrub }) {
               intervalMs={intervalMs}
               formatTime={props.formatAxisTime}
               top={height}
+              scrub={scrub}
               width={width}
             />
           )}

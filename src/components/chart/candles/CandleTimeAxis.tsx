@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { intersectsAny } from '../../../domain/chart/bounds';
 import { getCandleX, type CandleFrame, type ChartCandle } from '../../../domain/chart/candleFrame';
 import { spacing } from '../../../theme';
 import { AnimatedText } from '../AnimatedText';
-import { useTimeLabelWidth } from '../TimeAxis';
+import { getTimeLabelBounds, useTimeLabelWidth } from '../TimeAxis';
+import type { Scrub } from '../useScrub';
 import { useAxisLabels, type AxisLabel } from './useAxisLabels';
 
 // In candles. Most divide a day of 30-minute candles, so their labels are at the same times every day.
@@ -17,20 +19,23 @@ type CandleTimeAxisProps = {
   formatTime: (timeMs: number, stepMs: number) => string;
   top: number;
   width: number;
+  scrub: Scrub;
 };
 
-type TimeTickProps = Pick<CandleTimeAxisProps, 'frame' | 'width'> & {
+type TimeTickProps = Pick<CandleTimeAxisProps, 'frame' | 'top' | 'width' | 'scrub'> & {
   labels: DerivedValue<AxisLabel[]>;
   index: number;
   labelWidth: number;
 };
 
-function TimeTick({ frame, labels, index, width, labelWidth }: TimeTickProps) {
+function TimeTick({ frame, labels, index, top, width, labelWidth, scrub: { labelBounds } }: TimeTickProps) {
   const text = useDerivedValue(() => labels.get()[index]?.text ?? '');
   const positionStyle = useAnimatedStyle(() => {
     const x = getCandleX(frame.get(), labels.get()[index]?.value ?? 0);
-    const isVisible = x >= labelWidth / 2 - spacing.md && x <= width;
-    return { opacity: isVisible ? 1 : 0, transform: [{ translateX: isVisible ? x - labelWidth / 2 : 0 }] };
+    const left = x - labelWidth / 2;
+    const isCovered = intersectsAny(getTimeLabelBounds(left, top, labelWidth), labelBounds.get());
+    const isVisible = left >= -spacing.md && x <= width && !isCovered;
+    return { opacity: isVisible ? 1 : 0, transform: [{ translateX: isVisible ? left : 0 }] };
   });
   return (
     <Animated.View style={[styles.label, { width: labelWidth }, positionStyle]}>
@@ -46,7 +51,15 @@ function TimeTick({ frame, labels, index, width, labelWidth }: TimeTickProps) {
   );
 }
 
-export function CandleTimeAxis({ frame, candles, intervalMs, formatTime, top, width }: CandleTimeAxisProps) {
+export function CandleTimeAxis({
+  frame,
+  candles,
+  intervalMs,
+  formatTime,
+  top,
+  width,
+  scrub,
+}: CandleTimeAxisProps) {
   const labelWidth = useTimeLabelWidth();
   // Ticks are counted from the epoch rather than from index 0, so they stay on their candles when old ones are dropped.
   const indexOffset = Math.floor((candles.at(-1)?.timeMs ?? 0) / intervalMs) - (candles.length - 1);
@@ -75,7 +88,9 @@ export function CandleTimeAxis({ frame, candles, intervalMs, formatTime, top, wi
           frame={frame}
           labels={labels}
           index={index}
+          top={top}
           width={width}
+          scrub={scrub}
           labelWidth={labelWidth}
         />
       ))}
