@@ -16,7 +16,7 @@ import type { FollowedCoinQuery } from './features/news/breaking/recipients.js';
 import { selectHeldCoinIds } from './features/portfolio/trackingCondition.js';
 import { selectWatchedCoinIds } from './features/watchlist/followedCoins.js';
 import type { NotificationKind } from './features/notifications/notificationKind.js';
-import { releaseLeagueSlot } from './features/progress/leagues/leagueMembership.js';
+import { releaseLeagueSlot } from './features/progress/leagues/freeSlots.js';
 import { getProgressSummary } from './features/progress/progressService.js';
 import { createSentimentCache, type SentimentCache } from './features/sentiment/sentimentCache.js';
 import type { Mailer } from './gateways/mailer.js';

@@ -6,8 +6,8 @@ import { getSingleRow } from '../../src/db/rows.js';
 import { runInTransaction } from '../../src/db/runInTransaction.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { rollOverLeaguesJob } from '../../src/features/progress/leagues/jobs.js';
-import { getLeagueWeekStart, MAX_GROUP_SIZE } from '../../src/features/progress/leagues/leagueRules.js';
-import { leagueGroups, leagueWeeks } from '../../src/features/progress/leagues/tables.js';
+import { getLeagueWeekStart } from '../../src/features/progress/leagues/leagueRules.js';
+import { leagueFreeSlots, leagueGroups, leagueWeeks } from '../../src/features/progress/leagues/tables.js';
 import { userProgress } from '../../src/features/progress/tables.js';
 import { parseInput } from '../../src/http/parseInput.js';
 import { fillGroup } from './fillGroup.js';
@@ -28,6 +28,7 @@ async function moveWeeksBack(transaction: Database, groupId?: string): Promise<v
       .set({ weekStart: sql`${leagueWeeks.weekStart} - 7` })
       .where(sql`${weekFilter} AND ${eq(leagueWeeks.weekStart, weekStart)}`);
   }
+  await transaction.delete(leagueFreeSlots).where(groupId ? eq(leagueFreeSlots.groupId, groupId) : undefined);
   await transaction
     .update(leagueGroups)
     .set({ weekStart: sql`${leagueGroups.weekStart} - 7` })
@@ -36,12 +37,7 @@ async function moveWeeksBack(transaction: Database, groupId?: string): Promise<v
 
 async function createSilverGroup(transaction: Database, userId: string, now: Date): Promise<string> {
   const week = { league: 'silver', weekStart: getLeagueWeekStart(now) } as const;
-  const { id: groupId } = getSingleRow(
-    await transaction
-      .insert(leagueGroups)
-      .values({ ...week, memberCount: MAX_GROUP_SIZE })
-      .returning(),
-  );
+  const { id: groupId } = getSingleRow(await transaction.insert(leagueGroups).values(week).returning());
   await transaction
     .insert(leagueWeeks)
     .values({ ...week, userId, groupId, weekXp: SILVER_GROUP_WEEK_XP, reachedAt: now });

@@ -3,8 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../src/db/database.js';
 import { getSingleRow } from '../../src/db/rows.js';
 import { users } from '../../src/features/accounts/tables.js';
-import { MAX_GROUP_SIZE } from '../../src/features/progress/leagues/leagueRules.js';
-import { leagueGroups, leagueWeeks } from '../../src/features/progress/leagues/tables.js';
+import { leagueFreeSlots, leagueWeeks } from '../../src/features/progress/leagues/tables.js';
 import { userProgress } from '../../src/features/progress/tables.js';
 
 const PLAYER_NAMES =
@@ -47,8 +46,5 @@ export async function fillGroup(database: Database, groupId: string, nameSuffix 
   await database
     .insert(leagueWeeks)
     .values(scores.map(({ userId, xp }) => ({ ...ownWeek, userId, weekXp: xp, taskXp: 0, reachedAt })));
-  await database
-    .update(leagueGroups)
-    .set({ memberCount: MAX_GROUP_SIZE })
-    .where(eq(leagueGroups.id, groupId));
+  await database.delete(leagueFreeSlots).where(eq(leagueFreeSlots.groupId, groupId));
 }

@@ -21,6 +21,7 @@ const SHARED_TABLES = [
   'exchange_rates',
   'feed_requests',
   'history_backfills',
+  'league_free_slots',
   'league_groups',
   'mock_price_extremes',
   'news_clusters',

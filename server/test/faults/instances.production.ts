@@ -66,7 +66,7 @@ it('sends one push for one crossing', async () => {
 it('promotes a user by one league when both instances run the rollover', async () => {
   const { database, createUser } = deployment.observer;
   const group = { id: randomUUID(), league: 'silver', weekStart: '2024-01-01' } as const;
-  await database.insert(leagueGroups).values({ ...group, memberCount: 1 });
+  await database.insert(leagueGroups).values(group);
   const user = await createUser();
   await database.insert(userProgress).values({ userId: user.id, league: 'silver', leagueGroupId: group.id });
   await database.insert(leagueWeeks).values({

@@ -5,7 +5,7 @@ import { operations, sendOperation } from './operations.js';
 import { createOwnerRecords } from './ownerRecords.js';
 
 // Any user's request may change these: they hold counts, not one user's records.
-const SHARED_COUNTER_TABLES = ['league_groups', 'rate_limit_counters'];
+const SHARED_COUNTER_TABLES = ['league_free_slots', 'rate_limit_counters'];
 
 const server = useTestServer();
 const privateOperations = operations.filter((operation) => operation.isPrivate);

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { leagueFreeSlots } from '../../src/features/progress/leagues/tables.js';
 import { RELEASED_PASSWORD, useUpgradedServer, type ReleasedUserName } from './useUpgradedServer.js';
 
 const USER_NAMES: ReleasedUserName[] = ['ada', 'deniz', 'noor'];
@@ -52,6 +53,14 @@ describe('a database of release 1', () => {
     const user = getUser(name);
     expect((await user.get('/v1/progress')).body.achievements).toEqual(
       expect.arrayContaining(user.responses['/v1/progress'].achievements),
+    );
+  });
+
+  it("keeps the free slots of the current week's group of 2", async () => {
+    const { leagueGroupId } = getUser('ada').responses['/v1/me'];
+    const slots = await server.database.select().from(leagueFreeSlots);
+    expect(slots).toMatchObject(
+      Array(28).fill({ groupId: leagueGroupId, league: 'bronze', weekStart: '2027-01-04' }),
     );
   });
 

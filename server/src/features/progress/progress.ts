@@ -1,7 +1,7 @@
 import type { League } from '../../progressSummary.js';
 import type { AchievementCode } from './achievements.js';
 import type { TaskType } from './dailyTasks.js';
-import { EMPTY_STATISTICS, type Statistics } from './statistics.js';
+import type { Statistics } from './statistics.js';
 import type { TaskDay } from './taskDay.js';
 
 export type CelebrationContent =
@@ -28,8 +28,11 @@ export interface Progress {
   unlockTimes: Partial<Record<AchievementCode, Date>>;
 }
 
-/** `day` is null until the user's first tasks are generated. */
-export type StoredProgress = Omit<Progress, 'day'> & { day: TaskDay | null };
+/** `day` is null until the user's first tasks are generated, and `statistics` until its row is inserted. */
+export type StoredProgress = Omit<Progress, 'day' | 'statistics'> & {
+  day: TaskDay | null;
+  statistics: Statistics | null;
+};
 
 export function createEmptyProgress(userId: string, timeZone: string): StoredProgress {
   return {
@@ -43,7 +46,7 @@ export function createEmptyProgress(userId: string, timeZone: string): StoredPro
     streakExpiresAt: null,
     lastCelebrationId: 0,
     day: null,
-    statistics: EMPTY_STATISTICS,
+    statistics: null,
     unlockTimes: {},
   };
 }

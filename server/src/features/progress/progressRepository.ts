@@ -1,9 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { pickChangedColumns } from '../../db/rows.js';
 import { ApiError } from '../../http/ApiError.js';
 import { users } from '../accounts/tables.js';
+import type { AchievementCode } from './achievements.js';
 import { insertCelebrations } from './celebrationRepository.js';
+import type { DailyTask } from './dailyTasks.js';
 import { createEmptyProgress, type StoredProgress } from './progress.js';
 import type { ProgressUpdate } from './progressRules.js';
 import { EMPTY_STATISTICS, type Statistics } from './statistics.js';
@@ -33,38 +36,39 @@ export async function getProgressRow(database: Database, userId: string) {
   return { ...(row ?? toProgressRow(createEmptyProgress(userId, timeZone))), timeZone };
 }
 
-async function loadDay(database: Database, userId: string, date: string, endsAt: Date): Promise<TaskDay> {
-  const { type, target, progress, xpReward, done } = dailyTasks;
-  const tasks = await database
-    .select({ type, target, progress, xpReward, done })
-    .from(dailyTasks)
-    .where(and(eq(dailyTasks.userId, userId), eq(dailyTasks.date, date)))
-    .orderBy(xpReward, type);
-  return { date, endsAt, tasks };
-}
+const { userId: _userId, ...statisticsColumns } = getTableColumns(userStatistics);
 
-async function loadStatistics(database: Database, userId: string): Promise<Statistics> {
-  const [row] = await database.select().from(userStatistics).where(eq(userStatistics.userId, userId));
-  if (!row) return EMPTY_STATISTICS;
-  const { userId: _userId, ...statistics } = row;
-  return statistics;
-}
+const currentTasks = sql<DailyTask[]>`(
+  SELECT coalesce(json_agg(json_build_object(
+    'type', type, 'target', target, 'progress', progress, 'xpReward', xp_reward, 'done', done) ORDER BY xp_reward, type), '[]')
+  FROM daily_tasks WHERE user_id = users.id AND date = user_progress.task_date)`;
 
-async function loadUnlockTimes(database: Database, userId: string): Promise<StoredProgress['unlockTimes']> {
-  const rows = await database
-    .select({ code: achievements.code, unlockedAt: achievements.unlockedAt })
-    .from(achievements)
-    .where(eq(achievements.userId, userId));
-  return Object.fromEntries(rows.map(({ code, unlockedAt }) => [code, unlockedAt]));
-}
+const unlockedAchievements = sql<[AchievementCode, string][]>`(
+  SELECT coalesce(json_agg(json_build_array(code, unlocked_at)), '[]') FROM achievements WHERE user_id = users.id)`;
 
+/** One statement, because every order and every other activity runs it. */
 export async function loadProgress(database: Database, userId: string): Promise<StoredProgress> {
-  const { taskDate, taskDayEndsAt, ...fields } = await getProgressRow(database, userId);
+  const [user] = await database
+    .select({
+      timeZone: users.timeZone,
+      row: userProgress,
+      statistics: statisticsColumns,
+      tasks: currentTasks,
+      unlocks: unlockedAchievements,
+    })
+    .from(users)
+    .leftJoin(userProgress, eq(userProgress.userId, users.id))
+    .leftJoin(userStatistics, eq(userStatistics.userId, users.id))
+    .where(eq(users.id, userId));
+  if (!user) throw new ApiError(401, 'unauthorized');
+  const { timeZone, row, statistics, tasks, unlocks } = user;
+  const { taskDate, taskDayEndsAt, ...fields } = row ?? toProgressRow(createEmptyProgress(userId, timeZone));
   return {
     ...fields,
-    day: taskDate && taskDayEndsAt ? await loadDay(database, userId, taskDate, taskDayEndsAt) : null,
-    statistics: await loadStatistics(database, userId),
-    unlockTimes: await loadUnlockTimes(database, userId),
+    timeZone,
+    day: taskDate && taskDayEndsAt ? { date: taskDate, endsAt: taskDayEndsAt, tasks } : null,
+    statistics,
+    unlockTimes: Object.fromEntries(unlocks.map(([code, unlockedAt]) => [code, new Date(unlockedAt)])),
   };
 }
 
@@ -78,23 +82,15 @@ async function saveTasks(transaction: Database, userId: string, { date, tasks }:
     });
 }
 
-/** Updates only the changed columns, which are a few of about 30. */
 async function saveStatistics(
   transaction: Database,
-  userId: string,
-  stored: Statistics,
+  { userId, statistics: stored }: StoredProgress,
   statistics: Statistics,
 ): Promise<void> {
-  const storedValues: Record<string, unknown> = stored;
-  const changes = Object.entries(statistics).filter(([name, value]) => value !== storedValues[name]);
-  if (changes.length === 0) return;
-  // `loadStatistics` returns this constant only for a user without a row.
-  if (stored === EMPTY_STATISTICS) await transaction.insert(userStatistics).values({ ...statistics, userId });
-  else
-    await transaction
-      .update(userStatistics)
-      .set(Object.fromEntries(changes))
-      .where(eq(userStatistics.userId, userId));
+  const changes = pickChangedColumns(stored ?? EMPTY_STATISTICS, statistics);
+  if (!changes) return;
+  if (stored) await transaction.update(userStatistics).set(changes).where(eq(userStatistics.userId, userId));
+  else await transaction.insert(userStatistics).values({ ...statistics, userId });
 }
 
 /** Writes only the tables in which `update` differs from `stored`. A repeated `source` of an award rejects. */
@@ -106,14 +102,15 @@ export async function saveProgress(
 ): Promise<void> {
   const { userId, day, statistics } = progress;
   const row = toProgressRow(progress);
-  if (!isDeepStrictEqual(row, toProgressRow(stored))) {
+  const changes = pickChangedColumns(toProgressRow(stored), row);
+  if (changes) {
     await transaction
       .insert(userProgress)
       .values(row)
-      .onConflictDoUpdate({ target: userProgress.userId, set: row });
+      .onConflictDoUpdate({ target: userProgress.userId, set: changes });
   }
   if (!isDeepStrictEqual(day, stored.day)) await saveTasks(transaction, userId, day);
-  await saveStatistics(transaction, userId, stored.statistics, statistics);
+  await saveStatistics(transaction, stored, statistics);
 
   const unlockedRows = celebrations.flatMap((celebration) =>
     celebration.kind === 'achievement' ? { userId, code: celebration.code, unlockedAt: now } : [],
@@ -125,14 +122,6 @@ export async function saveProgress(
       .values(awards.map(({ source, xp }) => ({ userId, source, xp, awardedAt: now })));
   }
   await insertCelebrations(transaction, userId, celebrations);
-}
-
-export async function saveMembership(
-  transaction: Database,
-  userId: string,
-  membership: Pick<StoredProgress, 'league' | 'leagueGroupId'>,
-): Promise<void> {
-  await transaction.update(userProgress).set(membership).where(eq(userProgress.userId, userId));
 }
 
 /** The dates from `firstDate` on that have a completed task. */

@@ -4,7 +4,7 @@ import { getCounterNames } from './counters.js';
 import { advanceTasks, type DailyTask, type TaskType } from './dailyTasks.js';
 import { calculateLevel } from './level.js';
 import type { Celebration, CelebrationContent, Progress, StoredProgress } from './progress.js';
-import { addClosedTrade, finishMonth } from './statistics.js';
+import { addClosedTrade, EMPTY_STATISTICS, finishMonth } from './statistics.js';
 import { getCurrentStreakDays, getStreakExpiry } from './streak.js';
 import { hasDayEnded, startDay, startFirstDay } from './taskDay.js';
 
@@ -95,7 +95,7 @@ export function calculateProgress(stored: StoredProgress, now: Date, activity?: 
   const progress: Progress = {
     ...stored,
     day: stored.day ?? startFirstDay(stored, now),
-    statistics: { ...stored.statistics },
+    statistics: { ...(stored.statistics ?? EMPTY_STATISTICS) },
     unlockTimes: { ...stored.unlockTimes },
   };
   const update: ProgressUpdate = { progress, awards: [], celebrations: [] };

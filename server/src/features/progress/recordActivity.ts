@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database.js';
 import { getDeduplicationKey, type Activity } from './activity.js';
 import { addWeekXp } from './leagues/leagueMembership.js';
-import { insertDeduplicationKey, loadProgress, saveMembership, saveProgress } from './progressRepository.js';
+import { insertDeduplicationKey, loadProgress, saveProgress } from './progressRepository.js';
 import { calculateProgress } from './progressRules.js';
 import type { XpLine } from './schemas.js';
 
@@ -20,10 +20,12 @@ export async function recordActivity(
 
   const stored = await loadProgress(transaction, userId);
   const update = calculateProgress(stored, now, activity);
-  await saveProgress(transaction, stored, update, now);
-  // Last, because joining a group holds the league's lock until the commit.
   const membership = await addWeekXp(transaction, stored, update.awards, now);
-  if (membership.leagueGroupId !== stored.leagueGroupId)
-    await saveMembership(transaction, userId, membership);
+  await saveProgress(
+    transaction,
+    stored,
+    { ...update, progress: { ...update.progress, ...membership } },
+    now,
+  );
   return update.awards.map(({ taskType, xp }) => ({ taskType, xp }));
 }

@@ -96,7 +96,6 @@ export async function fillOrder(
       [...positions.filter((position) => position.id !== trade.id), trade],
       market,
     ),
-    // Recorded last, because a user's first XP of the week holds the league's lock until the commit.
     xpLines: [
       ...(await recordActivity(transaction, userId, activity, now)),
       ...(await recordTradePlan(transaction, trade, now)),

@@ -1,16 +1,15 @@
-import { and, desc, eq, gte, inArray, isNull, lt, not, sql } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 import { sum } from 'simple-statistics';
 import type { Database } from '../../../db/database.js';
-import { getSingleRow } from '../../../db/rows.js';
 import type { League } from '../../../progressSummary.js';
 import type { XpAward } from '../progressRules.js';
+import { reserveGroupSlot } from './freeSlots.js';
 import {
   addWeekScore,
   EMPTY_WEEK_SCORE,
   getLeagueAfter,
   getLeagueWeekStart,
   getNextWeekStart,
-  MAX_GROUP_SIZE,
   rankMembers,
 } from './leagueRules.js';
 import { settleGroups } from './settlement.js';
@@ -51,65 +50,17 @@ export async function settleFinishedWeek(
   return getCurrentMembership(transaction, user, now);
 }
 
-async function reserveGroupSlot(transaction: Database, league: League, weekStart: string): Promise<string> {
-  // Serializes the joins of one league, so that a group is created only when all others are full.
-  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${`league:${league}:${weekStart}`}))`);
-  const [openGroup] = await transaction
-    .select({ id: leagueGroups.id })
-    .from(leagueGroups)
-    .where(
-      and(
-        eq(leagueGroups.weekStart, weekStart),
-        eq(leagueGroups.league, league),
-        lt(leagueGroups.memberCount, MAX_GROUP_SIZE),
-        not(leagueGroups.isSettled),
-      ),
-    )
-    .orderBy(desc(leagueGroups.memberCount))
-    .limit(1)
-    .for('no key update');
-  if (!openGroup) {
-    return getSingleRow(
-      await transaction.insert(leagueGroups).values({ league, weekStart, memberCount: 1 }).returning(),
-    ).id;
-  }
-  await transaction
-    .update(leagueGroups)
-    .set({ memberCount: sql`${leagueGroups.memberCount} + 1` })
-    .where(eq(leagueGroups.id, openGroup.id));
-  return openGroup.id;
-}
-
-export async function releaseLeagueSlot(transaction: Database, userId: string): Promise<void> {
-  const groupIds = transaction
-    .select({ id: leagueWeeks.groupId })
-    .from(leagueWeeks)
-    .where(eq(leagueWeeks.userId, userId));
-  await transaction
-    .update(leagueGroups)
-    .set({ memberCount: sql`${leagueGroups.memberCount} - 1` })
-    .where(and(inArray(leagueGroups.id, groupIds), not(leagueGroups.isSettled)));
-}
-
 async function joinGroup(
   transaction: Database,
   user: LeagueUser,
+  weekStart: string,
   awards: XpAward[],
   now: Date,
 ): Promise<Membership> {
-  const { userId } = user;
   const { league } = await settleFinishedWeek(transaction, user, now);
-  const currentWeekStart = getLeagueWeekStart(now);
-  // A request that began just before Monday 00:00 can find its week already settled; its XP counts toward the next one.
-  const settledCount = await transaction.$count(
-    leagueWeeks,
-    and(eq(leagueWeeks.userId, userId), eq(leagueWeeks.weekStart, currentWeekStart)),
-  );
-  const weekStart = settledCount > 0 ? getNextWeekStart(currentWeekStart) : currentWeekStart;
-
-  const groupId = await reserveGroupSlot(transaction, league, weekStart);
+  const groupId = await reserveGroupSlot(transaction, { league, weekStart });
   await transaction.insert(leagueWeeks).values({
-    userId,
+    userId: user.userId,
     weekStart,
     groupId,
     league,
@@ -129,20 +80,26 @@ export async function addWeekXp(
   const membership = { league: user.league, leagueGroupId: user.leagueGroupId };
   if (sum(awards.map(({ weekXp }) => weekXp)) === 0) return membership;
 
-  const matchOpenWeek = and(
-    eq(leagueWeeks.userId, user.userId),
-    gte(leagueWeeks.weekStart, getLeagueWeekStart(now)),
-    isNull(leagueWeeks.rank),
-  );
-  // The row lock keeps the group from being settled between this read and the update.
-  const [week] = await transaction.select().from(leagueWeeks).where(matchOpenWeek).for('no key update');
-  if (!week) return joinGroup(transaction, user, awards, now);
+  const { userId, weekStart, weekXp, taskXp, rank } = leagueWeeks;
+  const currentWeekStart = getLeagueWeekStart(now);
+  const weeks = await transaction
+    .select({ weekStart, weekXp, taskXp, rank })
+    .from(leagueWeeks)
+    .where(and(eq(userId, user.userId), gte(weekStart, currentWeekStart)))
+    // The row lock keeps the group from being settled between this read and the update.
+    .for('no key update');
+  const openWeek = weeks.find((week) => week.rank === null);
+  if (!openWeek) {
+    // A request that began just before Monday 00:00 can find its week already settled; its XP counts toward the next one.
+    const openWeekStart = weeks.length > 0 ? getNextWeekStart(currentWeekStart) : currentWeekStart;
+    return joinGroup(transaction, user, openWeekStart, awards, now);
+  }
 
-  const score = addWeekScore(week, awards);
-  if (score.weekXp > week.weekXp)
+  const score = addWeekScore(openWeek, awards);
+  if (score.weekXp > openWeek.weekXp)
     await transaction
       .update(leagueWeeks)
       .set({ ...score, reachedAt: now })
-      .where(matchOpenWeek);
+      .where(and(eq(userId, user.userId), eq(weekStart, openWeek.weekStart)));
   return membership;
 }

@@ -2,7 +2,7 @@ import { and, inArray, lt, not, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from '../../../arrays.js';
 import type { Database } from '../../../db/database.js';
 import { getLeagueAfter, getLeagueWeekStart, rankMembers } from './leagueRules.js';
-import { leagueGroups, leagueWeeks } from './tables.js';
+import { leagueFreeSlots, leagueGroups, leagueWeeks } from './tables.js';
 
 const GROUP_BATCH_SIZE = 100;
 
@@ -18,6 +18,8 @@ export async function settleGroups(transaction: Database, now: Date, groupFilter
   if (groups.length === 0) return 0;
 
   const groupIds = groups.map(({ id }) => id);
+  // Waits for the joins that have taken a slot, so the next statement reads every member.
+  await transaction.delete(leagueFreeSlots).where(inArray(leagueFreeSlots.groupId, groupIds));
   const { userId, groupId, weekXp, reachedAt } = leagueWeeks;
   const members = await transaction
     .select({ userId, groupId, weekXp, reachedAt })

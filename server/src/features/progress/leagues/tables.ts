@@ -1,5 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { timestampColumn } from '../../../db/columns.js';
 import { LEAGUES } from '../../../progressSummary.js';
 import { userReference } from '../../accounts/userReference.js';
@@ -11,14 +22,30 @@ export const leagueGroups = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     league: text({ enum: LEAGUES }).notNull(),
     weekStart: date().notNull(),
-    memberCount: integer().notNull(),
     isSettled: boolean().notNull().default(false),
   },
   (table) => [
     index('league_groups_open_index')
-      .on(table.weekStart, table.league, table.memberCount)
+      .on(table.weekStart)
       .where(sql`NOT ${table.isSettled}`),
   ],
+);
+
+/**
+ * One row for each member that an unsettled group can still take. Concurrent joins delete different rows, whereas a
+ * counter in the group's row would serialize their SQL transactions.
+ */
+export const leagueFreeSlots = pgTable(
+  'league_free_slots',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    groupId: uuid()
+      .notNull()
+      .references(() => leagueGroups.id),
+    league: text({ enum: LEAGUES }).notNull(),
+    weekStart: date().notNull(),
+  },
+  (table) => [index('league_free_slots_week_index').on(table.weekStart, table.league, table.id)],
 );
 
 /** A user's membership of one week's group. `rank`, `movement` and `nextLeague` are set when the group is settled. */

@@ -16,7 +16,8 @@ import { runInTradingTransaction, type TradingDependencies } from '../tradingTra
 import { notifyOfFills } from './notifyOfFills.js';
 import { deleteTriggers, findTriggeredUserIds } from './triggerRepository.js';
 
-const USER_BATCH_SIZE = 500;
+/** Concurrent jobs can select the same user, which costs an empty SQL transaction. Small batches rarely overlap. */
+const USER_BATCH_SIZE = 100;
 
 /** Shared by the concurrent jobs of a process, so that fills never occupy more than 6 database connections. */
 const fillLimit = pLimit(6);
