@@ -1,21 +1,15 @@
 import { z } from 'zod';
 import { createPayloadWriter } from '../../http/cachedPayload.js';
 import { defineRoute } from '../../http/defineRoute.js';
-import { chartRangeSchema } from './chartSchemas.js';
-import { getChart, getPriceOnDate } from './chartService.js';
+import { chartRangeSchema, marketMoveSchema } from './chartSchemas.js';
 import { toQuoteList } from './coinList.js';
-import { getCoinDetail, getSelectedCoins } from './coinService.js';
-import { getFeedClient } from './feedBudget.js';
+import { getSelectedCoins } from './coinService.js';
 import { getMarketState } from './marketCache.js';
+import { getMarketMove } from './marketMove.js';
 import {
   categoryListSchema,
-  chartSchema,
-  coinDetailSchema,
   coinIdsQuerySchema,
   coinListSchema,
-  coinParamsSchema,
-  datedPriceSchema,
-  priceDateQuerySchema,
   quoteListSchema,
   quotesQuerySchema,
 } from './schemas.js';
@@ -63,42 +57,13 @@ export const marketRoutes = [
   }),
   defineRoute({
     method: 'get',
-    path: '/v1/coins/{coinId}',
-    operationId: 'getCoin',
-    summary: 'One coin with its statistics',
+    path: '/v1/market-move',
+    operationId: 'getMarketMove',
+    summary: 'The change and breadth of the listed coins over one range',
     access: 'public',
     isCacheable: true,
-    params: coinParamsSchema,
-    response: coinDetailSchema,
-    handle: ({ params, request }, dependencies) =>
-      getCoinDetail(dependencies, params.coinId, getFeedClient(request)),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/v1/coins/{coinId}/chart',
-    operationId: 'getCoinChart',
-    summary: 'The price points and candles of one range',
-    access: 'public',
-    isCacheable: true,
-    params: coinParamsSchema,
     query: z.object({ range: chartRangeSchema }),
-    response: chartSchema,
-    handle: ({ params, query, request }, dependencies) =>
-      getChart(dependencies, params.coinId, query.range, getFeedClient(request)),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/v1/coins/{coinId}/price',
-    operationId: 'getCoinPriceOnDate',
-    summary: 'The closing price of a UTC date, the current price for today, or null without history',
-    access: 'public',
-    isCacheable: true,
-    params: coinParamsSchema,
-    query: priceDateQuerySchema,
-    response: datedPriceSchema,
-    handle: async ({ params, query: { date }, request }, dependencies) => ({
-      date,
-      priceUsd: await getPriceOnDate(dependencies, params.coinId, date, getFeedClient(request)),
-    }),
+    response: marketMoveSchema,
+    handle: ({ query }, dependencies) => getMarketMove(dependencies, query.range),
   }),
 ];
