@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 import { CONVENTIONS } from './conventions';
-import { formatDecimalInput, parseDecimalInput } from './decimalInput';
+import { formatDecimalDisplay, formatDecimalInput, parseDecimalInput } from './decimalInput';
 import { LANGUAGES, type Language } from './languages';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
@@ -86,4 +86,32 @@ it('yields only plain non-negative decimals from arbitrary text', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+describe('formatDecimalDisplay', () => {
+  it.each([
+    ['de', 'de', '6246', 2, '6.246,00'],
+    ['fr', 'fr', '6246.5', 2, '6\u202f246,50'],
+    ['en', 'en', '1500', 0, '1,500'],
+    ['en', 'de', '1500', 0, '1500'],
+    ['de', 'en', '1.234', 2, '1,2340'],
+  ])(
+    'in %s on a phone in %s writes %s with %d decimals as %s',
+    (language, region, value, minDecimals, text) => {
+      expect(formatDecimalDisplay(value, minDecimals, getSeparators(language, region))).toBe(text);
+    },
+  );
+
+  it('returns text that reads as exactly the value', () => {
+    const anyValue = fc
+      .tuple(fc.nat(99_999_999), fc.nat(10))
+      .map(([digits, decimalCount]) => new Big(`${digits}e-${decimalCount}`).toFixed());
+    fc.assert(
+      fc.property(anyValue, fc.constantFrom(0, 2), anySeparators, (value, minDecimals, separators) => {
+        const text = formatDecimalDisplay(value, minDecimals, separators);
+        expect(parseDecimalInput(text, separators)).toEqual({ status: 'valid', value });
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
 });

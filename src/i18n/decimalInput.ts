@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { NumberSeparators } from './conventions';
-import type { Numeric } from './digits';
+import { applySeparators, type Numeric } from './digits';
 
 /** Values are non-negative decimal strings without an exponent. `readings` is in ascending order. */
 export type DecimalInput =
@@ -56,4 +56,20 @@ export function formatDecimalInput(value: Numeric, separators: InputSeparators):
   const text = new Big(String(value)).toFixed().replace('.', separators.language.decimalSeparator);
   // Only a fraction of three digits can be mistaken for a group; a fourth digit rules that out.
   return parseDecimalInput(text, separators).status === 'ambiguous' ? `${text}0` : text;
+}
+
+/**
+ * Returns `value` with grouping and at least `minDecimals` decimals, never rounded. Where the phone's region would
+ * read that text as another number, it returns the result of `formatDecimalInput`.
+ */
+export function formatDecimalDisplay(
+  value: string,
+  minDecimals: number,
+  separators: InputSeparators,
+): string {
+  const decimalCount = Math.max(minDecimals, value.split('.')[1]?.length ?? 0);
+  const text = applySeparators(new Big(value).toFixed(decimalCount), separators.language);
+  return parseDecimalInput(text, separators).status === 'valid'
+    ? text
+    : formatDecimalInput(value, separators);
 }

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import type { NumberSeparators } from './conventions';
 
 /** A number, a decimal string from the API, or a big.js value. */
 export type Numeric = number | string | Big;
@@ -20,6 +21,16 @@ export function toDigits(value: Big, minDecimals: number, maxDecimals: number): 
   const rounded = value.round(maxDecimals, Big.roundHalfUp);
   const decimalCount = rounded.c.length - rounded.e - 1;
   return rounded.toFixed(Math.max(minDecimals, decimalCount));
+}
+
+/** Rewrites `1234.5` with the separators of a language. */
+export function applySeparators(
+  digits: string,
+  { groupingSeparator, decimalSeparator }: NumberSeparators,
+): string {
+  const [integer = '', fraction] = digits.split('.');
+  const grouped = integer.replace(/\B(?=(\d{3})+$)/g, groupingSeparator);
+  return fraction === undefined ? grouped : grouped + decimalSeparator + fraction;
 }
 
 /** Two decimals from 10, four from 1, four significant digits below 1. `magnitude` must not be negative. */

@@ -3,7 +3,14 @@ import type { TFunction } from 'i18next';
 import type { Currency } from '../api/generated';
 import { CONVENTIONS } from './conventions';
 import { CURRENCY_SYMBOLS, type DisplayCurrency } from './currencies';
-import { toDecimal, toDigits, toExactPriceDigits, toPriceDigits, type OptionalNumeric } from './digits';
+import {
+  applySeparators,
+  toDecimal,
+  toDigits,
+  toExactPriceDigits,
+  toPriceDigits,
+  type OptionalNumeric,
+} from './digits';
 import type { Language } from './languages';
 
 export const MISSING_VALUE = '—';
@@ -25,23 +32,12 @@ type NumberStyle = { pattern?: string; isSigned?: boolean };
  * notation and sign display on iOS. Every formatter returns a dash for a missing value.
  */
 export function createNumberFormatters(language: Language, t: TFunction, display: DisplayCurrency) {
-  const {
-    decimalSeparator,
-    groupingSeparator,
-    currencyPattern,
-    usdSymbol,
-    percentPattern,
-    omitsTrillionUnit,
-  } = CONVENTIONS[language];
+  const { currencyPattern, usdSymbol, percentPattern, omitsTrillionUnit } = CONVENTIONS[language];
   const compactUnits = COMPACT_UNITS.filter(
     ({ key }) => !omitsTrillionUnit || key !== 'format.compact.trillion',
   );
 
-  function localizeDigits(digits: string): string {
-    const [integer = '', fraction] = digits.split('.');
-    const grouped = integer.replace(/\B(?=(\d{3})+$)/g, groupingSeparator);
-    return fraction === undefined ? grouped : grouped + decimalSeparator + fraction;
-  }
+  const localizeDigits = (digits: string) => applySeparators(digits, CONVENTIONS[language]);
 
   function formatValue(
     value: OptionalNumeric,

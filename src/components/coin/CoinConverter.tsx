@@ -2,7 +2,6 @@ import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecimalInput } from '../../i18n/useDecimalInput';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { AmountField, Card } from '../common';
 
@@ -23,22 +22,13 @@ const convertToQuantity = (value: string, price: Big) => new Big(value).div(pric
 export function CoinConverter({ symbol, priceUsd }: CoinConverterProps) {
   const { t } = useTranslation();
   const { parseInput, formatInput } = useDecimalInput();
-  const { formatQuantity, formatNumber } = useFormatters();
   const { currency, convertUsd } = useCurrencyConverter();
   const [typed, setTyped] = useState({ text: '1', isMoney: false });
   const input = parseInput(typed.text);
   const convert = typed.isMoney ? convertToQuantity : convertToMoney;
 
-  // The result is editable, so it is grouped only when the field parses that text as `value`.
-  function formatResult(value: Big): string {
-    const hasMoneyDecimals = !typed.isMoney && value.round(MONEY_DECIMALS).eq(value);
-    const groupedText = hasMoneyDecimals ? formatNumber(value, MONEY_DECIMALS) : formatQuantity(value);
-    const reading = parseInput(groupedText);
-    return reading.status === 'valid' && value.eq(reading.value) ? groupedText : formatInput(value);
-  }
-
   const convertedText =
-    input.status === 'valid' ? formatResult(convert(input.value, convertUsd(priceUsd))) : '';
+    input.status === 'valid' ? formatInput(convert(input.value, convertUsd(priceUsd))) : '';
 
   return (
     <Card>

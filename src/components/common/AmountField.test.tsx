@@ -5,9 +5,9 @@ import { createFakeDevice } from '../../../test/fakeDevice';
 import { renderScreen } from '../../../test/renderScreen';
 import { AmountField } from './AmountField';
 
-function AmountForm() {
-  const [text, setText] = useState('');
-  return <AmountField label="Amount" unit="USDT" value={text} onChangeText={setText} />;
+function AmountForm({ route: { params: { unit = 'USDT', initialText = '' } = {} } }) {
+  const [text, setText] = useState(initialText);
+  return <AmountField label="Amount" unit={unit} value={text} onChangeText={setText} />;
 }
 
 async function typeOnGermanPhone(text: string) {
@@ -16,6 +16,39 @@ async function typeOnGermanPhone(text: string) {
   await renderScreen(AmountForm, { device });
   fireEvent.changeText(screen.getByLabelText('Amount'), text);
 }
+
+describe('while not focused', () => {
+  const getBlurredText = () => screen.queryByTestId('blurred-text', { includeHiddenElements: true });
+
+  it.each([
+    ['6246', 'USDT', '6,246.00'],
+    ['155,9', 'EUR', '155.90'],
+    ['1234.56789', 'USD', '1,234.56789'],
+    ['1234.5', 'BTC', '1,234.5'],
+  ])('shows %s %s as %s', async (initialText, unit, expectedText) => {
+    await renderScreen(AmountForm, { params: { unit, initialText } });
+    expect(getBlurredText()).toHaveTextContent(expectedText);
+  });
+
+  it('shows unreadable text as it was typed', async () => {
+    await renderScreen(AmountForm, { params: { initialText: '1,2,3' } });
+    expect(getBlurredText()).toBeNull();
+  });
+
+  it("leaves the input's text unchanged by focus", async () => {
+    await renderScreen(AmountForm, { params: { initialText: '6246' } });
+    const input = screen.getByLabelText('Amount');
+    expect(input).toHaveDisplayValue('6246');
+    fireEvent(input, 'focus');
+    expect(input).toHaveDisplayValue('6246');
+    expect(getBlurredText()).toBeNull();
+  });
+});
+
+it('does not echo an amount that the app filled in', async () => {
+  await renderScreen(AmountForm, { params: { initialText: '2.315' } });
+  expect(screen.queryByText(/Read as/)).toBeNull();
+});
 
 it('echoes an amount whose separator could be read in two ways', async () => {
   await renderScreen(AmountForm);

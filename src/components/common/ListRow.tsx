@@ -10,6 +10,7 @@ type ListRowProps = {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  subtitleColor?: ColorName;
   /** Limits the title and subtitle to one line each, for names of any length. */
   isTruncated?: boolean;
   value?: string;
@@ -46,7 +47,11 @@ export function ListRow(props: ListRowProps) {
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="bodySmall" color="textTertiary" numberOfLines={numberOfLines}>
+          <AppText
+            variant="bodySmall"
+            color={props.subtitleColor ?? 'textTertiary'}
+            numberOfLines={numberOfLines}
+          >
             {subtitle}
           </AppText>
         )}

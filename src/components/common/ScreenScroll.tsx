@@ -1,6 +1,7 @@
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { sizes, spacing } from '../../theme';
+import { InputBlocker } from './InputBlocker';
 import { PullToRefresh } from './PullToRefresh';
 import { useBottomPadding } from './useBottomPadding';
 
@@ -13,6 +14,8 @@ type ScreenScrollProps = ScrollViewProps & {
   keyboardOffset?: number;
   /** Widens the gaps, so that a field's hint sits nearer its own field than the next one. */
   isForm?: boolean;
+  /** Blocks changes to the fields. */
+  isSubmitting?: boolean;
 };
 
 /** A screen's or form's scrolling body, with the screen margin and a gap between children. */
@@ -20,6 +23,8 @@ export function ScreenScroll({
   onRefresh,
   keyboardOffset = DEFAULT_KEYBOARD_OFFSET,
   isForm = false,
+  isSubmitting = false,
+  children,
   contentContainerStyle,
   ...scrollProps
 }: ScreenScrollProps) {
@@ -36,7 +41,10 @@ export function ScreenScroll({
         contentContainerStyle,
       ]}
       {...scrollProps}
-    />
+    >
+      {children}
+      {isSubmitting && <InputBlocker />}
+    </KeyboardAwareScrollView>
   );
 }
 

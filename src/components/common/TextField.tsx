@@ -1,6 +1,6 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, Text, TextInput, View, type TextInputProps } from 'react-native';
 import {
   createStyles,
   fillColors,
@@ -25,6 +25,9 @@ export type TextFieldProps = InputProps & {
   isLabelHidden?: boolean;
   error?: string;
   hint?: string;
+  caption?: string;
+  /** Covers `value` while the field is not focused. The input's text and cursor are not affected. */
+  blurredText?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
 };
@@ -34,6 +37,8 @@ export function TextField({
   isLabelHidden = false,
   error,
   hint,
+  caption,
+  blurredText,
   leading,
   trailing,
   onFocus,
@@ -50,38 +55,63 @@ export function TextField({
     ? (BottomSheetTextInput as ComponentType<InputProps>)
     : TextInput;
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} error={error} hint={hint} isFocused={isFocused}>
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      error={error}
+      hint={hint}
+      caption={caption}
+      isFocused={isFocused}
+    >
       {leading}
-      <Input
-        accessibilityLabel={label}
-        keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.textTertiary}
-        selectionColor={SELECTION_COLOR}
-        cursorColor={colors.accentText}
-        selectionHandleColor={colors.accent}
-        {...inputProps}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, inputProps.multiline && styles.multiline, style]}
-      />
+      <View style={styles.inputArea}>
+        <Input
+          accessibilityLabel={label}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textTertiary}
+          selectionColor={SELECTION_COLOR}
+          cursorColor={colors.accentText}
+          selectionHandleColor={colors.accent}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.text, styles.input, inputProps.multiline && styles.multiline, style]}
+        />
+        {blurredText !== undefined && !isFocused && (
+          <View aria-hidden style={styles.cover}>
+            <Text
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              numberOfLines={1}
+              style={[styles.text, style]}
+              testID="blurred-text"
+            >
+              {blurredText}
+            </Text>
+          </View>
+        )}
+      </View>
       {trailing}
     </FieldFrame>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
+  inputArea: { flex: 1 },
+  input: { minHeight: sizes.touchTarget, padding: 0 },
+  cover: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  text: {
     color: colors.textPrimary,
     fontFamily: typography.bodyMedium.fontFamily,
     fontSize: typography.bodyMedium.fontSize,

@@ -16,6 +16,7 @@ export * from './Glow';
 export * from './GuestState';
 export * from './HeaderAction';
 export * from './IconTile';
+export * from './InputBlocker';
 export * from './ListRow';
 export * from './LogoMark';
 export * from './Monogram';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { MockTrade, SetupTag } from '../../api/generated';
 import { zTradeNote } from '../../api/generated/zod.gen';
 import { useSaveTradeJournalMutation } from '../../store/api/journalApi';
@@ -42,6 +42,7 @@ export function JournalForm({ trade }: { trade: MockTrade }) {
   async function saveChanges({ setupTag, entryNote, exitNote }: JournalValues) {
     if (!isDirty) return navigation.goBack();
     if (!checkOnline(t('journal.offline'))) return;
+    Keyboard.dismiss();
     const changes = {
       ...(dirtyFields.setupTag && { setupTag }),
       ...(dirtyFields.entryNote && { entryNote }),
@@ -71,7 +72,7 @@ export function JournalForm({ trade }: { trade: MockTrade }) {
 
   return (
     <>
-      <ScreenScroll isForm>
+      <ScreenScroll isForm isSubmitting={isLoading}>
         <View>
           <AppText variant="bodySmall" weight="medium" color="textSecondary">
             {t('trading.plan.reason')}

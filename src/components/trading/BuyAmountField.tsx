@@ -6,7 +6,7 @@ import { LIST_DIGIT_COUNT, shortenQuantity } from '../../domain/trading/shortenQ
 import { useFormatters } from '../../i18n/useFormatters';
 import type { MarketCoin } from '../../store/market';
 import { createStyles, radii, sizes, spacing, useColors } from '../../theme';
-import { AmountField, AppText, Touchable, useIsNarrowLayout } from '../common';
+import { AmountField, AppText, Touchable } from '../common';
 import type { BuyForm } from './useBuyForm';
 
 /** The amount in USDT or in the coin, above the available cash and the estimate in the other unit. */
@@ -15,7 +15,6 @@ export function BuyAmountField({ coin, form }: { coin: MarketCoin; form: BuyForm
   const { formatNumber, formatQuantity, formatUsdtAmount } = useFormatters();
   const colors = useColors();
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
   const { estimate } = form;
   const isUsdt = form.amount.unit === 'usdt';
   const unitLabel = isUsdt ? 'USDT' : coin.symbol;
@@ -50,26 +49,20 @@ export function BuyAmountField({ coin, form }: { coin: MarketCoin; form: BuyForm
       : t('trading.order.payEstimate', { amount: formatUsdtAmount(estimate.amountUsdt) }));
 
   return (
-    <View>
-      <AmountField
-        label={t('trading.order.amount')}
-        value={form.amount.text}
-        onChangeText={form.setAmountText}
-        unit={unitLabel}
-        trailing={unitSwitch}
-        error={form.amount.error}
-        isInline
-      />
-      <View style={[styles.captions, !isNarrow && styles.captionRow]}>
-        <AppText variant="bodySmall" color="textTertiary" isNumeric>
-          {t('trading.order.available', { amount: formatNumber(roundDownToCents(form.spendableUsdt), 2) })}
-        </AppText>
-        {/* A space keeps the line's height, so that the slider does not move at its first step. */}
-        <AppText variant="bodySmall" color="textSecondary" isNumeric>
-          {estimateText ?? ' '}
-        </AppText>
-      </View>
-    </View>
+    <AmountField
+      label={t('trading.order.amount')}
+      value={form.amount.text}
+      onChangeText={form.setAmountText}
+      unit={unitLabel}
+      trailing={unitSwitch}
+      caption={t('trading.order.available', {
+        amount: formatNumber(roundDownToCents(form.spendableUsdt), 2),
+      })}
+      // A space keeps the line's height, so that the slider does not move at its first step.
+      hint={estimateText ?? ' '}
+      error={form.amount.error}
+      isInline
+    />
   );
 }
 
@@ -85,11 +78,4 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.border,
   },
   unitLabel: { flexShrink: 1 },
-  captions: { marginTop: 6 },
-  captionRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 }));

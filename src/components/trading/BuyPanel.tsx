@@ -73,7 +73,7 @@ export function BuyPanel({ isHidden, ...formOptions }: BuyPanelProps) {
           isInline
         />
       )}
-      <View>
+      <View testID="buy-amount">
         <BuyAmountField coin={coin} form={form} />
         <CashShareControls
           cashUsdt={form.spendableUsdt}
@@ -86,6 +86,7 @@ export function BuyPanel({ isHidden, ...formOptions }: BuyPanelProps) {
         priceUsd={form.priceUsd}
         size={addTradeSizes(position, estimate)}
         equityUsdt={valuation?.equityUsdt}
+        error={placement.getFieldError('plan')}
         onPress={() => void openPlan()}
       />
       {estimate && <BuyCautionLine account={account} coin={coin} amountUsdt={estimate.amountUsdt} />}

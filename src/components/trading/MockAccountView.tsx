@@ -98,8 +98,8 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [form.key]);
 
-  // A refusal is shown above the submit button, and can push it below the edge of the screen.
-  const isRefused = placement.failure !== undefined && placement.failure.type !== 'notFilled';
+  // A refusal that concerns no field is shown above the submit button, and can push it below the edge of the screen.
+  const isRefused = placement.failure?.type === 'refused' || placement.failure?.type === 'priceMoved';
   useEffect(() => {
     if (isRefused) listRef.current?.scrollToEnd();
   }, [isRefused]);

@@ -7,7 +7,7 @@ import type { OrderSide } from '../../domain/trading/orderSize';
 import type { TabRouteParams } from '../../routes/routes';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
-import { Banner, SegmentedControl } from '../common';
+import { Banner, InputBlocker, SegmentedControl } from '../common';
 import { CoinListPlaceholder } from '../markets/CoinListPlaceholder';
 import { BuyPanel } from './BuyPanel';
 import { OrderChart } from './OrderChart';
@@ -95,6 +95,7 @@ export function MockOrderForm({ account, initialOrder = {}, placement, onCancelE
         />
       )}
       {coin && side === 'sell' && <SellPanel position={position} coin={coin} placement={placement} />}
+      {placement.isPlacing && <InputBlocker />}
     </View>
   );
 }

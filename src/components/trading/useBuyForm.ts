@@ -140,8 +140,12 @@ export function useBuyForm({ account, coin, draft, isLimit, placement }: BuyForm
   }
 
   return {
-    amount: { text, unit, error: amount.fieldState.error?.message },
-    limit: { text: limit.field.value, priceUsd: limitPriceUsd, error: limit.fieldState.error?.message },
+    amount: { text, unit, error: amount.fieldState.error?.message ?? placement.getFieldError('amount') },
+    limit: {
+      text: limit.field.value,
+      priceUsd: limitPriceUsd,
+      error: limit.fieldState.error?.message ?? placement.getFieldError('limit'),
+    },
     plan,
     /** The limit, or else the live price. */
     priceUsd,

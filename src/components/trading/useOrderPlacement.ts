@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { parseApiError, translateError } from '../../api/apiError';
 import type { LimitOrder, LimitOrderRequest, MockOrderReceipt } from '../../api/generated';
 import { useServices } from '../../services/useServices';
@@ -22,7 +23,21 @@ const QUOTE_REFUSAL_CODES = [
   'target_not_above_price',
 ];
 
-type OrderFailure = { type: 'notFilled' | 'priceMoved' } | { type: 'refused'; message: string };
+type OrderField = 'amount' | 'limit' | 'plan';
+
+const FIELDS_BY_ERROR_CODE: Record<string, OrderField> = {
+  insufficient_balance: 'amount',
+  order_below_minimum: 'amount',
+  order_quantity_too_small: 'amount',
+  limit_not_below_price: 'limit',
+  stop_not_below_price: 'plan',
+  target_not_above_price: 'plan',
+};
+
+type OrderFailure =
+  | { type: 'notFilled' | 'priceMoved' }
+  | { type: 'refused'; message: string }
+  | { type: 'invalidField'; field: OrderField; message: string };
 
 /** `onPlaced` receives a market order's receipt, or null for a limit order. It is called only while the screen is focused. */
 export function useOrderPlacement(onPlaced: (receipt: MockOrderReceipt | null) => void) {
@@ -45,11 +60,10 @@ export function useOrderPlacement(onPlaced: (receipt: MockOrderReceipt | null) =
   async function showRefusal(error: unknown) {
     const code = parseApiError(error)?.code ?? '';
     const hasNewQuote = QUOTE_REFUSAL_CODES.includes(code) && (await refreshQuote());
-    setFailure(
-      code === 'price_moved' && hasNewQuote
-        ? { type: 'priceMoved' }
-        : { type: 'refused', message: translateError(error, t) },
-    );
+    if (code === 'price_moved' && hasNewQuote) return setFailure({ type: 'priceMoved' });
+    const field = FIELDS_BY_ERROR_CODE[code];
+    const message = translateError(error, t);
+    setFailure(field ? { type: 'invalidField', field, message } : { type: 'refused', message });
   }
 
   function handleOutcome(outcome: RequestOutcome<MockOrderReceipt | null>) {
@@ -67,6 +81,7 @@ export function useOrderPlacement(onPlaced: (receipt: MockOrderReceipt | null) =
 
   function placeOrder(payload: OrderPayload) {
     if (!checkOnline(t('trading.order.offline'))) return;
+    Keyboard.dismiss();
     setFailure(undefined);
     submit(payload);
   }
@@ -74,6 +89,7 @@ export function useOrderPlacement(onPlaced: (receipt: MockOrderReceipt | null) =
   /** An edit repeats the order's id, so the user can simply save it again after a lost response. */
   async function editLimitOrder(previous: LimitOrder, request: LimitOrderRequest) {
     if (!checkOnline(t('trading.order.offline'))) return;
+    Keyboard.dismiss();
     setFailure(undefined);
     const { error } = await saveLimitOrder({ ...request, id: previous.id, previous });
     if (error) await showRefusal(error);
@@ -86,6 +102,8 @@ export function useOrderPlacement(onPlaced: (receipt: MockOrderReceipt | null) =
     isPlacing: (isPending && !isChecking) || isSavingEdit || isRefreshingQuote,
     isChecking,
     failure,
+    getFieldError: (field: OrderField) =>
+      failure?.type === 'invalidField' && failure.field === field ? failure.message : undefined,
     clearFailure: () => setFailure(undefined),
   };
 }

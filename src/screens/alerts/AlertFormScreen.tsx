@@ -87,7 +87,7 @@ export function AlertFormScreen({ route: { params } }: RootScreenProps<'AlertFor
           )
         }
       />
-      <ScreenScroll isForm keyboardOffset={KEYBOARD_OFFSET}>
+      <ScreenScroll isForm isSubmitting={form.formState.isSubmitting} keyboardOffset={KEYBOARD_OFFSET}>
         <StalePricesBanner coinId={coin?.id} />
         <AlertCoinField
           coinId={coinId.field.value}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAlertPrice } from '../../components/alerts/useAlertPrice';
 import { alertsApi, useDeleteAlertMutation, useSaveAlertMutation } from '../../store/api/alertsApi';
 import type { AlertDirection, PriceAlert } from '../../api/generated';
@@ -68,6 +69,7 @@ export function useAlertForm(editedAlert: PriceAlert | undefined, prefill: RootR
   }
 
   const saveForm = form.handleSubmit(async () => {
+    Keyboard.dismiss();
     if (!condition || !(await writeAlert(() => saveCondition(condition)))) return;
     showToast({ tone: 'success', message: t('alerts.form.saved') });
     await requestPermissionOnce();

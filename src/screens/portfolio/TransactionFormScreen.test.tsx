@@ -51,7 +51,8 @@ describe('the transaction form', () => {
 
   it.each([
     ['sell_exceeds_holding', 'under the quantity', true],
-    ['transaction_date_in_future', 'in the footer', false],
+    ['transaction_date_in_future', 'under the date', true],
+    ['portfolio_full', 'in the footer', false],
   ])('shows the refusal %s %s', async (code, _description, isFieldError) => {
     const context = await setUpDevice();
     context.device.api.on('PUT /v1/transactions/:id', createErrorResponse(409, code, 'Refused.'));

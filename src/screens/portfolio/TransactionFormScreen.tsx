@@ -2,8 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { Transaction } from '../../api/generated';
 import { toTransactionFields } from '../../components/portfolio/form/toTransactionFields';
+import type { TransactionType } from '../../domain/portfolio/transactions';
 import { useServices } from '../../services/useServices';
 import {
   Banner,
@@ -33,9 +35,22 @@ const isConflict = (outcome: TransactionOutcome) =>
   outcome.status === 'refused' &&
   ['transaction_conflict', 'transaction_deleted'].includes(outcome.error.code);
 
-const isSellAboveHolding = (outcome: TransactionOutcome) =>
-  outcome.status === 'exceedsHolding' ||
-  (outcome.status === 'refused' && outcome.error.code === 'sell_exceeds_holding');
+type RefusedField = 'quantity' | 'fee' | 'date';
+
+const FIELDS_BY_ERROR_CODE: Record<string, RefusedField> = {
+  sell_exceeds_holding: 'quantity',
+  fee_exceeds_quantity: 'fee',
+  transaction_date_in_future: 'date',
+  transaction_date_too_early: 'date',
+};
+
+function getRefusedField(outcome: TransactionOutcome, type: TransactionType): RefusedField | undefined {
+  if (outcome.status === 'exceedsHolding') return 'quantity';
+  if (outcome.status !== 'refused') return undefined;
+  // Only a withdrawal's quantity, or a fee paid in a coin, can cause this code.
+  if (outcome.error.code === 'holding_too_small') return type === 'withdrawal' ? 'quantity' : 'fee';
+  return FIELDS_BY_ERROR_CODE[outcome.error.code];
+}
 
 export function TransactionFormScreen({ navigation, route: { params } }: RootScreenProps<'TransactionForm'>) {
   const { t } = useTranslation();
@@ -70,6 +85,7 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
       : t('portfolio.form.deletedElsewhere');
 
   const saveTransaction = form.handleSubmit(async (values) => {
+    Keyboard.dismiss();
     const fields = toTransactionFields(values, draft, store.getState());
     const outcome = await dispatch(submitTransactionWrite(createOperation(fields)));
     const message = getOutcomeError(outcome, t);
@@ -77,9 +93,10 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
     haptics.trigger('error');
     if (isConflict(outcome))
       return form.setError('root', { message: describeConflict(acknowledgeConflict()) });
+    const field = getRefusedField(outcome, values.type);
     // Under `root`, because a change of the type, coin or date also resolves the refusal.
-    form.setError(isSellAboveHolding(outcome) ? 'root.quantity' : 'root', { message });
-    if (isSellAboveHolding(outcome)) form.setFocus('quantity');
+    form.setError(field ? `root.${field}` : 'root', { message });
+    if (field === 'quantity') form.setFocus('quantity');
   });
 
   return (
@@ -96,7 +113,7 @@ export function TransactionFormScreen({ navigation, route: { params } }: RootScr
           )
         }
       />
-      <ScreenScroll isForm>
+      <ScreenScroll isForm isSubmitting={isSubmitting}>
         <FormProvider {...form}>
           <TransactionFields transactionId={id} today={today} />
         </FormProvider>

@@ -129,7 +129,7 @@ function ReplayOrderForm({
               value={amount.text}
               onChangeText={amount.setText}
               error={amount.error}
-              hint={t('trading.order.available', {
+              caption={t('trading.order.available', {
                 amount: formatNumber(roundDownToCents(availableUsdt), 2),
               })}
             />

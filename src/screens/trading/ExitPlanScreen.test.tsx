@@ -40,9 +40,20 @@ it('removes the plan after a confirmation', async () => {
   ]);
 });
 
-it('shows a refusal and keeps the typed stop', async () => {
+it('shows a refused stop under its field until it changes', async () => {
   const device = await renderExitPlan();
   device.api.on(SAVE_ROUTE, createErrorResponse(422, 'stop_not_below_price', 'Refused.'));
+  typeText('Stop-loss', '59000');
+  await pressButton('Save plan');
+  expect(screen.getByRole('alert')).toHaveTextContent('Refused.');
+  expect(screen.queryByTestId('toast')).toBeNull();
+  typeText('Stop-loss', '58000');
+  expect(screen.queryByText('Refused.')).toBeNull();
+});
+
+it('shows another refusal in a toast and keeps the typed stop', async () => {
+  const device = await renderExitPlan();
+  device.api.on(SAVE_ROUTE, createErrorResponse(422, 'coin_not_tradable', 'Refused.'));
   typeText('Stop-loss', '59000');
   await pressButton('Save plan');
   expect(screen.getByTestId('toast')).toHaveTextContent('Refused.');

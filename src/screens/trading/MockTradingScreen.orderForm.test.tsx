@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createErrorResponse } from '../../../test/fakeApi';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { createErrorResponse, neverRespond } from '../../../test/fakeApi';
 import { pressButton, selectTab, typeText } from '../../../test/interactions';
 import { createCoinList, createQuoteList } from '../../../test/marketFactories';
 import { createPosition } from '../../../test/tradingFactories';
@@ -73,6 +73,23 @@ describe('the order form', () => {
     await screen.findByText('Refused.');
     await selectEthereum();
     expect(screen.queryByText('Refused.')).toBeNull();
+  });
+
+  it('shows an insufficient balance at the amount until it changes', async () => {
+    const { device } = await renderTrading();
+    device.api.on('POST /v1/mock/orders', createErrorResponse(422, 'insufficient_balance', 'Refused.'));
+    await submitBuy('60000');
+    expect(within(screen.getByTestId('buy-amount')).getByRole('alert')).toHaveTextContent('Refused.');
+    expect(screen.getAllByText('Refused.')).toHaveLength(1);
+    typeText('Amount', '6000');
+    expect(screen.queryByText('Refused.')).toBeNull();
+  });
+
+  it('blocks changes while an order is being placed', async () => {
+    const { device } = await renderTrading();
+    device.api.on('POST /v1/mock/orders', neverRespond);
+    await submitBuy('100');
+    expect(within(screen.getByTestId('order-form')).getByTestId('input-blocker')).toBeOnTheScreen();
   });
 
   it('sends one order for a double tap', async () => {
@@ -177,6 +194,13 @@ describe('a plan', () => {
     const { getOrders } = await renderTrading(undefined, params);
     await pressButton('Buy BTC');
     expect(getOrders()).toMatchObject([{ ...plan, amountUsdt: '10000' }]);
+  });
+
+  it('shows the refusal of its stop in its row', async () => {
+    const { device } = await renderTrading(undefined, params);
+    device.api.on('POST /v1/mock/orders', createErrorResponse(422, 'stop_not_below_price', 'Refused.'));
+    await pressButton('Buy BTC');
+    expect(await within(screen.getByTestId('plan-row')).findByText('Refused.')).toBeOnTheScreen();
   });
 
   it('is dropped when the coin changes', async () => {

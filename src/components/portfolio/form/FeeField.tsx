@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCoin } from '../../../store/market';
@@ -15,6 +15,7 @@ export function FeeField({ autoFocus }: { autoFocus: boolean }) {
   const { t } = useTranslation();
   const { control, setValue, trigger } = useFormContext<TransactionFormValues>();
   const { field, fieldState } = useController({ control, name: 'fee' });
+  const { errors } = useFormState({ control });
   const [coinId, feeCoinId, currency] = useWatch({ control, name: ['coinId', 'feeCoinId', 'currency'] });
   const coinSymbol = useCoin(coinId || undefined)?.symbol ?? coinId;
   const unit = useCoin(feeCoinId ?? undefined)?.symbol ?? feeCoinId ?? currency;
@@ -36,7 +37,7 @@ export function FeeField({ autoFocus }: { autoFocus: boolean }) {
         value={field.value}
         onChangeText={field.onChange}
         autoFocus={autoFocus}
-        error={getAmountError(fieldState.error, t)}
+        error={getAmountError(fieldState.error, t) ?? errors.root?.fee?.message}
         hint={feeCoinId ? t('portfolio.form.coinFeeHint', { symbol: unit }) : undefined}
         trailing={
           <UnitButton

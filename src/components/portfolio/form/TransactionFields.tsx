@@ -80,6 +80,7 @@ export function TransactionFields({ transactionId, today }: TransactionFieldsPro
         label={t('portfolio.form.date')}
         value={formatDate(date)}
         icon={Calendar}
+        error={errors.root?.date?.message}
         onPress={() => showPicker('date')}
       />
       <QuantityField transactionId={transactionId} />

@@ -2,14 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateDistancePct, type ExitLevel } from '../../../domain/trading/tradePlan';
+import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
 import { AmountField, SignedText, useIsNarrowLayout } from '../../common';
 import type { ExitPlanForm } from './useExitPlanForm';
 import { EXIT_LEVELS } from './usePlanLines';
 
-/** Longer text leaves no room for the percentage in a field of half the width. */
-const MAX_HALF_WIDTH_LENGTH = 8;
+/** More digits, with a currency's decimals, leave no room for the percentage in a field of half the width. */
+const MAX_HALF_WIDTH_DIGIT_COUNT = 8;
 
 type PlanFieldsProps = { form: ExitPlanForm; priceUsd: string; unit: string };
 
@@ -17,10 +18,15 @@ type PlanFieldsProps = { form: ExitPlanForm; priceUsd: string; unit: string };
 export function PlanFields({ form, priceUsd, unit }: PlanFieldsProps) {
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
+  const { formatDisplay } = useDecimalInput();
   // A level is invalid during most of its typing, so the focused field shows no error.
   const [focusedLevel, setFocusedLevel] = useState<ExitLevel>();
   const [hasLongText] = useState(() =>
-    Object.values(form.fields).some(({ text }) => text.length > MAX_HALF_WIDTH_LENGTH),
+    Object.values(form.plan).some(
+      (levelUsd) =>
+        levelUsd !== null &&
+        formatDisplay(levelUsd, unit).replace(/\D/g, '').length > MAX_HALF_WIDTH_DIGIT_COUNT,
+    ),
   );
   const isStacked = useIsNarrowLayout() || hasLongText;
 
@@ -44,7 +50,7 @@ export function PlanFields({ form, priceUsd, unit }: PlanFieldsProps) {
                   {distancePct === null ? '' : formatSignedPercent(distancePct, 1)}
                 </SignedText>
               }
-              error={focusedLevel === level ? undefined : error}
+              error={focusedLevel === level ? undefined : (error ?? form.refusals[level]?.message)}
             />
           </View>
         );

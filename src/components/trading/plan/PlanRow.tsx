@@ -1,8 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { calculatePlanOutcome, type ExitPlan } from '../../../domain/trading/tradePlan';
 import type { TradeSize } from '../../../domain/trading/valuation';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useColors } from '../../../theme';
 import { Card, IconTile, ListRow } from '../../common';
 import { usePlanLines } from './usePlanLines';
 
@@ -12,16 +15,23 @@ type PlanRowProps = {
   /** The position that the plan would close, if its size is known. */
   size: TradeSize | undefined;
   equityUsdt: string | undefined;
+  /** Replaces the summary's second line. */
+  error?: string;
   onPress: () => void;
 };
 
 /** The summary of a plan in an order form, or the offer to make one. */
-export function PlanRow({ plan, priceUsd, size, equityUsdt, onPress }: PlanRowProps) {
+export function PlanRow({ plan, priceUsd, size, equityUsdt, error, onPress }: PlanRowProps) {
   const { t } = useTranslation();
   const { formatPercent, formatUsdtAmount } = useFormatters();
+  const colors = useColors();
   // No-break spaces keep each level on one line.
   const levels = usePlanLines(plan).map(({ label }) => label.replaceAll(' ', '\u00a0'));
   const riskUsdt = -Number(calculatePlanOutcome(plan, priceUsd, size).stopPnlUsdt);
+
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   function getSubtitle() {
     if (levels.length === 0) return t('trading.plan.offer');
@@ -34,11 +44,12 @@ export function PlanRow({ plan, priceUsd, size, equityUsdt, onPress }: PlanRowPr
   }
 
   return (
-    <Card variant="list">
+    <Card variant="list" style={error !== undefined && { borderColor: colors.negativeText }}>
       <ListRow
         leading={<IconTile icon={ShieldCheck} />}
         title={levels.join(' · ') || t('trading.plan.title')}
-        subtitle={getSubtitle()}
+        subtitle={error ?? getSubtitle()}
+        subtitleColor={error === undefined ? undefined : 'negative'}
         hasChevron
         hasDivider={false}
         onPress={onPress}

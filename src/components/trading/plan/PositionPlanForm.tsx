@@ -2,16 +2,19 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { parseApiError, translateError } from '../../../api/apiError';
 import type { MockTrade } from '../../../api/generated';
 import {
   calculatePlanOutcome,
   getChangedLevels,
   hasExitPlan,
+  type ExitLevel,
   type ExitPlan,
 } from '../../../domain/trading/tradePlan';
 import { useNotificationPermission } from '../../../store/alerts/useNotificationPermission';
 import { useSaveExitPlanMutation } from '../../../store/api/tradingApi';
-import type { MarketCoin } from '../../../store/market';
+import { useAppDispatch } from '../../../store/hooks';
+import { refreshMarket, type MarketCoin } from '../../../store/market';
 import {
   Banner,
   ConfirmDialog,
@@ -28,10 +31,16 @@ import { useExitPlanForm } from './useExitPlanForm';
 import { useFormExit } from './useFormExit';
 import { useSuggestedPlan } from './useSuggestedPlan';
 
+const LEVELS_BY_ERROR_CODE: Record<string, ExitLevel> = {
+  stop_not_below_price: 'stopPriceUsd',
+  target_not_above_price: 'targetPriceUsd',
+};
+
 type PositionPlanFormProps = { position: MockTrade; coin: MarketCoin; onSaved: () => void };
 
 export function PositionPlanForm({ position, coin, onSaved }: PositionPlanFormProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const checkOnline = useOnlineGuard();
   const { isExiting, exitForm } = useFormExit();
   const { requestPermissionOnce } = useNotificationPermission();
@@ -42,12 +51,20 @@ export function PositionPlanForm({ position, coin, onSaved }: PositionPlanFormPr
   const form = useExitPlanForm(hasExitPlan(position) ? position : suggestedPlan, priceUsd);
   const isStopLoosened = form.isValid && Number(form.plan.stopPriceUsd) < Number(position.stopPriceUsd);
 
+  function showRefusal(error: unknown) {
+    const level = LEVELS_BY_ERROR_CODE[parseApiError(error)?.code ?? ''];
+    if (!level) return showErrorToast(error, t);
+    form.setRefusal(level, translateError(error, t));
+    // The server's price is newer than the one that the level was checked against.
+    void dispatch(refreshMarket());
+  }
+
   async function savePlan(plan: ExitPlan) {
     const request = { ...getChangedLevels(position, plan), tradeId: position.id };
     const result = checkOnline(t('trading.plan.offline')) && (await saveExitPlan(request));
     setIsConfirmingRemoval(false);
     if (!result) return;
-    if (result.error) return showErrorToast(result.error, t);
+    if (result.error) return showRefusal(result.error);
     if (hasExitPlan(plan)) void requestPermissionOnce();
     exitForm(onSaved);
   }
@@ -60,7 +77,7 @@ export function PositionPlanForm({ position, coin, onSaved }: PositionPlanFormPr
 
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll isSubmitting={isLoading}>
         <StalePricesBanner coinId={coin.id} />
         <CoinPlanEditor coin={coin} form={form} priceUsd={priceUsd} entryPrice={position.entryPrice} />
         <PlanOutcomeCard outcome={calculatePlanOutcome(form.plan, priceUsd, position)} />

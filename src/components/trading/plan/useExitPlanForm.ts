@@ -16,7 +16,7 @@ export function useExitPlanForm(initialPlan: ExitPlan, priceUsd: string) {
   const { formatPlainPrice } = useFormatters();
   const { parseInput, formatInput, getInputError } = useDecimalInput();
   const formatLevel = (levelUsd: string | null) => (levelUsd === null ? '' : formatInput(levelUsd));
-  const { control, setValue, formState } = useForm<LevelTexts>({
+  const { control, setValue, setError, clearErrors, formState } = useForm<LevelTexts>({
     resetOptions: { keepDirtyValues: true },
     values: {
       stopPriceUsd: formatLevel(initialPlan.stopPriceUsd),
@@ -45,12 +45,20 @@ export function useExitPlanForm(initialPlan: ExitPlan, priceUsd: string) {
     stopPriceUsd: readLevel('stopPriceUsd', stopText),
     targetPriceUsd: readLevel('targetPriceUsd', targetText),
   };
-  const setText = (level: ExitLevel, text: string) => setValue(level, text, { shouldDirty: true });
+
+  function setText(level: ExitLevel, text: string) {
+    clearErrors(level);
+    setValue(level, text, { shouldDirty: true });
+  }
+
   return {
     fields,
     /** An empty or invalid level is null. */
     plan: { stopPriceUsd: fields.stopPriceUsd.levelUsd, targetPriceUsd: fields.targetPriceUsd.levelUsd },
     isValid: !fields.stopPriceUsd.error && !fields.targetPriceUsd.error,
+    /** The server's reason against a level, until that level changes. It does not affect `isValid`. */
+    refusals: formState.errors,
+    setRefusal: (level: ExitLevel, message: string) => setError(level, { message }),
     isDirty: formState.isDirty,
     setText,
     setLevel: (level: ExitLevel, levelUsd: string) => setText(level, formatInput(levelUsd)),
