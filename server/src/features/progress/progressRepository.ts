@@ -73,13 +73,11 @@ export async function loadProgress(database: Database, userId: string): Promise<
 }
 
 async function saveTasks(transaction: Database, userId: string, { date, tasks }: TaskDay): Promise<void> {
-  await transaction
-    .insert(dailyTasks)
-    .values(tasks.map((task) => ({ ...task, userId, date })))
-    .onConflictDoUpdate({
-      target: [dailyTasks.userId, dailyTasks.date, dailyTasks.type],
-      set: { progress: sql`excluded.progress`, done: sql`excluded.done` },
-    });
+  await transaction.execute(sql`
+    INSERT INTO daily_tasks (user_id, date, type, target, progress, xp_reward, done)
+    SELECT ${userId}::uuid, ${date}::date, task.* FROM json_to_recordset(${JSON.stringify(tasks)}::json)
+      AS task (type text, target int, progress int, "xpReward" int, done boolean)
+    ON CONFLICT (user_id, date, type) DO UPDATE SET progress = excluded.progress, done = excluded.done`);
 }
 
 async function saveStatistics(

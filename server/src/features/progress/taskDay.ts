@@ -26,15 +26,16 @@ export function hasDayEnded(day: TaskDay, timeZone: string, now: Date): boolean 
   return now >= day.endsAt && now.getTime() >= getDayEndMs(day, timeZone);
 }
 
-export function startDay(user: { userId: string; timeZone: string }, now: Date): TaskDay {
-  const date = getLocalDate(now, user.timeZone);
-  return {
-    date,
-    endsAt: new Date(getEndOfDateMs(date, user.timeZone)),
-    tasks: generateTasks(user.userId, date),
-  };
+function getLocalDay(timeZone: string, now: Date): Omit<TaskDay, 'tasks'> {
+  const date = getLocalDate(now, timeZone);
+  return { date, endsAt: new Date(getEndOfDateMs(date, timeZone)) };
 }
 
-export function startFirstDay(user: { userId: string; timeZone: string }, now: Date): TaskDay {
-  return { ...startDay(user, now), tasks: createFirstDayTasks() };
+export function startDay(user: { userId: string; timeZone: string }, now: Date): TaskDay {
+  const day = getLocalDay(user.timeZone, now);
+  return { ...day, tasks: generateTasks(user.userId, day.date) };
+}
+
+export function startFirstDay(user: { timeZone: string }, now: Date): TaskDay {
+  return { ...getLocalDay(user.timeZone, now), tasks: createFirstDayTasks() };
 }

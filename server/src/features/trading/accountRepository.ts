@@ -18,9 +18,13 @@ export async function getAccount(database: Database, userId: string): Promise<Mo
   );
 }
 
-export async function saveAccount(transaction: Database, account: MockAccountRow): Promise<void> {
+export async function saveAccount(
+  transaction: Database,
+  account: MockAccountRow,
+  changes: Partial<MockAccountRow>,
+): Promise<void> {
   await transaction
     .insert(mockAccounts)
-    .values(account)
-    .onConflictDoUpdate({ target: mockAccounts.userId, set: account });
+    .values({ ...account, ...changes })
+    .onConflictDoUpdate({ target: mockAccounts.userId, set: changes });
 }

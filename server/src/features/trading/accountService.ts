@@ -23,16 +23,13 @@ const RECENT_ORDER_COUNT = 40;
 
 const getNextResetAt = ({ resetAt }: MockAccountRow) => resetAt && addHours(resetAt, RESET_INTERVAL_HOURS);
 
-const loadPositions = async (database: Database, userId: string, now: Date) =>
-  applyPriceExtremes(database, await findPositions(database, userId), now);
-
 export async function loadAccountState(
   transaction: Database,
   userId: string,
   now: Date,
 ): Promise<MockAccount> {
   const account = await getAccount(transaction, userId);
-  const positions = await loadPositions(transaction, userId, now);
+  const positions = await applyPriceExtremes(transaction, await findPositions(transaction, userId), now);
   const limitOrders = await findWaitingOrders(transaction, userId, now);
   const recentOrders = await findRecentOrders(transaction, account, RECENT_ORDER_COUNT);
   return {
@@ -73,11 +70,17 @@ export function resetAccount(
     const nextResetAt = getNextResetAt(account);
     if (nextResetAt && now < nextResetAt) throw new ApiError(409, 'reset_not_available');
 
-    for (const position of await loadPositions(transaction, userId, now))
-      await updateTrade(transaction, { ...position, status: 'closed', exitReason: 'reset', exitAt: now });
+    for (const stored of await findPositions(transaction, userId)) {
+      const [position = stored] = await applyPriceExtremes(transaction, [stored], now);
+      await updateTrade(transaction, stored, {
+        ...position,
+        status: 'closed',
+        exitReason: 'reset',
+        exitAt: now,
+      });
+    }
     await cancelWaitingOrders(transaction, userId);
-    await saveAccount(transaction, {
-      ...account,
+    await saveAccount(transaction, account, {
       cashUsdt: INITIAL_CASH_USDT,
       resetCount: account.resetCount + 1,
       resetAt: now,

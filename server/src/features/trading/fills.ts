@@ -4,17 +4,14 @@ import { ApiError } from '../../http/ApiError.js';
 import type { Activity } from '../progress/activity.js';
 import { recordExcursion } from './excursions.js';
 import { calculateBuy, calculateSell, type BuySize } from './orderArithmetic.js';
-import type { OrderQuote } from './orderMarket.js';
 import { checkBuyLimits } from './orderRules.js';
 import { mergeTradePlan, type TradePlan } from './planRules.js';
 import { insertTrade, updateTrade } from './positionRepository.js';
 import { applyPriceExtremes } from './priceExtremes.js';
-import type { MockAccountRow, MockTradeRow } from './tables.js';
+import type { MockTradeRow } from './tables.js';
+import type { TradingState } from './tradingState.js';
 
-interface FillContext {
-  account: MockAccountRow;
-  positions: MockTradeRow[];
-  quote: OrderQuote;
+interface FillContext extends TradingState {
   equityUsdt: string;
   filledAt: Date;
 }
@@ -34,11 +31,10 @@ export interface BuyTerms {
   reservedUsdt: string;
 }
 
-/** The position in the quote's coin, with its excursions up to and including that quote. */
-async function loadQuotedPosition(transaction: Database, { positions, quote, filledAt }: FillContext) {
-  const heldPositions = positions.filter(({ coinId }) => coinId === quote.id);
-  const [position] = await applyPriceExtremes(transaction, heldPositions, quote.quotedAt);
-  return position && recordExcursion(position, quote.priceUsd, filledAt);
+/** `position` with its excursions up to and including the order's quote. */
+async function applyQuotes(transaction: Database, position: MockTradeRow, { quote, filledAt }: FillContext) {
+  const [quotedPosition = position] = await applyPriceExtremes(transaction, [position], quote.quotedAt);
+  return recordExcursion(quotedPosition, quote.priceUsd, filledAt);
 }
 
 /** A refusal is thrown before the first write. */
@@ -47,19 +43,18 @@ export async function fillBuy(
   context: FillContext,
   { size, plan, reservedUsdt }: BuyTerms,
 ): Promise<Fill> {
-  const { account, positions, quote, equityUsdt, filledAt } = context;
+  const { account, position, quote, equityUsdt, filledAt } = context;
   const { id: coinId, priceUsd } = quote;
-  checkBuyLimits(account, positions, coinId);
+  checkBuyLimits(context);
   const { quantity, costUsdt } = calculateBuy(
     size,
     priceUsd,
     Big(account.cashUsdt).minus(reservedUsdt).toFixed(),
   );
-  const position = await loadQuotedPosition(transaction, context);
 
   const trade = position
-    ? await updateTrade(transaction, {
-        ...mergeTradePlan(position, plan),
+    ? await updateTrade(transaction, position, {
+        ...mergeTradePlan(await applyQuotes(transaction, position, context), plan),
         quantity: Big(position.quantity).plus(quantity).toFixed(),
         costUsdt: Big(position.costUsdt).plus(costUsdt).toFixed(),
         lastBuyQuotedAt: quote.quotedAt,
@@ -98,14 +93,13 @@ export async function fillSell(
   context: FillContext,
   exitReason: 'manual' | 'stop' | 'target',
 ): Promise<Fill> {
-  const { account, quote, filledAt } = context;
-  const position = await loadQuotedPosition(transaction, context);
+  const { account, position, quote, filledAt } = context;
   if (!position) throw new ApiError(409, 'no_open_position');
 
   const { id: tradeId, coinId, quantity, costUsdt, entryAt } = position;
   const { proceedsUsdt, pnlUsdt } = calculateSell(position, quote.priceUsd);
-  const trade = await updateTrade(transaction, {
-    ...position,
+  const trade = await updateTrade(transaction, position, {
+    ...(await applyQuotes(transaction, position, context)),
     status: 'closed',
     exitReason,
     exitPrice: quote.priceUsd,

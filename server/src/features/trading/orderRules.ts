@@ -4,7 +4,7 @@ import { isQuoteExpired, isQuoteTradable, MAX_QUOTE_AGE_MS } from '../markets/qu
 import { MAX_ORDER_COUNT, MAX_POSITION_COUNT, MAX_SLIPPAGE_RATIO } from './limits.js';
 import type { OrderQuote } from './orderMarket.js';
 import type { OrderRequest } from './schemas.js';
-import type { MockAccountRow, MockTradeRow } from './tables.js';
+import type { TradingState } from './tradingState.js';
 
 /** Throws an ApiError unless `request` may fill at `quote`. */
 export function checkQuote(request: OrderRequest, quote: OrderQuote, now: Date): { isAtLastQuote: boolean } {
@@ -23,9 +23,9 @@ export function checkExpectedPrice({ side, expectedPriceUsd }: OrderRequest, pri
   if (slippageUsd.gt(Big(expectedPriceUsd).times(MAX_SLIPPAGE_RATIO))) throw new ApiError(409, 'price_moved');
 }
 
-export function checkBuyLimits(account: MockAccountRow, positions: MockTradeRow[], coinId: string): void {
+export function checkBuyLimits({ account, position, otherPositions }: TradingState): void {
   if (account.orderCount >= MAX_ORDER_COUNT) throw new ApiError(422, 'order_limit_reached');
-  if (positions.length >= MAX_POSITION_COUNT && !positions.some((position) => position.coinId === coinId)) {
+  if (!position && otherPositions.length >= MAX_POSITION_COUNT) {
     throw new ApiError(422, 'position_limit_reached', { limit: MAX_POSITION_COUNT });
   }
 }

@@ -1,15 +1,15 @@
 import { ApiError } from '../../http/ApiError.js';
 import { checkRequestNotCanceled } from './canceledRequests.js';
-import { fillOrder, loadTradingState, type OrderTerms } from './fillOrder.js';
+import { fillOrder, type OrderTerms } from './fillOrder.js';
 import { findWaitingOrders } from './limitOrders/limitOrderRepository.js';
 import { calculateReservedCash } from './orderArithmetic.js';
-import { getMarketQuote } from './orderMarket.js';
 import { findOrderWithTrade } from './orderRepository.js';
 import { checkExpectedPrice, checkQuote } from './orderRules.js';
 import { checkExitPlan, readTradePlan } from './planRules.js';
 import { runAccountWrite } from './runAccountWrite.js';
 import type { OrderReceipt, OrderRequest } from './schemas.js';
 import { serializeReceipt } from './serializers.js';
+import { loadTradingState } from './tradingState.js';
 import type { TradingDependencies } from './tradingTransaction.js';
 
 /** Fills an order at the current quote. A repeated `request.id` changes nothing. */
@@ -29,14 +29,13 @@ export function placeOrder(
     await checkRequestNotCanceled(transaction, userId, id);
 
     const state = await loadTradingState(transaction, userId, coinId);
-    const quote = getMarketQuote(state.market, coinId);
+    const { quote } = state;
     const now = dependencies.clock.now();
     const { isAtLastQuote } = checkQuote(request, quote, now);
     checkExpectedPrice(request, quote.priceUsd);
 
     const marketTerms = {
       id,
-      coinId,
       type: 'market',
       triggerPriceUsd: null,
       isAtLastQuote,

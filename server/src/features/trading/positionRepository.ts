@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { getSingleRow } from '../../db/rows.js';
+import { getSingleRow, pickChangedColumns } from '../../db/rows.js';
 import { mockTrades, openTradeCondition, type MockTradeRow } from './tables.js';
 
 export const findPositions = (database: Database, userId: string): Promise<MockTradeRow[]> =>
@@ -10,6 +10,18 @@ export const findPositions = (database: Database, userId: string): Promise<MockT
     .where(and(eq(mockTrades.userId, userId), openTradeCondition))
     .orderBy(mockTrades.entryAt, mockTrades.id);
 
+export async function findPosition(
+  database: Database,
+  userId: string,
+  coinId: string,
+): Promise<MockTradeRow | undefined> {
+  const [position] = await database
+    .select()
+    .from(mockTrades)
+    .where(and(eq(mockTrades.userId, userId), eq(mockTrades.coinId, coinId), openTradeCondition));
+  return position;
+}
+
 export async function insertTrade(
   transaction: Database,
   trade: typeof mockTrades.$inferInsert,
@@ -17,9 +29,13 @@ export async function insertTrade(
   return getSingleRow(await transaction.insert(mockTrades).values(trade).returning());
 }
 
-/** Writes the columns that can change, and returns `trade`. */
-export async function updateTrade(transaction: Database, trade: MockTradeRow): Promise<MockTradeRow> {
-  const { id, userId, coinId, resetCount, entryAt, ...columns } = trade;
-  await transaction.update(mockTrades).set(columns).where(eq(mockTrades.id, id));
+/** Writes the columns in which `trade` differs from `stored`, and returns `trade`. */
+export async function updateTrade(
+  transaction: Database,
+  stored: MockTradeRow,
+  trade: MockTradeRow,
+): Promise<MockTradeRow> {
+  const changes = pickChangedColumns(stored, trade);
+  if (changes) await transaction.update(mockTrades).set(changes).where(eq(mockTrades.id, stored.id));
   return trade;
 }

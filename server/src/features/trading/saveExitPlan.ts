@@ -18,14 +18,18 @@ export function saveExitPlan(
   changes: Partial<ExitPlan>,
 ): Promise<MockTrade> {
   return runAccountWrite(dependencies, userId, async (transaction) => {
-    const trades = await findTradesByIds(transaction, userId, [tradeId]);
-    const [position] = await applyPriceExtremes(transaction, trades, dependencies.clock.now());
+    const [position] = await findTradesByIds(transaction, userId, [tradeId]);
     if (!position) throw new ApiError(404, 'not_found');
     if (position.status !== 'open') throw new ApiError(409, 'position_closed');
 
     const plan = readTradePlan({ ...position, ...changes });
     checkExitPlan(plan, (await loadQuote(transaction, position.coinId)).priceUsd);
-    const trade = await updateTrade(transaction, replaceExitPlan(position, plan));
+    const [quotedPosition = position] = await applyPriceExtremes(
+      transaction,
+      [position],
+      dependencies.clock.now(),
+    );
+    const trade = await updateTrade(transaction, position, replaceExitPlan(quotedPosition, plan));
     await recordTradePlan(transaction, trade, dependencies.clock.now());
     return serializeTrade(trade);
   });

@@ -5,15 +5,14 @@ import { ignoreDeletedUser } from '../../accounts/userTransaction.js';
 import { isQuoteTradable } from '../../markets/quoteRules.js';
 import { loadAccountState } from '../accountService.js';
 import { checkRequestNotCanceled } from '../canceledRequests.js';
-import { loadTradingState } from '../fillOrder.js';
 import { LIMIT_ORDER_LIFETIME_MS, MAX_WAITING_ORDER_COUNT } from '../limits.js';
 import { calculateBuy, calculateReservedCash } from '../orderArithmetic.js';
-import { getMarketQuote } from '../orderMarket.js';
 import { notifyOfUnfilledOrder } from '../orderNotifications.js';
 import { checkBuyLimits } from '../orderRules.js';
 import { checkExitPlan, readTradePlan } from '../planRules.js';
 import { runAccountWrite } from '../runAccountWrite.js';
 import type { LimitOrder, LimitOrderRequest, MockAccount } from '../schemas.js';
+import { loadTradingState } from '../tradingState.js';
 import type { TradingDependencies } from '../tradingTransaction.js';
 import {
   findLimitOrder,
@@ -61,12 +60,12 @@ export function saveLimitOrder(
       throw new ApiError(409, 'limit_order_changed');
     await checkRequestNotCanceled(transaction, userId, id);
 
-    const { account, positions, market } = await loadTradingState(transaction, userId, coinId);
-    const quote = getMarketQuote(market, coinId);
+    const state = await loadTradingState(transaction, userId, coinId);
+    const { account, quote } = state;
     if (!isQuoteTradable(quote, now)) throw new ApiError(409, 'coin_not_tradable');
     if (Big(limitPriceUsd).gte(quote.priceUsd)) throw new ApiError(422, 'limit_not_below_price');
     checkExitPlan(terms, limitPriceUsd);
-    checkBuyLimits(account, positions, coinId);
+    checkBuyLimits(state);
 
     const otherOrders = (await findWaitingOrders(transaction, userId, now)).filter(
       (order) => order.id !== id,

@@ -5,13 +5,15 @@ import type { Database } from '../../../db/database.js';
 import { Big } from '../../../decimal.js';
 import { ApiError } from '../../../http/ApiError.js';
 import { ignoreDeletedUser } from '../../accounts/userTransaction.js';
-import { fillOrder, loadTradingState, type TradingState } from '../fillOrder.js';
+import { BITCOIN_ID } from '../../markets/marketOverview.js';
+import { fillOrder } from '../fillOrder.js';
 import type { BuyTerms } from '../fills.js';
 import { findLimitOrder, findWaitingOrders, upsertLimitOrder } from '../limitOrders/limitOrderRepository.js';
 import { calculateReservedCash } from '../orderArithmetic.js';
 import { notifyOfUnfilledOrder } from '../orderNotifications.js';
 import { findReachedExit, readTradePlan } from '../planRules.js';
 import type { OrderTriggerRow } from '../tables.js';
+import { loadTradingState, type TradingState } from '../tradingState.js';
 import { runInTradingTransaction, type TradingDependencies } from '../tradingTransaction.js';
 import { notifyOfFills } from './notifyOfFills.js';
 import { deleteTriggers, findTriggeredUserIds } from './triggerRepository.js';
@@ -31,11 +33,9 @@ async function loadStateAtTrigger(
   transaction: Database,
   { userId, coinId, priceUsd, quotedAt }: OrderTriggerRow,
 ): Promise<TradingState> {
-  const { market, ...state } = await loadTradingState(transaction, userId, coinId);
-  const quotes = market.quotes.map((quote) =>
-    quote.id === coinId ? { ...quote, priceUsd, quotedAt } : quote,
-  );
-  return { ...state, market: { ...market, quotes } };
+  const state = await loadTradingState(transaction, userId, coinId);
+  const bitcoinPriceUsd = coinId === BITCOIN_ID ? priceUsd : state.bitcoinPriceUsd;
+  return { ...state, quote: { ...state.quote, priceUsd, quotedAt }, bitcoinPriceUsd };
 }
 
 async function fillAtTrigger(
@@ -45,21 +45,16 @@ async function fillAtTrigger(
   terms: TriggeredTerms,
   now: Date,
 ) {
-  const { coinId, quotedAt } = trigger;
+  const { quotedAt } = trigger;
   // A manual order can fill between a quote's time and the commit of its snapshot; orders stay in time order.
   const filledAt = max([quotedAt, state.account.lastOrderAt ?? quotedAt]);
-  await fillOrder(
-    transaction,
-    state,
-    { ...terms, id: randomUUID(), coinId, isAtLastQuote: false, filledAt },
-    now,
-  );
+  await fillOrder(transaction, state, { ...terms, id: randomUUID(), isAtLastQuote: false, filledAt }, now);
 }
 
 async function fillExit(transaction: Database, trigger: OrderTriggerRow, now: Date) {
   const state = await loadStateAtTrigger(transaction, trigger);
-  const position = state.positions.find(({ id }) => id === trigger.subjectId);
-  const exit = position && findReachedExit(position, trigger.priceUsd);
+  const { position } = state;
+  const exit = position?.id === trigger.subjectId && findReachedExit(position, trigger.priceUsd);
   if (exit) await fillAtTrigger(transaction, state, trigger, { side: 'sell', ...exit }, now);
 }
 
