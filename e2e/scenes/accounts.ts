@@ -92,7 +92,7 @@ export const scenes: Scenes = {
     await app.failRequests('/v1/me');
     await app.failRequests('/v1/me/deletion-settlement');
     await app.pressButton('Delete permanently');
-    await waitForText(app, 'checking whether');
+    await app.page.getByText('checking whether').scrollIntoViewIfNeeded();
   },
   displayName: (app) => openSignedIn(app, 'DisplayName', 'Other traders'),
   async discardChanges(app) {

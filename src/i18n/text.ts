@@ -15,3 +15,13 @@ export function foldForSearch(text: string): string {
         .replace(/ı/g, 'i');
   return folded.toLowerCase().trim();
 }
+
+/** Replaces spaces with U+00A0, so that a short phrase such as a date stays on one line. */
+export function toNonBreaking(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
+/** Joins the present `details` with middle dots. A line can break after a dot, but not before one. */
+export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join('\u00a0· ');
+}

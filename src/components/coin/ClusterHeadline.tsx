@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { NewsItem } from '../../api/generated';
+import { joinDetails } from '../../i18n/text';
 import { useServerMinute } from '../../store/useServerMinute';
 import { sizes, spacing } from '../../theme';
 import { AppText, Touchable } from '../common';
@@ -18,7 +19,7 @@ export function ClusterHeadline({ cluster, style, testID }: ClusterHeadlineProps
   return (
     <Touchable {...linkProps} role="link" style={[styles.link, style]} testID={testID}>
       <AppText variant="bodySmall" color="textTertiary">
-        {[t('coin.market.inTheNews'), cluster.source, formatAge(cluster.publishedAt, nowMs)].join(' · ')}
+        {joinDetails([t('coin.market.inTheNews'), cluster.source, formatAge(cluster.publishedAt, nowMs)])}
       </AppText>
       <AppText weight="medium" numberOfLines={3} accessibilityLanguage={cluster.language}>
         {cluster.title}

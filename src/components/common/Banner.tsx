@@ -1,17 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  getTextColor,
-  getTint,
-  MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  typography,
-  useColors,
-} from '../../theme';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { getTextColor, getTint, radii, sizes, spacing, typography, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
+import { useFontScale } from './useFontScale';
 
 const ICON_SIZE = 18;
 const MIN_TEXT_WIDTH = 132;
@@ -30,7 +22,7 @@ type BannerProps = {
 /** The action sits beside the text, and below it only when it would leave the text less than `MIN_TEXT_WIDTH`. */
 export function Banner({ icon: Icon, title, message, action, color = 'accent', style, testID }: BannerProps) {
   const colors = useColors();
-  const minTextWidth = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
   return (
     <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }, style]} testID={testID}>
       <View style={[styles.icon, title !== undefined && styles.centeredIcon]}>

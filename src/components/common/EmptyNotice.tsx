@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   compactDisc: { padding: spacing.md },
   text: { maxWidth: '100%' },
   message: { width: '100%', maxWidth: 280 },
-  action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.md, paddingHorizontal: spacing.xl },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.md },
 });

@@ -14,14 +14,16 @@ type SectionHeaderProps = {
 export function SectionHeader({ title, caption, action }: SectionHeaderProps) {
   return (
     <View style={styles.header}>
-      <AppText variant="heading" role="heading" style={styles.title}>
-        {title}
-      </AppText>
-      {caption !== undefined && (
-        <AppText variant="bodySmall" color="textTertiary" align="right" style={styles.caption}>
-          {caption}
+      <View style={styles.texts}>
+        <AppText variant="heading" role="heading" style={styles.text}>
+          {title}
         </AppText>
-      )}
+        {caption !== undefined && (
+          <AppText variant="bodySmall" color="textTertiary" style={styles.text}>
+            {caption}
+          </AppText>
+        )}
+      </View>
       {action}
     </View>
   );
@@ -36,6 +38,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
-  caption: { flexShrink: 1 },
+  // The caption moves below a title that leaves it no room.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flexShrink: 1 },
 });

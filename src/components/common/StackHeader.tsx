@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },

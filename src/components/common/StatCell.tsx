@@ -37,6 +37,6 @@ export function StatGroup({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
   cell: { flexGrow: 1, maxWidth: '100%', gap: 2 },
 });

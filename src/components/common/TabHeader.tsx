@@ -13,7 +13,7 @@ type TabHeaderProps = {
   /** `HeaderAction`s, shown before the settings gear. */
   actions?: ReactNode;
   hasLogo?: boolean;
-  /** Shown after the title. */
+  /** Shown after the title, or below it when both do not fit. */
   badge?: ReactNode;
 };
 
@@ -23,10 +23,12 @@ export function TabHeader({ title, badge, actions, hasLogo = false }: TabHeaderP
   return (
     <View style={styles.header}>
       {hasLogo && <LogoMark height={26} />}
-      <AppText variant="title" role="heading" style={!badge && styles.title}>
-        {title}
-      </AppText>
-      {badge}
+      <View style={styles.titles}>
+        <AppText variant="title" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {badge}
+      </View>
       <View style={styles.actions}>
         {actions}
         <HeaderAction
@@ -48,6 +50,14 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.screen,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -77,6 +77,7 @@ const useStyles = createStyles((colors) => ({
     minWidth: sizes.touchTarget,
     alignItems: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: spacing.md,
     paddingRight: spacing.xl,
   },
   labelBox: { alignItems: 'center' },

@@ -58,5 +58,6 @@ export * from './ValueRow';
 export * from './showErrorToast';
 export * from './useBackButton';
 export * from './useBottomPadding';
+export * from './useFontScale';
 export * from './useIsNarrowLayout';
 export * from './useOnlineGuard';

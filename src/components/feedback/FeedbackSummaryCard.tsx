@@ -2,6 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TradeFeedback } from '../../api/generated';
+import { joinDetails, toNonBreaking } from '../../i18n/text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { sizes, spacing, useColors } from '../../theme';
 import { AppText, Card, getChangeColor, StatCell, StatGroup, Tag } from '../common';
@@ -29,7 +30,10 @@ export function FeedbackSummaryCard({ feedback }: { feedback: TradeFeedback }) {
         <View style={styles.caption}>
           <Sparkles color={colors.accentText} size={sizes.iconSmall} />
           <AppText variant="bodySmall" weight="semibold" color="accent" style={styles.captionText}>
-            {`${t('feedback.scope', { count: tradeCount })} · ${formatDayMonth(feedback.createdAt)}`}
+            {joinDetails([
+              t('feedback.scope', { count: tradeCount }),
+              toNonBreaking(formatDayMonth(feedback.createdAt)),
+            ])}
           </AppText>
         </View>
         {feedback.isEarlySign && <Tag label={t('feedback.earlySign')} />}

@@ -1,9 +1,10 @@
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toNonBreaking } from '../../i18n/text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { usePracticeGoal } from '../../store/feedback/usePracticeGoal';
-import { Card, IconTile, ListRow } from '../common';
+import { Card, IconTile, ListRow, useIsNarrowLayout } from '../common';
 import { GoalSheet } from './GoalSheet';
 
 /** The user's goal with the number of its trades that have closed. Renders nothing without a goal. */
@@ -11,17 +12,18 @@ export function GoalCard() {
   const { t } = useTranslation();
   const { formatDayMonth } = useFormatters();
   const goal = usePracticeGoal();
+  const isNarrow = useIsNarrowLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!goal) return null;
 
   return (
     <Card variant="list" testID="goal-card">
       <ListRow
-        leading={<IconTile icon={Target} />}
+        leading={!isNarrow && <IconTile icon={Target} />}
         title={t('goal.named', { title: goal.title })}
         subtitle={
           goal.status === 'in_progress'
-            ? t('goal.source', { date: formatDayMonth(goal.feedbackCreatedAt) })
+            ? t('goal.source', { date: toNonBreaking(formatDayMonth(goal.feedbackCreatedAt)) })
             : t('goal.finished')
         }
         value={`${goal.results.length}/${goal.tradeCount}`}

@@ -103,7 +103,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   icon: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   finished: { backgroundColor: getTint(colors.positive) },

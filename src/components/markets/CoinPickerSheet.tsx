@@ -63,6 +63,8 @@ function CoinPicker({ onSelect, selectedCoinIds = [], suggestedCoinIds = [] }: C
   const recentIds = useAppSelector((state) => state.recentCoins);
   // Fixed while the sheet is open, so that a selection does not move rows under the user's finger.
   const [leadingIds] = useState(() => [...suggestedCoinIds, ...recentIds]);
+  // Without a selection, the rows keep no space for a check mark.
+  const hasSelection = selectedCoinIds.length > 0;
   const coinIds =
     query.trim() === '' && isListLoaded ? [...new Set([...leadingIds, ...matchingIds])] : matchingIds;
 
@@ -76,7 +78,11 @@ function CoinPicker({ onSelect, selectedCoinIds = [], suggestedCoinIds = [] }: C
         data={coinIds}
         keyExtractor={(coinId: string) => coinId}
         renderItem={({ item }: { item: string }) => (
-          <CoinPickerRow coinId={item} isSelected={selectedCoinIds.includes(item)} onSelect={onSelect} />
+          <CoinPickerRow
+            coinId={item}
+            isSelected={hasSelection ? selectedCoinIds.includes(item) : undefined}
+            onSelect={onSelect}
+          />
         )}
         ListEmptyComponent={
           isListLoaded ? <NoMatchState query={query} onClear={() => setQuery('')} /> : <CoinListPlaceholder />
@@ -90,7 +96,7 @@ function CoinPicker({ onSelect, selectedCoinIds = [], suggestedCoinIds = [] }: C
   );
 }
 
-type CoinPickerRowProps = { coinId: string; isSelected: boolean; onSelect: (coinId: string) => void };
+type CoinPickerRowProps = { coinId: string; isSelected?: boolean; onSelect: (coinId: string) => void };
 
 function CoinPickerRow({ coinId, isSelected, onSelect }: CoinPickerRowProps) {
   const { formatConvertedPrice, formatSignedPercent } = useFormatters();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { NewsItem } from '../../api/generated';
 import { newsApi } from '../../store/api/newsApi';
 import { getReadKey, isStillBreaking } from '../../domain/news/clusters';
+import { joinDetails } from '../../i18n/text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useAgeFormatter } from './useAgeFormatter';
 
@@ -34,7 +35,7 @@ export function useClusterLink(cluster: NewsItem, nowMs: number) {
   return {
     isRead,
     isBreaking,
-    byline: details.join(' · '),
+    byline: joinDetails(details),
     linkProps: { accessibilityLabel: spokenParts.filter(Boolean).join(', '), onPress: openCluster },
   };
 }

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../api/generated';
 import { getTransactionType } from '../../domain/portfolio/transactions';
+import { joinDetails } from '../../i18n/text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { usePrivateFormatters } from './usePrivateFormatters';
@@ -45,7 +46,7 @@ export function useTransactionTexts(transaction: DescribedFields, symbol: string
     currency === converter.currency ? new Big(price) : converter.convertUsd(priceUsd, date);
   return {
     title,
-    subtitle: `${dateText} · ${formatCurrencyPrice(price, currency)}`,
+    subtitle: joinDetails([dateText, formatCurrencyPrice(price, currency)]),
     value: `${side === 'buy' ? '+' : '−'}${formatQuantity(quantity)}`,
     valueColor: side === 'buy' ? 'positive' : 'negative',
     detail: formatCurrencyAmount(displayPrice.times(quantity)),

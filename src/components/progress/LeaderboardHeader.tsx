@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LeagueStanding } from '../../api/generated';
 import { getAdjacentLeague } from '../../domain/leagues';
+import { joinDetails } from '../../i18n/text';
 import { spacing } from '../../theme';
 import { AppText, useIsNarrowLayout } from '../common';
 import { LeagueEmblem } from './LeagueEmblem';
@@ -20,12 +21,10 @@ export function LeaderboardHeader({ standing: { league, weekEndsAt } }: { standi
   const remainingTime = useRemainingTime(weekEndsAt);
   const isNarrow = useIsNarrowLayout();
   const nextLeague = getAdjacentLeague(league, 1);
-  const captions = [
-    nextLeague
-      ? t('progress.leaderboard.promotion', { league: t(`progress.league.${nextLeague}`) })
-      : t('progress.leaderboard.topLeague'),
-    remainingTime && t('progress.standing.endsIn', { duration: remainingTime }),
-  ];
+  const promotionText = nextLeague
+    ? t('progress.leaderboard.promotion', { league: t(`progress.league.${nextLeague}`) })
+    : t('progress.leaderboard.topLeague');
+  const endText = remainingTime && t('progress.standing.endsIn', { duration: remainingTime });
   return (
     <View style={styles.header}>
       <View style={styles.emblems}>
@@ -42,7 +41,9 @@ export function LeaderboardHeader({ standing: { league, weekEndsAt } }: { standi
         {t(`progress.league.${league}`)}
       </AppText>
       <AppText color="textTertiary" align="center">
-        {captions.filter(Boolean).join(isNarrow ? '\n' : ' · ')}
+        {isNarrow
+          ? [endText, promotionText].filter(Boolean).join('\n')
+          : joinDetails([promotionText, endText])}
       </AppText>
     </View>
   );

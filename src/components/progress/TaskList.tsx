@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DailyTask, TaskType } from '../../api/generated';
 import { sizes, spacing } from '../../theme';
-import { AppText, Card, IconTile, ProgressBar, SectionHeader, Touchable } from '../common';
+import { AppText, Card, IconTile, ProgressBar, SectionHeader, Touchable, useIsNarrowLayout } from '../common';
 import { useRemainingTime } from './useRemainingTime';
 
 const TASK_ICONS = {
@@ -52,6 +52,21 @@ function TaskRow({ task, onPress }: { task: DailyTask; onPress: () => void }) {
     ? t('progress.celebration.task')
     : t('progress.countOfTotal', { value: progress, total: target });
   const color = done ? 'positive' : 'accent';
+  const isNarrow = useIsNarrowLayout();
+  const goalText = (
+    <AppText weight="medium" style={!isNarrow && styles.growing}>
+      {goal}
+    </AppText>
+  );
+  const countText = (
+    <AppText variant="bodySmall" color="textTertiary" isNumeric>{`${progress}/${target}`}</AppText>
+  );
+  const rewardText = (
+    <AppText variant="bodySmall" weight="semibold" color={color} isNumeric>
+      {reward}
+    </AppText>
+  );
+  const bar = <ProgressBar fraction={progress / target} color={color} accessibilityLabel={goal} />;
   return (
     <Touchable
       accessibilityLabel={[goal, status, reward].join(', ')}
@@ -60,20 +75,27 @@ function TaskRow({ task, onPress }: { task: DailyTask; onPress: () => void }) {
       testID={`task-${type}`}
     >
       <IconTile icon={done ? Check : TASK_ICONS[type]} color={color} />
-      <View style={styles.body}>
-        <View style={styles.texts}>
-          <AppText weight="medium" style={styles.goal}>
-            {goal}
-          </AppText>
-          <AppText variant="bodySmall" color="textTertiary" isNumeric>
-            {`${progress}/${target}`}
-          </AppText>
+      {isNarrow ? (
+        <View style={styles.body}>
+          {goalText}
+          <View style={styles.figures}>
+            <View style={styles.growing}>{bar}</View>
+            {countText}
+            {rewardText}
+          </View>
         </View>
-        <ProgressBar fraction={progress / target} color={color} accessibilityLabel={goal} />
-      </View>
-      <AppText variant="bodySmall" weight="semibold" color={color} isNumeric>
-        {reward}
-      </AppText>
+      ) : (
+        <>
+          <View style={styles.body}>
+            <View style={styles.texts}>
+              {goalText}
+              {countText}
+            </View>
+            {bar}
+          </View>
+          {rewardText}
+        </>
+      )}
     </Touchable>
   );
 }
@@ -89,5 +111,6 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: 6 },
   texts: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  goal: { flex: 1 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  growing: { flex: 1 },
 });

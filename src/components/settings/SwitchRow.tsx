@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { IconTile, ListRow, Switch } from '../common';
+import { IconTile, ListRow, Switch, useIsNarrowLayout } from '../common';
 
 type SwitchRowProps = {
   icon: LucideIcon;
@@ -11,10 +11,11 @@ type SwitchRowProps = {
 };
 
 export function SwitchRow({ icon, value, onValueChange, ...rowProps }: SwitchRowProps) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       {...rowProps}
-      leading={<IconTile icon={icon} />}
+      leading={!isNarrow && <IconTile icon={icon} />}
       trailing={<Switch value={value} onValueChange={onValueChange} accessibilityLabel={rowProps.title} />}
     />
   );

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingRight: spacing.xs,
   },
-  wideCell: { width: '50%' },
+  wideCell: { width: '50%', paddingRight: spacing.sm },
 });

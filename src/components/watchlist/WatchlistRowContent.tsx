@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getCoinDirection } from '../../domain/markets/changePeriods';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useSparklineConverter } from '../../store/currency/useSparklineConverter';
 import type { MarketCoin } from '../../store/market';
-import { MAX_FONT_SCALE } from '../../theme';
 import {
   AppText,
   ChangeBadge,
@@ -13,6 +12,7 @@ import {
   PriceText,
   Sparkline,
   Tag,
+  useFontScale,
   useIsNarrowLayout,
 } from '../common';
 import { getWaitingTag } from '../writeQueue/getWaitingTag';
@@ -41,7 +41,7 @@ export function WatchlistRowContent({
 }: WatchlistRowContentProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
-  const minNameWidth = MIN_NAME_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minNameWidth = MIN_NAME_WIDTH * useFontScale();
   const getSparkline = useSparklineConverter();
   const converter = useCurrencyConverter();
   const isMuted = isStale || !coin || getCoinDirection(coin, '24h', converter) === 'neutral';

@@ -31,7 +31,7 @@ function ResultRow({ result }: { result: ReplayResult }) {
       value={formatSignedPercent(returnPct, 1)}
       valueColor={getChangeColor(returnPct, 1)}
       detail={t('replay.history.holding', { change: formatSignedPercent(holdingReturnPct, 1) })}
-      testID="replay-hicluster-row"
+      testID="replay-history-row"
     />
   );
 }

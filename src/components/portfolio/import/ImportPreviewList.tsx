@@ -102,17 +102,20 @@ export function ImportPreviewList({
         onEditColumns={preview.format === 'custom' ? onEditColumns : undefined}
       />
       <ImportQuestions {...answerProps} onSearchCoin={(coinKey) => editRow({ coinKey })} />
-      <TextTabs<Tab>
-        options={[
-          { value: 'holdings', label: t('portfolio.import.tabs.holdings') },
-          ...rowTabs.map((value) => ({
-            value,
-            label: t(`portfolio.import.tabs.${value}`, { total: formatNumber(preview[value].length) }),
-          })),
-        ]}
-        value={tab}
-        onChange={setChosenTab}
-      />
+      <View style={styles.tabs}>
+        <TextTabs<Tab>
+          options={[
+            { value: 'holdings', label: t('portfolio.import.tabs.holdings') },
+            ...rowTabs.map((value) => ({
+              value,
+              label: t(`portfolio.import.tabs.${value}`, { total: formatNumber(preview[value].length) }),
+            })),
+          ]}
+          value={tab}
+          onChange={setChosenTab}
+          contentStyle={styles.tabContent}
+        />
+      </View>
       {tab === 'holdings' && (
         <>
           <AppText variant="bodySmall" color="textSecondary">
@@ -150,6 +153,9 @@ export function ImportPreviewList({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+  // The tabs scroll to the screen's edges.
+  tabs: { marginHorizontal: -spacing.screen },
+  tabContent: { paddingLeft: spacing.screen },
   footer: { gap: spacing.md, padding: spacing.screen },
   empty: { padding: spacing.xxl },
 });

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import type { SkippedImportRow } from '../../../api/generated';
+import { joinDetails, toNonBreaking } from '../../../i18n/text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { sizes } from '../../../theme';
 import { IconTile } from '../../common';
@@ -19,7 +20,7 @@ export function SkippedRow({ row, onPress }: { row: SkippedImportRow; onPress?: 
   return (
     <PortfolioRow
       leading={<IconTile icon={CircleSlash} color="textSecondary" size={sizes.logo} />}
-      title={[amount, date && formatDate(date)].filter(Boolean).join(' · ') || lineLabel}
+      title={joinDetails([amount, date && toNonBreaking(formatDate(date))]) || lineLabel}
       subtitle={t(`portfolio.import.reasons.${reason}`, {
         text: reason === 'future_date' ? formatDate(text) : text,
       })}
