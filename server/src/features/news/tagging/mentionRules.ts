@@ -46,12 +46,27 @@ function hasCoinContext({ previous, words, next, language }: Mention): boolean {
   return next !== undefined && /^[ -]$/.test(next.separator) && COIN_CONTEXT_WORDS.has(next.folded);
 }
 
-/** A capitalized word that neither starts a clause nor belongs to a longer name. */
-function isProperNoun(mention: Mention): boolean {
-  const { previous, words, next } = mention;
+function isPartOfLongerName({ previous, words, next }: Mention): boolean {
   const continuesName = previous !== undefined && words[0].separator === ' ' && isCapitalized(previous);
   const startsLongerName = next?.separator === ' ' && /^\p{Lu}/u.test(next.text);
-  return mention.isCapitalizationSignificant && !startsClause(mention) && !continuesName && !startsLongerName;
+  return continuesName || startsLongerName;
+}
+
+/** A capitalized word that neither starts a clause nor belongs to a longer name. */
+function isProperNoun(mention: Mention): boolean {
+  return mention.isCapitalizationSignificant && !startsClause(mention) && !isPartOfLongerName(mention);
+}
+
+/** Capitalized English words in a sentence of another language are a name, unless they are frequent enough to be a brand too. */
+function isEnglishNameInForeignText(mention: Mention): boolean {
+  const { words, language, isCapitalizationSignificant } = mention;
+  return (
+    language !== 'en' &&
+    isCapitalizationSignificant &&
+    words.every((word) => isCapitalized(word) && !isLocalWord(word.folded, language)) &&
+    !words.every((word) => isFrequentWord(word.folded)) &&
+    !isPartOfLongerName(mention)
+  );
 }
 
 /** "Zcash, Dash and Monero" */
@@ -71,7 +86,7 @@ function isRareWordUsedAsName({ previous, words: [word], next, language }: Menti
 export function isNameMention({ coin, text, isAlias }: CoinName, mention: Mention): boolean {
   const { words, next, language } = mention;
   const writtenText = words.map((word) => word.text).join('');
-  const hasCapital = words.some(isCapitalized);
+  const hasCapital = !isLowerCase(writtenText);
   const isOrdinary = words.every((word) => isOrdinaryWord(word.folded, language));
 
   if (!coin) return true;
@@ -88,6 +103,7 @@ export function isNameMention({ coin, text, isAlias }: CoinName, mention: Mentio
     return isUpperCase(text) ? isUpperCase(writtenText) : hasCapital;
   }
 
+  if (!isUpperCase(writtenText) && isEnglishNameInForeignText(mention)) return true;
   if (!hasCapital || !isWellKnown) return false;
   if (words.length > 1 || hasCoinContext(mention) || isListItem(mention) || isProperNoun(mention))
     return true;
@@ -106,7 +122,7 @@ function isEmphasized({ previous, words, next, language }: Mention): boolean {
     word.text.length > 1 &&
     isUpperCase(word.text) &&
     !NON_COIN_TERMS.has(word.folded) &&
-    isOrdinaryWord(word.folded, language);
+    (isOrdinaryWord(word.folded, language) || NON_ASCII_PATTERN.test(word.text));
   return isEmphasizedWord(previous, words[0].separator) || isEmphasizedWord(next, next?.separator);
 }
 

@@ -22,6 +22,8 @@ const index = buildCoinIndex(
       [70, 'adi', 'ADI', 'ADI'],
       [80, 'just', 'JUST', 'JST'],
       [100, 'dash', 'Dash', 'DASH'],
+      [190, 'optimism', 'Optimism', 'OP'],
+      [250, 'zksync', 'ZKsync', 'ZK'],
       [280, 'aethir', 'Aethir', 'ATH'],
       [300, 'gas', 'Gas', 'GAS'],
       [400, 'nvidia-tokenized', 'NVIDIA (Tokenized Stock)', 'NVDAON'],
@@ -30,6 +32,8 @@ const index = buildCoinIndex(
       [650, 'harmony', 'Harmony', 'ONE'],
       [660, 'tokamak', 'Tokamak Network', 'TON'],
       [700, 'minor', 'Minorium', 'UOB'],
+      [800, 'tornado-cash', 'Tornado Cash', 'TORN'],
+      [900, 'portal', 'Portal', 'PORTAL'],
       [950, 'meme', 'Memeinu', 'BITCOIN'],
     ] as const
   ).map(([rank, id, name, symbol]) => ({ rank, id, name, symbol })),
@@ -58,6 +62,10 @@ describe('tagCoins', () => {
     ["L'Ethereum dépasse ses records", 'fr', ['ethereum']],
     ['Reparten un millón de tokens UOB', 'es', ['minor']],
     ['Los usuarios esperan el reparto de LUNA', 'es', ['terra']],
+    ['Optimism estrena una versión más rápida', 'es', ['optimism']],
+    ['Los usuarios abandonan Terra tras la caída', 'es', ['terra']],
+    ['Nuevas sanciones contra Tornado Cash', 'es', ['tornado-cash']],
+    ['Cómo enviar dos ethers a zkSync', 'es', ['ethereum', 'zksync']],
     ['SUI vola sui mercati', 'it', ['sui']],
   ])('tags "%s"', (title, language, expected) => {
     expect(tagTitle(title, language)).toEqual(expected);
@@ -74,6 +82,11 @@ describe('tagCoins', () => {
     ['Ada ülkesi bir ton Bitcoin aldı', 'tr'],
     ['Yeni rekabetin adı Bitcoin', 'tr'],
     ['Bancos aptos para guardar bitcoin en un Ledger Nano', 'es'],
+    ['Portal de noticias acepta pagos con bitcoin', 'es'],
+    ['El fondo Harmony Capital compra bitcoin otra vez', 'es'],
+    ['Fabricante presenta Nano Pod para guardar bitcoin', 'es'],
+    ['YENİ REKORUN ADI BİTCOİN', 'tr'],
+    ['BİTCOİN KARŞILIĞINDA TON TON BUĞDAY', 'tr'],
     ['Bitcoin-Miner sparen beim Gas', 'de'],
   ])('tags only Bitcoin in "%s"', (title, language) => {
     expect(tagTitle(title, language)).toEqual(['bitcoin']);
