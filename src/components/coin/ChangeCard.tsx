@@ -7,6 +7,9 @@ import { spacing } from '../../theme';
 import { AppText, Card, getChangeColor, useIsNarrowLayout } from '../common';
 import type { ExplainStatistic } from './statisticNames';
 
+// Below this width, five figures no longer fit one row.
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 300;
+
 type ChangeCardProps = {
   change24hPct: number | null;
   statistics: CoinStatistics;
@@ -17,6 +20,7 @@ export function ChangeCard({ change24hPct, statistics, onExplain }: ChangeCardPr
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
   const decimals = useIsNarrowLayout() ? 1 : 2;
+  const isGrid = useIsNarrowLayout(MIN_SINGLE_ROW_WINDOW_WIDTH);
   const { convertChangePct } = useCurrencyConverter();
   const changes = [
     { label: t('coin.period.hour'), changePct: statistics.change1hPct },
@@ -36,7 +40,7 @@ export function ChangeCard({ change24hPct, statistics, onExplain }: ChangeCardPr
   return (
     <Card onPress={() => onExplain('change')} accessibilityLabel={spokenParts.join(', ')} style={styles.card}>
       {changes.map(({ label, changePct, text }) => (
-        <View key={label} style={styles.cell}>
+        <View key={label} style={[styles.cell, isGrid && styles.gridCell]}>
           <AppText variant="bodySmall" color="textTertiary">
             {label}
           </AppText>
@@ -64,4 +68,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   cell: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  gridCell: { flexGrow: 0, width: '32%' },
 });

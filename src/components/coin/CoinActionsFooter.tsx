@@ -56,7 +56,7 @@ export function CoinActionsFooter({ coinId, name }: CoinActionsFooterProps) {
         icon={isNarrow ? ArrowRightLeft : undefined}
         label={t('coin.actions.mockTrade')}
         onPress={openOrderForm}
-        style={[styles.primaryAction, isNarrow && styles.narrowAction]}
+        style={styles.primaryAction}
       />
     </StickyFooter>
   );

@@ -44,5 +44,5 @@ export function CoinHeader({ coin }: { coin: MarketCoin }) {
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
-  symbol: { flexShrink: 0, maxWidth: '28%' },
+  symbol: { flexShrink: 0, maxWidth: '36%' },
 });

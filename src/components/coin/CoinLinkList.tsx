@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { CoinLink } from '../../api/generated';
 import { getDomain } from '../../domain/news/getDomain';
 import { useServices } from '../../services/useServices';
-import { Card, IconTile, ListRow, showErrorToast } from '../common';
+import { Card, IconTile, ListRow, showErrorToast, useIsNarrowLayout } from '../common';
 
 const LINK_ICONS = {
   website: Globe,
@@ -22,6 +22,7 @@ const WEB_URL_PATTERN = /^https?:\/\//i;
 export function CoinLinkList({ links }: { links: CoinLink[] }) {
   const { t } = useTranslation();
   const services = useServices();
+  const isNarrow = useIsNarrowLayout();
   const webLinks = links.filter(({ url }) => WEB_URL_PATTERN.test(url));
   const openLink = (url: string) =>
     void services.links.openExternalUrl(url).catch((error: unknown) => showErrorToast(error, t));
@@ -31,7 +32,7 @@ export function CoinLinkList({ links }: { links: CoinLink[] }) {
       {webLinks.map(({ kind, url }, index) => (
         <ListRow
           key={kind}
-          leading={<IconTile icon={LINK_ICONS[kind]} />}
+          leading={!isNarrow && <IconTile icon={LINK_ICONS[kind]} />}
           title={t(`coin.about.link.${kind}`)}
           subtitle={getDomain(url)}
           hasChevron

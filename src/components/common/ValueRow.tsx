@@ -69,7 +69,7 @@ const useStyles = createStyles((colors) => ({
     alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   divided: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   labelGroup: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Coin, CoinStatistics } from '../../../api/generated';
 import { MISSING_VALUE } from '../../../i18n/numberFormatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useCurrencyConverter } from '../../../store/currency/useCurrencyConverter';
-import { createStyles, spacing, type ColorName } from '../../../theme';
+import { spacing, type ColorName } from '../../../theme';
 import { AppText, Card, getChangeColor, useIsNarrowLayout } from '../../common';
+import { ComparisonRow } from './ComparisonRow';
 import type { ComparedCoin } from './useComparedCoin';
 
 type Column = { coin?: Coin; statistics?: CoinStatistics };
@@ -67,9 +68,10 @@ function useRows(): Row[] {
 export function ComparisonTable({ comparedCoins }: { comparedCoins: ComparedCoin[] }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const styles = useStyles();
   const rows = useRows();
   const valueVariant = useIsNarrowLayout() && comparedCoins.length > 2 ? 'labelSmall' : 'bodyMedium';
+  const contentWidth = useWindowDimensions().width - 2 * (spacing.screen + spacing.md);
+  const columnWidth = contentWidth / comparedCoins.length - spacing.xs;
   const columns = comparedCoins.map(({ coinId, color, coin, figures }) => ({
     coinId,
     color,
@@ -85,27 +87,14 @@ export function ComparisonTable({ comparedCoins }: { comparedCoins: ComparedCoin
       coinId: column.coinId,
       symbol: column.symbol,
     }));
-    const spokenCells = cells.map(({ symbol, text }) => `${symbol} ${text}`);
     return (
-      <View key={label} accessible accessibilityLabel={[label, ...spokenCells].join(', ')} style={styles.row}>
-        <AppText variant="bodySmall" color="textTertiary">
-          {label}
-        </AppText>
-        <View style={styles.cells}>
-          {cells.map(({ coinId, text, color }) => (
-            <AppText
-              key={coinId}
-              variant={valueVariant}
-              weight="medium"
-              color={color}
-              isNumeric
-              style={styles.cell}
-            >
-              {text}
-            </AppText>
-          ))}
-        </View>
-      </View>
+      <ComparisonRow
+        key={label}
+        label={label}
+        cells={cells}
+        variant={valueVariant}
+        columnWidth={columnWidth}
+      />
     );
   }
 
@@ -130,10 +119,9 @@ export function ComparisonTable({ comparedCoins }: { comparedCoins: ComparedCoin
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md },
   header: { paddingVertical: spacing.md },
-  row: { gap: 2, paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
   cells: { flexDirection: 'row', gap: spacing.xs },
   cell: { flexGrow: 1, flexBasis: 0 },
-}));
+});
