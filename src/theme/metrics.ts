@@ -21,3 +21,5 @@ export const durationsMs = { transition: 180, priceFlash: 320, skeletonPulse: 90
 
 /** Windows narrower than this drop secondary content, such as a row's sparkline. */
 export const NARROW_WINDOW_WIDTH = 375;
+/** Only large text makes a window this narrow. Figures that shared a line are then stacked. */
+export const VERY_NARROW_WINDOW_WIDTH = 300;

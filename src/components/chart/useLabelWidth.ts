@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
-import { useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { useFontScale } from '../common';
 
 export const AXIS_LABEL_HEIGHT = 20;
 // The advances of Inter at the labelSmall size. A tabular digit is wider than the average letter.
@@ -13,6 +13,6 @@ const estimateTextWidth = (text: string) =>
 
 /** The width of a `labelSmall` label that fits each of `texts`, with its padding. */
 export function useLabelWidth(texts: readonly string[]): number {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   return Math.ceil(Math.max(0, ...texts.map(estimateTextWidth)) * fontScale) + spacing.sm;
 }

@@ -3,12 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { CoinStatistics } from '../../api/generated';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
-import { spacing } from '../../theme';
+import { spacing, VERY_NARROW_WINDOW_WIDTH } from '../../theme';
 import { AppText, Card, getChangeColor, useIsNarrowLayout } from '../common';
 import type { ExplainStatistic } from './statisticNames';
-
-// Below this width, five figures no longer fit one row.
-const MIN_SINGLE_ROW_WINDOW_WIDTH = 300;
 
 type ChangeCardProps = {
   change24hPct: number | null;
@@ -20,7 +17,7 @@ export function ChangeCard({ change24hPct, statistics, onExplain }: ChangeCardPr
   const { t } = useTranslation();
   const { formatSignedPercent } = useFormatters();
   const decimals = useIsNarrowLayout() ? 1 : 2;
-  const isGrid = useIsNarrowLayout(MIN_SINGLE_ROW_WINDOW_WIDTH);
+  const isGrid = useIsNarrowLayout(VERY_NARROW_WINDOW_WIDTH);
   const { convertChangePct } = useCurrencyConverter();
   const changes = [
     { label: t('coin.period.hour'), changePct: statistics.change1hPct },

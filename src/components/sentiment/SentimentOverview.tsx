@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Sentiment } from '../../api/generated';
+import { toNonBreaking } from '../../i18n/text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { AppText, Card, Divider } from '../common';
@@ -31,7 +32,7 @@ export function SentimentOverview({ sentiment }: { sentiment: Sentiment }) {
         </AppText>
         <AppText variant="bodySmall" color="textTertiary" align="center">
           {computedAt
-            ? t('sentiment.computedAt', { time: formatDateTime(computedAt) })
+            ? t('sentiment.computedAt', { time: toNonBreaking(formatDateTime(computedAt)) })
             : t('sentiment.pendingMessage')}
         </AppText>
       </View>

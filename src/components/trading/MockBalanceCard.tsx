@@ -2,13 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
 import { roundDownToCents } from '../../domain/trading/orderSize';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useGetEquityCurveQuery } from '../../store/api/tradingApi';
 import { sizes, spacing, useColors } from '../../theme';
-import { AppText, Card, getChangeColor, Sparkline, Touchable, useIsNarrowLayout } from '../common';
+import {
+  AppText,
+  Card,
+  getChangeColor,
+  Sparkline,
+  Touchable,
+  useFontScale,
+  useIsNarrowLayout,
+} from '../common';
 import { useAccountValuation } from './useAccountValuation';
 
 /** At the default text size. With less room, the link to Statistics moves below the figures. */
@@ -24,7 +32,7 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
   const curve = [...storedPoints, ...(valuation ? [valuation] : [])].map(({ equityUsdt }) =>
     Number(equityUsdt),
   );
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isNarrow = useIsNarrowLayout();
   const reservedUsdt = new Big(account.cashUsdt).minus(account.availableUsdt);
   const returnColor = getChangeColor(valuation?.returnPct);

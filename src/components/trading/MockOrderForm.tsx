@@ -1,13 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MockAccount } from '../../api/generated';
 import type { OrderSide } from '../../domain/trading/orderSize';
 import type { TabRouteParams } from '../../routes/routes';
 import { useCoin } from '../../store/market';
 import { spacing } from '../../theme';
-import { Banner, InputBlocker, SegmentedControl } from '../common';
+import { Banner, InputBlocker, SegmentedControl, useFontScale } from '../common';
 import { CoinListPlaceholder } from '../markets/CoinListPlaceholder';
 import { BuyPanel } from './BuyPanel';
 import { OrderChart } from './OrderChart';
@@ -29,7 +29,7 @@ type MockOrderFormProps = {
 
 export function MockOrderForm({ account, initialOrder = {}, placement, onCancelEdit }: MockOrderFormProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { draft } = initialOrder;
   const [coinId, setCoinId] = useState(initialOrder.coinId ?? DEFAULT_COIN_ID);
   const [side, setSide] = useState(initialOrder.side ?? 'buy');

@@ -4,6 +4,7 @@ import { getCoinDirection } from '../../domain/markets/changePeriods';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { useSparklineConverter } from '../../store/currency/useSparklineConverter';
 import type { MarketCoin } from '../../store/market';
+import { VERY_NARROW_WINDOW_WIDTH } from '../../theme';
 import {
   AppText,
   ChangeBadge,
@@ -41,11 +42,14 @@ export function WatchlistRowContent({
 }: WatchlistRowContentProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
+  const isStacked = useIsNarrowLayout(VERY_NARROW_WINDOW_WIDTH);
   const minNameWidth = MIN_NAME_WIDTH * useFontScale();
   const getSparkline = useSparklineConverter();
   const converter = useCurrencyConverter();
   const isMuted = isStale || !coin || getCoinDirection(coin, '24h', converter) === 'neutral';
   const hasSparkline = !isReordering && !isWaiting && !isNarrow;
+  // The row has two lines, and the stale label takes the second.
+  const hasBadge = !(isStacked && isStale);
   const symbol = coin?.symbol ?? coinId;
 
   return (
@@ -73,7 +77,7 @@ export function WatchlistRowContent({
         />
       )}
       {!isReordering && (
-        <View style={styles.quote}>
+        <View style={isStacked ? styles.stackedQuote : styles.quote}>
           <View style={hasSparkline && styles.alignedPrice}>
             <PriceText
               coinId={coinId}
@@ -88,7 +92,7 @@ export function WatchlistRowContent({
               </AppText>
             )}
           </View>
-          <ChangeBadge changePct={changePct} isMuted={isMuted} />
+          {hasBadge && <ChangeBadge changePct={changePct} isMuted={isMuted} />}
         </View>
       )}
     </>
@@ -98,7 +102,7 @@ export function WatchlistRowContent({
 const styles = StyleSheet.create({
   names: { flex: 1, gap: 2 },
   taggedNames: { flexGrow: 1, gap: 2 },
-  // The badge wraps under the price when large text leaves no room beside the symbol.
+  // The badge wraps under the price when a long price leaves no room beside the symbol.
   quote: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -108,6 +112,7 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: 2,
   },
+  stackedQuote: { alignItems: 'flex-end', gap: 2 },
   tagLine: { flexDirection: 'row' },
   alignedPrice: { minWidth: 92 },
 });
