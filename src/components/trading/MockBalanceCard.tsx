@@ -7,7 +7,7 @@ import type { MockAccount } from '../../api/generated';
 import { roundDownToCents } from '../../domain/trading/orderSize';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useGetEquityCurveQuery } from '../../store/api/tradingApi';
-import { sizes, spacing, useColors } from '../../theme';
+import { sizes, spacing, useColors, VERY_NARROW_WINDOW_WIDTH } from '../../theme';
 import {
   AppText,
   Card,
@@ -34,6 +34,7 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
   );
   const fontScale = useFontScale();
   const isNarrow = useIsNarrowLayout();
+  const hasSparkline = !useIsNarrowLayout(VERY_NARROW_WINDOW_WIDTH);
   const reservedUsdt = new Big(account.cashUsdt).minus(account.availableUsdt);
   const returnColor = getChangeColor(valuation?.returnPct);
 
@@ -70,7 +71,9 @@ export function MockBalanceCard({ account }: { account: MockAccount }) {
           onPress={() => navigation.navigate('Statistics')}
           style={styles.statistics}
         >
-          <Sparkline values={curve} color={returnColor} width={isNarrow ? 64 : 88} height={32} />
+          {hasSparkline && (
+            <Sparkline values={curve} color={returnColor} width={isNarrow ? 64 : 88} height={32} />
+          )}
           <View style={styles.link}>
             <AppText variant="bodySmall" weight="medium" color="accent">
               {t('trading.balance.statistics')}
