@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
+import { Dimensions } from 'react-native';
 import { createCoinChart, createCoinDetail } from '../../../test/coinFactories';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { pressButton, selectTab } from '../../../test/interactions';
@@ -54,6 +55,18 @@ it('starts with the largest other coin, and shows the changes that the coin list
 it('shows the statistics side by side', async () => {
   await openComparison();
   expect(screen.getByLabelText('Market cap, ETH $360B, BTC $1.20T')).toBeOnTheScreen();
+});
+
+it('names each coin in a row whose figures are too wide for the columns', async () => {
+  const windowSize = Dimensions.get('window');
+  Dimensions.set({ window: { ...windowSize, width: 300, fontScale: 1.3 } });
+  await openComparison();
+  await addSolana();
+  const countSymbols = async (rowLabel: RegExp) =>
+    within(await screen.findByLabelText(rowLabel)).queryAllByText(/^(ETH|BTC|SOL)$/).length;
+  const symbolCounts = [await countSymbols(/^Price, .*SOL/), await countSymbols(/^Market cap, .*SOL/)];
+  act(() => Dimensions.set({ window: windowSize }));
+  expect(symbolCounts).toEqual([3, 0]);
 });
 
 it('measures every coin from the start of the shortest history', async () => {

@@ -98,7 +98,7 @@ describe('a preview', () => {
       ],
     });
     selectTab(/^Skipped/);
-    expect(screen.getByTestId('skipped-row')).toHaveAccessibleName(/12\.5\sOLD · 10 Mar 2024/);
+    expect(screen.getByTestId('skipped-row')).toHaveAccessibleName(/12\.5\sOLD\s· 10\sMar\s2024/);
   });
 
   it('sends rows that are unticked in quick succession in one request', async () => {
