@@ -8,6 +8,11 @@ export function getLocalDate(time: Date, timeZone: string): string {
   return lightFormat(new TZDate(time, timeZone), 'yyyy-MM-dd');
 }
 
+/** As YYYY-MM-DDTHH:mm:ss, which also compares as a string. */
+export function getLocalDateTime(time: Date, timeZone: string): string {
+  return lightFormat(new TZDate(time, timeZone), "yyyy-MM-dd'T'HH:mm:ss");
+}
+
 /** The start time of `date` in `timeZone`: 01:00 where daylight saving time skips midnight. */
 export function getStartOfDate(date: string, timeZone: string): Date {
   const utcMidnight = new Date(date);

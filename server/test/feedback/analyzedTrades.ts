@@ -20,6 +20,7 @@ export interface TradeFields {
       | 'hasStop'
       | 'plannedRiskUsdt'
       | 'isStopLowered'
+      | 'isFirstStopReached'
       | 'targetPnlUsdt'
       | 'isManualExit'
       | 'setupTag'
@@ -34,7 +35,7 @@ export interface TradeFields {
 /** Consecutive trades with ids `trade-0`, `trade-1` and so on. The defaults trigger no rule. */
 export function createHistory(tradeFields: TradeFields[]): AnalyzedTrade[] {
   let timeMs = START_TIME_MS;
-  return tradeFields.map((fields, index) => {
+  const trades = tradeFields.map((fields, index) => {
     const { pnlUsdt = 10, costUsdt = 1000, holdMinutes = 120, exitBitcoinPriceUsd = 60_000 } = fields;
     timeMs += fields.gapMinutes === undefined ? 48 * HOUR_MS : fields.gapMinutes * MINUTE_MS;
     const entryAt = new Date(timeMs);
@@ -54,6 +55,7 @@ export function createHistory(tradeFields: TradeFields[]): AnalyzedTrade[] {
       hasStop: true,
       plannedRiskUsdt: 500,
       isStopLowered: false,
+      isFirstStopReached: false,
       targetPnlUsdt: null,
       isManualExit: true,
       setupTag: null,
@@ -73,6 +75,12 @@ export function createHistory(tradeFields: TradeFields[]): AnalyzedTrade[] {
         },
       ],
     };
+  });
+  return trades.map((trade, index) => {
+    const nextTrades = trades
+      .slice(index + 1)
+      .filter(({ entryAt }) => entryAt.getTime() - trade.exitAt.getTime() <= 30 * MINUTE_MS);
+    return { ...trade, maxNextBuyUsdt: Math.max(0, ...nextTrades.map(({ costUsdt }) => costUsdt)) };
   });
 }
 

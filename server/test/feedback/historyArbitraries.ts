@@ -33,13 +33,20 @@ function createTradeArbitrary(profile: Profile): fc.Arbitrary<TradeFields> {
   }>;
   return valuesArbitrary.map(({ costUsdt, returnPct, stopPct, targetPct, ...values }) => {
     const toUsdt = (valuePct: number) => (costUsdt * valuePct) / 100;
+    const worstReturnPct = Math.min(returnPct, 0) - values.troughExcessPct;
     const stop =
-      stopPct === null ? NO_STOP : { plannedRiskUsdt: toUsdt(stopPct), isStopLowered: values.isStopLowered };
+      stopPct === null
+        ? NO_STOP
+        : {
+            plannedRiskUsdt: toUsdt(stopPct),
+            isStopLowered: values.isStopLowered,
+            isFirstStopReached: worstReturnPct <= -stopPct,
+          };
     return {
       costUsdt,
       pnlUsdt: toUsdt(returnPct),
       bestPnlUsdt: toUsdt(Math.max(returnPct, 0) + values.peakExcessPct),
-      worstPnlUsdt: toUsdt(Math.min(returnPct, 0) - values.troughExcessPct),
+      worstPnlUsdt: toUsdt(worstReturnPct),
       holdMinutes: values.holdMinutes,
       gapMinutes: values.gapMinutes,
       exitBitcoinPriceUsd: values.exitBitcoinPriceUsd,

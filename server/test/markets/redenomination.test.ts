@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { HOUR_MS, MINUTE_MS } from '../../src/durations.js';
+import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
 import { applyRedenomination } from '../../src/features/markets/redenomination/applyRedenomination.js';
-import { createHistory, publishPrices } from '../support/prices.js';
+import { createFeedCoin, createHistory, publishPrices } from '../support/prices.js';
 import type { TestUser } from '../support/testUser.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { waitForBlockedQuery } from '../support/waitForBlockedQuery.js';
@@ -97,6 +98,86 @@ describe('the portfolio', () => {
       (item: { quantity: string }) => item.quantity,
     );
     expect(quantities.sort()).toEqual(['0.03333333333', '0.03333333333', '0.06666666666']);
+  });
+});
+
+describe('a change of unit that spans several polls', () => {
+  type Poll = [priceUsd: string, circulatingSupply: number | null];
+
+  async function getQuantityAfter(polls: Poll[], intervalMs = 15_000) {
+    await saveTransaction('buy', '5000');
+    for (const [priceUsd, circulatingSupply] of polls) {
+      server.clock.advance(intervalMs);
+      const now = server.clock.now();
+      const row = createFeedCoin('token', now, { priceUsd, statistics: { circulatingSupply } });
+      await publishSnapshot(server.dependencies, [row], now);
+    }
+    return (await getItems('/v1/transactions'))[0].quantity;
+  }
+
+  const oldPriceNewSupply: Poll = ['2', 3000];
+  const newPriceOldSupply: Poll = ['2000', 3_000_000];
+  const newUnit: Poll = ['2000', 3000];
+
+  it.each<[string, Poll[]]>([
+    ['the price changes first', [newPriceOldSupply, newUnit]],
+    ['the supply changes first', [oldPriceNewSupply, newUnit, newUnit]],
+    ['the supply changes several polls earlier', [oldPriceNewSupply, ['2.01', 3000], newUnit, newUnit]],
+    ['the supply is missing in between', [['2', null], ['2', null], oldPriceNewSupply, newUnit, newUnit]],
+  ])('is converted when %s', async (_name, polls) => {
+    expect(await getQuantityAfter(polls)).toBe('5');
+  });
+
+  it('is converted once when the price later rises by the same factor', async () => {
+    const risen: Poll = ['2000000', 3000];
+    expect(await getQuantityAfter([oldPriceNewSupply, newUnit, newUnit, risen, risen])).toBe('5');
+  });
+
+  it('is a move when the supply has returned to its old value', async () => {
+    const polls: Poll[] = [oldPriceNewSupply, ['2', 3_000_000], newPriceOldSupply, newPriceOldSupply];
+    expect(await getQuantityAfter(polls)).toBe('5000');
+  });
+
+  it('is a move when the supply changed over an hour earlier', async () => {
+    expect(await getQuantityAfter([oldPriceNewSupply, newUnit, newUnit], 31 * MINUTE_MS)).toBe('5000');
+  });
+});
+
+describe('a write that was entered before the redenomination', () => {
+  const buy = { coinId: 'token', side: 'buy', quantity: '5000', price: '1.5', date: '2027-01-01' };
+  const createPath = (id: string = randomUUID()) =>
+    `/v1/transactions/${id}?quotedAt=${server.clock.now().toISOString()}`;
+
+  it('is stored in the new unit at the same cost', async () => {
+    const path = createPath();
+    await redenominateToken();
+    expect((await user.put(path, { ...buy, fee: '10', feeCoinId: 'token' })).body.transaction).toMatchObject({
+      quantity: '5',
+      price: '1500',
+      fee: '0.01',
+      feeUsd: '15',
+    });
+  });
+
+  it("converts only the fee of another coin's trade", async () => {
+    await saveTransaction('buy', '5000');
+    await publishPrices(server, { other: '1' });
+    const path = createPath();
+    await redenominateToken();
+    const { body } = await user.put(path, { ...buy, coinId: 'other', fee: '10', feeCoinId: 'token' });
+    expect(body.transaction).toMatchObject({ quantity: '5000', price: '1.5', fee: '0.01' });
+  });
+
+  it('applies an edit without a conflict, also under a ratio that does not divide evenly', async () => {
+    const path = createPath((await saveTransaction('buy', '7')).body.transaction.id);
+    await publishToken('0.0666', 90_000_000);
+    const edit = { changes: { quantity: '8', price: '3' }, previous: { quantity: '7', price: '1.5' } };
+    expect((await user.patch(path, edit)).body.transaction).toMatchObject({ quantity: '240', price: '0.1' });
+  });
+
+  it('is unchanged when its quotes were already in the new unit', async () => {
+    await redenominateToken();
+    expect((await user.put(createPath(), buy)).body.transaction).toMatchObject({ quantity: '5000' });
   });
 });
 

@@ -37,6 +37,32 @@ it("starts at the first buy's midnight in the user's time zone", async () => {
   expect((await getHistory(user)).points[0]).toEqual({ time: '2027-03-07T22:00:00.000Z', valueUsd: 100 });
 });
 
+it("counts a transaction with a time from that time in the user's time zone", async () => {
+  const user = await server.createUser({ timeZone: 'Europe/Athens' });
+  await addTransaction(user);
+  await addTransaction(user, { quantity: '2', date: '2027-03-09', time: '20:00' });
+  expect((await getHistory(user, '1D')).points.find(({ valueUsd }) => valueUsd === 300)?.time).toBe(
+    '2027-03-09T18:00:00.000Z',
+  );
+});
+
+it("values a coin that is sold later on the opening's date until that time", async () => {
+  const user = await server.createUser();
+  await addTransaction(user);
+  await addTransaction(user, { side: 'sell', date: '2027-03-09', time: '20:00' });
+  const history = await getHistory(user, '1D');
+  expect(listDistinctValues(history)).toEqual([100, 0]);
+  expect(history.opening?.prices).toEqual([{ coinId: 'ethereum', priceUsd: 100 }]);
+});
+
+it('counts a sell without a time from the time of the buy that covers it', async () => {
+  const user = await server.createUser();
+  await addTransaction(user);
+  await addTransaction(user, { quantity: '4', date: '2027-03-09', time: '20:00', entryNumber: 9 });
+  await addTransaction(user, { side: 'sell', quantity: '2', date: '2027-03-09', entryNumber: 8 });
+  expect(listDistinctValues(await getHistory(user, '1D'))).toEqual([100, 300, 360]);
+});
+
 it('samples a portfolio that started today every 15 minutes, also for range 1Y', async () => {
   const user = await server.createUser();
   await addTransaction(user, { date: '2027-03-10' });
@@ -86,7 +112,7 @@ it("gives the held coins' prices at the start of the range", async () => {
   await addTransaction(user);
   expect((await getHistory(user)).opening).toEqual({
     time: '2027-03-03T12:30:00.000Z',
-    date: '2027-03-03',
+    localTime: '2027-03-03T12:30:00',
     prices: [{ coinId: 'ethereum', priceUsd: 100 }],
   });
 });

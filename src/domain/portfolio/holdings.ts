@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { Transaction } from '../../api/generated';
 import { USD_CONVERTER } from '../currency/currencyConverter';
-import { getMinimum, toAmount, toQuantity } from './fixedPoint';
+import { toAmount, toQuantity } from './fixedPoint';
 import {
   applyTransaction,
   createTotals,
@@ -9,8 +9,8 @@ import {
   type DayRates,
   type Totals,
 } from './holdingTotals';
-import { groupByDateInOrder, type OrderedFields } from './transactionOrder';
-import { getAffectedCoinIds, getTransactionType } from './transactions';
+import { groupByDateInOrder } from './transactionOrder';
+import { getAffectedCoinIds } from './transactions';
 
 /** Amounts of money are in the display currency. */
 export interface Holding {
@@ -41,36 +41,32 @@ export function groupByAffectedCoin(transactions: readonly Transaction[]): Map<s
   return groups;
 }
 
-/** A transaction that the holding does not cover waits for the rest of its date. Returns false if it stays uncovered. */
-function applyDate(
-  totals: Totals,
+/**
+ * Applies the items of one date. One that the holding does not cover waits for the rest. Returns false if it stays
+ * uncovered.
+ */
+export const applyCoveredFirst = <Item>(items: Item[], applyIfCovered: (item: Item) => boolean) =>
+  items.filter((item) => !applyIfCovered(item)).every(applyIfCovered);
+
+/** The totals after the transactions that affect one coin, or null when the quantity would be negative on any date. */
+export function replayTransactions(
   coinId: string,
-  transactions: Transaction[],
+  transactions: readonly Transaction[],
   rates: DayRates,
-  onBeforeApply?: (transaction: Transaction) => void,
-): boolean {
+  onBeforeApply?: (transaction: Transaction, totals: Totals) => void,
+): Totals | null {
+  const totals = createTotals();
   function applyIfCovered(transaction: Transaction): boolean {
     if (getRequiredQuantity(coinId, transaction) > totals.quantity) return false;
-    onBeforeApply?.(transaction);
+    onBeforeApply?.(transaction, totals);
     applyTransaction(totals, coinId, transaction, rates);
     return true;
   }
-  const deferredTransactions = transactions.filter((transaction) => !applyIfCovered(transaction));
-  return deferredTransactions.every(applyIfCovered);
+  const isValid = groupByDateInOrder(transactions).every((items) => applyCoveredFirst(items, applyIfCovered));
+  return isValid ? totals : null;
 }
 
-/**
- * Replays the transactions that affect one coin, with a moving average cost: a sell removes quantity at the current
- * average. Returns null when the quantity would be negative on any date.
- */
-export function calculateHolding(
-  coinId: string,
-  transactions: readonly Transaction[],
-  rates: DayRates = USD_CONVERTER,
-): Holding | null {
-  const totals = createTotals();
-  if (!groupByDateInOrder(transactions).every((items) => applyDate(totals, coinId, items, rates)))
-    return null;
+function toHolding(coinId: string, totals: Totals): Holding {
   const quantity = toQuantity(totals.quantity);
   const costBasis = toAmount(totals.costBasis);
   return {
@@ -85,42 +81,33 @@ export function calculateHolding(
   };
 }
 
-const EMPTY_SELL = {
-  side: 'sell',
-  kind: 'trade',
-  isExternal: false,
-  quantity: '0',
-  price: '0',
-  currency: 'USD',
-  priceUsd: '0',
-  isPriceEstimated: false,
-  fee: '0',
-  feeCoinId: null,
-  feeUsd: '0',
-  note: '',
-} as const;
-
-/** The most that `sell` can take without leaving a later sell or withdrawal uncovered. `transactions` excludes it. */
-export function calculateSellableQuantity(
+/**
+ * Replays the transactions that affect one coin, with a moving average cost: a sell removes quantity at the current
+ * average. Returns null when the quantity would be negative on any date.
+ */
+export function calculateHolding(
   coinId: string,
   transactions: readonly Transaction[],
-  sell: OrderedFields,
-): Big {
-  const emptySell: Transaction = { ...EMPTY_SELL, ...sell, coinId };
-  const totals = createTotals();
-  const spareQuantities: bigint[] = [];
-  let isAfterSell = false;
+  rates: DayRates = USD_CONVERTER,
+): Holding | null {
+  const totals = replayTransactions(coinId, transactions, rates);
+  return totals && toHolding(coinId, totals);
+}
 
-  // A withdrawal to the user's own wallet needs its quantity to be held, but does not reduce the holding by it.
-  function recordSpareQuantity(transaction: Transaction): void {
-    isAfterSell ||= transaction === emptySell;
-    if (isAfterSell && getTransactionType(transaction) === 'withdrawal' && !transaction.isExternal)
-      spareQuantities.push(totals.quantity - getRequiredQuantity(coinId, transaction));
-  }
-
-  for (const items of groupByDateInOrder([...transactions, emptySell])) {
-    if (!applyDate(totals, coinId, items, USD_CONVERTER, recordSpareQuantity)) return ZERO;
-    if (isAfterSell) spareQuantities.push(totals.quantity);
-  }
-  return toQuantity(spareQuantities.reduce(getMinimum));
+/**
+ * The holding before the first transaction that applies after `localTime` (YYYY-MM-DDTHH:mm:ss), as in the server's
+ * value chart. A transaction without a time counts from the start of its date.
+ */
+export function calculateHoldingAt(
+  coinId: string,
+  transactions: readonly Transaction[],
+  rates: DayRates,
+  localTime: string,
+): Holding | null {
+  let earlierTotals: Totals | undefined;
+  const startedTransactions = transactions.filter(({ date }) => date <= localTime);
+  const finalTotals = replayTransactions(coinId, startedTransactions, rates, ({ date, time }, totals) => {
+    if (time !== null && `${date}T${time}` > localTime) earlierTotals ??= { ...totals };
+  });
+  return finalTotals && toHolding(coinId, earlierTotals ?? finalTotals);
 }

@@ -9,7 +9,7 @@ function getGain(transactions: Transaction[], priceUsd: string, converter = USD_
   const transactionsByCoinId = groupByAffectedCoin(transactions);
   const opening = {
     time: '2024-03-04T12:00:00Z',
-    date: '2024-03-04',
+    localTime: '2024-03-04T12:00:00',
     prices: [{ coinId: 'ethereum', priceUsd: 100 }],
   };
   const result = calculateRangeGain(
@@ -34,6 +34,11 @@ it.each([
   ['before the opening from the opening price', '00:00:00', '10'],
 ])("measures a buy on the opening's date %s", (_name, time, expectedGain) => {
   expect(getGain([createBuy(4, '1', '108', { time })], '110').gain).toBe(expectedGain);
+});
+
+it('measures a sell without a time together with the later buy that covers it', () => {
+  const transactions = [createSell(4, '1', '120'), createBuy(4, '3', '108', { time: '23:59:00' })];
+  expect(getGain(transactions, '110')).toMatchObject({ gain: '16', excludedCoinIds: [] });
 });
 
 it('does not count a deposit within the range as gain', () => {

@@ -1,7 +1,7 @@
 import type Big from 'big.js';
 import type { PortfolioHistory, Transaction } from '../../api/generated';
 import type { CurrencyConverter } from '../currency/currencyConverter';
-import { calculateHolding, ZERO, type Holding } from './holdings';
+import { calculateHoldingAt, ZERO, type Holding } from './holdings';
 import { calculatePercentage, type ValuedHolding } from './valuation';
 
 /** A holding at the start of a range. `value` is null when the coin was held and has no price at that time. */
@@ -11,12 +11,6 @@ const EMPTY_OPENING: OpeningHolding = { value: ZERO, moneyIn: ZERO, moneyOut: ZE
 
 type Opening = NonNullable<PortfolioHistory['opening']>;
 
-/** `time` is local. A transaction without one counts from the start of its date. */
-function precedesOpening({ date, time }: Transaction, opening: Opening): boolean {
-  if (date !== opening.date || time === null) return date <= opening.date;
-  return new Date(`${date}T${time}`) <= new Date(opening.time);
-}
-
 export function calculateOpeningHoldings(
   transactionsByCoinId: ReadonlyMap<string, Transaction[]>,
   opening: Opening,
@@ -24,11 +18,7 @@ export function calculateOpeningHoldings(
 ): Map<string, OpeningHolding> {
   const pricesUsd = new Map(opening.prices.map(({ coinId, priceUsd }) => [coinId, priceUsd]));
   const entries = Array.from(transactionsByCoinId, ([coinId, transactions]): [string, OpeningHolding] => {
-    const holding = calculateHolding(
-      coinId,
-      transactions.filter((transaction) => precedesOpening(transaction, opening)),
-      converter,
-    );
+    const holding = calculateHoldingAt(coinId, transactions, converter, opening.localTime);
     const priceUsd = holding?.quantity.eq(ZERO) ? 0 : pricesUsd.get(coinId);
     if (!holding || priceUsd === undefined) return [coinId, { ...EMPTY_OPENING, value: null }];
     const value = holding.quantity.times(converter.convertUsd(priceUsd, Date.parse(opening.time)));

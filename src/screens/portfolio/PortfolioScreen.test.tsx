@@ -75,7 +75,7 @@ describe('Portfolio', () => {
         excludedCoinIds: [],
         opening: {
           time: '2025-05-01T12:00:00.000Z',
-          date: '2025-05-01',
+          localTime: '2025-05-01T12:00:00',
           prices: [{ coinId: 'ethereum', priceUsd: 2500 }],
         },
       });

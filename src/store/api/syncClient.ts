@@ -60,9 +60,9 @@ export function createSyncClient(sendRequest: SessionClient) {
       fetchOrThrow({ url: '/v1/transactions', params: { cursor } }, zTransactionPage),
     sendWatchlistWrite: (writeId: string, operation: WatchlistOperation) =>
       fetchOrThrow({ ...createWatchlistRequest(operation), params: { writeId } }, zWatchlist),
-    sendTransactionWrite: (writeId: string, operation: TransactionOperation) =>
+    sendTransactionWrite: (writeId: string, operation: TransactionOperation, quotedAt: string | undefined) =>
       fetchOrThrow<TransactionSaveResult>(
-        { ...createTransactionRequest(operation), params: { writeId } },
+        { ...createTransactionRequest(operation), params: { writeId, quotedAt } },
         operation.type === 'deleteTransaction' ? zDeletionResult : zTransactionSaveResult,
       ),
   };

@@ -23,6 +23,8 @@ const queuedWriteSchema = z.object({
   /** Writes are sent in ascending order of this. */
   sequenceNumber: z.number(),
   operation: operationSchema,
+  /** The time of the phone's quotes at entry. The server converts the write by each later redenomination. */
+  quotedAt: z.string().optional(),
   /** Set once the server has refused the write, which then has no effect and is not sent again. */
   refusal: z
     .object({ status: z.number().nullable(), code: z.string(), message: z.string().optional() })

@@ -38,7 +38,8 @@ export function submitWrite(operation: WriteOperation): AppThunk<Promise<WriteOu
 
     // The time orders this write after stored ones that are not loaded yet; the increment survives a clock change.
     const sequenceNumber = Math.max(Date.now(), ...writes.map((write) => write.sequenceNumber + 1));
-    const write: QueuedWrite = { id: uuid.v4(), sequenceNumber, operation, refusal: null };
+    const quotedAt = getState().marketData.quotedAt ?? undefined;
+    const write: QueuedWrite = { id: uuid.v4(), sequenceNumber, operation, quotedAt, refusal: null };
     dispatch(writeQueued(write));
     try {
       await storeWrite(services.storage, user.id, write);

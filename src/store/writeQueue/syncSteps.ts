@@ -44,10 +44,10 @@ function recordRefusal(userId: string, write: QueuedWrite): AppThunk<Promise<voi
 export function sendWrite(userId: string, write: QueuedWrite): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, sendRequest }) => {
     const client = createSyncClient(sendRequest);
-    const { id: writeId, operation } = write;
+    const { id: writeId, operation, quotedAt } = write;
     try {
       if (isTransactionOperation(operation)) {
-        const result = await client.sendTransactionWrite(writeId, operation);
+        const result = await client.sendTransactionWrite(writeId, operation, quotedAt);
         dispatch(transactionWriteAccepted({ writeId, operation, result }));
         dispatch(portfolioApi.util.invalidateTags(['PortfolioHistory', 'Progress']));
         if (getStoredRevision(getState().transactions) === null) dispatch(refreshRequested());

@@ -1,7 +1,9 @@
 import { createErrorResponse } from '../../../test/fakeApi';
 import { createTransaction } from '../../../test/fakePortfolio';
+import { createCoinList } from '../../../test/marketFactories';
 import { setUpDevice } from '../../../test/portfolioScreens';
 import type { Transaction } from '../../api/generated';
+import { coinListReceived } from '../market/marketDataSlice';
 import { selectTransactions } from '../portfolio/selectors';
 import { selectWrites } from './selectors';
 import { submitWrite } from './submitWrite';
@@ -36,6 +38,20 @@ describe('an offline edit', () => {
       changes: { note: 'Ledger' },
       previous: { note: '' },
     });
+  });
+
+  it('names the time of the quotes at its entry, also after a restart and newer quotes', async () => {
+    const { device, store, editTransaction } = await setUpOfflineDevice();
+    store.dispatch(coinListReceived(createCoinList([{}], '2027-01-10T09:00:00.000Z')));
+    await editTransaction(buy, { quantity: '30' });
+    await device.restart();
+    const restartedStore = await device.openStore();
+    restartedStore.dispatch(coinListReceived(createCoinList([{}], '2027-01-11T09:00:00.000Z')));
+    device.setOnline(true);
+    await restartedStore.dispatch(synchronizeUserData());
+    expect(device.api.getRequests('PATCH /v1/transactions/:id')).toMatchObject([
+      { query: { quotedAt: '2027-01-10T09:00:00.000Z' } },
+    ]);
   });
 
   it("keeps another device's correction of another field", async () => {

@@ -3,6 +3,8 @@ import { createHistory, type TradeFields } from '../../../test/feedback/analyzed
 import { addCounterfactuals } from './counterfactuals.js';
 import type { Finding, FindingCode } from './tradeAnalyzer.js';
 
+const REACHED_LOWERED_STOP = { isStopLowered: true, isFirstStopReached: true };
+
 /** The finding flags the first trade. */
 const createFinding = (code: FindingCode): Finding => ({
   code,
@@ -56,8 +58,8 @@ it.each<[FindingCode, string, TradeFields[], number[]]>([
     'stop_lowered',
     'sells at the first stop',
     [
-      { pnlUsdt: -200, plan: { isStopLowered: true, plannedRiskUsdt: 40 } },
-      { pnlUsdt: -90, plan: { plannedRiskUsdt: 40 } },
+      { pnlUsdt: -200, plan: { ...REACHED_LOWERED_STOP, plannedRiskUsdt: 40 } },
+      { pnlUsdt: -90, plan: { isFirstStopReached: true, plannedRiskUsdt: 40 } },
     ],
     [0, -40, -130],
   ],
@@ -76,14 +78,14 @@ it.each<[FindingCode, string, TradeFields[], number[]]>([
 
 it('gives no first-stop what-if when a lowered stop was above the entry price', () => {
   const trades = [
-    { pnlUsdt: 300, worstPnlUsdt: -50, plan: { isStopLowered: true, plannedRiskUsdt: 40 } },
-    { pnlUsdt: -900, plan: { isStopLowered: true, plannedRiskUsdt: null } },
+    { pnlUsdt: 300, worstPnlUsdt: -50, plan: { ...REACHED_LOWERED_STOP, plannedRiskUsdt: 40 } },
+    { pnlUsdt: -900, plan: { ...REACHED_LOWERED_STOP, plannedRiskUsdt: null } },
   ];
   expect(getCounterfactuals(['stop_lowered'], trades)).toEqual([null]);
 });
 
 it('gives no first-stop what-if when a trade with a lowered stop has a second buy', () => {
-  const [trade] = createHistory([{ pnlUsdt: -200, plan: { isStopLowered: true, plannedRiskUsdt: 40 } }]);
+  const [trade] = createHistory([{ pnlUsdt: -200, plan: { ...REACHED_LOWERED_STOP, plannedRiskUsdt: 40 } }]);
   const trades = [{ ...trade, buys: [...trade.buys, ...trade.buys] }];
   expect(addCounterfactuals([createFinding('stop_lowered')], trades)).toMatchObject([
     { counterfactual: null },

@@ -9,7 +9,6 @@ import {
   getRiskPct,
   hasReason,
   isWin,
-  toPercent,
 } from './tradeMetrics.js';
 
 interface Scenario extends Pick<Counterfactual, 'rule' | 'parameters'> {
@@ -59,15 +58,17 @@ const createSkipScenario = (tradeIds: string[]): Scenario => ({
 const firstStopScenario: Scenario = {
   rule: 'first_stop',
   parameters: {},
-  calculatePnlUsdt: ({ isStopLowered, plannedRiskUsdt, worstReturnPct, costUsdt, pnlUsdt }) =>
-    isStopLowered && plannedRiskUsdt !== null && worstReturnPct <= toPercent(-plannedRiskUsdt, costUsdt)
-      ? -plannedRiskUsdt
-      : pnlUsdt,
+  calculatePnlUsdt: ({ isStopLowered, isFirstStopReached, plannedRiskUsdt, pnlUsdt }) =>
+    isStopLowered && isFirstStopReached && plannedRiskUsdt !== null ? -plannedRiskUsdt : pnlUsdt,
 };
 
-/** After a second buy, or for a stop above the entry price, the worst return does not show whether the stop was reached. */
-const isFirstStopOutcomeKnown = ({ isStopLowered, plannedRiskUsdt, buys }: AnalyzedTrade) =>
-  !isStopLowered || (plannedRiskUsdt !== null && buys.length === 1);
+/** The planned risk is the loss at a first stop only for a single buy above that stop. */
+const isFirstStopOutcomeKnown = ({
+  isStopLowered,
+  isFirstStopReached,
+  plannedRiskUsdt,
+  buys,
+}: AnalyzedTrade) => !isStopLowered || !isFirstStopReached || (plannedRiskUsdt !== null && buys.length === 1);
 
 const reasonScenario: Scenario = {
   rule: 'reason_only',

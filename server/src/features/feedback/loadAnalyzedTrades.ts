@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database.js';
+import { POST_LOSS_WINDOW_MS } from '../trading/limits.js';
 import { calculatePlannedRisk } from '../trading/planRules.js';
-import { findOrdersOfTrades } from '../trading/soldTradeService.js';
+import { findMaxNextBuys, findOrdersOfTrades } from '../trading/soldTradeService.js';
 import type { MockTradeRow } from '../trading/tables.js';
 import type { AnalyzedBuy, AnalyzedTrade } from './tradeAnalyzer.js';
 
@@ -25,7 +26,7 @@ function toAnalyzedBuys(orders: Order[]): AnalyzedBuy[] {
   });
 }
 
-function toAnalyzedTrade(trade: MockTradeRow, orders: Order[]): AnalyzedTrade {
+function toAnalyzedTrade(trade: MockTradeRow, orders: Order[], maxNextBuyUsdt: number): AnalyzedTrade {
   const sell = orders.find(({ side }) => side === 'sell');
   if (!sell) throw new Error(`Trade ${trade.id} has no sell order`);
   const costUsdt = Number(trade.costUsdt);
@@ -44,11 +45,13 @@ function toAnalyzedTrade(trade: MockTradeRow, orders: Order[]): AnalyzedTrade {
     hasStop: trade.firstStopPriceUsd !== null,
     plannedRiskUsdt: toNumberOrNull(calculatePlannedRisk(trade)),
     isStopLowered: trade.wasStopLowered || trade.wasStopRemoved,
+    isFirstStopReached: trade.wasFirstStopReached,
     targetPnlUsdt: targetPriceUsd === null ? null : targetPriceUsd * Number(trade.quantity) - costUsdt,
     isManualExit: trade.exitReason === 'manual',
     setupTag: trade.setupTag,
     hasEntryNote: Boolean(trade.entryNote?.trim()),
     buys: toAnalyzedBuys(orders.filter(({ side }) => side === 'buy')),
+    maxNextBuyUsdt,
   };
 }
 
@@ -57,14 +60,14 @@ export async function loadAnalyzedTrades(
   database: Database,
   trades: MockTradeRow[],
 ): Promise<AnalyzedTrade[]> {
-  const orders = await findOrdersOfTrades(
-    database,
-    trades.map(({ id }) => id),
-  );
+  const tradeIds = trades.map(({ id }) => id);
+  const orders = await findOrdersOfTrades(database, tradeIds);
+  const maxNextBuysUsdt = await findMaxNextBuys(database, tradeIds, POST_LOSS_WINDOW_MS);
   return trades.map((trade) =>
     toAnalyzedTrade(
       trade,
       orders.filter(({ tradeId }) => tradeId === trade.id),
+      maxNextBuysUsdt.get(trade.id) ?? 0,
     ),
   );
 }

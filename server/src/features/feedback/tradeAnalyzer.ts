@@ -89,12 +89,16 @@ export interface AnalyzedTrade {
   plannedRiskUsdt: number | null;
   /** The stop was lowered or removed. */
   isStopLowered: boolean;
+  /** A quote since the first stop was set has been at or below it. */
+  isFirstStopReached: boolean;
   /** The P/L at the last target; null without a target. */
   targetPnlUsdt: number | null;
   isManualExit: boolean;
   setupTag: SetupTag | null;
   hasEntryNote: boolean;
   buys: AnalyzedBuy[];
+  /** The largest buy within `POST_LOSS_WINDOW_MS` after the exit, of any other trade, open or closed; 0 without one. */
+  maxNextBuyUsdt: number;
 }
 
 export interface Finding<Code = FindingCode> {

@@ -1,9 +1,13 @@
 import type { FeedCoin } from '../../gateways/priceSource.js';
 import { decideQuote, isRowOutdated } from './quoteRules.js';
 import { convertPrice } from './redenomination/convertUnits.js';
-import { convertFeedRow, detectRedenomination } from './redenomination/redenominationRules.js';
+import {
+  convertFeedRow,
+  detectRedenomination,
+  findFormerSupply,
+} from './redenomination/redenominationRules.js';
 import type { AcceptedQuote, PendingQuote, StoredQuote } from './snapshotRepository.js';
-import type { Redenomination } from './tables.js';
+import type { FormerSupply, Redenomination } from './tables.js';
 
 export interface PartitionedRows {
   accepted: AcceptedQuote[];
@@ -19,9 +23,21 @@ interface PollContext {
   quotedAt: Date;
 }
 
-function findNewRedenomination(stored: StoredQuote, row: FeedCoin, time: Date): Redenomination | null {
+function findNewRedenomination(
+  stored: StoredQuote,
+  formerSupply: FormerSupply | null,
+  row: FeedCoin,
+  time: Date,
+): Redenomination | null {
   const { circulatingSupply, totalSupply } = row.statistics;
-  const unitRatio = detectRedenomination(stored, { priceUsd: row.priceUsd, circulatingSupply, totalSupply });
+  const unitRatio = detectRedenomination(
+    formerSupply ? { ...formerSupply, priceUsd: stored.priceUsd } : stored,
+    {
+      priceUsd: row.priceUsd,
+      circulatingSupply,
+      totalSupply,
+    },
+  );
   return unitRatio && { coinId: row.id, time, ...unitRatio };
 }
 
@@ -39,7 +55,8 @@ export function partitionRows(rows: FeedCoin[], { storedQuotes, redenominations,
 
     const { state } = decision;
     const coinRedenominations = redenominations.filter(({ coinId }) => coinId === row.id);
-    const redenomination = stored && findNewRedenomination(stored, row, quotedAt);
+    const formerSupply = stored ? findFormerSupply(stored, row.statistics, quotedAt) : null;
+    const redenomination = stored && findNewRedenomination(stored, formerSupply, row, quotedAt);
     if (redenomination) {
       state.previousPriceUsd &&= convertPrice(state.previousPriceUsd, redenomination);
       coinRedenominations.push(redenomination);
@@ -50,7 +67,9 @@ export function partitionRows(rows: FeedCoin[], { storedQuotes, redenominations,
       row,
     );
     // V8 merges two spread objects with different keys several times slower than Object.assign.
-    result.accepted.push(Object.assign({}, convertedRow, state));
+    result.accepted.push(
+      Object.assign({}, convertedRow, state, { formerSupply: redenomination ? null : formerSupply }),
+    );
   }
   return result;
 }

@@ -7,11 +7,11 @@ import { LISTED_COIN_COUNT, type FeedCoin } from '../../gateways/priceSource.js'
 import { selectStatistic } from './coinRepository.js';
 import type { QuoteState } from './quoteRules.js';
 import type { PriceAndSupply } from './redenomination/redenominationRules.js';
-import { coins } from './tables.js';
+import { coins, type CoinRow } from './tables.js';
 
-export type AcceptedQuote = Omit<FeedCoin, 'feedUpdatedAt'> & QuoteState;
+export type AcceptedQuote = Omit<FeedCoin, 'feedUpdatedAt'> & QuoteState & Pick<CoinRow, 'formerSupply'>;
 
-export type StoredQuote = QuoteState & PriceAndSupply;
+export type StoredQuote = QuoteState & PriceAndSupply & Pick<CoinRow, 'formerSupply'>;
 
 export interface PendingQuote {
   id: string;
@@ -49,6 +49,7 @@ export async function lockQuoteStates(transaction: Database): Promise<Map<string
       pendingFeedUpdatedAt: coins.pendingFeedUpdatedAt,
       circulatingSupply: selectStatistic('circulatingSupply'),
       totalSupply: selectStatistic('totalSupply'),
+      formerSupply: coins.formerSupply,
     })
     .from(coins);
   return new Map(rows.map((row) => [row.id, row]));
@@ -58,18 +59,18 @@ export async function lockQuoteStates(transaction: Database): Promise<Map<string
 export async function upsertQuotes(transaction: Database, quotes: AcceptedQuote[]): Promise<void> {
   await transaction.execute(sql`
     INSERT INTO coins (id, symbol, name, logo_url, price_usd, previous_price_usd, market_cap_usd, volume24h_usd,
-      change24h_pct, statistics, quoted_at, quoted_since, feed_updated_at)
+      change24h_pct, statistics, quoted_at, quoted_since, feed_updated_at, former_supply)
     SELECT * FROM json_to_recordset(${JSON.stringify(quotes)}::json) AS quote (
       id text, symbol text, name text, "logoUrl" text, "priceUsd" numeric, "previousPriceUsd" numeric,
       "marketCapUsd" numeric, "volume24hUsd" numeric, "change24hPct" float8, statistics jsonb,
-      "quotedAt" timestamptz, "quotedSince" timestamptz, "feedUpdatedAt" timestamptz)
+      "quotedAt" timestamptz, "quotedSince" timestamptz, "feedUpdatedAt" timestamptz, "formerSupply" jsonb)
     ON CONFLICT (id) DO UPDATE SET
       symbol = excluded.symbol, name = excluded.name, logo_url = excluded.logo_url,
       price_usd = excluded.price_usd, previous_price_usd = excluded.previous_price_usd,
       market_cap_usd = excluded.market_cap_usd, volume24h_usd = excluded.volume24h_usd,
       change24h_pct = excluded.change24h_pct, statistics = excluded.statistics,
       quoted_at = excluded.quoted_at, quoted_since = excluded.quoted_since, feed_updated_at = excluded.feed_updated_at,
-      pending_price_usd = NULL, pending_feed_updated_at = NULL`);
+      former_supply = excluded.former_supply, pending_price_usd = NULL, pending_feed_updated_at = NULL`);
 }
 
 export async function updatePendingQuotes(transaction: Database, quotes: PendingQuote[]): Promise<void> {

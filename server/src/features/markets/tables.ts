@@ -14,6 +14,9 @@ import { timestampColumn } from '../../db/columns.js';
 import type { FeedProfile, FeedStatistics } from '../../gateways/priceSource.js';
 import { CATEGORY_IDS } from './categories/categoryIds.js';
 
+/** A coin's supply until `replacedAt`, when the feed changed it by over 50% or omitted it. */
+export type FormerSupply = Pick<FeedStatistics, 'circulatingSupply' | 'totalSupply'> & { replacedAt: string };
+
 /** Rows are never deleted. No column that a poll changes has an index, so that PostgreSQL updates rows in place. */
 export const coins = pgTable('coins', {
   id: text().primaryKey(),
@@ -37,6 +40,8 @@ export const coins = pgTable('coins', {
   /** A move of more than 50% that waits for confirmation. */
   pendingPriceUsd: numeric(),
   pendingFeedUpdatedAt: timestampColumn(),
+  /** Lets a redenomination be recognized when the feed changes the supply in an earlier poll than the price. */
+  formerSupply: jsonb().$type<FormerSupply>(),
   /** When a poll last requested the coin by id, whether or not the feed returned it. */
   requestedAt: timestampColumn(),
 });

@@ -62,18 +62,23 @@ function applyRow(coinId: string, balance: Balance, row: QuantityFields): Balanc
 /**
  * Replays the `rows` that affect one coin. A row that the holding does not cover waits for the rest of its date; if it
  * is still uncovered it is a shortfall, and the replay continues as if the missing quantity had been held.
- * `steps` holds the quantity at the end of each date.
+ * `steps` holds the quantity after each row, in the order in which they apply.
  */
 export function replayQuantities<Row extends QuantityFields>(coinId: string, rows: Row[]) {
-  const steps: { date: string; quantity: Big }[] = [];
+  const steps: { transaction: Row; quantity: Big }[] = [];
   const shortfalls: { transaction: Row; missingQuantity: Big }[] = [];
   let balance: Balance = { quantity: ZERO, withdrawnQuantity: ZERO };
 
-  for (const [date, dateRows] of groupByDateInOrder(rows)) {
+  function addStep(row: Row): void {
+    balance = applyRow(coinId, balance, row);
+    steps.push({ transaction: row, quantity: balance.quantity });
+  }
+
+  for (const [, dateRows] of groupByDateInOrder(rows)) {
     const deferredRows: Row[] = [];
     for (const row of dateRows) {
       if (getRequiredQuantity(coinId, row).gt(balance.quantity)) deferredRows.push(row);
-      else balance = applyRow(coinId, balance, row);
+      else addStep(row);
     }
     for (const row of deferredRows) {
       const requiredQuantity = getRequiredQuantity(coinId, row);
@@ -81,9 +86,8 @@ export function replayQuantities<Row extends QuantityFields>(coinId: string, row
         shortfalls.push({ transaction: row, missingQuantity: requiredQuantity.minus(balance.quantity) });
         balance = { ...balance, quantity: requiredQuantity };
       }
-      balance = applyRow(coinId, balance, row);
+      addStep(row);
     }
-    steps.push({ date, quantity: balance.quantity });
   }
   return { quantity: balance.quantity, steps, shortfalls };
 }

@@ -1,7 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { RedenominationStep } from '../markets/marketConsumers.js';
-import { convertPriceSql, convertQuantitySql } from '../markets/redenomination/convertUnits.js';
+import {
+  convertPrice,
+  convertPriceSql,
+  convertQuantity,
+  convertQuantitySql,
+} from '../markets/redenomination/convertUnits.js';
+import type { Redenomination } from '../markets/tables.js';
 import { incrementRevision } from './repository.js';
+import type { Transaction, TransactionInput } from './schemas.js';
 import { transactions } from './tables.js';
 
 /** Restates the coin's transactions, and the fees paid in it, in the new unit. Each keeps its cost. */
@@ -24,3 +31,22 @@ export const redenominateTransactions: RedenominationStep = async (transaction, 
   for (const userId of userIds) await incrementRevision(transaction, userId);
   return userIds;
 };
+
+/** Restates the `fields` of a write that was entered before `redenominations`. `stored` supplies omitted coin ids. */
+export function redenominateFields<Fields extends Partial<TransactionInput>>(
+  fields: Fields,
+  stored: Transaction | undefined,
+  redenominations: Redenomination[],
+): Fields {
+  const { coinId, feeCoinId } = { ...stored, ...fields };
+  const converted = { ...fields };
+  for (const redenomination of redenominations) {
+    if (redenomination.coinId === coinId) {
+      converted.quantity &&= convertQuantity(converted.quantity, redenomination);
+      converted.price &&= convertPrice(converted.price, redenomination);
+      converted.priceUsd &&= convertPrice(converted.priceUsd, redenomination);
+    }
+    if (redenomination.coinId === feeCoinId) converted.fee &&= convertQuantity(converted.fee, redenomination);
+  }
+  return converted;
+}

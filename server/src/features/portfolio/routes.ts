@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute.js';
-import { createPageLimitSchema, idParamsSchema } from '../../http/schemas.js';
+import { createPageLimitSchema, idParamsSchema, timestampSchema } from '../../http/schemas.js';
 import type { Language } from '../../i18n/languages.js';
 import type { AuthenticatedUser } from '../accounts/authenticateRequest.js';
 import { writeQuerySchema } from '../writeQueue/applyWriteOnce.js';
@@ -26,8 +26,23 @@ import {
   type PortfolioWriteContext,
 } from './transactionService.js';
 
-function createContext(user: AuthenticatedUser, language: Language, writeId?: string): PortfolioWriteContext {
-  return { userId: user.id, timeZone: user.timeZone, language, writeId };
+const transactionQuerySchema = writeQuerySchema.extend({
+  quotedAt: timestampSchema
+    // PostgreSQL refuses the year 0.
+    .refine((time) => Date.parse(time) >= 0)
+    .optional()
+    .meta({
+      description:
+        'The time of the quotes that the user had when entering the write. A later redenomination converts it.',
+    }),
+});
+
+function createContext(
+  user: AuthenticatedUser,
+  language: Language,
+  query: z.output<typeof transactionQuerySchema>,
+): PortfolioWriteContext {
+  return { ...query, userId: user.id, timeZone: user.timeZone, language };
 }
 
 export const portfolioRoutes = [
@@ -49,11 +64,11 @@ export const portfolioRoutes = [
     summary: 'Adds or replaces a transaction, unless a holding would be negative on any date',
     access: 'user',
     params: idParamsSchema,
-    query: writeQuerySchema,
+    query: transactionQuerySchema,
     body: transactionInputSchema,
     response: transactionSaveResultSchema,
     handle: ({ user, language, params, query, body }, dependencies) =>
-      saveTransaction(dependencies, createContext(user, language, query.writeId), params.id, body),
+      saveTransaction(dependencies, createContext(user, language, query), params.id, body),
   }),
   defineRoute({
     method: 'patch',
@@ -62,11 +77,11 @@ export const portfolioRoutes = [
     summary: 'Applies `changes`, unless one of those fields no longer has its `previous` value',
     access: 'user',
     params: idParamsSchema,
-    query: writeQuerySchema,
+    query: transactionQuerySchema,
     body: transactionEditSchema,
     response: transactionSaveResultSchema,
     handle: ({ user, language, params, query, body }, dependencies) =>
-      editTransaction(dependencies, createContext(user, language, query.writeId), params.id, body),
+      editTransaction(dependencies, createContext(user, language, query), params.id, body),
   }),
   defineRoute({
     method: 'delete',
@@ -78,7 +93,7 @@ export const portfolioRoutes = [
     query: writeQuerySchema,
     response: transactionWriteResultSchema,
     handle: ({ user, language, params, query }, dependencies) =>
-      deleteTransaction(dependencies, createContext(user, language, query.writeId), params.id),
+      deleteTransaction(dependencies, createContext(user, language, query), params.id),
   }),
   defineRoute({
     method: 'get',

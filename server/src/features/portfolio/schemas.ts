@@ -116,7 +116,9 @@ export const portfolioHistorySchema = z
     opening: z
       .object({
         time: timestampSchema,
-        date: z.iso.date().meta({ description: "The user's date at `time`." }),
+        localTime: z
+          .string()
+          .meta({ description: "`time` in the user's time zone, as YYYY-MM-DDTHH:mm:ss." }),
         prices: z.array(z.object({ coinId: z.string(), priceUsd: z.number() })),
       })
       .nullable()

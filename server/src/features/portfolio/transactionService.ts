@@ -7,9 +7,12 @@ import { createNextCursor, decodeCursor } from '../../http/cursor.js';
 import type { Language } from '../../i18n/languages.js';
 import { getLocalDate } from '../../localDate.js';
 import { getCoin } from '../markets/coinRepository.js';
+import { findRedenominationsAfter } from '../markets/redenomination/redenominationRepository.js';
+import type { Redenomination } from '../markets/tables.js';
 import { recordActivity } from '../progress/recordActivity.js';
 import { applyPortfolioWrite, assertWithinTransactionLimit } from './applyPortfolioWrite.js';
 import { getAffectedCoinIds } from './quantities.js';
+import { redenominateFields } from './redenominateTransactions.js';
 import {
   countTransactions,
   deleteTransactionRow,
@@ -27,23 +30,29 @@ import { valueTransaction } from './valueTransaction.js';
 export interface PortfolioWriteContext {
   userId: string;
   writeId?: string | undefined;
+  /** The time of the quotes that the user had when entering the write. Its quantities are in the units of that time. */
+  quotedAt?: string | undefined;
   timeZone: string;
   language: Language;
 }
 
-/** Stores the fields that `getFields` derives from the stored transaction, which is undefined for a new `id`. */
+/**
+ * Stores the fields that `getFields` derives from the stored transaction, which is undefined for a new `id`,
+ * and from the redenominations since the write was entered.
+ */
 async function writeTransaction(
   dependencies: Dependencies,
   context: PortfolioWriteContext,
   { id, entryNumber }: { id: string; entryNumber?: number },
-  getFields: (stored: Transaction | undefined) => EnteredFields,
+  getFields: (stored: Transaction | undefined, redenominations: Redenomination[]) => EnteredFields,
 ) {
-  const { userId, timeZone, language } = context;
+  const { userId, quotedAt, timeZone, language } = context;
 
   async function storeTransaction(database: Database) {
     const now = dependencies.clock.now();
     const stored = await findTransaction(database, userId, id);
-    const entered = getFields(stored);
+    const redenominations = quotedAt ? await findRedenominationsAfter(database, new Date(quotedAt)) : [];
+    const entered = getFields(stored, redenominations);
     assertValidFields(entered, getLocalDate(now, timeZone), language);
     for (const coinId of getAffectedCoinIds(entered)) await getCoin(database, coinId);
     const fields = await valueTransaction(database, entered, stored, now);
@@ -68,8 +77,11 @@ export function saveTransaction(
   id: string,
   input: TransactionInput,
 ) {
-  return writeTransaction(dependencies, context, { id, entryNumber: input.entryNumber }, (stored) =>
-    readInput(input, stored),
+  return writeTransaction(
+    dependencies,
+    context,
+    { id, entryNumber: input.entryNumber },
+    (stored, redenominations) => readInput(redenominateFields(input, stored, redenominations), stored),
   );
 }
 
@@ -77,10 +89,14 @@ export function editTransaction(
   dependencies: Dependencies,
   context: PortfolioWriteContext,
   id: string,
-  edit: TransactionEdit,
+  { changes, previous = {} }: TransactionEdit,
 ) {
-  return writeTransaction(dependencies, context, { id }, (stored) => {
+  return writeTransaction(dependencies, context, { id }, (stored, redenominations) => {
     if (!stored) throw new ApiError(404, 'transaction_deleted');
+    const edit = {
+      changes: redenominateFields(changes, stored, redenominations),
+      previous: redenominateFields(previous, stored, redenominations),
+    };
     if (hasConflict(stored, edit)) throw new ApiError(409, 'transaction_conflict');
     return applyChanges(stored, edit.changes);
   });

@@ -2,8 +2,14 @@ import { Big } from '../../decimal.js';
 import { calculateSell } from './orderArithmetic.js';
 import type { MockTradeRow } from './tables.js';
 
-/** `trade` with `priceUsd` at `time` recorded, if that is its best or worst moment so far. */
-export function recordExcursion(trade: MockTradeRow, priceUsd: string, time: Date): MockTradeRow {
+function recordFirstStopReached(trade: MockTradeRow, priceUsd: string): MockTradeRow {
+  const isReached = trade.firstStopPriceUsd !== null && Big(priceUsd).lte(trade.firstStopPriceUsd);
+  return isReached ? { ...trade, wasFirstStopReached: true } : trade;
+}
+
+/** `position` with `priceUsd` at `time` recorded, if that is its best or worst moment so far or reaches its first stop. */
+export function recordExcursion(position: MockTradeRow, priceUsd: string, time: Date): MockTradeRow {
+  const trade = recordFirstStopReached(position, priceUsd);
   const { pnlUsdt } = calculateSell(trade, priceUsd);
   const returnPct = (100 * Number(pnlUsdt)) / Number(trade.costUsdt);
   if (Big(pnlUsdt).gt(trade.maxFavorableExcursionUsdt)) {

@@ -57,7 +57,7 @@ export async function fillBuy(
         ...mergeTradePlan(await applyQuotes(transaction, position, context), plan),
         quantity: Big(position.quantity).plus(quantity).toFixed(),
         costUsdt: Big(position.costUsdt).plus(costUsdt).toFixed(),
-        lastBuyQuotedAt: quote.quotedAt,
+        excursionsQuotedAt: quote.quotedAt,
       })
     : await insertTrade(transaction, {
         ...plan,
@@ -68,7 +68,7 @@ export async function fillBuy(
         quantity,
         costUsdt,
         entryAt: filledAt,
-        lastBuyQuotedAt: quote.quotedAt,
+        excursionsQuotedAt: quote.quotedAt,
         firstStopPriceUsd: plan.stopPriceUsd,
         maxFavorablePrice: priceUsd,
         maxFavorableAt: filledAt,

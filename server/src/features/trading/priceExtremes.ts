@@ -31,16 +31,16 @@ export async function recordPriceExtremes(
     SELECT coin_id, kind, price_usd, ${quotedAt}::timestamptz FROM held_quotes, unnest(ARRAY['high', 'low']) AS kind`);
 }
 
-/** `positions` with the excursions that their coins' quotes have made between the latest buy and `until`. */
+/** `positions` with the excursions that their coins' quotes have made between `excursionsQuotedAt` and `until`. */
 export async function applyPriceExtremes(
   database: Database,
   positions: MockTradeRow[],
   until: Date,
 ): Promise<MockTradeRow[]> {
   if (positions.length === 0) return [];
-  const periods = positions.map(({ coinId, lastBuyQuotedAt, entryAt }) => ({
+  const periods = positions.map(({ coinId, excursionsQuotedAt, entryAt }) => ({
     coinId,
-    since: lastBuyQuotedAt ?? entryAt,
+    since: excursionsQuotedAt ?? entryAt,
   }));
   const periodCondition = sql`coin_id = period."coinId" AND quoted_at > period.since AND quoted_at <= ${until}`;
   const { rows } = await database.execute<{ coinId: string; priceUsd: string; quotedAt: string }>(sql`

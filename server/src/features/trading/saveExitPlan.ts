@@ -23,13 +23,14 @@ export function saveExitPlan(
     if (position.status !== 'open') throw new ApiError(409, 'position_closed');
 
     const plan = readTradePlan({ ...position, ...changes });
-    checkExitPlan(plan, (await loadQuote(transaction, position.coinId)).priceUsd);
-    const [quotedPosition = position] = await applyPriceExtremes(
-      transaction,
-      [position],
-      dependencies.clock.now(),
-    );
-    const trade = await updateTrade(transaction, position, replaceExitPlan(quotedPosition, plan));
+    const { priceUsd, quotedAt } = await loadQuote(transaction, position.coinId);
+    checkExitPlan(plan, priceUsd);
+    // The quotes so far are recorded under the previous plan, so that none of them reaches a stop that is set now.
+    const [quotedPosition = position] = await applyPriceExtremes(transaction, [position], quotedAt);
+    const trade = await updateTrade(transaction, position, {
+      ...replaceExitPlan(quotedPosition, plan),
+      excursionsQuotedAt: quotedAt,
+    });
     await recordTradePlan(transaction, trade, dependencies.clock.now());
     return serializeTrade(trade);
   });

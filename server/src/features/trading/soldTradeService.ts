@@ -1,4 +1,4 @@
-import { and, between, eq, gt, gte, inArray, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, inArray, isNotNull, lt, max, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { mockOrders, mockTrades, type MockTradeRow } from './tables.js';
 
@@ -47,4 +47,26 @@ export function findOrdersOfTrades(database: Database, tradeIds: string[]) {
     .from(mockOrders)
     .where(inArray(tradeId, tradeIds))
     .orderBy(mockOrders.sequenceNumber);
+}
+
+/** By trade id, the amount of the user's largest buy for another trade in the `windowMs` after that trade's exit. */
+export async function findMaxNextBuys(database: Database, tradeIds: string[], windowMs: number) {
+  const { id, userId, resetCount, exitAt } = mockTrades;
+  const rows = await database
+    .select({ id, amountUsdt: max(mockOrders.amountUsdt) })
+    .from(mockTrades)
+    .innerJoin(
+      mockOrders,
+      and(
+        eq(mockOrders.userId, userId),
+        // A reset can fall within the window. Listing both counts lets the index restrict `filledAt`.
+        sql`${mockOrders.resetCount} = ANY(ARRAY[${resetCount}, ${resetCount} + 1])`,
+        between(mockOrders.filledAt, exitAt, sql`${exitAt} + ${windowMs} * interval '1 millisecond'`),
+        eq(mockOrders.side, 'buy'),
+        ne(mockOrders.tradeId, id),
+      ),
+    )
+    .where(inArray(id, tradeIds))
+    .groupBy(id);
+  return new Map(rows.map((row) => [row.id, Number(row.amountUsdt)]));
 }

@@ -68,6 +68,8 @@ export const mockTrades = pgTable(
     ...createPlanColumns(),
     exitNote: text(),
     firstStopPriceUsd: numeric(),
+    /** True once a quote since the first stop was set has been at or below it. */
+    wasFirstStopReached: boolean().notNull().default(false),
     wasStopLowered: boolean().notNull().default(false),
     wasStopRemoved: boolean().notNull().default(false),
     // Each excursion stores its P/L and return, because a later buy changes the quantity and cost that they derive from.
@@ -82,10 +84,10 @@ export const mockTrades = pgTable(
     /** The lowest return. With several buys it can precede the lowest P/L. */
     worstReturnPct: doublePrecision().notNull().default(0),
     /**
-     * The quote time of the latest buy; null for a buy of release 1. The stored excursions of an open position omit
-     * later quotes, which are in `priceExtremes`.
+     * The quote time of the latest buy or change of the exit plan; null for a buy of release 1. The stored excursions
+     * of an open position omit later quotes, which are in `priceExtremes`.
      */
-    lastBuyQuotedAt: timestampColumn(),
+    excursionsQuotedAt: timestampColumn(),
   },
   (table) => [
     uniqueIndex('mock_trades_position_unique')

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { calculateSellableQuantity } from '../../../domain/portfolio/holdings';
+import { calculateSellableQuantity } from '../../../domain/portfolio/sellableQuantity';
 import { FIELDS_BY_TYPE, getNextEntryNumber } from '../../../domain/portfolio/transactions';
 import { useDecimalInput } from '../../../i18n/useDecimalInput';
 import { useAppSelector } from '../../../store/hooks';

@@ -15,7 +15,7 @@ import type { HabitRule } from './habitRule.js';
 const MIN_POST_LOSS_BUY_COUNT = 2;
 
 /** The losing trades among `trades` that closed within `POST_LOSS_WINDOW_MS` before `buy`. */
-export function findPrecedingLosses(buy: AnalyzedBuy, trades: AnalyzedTrade[]): AnalyzedTrade[] {
+function findPrecedingLosses(buy: AnalyzedBuy, trades: AnalyzedTrade[]): AnalyzedTrade[] {
   return trades.filter((trade) => {
     const delayMs = buy.filledAt.getTime() - trade.exitAt.getTime();
     return isLoss(trade) && !trade.buys.includes(buy) && delayMs >= 0 && delayMs <= POST_LOSS_WINDOW_MS;

@@ -16,7 +16,6 @@ import { MIN_PEAK_GAIN_PCT } from './exitRules.js';
 import {
   ADVISED_POSITION_PCT,
   calculateUsualBuyUsdt,
-  findPrecedingLosses,
   isSmallCapTrade,
   SMALL_CAP_RANK,
 } from './sizingRules.js';
@@ -59,16 +58,12 @@ function evaluatePromptLossExits(trades: AnalyzedTrade[]) {
 }
 
 function evaluatePostLossRestraint(trades: AnalyzedTrade[]) {
-  const lossCount = trades.filter(isLoss).length;
+  const losses = trades.filter(isLoss);
   const usualBuyUsdt = calculateUsualBuyUsdt(trades);
-  const hasLargerBuy = trades
-    .flatMap((trade) => trade.buys)
-    .some((buy) =>
-      findPrecedingLosses(buy, trades).some(
-        (loss) => buy.amountUsdt > EQUAL_SIZE_RATIO * Math.min(loss.costUsdt, usualBuyUsdt),
-      ),
-    );
-  return lossCount >= MIN_OUTCOME_COUNT && !hasLargerBuy ? { lossCount } : null;
+  const hasLargerBuy = losses.some(
+    ({ maxNextBuyUsdt, costUsdt }) => maxNextBuyUsdt > EQUAL_SIZE_RATIO * Math.min(costUsdt, usualBuyUsdt),
+  );
+  return losses.length >= MIN_OUTCOME_COUNT && !hasLargerBuy ? { lossCount: losses.length } : null;
 }
 
 function evaluateSmallLosses(trades: AnalyzedTrade[]) {

@@ -16,8 +16,12 @@ export const convertPrice = (price: string, { oldUnitCount, newUnitCount }: Unit
 export const convertPriceSql = (price: SQLWrapper, { oldUnitCount, newUnitCount }: UnitRatio) =>
   sql`trim_scale(round(round(${price}::numeric, 40) * ${oldUnitCount}::numeric / ${newUnitCount}::numeric, 20))`;
 
-/** The factor is rounded and the product is not, so quantities that summed to 0 still do. */
-export function convertQuantitySql(quantity: SQLWrapper, { oldUnitCount, newUnitCount }: UnitRatio) {
-  const factor = new Big(newUnitCount).div(oldUnitCount).prec(QUANTITY_FACTOR_DIGIT_COUNT).toFixed();
-  return sql`trim_scale(${quantity} * ${factor}::numeric)`;
-}
+/** The factor is rounded and its products are not, so quantities that summed to 0 still do. */
+const getQuantityFactor = ({ oldUnitCount, newUnitCount }: UnitRatio) =>
+  new Big(newUnitCount).div(oldUnitCount).prec(QUANTITY_FACTOR_DIGIT_COUNT).toFixed();
+
+export const convertQuantity = (quantity: string, unitRatio: UnitRatio) =>
+  new Big(quantity).times(getQuantityFactor(unitRatio)).toFixed();
+
+export const convertQuantitySql = (quantity: SQLWrapper, unitRatio: UnitRatio) =>
+  sql`trim_scale(${quantity} * ${getQuantityFactor(unitRatio)}::numeric)`;

@@ -4,18 +4,18 @@ import { DAY_MS } from '../../../durations.js';
 import { coins, pricePoints, redenominations, type Redenomination } from '../tables.js';
 import { convertPriceSql } from './convertUnits.js';
 
-/** Those of the `dayCount` days before `now`, oldest first. */
-export function findRecentRedenominations(
-  database: Database,
-  dayCount: number,
-  now: Date,
-): Promise<Redenomination[]> {
+/** Oldest first. */
+export function findRedenominationsAfter(database: Database, time: Date): Promise<Redenomination[]> {
   return database
     .select()
     .from(redenominations)
-    .where(gt(redenominations.time, new Date(now.getTime() - dayCount * DAY_MS)))
+    .where(gt(redenominations.time, time))
     .orderBy(redenominations.time);
 }
+
+/** Those of the `dayCount` days before `now`, oldest first. */
+export const findRecentRedenominations = (database: Database, dayCount: number, now: Date) =>
+  findRedenominationsAfter(database, new Date(now.getTime() - dayCount * DAY_MS));
 
 /** Those of one coin, oldest first, each with the coin's current price. */
 export function findCoinRedenominations(database: Database, coinId: string) {

@@ -3,17 +3,21 @@ import { DAY_MS, HOUR_MS } from '../../../durations.js';
 import type { FeedCoin, FeedStatistics, PriceSample } from '../../../gateways/priceSource.js';
 import { calculateChangePct } from '../changePct.js';
 import { isLargeMove } from '../quoteRules.js';
-import type { Redenomination } from '../tables.js';
+import type { FormerSupply, Redenomination } from '../tables.js';
 import { getPriceFactor, type UnitRatio } from './convertUnits.js';
 
 const MIN_FACTOR = 10;
 // Up to this difference between the price's and the supply's factor is attributed to the market.
 const MAX_MARKET_MOVE = 0.02;
+// How long the price may follow a change of the supply. A later change of the price is a move.
+const MAX_PRICE_DELAY_MS = HOUR_MS;
 
-export type PriceAndSupply = { priceUsd: string } & Pick<FeedStatistics, 'circulatingSupply' | 'totalSupply'>;
+type Supply = Pick<FeedStatistics, 'circulatingSupply' | 'totalSupply'>;
+
+export type PriceAndSupply = { priceUsd: string } & Supply;
 
 /** How many old units made one new unit, or null when no supply is known on both sides. */
-function calculateSupplyFactor(before: PriceAndSupply, after: PriceAndSupply): number | null {
+function calculateSupplyFactor(before: Supply, after: Supply): number | null {
   if (before.circulatingSupply && after.circulatingSupply)
     return before.circulatingSupply / after.circulatingSupply;
   return before.totalSupply && after.totalSupply ? before.totalSupply / after.totalSupply : null;
@@ -39,6 +43,21 @@ export function detectRedenomination(before: PriceAndSupply, after: PriceAndSupp
   return isMerge
     ? { oldUnitCount: toDecimal(factor), newUnitCount: '1' }
     : { oldUnitCount: '1', newUnitCount: toDecimal(factor) };
+}
+
+/** The supply before a jump that the price may still follow: that from `stored` to `next`, or a recent earlier one. */
+export function findFormerSupply(
+  stored: Supply & { formerSupply: FormerSupply | null },
+  next: Supply,
+  now: Date,
+): FormerSupply | null {
+  const { circulatingSupply, totalSupply, formerSupply } = stored;
+  const supplyFactor = calculateSupplyFactor(stored, next);
+  const isReplaced = supplyFactor === null ? circulatingSupply || totalSupply : isLargeMove(1, supplyFactor);
+  if (isReplaced) return { circulatingSupply, totalSupply, replacedAt: now.toISOString() };
+  return formerSupply && now.getTime() - Date.parse(formerSupply.replacedAt) <= MAX_PRICE_DELAY_MS
+    ? formerSupply
+    : null;
 }
 
 /** True when `growth` is nearer to `priceFactor` than to 1, on a logarithmic scale. */

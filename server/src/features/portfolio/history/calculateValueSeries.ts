@@ -3,22 +3,22 @@ import { DAY_MS } from '../../../durations.js';
 // A feed supplies a year of history, so a coin is not excluded for lacking older prices.
 const EXPECTED_HISTORY_MS = 365 * DAY_MS;
 
-/** Each step's quantity is held from the start of its date. Dates ascend. */
+/** In the order in which the transactions apply. A step waits for those before it, even if its own time is earlier. */
 export interface QuantitySteps {
   coinId: string;
-  steps: { date: string; quantity: number }[];
+  steps: { localTime: string; quantity: number }[];
 }
 
 interface ValueSample {
   time: Date;
-  /** The user's calendar date at `time`. */
-  date: string;
+  /** The user's date and time of day at `time`, as YYYY-MM-DDTHH:mm:ss. */
+  localTime: string;
 }
 
 function getHeldQuantities({ steps }: QuantitySteps, samples: ValueSample[]): number[] {
   let stepCount = 0;
-  return samples.map(({ date }) => {
-    while (stepCount < steps.length && (steps[stepCount]?.date ?? '') <= date) stepCount++;
+  return samples.map(({ localTime }) => {
+    while (stepCount < steps.length && (steps[stepCount]?.localTime ?? '') <= localTime) stepCount++;
     return steps[stepCount - 1]?.quantity ?? 0;
   });
 }

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../../dependencies.js';
-import { getLocalDate, getStartOfDate } from '../../../localDate.js';
+import { getLocalDate, getLocalDateTime, getStartOfDate } from '../../../localDate.js';
 import { MAX_BACKFILLED_COIN_COUNT } from '../limits.js';
 import { groupByAffectedCoin, replayQuantities, type QuantityFields } from '../quantities.js';
 import { findQuantityRows } from '../repository.js';
@@ -8,20 +8,20 @@ import { calculateValueSeries, type QuantitySteps } from './calculateValueSeries
 import { findPriceSeries } from './repository.js';
 import { getSampling, listPastTimes, SAMPLINGS } from './sampling.js';
 
-/** The coins that are held on `startDate` or later, from the last step on or before that date. */
-function calculateQuantitySteps(rows: QuantityFields[], startDate: string): QuantitySteps[] {
+/**
+ * The coins that are held at `startLocalTime` or later, from the step that holds at that time. A transaction without a
+ * time counts from the start of its date.
+ */
+function calculateQuantitySteps(rows: QuantityFields[], startLocalTime: string): QuantitySteps[] {
   return Array.from(groupByAffectedCoin(rows), ([coinId, coinRows]) => {
-    const { steps } = replayQuantities(coinId, coinRows);
-    const startIndex = Math.max(
-      0,
-      steps.findLastIndex(({ date }) => date <= startDate),
+    const steps = replayQuantities(coinId, coinRows).steps.map(
+      ({ transaction: { date, time }, quantity }) => ({
+        localTime: `${date}T${time ?? '00:00:00'}`,
+        quantity: Number(quantity.toFixed()),
+      }),
     );
-    return {
-      coinId,
-      steps: steps
-        .slice(startIndex)
-        .map(({ date, quantity }) => ({ date, quantity: Number(quantity.toFixed()) })),
-    };
+    const laterIndex = steps.findIndex(({ localTime }) => localTime > startLocalTime);
+    return { coinId, steps: steps.slice(laterIndex < 0 ? -1 : Math.max(laterIndex - 1, 0)) };
   }).filter(({ steps }) => steps.some(({ quantity }) => quantity > 0));
 }
 
@@ -36,14 +36,14 @@ export async function getPortfolioHistory(
   range: PortfolioRange,
 ) {
   const now = clock.now();
-  const createSample = (time: Date) => ({ time, date: getLocalDate(time, timeZone) });
+  const createSample = (time: Date) => ({ time, localTime: getLocalDateTime(time, timeZone) });
   const opening =
     range === 'ALL' ? null : createSample(new Date(now.getTime() - SAMPLINGS[range].durationMs));
-  const holdings = calculateQuantitySteps(await findQuantityRows(database, userId), opening?.date ?? '');
+  const holdings = calculateQuantitySteps(await findQuantityRows(database, userId), opening?.localTime ?? '');
   const coinIds = holdings.map(({ coinId }) => coinId);
 
   const [firstDate = getLocalDate(now, timeZone)] = holdings
-    .flatMap(({ steps }) => steps[0]?.date ?? [])
+    .flatMap(({ steps }) => steps[0]?.localTime.slice(0, 'YYYY-MM-DD'.length) ?? [])
     .sort();
   const sampling = getSampling(range, now.getTime() - getStartOfDate(firstDate, timeZone).getTime());
   const pastTimes = listPastTimes(now, sampling);
@@ -65,6 +65,6 @@ export async function getPortfolioHistory(
   );
   return {
     ...series,
-    opening: { time: opening.time.toISOString(), date: opening.date, prices: openingPrices },
+    opening: { time: opening.time.toISOString(), localTime: opening.localTime, prices: openingPrices },
   };
 }
