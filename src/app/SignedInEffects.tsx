@@ -3,12 +3,11 @@ import { useProfileSync } from '../store/accounts/useProfileSync';
 import { useNotificationDelivery } from '../store/alerts/useNotificationDelivery';
 import { usePermissionPrompt } from '../store/alerts/usePermissionPrompt';
 import { useRedenominationRefresh } from '../store/market/useRedenominationRefresh';
-import { useLessonUpload } from '../store/learning/useLessonUpload';
+import { useResultUpload } from '../store/learning/useResultUpload';
 import { useSavedNewsDownload } from '../store/news/useSavedNewsDownload';
 import { requestKinds } from '../store/pendingRequests/requestKinds';
 import { useRequestSettlement } from '../store/pendingRequests/useRequestSettlement';
 import { useDailyReminder } from '../store/progress/useDailyReminder';
-import { useReplayResultUpload } from '../store/replay/useReplayResultUpload';
 import { useSynchronization } from '../store/writeQueue/useSynchronization';
 
 /** Calls the hooks that run on every screen while a user is signed in. */
@@ -16,13 +15,12 @@ export function SignedInEffects() {
   useProfileSync();
   useNotificationDelivery();
   useDailyReminder();
-  useLessonUpload();
+  useResultUpload();
   usePermissionPrompt();
   useSynchronization();
   useRedenominationRefresh();
   useRequestSettlement(requestKinds);
   useFeedbackOutcomeToast();
-  useReplayResultUpload();
   useSavedNewsDownload();
   return null;
 }

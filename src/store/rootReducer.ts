@@ -6,7 +6,8 @@ import { appearanceSlice } from './appearanceSlice';
 import { displayCurrencySlice, feedRatesSlice, referenceRatesSlice } from './currency/currencySlices';
 import { deviceSlice } from './deviceSlice';
 import { firstUseSlice } from './firstUseSlice';
-import { savedLessonIdsSlice, unsentLessonCompletionsSlice } from './learning/lessonSlices';
+import { savedLessonIdsSlice } from './learning/savedLessonIdsSlice';
+import { unsentResultsSlice } from './learning/unsentResultsSlice';
 import { marketDataReducer } from './market/marketDataSlice';
 import { marketRefreshSlice } from './market/marketRefreshSlice';
 import { marketViewSlice } from './market/marketViewSlice';
@@ -55,7 +56,7 @@ export const rootReducer = combineSlices({
   session: sessionSlice.reducer,
   shownProgress: scopeToUser(shownProgressSlice.reducer),
   savedLessonIds: scopeToUser(savedLessonIdsSlice.reducer),
-  unsentLessonCompletions: unsentLessonCompletionsSlice.reducer,
+  unsentResults: unsentResultsSlice.reducer,
   transactions: scopeToUser(transactionsSlice.reducer),
   watchlist: scopeToUser(watchlistSlice.reducer),
   writeQueue: scopeToUser(writeQueueSlice.reducer),

@@ -95,7 +95,7 @@ export function LessonFinish({ lessonId, completionId, onOpenLesson }: LessonFin
   );
 }
 
-/** The XP that the completion earned, or why it is only on this phone. `useLessonUpload` sends it. */
+/** The XP that the completion earned, or why it is only on this phone. `useResultUpload` sends it. */
 function CompletionStatus({ completionId }: { completionId: string }) {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { ScreenContainer } from '../../components/common';
 import type { RootScreenProps } from '../../routes/routes';
 import { useServices } from '../../services/useServices';
 import { useAppDispatch, useCurrentUser } from '../../store/hooks';
-import { lessonFinished } from '../../store/learning/lessonSlices';
+import { resultQueued } from '../../store/learning/unsentResultsSlice';
 import { LessonFinish } from './LessonFinish';
 import { LessonSteps } from './LessonSteps';
 
@@ -40,7 +40,7 @@ function LessonAttempt({ lessonId, onFinish }: LessonAttemptProps) {
   const [completionId] = useState(() => uuid.v4());
 
   function finishLesson() {
-    dispatch(lessonFinished({ id: completionId, lessonId, userId }));
+    dispatch(resultQueued({ type: 'lesson', id: completionId, lessonId, userId }));
     haptics.trigger('success');
     onFinish(completionId);
   }

@@ -9,6 +9,7 @@ import { REPLAY_SCENARIO_IDS } from '../../store/replay/replaySlice';
 import { advanceReplay, startReplay } from '../../store/replay/replayThunks';
 import { endSession, startSession } from '../../store/session/sessionThunks';
 
+const BOB = createUser({ id: '00000000-0000-4000-8000-0000000000b0', email: 'bob@example.com' });
 const SAVE_ROUTE = 'PUT /v1/replay-results/:id';
 
 function createDevice(candles = createFlatCandles()) {
@@ -73,7 +74,7 @@ it('keeps the result open when Next day is pressed once too often', async () => 
   await playDays(store, 91);
 
   expect(screen.getByText('11 Jan to 9 Apr 2020')).toBeOnTheScreen();
-  expect(store.getState().replay.unsentResults).toHaveLength(1);
+  expect(store.getState().unsentResults).toHaveLength(1);
 });
 
 it('ignores a tap on Play another as the result appears', async () => {
@@ -127,7 +128,7 @@ it('sends a result again under the same id after a lost response', async () => {
 
   const [firstRequest, secondRequest] = device.api.getRequests(SAVE_ROUTE);
   expect(secondRequest.params).toEqual(firstRequest.params);
-  expect(store.getState().replay.unsentResults).toEqual([]);
+  expect(store.getState().unsentResults).toEqual([]);
 });
 
 it("leaves no replay of a user's after sign-out", async () => {
@@ -136,4 +137,33 @@ it("leaves no replay of a user's after sign-out", async () => {
   await runAndFlush(() => store.dispatch(endSession('signedOut')));
 
   expect(store.getState().replay.active).toBeNull();
+});
+
+describe('a replay that is running when the sign-in expires', () => {
+  async function expireSession() {
+    const { device, store } = await openReplay({ user: createUser() });
+    await runAndFlush(() => store.dispatch(endSession('expired')));
+    const signIn = (user) =>
+      runAndFlush(() => store.dispatch(startSession(device.accounts.createSession(user))));
+    return { device, store, signIn };
+  }
+
+  it("sends its result to its own user's account only", async () => {
+    const { device, store, signIn } = await expireSession();
+    await playDays(store, 90);
+
+    await signIn(BOB);
+    expect(device.api.getRequests(SAVE_ROUTE)).toEqual([]);
+
+    await signIn(createUser());
+    expect(device.api.getRequests(SAVE_ROUTE)).toHaveLength(1);
+  });
+
+  it('ends when another user signs in', async () => {
+    const { store, signIn } = await expireSession();
+
+    await signIn(BOB);
+
+    expect(store.getState().replay.active).toBeNull();
+  });
 });

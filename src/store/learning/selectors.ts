@@ -3,15 +3,17 @@ import { LESSON_IDS } from '../../domain/learning/lessonIds';
 import type { RootState } from '../rootReducer';
 
 /** Those of the signed-in user, or else of the guest, oldest first. */
-export const selectUnsentCompletions = createSelector(
-  [(state: RootState) => state.unsentLessonCompletions, (state: RootState) => state.session.user?.id ?? null],
-  (completions, currentUserId) => completions.filter(({ userId }) => userId === currentUserId),
+export const selectUnsentResults = createSelector(
+  [(state: RootState) => state.unsentResults, (state: RootState) => state.session.user?.id ?? null],
+  (results, currentUserId) => results.filter(({ userId }) => userId === currentUserId),
 );
 
 export const selectFinishedLessonIds = createSelector(
-  [(state: RootState) => state.savedLessonIds, selectUnsentCompletions],
-  (savedIds, unsentCompletions) =>
+  [(state: RootState) => state.savedLessonIds, selectUnsentResults],
+  (savedIds, unsentResults) =>
     LESSON_IDS.filter(
-      (id) => savedIds.includes(id) || unsentCompletions.some(({ lessonId }) => lessonId === id),
+      (id) =>
+        savedIds.includes(id) ||
+        unsentResults.some((result) => result.type === 'lesson' && result.lessonId === id),
     ),
 );

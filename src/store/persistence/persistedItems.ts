@@ -12,7 +12,8 @@ import { notificationDeliverySchema } from '../alerts/notificationDeliverySlice'
 import { chartSettingsSchema } from '../coin/chartSettingsSlice';
 import { displayCurrencySchema, feedRatesSchema, referenceRatesSchema } from '../currency/currencySlices';
 import { firstUseSchema } from '../firstUseSlice';
-import { savedLessonIdsSchema, unsentLessonCompletionsSchema } from '../learning/lessonSlices';
+import { savedLessonIdsSchema } from '../learning/savedLessonIdsSlice';
+import { unsentResultsSchema } from '../learning/unsentResultsSlice';
 import { marketDataSchema } from '../market/marketSchemas';
 import { marketViewSchema } from '../market/marketViewSlice';
 import { recentCoinsSchema } from '../market/recentCoinsSlice';
@@ -91,11 +92,7 @@ export const persistedItems: PersistedItem[] = [
     ...persistSlice('savedLessonIds', { version: 1, schema: savedLessonIdsSchema, isCache: true }),
     survivesUpdate: true,
   },
-  persistSlice('unsentLessonCompletions', {
-    version: 1,
-    schema: unsentLessonCompletionsSchema,
-    isCache: false,
-  }),
+  persistSlice('unsentResults', { version: 1, schema: unsentResultsSchema, isCache: false }),
   persistSlice('dailyReminder', { version: 1, schema: dailyReminderSchema, isCache: false }),
   persistQuery(alertsApi.endpoints.getNotificationPreferences),
   persistQuery(progressApi.endpoints.getProgress),

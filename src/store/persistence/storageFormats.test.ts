@@ -37,7 +37,22 @@ const VERSION_1_RECORDS = {
 const RELEASE_2_SLICES = {
   firstUse: { isNewInstall: false, pendingHints: ['usdt'] },
   dailyReminder: { isEnabled: true, timeOfDay: '07:45' },
-  unsentLessonCompletions: [{ id: 'completion-1', lessonId: 'stop_loss', userId: null }],
+  unsentResults: [
+    { type: 'lesson', id: 'completion-1', lessonId: 'stop_loss', userId: null },
+    {
+      type: 'replay',
+      id: 'r0',
+      userId: USER_ID,
+      result: {
+        scenarioId: null,
+        startDate: '2020-01-11',
+        returnPct: 5.8,
+        holdingReturnPct: -9.1,
+        tradeCount: 2,
+        randomBaselinePercentile: 84,
+      },
+    },
+  ],
   displayCurrency: { currency: 'TRY' },
   feedRates: {
     rateDates: { TRY: '2027-01-11' },
@@ -60,7 +75,6 @@ const RELEASE_2_SLICES = {
       day: 34,
     },
     playedScenarioIds: ['peak_2017'],
-    unsentResults: [],
   },
   systemLanguage: { language: 'en' },
 };

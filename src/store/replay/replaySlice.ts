@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { LAST_DAY } from '../../domain/replay/candles';
 import type { ReplayDecision } from '../../domain/replay/simulateReplay';
-import { sessionEnded } from '../session/sessionSlice';
+import { sessionEnded, sessionStarted } from '../session/sessionSlice';
 
 export const REPLAY_SCENARIO_IDS = [
   'peak_2017',
@@ -15,7 +15,7 @@ export const REPLAY_SCENARIO_IDS = [
   'sideways_summer_2025',
 ] as const;
 
-const scenarioIdSchema = z.enum(REPLAY_SCENARIO_IDS);
+export const scenarioIdSchema = z.enum(REPLAY_SCENARIO_IDS);
 const day = z.int().min(0).max(LAST_DAY);
 
 const activeReplaySchema = z.object({
@@ -48,32 +48,19 @@ const activeReplaySchema = z.object({
     ]),
   ),
   day,
-});
-
-const unsentResultSchema = z.object({
-  id: z.string(),
-  /** Null for a guest's result, which goes to the next account that signs in. */
-  userId: z.string().nullable(),
-  result: z.object({
-    scenarioId: scenarioIdSchema.nullable(),
-    startDate: z.string(),
-    returnPct: z.number(),
-    holdingReturnPct: z.number(),
-    tradeCount: z.number(),
-    randomBaselinePercentile: z.number().nullable(),
-  }),
+  /** The user whose sign-in expired during the replay, and to whom its result still belongs. */
+  expiredUserId: z.string().optional(),
 });
 
 export const replaySchema = z.object({
   active: activeReplaySchema.nullable(),
   /** The named periods that have been started since all of them last were. */
   playedScenarioIds: z.array(scenarioIdSchema),
-  unsentResults: z.array(unsentResultSchema),
 });
 
 export type ActiveReplay = z.infer<typeof activeReplaySchema>;
 
-const initialState: z.infer<typeof replaySchema> = { active: null, playedScenarioIds: [], unsentResults: [] };
+const initialState: z.infer<typeof replaySchema> = { active: null, playedScenarioIds: [] };
 
 export const replaySlice = createSlice({
   name: 'replay',
@@ -93,28 +80,17 @@ export const replaySlice = createSlice({
     replayClosed(state) {
       state.active = null;
     },
-    replayResultQueued(state, { payload }: PayloadAction<z.infer<typeof unsentResultSchema>>) {
-      state.unsentResults.push(payload);
-    },
-    replayResultSettled(state, { payload: id }: PayloadAction<string>) {
-      state.unsentResults = state.unsentResults.filter((result) => result.id !== id);
-    },
   },
   extraReducers: (builder) =>
-    builder.addCase(sessionEnded, (state, { payload: { userId, reason } }) => {
-      if (reason === 'expired') return state;
-      return {
-        ...initialState,
-        unsentResults: state.unsentResults.filter((result) => result.userId !== userId),
-      };
-    }),
+    builder
+      .addCase(sessionEnded, (state, { payload: { userId, reason } }) => {
+        if (reason !== 'expired') return initialState;
+        return { ...state, active: state.active && { ...state.active, expiredUserId: userId } };
+      })
+      .addCase(sessionStarted, (state, { payload: { user } }) => {
+        const expiredUserId = state.active?.expiredUserId;
+        return expiredUserId === undefined || expiredUserId === user.id ? state : initialState;
+      }),
 });
 
-export const {
-  replayStarted,
-  replayDecisionMade,
-  replayDayAdvanced,
-  replayClosed,
-  replayResultQueued,
-  replayResultSettled,
-} = replaySlice.actions;
+export const { replayStarted, replayDecisionMade, replayDayAdvanced, replayClosed } = replaySlice.actions;

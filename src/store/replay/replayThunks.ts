@@ -1,16 +1,10 @@
 import uuid from 'react-native-uuid';
-import { isRefusalError } from '../../api/apiError';
 import { LAST_DAY, rescaleCandles } from '../../domain/replay/candles';
 import { summarizeReplay } from '../../domain/replay/summarizeReplay';
 import { replayApi } from '../api/replayApi';
 import type { AppThunk } from '../createStore';
-import {
-  REPLAY_SCENARIO_IDS,
-  replayDayAdvanced,
-  replayResultQueued,
-  replayResultSettled,
-  replayStarted,
-} from './replaySlice';
+import { resultQueued } from '../learning/unsentResultsSlice';
+import { REPLAY_SCENARIO_IDS, replayDayAdvanced, replayStarted } from './replaySlice';
 
 export type ReplayKind = 'random' | 'named';
 
@@ -38,7 +32,7 @@ export function advanceReplay(): AppThunk {
     const { replay, session } = getState();
     if (!replay.active || replay.active.day === LAST_DAY) return;
     dispatch(replayDayAdvanced());
-    const { id, scenarioId, candles, decisions, seed, day } = replay.active;
+    const { id, scenarioId, candles, decisions, seed, day, expiredUserId } = replay.active;
     if (day + 1 < LAST_DAY) return;
     const summary = summarizeReplay(candles, decisions, seed);
     const result = {
@@ -49,21 +43,6 @@ export function advanceReplay(): AppThunk {
       tradeCount: summary.trades.length,
       randomBaselinePercentile: summary.randomBaseline?.percentile ?? null,
     };
-    dispatch(replayResultQueued({ id, userId: session.user?.id ?? null, result }));
-  };
-}
-
-/** A result stays queued until the server has stored or refused it. Sending one twice has no second effect. */
-export function sendReplayResults(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const { replay, session } = getState();
-    const ownResults = replay.unsentResults.filter(({ userId }) => [null, session.user?.id].includes(userId));
-    for (const { id, result } of ownResults) {
-      const { error } = await dispatch(
-        replayApi.endpoints.saveReplayResult.initiate({ id, result }, { track: false }),
-      );
-      if (error && !isRefusalError(error)) return;
-      dispatch(replayResultSettled(id));
-    }
+    dispatch(resultQueued({ type: 'replay', id, userId: session.user?.id ?? expiredUserId ?? null, result }));
   };
 }

@@ -1,21 +1,36 @@
 import { act } from '@testing-library/react-native';
 import { createUser } from '../../../test/factories';
-import { failWithNetworkError } from '../../../test/fakeApi';
+import { createErrorResponse, failWithNetworkError } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
 import { runAndFlush } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { lessonsApi } from '../api/lessonsApi';
 import { endSession, startSession } from '../session/sessionThunks';
-import { lessonFinished } from './lessonSlices';
 import { selectFinishedLessonIds } from './selectors';
-import { useLessonUpload } from './useLessonUpload';
+import { resultQueued } from './unsentResultsSlice';
+import { useResultUpload } from './useResultUpload';
 
 const SAVE_ROUTE = 'PUT /v1/lesson-completions/:id';
+const REPLAY_ROUTE = 'PUT /v1/replay-results/:id';
 const ada = createUser();
 const bob = createUser({ id: '00000000-0000-4000-8000-0000000000b0', email: 'bob@example.com' });
 
 const finishCandles = (userId: string | null, id = 'completion-1') =>
-  lessonFinished({ id, lessonId: 'candles', userId });
+  resultQueued({ type: 'lesson', id, lessonId: 'candles', userId });
+const finishReplay = (userId: string | null, id = 'replay-1') =>
+  resultQueued({
+    type: 'replay',
+    id,
+    userId,
+    result: {
+      scenarioId: null,
+      startDate: '2020-01-11',
+      returnPct: 0,
+      holdingReturnPct: 0,
+      tradeCount: 0,
+      randomBaselinePercentile: null,
+    },
+  });
 const listFinishedLessons = () => lessonsApi.endpoints.listFinishedLessons.initiate();
 
 async function openStore(user?) {
@@ -83,7 +98,7 @@ describe('an unsent completion', () => {
 
     await store.dispatch(endSession('deleted'));
 
-    expect(store.getState().unsentLessonCompletions).toEqual([]);
+    expect(store.getState().unsentResults).toEqual([]);
   });
 
   it('is replaced when the lesson is finished again', async () => {
@@ -92,7 +107,7 @@ describe('an unsent completion', () => {
 
     store.dispatch(finishCandles(null, 'completion-2'));
 
-    expect(store.getState().unsentLessonCompletions).toMatchObject([{ id: 'completion-2' }]);
+    expect(store.getState().unsentResults).toMatchObject([{ id: 'completion-2' }]);
   });
 });
 
@@ -128,57 +143,79 @@ describe("the server's list", () => {
   });
 });
 
-describe('useLessonUpload', () => {
+describe('useResultUpload', () => {
   function Uploader() {
-    useLessonUpload();
+    useResultUpload();
     return null;
   }
 
   async function renderUploader() {
     const device = createFakeDevice();
     device.api.on(SAVE_ROUTE, ({ body }) => ({ ...body, xpLines: [] }));
+    device.api.on(REPLAY_ROUTE, undefined);
     const { store } = await renderScreen(Uploader, { device, user: ada });
-    const listSentIds = () => device.api.getRequests(SAVE_ROUTE).map(({ params }) => params.id);
-    return { device, store, listSentIds };
+    const listSentIds = () =>
+      [SAVE_ROUTE, REPLAY_ROUTE].flatMap((route) =>
+        device.api.getRequests(route).map(({ params }) => params.id),
+      );
+    const signIn = (user) =>
+      runAndFlush(() => store.dispatch(startSession(device.accounts.createSession(user))));
+    return { device, store, listSentIds, signIn };
   }
 
+  beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  it('sends each completion once after a reconnection', async () => {
+  it('sends each result once after a reconnection', async () => {
     const { device, store, listSentIds } = await renderUploader();
     await runAndFlush(() => device.setOnline(false));
     await runAndFlush(() => {
       store.dispatch(finishCandles(ada.id));
-      store.dispatch(lessonFinished({ id: 'completion-2', lessonId: 'scams', userId: ada.id }));
+      store.dispatch(finishReplay(ada.id));
     });
 
     await runAndFlush(() => device.setOnline(true));
     await act(flushPromises);
 
-    expect(listSentIds()).toEqual(['completion-1', 'completion-2']);
-    expect(store.getState()).toMatchObject({
-      unsentLessonCompletions: [],
-      savedLessonIds: ['candles', 'scams'],
+    expect(listSentIds()).toEqual(['completion-1', 'replay-1']);
+    expect(store.getState()).toMatchObject({ unsentResults: [], savedLessonIds: ['candles'] });
+  });
+
+  describe.each([
+    ['a lesson', SAVE_ROUTE, finishCandles],
+    ['a replay', REPLAY_ROUTE, finishReplay],
+  ])('with %s', (_name, route, finishAs) => {
+    it('repeats the same id after a lost response', async () => {
+      const { device, store, listSentIds } = await renderUploader();
+      device.api.on(route, failWithNetworkError);
+      await runAndFlush(() => store.dispatch(finishAs(ada.id, 'lost')));
+
+      await runAndFlush(() => jest.advanceTimersByTime(30_000));
+
+      expect(listSentIds()).toEqual(['lost', 'lost']);
     });
-  });
 
-  it('repeats the same id after a lost response', async () => {
-    const { device, store, listSentIds } = await renderUploader();
-    jest.useFakeTimers();
-    device.api.on(SAVE_ROUTE, failWithNetworkError);
-    await runAndFlush(() => store.dispatch(finishCandles(ada.id)));
+    it('drops a refused result, so that later ones proceed', async () => {
+      const { device, store } = await renderUploader();
+      device.api.on(route, () => createErrorResponse(400, 'invalid_request'));
 
-    await runAndFlush(() => jest.advanceTimersByTime(30_000));
+      await runAndFlush(() => store.dispatch(finishAs(ada.id)));
 
-    expect(listSentIds()).toEqual(['completion-1', 'completion-1']);
-  });
+      expect(store.getState().unsentResults).toEqual([]);
+    });
 
-  it("does not send another user's completion", async () => {
-    const { store, listSentIds } = await renderUploader();
+    it("keeps it through another user's session, and sends it at its own user's next sign-in", async () => {
+      const { device, store, listSentIds, signIn } = await renderUploader();
+      await runAndFlush(() => device.setOnline(false));
+      await runAndFlush(() => store.dispatch(finishAs(ada.id, 'own')));
+      await signIn(bob);
 
-    await runAndFlush(() => store.dispatch(finishCandles(bob.id)));
+      await runAndFlush(() => device.setOnline(true));
+      expect(listSentIds()).toEqual([]);
 
-    expect(listSentIds()).toEqual([]);
+      await signIn(ada);
+      expect(listSentIds()).toEqual(['own']);
+    });
   });
 
   it('keeps a saved lesson when an older list arrives', async () => {
