@@ -60,6 +60,7 @@ export function createHistory(tradeFields: TradeFields[]): AnalyzedTrade[] {
       isManualExit: true,
       setupTag: null,
       hasEntryNote: false,
+      hasExitNote: false,
       ...fields.plan,
       buys: [
         {

@@ -106,3 +106,16 @@ describe('a goal to pause after a loss', () => {
     expect((await getGoal()).results).toMatchObject([{ isCompliant: false }]);
   });
 });
+
+it('turns the comparison with the market into a note after each sell', async () => {
+  await trader.closeTrade('95');
+  feedbackId = (await requestFeedback()).id;
+  await setGoal('benchmark_return');
+  const { id } = await trader.closeTrade();
+  await trader.closeTrade();
+  await trader.patch(`/v1/mock/trades/${id}/journal`, { exitNote: 'Bitcoin rose just as much' });
+  expect(await getGoal()).toMatchObject({
+    title: 'After selling, note how you did against the market',
+    results: [{ isCompliant: true }, { isCompliant: false }],
+  });
+});

@@ -14,7 +14,7 @@ import { AppText } from '../common';
 import { useAccountValuation } from '../trading/useAccountValuation';
 
 const APPEARANCES = {
-  empty: { Icon: Target, color: 'textSecondary' },
+  undecided: { Icon: Target, color: 'textSecondary' },
   not_counted: { Icon: Target, color: 'textSecondary' },
   compliant: { Icon: CircleCheck, color: 'positiveText' },
   noncompliant: { Icon: CircleX, color: 'accentText' },
@@ -47,14 +47,14 @@ export function GoalOrderLine({ account, coinId, order }: GoalOrderLineProps) {
           rank: coin.rank,
           nowMs: getServerTimeMs(),
         })
-      : 'empty';
+      : 'undecided';
   const { Icon, color } = APPEARANCES[verdict];
 
   return (
     <View accessible aria-live="polite" style={styles.row} testID="goal-order-line">
       <Icon color={colors[color]} size={sizes.iconSmall} />
       <AppText variant="bodySmall" color={color} style={styles.text}>
-        {verdict === 'empty'
+        {verdict === 'undecided'
           ? t('goal.named', { title: goal.title })
           : t(`goal.order.${verdict}`, { title: goal.title, amount: formatNumber(goal.minCostUsdt) })}
       </AppText>

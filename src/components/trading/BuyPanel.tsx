@@ -45,7 +45,8 @@ export function BuyPanel({ isHidden, ...formOptions }: BuyPanelProps) {
     priceUsd: Number(form.priceUsd),
     stopPriceUsd: Number(exitPlan.stopPriceUsd) || null,
     targetPriceUsd: Number(exitPlan.targetPriceUsd) || null,
-    hasReason: Boolean(form.plan.setupTag ?? form.plan.entryNote),
+    hasSetupTag: Boolean(form.plan.setupTag),
+    hasEntryNote: Boolean(form.plan.entryNote),
   };
 
   async function openPlan() {

@@ -19,7 +19,8 @@ function checkOrder(rule: GoalRule, fields: Fields) {
     priceUsd: 60_000,
     stopPriceUsd: null,
     targetPriceUsd: null,
-    hasReason: false,
+    hasSetupTag: false,
+    hasEntryNote: false,
   };
   const context = { position: undefined, equityUsdt: 50_000, change24hPct: 0, rank: 1, nowMs: 0 };
   const goal = createPracticeGoal({ rule, pauseEndsAt: PAUSE_END });
@@ -47,7 +48,8 @@ describe.each<[GoalRule, string, compliant: Fields, noncompliant: Fields]>([
   ],
   ['avoid_spike', 'a rise around 10%', { change24hPct: 9.9 }, { change24hPct: 10 }],
   ['large_coins', 'the rank', { rank: 300 }, { rank: null }],
-  ['give_reason', 'a reason', { hasReason: true }, {}],
+  ['give_reason', 'a reason', { hasSetupTag: true }, {}],
+  ['note_duration', 'a note', { hasEntryNote: true }, { hasSetupTag: true }],
 ])('%s, judged on %s', (rule, _description, compliant, noncompliant) => {
   it('accepts a compliant order', () => expect(checkOrder(rule, compliant)).toBe('compliant'));
   it('rejects a noncompliant order', () => expect(checkOrder(rule, noncompliant)).toBe('noncompliant'));
@@ -55,4 +57,8 @@ describe.each<[GoalRule, string, compliant: Fields, noncompliant: Fields]>([
 
 it('does not count a trade under 100 USDT', () => {
   expect(checkOrder('set_stop', { amountUsdt: 99.99 })).toBe('not_counted');
+});
+
+it('gives no verdict on a goal that depends on a note after the sell', () => {
+  expect(checkOrder('note_market_comparison', {})).toBe('undecided');
 });

@@ -1,4 +1,4 @@
-import type { GoalRule, MockTrade, PracticeGoal } from '../../api/generated';
+import type { MockTrade, PracticeGoal } from '../../api/generated';
 
 export type GoalOrder = {
   amountUsdt: number;
@@ -6,8 +6,8 @@ export type GoalOrder = {
   priceUsd: number;
   stopPriceUsd: number | null;
   targetPriceUsd: number | null;
-  /** The order has a setup tag or a note. */
-  hasReason: boolean;
+  hasSetupTag: boolean;
+  hasEntryNote: boolean;
 };
 
 export type GoalOrderContext = {
@@ -27,9 +27,11 @@ export function checkOrderAgainstGoal(
   { rule, limits, minCostUsdt, pauseEndsAt }: PracticeGoal,
   order: GoalOrder,
   { position, equityUsdt, change24hPct, rank, nowMs }: GoalOrderContext,
-): 'compliant' | 'noncompliant' | 'not_counted' {
+): 'compliant' | 'noncompliant' | 'not_counted' | 'undecided' {
   const costUsdt = Number(position?.costUsdt ?? 0) + order.amountUsdt;
   if (Math.round(100 * costUsdt) / 100 < minCostUsdt) return 'not_counted';
+  // This goal depends on a note that is written after the sell.
+  if (rule === 'note_market_comparison') return 'undecided';
 
   const quantity = Number(position?.quantity ?? 0) + order.amountUsdt / order.priceUsd;
   const firstStopPriceUsd = position?.firstStopPriceUsd ?? order.stopPriceUsd;
@@ -39,9 +41,10 @@ export function checkOrderAgainstGoal(
   const isStopLowered =
     Boolean(position?.wasStopLowered || position?.wasStopRemoved) ||
     (isNewPlan && (order.stopPriceUsd ?? 0) < Number(position?.stopPriceUsd ?? 0));
+  const hasEntryNote = order.hasEntryNote || Boolean(position?.entryNote);
   const riskUsdt = costUsdt - quantity * Number(firstStopPriceUsd);
 
-  const complianceByRule: Record<GoalRule, boolean> = {
+  const complianceByRule: Record<typeof rule, boolean> = {
     set_stop: hasStop,
     keep_stop: hasStop && !isStopLowered,
     set_target: hasTarget,
@@ -51,7 +54,8 @@ export function checkOrderAgainstGoal(
     pause_after_loss: pauseEndsAt === null || nowMs >= Date.parse(pauseEndsAt),
     avoid_spike: (change24hPct ?? 0) < limits.maxRisePct,
     large_coins: rank !== null && rank <= limits.maxRank,
-    give_reason: order.hasReason || Boolean(position?.setupTag ?? position?.entryNote),
+    give_reason: hasEntryNote || order.hasSetupTag || Boolean(position?.setupTag),
+    note_duration: hasEntryNote,
   };
   return complianceByRule[rule] ? 'compliant' : 'noncompliant';
 }

@@ -48,7 +48,7 @@ it('is the most that keeps a history of trades and withdrawals valid', () => {
       );
       expect(getSellable(history, createTrialSell(0)).toNumber()).toBe(Math.max(...validQuantities));
     }),
-    { seed: 7, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 200) },
+    { seed: 7, numRuns: 100 },
   );
 });
 

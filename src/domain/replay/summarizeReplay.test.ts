@@ -30,22 +30,37 @@ it('measures the deepest fall from the earlier high', () => {
   expect(summarizeReplay(candles, createTrade(0, 5), SEED).maxDrawdownPct).toBeCloseTo(-25, 9);
 });
 
-describe('the worst day', () => {
-  it('is the fall of 12 March 2020', () => {
-    expect(summarizeReplay(COVID_CANDLES, [], SEED).worstDay.changePct).toBeCloseTo(-38.98, 2);
+describe('the largest move', () => {
+  const setPlan = (day: number, plan) => ({ day, type: 'plan', stopPrice: null, targetPrice: null, ...plan });
+
+  it('is the fall of 12 March 2020 in the Covid crash', () => {
+    expect(summarizeReplay(COVID_CANDLES, [], SEED).largestMove.changePct).toBeCloseTo(-38.98, 2);
   });
 
+  it('is a rise when that outweighs every fall', () => {
+    const candles = createFlatCandles({ 1: { close: 130 }, 2: { close: 115 } });
+
+    expect(summarizeReplay(candles, [], SEED).largestMove.changePct).toBeCloseTo(30, 9);
+  });
+
+  // 12 March is day 62. The low of 26 February, day 47, is the first under 9,000 after day 40.
   it.each([
-    ['none', 'sold the day before', createTrade(50, 61)],
-    ['none', 'bought at its close', createTrade(62, 70)],
-    ['held', 'sold at its close', createTrade(50, 62)],
+    ['made no trade', [], { type: 'noTrade' }],
+    ['first bought at its close', createTrade(62, 70), { type: 'notBought' }],
+    ['sold at its close', createTrade(50, 62), { type: 'held' }],
     [
-      'stop',
-      'had a stop',
-      [...createTrade(61, 70), { day: 61, type: 'plan', stopPrice: 7500, targetPrice: null }],
+      'sold the day before',
+      [...createTrade(1, 5), ...createTrade(50, 61)],
+      { type: 'soldEarlier', dayCount: 1 },
     ],
-  ])('has the exposure "%s" for a user who %s', (expectedExposure, _name, decisions) => {
-    expect(summarizeReplay(COVID_CANDLES, decisions, SEED).worstDay.exposure).toBe(expectedExposure);
+    ['was stopped out on it', [...createTrade(61, 70), setPlan(61, { stopPrice: 7500 })], { type: 'stop' }],
+    [
+      'was stopped out earlier and bought again later',
+      [...createTrade(40, 55), setPlan(40, { stopPrice: 9000 }), ...createTrade(65, 70)],
+      { type: 'stoppedEarlier', dayCount: 15 },
+    ],
+  ])('gives the position of a user who %s', (_name, decisions, expectedExposure) => {
+    expect(summarizeReplay(COVID_CANDLES, decisions, SEED).largestMove.exposure).toEqual(expectedExposure);
   });
 });
 

@@ -40,7 +40,8 @@ export function ReplayResultView({
   const { formatDate, formatDayMonth, formatNumber, formatPercent, formatSignedNumber, formatSignedPercent } =
     useFormatters();
   const summary = useMemo(() => summarizeReplay(candles, decisions, seed), [candles, decisions, seed]);
-  const { trades, returnPct, holdingReturnPct, worstDay } = summary;
+  const { trades, returnPct, holdingReturnPct, largestMove } = summary;
+  const { changePct, exposure } = largestMove;
   const markers = useTradeMarkers(candles, { trades, position: null });
   const points = candles
     .slice(getCandleIndex(0))
@@ -72,9 +73,12 @@ export function ReplayResultView({
             {t(`replay.scenario.${scenarioId ?? 'random'}`)}
           </AppText>
           <AppText color="textSecondary">
-            {t(`replay.result.worstDay.${worstDay.exposure}`, {
-              fall: formatPercent(-worstDay.changePct, 1),
-            })}
+            {t(changePct < 0 ? 'replay.result.largestFall' : 'replay.result.largestRise', {
+              change: formatPercent(Math.abs(changePct), 1),
+            })}{' '}
+            {'dayCount' in exposure
+              ? t(`replay.result.exposure.${exposure.type}`, { count: exposure.dayCount })
+              : t(`replay.result.exposure.${exposure.type}`)}
           </AppText>
         </View>
         <Card variant="gold">

@@ -77,6 +77,17 @@ it('keeps the result open when Next day is pressed once too often', async () => 
   expect(store.getState().unsentResults).toHaveLength(1);
 });
 
+it("leads the result with the largest move and the user's position on that day", async () => {
+  const { store } = await openReplay({ candles: createFlatCandles({ 2: { low: 50 }, 90: { close: 61 } }) });
+  await buyWithSuggestedPlan();
+
+  await playDays(store, 90);
+
+  expect(
+    screen.getByText('Bitcoin lost 39.0% in one day. Your stop had sold 88 days earlier.'),
+  ).toBeOnTheScreen();
+});
+
 it('ignores a tap on Play another as the result appears', async () => {
   const { store } = await openReplay();
   await playDays(store, 90);

@@ -50,6 +50,7 @@ function toAnalyzedTrade(trade: MockTradeRow, orders: Order[], maxNextBuyUsdt: n
     isManualExit: trade.exitReason === 'manual',
     setupTag: trade.setupTag,
     hasEntryNote: Boolean(trade.entryNote?.trim()),
+    hasExitNote: Boolean(trade.exitNote?.trim()),
     buys: toAnalyzedBuys(orders.filter(({ side }) => side === 'buy')),
     maxNextBuyUsdt,
   };

@@ -96,6 +96,7 @@ export interface AnalyzedTrade {
   isManualExit: boolean;
   setupTag: SetupTag | null;
   hasEntryNote: boolean;
+  hasExitNote: boolean;
   buys: AnalyzedBuy[];
   /** The largest buy within `POST_LOSS_WINDOW_MS` after the exit, of any other trade, open or closed; 0 without one. */
   maxNextBuyUsdt: number;

@@ -10,7 +10,7 @@ import {
   calculateAnnualizedVolatilityPct,
   calculateCorrelation,
   calculateDailyReturns,
-  calculateMaxDrawdownPct,
+  calculatePriceDrawdownPct,
   getVolatilityLevel,
 } from './riskStatistics.js';
 import type { CoinDetail, CoinList } from './schemas.js';
@@ -43,7 +43,7 @@ async function calculateRiskStatistics({ database, clock }: Dependencies, coinId
   return {
     volatility30dPct,
     volatilityLevel: mapNullable(volatility30dPct, getVolatilityLevel),
-    maxDrawdown1yPct: mapNullable(calculateMaxDrawdownPct(dailyPrices), roundPercent),
+    maxDrawdown1yPct: mapNullable(calculatePriceDrawdownPct(dailyPrices), roundPercent),
     bitcoinCorrelation30d: mapNullable(correlation, (value) => Number(value.toFixed(4))),
   };
 }

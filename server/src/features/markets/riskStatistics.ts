@@ -1,5 +1,6 @@
 import { sampleCorrelation, sampleStandardDeviation } from 'simple-statistics';
 import { DAY_MS } from '../../durations.js';
+import { calculateMaxDrawdownPct } from '../../maxDrawdown.js';
 import { calculateChangePct } from './changePct.js';
 import type { PricePoint } from './historyRepository.js';
 
@@ -57,13 +58,8 @@ export function calculateCorrelation(returns: DailyReturns, otherReturns: DailyR
 }
 
 /** The largest fall from a peak to a later price, as a negative percentage. */
-export function calculateMaxDrawdownPct(dailyPrices: PricePoint[]): number | null {
-  if (dailyPrices.length < MIN_DRAWDOWN_PRICE_COUNT) return null;
-  let peak = 0;
-  let maxDrawdown = 0;
-  for (const { priceUsd } of dailyPrices) {
-    peak = Math.max(peak, Number(priceUsd));
-    maxDrawdown = Math.min(maxDrawdown, Number(priceUsd) / peak - 1);
-  }
-  return maxDrawdown * 100;
+export function calculatePriceDrawdownPct(dailyPrices: PricePoint[]): number | null {
+  return dailyPrices.length < MIN_DRAWDOWN_PRICE_COUNT
+    ? null
+    : calculateMaxDrawdownPct(dailyPrices.map(({ priceUsd }) => Number(priceUsd)));
 }

@@ -19,6 +19,7 @@ it.each<[GoalRule, compliant: TradeFields, noncompliant: TradeFields]>([
   ['large_coins', { buy: { coinRank: 300 } }, { buy: { coinRank: 301 } }],
   ['give_reason', { plan: { setupTag: 'dip' } }, {}],
   ['give_reason', { plan: { hasEntryNote: true } }, {}],
+  ['note_duration', { plan: { hasEntryNote: true } }, { plan: { setupTag: 'dip' } }],
 ])('%s accepts %j and rejects %j', (rule, compliant, noncompliant) => {
   expect(gradeGoal(rule, createHistory([compliant, noncompliant]), []).results).toEqual([
     { tradeId: 'trade-0', isCompliant: true },

@@ -20,6 +20,8 @@ export const GOAL_RULES = [
   'avoid_spike',
   'large_coins',
   'give_reason',
+  'note_duration',
+  'note_market_comparison',
 ] as const;
 export const GOAL_STATUSES = ['in_progress', 'met', 'missed'] as const;
 
@@ -48,10 +50,10 @@ export const GOAL_RULE_BY_FINDING: Record<FindingCode, GoalRule> = {
   missing_stop: 'set_stop',
   early_exit: 'hold_to_target',
   small_cap_exposure: 'large_coins',
-  benchmark_return: 'give_reason',
+  benchmark_return: 'note_market_comparison',
   position_size: 'limit_size',
   exit_efficiency: 'set_target',
-  holding_time: 'give_reason',
+  holding_time: 'note_duration',
 };
 
 interface LossExit {
@@ -90,6 +92,8 @@ const COMPLIANCE_CHECKS: Record<GoalRule, (trade: AnalyzedTrade, lossExits: Loss
   avoid_spike: (trade) => !isMomentumEntry(trade),
   large_coins: (trade) => !isSmallCapTrade(trade),
   give_reason: hasReason,
+  note_duration: (trade) => trade.hasEntryNote,
+  note_market_comparison: (trade) => trade.hasExitNote,
 };
 
 /** `trades` are the counted trades so far, oldest first, and at most `GOAL_TRADE_COUNT`. */

@@ -59,27 +59,25 @@ export async function findExtremeTrade(
   return trade ?? null;
 }
 
-/** Over the equity at each order since `from` and at each of `samples`, which alone would miss a brief fall. */
-export async function findMaxDrawdownPct(
+/** The equity at each order since `from` and at each of `samples`, which alone would miss a brief fall, oldest first. */
+export async function findEquitiesUsdt(
   database: Database,
   account: MockAccountRow,
   from: Date,
   samples: { time: string; equityUsdt: string }[],
-): Promise<number | null> {
-  const { rows } = await database.execute<{ maxDrawdownPct: number | null }>(sql`
-    SELECT (100 * (peak_usdt - min(equity_usdt)) / nullif(peak_usdt, 0))::float8 AS "maxDrawdownPct"
-    FROM (
-      SELECT equity_usdt, max(equity_usdt) OVER (ORDER BY time, sequence_number ROWS UNBOUNDED PRECEDING) AS peak_usdt
-      FROM (
+): Promise<number[]> {
+  // One JSON value, because the driver parses 20,000 rows several times more slowly.
+  const { rows } = await database.execute<{ equitiesUsdt: number[] }>(sql`
+    SELECT to_json(ARRAY(
+      SELECT equity_usdt FROM (
         SELECT filled_at AS time, sequence_number, equity_usdt FROM mock_orders
         WHERE user_id = ${account.userId} AND reset_count = ${account.resetCount} AND filled_at >= ${from}
         UNION ALL
         SELECT time, NULL, "equityUsdt"
         FROM json_to_recordset(${JSON.stringify(samples)}::json) AS sample (time timestamptz, "equityUsdt" numeric)
-      ) AS equity
-    ) AS running
-    GROUP BY peak_usdt ORDER BY 1 DESC NULLS LAST LIMIT 1`);
-  return rows[0]?.maxDrawdownPct ?? null;
+      ) AS equity ORDER BY time, sequence_number
+    )) AS "equitiesUsdt"`);
+  return rows[0]?.equitiesUsdt ?? [];
 }
 
 /** `dayStarts` ascend from `from`, and `to` ends the last day. A row's `dayIndex` is an index of `dayStarts`. */

@@ -2,13 +2,14 @@ import { runInTransaction } from '../../../db/runInTransaction.js';
 import type { Dependencies } from '../../../dependencies.js';
 import { DAY_MS } from '../../../durations.js';
 import { addCalendarDays, getStartOfDate } from '../../../localDate.js';
+import { calculateMaxDrawdownPct } from '../../../maxDrawdown.js';
 import type { AuthenticatedUser } from '../../accounts/authenticateRequest.js';
 import { getAccount } from '../accountRepository.js';
 import { loadEquityPoints } from '../equityCurve.js';
 import type { DailyResults, StatisticsPeriod, TradeStatistics } from './schemas.js';
 import {
+  findEquitiesUsdt,
   findExtremeTrade,
-  findMaxDrawdownPct,
   findResultGroups,
   findResultsByDay,
   hasTradeSoldBefore,
@@ -31,11 +32,12 @@ export function getTradeStatistics(
     async (transaction) => {
       const account = await getAccount(transaction, userId);
       const equityPoints = await loadEquityPoints(transaction, account, now, from);
+      const equitiesUsdt = await findEquitiesUsdt(transaction, account, from, equityPoints);
       return {
         ...summarizeResults(await findResultGroups(transaction, account, from)),
         bestTrade: await findExtremeTrade(transaction, account, from, 'win'),
         worstTrade: await findExtremeTrade(transaction, account, from, 'loss'),
-        maxDrawdownPct: await findMaxDrawdownPct(transaction, account, from, equityPoints),
+        maxDrawdownPct: equitiesUsdt.length > 0 ? Math.abs(calculateMaxDrawdownPct(equitiesUsdt)) : null,
         equityPoints,
       };
     },
