@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { AppDriver } from '../support/AppDriver';
 import { chooseCsvFile, openImport } from '../support/import';
 import type { Scenes } from '../support/scenes';
@@ -40,6 +41,22 @@ export const scenes: Scenes = {
     await openTab(app, /^To add/, 'import-row');
     await app.page.getByRole('checkbox', { name: /^Line 4/ }).click();
     await app.page.getByRole('tab', { name: 'To add (6)' }).waitFor();
+  },
+  async corrected(app) {
+    await app.signUp();
+    const misreadBuy = {
+      coinId: 'ethereum',
+      side: 'buy',
+      quantity: '39',
+      priceUsd: '20',
+      date: '2025-03-09',
+    };
+    await app.sendRequest('PUT', `/v1/transactions/${randomUUID()}`, { ...misreadBuy, entryNumber: 0 });
+    await app.acknowledgeCelebrations();
+    await app.start();
+    await app.navigate('PortfolioImport');
+    await chooseCsvFile(app, COINBASE_CSV);
+    await app.page.getByText(/^An earlier version misread/).waitFor();
   },
   skipped: (app) => openTab(app, /^Skipped/, 'skipped-row'),
   async price(app) {

@@ -1,5 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { addTransaction, listTransactions } from '../portfolio/portfolioRequests.js';
+import { publishPrices } from '../support/prices.js';
 import {
   createBinanceCsv,
   createCoinbaseCsv,
@@ -12,7 +13,7 @@ import {
 } from './importRequests.js';
 import { useImportServer } from './useImportServer.js';
 
-const { user, storePrice } = useImportServer();
+const { server, user, storePrice } = useImportServer();
 
 const coinbaseCsv = createCoinbaseCsv('a,2024-01-16 08:00:00 UTC,Buy,ETH,1,EUR,€1700,,');
 const krakenCsv = createKrakenCsv('T1,ETH/EUR,2024-01-16 08:00:00,buy,1700,1700,0,1');
@@ -143,5 +144,60 @@ describe('transactions that version 1 imported', () => {
       'a,2024-01-16 10:00:00 UTC,Convert,ETH,-1,USD,$2100,,Converted 1 ETH to 2100 USDC',
     );
     expect(await previewHoldings(user, csv)).toEqual({ 'usd-coin': '2100' });
+  });
+
+  describe('with a decimal comma read as a group separator', () => {
+    const csv = createCoinbaseCsv(
+      'a,2024-01-16 10:00:00 UTC,Convert,BTC,0.01,USD,60000,,"Converted 0,01 BTC to 0,31250 ETH"',
+    );
+
+    beforeEach(async () => {
+      await addImported({ coinId: 'bitcoin', date: '2024-01-01' });
+      await addImported({ coinId: 'bitcoin', side: 'sell', quantity: '0.01', priceUsd: '60000' });
+      await addImported({ quantity: '31250', priceUsd: '0.0192', note: 'Checked' });
+    });
+
+    it('are previewed as corrected', async () => {
+      expect(await previewCsv(user, csv)).toMatchObject({
+        correctedCount: 1,
+        holdingsAfter: [{ quantity: '0.99' }, { quantityBefore: '31250', quantity: '0.3125' }],
+      });
+    });
+
+    it("are replaced once, and keep the user's note", async () => {
+      await importCsv(user, csv);
+      await importCsv(user, csv);
+      expect((await listTransactions(user)).filter(({ coinId }) => coinId === 'ethereum')).toMatchObject([
+        { quantity: '0.3125', price: '1920', note: 'Checked' },
+      ]);
+    });
+
+    it('stay when their row is unticked', async () => {
+      expect(await previewHoldings(user, csv, { excludedLines: [2] })).toMatchObject({ ethereum: '31250' });
+    });
+  });
+
+  describe("under a ticker's later owner", () => {
+    const csv = createKrakenCsv('T1,LUNA/USD,2024-01-16 08:00:00,buy,0.0001,100,0,1000000');
+
+    beforeEach(async () => {
+      await publishPrices(server, {
+        'terra-luna': { symbol: 'LUNC', priceUsd: '0.0001' },
+        'terra-luna-2': { symbol: 'LUNA', priceUsd: '0.06' },
+      });
+      await addImported({ coinId: 'terra-luna-2', quantity: '1000000', priceUsd: '0.0001' });
+    });
+
+    it('move to the right coin', async () => {
+      expect(await previewHoldings(user, csv)).toEqual({ 'terra-luna': '1000000' });
+    });
+
+    it('leave an opening balance for a sell that relied on them', async () => {
+      await addTransaction(user, { coinId: 'terra-luna-2', side: 'sell', quantity: '10' });
+      expect((await previewCsv(user, csv)).addedRows).toMatchObject([
+        { coinId: 'terra-luna-2', quantity: '10', addition: 'opening_balance' },
+        { coinId: 'terra-luna' },
+      ]);
+    });
   });
 });

@@ -5,14 +5,20 @@ import Big from 'big.js';
 // The most that the API accepts. An amount of money is the product of two such values, and so has twice as many.
 const FRACTION_DIGIT_COUNT = 20;
 
-export const FIXED_ONE = BigInt(`1${'0'.repeat(FRACTION_DIGIT_COUNT)}`);
+const getPowerOfTen = (exponent: number) => BigInt(`1${'0'.repeat(exponent)}`);
+
+export const FIXED_ONE = getPowerOfTen(FRACTION_DIGIT_COUNT);
+
+/** By the number of fraction digits. On Hermes, parsing a padded text costs more than multiplying. */
+const SCALE_FACTORS = Array.from({ length: FRACTION_DIGIT_COUNT + 1 }, (_, digitCount) =>
+  getPowerOfTen(FRACTION_DIGIT_COUNT - digitCount),
+);
 
 export function toFixedPoint(decimal: string): bigint {
-  if (decimal === '0') return 0n;
-  const [integerDigits, fractionDigits = ''] = decimal.split('.');
-  return BigInt(
-    integerDigits + fractionDigits.padEnd(FRACTION_DIGIT_COUNT, '0').slice(0, FRACTION_DIGIT_COUNT),
-  );
+  const pointIndex = decimal.indexOf('.');
+  if (pointIndex < 0) return BigInt(decimal) * FIXED_ONE;
+  const fractionDigits = decimal.slice(pointIndex + 1, pointIndex + 1 + FRACTION_DIGIT_COUNT);
+  return BigInt(decimal.slice(0, pointIndex) + fractionDigits) * (SCALE_FACTORS[fractionDigits.length] ?? 1n);
 }
 
 export const getMinimum = (first: bigint, second: bigint) => (first < second ? first : second);

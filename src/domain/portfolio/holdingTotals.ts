@@ -29,20 +29,26 @@ export function getRequiredQuantity(coinId: string, transaction: Transaction): b
     : 0n;
 }
 
+const fixedPointRates = new Map<number, bigint>();
+
+/** Many transactions share a day's rate, which is therefore parsed once. */
+function convertUsd(valueUsd: string, date: string, { currency, getRate }: DayRates): bigint {
+  if (currency === 'USD') return toFixedPoint(valueUsd);
+  const rate = getRate(date);
+  const fixedPointRate = fixedPointRates.get(rate) ?? toFixedPoint(String(rate));
+  fixedPointRates.set(rate, fixedPointRate);
+  return (toFixedPoint(valueUsd) * fixedPointRate) / FIXED_ONE;
+}
+
 /** What was paid in the display currency counts exactly. Anything else converts at the rate of its date. */
-function getPriceAndFee(transaction: Transaction, { currency, getRate }: DayRates) {
-  const { coinId, feeCoinId, date } = transaction;
-  const isPaidInCurrency = transaction.currency === currency;
-  const convertUsd = (valueUsd: string) =>
-    currency === 'USD'
-      ? toFixedPoint(valueUsd)
-      : (toFixedPoint(valueUsd) * toFixedPoint(String(getRate(date)))) / FIXED_ONE;
-  const price = isPaidInCurrency ? toFixedPoint(transaction.price) : convertUsd(transaction.priceUsd);
-  // A fee in the transaction's own coin changes the quantity instead.
-  if (transaction.fee === '0' || feeCoinId === coinId) return { price, feeAmount: 0n };
-  const fee =
-    isPaidInCurrency && feeCoinId === null ? toFixedPoint(transaction.fee) : convertUsd(transaction.feeUsd);
-  return { price, feeAmount: fee * FIXED_ONE };
+const getPrice = ({ price, currency, priceUsd, date }: Transaction, rates: DayRates) =>
+  currency === rates.currency ? toFixedPoint(price) : convertUsd(priceUsd, date, rates);
+
+/** Converted like the price. A fee in the transaction's own coin changes the quantity instead. */
+function getFeeAmount({ coinId, currency, fee, feeCoinId, feeUsd, date }: Transaction, rates: DayRates) {
+  if (fee === '0' || feeCoinId === coinId) return 0n;
+  const isPaidInCurrency = currency === rates.currency && feeCoinId === null;
+  return (isPaidInCurrency ? toFixedPoint(fee) : convertUsd(feeUsd, date, rates)) * FIXED_ONE;
 }
 
 function addQuantity(totals: Totals, quantity: bigint, paidAmount: bigint): void {
@@ -90,7 +96,8 @@ export function applyTransaction(
 ): void {
   const quantity = toFixedPoint(transaction.quantity);
   const coinFee = getCoinFee(coinId, transaction);
-  const { price, feeAmount } = getPriceAndFee(transaction, rates);
+  const price = getPrice(transaction, rates);
+  const feeAmount = getFeeAmount(transaction, rates);
 
   // Paying another coin's fee sells this coin at the fee's value.
   if (transaction.coinId !== coinId) sellQuantity(totals, coinFee, feeAmount);

@@ -1,4 +1,4 @@
-import { ascending, group } from 'd3-array';
+import { ascending } from 'd3-array';
 import type { Transaction } from '../../api/generated';
 
 export type OrderedFields = Pick<Transaction, 'id' | 'date' | 'time' | 'entryNumber'>;
@@ -20,8 +20,13 @@ function sortByTime<Item extends OrderedFields>(items: Item[]): Item[] {
 
 /** Each date's transactions, oldest first: by time where they have one, and otherwise in the order of entry. */
 export function groupByDateInOrder<Item extends OrderedFields>(items: readonly Item[]): Item[][] {
-  const itemsByDate = group([...items].sort(compareByDateAndEntry), ({ date }) => date);
-  return Array.from(itemsByDate.values(), sortByTime);
+  const groups: Item[][] = [];
+  for (const item of [...items].sort(compareByDateAndEntry)) {
+    const lastGroup = groups[groups.length - 1];
+    if (lastGroup?.[0]?.date === item.date) lastGroup.push(item);
+    else groups.push([item]);
+  }
+  return groups.map(sortByTime);
 }
 
 export const sortNewestFirst = <Item extends OrderedFields>(items: readonly Item[]): Item[] =>

@@ -31,6 +31,7 @@ const createPreview = (fields = {}) => ({
   existingRows: [],
   skippedRows: [],
   replacedOpeningBalanceCount: 0,
+  correctedCount: 0,
   shortenedNoteCount: 0,
   ...fields,
 });

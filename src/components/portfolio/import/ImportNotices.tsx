@@ -36,7 +36,11 @@ function OptionCard({ value, onValueChange, ...texts }: OptionCardProps) {
 
 type OnShowTab = (tab: 'addedRows' | 'skippedRows') => void;
 
-type CountBannerProps = { notice: 'skipped' | 'unpriced' | 'openings'; count: number; onShow: () => void };
+type CountBannerProps = {
+  notice: 'skipped' | 'unpriced' | 'corrected' | 'openings';
+  count: number;
+  onShow: () => void;
+};
 
 function CountBanner({ notice, count, onShow }: CountBannerProps) {
   const { t } = useTranslation();
@@ -52,12 +56,13 @@ function CountBanner({ notice, count, onShow }: CountBannerProps) {
   );
 }
 
-/** What the user should resolve before adding the rows. */
+/** What the user should check before adding the rows. */
 export function HoldingsWarnings({ preview, onShowTab }: { preview: ImportPreview; onShowTab: OnShowTab }) {
   const skippedCount = preview.skippedRows.filter(({ reason }) => !HARMLESS_REASONS.includes(reason)).length;
   const unpricedCount = preview.addedRows.filter(({ missingPrice }) => missingPrice).length;
   return (
     <>
+      <CountBanner notice="corrected" count={preview.correctedCount} onShow={() => onShowTab('addedRows')} />
       <CountBanner notice="skipped" count={skippedCount} onShow={() => onShowTab('skippedRows')} />
       <CountBanner notice="unpriced" count={unpricedCount} onShow={() => onShowTab('addedRows')} />
     </>

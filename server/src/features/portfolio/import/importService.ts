@@ -61,9 +61,7 @@ async function preparePlan(
     stateBytes,
     closingPrices,
     utcToday: getUtcDate(clock.now()),
-    stored: (await findAllTransactions(database, user.id)).map(
-      ({ note: _note, ...transaction }) => transaction,
-    ),
+    stored: await findAllTransactions(database, user.id),
     records: await findImportRecords(database, user.id),
     additionNotes: {
       opening_balance: translate('import.openingBalance'),

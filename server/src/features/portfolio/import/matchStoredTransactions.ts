@@ -6,7 +6,7 @@ import type { Transaction } from '../schemas.js';
 import type { Leg } from './createLegs.js';
 import type { ImportRecord } from './tables.js';
 
-export type StoredTransaction = Omit<Transaction, 'note'> & { symbol: string };
+export type StoredTransaction = Transaction & { symbol: string };
 
 // A spreadsheet that saves a file again drops the seconds and the last digits.
 const IDENTITY_DIGIT_COUNT = 8;
@@ -70,6 +70,8 @@ const getValueKey = ({
 }: Omit<Transaction, 'id' | 'entryNumber' | 'note'>) =>
   [coinId, kind, side, date, quantity, price, currency].join(' ');
 
+const isFromVersion1 = ({ entryNumber }: StoredTransaction) => entryNumber < FIRST_ENTRY_NUMBER;
+
 /** Version 1 stored a trade under the file's own ticker and date, and estimated every price that was not in USD. */
 function createVersion1Passes(
   getLegCoin: (leg: Leg) => string,
@@ -99,12 +101,26 @@ function createVersion1Passes(
     {
       getLegKey: (leg) => (hasUsdPrice(leg) && !leg.fields.isPriceEstimated ? undefined : getLegKey(leg)),
       getCandidateKey: (stored) =>
-        stored.time === null && (stored.isPriceEstimated || stored.entryNumber < FIRST_ENTRY_NUMBER)
+        stored.time === null && (stored.isPriceEstimated || isFromVersion1(stored))
           ? getKey(stored)
           : undefined,
     },
   ];
 }
+
+const getSignificantDigits = (decimal: string) => decimal.replace('.', '').replace(/^0+|0+$/g, '');
+
+/** Version 1 read the quantity in a Coinbase note in English notation, so that 0,3125 became 3125. */
+const NOTE_QUANTITY_PASS: Pass<StoredTransaction> = {
+  getLegKey: ({ isCounter, coin, fields, movement, amount }) =>
+    isCounter
+      ? [coin.id, fields.side, movement.timestamp.date, getSignificantDigits(amount.quantity)].join(' ')
+      : undefined,
+  getCandidateKey: (stored) =>
+    isFromVersion1(stored)
+      ? [stored.coinId, stored.side, stored.date, getSignificantDigits(stored.quantity)].join(' ')
+      : undefined,
+};
 
 /** For transactions that were entered by hand, imported by version 1, or exported by Paperwick. */
 const VALUE_PASSES: Pass<StoredTransaction>[] = [
@@ -175,6 +191,7 @@ function findLegsWithEqualSum(legs: Leg[], records: ImportRecord[], format: CsvF
 /**
  * Finds the legs that are already stored: by identity, and otherwise by value among the transactions that no
  * exchange's file has claimed. `valueMatches` gives the transaction of each leg of the second kind.
+ * `misreadMatches` gives those that version 1 stored with another coin or quantity; their legs do not count as stored.
  */
 export function matchStoredTransactions(
   legs: Leg[],
@@ -200,10 +217,17 @@ export function matchStoredTransactions(
   const claimingRecords =
     format === 'paperwick' ? [...matchedRecords] : records.filter(({ source }) => source !== 'paperwick');
   const claimedIds = new Set(claimingRecords.map(({ transactionId }) => transactionId));
-  const valueMatches = pairInPasses(
+  const matches = pairInPasses(
     legs.filter((leg) => !identifiedLegs.has(leg)),
     stored.filter(({ id }) => !claimedIds.has(id)),
-    VALUE_PASSES,
+    format === 'coinbase' ? [...VALUE_PASSES, NOTE_QUANTITY_PASS] : VALUE_PASSES,
   );
-  return { existingLegs: new Set([...identifiedLegs, ...valueMatches.keys()]), valueMatches };
+  const isMisread = ([{ fields }, match]: [Leg, StoredTransaction]) =>
+    isFromVersion1(match) && (match.coinId !== fields.coinId || match.quantity !== fields.quantity);
+  const valueMatches = new Map([...matches].filter((entry) => !isMisread(entry)));
+  return {
+    existingLegs: new Set([...identifiedLegs, ...valueMatches.keys()]),
+    valueMatches,
+    misreadMatches: new Map([...matches].filter(isMisread)),
+  };
 }

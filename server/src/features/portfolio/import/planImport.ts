@@ -92,12 +92,16 @@ function listHoldings(
     .sort((first, second) => first.name.localeCompare(second.name, 'en'));
 }
 
-function planOpeningRows(addedLegs: Leg[], { stored, records, coins, additionNotes }: PlanContext) {
+function planOpeningRows(
+  addedLegs: Leg[],
+  removed: StoredTransaction[],
+  { stored, records, coins, additionNotes }: PlanContext,
+) {
   const legsByFields = new Map<object, Leg>(addedLegs.map((leg) => [leg.fields, leg]));
   const symbols = new Map(coins.map(({ id, symbol }) => [id, symbol.toUpperCase()]));
   const { openings, replacedIds } = planOpeningBalances(
     stored,
-    addedLegs.map(({ fields }) => fields),
+    { added: addedLegs.map(({ fields }) => fields), removed },
     records,
   );
   const plannedOpenings = openings.map(({ fields, uncovered }) => {
@@ -140,13 +144,26 @@ export function planImport(file: ResolvedFile, context: PlanContext) {
     ),
     areWithdrawalsExternal: answers.areWithdrawalsExternal ?? false,
   });
-  const { existingLegs, valueMatches } = matchStoredTransactions(legs, file.format, stored, records);
+  const { existingLegs, valueMatches, misreadMatches } = matchStoredTransactions(
+    legs,
+    file.format,
+    stored,
+    records,
+  );
   const { addedLegs, excludedLegs, declinedRows } = applyAnswers(
     legs.filter((leg) => !existingLegs.has(leg)),
     answers,
   );
-  const { openings, replacedIds } = planOpeningRows(addedLegs, { ...context, records });
-  const addedFields = [...addedLegs, ...openings].map(({ fields }) => fields);
+  const misreadRows = addedLegs.flatMap((leg) => misreadMatches.get(leg) ?? []);
+  const { openings, replacedIds } = planOpeningRows(addedLegs, misreadRows, { ...context, records });
+  const deletedIds = new Set([...replacedIds, ...misreadRows.map(({ id }) => id)]);
+  const addedFields = [
+    ...addedLegs.map((leg) => {
+      const storedNote = misreadMatches.get(leg)?.note;
+      return storedNote ? { ...leg.fields, note: storedNote } : leg.fields;
+    }),
+    ...openings.map(({ fields }) => fields),
+  ];
 
   const createPreview = (): ImportPreview => ({
     format: file.format,
@@ -155,7 +172,7 @@ export function planImport(file: ResolvedFile, context: PlanContext) {
     coinQuestions: file.coinQuestions,
     holdingsAfter: listHoldings(
       stored,
-      [...stored.filter(({ id }) => !replacedIds.has(id)), ...addedFields],
+      [...stored.filter(({ id }) => !deletedIds.has(id)), ...addedFields],
       coins,
     ),
     addedRows: [...addedLegs.map(toImportRow), ...openings.map(({ row }) => row)].sort(compareLines),
@@ -166,6 +183,7 @@ export function planImport(file: ResolvedFile, context: PlanContext) {
       .sort(compareLines),
     skippedRows: [...file.skippedRows, ...skippedRows, ...declinedRows].sort(compareLines),
     replacedOpeningBalanceCount: replacedIds.size,
+    correctedCount: misreadRows.length,
     shortenedNoteCount: addedLegs.filter(({ fields }) => fields.note.length > MAX_NOTE_LENGTH).length,
   });
 
@@ -192,12 +210,12 @@ export function planImport(file: ResolvedFile, context: PlanContext) {
       };
     });
     const matchedRecords = Array.from(valueMatches, ([leg, { id }]) => createRecord(leg, id));
-    return { transactions, records: [...addedRecords, ...matchedRecords], deletedIds: [...replacedIds] };
+    return { transactions, records: [...addedRecords, ...matchedRecords], deletedIds: [...deletedIds] };
   }
 
   return {
     addedCount: addedFields.length,
-    transactionCount: stored.length + addedFields.length - replacedIds.size,
+    transactionCount: stored.length + addedFields.length - deletedIds.size,
     needsAnswers: [...file.skippedRows, ...skippedRows].some(({ reason }) => reason === 'needs_answer'),
     createPreview,
     createChanges,

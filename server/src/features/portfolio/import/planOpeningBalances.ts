@@ -44,12 +44,12 @@ function createOpeningBalance(
 }
 
 /**
- * Covers each sell that `stored` and `added` leave uncovered. The unedited opening balances of the coins in `added` are
- * planned again, so a file with the earlier buys replaces them.
+ * Covers each sell that is uncovered once `added` joins `stored` and `removed` leaves it.
+ * The unedited opening balances of the affected coins are planned again, so a file with the earlier buys replaces them.
  */
 export function planOpeningBalances(
   stored: StoredTransaction[],
-  added: TransactionFields[],
+  { added, removed }: { added: TransactionFields[]; removed: StoredTransaction[] },
   records: ImportRecord[],
 ) {
   const openingIdentities = new Map(
@@ -58,13 +58,17 @@ export function planOpeningBalances(
       .map(({ transactionId, identity }) => [transactionId, identity]),
   );
   const addedByCoinId = groupByAffectedCoin(added);
+  for (const { coinId } of removed) if (!addedByCoinId.has(coinId)) addedByCoinId.set(coinId, []);
+  const removedRows = new Set(removed);
   const replaceable = new Set(
     stored.filter(
       (row) => addedByCoinId.has(row.coinId) && openingIdentities.get(row.id) === getOpeningIdentity(row),
     ),
   );
   const replaceableByIdentity = groupBy([...replaceable], getOpeningIdentity);
-  const keptByCoinId = groupByAffectedCoin(stored.filter((row) => !replaceable.has(row)));
+  const keptByCoinId = groupByAffectedCoin(
+    stored.filter((row) => !replaceable.has(row) && !removedRows.has(row)),
+  );
 
   const openings: { fields: TransactionFields; uncovered: ReplayedRow }[] = [];
   for (const [coinId, addedRows] of addedByCoinId) {

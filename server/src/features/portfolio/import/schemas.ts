@@ -148,6 +148,10 @@ export const importPreviewSchema = z
     replacedOpeningBalanceCount: z.int32().meta({
       description: "Earlier imports' opening balances that this file's rows cover in whole or in part.",
     }),
+    correctedCount: z.int32().meta({
+      description:
+        'Transactions that version 1 imported with a wrong coin or quantity, and that addedRows replace.',
+    }),
     shortenedNoteCount: z.int32(),
   })
   .meta({ id: 'ImportPreview' });
