@@ -82,6 +82,11 @@ describe('a preview', () => {
     ]);
   });
 
+  it('says that it corrects rows which an earlier version misread', async () => {
+    await openPreview({ correctedCount: 2 });
+    expect(screen.getByText(/misread 2 rows of this file/)).toBeOnTheScreen();
+  });
+
   it('warns of skipped rows that can change a holding, but not of cash', async () => {
     await openPreview({
       skippedRows: [

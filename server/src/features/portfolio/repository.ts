@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { coins } from '../markets/tables.js';
 import { FIRST_ENTRY_NUMBER } from './limits.js';
@@ -81,16 +81,23 @@ export function findAllTransactions(database: Database, userId: string) {
     .orderBy(date, entryNumber, id);
 }
 
-/** The transactions that affect the holdings of `coinIds`, or all of them without it. */
+/** The transactions that affect the holding of `affectedCoinId`, or all of them without it. */
 export function findQuantityRows(
   database: Database,
   userId: string,
-  coinIds?: string[],
+  affectedCoinId?: string,
 ): Promise<QuantityFields[]> {
   return database
     .select(quantityColumns)
     .from(transactions)
-    .where(and(matchUser(userId), coinIds && or(inArray(coinId, coinIds), inArray(feeCoinId, coinIds))));
+    .where(
+      and(
+        matchUser(userId),
+        affectedCoinId === undefined
+          ? undefined
+          : or(eq(coinId, affectedCoinId), eq(feeCoinId, affectedCoinId)),
+      ),
+    );
 }
 
 export async function updateTransactionRow(

@@ -5,7 +5,8 @@ import { formatCalendarDate } from '../../i18n/formats.js';
 import type { Language } from '../../i18n/languages.js';
 import { getCoin } from '../markets/coinRepository.js';
 import { MIN_TRANSACTION_DATE } from './limits.js';
-import { getAffectedCoinIds, groupByAffectedCoin, replayQuantities } from './quantities.js';
+import { getAffectedCoinIds, replayQuantities } from './quantities.js';
+import { isHoldingProvenCovered } from './quantityBound.js';
 import { findQuantityRows } from './repository.js';
 import type { TransactionFields } from './schemas.js';
 import type { EnteredFields } from './transactionFields.js';
@@ -30,16 +31,16 @@ function getShortfallCode(coinId: string, saved: TransactionFields | undefined) 
   return saved.kind === 'trade' ? 'sell_exceeds_holding' : 'holding_too_small';
 }
 
-/** Replays each coin that a write affected. `removed` is the row before the write, and `saved` the row after it. */
+/** Checks each coin that a write affected. `removed` is the row before the write, and `saved` the row after it. */
 export async function assertHoldingsNeverNegative(
   database: Database,
   { userId, language }: { userId: string; language: Language },
   { removed, saved }: { removed: TransactionFields | undefined; saved?: TransactionFields },
 ): Promise<void> {
   const coinIds = [...new Set([saved, removed].flatMap((row) => (row ? getAffectedCoinIds(row) : [])))];
-  const rowsByCoinId = groupByAffectedCoin(await findQuantityRows(database, userId, coinIds));
   for (const coinId of coinIds) {
-    const [shortfall] = replayQuantities(coinId, rowsByCoinId.get(coinId) ?? []).shortfalls;
+    if (await isHoldingProvenCovered(database, userId, coinId)) continue;
+    const [shortfall] = replayQuantities(coinId, await findQuantityRows(database, userId, coinId)).shortfalls;
     if (!shortfall) continue;
     const { symbol } = await getCoin(database, coinId);
     throw new ApiError(409, getShortfallCode(coinId, saved), {
