@@ -4,10 +4,9 @@ import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { MINUTE_MS } from '../../src/durations.js';
 import { evaluateAlerts } from '../../src/features/alerts/evaluateAlerts.js';
 import { priceAlerts } from '../../src/features/alerts/tables.js';
-import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
 import { coins } from '../../src/features/markets/tables.js';
 import { findTrackedCoinIds } from '../../src/features/markets/trackedCoins.js';
-import { createFeedCoin, publishPrices } from '../support/prices.js';
+import { publishPrices, publishRow } from '../support/prices.js';
 import type { TestUser } from '../support/testUser.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { publishBitcoinPrices, putAlert } from './alertRequests.js';
@@ -161,12 +160,7 @@ describe('alert evaluation', () => {
   it('ignores an unconfirmed spike', async () => {
     await putAlert(user);
     server.clock.advance(15_000);
-    const now = server.clock.now();
-    await publishSnapshot(
-      server.dependencies,
-      [createFeedCoin('bitcoin', now, { priceUsd: '6000000' })],
-      now,
-    );
+    await publishRow(server, 'bitcoin', { priceUsd: '6000000' });
     await publishBitcoinPrices(server, ['69910']);
     expect(await collectSends()).toEqual([]);
   });

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/db/runInTransaction.js';
 import { HOUR_MS, MINUTE_MS } from '../../src/durations.js';
-import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
 import { applyRedenomination } from '../../src/features/markets/redenomination/applyRedenomination.js';
-import { createFeedCoin, createHistory, publishPrices } from '../support/prices.js';
+import { createHistory, publishPrices, publishRow } from '../support/prices.js';
 import type { TestUser } from '../support/testUser.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { waitForBlockedQuery } from '../support/waitForBlockedQuery.js';
@@ -108,9 +107,7 @@ describe('a change of unit that spans several polls', () => {
     await saveTransaction('buy', '5000');
     for (const [priceUsd, circulatingSupply] of polls) {
       server.clock.advance(intervalMs);
-      const now = server.clock.now();
-      const row = createFeedCoin('token', now, { priceUsd, statistics: { circulatingSupply } });
-      await publishSnapshot(server.dependencies, [row], now);
+      await publishRow(server, 'token', { priceUsd, statistics: { circulatingSupply } });
     }
     return (await getItems('/v1/transactions'))[0].quantity;
   }

@@ -31,6 +31,16 @@ export function createFeedCoin(id: string, now: Date, fields: FeedCoinFields = {
   return { ...defaults, ...fields, statistics: { ...MISSING_STATISTICS, ...fields.statistics } };
 }
 
+/** Publishes one row at the clock's time. A move of more than 50% stays unconfirmed. */
+export function publishRow(
+  { dependencies }: { dependencies: Dependencies },
+  id: string,
+  fields: FeedCoinFields,
+): Promise<void> {
+  const now = dependencies.clock.now();
+  return publishSnapshot(dependencies, [createFeedCoin(id, now, fields)], now);
+}
+
 /**
  * Publishes one snapshot of these coins at the clock's time, creating unknown ones:
  * `{ bitcoin: '60000', ton: { priceUsd: '5', change24hPct: 12 } }`. It confirms a move of more than 50% at once.

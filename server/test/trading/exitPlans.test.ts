@@ -1,7 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/durations.js';
-import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
-import { createFeedCoin, publishPrices } from '../support/prices.js';
+import { publishPrices, publishRow } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { createTrader, publishPricePath, type Trader } from './trader.js';
 
@@ -151,11 +150,7 @@ describe('triggering', () => {
   it('ignores an unconfirmed quote', async () => {
     const tradeId = await buyEthereum();
     server.clock.advance(15_000);
-    await publishSnapshot(
-      server.dependencies,
-      [createFeedCoin('ethereum', server.clock.now(), { priceUsd: '1' })],
-      server.clock.now(),
-    );
+    await publishRow(server, 'ethereum', { priceUsd: '1' });
     await moveEthereum('100');
     expect((await trader.getTrade(tradeId)).status).toBe('open');
   });

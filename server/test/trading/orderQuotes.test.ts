@@ -1,8 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/durations.js';
 import { findTrackedCoinIds } from '../../src/features/markets/trackedCoins.js';
-import { publishSnapshot } from '../../src/features/markets/publishSnapshot.js';
-import { createFeedCoin, publishPrices } from '../support/prices.js';
+import { publishPrices, publishRow } from '../support/prices.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { createTrader, type Trader } from './trader.js';
 
@@ -72,12 +71,7 @@ describe('fill price', () => {
   it('ignores a spike that the next poll reverses', async () => {
     await trader.buyCoin('bitcoin', { quantity: '0.1' });
     server.clock.advance(15_000);
-    const now = server.clock.now();
-    await publishSnapshot(
-      server.dependencies,
-      [createFeedCoin('bitcoin', now, { priceUsd: '6000000' })],
-      now,
-    );
+    await publishRow(server, 'bitcoin', { priceUsd: '6000000' });
     server.clock.advance(15_000);
     await publishPrices(server, { bitcoin: '60000' });
     expect((await trader.sellCoin('bitcoin')).body.trade).toMatchObject({

@@ -1,26 +1,12 @@
+import { CURRENCIES } from '../../markets/exchangeRates/currencies.js';
+
 /** Also a coin's ticker, so it counts as money only as a quote or on Binance, where Ronin is RONIN. */
 export const ROMANIAN_LEU = 'RON';
 
 // Not every ISO code: MNT, BOB and SOS are coins wherever an exchange lists them.
 const FIAT_CURRENCIES = new Set([
-  ...[
-    'USD',
-    'EUR',
-    'GBP',
-    'CHF',
-    'TRY',
-    'BRL',
-    'MXN',
-    'CAD',
-    'AUD',
-    'AED',
-    'ARS',
-    'BGN',
-    'CLP',
-    'CNY',
-    'COP',
-    'CZK',
-  ],
+  ...CURRENCIES,
+  ...['AED', 'ARS', 'BGN', 'CLP', 'CNY', 'COP', 'CZK'],
   ...[
     'DKK',
     'EGP',
