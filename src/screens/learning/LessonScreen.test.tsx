@@ -6,7 +6,7 @@ import { pressButton, runAndFlush } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { LESSON_IDS } from '../../domain/learning/lessonIds';
 import { LESSONS } from '../../domain/learning/lessons';
-import { useLessonUpload } from '../../store/learning/useLessonUpload';
+import { useResultUpload } from '../../store/learning/useResultUpload';
 import { languageChanged } from '../../store/preferencesSlice';
 import { LessonScreen } from './LessonScreen';
 
@@ -26,7 +26,7 @@ async function finishLesson() {
 }
 
 function SignedInLessonScreen(props) {
-  useLessonUpload();
+  useResultUpload();
   return <LessonScreen {...props} />;
 }
 
