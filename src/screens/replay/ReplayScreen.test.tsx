@@ -9,7 +9,6 @@ import { REPLAY_SCENARIO_IDS } from '../../store/replay/replaySlice';
 import { advanceReplay, startReplay } from '../../store/replay/replayThunks';
 import { endSession, startSession } from '../../store/session/sessionThunks';
 
-const BOB = createUser({ id: '00000000-0000-4000-8000-0000000000b0', email: 'bob@example.com' });
 const SAVE_ROUTE = 'PUT /v1/replay-results/:id';
 
 function createDevice(candles = createFlatCandles()) {
@@ -151,8 +150,10 @@ it("leaves no replay of a user's after sign-out", async () => {
 });
 
 describe('a replay that is running when the sign-in expires', () => {
+  const owner = createUser();
+
   async function expireSession() {
-    const { device, store } = await openReplay({ user: createUser() });
+    const { device, store } = await openReplay({ user: owner });
     await runAndFlush(() => store.dispatch(endSession('expired')));
     const signIn = (user) =>
       runAndFlush(() => store.dispatch(startSession(device.accounts.createSession(user))));
@@ -163,17 +164,17 @@ describe('a replay that is running when the sign-in expires', () => {
     const { device, store, signIn } = await expireSession();
     await playDays(store, 90);
 
-    await signIn(BOB);
+    await signIn(createUser());
     expect(device.api.getRequests(SAVE_ROUTE)).toEqual([]);
 
-    await signIn(createUser());
+    await signIn(owner);
     expect(device.api.getRequests(SAVE_ROUTE)).toHaveLength(1);
   });
 
   it('ends when another user signs in', async () => {
     const { store, signIn } = await expireSession();
 
-    await signIn(BOB);
+    await signIn(createUser());
 
     expect(store.getState().replay.active).toBeNull();
   });
