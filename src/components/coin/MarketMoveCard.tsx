@@ -8,11 +8,13 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useGetMarketMoveQuery } from '../../store/api/coinApi';
 import { useCurrencyConverter } from '../../store/currency/useCurrencyConverter';
 import { radii, spacing, useColors } from '../../theme';
-import { AppText, Card, Divider, getChangeColor, SignedText } from '../common';
+import { AppText, Card, Divider, getChangeColor, SignedText, Skeleton, SkeletonGroup } from '../common';
 import { ClusterHeadline } from './ClusterHeadline';
 import { useHistoryPolling } from './useHistoryPolling';
 
 const BAR_HEIGHT = 6;
+// With a comparison and a headline of two lines.
+const TYPICAL_CARD_HEIGHT = 181;
 
 type MoveRow = { label: string; changePct: number };
 
@@ -99,6 +101,13 @@ export function MarketMoveCard({ coin, range, changePct, topCluster }: MarketMov
     );
   }
 
+  if (!move && query.isFetching && !query.isError) {
+    return (
+      <SkeletonGroup>
+        <Skeleton height={TYPICAL_CARD_HEIGHT} />
+      </SkeletonGroup>
+    );
+  }
   const comparison = renderComparison();
   if (!comparison && !topCluster) return null;
   return (

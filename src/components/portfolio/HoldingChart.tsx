@@ -88,12 +88,12 @@ export function HoldingChart({ holding: { coinId, averageCost }, transactions }:
       ) : (
         <ChartPlaceholder chart={chart} height={CHART_HEIGHT} />
       )}
+      <RangeSelector ranges={RANGES} value={range} onChange={setRange} />
       {earlierTradeCount > 0 && (
         <AppText variant="bodySmall" color="textTertiary">
           {t('portfolio.holding.earlierTrades', { count: earlierTradeCount })}
         </AppText>
       )}
-      <RangeSelector ranges={RANGES} value={range} onChange={setRange} />
     </View>
   );
 }

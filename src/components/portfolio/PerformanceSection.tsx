@@ -73,13 +73,13 @@ export function PerformanceSection({ holdings, summary }: PerformanceSectionProp
       ) : (
         <HistoryPlaceholder query={query} />
       )}
+      <RangeSelector ranges={zPortfolioRange.options} value={range} onChange={setRange} />
       {excludedCoinIds.length > 0 && <ExcludedCoinsNote coinIds={excludedCoinIds} />}
       {chartStartTime !== undefined && (
         <AppText variant="bodySmall" color="textTertiary">
           {t('portfolio.history.chartStart', { date: formatDate(chartStartTime) })}
         </AppText>
       )}
-      <RangeSelector ranges={zPortfolioRange.options} value={range} onChange={setRange} />
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { BuyCautionLine } from './BuyCautionLine';
 import { CashShareControls } from './CashShareControls';
 import { OrderSubmitButton } from './OrderSubmitButton';
 import { PlanRow } from './plan/PlanRow';
+import { useCanSuggestPlan } from './plan/useSuggestedPlan';
 import { useAccountValuation } from './useAccountValuation';
 import { useBuyForm } from './useBuyForm';
 import type { OrderPlacement } from './useOrderPlacement';
@@ -35,6 +36,8 @@ export function BuyPanel({ isHidden, ...formOptions }: BuyPanelProps) {
   const navigation = useNavigation();
   const form = useBuyForm(formOptions);
   const valuation = useAccountValuation(account);
+  // Loads what Plan this trade waits for.
+  useCanSuggestPlan(coin.id);
   const { estimate, limit } = form;
   const position = account.positions.find(({ coinId }) => coinId === coin.id);
 

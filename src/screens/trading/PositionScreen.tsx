@@ -15,6 +15,7 @@ import {
 import { RedenominationNotice } from '../../components/markets/RedenominationNotice';
 import { StalePricesBanner } from '../../components/markets/StalePricesBanner';
 import { EntryContextCard } from '../../components/trading/EntryContextCard';
+import { useCanSuggestPlan } from '../../components/trading/plan/useSuggestedPlan';
 import { PositionFooter } from '../../components/trading/PositionFooter';
 import { PositionSections } from '../../components/trading/PositionSections';
 import { TradeHeader } from '../../components/trading/TradeHeader';
@@ -39,6 +40,8 @@ export function PositionScreen({ route, navigation }: RootScreenProps<'Position'
     ? undefined
     : (accountQuery.data?.positions.find(({ id }) => id === tradeId) ?? detail?.trade);
   const firstOrder = detail?.orders[0];
+  // Loads what the exit plan's form waits for.
+  useCanSuggestPlan(position?.coinId);
 
   const isFocused = useIsFocused();
   useEffect(() => {

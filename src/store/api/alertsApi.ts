@@ -14,6 +14,13 @@ import {
   zPriceAlertList,
 } from '../../api/generated/zod.gen';
 
+/** The list is ordered newest first. */
+function upsertAlert({ items }: PriceAlertList, alert: PriceAlert): void {
+  const index = items.findIndex(({ id }) => id === alert.id);
+  if (index === -1) items.unshift(alert);
+  else items[index] = alert;
+}
+
 export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notifications'] }).injectEndpoints({
   endpoints: (build) => ({
     listAlerts: build.query<PriceAlertList, void>({
@@ -29,6 +36,13 @@ export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notific
       }),
       responseSchema: zPriceAlert,
       invalidatesTags: ['Alerts', 'Progress'],
+      async onQueryStarted(_input, { dispatch, queryFulfilled }) {
+        const alert = (await queryFulfilled.catch(() => undefined))?.data;
+        if (alert)
+          dispatch(
+            alertsApi.util.updateQueryData('listAlerts', undefined, (list) => upsertAlert(list, alert)),
+          );
+      },
     }),
     updateAlert: build.mutation<PriceAlert, PriceAlertUpdate & { id: string }>({
       query: ({ id, ...data }) => ({ url: `/v1/alerts/${id}`, method: 'PATCH', data }),
@@ -41,12 +55,25 @@ export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notific
             if (alert) alert.active = input.active ?? alert.active;
           }),
         );
-        await queryFulfilled.catch(patch.undo);
+        const alert = (await queryFulfilled.catch(patch.undo))?.data;
+        // The response to a change of `active` alone could undo a later one.
+        if (alert && input.condition)
+          dispatch(
+            alertsApi.util.updateQueryData('listAlerts', undefined, (list) => upsertAlert(list, alert)),
+          );
       },
     }),
     deleteAlert: build.mutation<void, string>({
       query: (id) => ({ url: `/v1/alerts/${id}`, method: 'DELETE' }),
       invalidatesTags: ['Alerts'],
+      async onQueryStarted(alertId, { dispatch, queryFulfilled }) {
+        if (!(await queryFulfilled.catch(() => undefined))) return;
+        dispatch(
+          alertsApi.util.updateQueryData('listAlerts', undefined, (list) => {
+            list.items = list.items.filter(({ id }) => id !== alertId);
+          }),
+        );
+      },
     }),
     listNotifications: build.infiniteQuery<NotificationPage, void, string | null>({
       infiniteQueryOptions: {

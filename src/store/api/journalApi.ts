@@ -1,6 +1,6 @@
 import type { TradeChart, TradeExport, TradeJournal, TradeJournalChanges } from '../../api/generated';
 import { zTradeChart, zTradeExport, zTradeJournal } from '../../api/generated/zod.gen';
-import { tradingApi } from './tradingApi';
+import { cacheTradeFields, tradingApi } from './tradingApi';
 
 export const journalApi = tradingApi.injectEndpoints({
   endpoints: (build) => ({
@@ -16,6 +16,8 @@ export const journalApi = tradingApi.injectEndpoints({
       }),
       responseSchema: zTradeJournal,
       invalidatesTags: ['MockAccount', 'MockTrade'],
+      onQueryStarted: ({ tradeId }, { dispatch, queryFulfilled }) =>
+        dispatch(cacheTradeFields(tradeId, queryFulfilled)),
     }),
     exportTrades: build.mutation<TradeExport, void>({
       query: () => ({ url: '/v1/mock/trade-export' }),

@@ -1,16 +1,38 @@
-import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../../theme';
-import { Skeleton, SkeletonGroup } from '../../common';
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing } from '../../../theme';
+import { Card, Skeleton } from '../../common';
 import { PLAN_CHART_HEIGHT } from './PlanChart';
+import { EXIT_LEVELS } from './usePlanLines';
 
+const FIGURE_COUNT = 3;
+
+/** The shape of a plan's chart, fields and outcome. Put it in a `SkeletonGroup`. */
 export function PlanSkeleton() {
   return (
-    <SkeletonGroup style={styles.group}>
+    <>
       <Skeleton height={PLAN_CHART_HEIGHT} />
-      <Skeleton height={sizes.field} />
-      <Skeleton height={120} />
-    </SkeletonGroup>
+      <View style={styles.row}>
+        {EXIT_LEVELS.map(({ level }) => (
+          <View key={level} style={styles.cell}>
+            <Skeleton width="40%" height={12} />
+            <Skeleton height={sizes.field} radius={radii.control} />
+          </View>
+        ))}
+      </View>
+      <Skeleton width="65%" height={12} />
+      <Card style={styles.row}>
+        {Array.from({ length: FIGURE_COUNT }, (_, index) => (
+          <View key={index} style={styles.cell}>
+            <Skeleton width="75%" height={12} />
+            <Skeleton width="55%" height={16} />
+          </View>
+        ))}
+      </Card>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1, gap: spacing.sm },
+});

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { zTradeNote } from '../../../api/generated/zod.gen';
 import type { TradePlan } from '../../../domain/trading/tradePlan';
+import { sizes } from '../../../theme';
 import { AppText, TextField } from '../../common';
 import { SetupTagChips } from '../../journal/SetupTagChips';
 
@@ -25,7 +26,10 @@ export function ReasonFields({ reason, onChange }: ReasonFieldsProps) {
         onChangeText={(text) => onChange({ ...reason, entryNote: text || null })}
         maxLength={zTradeNote.maxLength ?? undefined}
         multiline
+        style={styles.note}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ note: { minHeight: sizes.touchTarget } });
