@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
+import { createRowSubquery } from '../../db/createRowSubquery.js';
 import type { Database } from '../../db/database.js';
 import { pickChangedColumns } from '../../db/rows.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -24,41 +25,41 @@ function toProgressRow({ timeZone, day, statistics, unlockTimes, ...fields }: St
   return { ...fields, taskDate: day?.date ?? null, taskDayEndsAt: day?.endsAt ?? null };
 }
 
+const selectProgress = createRowSubquery(userProgress);
+const selectStatistics = createRowSubquery(userStatistics);
+
+const currentTasks = sql<DailyTask[]>`(
+  SELECT coalesce(json_agg(json_build_object(
+    'type', type, 'target', target, 'progress', progress, 'xpReward', xp_reward, 'done', done) ORDER BY xp_reward, type), '[]')
+  FROM daily_tasks JOIN user_progress USING (user_id) WHERE user_id = users.id AND date = task_date)`;
+
+const unlockedAchievements = sql<[AchievementCode, string][]>`(
+  SELECT coalesce(json_agg(json_build_array(code, unlocked_at)), '[]') FROM achievements WHERE user_id = users.id)`;
+
 /** The user's row of `user_progress`, or its defaults, with their time zone. */
 export async function getProgressRow(database: Database, userId: string) {
   const [user] = await database
-    .select({ timeZone: users.timeZone, row: userProgress })
+    .select({ timeZone: users.timeZone, row: selectProgress(eq(userProgress.userId, userId)) })
     .from(users)
-    .leftJoin(userProgress, eq(userProgress.userId, users.id))
     .where(eq(users.id, userId));
   if (!user) throw new ApiError(401, 'unauthorized');
   const { timeZone, row } = user;
   return { ...(row ?? toProgressRow(createEmptyProgress(userId, timeZone))), timeZone };
 }
 
-const { userId: _userId, ...statisticsColumns } = getTableColumns(userStatistics);
-
-const currentTasks = sql<DailyTask[]>`(
-  SELECT coalesce(json_agg(json_build_object(
-    'type', type, 'target', target, 'progress', progress, 'xpReward', xp_reward, 'done', done) ORDER BY xp_reward, type), '[]')
-  FROM daily_tasks WHERE user_id = users.id AND date = user_progress.task_date)`;
-
-const unlockedAchievements = sql<[AchievementCode, string][]>`(
-  SELECT coalesce(json_agg(json_build_array(code, unlocked_at)), '[]') FROM achievements WHERE user_id = users.id)`;
+const omitUserId = ({ userId, ...statistics }: typeof userStatistics.$inferSelect): Statistics => statistics;
 
 /** One statement, because every order and every other activity runs it. */
 export async function loadProgress(database: Database, userId: string): Promise<StoredProgress> {
   const [user] = await database
     .select({
       timeZone: users.timeZone,
-      row: userProgress,
-      statistics: statisticsColumns,
+      row: selectProgress(eq(userProgress.userId, userId)),
+      statistics: selectStatistics(eq(userStatistics.userId, userId)),
       tasks: currentTasks,
       unlocks: unlockedAchievements,
     })
     .from(users)
-    .leftJoin(userProgress, eq(userProgress.userId, users.id))
-    .leftJoin(userStatistics, eq(userStatistics.userId, users.id))
     .where(eq(users.id, userId));
   if (!user) throw new ApiError(401, 'unauthorized');
   const { timeZone, row, statistics, tasks, unlocks } = user;
@@ -67,7 +68,7 @@ export async function loadProgress(database: Database, userId: string): Promise<
     ...fields,
     timeZone,
     day: taskDate && taskDayEndsAt ? { date: taskDate, endsAt: taskDayEndsAt, tasks } : null,
-    statistics,
+    statistics: statistics && omitUserId(statistics),
     unlockTimes: Object.fromEntries(unlocks.map(([code, unlockedAt]) => [code, new Date(unlockedAt)])),
   };
 }

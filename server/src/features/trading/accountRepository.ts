@@ -3,19 +3,20 @@ import type { Database } from '../../db/database.js';
 import { INITIAL_CASH_USDT } from './limits.js';
 import { mockAccounts, type MockAccountRow } from './tables.js';
 
+/** The account of a user without a row. */
+export const createInitialAccount = (userId: string): MockAccountRow => ({
+  userId,
+  cashUsdt: INITIAL_CASH_USDT,
+  resetCount: 0,
+  resetAt: null,
+  resetRequestId: null,
+  lastOrderAt: null,
+  orderCount: 0,
+});
+
 export async function getAccount(database: Database, userId: string): Promise<MockAccountRow> {
   const [account] = await database.select().from(mockAccounts).where(eq(mockAccounts.userId, userId));
-  return (
-    account ?? {
-      userId,
-      cashUsdt: INITIAL_CASH_USDT,
-      resetCount: 0,
-      resetAt: null,
-      resetRequestId: null,
-      lastOrderAt: null,
-      orderCount: 0,
-    }
-  );
+  return account ?? createInitialAccount(userId);
 }
 
 export async function saveAccount(

@@ -17,7 +17,7 @@ export type OrderTerms = Pick<MockOrderRow, 'id' | 'triggerPriceUsd' | 'isAtLast
 /** All of the user's positions, given `trade` in the ordered coin. */
 function listPositions(
   { otherPositions, quote }: TradingState,
-  trade: MockTradeRow | undefined,
+  trade: MockTradeRow | null,
 ): PositionSnapshot[] {
   if (trade?.status !== 'open') return otherPositions;
   return [...otherPositions, { coinId: quote.id, quantity: trade.quantity, priceUsd: quote.priceUsd }];

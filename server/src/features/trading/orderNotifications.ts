@@ -5,7 +5,7 @@ import { formatNumber } from '../../i18n/formats.js';
 import { roundQuote } from '../markets/roundQuote.js';
 import { defineNotificationKind } from '../notifications/notificationKind.js';
 import { insertNotifications } from '../notifications/notificationService.js';
-import { loadQuote } from './orderMarket.js';
+import { loadQuote } from './orderQuote.js';
 import type { MockLimitOrderRow } from './tables.js';
 
 const CENT_DIGITS = { minimumFractionDigits: 2, maximumFractionDigits: 2 };

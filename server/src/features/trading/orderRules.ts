@@ -2,7 +2,7 @@ import { Big } from '../../decimal.js';
 import { ApiError } from '../../http/ApiError.js';
 import { isQuoteExpired, isQuoteTradable, MAX_QUOTE_AGE_MS } from '../markets/quoteRules.js';
 import { MAX_ORDER_COUNT, MAX_POSITION_COUNT, MAX_SLIPPAGE_RATIO } from './limits.js';
-import type { OrderQuote } from './orderMarket.js';
+import type { OrderQuote } from './orderQuote.js';
 import type { OrderRequest } from './schemas.js';
 import type { TradingState } from './tradingState.js';
 

@@ -10,18 +10,6 @@ export const findPositions = (database: Database, userId: string): Promise<MockT
     .where(and(eq(mockTrades.userId, userId), openTradeCondition))
     .orderBy(mockTrades.entryAt, mockTrades.id);
 
-export async function findPosition(
-  database: Database,
-  userId: string,
-  coinId: string,
-): Promise<MockTradeRow | undefined> {
-  const [position] = await database
-    .select()
-    .from(mockTrades)
-    .where(and(eq(mockTrades.userId, userId), eq(mockTrades.coinId, coinId), openTradeCondition));
-  return position;
-}
-
 export async function insertTrade(
   transaction: Database,
   trade: typeof mockTrades.$inferInsert,

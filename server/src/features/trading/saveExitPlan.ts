@@ -1,5 +1,5 @@
 import { ApiError } from '../../http/ApiError.js';
-import { loadQuote } from './orderMarket.js';
+import { loadQuote } from './orderQuote.js';
 import { checkExitPlan, readTradePlan, replaceExitPlan, type ExitPlan } from './planRules.js';
 import { updateTrade } from './positionRepository.js';
 import { applyPriceExtremes } from './priceExtremes.js';
