@@ -177,6 +177,14 @@ describe('transactions that version 1 imported', () => {
     });
   });
 
+  it("are converted to a coin's new unit once the user has confirmed the coin", async () => {
+    await publishPrices(server, { bittorrent: { symbol: 'BTT', priceUsd: '0.000001' } });
+    await addImported({ coinId: 'bittorrent', quantity: '100000', priceUsd: '0.001', date: '2021-03-01' });
+    const csv = createBinanceCsv('2021-03-01 10:00:00,BTTUSDT,BUY,0.001,100000BTT,100USDT,');
+    const coinChoices = [{ symbol: 'BTT', coinId: 'bittorrent' }];
+    expect(await previewHoldings(user, csv, { coinChoices })).toEqual({ bittorrent: '100000000' });
+  });
+
   describe("under a ticker's later owner", () => {
     const csv = createKrakenCsv('T1,LUNA/USD,2024-01-16 08:00:00,buy,0.0001,100,0,1000000');
 

@@ -42,6 +42,14 @@ export function ReplayResultView({
   const summary = useMemo(() => summarizeReplay(candles, decisions, seed), [candles, decisions, seed]);
   const { trades, returnPct, holdingReturnPct, largestMove } = summary;
   const { changePct, exposure } = largestMove;
+  const leadSentences = [
+    t(changePct < 0 ? 'replay.result.largestFall' : 'replay.result.largestRise', {
+      change: formatPercent(Math.abs(changePct), 1),
+    }),
+    'dayCount' in exposure
+      ? t(`replay.result.exposure.${exposure.type}`, { count: exposure.dayCount })
+      : t(`replay.result.exposure.${exposure.type}`),
+  ];
   const markers = useTradeMarkers(candles, { trades, position: null });
   const points = candles
     .slice(getCandleIndex(0))
@@ -72,14 +80,7 @@ export function ReplayResultView({
           <AppText variant="title" role="heading">
             {t(`replay.scenario.${scenarioId ?? 'random'}`)}
           </AppText>
-          <AppText color="textSecondary">
-            {t(changePct < 0 ? 'replay.result.largestFall' : 'replay.result.largestRise', {
-              change: formatPercent(Math.abs(changePct), 1),
-            })}{' '}
-            {'dayCount' in exposure
-              ? t(`replay.result.exposure.${exposure.type}`, { count: exposure.dayCount })
-              : t(`replay.result.exposure.${exposure.type}`)}
-          </AppText>
+          <AppText color="textSecondary">{leadSentences.join(' ')}</AppText>
         </View>
         <Card variant="gold">
           <LineChart
