@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { api } from '../../src/store/api/api';
+import { setupListeners } from '@reduxjs/toolkit/query';
 import type { Currency, ReplayCandle, ReplayScenarioId, Session } from '../../src/api/generated';
 import { rescaleCandles } from '../../src/domain/replay/candles';
 import type { Language } from '../../src/i18n/languages';
@@ -52,6 +52,14 @@ function unmountCoveredScreens() {
   navigationRef.resetRoot({ routes: [{ ...topRoute, state }] });
 }
 
+/** Refetches every subscribed query, as a return to the foreground does. */
+function refetchQueries(store: AppStore) {
+  setupListeners(store.dispatch, (dispatch, { onFocus }) => {
+    dispatch(onFocus());
+    return () => undefined;
+  });
+}
+
 /** Lets the panel and the end-to-end tests set the app's state and route directly. */
 export function createPreviewDriver(store: AppStore) {
   return {
@@ -64,7 +72,7 @@ export function createPreviewDriver(store: AppStore) {
     navigate: (name: string, params?: object) =>
       navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true })),
     async refreshData() {
-      store.dispatch(api.internalActions.onFocus());
+      refetchQueries(store);
       await store.dispatch(refreshMarket());
     },
     startReplay: (scenarioId: ReplayScenarioId, candles: ReplayCandle[]) =>

@@ -10,8 +10,7 @@ import { setPreviewUrl } from './previewUrls';
 export default async function setUpServers({ workers }: FullConfig) {
   if (process.env.E2E_PREVIEW_URL) return undefined;
 
-  const previewBuild = await buildPreview();
-  const stopFunctions = [previewBuild.remove];
+  const stopFunctions: (() => Promise<void>)[] = [];
   async function tearDown() {
     for (const stop of stopFunctions.reverse()) await stop();
   }
@@ -22,14 +21,19 @@ export default async function setUpServers({ workers }: FullConfig) {
     return apiServer.url;
   }
 
-  const results = await Promise.allSettled(
-    Array.from({ length: workers }, async (_, parallelIndex) => {
-      const apiUrl = process.env.E2E_API_URL || (await startApi());
-      const previewServer = await previewBuild.startServer(apiUrl);
-      stopFunctions.push(previewServer.stop);
-      setPreviewUrl(parallelIndex, previewServer.url);
-    }),
-  );
+  async function startWorkerServers(parallelIndex: number) {
+    const apiUrl = process.env.E2E_API_URL || (await startApi());
+    const previewServer = await (await previewBuildPromise).startServer(apiUrl);
+    stopFunctions.push(previewServer.stop);
+    setPreviewUrl(parallelIndex, previewServer.url);
+  }
+
+  // The API servers seed their databases while the preview is built.
+  const previewBuildPromise = buildPreview();
+  const results = await Promise.allSettled([
+    previewBuildPromise.then(({ remove }) => stopFunctions.push(remove)),
+    ...Array.from({ length: workers }, (_, parallelIndex) => startWorkerServers(parallelIndex)),
+  ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (!failure) return tearDown;
   await tearDown();
