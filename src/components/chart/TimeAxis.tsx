@@ -1,10 +1,10 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Bounds } from '../../domain/chart/bounds';
 import type { Interval, Scale } from '../../domain/chart/scales';
 import { calculateTimeTicks } from '../../domain/chart/timeTicks';
 import { useFormatters } from '../../i18n/useFormatters';
-import { MAX_FONT_SCALE, spacing } from '../../theme';
-import { AppText } from '../common';
+import { spacing } from '../../theme';
+import { AppText, useFontScale } from '../common';
 import { CoverableLabel } from './CoverableLabel';
 import type { Scrub } from './useScrub';
 
@@ -13,7 +13,7 @@ export const TIME_AXIS_HEIGHT = 24;
 const LABEL_WIDTH = 66;
 
 export function useTimeLabelWidth(): number {
-  return LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return LABEL_WIDTH * useFontScale();
 }
 
 /** `top` is that of the axis. */

@@ -3,8 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReplayAccount } from '../../domain/replay/simulateReplay';
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme';
-import { AppText, Card, getChangeColor, SignedText, StatCell, StatGroup, TextButton } from '../common';
+import { spacing, VERY_NARROW_WINDOW_WIDTH } from '../../theme';
+import {
+  AppText,
+  Card,
+  getChangeColor,
+  HeaderAction,
+  SignedText,
+  StatCell,
+  StatGroup,
+  TextButton,
+  useIsNarrowLayout,
+} from '../common';
 
 const MIN_CARD_HEIGHT = 66;
 
@@ -18,11 +28,13 @@ export function ReplayPositionCard({
 }: ReplayPositionCardProps) {
   const { t } = useTranslation();
   const { formatNumber, formatPlainPrice, formatSignedNumber } = useFormatters();
+  const isVeryNarrow = useIsNarrowLayout(VERY_NARROW_WINDOW_WIDTH);
   const lastTrade = trades.at(-1);
 
   if (position) {
     const valueUsdt = position.quantity * price;
     const pnlUsdt = valueUsdt - position.costUsdt;
+    const planLabel = position.stopPrice === null ? t('replay.play.setStop') : t('replay.play.editStop');
     return (
       <Card style={styles.card}>
         <View style={styles.content}>
@@ -36,12 +48,16 @@ export function ReplayPositionCard({
             />
           </StatGroup>
         </View>
-        <TextButton
-          label={position.stopPrice === null ? t('replay.play.setStop') : t('replay.play.editStop')}
-          icon={ShieldCheck}
-          onPress={onEditPlan}
-          style={styles.action}
-        />
+        {isVeryNarrow ? (
+          <HeaderAction
+            icon={ShieldCheck}
+            color="accent"
+            accessibilityLabel={planLabel}
+            onPress={onEditPlan}
+          />
+        ) : (
+          <TextButton label={planLabel} icon={ShieldCheck} onPress={onEditPlan} style={styles.action} />
+        )}
       </Card>
     );
   }

@@ -101,6 +101,6 @@ export function LimitOrderSheet({ order, isOpen, onClose, onEdit }: LimitOrderSh
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   action: { flexGrow: 1 },
 });

@@ -60,7 +60,7 @@ export function PlanFields({ form, priceUsd, unit }: PlanFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.sm },
+  fields: { rowGap: spacing.md, columnGap: spacing.sm },
   row: { flexDirection: 'row' },
   half: { flex: 1 },
 });
