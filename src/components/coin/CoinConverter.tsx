@@ -18,31 +18,40 @@ function convertToMoney(quantity: string, price: Big): Big {
 
 const convertToQuantity = (value: string, price: Big) => new Big(value).div(price).round(QUANTITY_DECIMALS);
 
-/** The field that was edited last keeps its text, and the other follows the live price. */
+/** The field that was edited last keeps its text, and the other follows the live price while neither is focused. */
 export function CoinConverter({ symbol, priceUsd }: CoinConverterProps) {
   const { t } = useTranslation();
   const { parseInput, formatInput } = useDecimalInput();
   const { currency, convertUsd } = useCurrencyConverter();
   const [typed, setTyped] = useState({ text: '1', isMoney: false });
+  const [priceUsdAtFocus, setPriceUsdAtFocus] = useState<string>();
   const input = parseInput(typed.text);
   const convert = typed.isMoney ? convertToQuantity : convertToMoney;
 
   const convertedText =
-    input.status === 'valid' ? formatInput(convert(input.value, convertUsd(priceUsd))) : '';
+    input.status === 'valid'
+      ? formatInput(convert(input.value, convertUsd(priceUsdAtFocus ?? priceUsd)))
+      : '';
+
+  const focusProps = {
+    selectTextOnFocus: true,
+    onFocus: () => setPriceUsdAtFocus(priceUsd),
+    onBlur: () => setPriceUsdAtFocus(undefined),
+  };
 
   return (
     <Card>
       <AmountField
         label={t('coin.converter.coinAmount', { symbol })}
         unit={symbol}
-        selectTextOnFocus
+        {...focusProps}
         value={typed.isMoney ? convertedText : typed.text}
         onChangeText={(text) => setTyped({ text, isMoney: false })}
       />
       <AmountField
         label={t('coin.converter.value', { currency })}
         unit={currency}
-        selectTextOnFocus
+        {...focusProps}
         value={typed.isMoney ? typed.text : convertedText}
         onChangeText={(text) => setTyped({ text, isMoney: true })}
       />

@@ -104,6 +104,12 @@ export function MockAccountView({ account, requestedOrder, onRefresh }: MockAcco
     if (isRefused) listRef.current?.scrollToEnd();
   }, [isRefused]);
 
+  // `OrderStatusBanner` is at the top, out of view from the submit button of a small screen.
+  const hasStatusBanner = placement.isChecking || placement.failure?.type === 'notFilled';
+  useEffect(() => {
+    if (hasStatusBanner) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [hasStatusBanner]);
+
   const { positions, limitOrders } = account;
   const trades = { order: [], open: positions, waiting: [], closed: closedTrades.items }[tab];
   const isEmpty = (tab === 'waiting' ? limitOrders : trades)?.length === 0;

@@ -55,7 +55,7 @@ export function MockOrderForm({ account, initialOrder = {}, placement, onCancelE
   }
 
   return (
-    <View style={styles.form} testID="order-form">
+    <View style={[styles.form, placement.isChecking && styles.blocked]} testID="order-form">
       <View>
         <OrderCoinRow coinId={coinId} heldCoinIds={heldCoinIds} onSelect={selectCoin} />
         {coin ? <OrderChart coin={coin} /> : <CoinListPlaceholder />}
@@ -95,13 +95,14 @@ export function MockOrderForm({ account, initialOrder = {}, placement, onCancelE
         />
       )}
       {coin && side === 'sell' && <SellPanel position={position} coin={coin} placement={placement} />}
-      {placement.isPlacing && <InputBlocker />}
+      {(placement.isPlacing || placement.isChecking) && <InputBlocker />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: spacing.sm },
+  blocked: { opacity: 0.5 },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   sides: { flexGrow: 100 },
 });

@@ -12,7 +12,7 @@ import { getChangeColor, SegmentedControl } from '../common';
 import { createPlanZones, usePlanLines } from './plan/usePlanLines';
 import { usePriceHistory } from './usePriceHistory';
 
-const CHART_HEIGHT = 224;
+export const POSITION_CHART_HEIGHT = 224;
 const RANGES = ['1D', '7D', '1M'] as const;
 
 type PositionChartProps = {
@@ -74,7 +74,7 @@ export function PositionChart({ position, coin, orders }: PositionChartProps) {
         <LineChart
           points={points}
           color={getChangeColor(valuePosition(position, coin.priceUsd).pnlUsdt)}
-          height={CHART_HEIGHT}
+          height={POSITION_CHART_HEIGHT}
           hasArea={false}
           formatValue={formatPlainPrice}
           maxGapMs={chart.series?.maxPointGapMs}
@@ -88,7 +88,7 @@ export function PositionChart({ position, coin, orders }: PositionChartProps) {
           testID="position-chart"
         />
       ) : (
-        <ChartPlaceholder chart={chart} height={CHART_HEIGHT} />
+        <ChartPlaceholder chart={chart} height={POSITION_CHART_HEIGHT} />
       )}
       <SegmentedControl
         options={[

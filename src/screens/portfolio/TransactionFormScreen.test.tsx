@@ -28,6 +28,21 @@ describe('the transaction form', () => {
     expect(await screen.findByDisplayValue('2950.5')).toBeOnTheScreen();
   });
 
+  it('prefills no late price while the price field is focused', async () => {
+    const context = await setUpDevice();
+    let respond;
+    context.device.api.on('GET /v1/coins/:id/price', () => new Promise((resolve) => (respond = resolve)));
+    await renderForm(context);
+    await pickDate('2024-05-01');
+    const field = screen.getByTestId('price-field');
+    fireEvent(field, 'focus');
+    respond({ date: '2024-05-01', priceUsd: '2950.5' });
+    await screen.findByRole('button', { name: 'Use market price' });
+    expect(field).toHaveDisplayValue('');
+    fireEvent(field, 'blur');
+    expect(field).toHaveDisplayValue('2950.5');
+  });
+
   it('clears the price of a date that has none, and says so', async () => {
     const context = await setUpDevice();
     context.device.api.on('GET /v1/coins/:id/price', { date: '2015-05-01', priceUsd: null });

@@ -29,6 +29,12 @@ describe('an order without a response', () => {
     expect(screen.getByLabelText('Buy BTC')).toBeDisabled();
   });
 
+  it('blocks typing, which its receipt would discard', async () => {
+    await renderTrading(createLossyDevice(neverRespond));
+    await submitBuy('100');
+    expect(screen.getByTestId('input-blocker')).toBeOnTheScreen();
+  });
+
   it('settles into its receipt and the new cash', async () => {
     const { device } = await renderTrading(createLossyDevice(FILLED));
     device.api.on('GET /v1/mock/account', createMockAccount({ cashUsdt: '20000' }));

@@ -1,15 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   QueryPlaceholder,
   ScreenContainer,
   ScreenScroll,
   SectionHeader,
-  Skeleton,
-  SkeletonGroup,
-  SkeletonRows,
   StackHeader,
 } from '../../components/common';
 import { RedenominationNotice } from '../../components/markets/RedenominationNotice';
@@ -18,13 +14,13 @@ import { EntryContextCard } from '../../components/trading/EntryContextCard';
 import { useCanSuggestPlan } from '../../components/trading/plan/useSuggestedPlan';
 import { PositionFooter } from '../../components/trading/PositionFooter';
 import { PositionSections } from '../../components/trading/PositionSections';
+import { PositionSkeleton } from '../../components/trading/PositionSkeleton';
 import { TradeHeader } from '../../components/trading/TradeHeader';
 import { TradeTimeline } from '../../components/trading/TradeTimeline';
 import type { RootScreenProps } from '../../routes/routes';
 import { useGetMockTradeQuery } from '../../store/api/tradingApi';
 import { useLiveQuotes } from '../../store/market';
 import { useLiveAccount } from '../../store/trading/useLiveAccount';
-import { spacing } from '../../theme';
 
 /** An open position. The screen replaces itself with the closed trade once that has been sold. */
 export function PositionScreen({ route, navigation }: RootScreenProps<'Position'>) {
@@ -76,17 +72,3 @@ export function PositionScreen({ route, navigation }: RootScreenProps<'Position'
     </ScreenContainer>
   );
 }
-
-function PositionSkeleton() {
-  return (
-    <SkeletonGroup style={styles.skeleton}>
-      <Skeleton width="55%" height={64} />
-      <Skeleton height={224} />
-      <SkeletonRows rowCount={4} shape="values" />
-    </SkeletonGroup>
-  );
-}
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
-});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../common';
@@ -14,6 +14,9 @@ export function PriceField({ marketPrice }: { marketPrice: MarketPrice }) {
   const { field, fieldState } = useController({ control, name: 'price' });
   const currency = useWatch({ control, name: 'currency' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { setIsFieldFocused } = marketPrice;
+  // An input that is removed while focused reports no blur.
+  useEffect(() => () => setIsFieldFocused(false), [setIsFieldFocused]);
 
   function changeText(text: string) {
     setValue('isPricePrefilled', false, { shouldDirty: true });
@@ -27,6 +30,8 @@ export function PriceField({ marketPrice }: { marketPrice: MarketPrice }) {
         unit={currency}
         value={field.value}
         onChangeText={changeText}
+        onFocus={() => setIsFieldFocused(true)}
+        onBlur={() => setIsFieldFocused(false)}
         error={getAmountError(fieldState.error, t)}
         hint={marketPrice.isMissing && field.value === '' ? t('portfolio.form.noMarketPrice') : undefined}
         trailing={

@@ -60,6 +60,12 @@ export function TransactionFields({ transactionId, today }: TransactionFieldsPro
     setValue(name, value, CHANGE_OPTIONS);
   }
 
+  function applyMarketPrice() {
+    Keyboard.dismiss();
+    marketPrice.setIsFieldFocused(false);
+    setValue('isPricePrefilled', true, { shouldDirty: true });
+  }
+
   function selectCoin(selectedCoinId: string) {
     if (feeCoinId === coinId) setValue('feeCoinId', selectedCoinId, CHANGE_OPTIONS);
     setValue('coinId', selectedCoinId, CHANGE_OPTIONS);
@@ -121,10 +127,7 @@ export function TransactionFields({ transactionId, today }: TransactionFieldsPro
           />
         )}
         {isPriceShown && marketPrice.text !== '' && marketPrice.text !== price && (
-          <Chip
-            label={t('portfolio.form.useMarketPrice')}
-            onPress={() => setValue('isPricePrefilled', true, { shouldDirty: true })}
-          />
+          <Chip label={t('portfolio.form.useMarketPrice')} onPress={applyMarketPrice} />
         )}
       </View>
       {isPriceShown && <TotalRow />}
