@@ -1,15 +1,28 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { OverlayProvider, SheetProvider, ToastHost } from '../components/common';
+import { OverlayProvider, SheetProvider, ToastHost, useIsFirstFrame } from '../components/common';
 import { CelebrationHost } from '../components/progress/CelebrationHost';
 import { useNavigationTheme } from '../navigation/useNavigationTheme';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { navigationRef } from '../routes/routes';
 import { useExchangeRateRefresh } from '../store/currency/useExchangeRateRefresh';
-import { useAppSelector } from '../store/hooks';
+import { useAppSelector, useCurrentUser } from '../store/hooks';
 import { SignedInEffects } from './SignedInEffects';
 
+/** It mounts after the first frame, because loading and running its modules would delay the first screen. */
+function BackgroundWork() {
+  const user = useCurrentUser();
+  const isFirstFrame = useIsFirstFrame();
+  if (!user || isFirstFrame) return null;
+  return (
+    <>
+      <SignedInEffects />
+      <CelebrationHost />
+    </>
+  );
+}
+
 export function NavigationRoot() {
-  const { user, generation } = useAppSelector((state) => state.session);
+  const generation = useAppSelector((state) => state.session.generation);
   const navigationTheme = useNavigationTheme();
   useExchangeRateRefresh();
 
@@ -19,8 +32,7 @@ export function NavigationRoot() {
       <NavigationContainer key={generation} ref={navigationRef} theme={navigationTheme}>
         <SheetProvider>
           <RootNavigator />
-          {user && <SignedInEffects />}
-          {user && <CelebrationHost />}
+          <BackgroundWork />
         </SheetProvider>
       </NavigationContainer>
       <ToastHost />

@@ -33,9 +33,10 @@ type NumberStyle = { pattern?: string; isSigned?: boolean };
  */
 export function createNumberFormatters(language: Language, t: TFunction, display: DisplayCurrency) {
   const { currencyPattern, usdSymbol, percentPattern, omitsTrillionUnit } = CONVENTIONS[language];
+  // Each row of a list has two compact values, and `t` costs more than the rest of their formatting.
   const compactUnits = COMPACT_UNITS.filter(
     ({ key }) => !omitsTrillionUnit || key !== 'format.compact.trillion',
-  );
+  ).map(({ exponent, key }) => ({ exponent, pattern: t(key, { value: '#' }) }));
 
   const localizeDigits = (digits: string) => applySeparators(digits, CONVENTIONS[language]);
 
@@ -65,7 +66,7 @@ export function createNumberFormatters(language: Language, t: TFunction, display
     if (!unit) return localizeDigits(toDigits(rounded, 0, 2));
     const scaled = rounded.times(`1e-${unit.exponent}`);
     const decimals = Math.max(0, COMPACT_SIGNIFICANT_DIGITS - 1 - scaled.e);
-    return t(unit.key, { value: renderFixed(decimals)(scaled) });
+    return unit.pattern.replace('#', renderFixed(decimals)(scaled));
   }
 
   const ordinalRules = new Intl.PluralRules(language, { type: 'ordinal' });

@@ -7,6 +7,7 @@ import Toast from 'react-native-toast-message';
 import { sizes, spacing } from '../../theme';
 import { useIsOverlayOpen } from './OverlayProvider';
 import { ToastCard, type ToastContent } from './ToastCard';
+import { useIsFirstFrame } from './useIsFirstFrame';
 
 const MAX_VISIBLE_COUNT = 3;
 /** Above the tab bar, and above a footer with one row of buttons. */
@@ -30,6 +31,7 @@ export function ToastHost() {
   const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
   const [toasts, setToasts] = useState<ToastContent[]>([]);
   const hasToasts = toasts.length > 0;
+  const isFirstFrame = useIsFirstFrame();
   // A screen's main figures are at its top. With a keyboard or a sheet, the user works at the bottom.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const position = useIsOverlayOpen() || isKeyboardVisible ? 'top' : 'bottom';
@@ -44,6 +46,8 @@ export function ToastHost() {
   useEffect(() => {
     if (hasToasts) Toast.show({ type: 'stack', position, autoHide: false, onHide: () => setToasts([]) });
   }, [hasToasts, position]);
+
+  if (isFirstFrame && !hasToasts) return null;
 
   const renderStack = () =>
     hasToasts && (

@@ -59,5 +59,6 @@ export * from './showErrorToast';
 export * from './useBackButton';
 export * from './useBottomPadding';
 export * from './useFontScale';
+export * from './useIsFirstFrame';
 export * from './useIsNarrowLayout';
 export * from './useOnlineGuard';

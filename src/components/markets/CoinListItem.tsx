@@ -1,12 +1,13 @@
-import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { memo, useContext, useMemo } from 'react';
+import { Text, View, type StyleProp, type TextStyle } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { useIsCoinStale, type MarketCoin } from '../../store/market';
 import { createStyles, fontFamilies, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../theme';
-import { Sparkline, Touchable } from '../common';
+import { Touchable } from '../common';
 import { usePriceFlash } from '../common/usePriceFlash';
-import { CoinRowLogo } from './CoinRowLogo';
-import type { CoinRowFormatter } from './useCoinRowFormatter';
+import { CoinRowLogo, CoinRowSparkline } from './CoinRowGraphics';
+import { AreFiguresDeferredContext, useIsChangeDeferred } from './rowDeferral';
+import { BLANK_FIGURES, type CoinRowFormatter } from './useCoinRowFormatter';
 
 const SPARKLINE_COLORS = { rising: 'positive', falling: 'negative', neutral: 'textTertiary' } as const;
 
@@ -26,19 +27,26 @@ type CoinListItemProps = {
   onPress: (coinId: string) => void;
 };
 
+/** A row that enters the screen during a fast fling shows only its name and rank, until the fling slows. */
+export function CoinListItem(props: CoinListItemProps) {
+  const isBlank = useIsChangeDeferred(props.coinId, useContext(AreFiguresDeferredContext));
+  return <CoinRow {...props} isBlank={isBlank} />;
+}
+
 /** It renders for every row that scrolls into view, so it uses plain `Text` with precomputed styles and few views. */
-export const CoinListItem = memo(function CoinListItem({
+const CoinRow = memo(function CoinRow({
   coinId,
   formatRow,
   layout,
   onPress,
-}: CoinListItemProps) {
+  isBlank,
+}: CoinListItemProps & { isBlank: boolean }) {
   const styles = useStyles();
   const coin = useAppSelector(({ marketData }) => marketData.coinsById[coinId]);
   const isStale = useIsCoinStale(coinId);
   if (!coin) return null;
 
-  const row = formatRow(coin);
+  const row = isBlank ? { ...BLANK_FIGURES, summary: coin.name } : formatRow(coin);
   const title = (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -54,13 +62,9 @@ export const CoinListItem = memo(function CoinListItem({
       {coin.rank}
     </Text>
   );
-  const marketCap = (
-    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.marketCap}>
-      {row.marketCap}
-    </Text>
-  );
+  const marketCap = <Figure text={row.marketCap} style={styles.marketCap} />;
   const sparkline = (
-    <Sparkline
+    <CoinRowSparkline
       values={row.sparkline}
       color={SPARKLINE_COLORS[isStale ? 'neutral' : row.sparklineDirection]}
       width={42}
@@ -70,15 +74,12 @@ export const CoinListItem = memo(function CoinListItem({
   const isAligned = layout === 'columns' || layout === 'lines';
   const price = <RowPrice coin={coin} text={row.price} isStale={isStale} hasMinWidth={isAligned} />;
   const volume = (
-    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={isStale ? styles.staleLabel : styles.volume}>
-      {isStale ? row.staleLabel : row.volume}
-    </Text>
+    <Figure
+      text={isStale ? row.staleLabel : row.volume}
+      style={isStale ? styles.staleLabel : styles.volume}
+    />
   );
-  const badge = (
-    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles[isStale ? 'neutral' : row.direction]}>
-      {row.change}
-    </Text>
-  );
+  const badge = <Figure text={row.change} style={styles[isStale ? 'neutral' : row.direction]} />;
 
   return (
     <Touchable
@@ -102,7 +103,7 @@ export const CoinListItem = memo(function CoinListItem({
                   {rank}
                   {marketCap}
                 </View>
-                {volume}
+                <View style={styles.stackedVolume}>{volume}</View>
               </View>
               {badge}
             </View>
@@ -135,20 +136,27 @@ export const CoinListItem = memo(function CoinListItem({
   );
 });
 
+/** Memoized, so that a blank row is recycled without rendering its figures. */
+const Figure = memo(function Figure({ text, style }: { text: string; style: StyleProp<TextStyle> }) {
+  return (
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={style}>
+      {text}
+    </Text>
+  );
+});
+
 type RowPriceProps = { coin: MarketCoin; text: string; isStale: boolean; hasMinWidth: boolean };
 
 /** A component of its own, so that a flash renders only this text. */
 function RowPrice({ coin, text, isStale, hasMinWidth }: RowPriceProps) {
   const styles = useStyles();
   const flashColor = usePriceFlash(coin.id, Number(coin.priceUsd));
-  return (
-    <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles[isStale ? 'stalePrice' : (flashColor ?? 'price')], hasMinWidth && styles.alignedPrice]}
-    >
-      {text}
-    </Text>
+  const colorStyle = styles[isStale ? 'stalePrice' : (flashColor ?? 'price')];
+  const style = useMemo(
+    () => [colorStyle, hasMinWidth && styles.alignedPrice],
+    [colorStyle, hasMinWidth, styles],
   );
+  return <Figure text={text} style={style} />;
 }
 
 const useStyles = createStyles((colors) => {
@@ -189,6 +197,7 @@ const useStyles = createStyles((colors) => {
       justifyContent: 'space-between',
       gap: COLUMN_GAP,
     },
+    stackedVolume: { alignSelf: 'flex-start' },
     stackedDetails: { flexShrink: 1 },
     symbol: { ...typography.bodyMedium, fontFamily: fontFamilies.semibold, color: colors.textPrimary },
     name: {

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { CoinRowList } from './CoinRowList';
-import { CoinRowLogo } from './CoinRowLogo';
+import { CoinRowLogo } from './CoinRowGraphics';
 
 const createList = (logoUrl: string) => (
   <CoinRowList

@@ -1,6 +1,6 @@
-import { useDeferredValue, type ComponentProps } from 'react';
-import { RecyclingList } from '../common';
-import { IsFlingingContext } from './CoinRowLogo';
+import type { ComponentProps } from 'react';
+import { RecyclingList, useIsFirstFrame } from '../common';
+import { AreFiguresDeferredContext, AreGraphicsDeferredContext } from './rowDeferral';
 import { useFlingDetection } from './useFlingDetection';
 
 // A sort or a search renders the rows within twice this distance of the viewport too. The default is 250.
@@ -12,18 +12,20 @@ const getItemKey = (coinId: string) => `coin:${coinId}`;
 
 /** A list of coin ids, for the rows of `useCoinRowRenderer`. */
 export function CoinRowList(listProps: ComponentProps<typeof RecyclingList<string>>) {
-  const { isFlinging, handleScroll } = useFlingDetection();
-  // After mounting, the rows outside the viewport follow in a low-priority render.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const { isFlinging, isFlingingFast, handleScroll } = useFlingDetection();
+  // The first frame has the visible rows' text. Their graphics and the other rows follow in a low-priority render.
+  const isFirstFrame = useIsFirstFrame();
   return (
-    <IsFlingingContext value={isFlinging}>
-      <RecyclingList
-        keyExtractor={getItemKey}
-        drawDistance={drawDistance}
-        overrideProps={OVERRIDE_PROPS}
-        onScroll={handleScroll}
-        {...listProps}
-      />
-    </IsFlingingContext>
+    <AreGraphicsDeferredContext value={isFirstFrame || isFlinging}>
+      <AreFiguresDeferredContext value={isFlingingFast}>
+        <RecyclingList
+          keyExtractor={getItemKey}
+          drawDistance={isFirstFrame ? 0 : DRAW_DISTANCE}
+          overrideProps={OVERRIDE_PROPS}
+          onScroll={handleScroll}
+          {...listProps}
+        />
+      </AreFiguresDeferredContext>
+    </AreGraphicsDeferredContext>
   );
 }

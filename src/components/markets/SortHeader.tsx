@@ -33,6 +33,7 @@ export function SortHeader({ sort, onChange }: SortHeaderProps) {
           variant="labelSmall"
           color={isSorted ? 'accent' : 'textTertiary'}
           maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          numberOfLines={1}
         >
           {isSorted ? `${label}\u00a0${sort.isDescending ? '↓' : '↑'}` : label}
         </AppText>
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   // The outer targets include the screen margin, which brings a short label to the minimum width.
   rank: { minWidth: sizes.touchTarget, paddingLeft: spacing.screen, paddingRight: 3 },
-  marketCap: { flexGrow: 1, paddingLeft: 3 },
+  marketCap: { flexGrow: 1, flexShrink: 1, paddingLeft: 3, paddingRight: spacing.xs },
   price: { minWidth: sizes.touchTarget, alignItems: 'flex-end', paddingRight: 3 },
   volume: { paddingLeft: 3, paddingRight: COLUMN_GAP },
   changeColumn: { minWidth: sizes.changeBadgeWidth + spacing.screen, flexDirection: 'row' },

@@ -11,6 +11,20 @@ import { useChangePeriod } from '../../store/market/useChangePeriod';
 
 type Formatters = ReturnType<typeof useFormatters>;
 
+// A space keeps each line's height.
+const BLANK_TEXT = '\u00a0';
+
+export const BLANK_FIGURES = {
+  price: BLANK_TEXT,
+  change: BLANK_TEXT,
+  marketCap: BLANK_TEXT,
+  volume: BLANK_TEXT,
+  staleLabel: BLANK_TEXT,
+  direction: 'neutral',
+  sparkline: null,
+  sparklineDirection: 'neutral',
+} as const;
+
 function createCoinRowFormatter(
   t: TFunction,
   formatters: Formatters,
