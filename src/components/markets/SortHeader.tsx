@@ -34,6 +34,7 @@ export function SortHeader({ sort, onChange }: SortHeaderProps) {
           color={isSorted ? 'accent' : 'textTertiary'}
           maxFontSizeMultiplier={MAX_LABEL_SCALE}
           numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {isSorted ? `${label}\u00a0${sort.isDescending ? '↓' : '↑'}` : label}
         </AppText>
