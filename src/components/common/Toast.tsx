@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { sizes, spacing } from '../../theme';
-import { useIsOverlayOpen } from './OverlayProvider';
+import { useIsOverlayOpen, useRegisterToastHeight } from './OverlayProvider';
 import { ToastCard, type ToastContent } from './ToastCard';
 import { useIsFirstFrame } from './useIsFirstFrame';
 
@@ -35,6 +35,8 @@ export function ToastHost() {
   // A screen's main figures are at its top. With a keyboard or a sheet, the user works at the bottom.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const position = useIsOverlayOpen() || isKeyboardVisible ? 'top' : 'bottom';
+  const [stackHeight, setStackHeight] = useState(0);
+  useRegisterToastHeight(hasToasts && position === 'bottom' ? stackHeight : 0);
 
   useEffect(() => {
     const addToast = (content: ToastContent) =>
@@ -51,7 +53,11 @@ export function ToastHost() {
 
   const renderStack = () =>
     hasToasts && (
-      <View style={styles.stack} testID="toast">
+      <View
+        onLayout={({ nativeEvent }) => setStackHeight(nativeEvent.layout.height)}
+        style={styles.stack}
+        testID="toast"
+      >
         {toasts.slice(0, MAX_VISIBLE_COUNT).map((content) => (
           <ToastCard
             key={content.message}

@@ -37,7 +37,7 @@ export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';
 export { SheetProvider } from './SheetProvider';
-export { OverlayProvider, useIsOverlayOpen } from './OverlayProvider';
+export { OverlayProvider, useIsOverlayOpen, useToastHeight } from './OverlayProvider';
 export * from './SignedText';
 export * from './Skeleton';
 export * from './Sparkline';

@@ -1,10 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { createUser } from '../../../test/factories';
 import { failWithNetworkError } from '../../../test/fakeApi';
 import { createFakeDevice, flushPromises } from '../../../test/fakeDevice';
 import { createProgress } from '../../../test/progressFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Celebration } from '../../api/generated';
+import { showToast } from '../common';
 import { CelebrationHost } from './CelebrationHost';
 
 const ACKNOWLEDGEMENT_ROUTE = 'POST /v1/progress/acknowledgements';
@@ -30,6 +32,16 @@ async function renderCelebrations(celebrations: Celebration[]) {
 it('shows only the first of two celebrations', async () => {
   await renderCelebrations([TASK, LEVEL]);
   expect(screen.getByTestId('celebration')).toHaveTextContent('Task completeRead 2 articles+15 XP');
+});
+
+it('moves above the toasts', async () => {
+  await renderCelebrations([TASK]);
+  const getBottom = () => StyleSheet.flatten(screen.getByTestId('celebration').props.style).bottom;
+  const initialBottom = getBottom();
+  act(() => showToast({ message: 'Saved.' }));
+  await advanceTime(100);
+  fireEvent(screen.getByTestId('toast'), 'layout', { nativeEvent: { layout: { height: 46 } } });
+  expect(getBottom()).toBe(initialBottom + 46);
 });
 
 it('shows the second celebration after the first has ended', async () => {

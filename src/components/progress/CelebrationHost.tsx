@@ -12,13 +12,13 @@ import { useAppDispatch, useIsForeground } from '../../store/hooks';
 import { celebrationShown } from '../../store/progress/shownProgressSlice';
 import { useNextCelebration } from '../../store/progress/useNextCelebration';
 import { createStyles, radii, sizes, spacing, withOpacity } from '../../theme';
-import { AppText, Glow, useIsOverlayOpen } from '../common';
+import { AppText, Glow, useIsOverlayOpen, useToastHeight } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { HexEmblem } from './HexEmblem';
 
 const VISIBLE_MS = 2800;
 const EMBLEM_SIZE = 38;
-// Clears the tab bar and a sticky footer. The header and toasts are at the top.
+// Clears the tab bar and a sticky footer.
 const BOTTOM_OFFSET = sizes.button + spacing.xxxl + spacing.xs;
 
 function describeCelebration(celebration: Celebration, t: TFunction) {
@@ -56,6 +56,7 @@ function CelebrationBanner({ celebration }: { celebration: Celebration }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const toastHeight = useToastHeight();
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const { emblem, title, reward } = describeCelebration(celebration, t);
@@ -73,7 +74,7 @@ function CelebrationBanner({ celebration }: { celebration: Celebration }) {
     <Animated.View
       entering={FadeInDown}
       exiting={FadeOut}
-      style={[styles.banner, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.banner, { bottom: bottom + BOTTOM_OFFSET + toastHeight }]}
       testID="celebration"
     >
       <Glow opacity={0.2} />
