@@ -1,14 +1,19 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { getSingleRow } from '../../db/rows.js';
 import { mockOrders, mockTrades, type MockAccountRow, type MockOrderRow } from './tables.js';
 
+/** The trade has its own statement, because every new order looks for its id here and finds nothing. */
 export async function findOrderWithTrade(database: Database, userId: string, id: string) {
-  const [row] = await database
-    .select({ order: mockOrders, trade: mockTrades })
+  const [order] = await database
+    .select()
     .from(mockOrders)
-    .innerJoin(mockTrades, eq(mockTrades.id, mockOrders.tradeId))
     .where(and(eq(mockOrders.userId, userId), eq(mockOrders.id, id)));
-  return row;
+  if (!order) return undefined;
+  return {
+    order,
+    trade: getSingleRow(await database.select().from(mockTrades).where(eq(mockTrades.id, order.tradeId))),
+  };
 }
 
 export async function insertOrder(transaction: Database, order: MockOrderRow): Promise<void> {
