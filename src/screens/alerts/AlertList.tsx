@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PriceAlert, PriceAlertList, RecentNotification } from '../../api/generated';
@@ -49,6 +49,21 @@ type AlertListProps = {
   onRefresh: () => unknown;
 };
 
+/** Memoized, because the list renders again for each of the screen's requests and for each switch. */
+const AlertRow = memo(function AlertRow({
+  alert,
+  onToggle,
+}: { alert: PriceAlert } & Pick<AlertListProps, 'onToggle'>) {
+  const navigation = useNavigation();
+  return (
+    <AlertListItem
+      alert={alert}
+      onPress={() => navigation.navigate('AlertForm', { alertId: alert.id })}
+      onToggle={(active) => onToggle(alert, active)}
+    />
+  );
+});
+
 /** The price alerts, followed by the recent notifications. */
 export function AlertList({
   alertList: { items: alerts, maxActiveCount },
@@ -57,7 +72,6 @@ export function AlertList({
   onRefresh,
 }: AlertListProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const nowMs = useServerMinute();
   const notifications = useRecentNotifications();
@@ -66,13 +80,7 @@ export function AlertList({
   function renderRow(row: Row) {
     switch (row.type) {
       case 'alert':
-        return (
-          <AlertListItem
-            alert={row.alert}
-            onPress={() => navigation.navigate('AlertForm', { alertId: row.alert.id })}
-            onToggle={(active) => onToggle(row.alert, active)}
-          />
-        );
+        return <AlertRow alert={row.alert} onToggle={onToggle} />;
       case 'notificationHeading':
         return (
           <View style={styles.heading}>

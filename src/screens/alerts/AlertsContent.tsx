@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PriceAlert } from '../../api/generated';
 import { useListAlertsQuery, useUpdateAlertMutation } from '../../store/api/alertsApi';
 import { useGetNewsPreferencesQuery, useUpdateNewsPreferencesMutation } from '../../store/api/newsApi';
 import { BreakingNewsCard } from '../../components/alerts/BreakingNewsCard';
@@ -28,6 +30,10 @@ export function AlertsContent() {
   const [updateAlert] = useUpdateAlertMutation();
   const [updateNewsPreferences] = useUpdateNewsPreferencesMutation();
   const { permissionState, sendToggle } = useNotificationToggle();
+  const toggleAlert = useCallback(
+    ({ id }: PriceAlert, active: boolean) => void sendToggle(active, () => updateAlert({ id, active })),
+    [sendToggle, updateAlert],
+  );
   const refreshAll = () => Promise.all([alerts.refetch(), newsPreferences.refetch(), refreshQuotes()]);
 
   if (!alerts.data || !newsPreferences.data) {
@@ -66,12 +72,7 @@ export function AlertsContent() {
   );
   return (
     <>
-      <AlertList
-        alertList={alerts.data}
-        header={header}
-        onToggle={({ id }, active) => void sendToggle(active, () => updateAlert({ id, active }))}
-        onRefresh={refreshAll}
-      />
+      <AlertList alertList={alerts.data} header={header} onToggle={toggleAlert} onRefresh={refreshAll} />
       <StickyFooter>
         <Button
           icon={Plus}

@@ -67,6 +67,18 @@ describe('Alerts', () => {
     expect(screen.getAllByRole('switch', { name: /BTC/ }).length).toBeLessThanOrEqual(35);
   });
 
+  it('does not render the other rows when an alert is switched', async () => {
+    const alerts = [createPriceAlert(), createPriceAlert({ coinId: 'tether' })];
+    const { device } = await renderWithAlerts(AlertsScreen, { alerts });
+    device.api.on(UPDATE_ROUTE, () => Object.assign(alerts[0], { active: false }));
+    // Each render of a row creates a new element tree, so its children change identity.
+    const getOtherRowTree = () => screen.getByRole('button', { name: /^USDT/ }).props.children;
+    const treeBefore = getOtherRowTree();
+    await toggleAlert();
+    expect(screen.getByRole('switch', { name: /BTC/ })).not.toBeChecked();
+    expect(getOtherRowTree() === treeBefore).toBe(true);
+  });
+
   it('switches an alert back off and says why when the server refuses it', async () => {
     const { device } = await renderWithAlerts(AlertsScreen, {
       alerts: [createPriceAlert({ active: false })],

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../components/common';
 import { useAppStore } from '../../store/hooks';
@@ -6,14 +7,17 @@ import { useAppStore } from '../../store/hooks';
 export function useAlertWrite() {
   const { t } = useTranslation();
   const store = useAppStore();
-  return async (sendChange: () => Promise<{ error?: unknown; isReported?: boolean }>): Promise<boolean> => {
-    // Read at call time, since a toast's Undo calls this after the screen has closed.
-    if (!store.getState().device.isOnline) {
-      showToast({ message: t('alerts.offline') });
-      return false;
-    }
-    const { error, isReported } = await sendChange();
-    if (error && !isReported) showErrorToast(error, t);
-    return !error;
-  };
+  return useCallback(
+    async (sendChange: () => Promise<{ error?: unknown; isReported?: boolean }>): Promise<boolean> => {
+      // Read at call time, since a toast's Undo calls this after the screen has closed.
+      if (!store.getState().device.isOnline) {
+        showToast({ message: t('alerts.offline') });
+        return false;
+      }
+      const { error, isReported } = await sendChange();
+      if (error && !isReported) showErrorToast(error, t);
+      return !error;
+    },
+    [store, t],
+  );
 }

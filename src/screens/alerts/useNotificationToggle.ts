@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useNotificationPermission } from '../../store/alerts/useNotificationPermission';
 import { useAlertWrite } from './useAlertWrite';
 
@@ -5,10 +6,14 @@ import { useAlertWrite } from './useAlertWrite';
 export function useNotificationToggle() {
   const writeAlert = useAlertWrite();
   const permissionState = useNotificationPermission();
+  const { requestPermissionOnce } = permissionState;
 
-  async function sendToggle(isEnabled: boolean, sendChange: () => Promise<{ error?: unknown }>) {
-    if ((await writeAlert(sendChange)) && isEnabled) await permissionState.requestPermissionOnce();
-  }
+  const sendToggle = useCallback(
+    async (isEnabled: boolean, sendChange: () => Promise<{ error?: unknown }>) => {
+      if ((await writeAlert(sendChange)) && isEnabled) await requestPermissionOnce();
+    },
+    [writeAlert, requestPermissionOnce],
+  );
 
   return { permissionState, sendToggle };
 }

@@ -18,10 +18,10 @@ export function useNotificationPermission() {
     }, [notifications]),
   );
 
-  async function requestPermissionOnce() {
+  const requestPermissionOnce = useCallback(async () => {
     if ((await notifications.getPermission()) === 'undetermined')
       setPermission(await notifications.requestPermission());
-  }
+  }, [notifications]);
 
   return { permission, requestPermissionOnce };
 }
