@@ -33,6 +33,33 @@ export function SkeletonGroup({ children, style }: { children: ReactNode; style?
   );
 }
 
+/** A screen's main figure, between its label and its caption. */
+export function SkeletonHeadline() {
+  return (
+    <View style={layoutStyles.headline}>
+      <Skeleton width={84} height={12} />
+      <Skeleton width={184} height={32} radius={radii.badge} />
+      <Skeleton width={212} height={14} />
+    </View>
+  );
+}
+
+const FIGURE_COUNT = 3;
+
+/** A row of three `StatCell`s. */
+export function SkeletonFigures() {
+  return (
+    <View style={layoutStyles.figures}>
+      {Array.from({ length: FIGURE_COUNT }, (_, index) => (
+        <View key={index} style={layoutStyles.figure}>
+          <Skeleton width="70%" height={12} />
+          <Skeleton width="55%" height={16} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const ROW_TRAILING_BLOCKS = {
   quote: () => (
     <>
@@ -41,7 +68,7 @@ const ROW_TRAILING_BLOCKS = {
     </>
   ),
   values: () => (
-    <View style={trailingStyles.values}>
+    <View style={layoutStyles.values}>
       <Skeleton width={72} height={12} />
       <Skeleton width={48} height={10} />
     </View>
@@ -90,4 +117,9 @@ const useStyles = createStyles((colors) => ({
   texts: { flex: 1, gap: spacing.sm },
 }));
 
-const trailingStyles = StyleSheet.create({ values: { alignItems: 'flex-end', gap: spacing.sm } });
+const layoutStyles = StyleSheet.create({
+  headline: { gap: spacing.sm },
+  figures: { flexDirection: 'row', gap: spacing.sm },
+  figure: { flex: 1, gap: spacing.sm },
+  values: { alignItems: 'flex-end', gap: spacing.sm },
+});

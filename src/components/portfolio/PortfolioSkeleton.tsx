@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../theme';
-import { Card, Divider, Skeleton, SkeletonRows } from '../common';
+import { Card, Divider, Skeleton, SkeletonFigures, SkeletonHeadline, SkeletonRows } from '../common';
 import { CHART_HEIGHT } from './HistoryPlaceholder';
 
-const FIGURE_COUNT = 3;
 const DONUT_SIZE = 64;
 const LEGEND_ITEM_COUNT = 4;
 
@@ -12,21 +11,12 @@ export function PortfolioSkeleton() {
   return (
     <>
       <View style={styles.performance}>
-        <Skeleton width={84} height={12} />
-        <Skeleton width={196} height={32} radius={radii.badge} />
-        <Skeleton width={220} height={14} />
+        <SkeletonHeadline />
         <Skeleton height={CHART_HEIGHT} />
         <Skeleton height={sizes.touchTarget} radius={radii.control} />
       </View>
       <Card>
-        <View style={styles.row}>
-          {Array.from({ length: FIGURE_COUNT }, (_, index) => (
-            <View key={index} style={styles.figure}>
-              <Skeleton width="65%" height={12} />
-              <Skeleton width="90%" height={16} />
-            </View>
-          ))}
-        </View>
+        <SkeletonFigures />
         <Divider />
         <View style={styles.row}>
           <Skeleton width={DONUT_SIZE} height={DONUT_SIZE} radius={radii.pill} />
@@ -49,7 +39,6 @@ export function PortfolioSkeleton() {
 const styles = StyleSheet.create({
   performance: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  figure: { flex: 1, gap: spacing.sm },
   legend: {
     flex: 1,
     flexDirection: 'row',

@@ -1,17 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing } from '../../theme';
-import { Card, Skeleton } from '../common';
+import { radii, sizes } from '../../theme';
+import { Card, Skeleton, SkeletonHeadline } from '../common';
 import { POSITION_CHART_HEIGHT } from './PositionChart';
 
 /** The shape of a position's result, chart and exit plan. Put it in a `SkeletonGroup`. */
 export function PositionSkeleton() {
   return (
     <>
-      <View style={styles.result}>
-        <Skeleton width={84} height={12} />
-        <Skeleton width={168} height={32} radius={radii.badge} />
-        <Skeleton width={196} height={14} />
-      </View>
+      <SkeletonHeadline />
       <Skeleton height={POSITION_CHART_HEIGHT} />
       <Skeleton height={sizes.touchTarget} radius={radii.control} />
       <Skeleton width={84} height={16} />
@@ -28,6 +24,5 @@ export function PositionSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  result: { gap: spacing.sm },
   levels: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../../theme';
-import { Card, Skeleton } from '../../common';
+import { Card, Skeleton, SkeletonFigures } from '../../common';
 import { PLAN_CHART_HEIGHT } from './PlanChart';
 import { EXIT_LEVELS } from './usePlanLines';
-
-const FIGURE_COUNT = 3;
 
 /** The shape of a plan's chart, fields and outcome. Put it in a `SkeletonGroup`. */
 export function PlanSkeleton() {
@@ -20,13 +18,8 @@ export function PlanSkeleton() {
         ))}
       </View>
       <Skeleton width="65%" height={12} />
-      <Card style={styles.row}>
-        {Array.from({ length: FIGURE_COUNT }, (_, index) => (
-          <View key={index} style={styles.cell}>
-            <Skeleton width="75%" height={12} />
-            <Skeleton width="55%" height={16} />
-          </View>
-        ))}
+      <Card>
+        <SkeletonFigures />
       </Card>
     </>
   );
