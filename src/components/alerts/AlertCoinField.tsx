@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCoin } from '../../store/market';
 import { useMyCoinIds } from '../../store/portfolio/useMyCoinIds';
 import { spacing } from '../../theme';
-import { AppText, ChangeBadge, SelectField } from '../common';
+import { AppText, ChangeBadge, SelectField, useAmountVariant } from '../common';
 import { usePriceFlash } from '../common/usePriceFlash';
 import { CoinIcon } from '../markets/CoinIcon';
 import { CoinPickerSheet } from '../markets/CoinPickerSheet';
@@ -24,6 +24,7 @@ export function AlertCoinField({ coinId, price, onChange, error }: AlertCoinFiel
   const coin = useCoin(coinId);
   const isStale = useIsPriceStale(coinId);
   const flashColor = usePriceFlash(coinId, Number(coin?.priceUsd));
+  const priceVariant = useAmountVariant(price?.text ?? '');
   const myCoinIds = useMyCoinIds();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -43,7 +44,7 @@ export function AlertCoinField({ coinId, price, onChange, error }: AlertCoinFiel
             <AppText variant="bodySmall" color="textTertiary">
               {isStale ? t('alerts.form.lastKnownPrice') : t('alerts.form.currentPrice')}
             </AppText>
-            <AppText variant="display" color={flashColor} isNumeric>
+            <AppText variant={priceVariant} color={flashColor} isNumeric>
               {price.text}
             </AppText>
           </View>

@@ -11,7 +11,7 @@ import { ScrubOverlay } from '../chart/ScrubOverlay';
 import { ScrubText } from '../chart/ScrubText';
 import { usePointTimeFormatter } from '../chart/usePointTimeFormatter';
 import { mapScrubRange, type Scrub } from '../chart/useScrub';
-import { AppText, getChangeColor, PriceText, useIsNarrowLayout } from '../common';
+import { AppText, getChangeColor, PriceText, useAmountVariant, useIsNarrowLayout } from '../common';
 
 type PriceHeaderProps = {
   coin: Pick<Coin, 'id' | 'priceUsd'>;
@@ -31,6 +31,8 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
   // In a narrow window the absolute change does not fit beside the time.
   const isNarrow = useIsNarrowLayout();
   const formatPointTime = usePointTimeFormatter(cursorPoints);
+  const currentPrice = Number(coin.priceUsd) * currentRate;
+  const priceVariant = useAmountVariant(formatCurrencyPrice(currentPrice));
 
   function describeChange(price: number, openingPrice: number) {
     const changePct = calculateChangePct(openingPrice, price);
@@ -51,7 +53,7 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
       <>
         <ScrubText
           scrub={scrub}
-          variant="display"
+          variant={priceVariant}
           texts={mapScrubRange(scrub, cursorPoints, (point) => formatCurrencyPrice(point.value))}
           testID="scrub-price"
         />
@@ -75,7 +77,7 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
     );
   }
 
-  const change = opening && describeChange(Number(coin.priceUsd) * currentRate, opening.price);
+  const change = opening && describeChange(currentPrice, opening.price);
   return (
     <ScrubOverlay
       readout={scrub.isScrubbing && opening && renderReadout(opening.price)}
@@ -84,7 +86,7 @@ export function PriceHeader({ coin, range, opening, cursorPoints, scrub }: Price
       <PriceText
         coinId={coin.id}
         priceUsd={coin.priceUsd}
-        variant="display"
+        variant={priceVariant}
         numberOfLines={1}
         adjustsFontSizeToFit
         testID="coin-price"

@@ -56,6 +56,7 @@ export * from './Toast';
 export * from './Touchable';
 export * from './ValueRow';
 export * from './showErrorToast';
+export * from './useAmountVariant';
 export * from './useBackButton';
 export * from './useBottomPadding';
 export * from './useFontScale';

@@ -2,23 +2,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { amountVisibilityToggled } from '../../store/portfolio/portfolioDisplaySlice';
-import { sizes, spacing, useColors, type ColorName, type TextVariant } from '../../theme';
-import { AppText, Touchable, useFontScale } from '../common';
-
-// The longest amounts that fit one line in each text variant, at REFERENCE_WINDOW_WIDTH and a fontScale of 1.
-const REFERENCE_WINDOW_WIDTH = 320;
-const MAX_DISPLAY_LENGTH = 14;
-const MAX_TITLE_LENGTH = 21;
-
-function useAmountVariant(amount: string): TextVariant {
-  const { width } = useWindowDimensions();
-  const scaledLength = (amount.length * useFontScale() * REFERENCE_WINDOW_WIDTH) / width;
-  if (scaledLength > MAX_TITLE_LENGTH) return 'heading';
-  return scaledLength > MAX_DISPLAY_LENGTH ? 'title' : 'display';
-}
+import { sizes, spacing, useColors, type ColorName } from '../../theme';
+import { AppText, Touchable, useAmountVariant } from '../common';
 
 type TotalHeadlineProps = {
   label: string;
