@@ -49,6 +49,15 @@ it('shows no logo in a row that is recycled during a fling', async () => {
   expect(getRequestedUrls()).toEqual([]);
 });
 
+it('detects a fling from its first frame', async () => {
+  render(createList('first.png'));
+  scrollTo(0);
+  await advanceMs(16);
+  scrollTo(100);
+  screen.rerender(createList('second.png'));
+  expect(getRequestedUrls()).toEqual([]);
+});
+
 it('requests that logo once the fling has ended', async () => {
   await renderAndScroll(200);
   screen.rerender(createList('second.png'));

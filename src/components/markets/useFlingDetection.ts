@@ -32,9 +32,9 @@ export function useFlingDetection() {
     ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
       const sample = { offset: nativeEvent.contentOffset.y, timeMs: Date.now() };
       const durationMs = Math.abs(sample.timeMs - lastSampleRef.current.timeMs);
-      if (durationMs < MIN_SAMPLE_DURATION_MS) return;
-      const pointsPerMs = Math.abs(sample.offset - lastSampleRef.current.offset) / durationMs;
-      lastSampleRef.current = sample;
+      const distance = Math.abs(sample.offset - lastSampleRef.current.offset);
+      const pointsPerMs = distance / Math.max(durationMs, MIN_SAMPLE_DURATION_MS);
+      if (durationMs >= MIN_SAMPLE_DURATION_MS) lastSampleRef.current = sample;
       if (pointsPerMs >= MIN_FLING_POINTS_PER_MS) markFling();
       if (pointsPerMs >= MIN_FAST_FLING_POINTS_PER_MS) markFastFling();
     },
