@@ -55,7 +55,12 @@ export function MockOrderForm({ account, initialOrder = {}, placement, onCancelE
   }
 
   return (
-    <View style={[styles.form, placement.isChecking && styles.blocked]} testID="order-form">
+    <View
+      // Android would otherwise fade each child separately, and show a field's text through its cover.
+      needsOffscreenAlphaCompositing={placement.isChecking}
+      style={[styles.form, placement.isChecking && styles.blocked]}
+      testID="order-form"
+    >
       <View>
         <OrderCoinRow coinId={coinId} heldCoinIds={heldCoinIds} onSelect={selectCoin} />
         {coin ? <OrderChart coin={coin} /> : <CoinListPlaceholder />}
