@@ -31,6 +31,7 @@ test('acceptance check 8: crossing 70,000 sends one push and deactivates the ale
   await expect(alertSwitch).not.toBeChecked();
   await expect(page.getByText(/^Reached /)).toBeVisible();
   expect((await app.sendRequest('GET', '/v1/notifications')).items).toHaveLength(1);
+  await expect(banner).toHaveCount(0);
 });
 
 test.describe('an alert that fires while the app is closed', () => {
