@@ -1,4 +1,5 @@
 import { api } from './api';
+import { waitForResponseData } from './waitForResponseData';
 import type {
   NotificationPage,
   NotificationPreferences,
@@ -37,7 +38,7 @@ export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts', 'Notific
       responseSchema: zPriceAlert,
       invalidatesTags: ['Alerts', 'Progress'],
       async onQueryStarted(_input, { dispatch, queryFulfilled }) {
-        const alert = (await queryFulfilled.catch(() => undefined))?.data;
+        const alert = await waitForResponseData(queryFulfilled);
         if (alert)
           dispatch(
             alertsApi.util.updateQueryData('listAlerts', undefined, (list) => upsertAlert(list, alert)),

@@ -1,4 +1,5 @@
 import { api } from './api';
+import { waitForResponseData } from './waitForResponseData';
 import type {
   EquityCurve,
   ExitPlanRequest,
@@ -39,7 +40,7 @@ export const tradingApi = api
         // The server or another device may have filled an order or reset the account.
         async onQueryStarted(_argument, { dispatch, getCacheEntry, queryFulfilled }) {
           const previous = getCacheEntry().data;
-          const next = (await queryFulfilled.catch(() => undefined))?.data;
+          const next = await waitForResponseData(queryFulfilled);
           if (
             previous &&
             next &&
@@ -117,7 +118,7 @@ export const tradingApi = api
 
 function cacheReceipt(queryFulfilled: Promise<{ data: MockOrderReceipt }>): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const receipt = (await queryFulfilled.catch(() => undefined))?.data;
+    const receipt = await waitForResponseData(queryFulfilled);
     if (!receipt) return;
     const { trade } = receipt;
     dispatch(
@@ -136,7 +137,7 @@ function cacheReceipt(queryFulfilled: Promise<{ data: MockOrderReceipt }>): AppT
 
 function cacheAccount(queryFulfilled: Promise<{ data: MockAccount }>): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const account = (await queryFulfilled.catch(() => undefined))?.data;
+    const account = await waitForResponseData(queryFulfilled);
     if (!account) return;
     // The cached counts stay, because `getMockAccount` detects a fill or a reset by their change.
     dispatch(
@@ -155,7 +156,7 @@ export function cacheTradeFields(
   queryFulfilled: Promise<{ data: Partial<MockTrade> }>,
 ): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const fields = (await queryFulfilled.catch(() => undefined))?.data;
+    const fields = await waitForResponseData(queryFulfilled);
     if (!fields) return;
     const updateTrade = (trade: MockTrade | undefined) => void (trade && Object.assign(trade, fields));
     dispatch(
