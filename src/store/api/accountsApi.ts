@@ -1,6 +1,7 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { userUpdated } from '../session/sessionSlice';
 import { api } from './api';
+import { waitForResponseData } from './waitForResponseData';
 import type {
   EmailChangeRequest,
   LinkRedemption,
@@ -21,9 +22,8 @@ interface UserRequestLifecycle {
 }
 
 async function storeReturnedUser(_argument: unknown, { dispatch, queryFulfilled }: UserRequestLifecycle) {
-  // The caller of the endpoint reports a failure.
-  const result = await queryFulfilled.catch(() => undefined);
-  if (result) dispatch(userUpdated(result.data));
+  const user = await waitForResponseData(queryFulfilled);
+  if (user) dispatch(userUpdated(user));
 }
 
 export const accountsApi = api.enhanceEndpoints({ addTagTypes: ['Notifications'] }).injectEndpoints({

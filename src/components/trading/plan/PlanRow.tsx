@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { calculatePlanOutcome, type ExitPlan } from '../../../domain/trading/tradePlan';
 import type { TradeSize } from '../../../domain/trading/valuation';
+import { toNonBreaking } from '../../../i18n/text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useColors } from '../../../theme';
 import { Card, IconTile, ListRow } from '../../common';
@@ -25,8 +26,7 @@ export function PlanRow({ plan, priceUsd, size, equityUsdt, error, onPress }: Pl
   const { t } = useTranslation();
   const { formatPercent, formatUsdtAmount } = useFormatters();
   const colors = useColors();
-  // No-break spaces keep each level on one line.
-  const levels = usePlanLines(plan).map(({ label }) => label.replaceAll(' ', '\u00a0'));
+  const levels = usePlanLines(plan).map(({ label }) => toNonBreaking(label));
   const riskUsdt = -Number(calculatePlanOutcome(plan, priceUsd, size).stopPnlUsdt);
 
   useEffect(() => {
